@@ -1,0 +1,67 @@
+import { z } from "zod";
+import { typedLine } from "./text";
+import { instantSchema } from "./time";
+
+export const PASSWORD_LENGTH = { min: 10, max: 200 } as const;
+
+const passwordRule = `must have ${PASSWORD_LENGTH.min} to ${PASSWORD_LENGTH.max} characters`;
+
+/** Keyboards compose accents differently, so a password is compared in one Unicode form. */
+function passwordOf(min: number) {
+  return z
+    .string()
+    .normalize("NFC")
+    .refine((text) => {
+      const { length } = [...text];
+      return length >= min && length <= PASSWORD_LENGTH.max;
+    }, passwordRule)
+    .meta({ minLength: min, maxLength: PASSWORD_LENGTH.max });
+}
+
+const givenPassword = passwordOf(1);
+const newPassword = passwordOf(PASSWORD_LENGTH.min);
+const displayName = typedLine(1, 80);
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .normalize("NFC")
+  .max(254, { abort: true })
+  .regex(/^[^\s@\p{C}]+@[^\s@.\p{C}]+(\.[^\s@.\p{C}]+)+$/u, "must be an email address");
+
+export const userSchema = z.object({
+  id: z.uuid(),
+  email: z.string(),
+  displayName: z.string(),
+  createdAt: instantSchema,
+});
+export type User = z.infer<typeof userSchema>;
+
+export const sessionSchema = z.object({ token: z.string(), user: userSchema });
+export type Session = z.infer<typeof sessionSchema>;
+
+export const credentialsSchema = z.object({ email: emailSchema, password: givenPassword });
+export type Credentials = z.infer<typeof credentialsSchema>;
+
+export const registrationSchema = z.object({
+  email: emailSchema,
+  password: newPassword,
+  displayName,
+});
+export type Registration = z.infer<typeof registrationSchema>;
+
+export const profileChangeSchema = z
+  .object({
+    email: emailSchema,
+    displayName,
+    password: givenPassword.describe("Needed to change the email."),
+  })
+  .partial();
+export type ProfileChange = z.infer<typeof profileChangeSchema>;
+
+export const passwordChangeSchema = z.object({ password: givenPassword, newPassword });
+export type PasswordChange = z.infer<typeof passwordChangeSchema>;
+
+export const accountDeletionSchema = z.object({ password: givenPassword });
+export type AccountDeletion = z.infer<typeof accountDeletionSchema>;

@@ -1,0 +1,10 @@
+export type EventType = {
+  /** A Material Design icon's name. */
+  icon: string;
+  en: string;
+  de: string;
+  /** In an urgent category, but no cause of an alarm: a warning, a fault or an all-clear. */
+  calm?: true;
+};
+
+export type EventTypes = Record<number, EventType>;

@@ -1,0 +1,71 @@
+import type { Command, CommandRequest, CommandType } from "./command";
+import type { Reading } from "./state";
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from "./time";
+import type { Fittings } from "./vehicle";
+import { additionalZonesOf, type Zone, zonesBlockingArming } from "./zone";
+
+export const COMMAND_TIMEOUT_MS = 60 * SECOND_MS;
+
+const SAFE_AT_ANY_TIME: readonly CommandType[] = [
+  "arm",
+  "active_security",
+  "zone_on",
+  "heater_stop",
+  "gas_close",
+];
+
+/** How long a command waits for an offline unit. Nothing may disarm or light a burner hours later. */
+export function queueWaitMs(type: CommandType): number {
+  return SAFE_AT_ANY_TIME.includes(type) ? 12 * HOUR_MS : 10 * MINUTE_MS;
+}
+
+export function isOpenCommand({ status }: Pick<Command, "status">): boolean {
+  return status === "pending" || status === "delivered";
+}
+
+export type CommandRefusal =
+  | { code: "not_fitted" }
+  | { code: "gas_alarm" }
+  | { code: "battery_low"; batteryV: number; cutoffV: number }
+  | { code: "zones_open"; zones: Zone[] };
+
+export type CommandSituation = {
+  fittings: Fittings;
+  reading: Reading | null;
+  heaterCutoffV: number;
+};
+
+/** Why a vehicle in this situation refuses the command, or null when it takes it. */
+export function findRefusal(
+  { type, params }: CommandRequest,
+  { fittings, reading, heaterCutoffV }: CommandSituation,
+): CommandRefusal | null {
+  if (!isFitted({ type, params }, fittings, reading)) return { code: "not_fitted" };
+  if (reading === null) return null;
+
+  const { gasAlarm, batteryV } = reading;
+  if (gasAlarm && (type === "heater_start" || type === "gas_open")) return { code: "gas_alarm" };
+  if (type === "heater_start" && batteryV !== null && batteryV < heaterCutoffV) {
+    return { code: "battery_low", batteryV, cutoffV: heaterCutoffV };
+  }
+
+  const arms = type === "arm" || type === "active_security" || type === "stay_home";
+  const zones = arms && !params.force ? zonesBlockingArming(reading.zones) : [];
+  return zones.length > 0 ? { code: "zones_open", zones } : null;
+}
+
+function isFitted({ type, params }: CommandRequest, fittings: Fittings, reading: Reading | null) {
+  switch (type) {
+    case "heater_start":
+    case "heater_stop":
+      return fittings.heaterType !== "none";
+    case "gas_open":
+    case "gas_close":
+      return fittings.hasGasSensor && reading?.gasValveOpen !== null;
+    case "zone_on":
+    case "zone_off":
+      return additionalZonesOf(reading?.zones ?? []).some((zone) => zone.id === params.zoneId);
+    default:
+      return true;
+  }
+}

@@ -1,0 +1,81 @@
+import { z } from "zod";
+import { steppedNumber } from "./stepped-range";
+
+import { instantSchema } from "./time";
+import { zoneIdSchema } from "./zone";
+
+export const HEATER_MINUTES = { min: 10, max: 120, step: 5 } as const;
+
+export const commandTypeSchema = z.enum([
+  "arm",
+  "disarm",
+  "active_security",
+  "stay_home",
+  "panic_on",
+  "panic_off",
+  "heater_start",
+  "heater_stop",
+  "zone_on",
+  "zone_off",
+  "gas_open",
+  "gas_close",
+]);
+export type CommandType = z.infer<typeof commandTypeSchema>;
+
+export const commandParamsSchema = z
+  .object({ force: z.boolean(), minutes: z.number(), zoneId: z.string() })
+  .partial();
+export type CommandParams = z.infer<typeof commandParamsSchema>;
+
+export const commandRequestSchema: z.ZodType<CommandRequest> = z.discriminatedUnion(
+  "type",
+  [
+    z.object({
+      type: commandTypeSchema.extract(["arm", "active_security", "stay_home"]),
+      params: z.object({ force: z.boolean().optional() }).default({}),
+    }),
+    z.object({
+      type: commandTypeSchema.extract(["heater_start"]),
+      params: z.object({ minutes: steppedNumber(HEATER_MINUTES) }),
+    }),
+    z.object({
+      type: commandTypeSchema.extract(["zone_on", "zone_off"]),
+      params: z.object({ zoneId: zoneIdSchema }),
+    }),
+    z.object({
+      type: commandTypeSchema.extract([
+        "disarm",
+        "panic_on",
+        "panic_off",
+        "heater_stop",
+        "gas_open",
+        "gas_close",
+      ]),
+      params: z.object({}).default({}),
+    }),
+  ],
+  { error: `must be one of ${commandTypeSchema.options.join(", ")}` },
+);
+export type CommandRequest = { type: CommandType; params: CommandParams };
+
+export const commandStatusSchema = z.enum(["pending", "delivered", "done", "failed", "timeout"]);
+export type CommandStatus = z.infer<typeof commandStatusSchema>;
+
+export const commandSchema = z.object({
+  id: z.uuid(),
+  vehicleId: z.uuid(),
+  type: commandTypeSchema,
+  params: commandParamsSchema,
+  status: commandStatusSchema,
+  error: z
+    .string()
+    .nullable()
+    .describe("Why it failed: a refusal's code, `cancelled`, `rejected`, or the unit's own word."),
+  queued: z.boolean().describe("It was sent while the vehicle was offline."),
+  sentAt: instantSchema,
+  dispatchedAt: instantSchema
+    .nullable()
+    .describe("When it first went to the unit. It can be withdrawn until then."),
+  expiresAt: instantSchema,
+});
+export type Command = z.infer<typeof commandSchema>;

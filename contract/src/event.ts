@@ -1,0 +1,53 @@
+import { z } from "zod";
+import { placeSchema } from "./place";
+import { cursorParam, optionalParam, pageOf, timeRangeSchema } from "./query";
+import { vehicleStateSchema } from "./state";
+import { instantSchema } from "./time";
+
+/** In the order of their codes' hundreds. */
+export const EVENT_CATEGORIES = [
+  "alarm",
+  "security",
+  "service",
+  "engine",
+  "heater",
+  "gas",
+  "emergency",
+] as const;
+
+export const eventCategorySchema = z.enum(EVENT_CATEGORIES);
+export type EventCategory = z.infer<typeof eventCategorySchema>;
+
+/** The hundreds decide, so that a gas code from newer firmware still alerts. */
+export function categoryOfCode(code: number): EventCategory {
+  return EVENT_CATEGORIES[Math.floor(code / 100) - 1] ?? "service";
+}
+
+export function isUrgent(category: EventCategory): boolean {
+  return category === "alarm" || category === "gas" || category === "emergency";
+}
+
+export const vehicleEventSchema = z.object({
+  id: z.uuid(),
+  vehicleId: z.uuid(),
+  code: z.int(),
+  category: eventCategorySchema,
+  zoneId: z.string().nullable(),
+  commandId: z.uuid().nullable(),
+  lat: z.number().nullable(),
+  lon: z.number().nullable(),
+  address: z.string().nullable(),
+  place: placeSchema.nullable(),
+  snapshot: vehicleStateSchema,
+  occurredAt: instantSchema,
+});
+export type VehicleEvent = z.infer<typeof vehicleEventSchema>;
+
+export const eventQuerySchema = timeRangeSchema.safeExtend({
+  category: optionalParam(eventCategorySchema),
+  cursor: cursorParam,
+});
+export type EventQuery = z.infer<typeof eventQuerySchema>;
+
+export const eventPageSchema = pageOf(vehicleEventSchema);
+export type EventPage = z.infer<typeof eventPageSchema>;

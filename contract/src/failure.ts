@@ -1,0 +1,33 @@
+import { z } from "zod";
+import { zoneSchema } from "./zone";
+
+export const FAILURE_STATUS = {
+  invalid: 400,
+  unauthorized: 401,
+  wrong_password: 403,
+  not_found: 404,
+  email_taken: 409,
+  already_linked: 409,
+  command_pending: 409,
+  not_cancellable: 409,
+  too_large: 413,
+  not_fitted: 422,
+  gas_alarm: 422,
+  battery_low: 422,
+  zones_open: 422,
+  rate_limited: 429,
+  internal: 500,
+  unavailable: 503,
+} as const;
+export type FailureCode = keyof typeof FAILURE_STATUS;
+
+export const failureSchema = z.object({
+  code: z.enum(Object.keys(FAILURE_STATUS) as FailureCode[]),
+  message: z.string(),
+  fields: z.record(z.string(), z.string()).optional().describe("With `invalid`: what is wrong."),
+  zones: z.array(zoneSchema).optional().describe("With `zones_open`."),
+  batteryV: z.number().optional().describe("With `battery_low`."),
+  cutoffV: z.number().optional().describe("With `battery_low`."),
+  retryAfterS: z.int().optional().describe("With `rate_limited`."),
+});
+export type Failure = z.infer<typeof failureSchema>;

@@ -1,0 +1,16 @@
+import type { Command } from "./command";
+import type { VehicleEvent } from "./event";
+import type { Settings } from "./settings";
+import type { VehicleState } from "./state";
+import type { Vehicle } from "./vehicle";
+
+/** What the server sends to an account's phones over socket.io. */
+export type LiveMessages = {
+  "state:update": (state: VehicleState) => void;
+  "event:new": (event: VehicleEvent) => void;
+  "command:update": (command: Command) => void;
+  "settings:update": (settings: Settings) => void;
+  /** A vehicle was added or renamed, or its unit reported other fittings. */
+  "vehicle:update": (vehicle: Vehicle) => void;
+  "vehicle:removed": (removed: { vehicleId: string }) => void;
+};

@@ -1,0 +1,36 @@
+import { z } from "zod";
+import { eventCategorySchema } from "./event";
+
+export const LANGUAGES = ["en", "de"] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+/** "de-AT" reads German, and a language that we don't speak reads English. */
+export function languageOfTag(tag: string): Language {
+  const primary = tag.trim().toLowerCase().split(/[-_]/)[0];
+  return LANGUAGES.find((language) => language === primary) ?? "en";
+}
+
+/** Android's notification channels: the app creates them, and the server names one in each push. */
+export const PUSH_CHANNELS = { urgent: "alarm", routine: "updates", silent: "silent" } as const;
+
+export const deviceSchema = z.object({
+  token: z
+    .string()
+    .trim()
+    .regex(/^[!-~]{1,1024}$/, "must be a push token"),
+  platform: z.enum(["ios", "android"]),
+  language: z.string().max(40).transform(languageOfTag).default("en"),
+});
+export type Device = z.infer<typeof deviceSchema>;
+
+export const deviceReceiptSchema = z.object({
+  delivers: z.boolean().describe("False when the server has no push relay."),
+});
+export type DeviceReceipt = z.infer<typeof deviceReceiptSchema>;
+
+export const pushPayloadSchema = z.object({
+  eventId: z.uuid(),
+  vehicleId: z.uuid(),
+  category: eventCategorySchema,
+});
+export type PushPayload = z.infer<typeof pushPayloadSchema>;

@@ -1,0 +1,225 @@
+import { z } from "zod";
+import {
+  accountDeletionSchema,
+  credentialsSchema,
+  passwordChangeSchema,
+  profileChangeSchema,
+  registrationSchema,
+  sessionSchema,
+  userSchema,
+} from "./account";
+import { commandRequestSchema, commandSchema } from "./command";
+import { eventPageSchema, eventQuerySchema, vehicleEventSchema } from "./event";
+import type { FailureCode } from "./failure";
+import { deviceReceiptSchema, deviceSchema } from "./push";
+import { timeRangeSchema } from "./query";
+import { settingsChangeSchema, settingsSchema } from "./settings";
+import { vehicleStateSchema } from "./state";
+import { trendHourSchema } from "./trend";
+import {
+  pastPositionSchema,
+  positionQuerySchema,
+  trackQuerySchema,
+  tripExportSchema,
+  tripPageSchema,
+  tripQuerySchema,
+  tripSchema,
+} from "./trip";
+import { newVehicleSchema, vehicleChangeSchema, vehicleSchema } from "./vehicle";
+
+export type RouteSpec = {
+  method: "get" | "post" | "put" | "patch" | "delete";
+  path: string;
+  summary: string;
+  /** Needs no token. */
+  open?: true;
+  body?: z.ZodType;
+  query?: z.ZodObject;
+  /** Takes an Idempotency-Key header. */
+  repeatable?: true;
+  /** A route with neither `answer` nor `download` answers 204. */
+  answer?: z.ZodType;
+  /** The media type of the file that it answers with. */
+  download?: string;
+  creates?: true;
+  failures?: readonly FailureCode[];
+};
+
+/** The phone API. The server's router, the app's client and the OpenAPI file all follow this table. */
+export const ROUTES = {
+  health: {
+    method: "get",
+    path: "/health",
+    summary: "Answers while the database does",
+    open: true,
+  },
+  register: {
+    method: "post",
+    path: "/auth/register",
+    summary: "Create an account and sign in",
+    open: true,
+    body: registrationSchema,
+    answer: sessionSchema,
+    creates: true,
+    failures: ["email_taken"],
+  },
+  signIn: {
+    method: "post",
+    path: "/auth/login",
+    summary: "Sign in",
+    open: true,
+    body: credentialsSchema,
+    answer: sessionSchema,
+    failures: ["unauthorized", "rate_limited"],
+  },
+  signOut: { method: "post", path: "/auth/logout", summary: "End this token, with its pushes" },
+  readProfile: { method: "get", path: "/me", summary: "Read the profile", answer: userSchema },
+  changeProfile: {
+    method: "patch",
+    path: "/me",
+    summary: "Change the profile",
+    body: profileChangeSchema,
+    answer: userSchema,
+    failures: ["wrong_password", "email_taken", "rate_limited"],
+  },
+  changePassword: {
+    method: "put",
+    path: "/me/password",
+    summary: "Change the password and sign other phones out",
+    body: passwordChangeSchema,
+    failures: ["wrong_password", "rate_limited"],
+  },
+  deleteAccount: {
+    method: "delete",
+    path: "/me",
+    summary: "Delete the account with all its data",
+    body: accountDeletionSchema,
+    failures: ["wrong_password", "rate_limited"],
+  },
+  registerDevice: {
+    method: "put",
+    path: "/devices",
+    summary: "Send this sign-in's pushes to a push token",
+    body: deviceSchema,
+    answer: deviceReceiptSchema,
+  },
+  listVehicles: {
+    method: "get",
+    path: "/vehicles",
+    summary: "List the account's vehicles",
+    answer: z.array(vehicleSchema),
+  },
+  addVehicle: {
+    method: "post",
+    path: "/vehicles",
+    summary: "Link a unit by its serial and PIN",
+    body: newVehicleSchema,
+    answer: vehicleSchema,
+    creates: true,
+    failures: ["not_found", "already_linked", "rate_limited"],
+  },
+  changeVehicle: {
+    method: "patch",
+    path: "/vehicles/:id",
+    summary: "Change a vehicle's name or plate",
+    body: vehicleChangeSchema,
+    answer: vehicleSchema,
+  },
+  removeVehicle: { method: "delete", path: "/vehicles/:id", summary: "Unlink and erase a vehicle" },
+  readState: {
+    method: "get",
+    path: "/vehicles/:id/state",
+    summary: "Read the live state, which is null before the unit's first",
+    answer: vehicleStateSchema.nullable(),
+  },
+  sendCommand: {
+    method: "post",
+    path: "/vehicles/:id/commands",
+    summary: "Send a command",
+    body: commandRequestSchema,
+    repeatable: true,
+    answer: commandSchema,
+    creates: true,
+    failures: ["command_pending", "not_fitted", "gas_alarm", "battery_low", "zones_open"],
+  },
+  readCommand: {
+    method: "get",
+    path: "/commands/:id",
+    summary: "Read a command",
+    answer: commandSchema,
+  },
+  cancelCommand: {
+    method: "delete",
+    path: "/commands/:id",
+    summary: "Withdraw a command that has not gone to the unit",
+    answer: commandSchema,
+    failures: ["not_cancellable"],
+  },
+  listEvents: {
+    method: "get",
+    path: "/vehicles/:id/events",
+    summary: "List events, newest first",
+    query: eventQuerySchema,
+    answer: eventPageSchema,
+  },
+  readEvent: {
+    method: "get",
+    path: "/events/:id",
+    summary: "Read an event",
+    answer: vehicleEventSchema,
+  },
+  listTrips: {
+    method: "get",
+    path: "/vehicles/:id/trips",
+    summary: "List the trips that overlap a range, newest first",
+    query: tripQuerySchema,
+    answer: tripPageSchema,
+  },
+  exportTrips: {
+    method: "get",
+    path: "/vehicles/:id/trips.csv",
+    summary: "Export trips for a spreadsheet",
+    query: tripExportSchema,
+    download: "text/csv",
+  },
+  readTrip: {
+    method: "get",
+    path: "/trips/:id",
+    summary: "Read a trip with its track",
+    query: trackQuerySchema,
+    answer: tripSchema,
+  },
+  exportTrack: {
+    method: "get",
+    path: "/trips/:id/track.gpx",
+    summary: "Export a trip as GPX 1.1",
+    download: "application/gpx+xml",
+  },
+  readPastPosition: {
+    method: "get",
+    path: "/vehicles/:id/position",
+    summary: "Find the place and speed at a moment",
+    query: positionQuerySchema,
+    answer: pastPositionSchema,
+  },
+  readTrends: {
+    method: "get",
+    path: "/vehicles/:id/trends",
+    summary: "Read hourly voltage and temperatures, oldest first",
+    query: timeRangeSchema,
+    answer: z.array(trendHourSchema),
+  },
+  readSettings: {
+    method: "get",
+    path: "/vehicles/:id/settings",
+    summary: "Read the settings",
+    answer: settingsSchema,
+  },
+  saveSettings: {
+    method: "put",
+    path: "/vehicles/:id/settings",
+    summary: "Save the settings",
+    body: settingsChangeSchema,
+    answer: settingsSchema,
+  },
+} as const satisfies Record<string, RouteSpec>;

@@ -1,0 +1,83 @@
+import { z } from "zod";
+import { placeSchema } from "./place";
+import { cursorParam, instantParam, optionalParam, pageOf, timeRangeSchema } from "./query";
+import { instantSchema } from "./time";
+
+export const trackPointSchema = z.object({
+  lat: z.number(),
+  lon: z.number(),
+  kmh: z.number(),
+  t: instantSchema,
+});
+export type TrackPoint = z.infer<typeof trackPointSchema>;
+
+export const tripSummarySchema = z.object({
+  id: z.uuid(),
+  vehicleId: z.uuid(),
+  startAt: instantSchema,
+  endAt: instantSchema,
+  startAddress: z.string().nullable(),
+  endAddress: z.string().nullable(),
+  startPlace: placeSchema.nullable(),
+  endPlace: placeSchema.nullable(),
+  distanceKm: z.number(),
+  maxKmh: z.number(),
+  avgKmh: z.number(),
+  inProgress: z.boolean(),
+});
+export type TripSummary = z.infer<typeof tripSummarySchema>;
+
+export const tripSchema = tripSummarySchema.extend({ points: z.array(trackPointSchema) });
+export type Trip = z.infer<typeof tripSchema>;
+
+const amountParam = optionalParam(z.coerce.number({ error: "must be a number" }).min(0).max(1e6));
+
+export const tripFilterSchema = timeRangeSchema.safeExtend({
+  minKm: amountParam.describe("At least this distance."),
+  overKmh: amountParam.describe("A top speed of more than this."),
+});
+export type TripFilter = z.infer<typeof tripFilterSchema>;
+
+export const tripQuerySchema = tripFilterSchema.safeExtend({ cursor: cursorParam });
+export type TripQuery = z.infer<typeof tripQuerySchema>;
+
+function knownToIntl(locale: string, timeZone: string): boolean {
+  try {
+    return Boolean(new Intl.DateTimeFormat(locale, { timeZone }));
+  } catch {
+    return false;
+  }
+}
+
+export const tripExportSchema = tripFilterSchema.safeExtend({
+  timeZone: optionalParam(
+    z.string().refine((zone) => knownToIntl("en", zone), "must be a zone such as Europe/Berlin"),
+  ).describe("The zone of the times in the file. UTC by default."),
+  locale: optionalParam(
+    z.string().refine((locale) => knownToIntl(locale, "UTC"), "must be a locale such as de-DE"),
+  ).describe("Sets the headings, and semicolons where the decimal mark is a comma."),
+});
+export type TripExport = z.infer<typeof tripExportSchema>;
+
+export const tripPageSchema = pageOf(tripSummarySchema).extend({
+  totals: z.object({ trips: z.int(), distanceKm: z.number(), durationMin: z.number() }),
+});
+export type TripPage = z.infer<typeof tripPageSchema>;
+
+export const trackQuerySchema = z.object({
+  maxPoints: optionalParam(z.coerce.number({ error: "must be a number" }).int().min(3)),
+});
+
+export const positionQuerySchema = z.object({ at: instantParam });
+
+export const pastPositionSchema = z.object({
+  status: z.enum(["driving", "parked", "unknown"]),
+  lat: z.number().nullable(),
+  lon: z.number().nullable(),
+  kmh: z.number().nullable(),
+  address: z.string().nullable(),
+  place: placeSchema.nullable(),
+  fixAt: instantSchema.nullable().describe("The time of the nearest fix behind the answer."),
+  tripId: z.uuid().nullable(),
+});
+export type PastPosition = z.infer<typeof pastPositionSchema>;

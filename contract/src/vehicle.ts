@@ -1,0 +1,51 @@
+import { z } from "zod";
+import { commandSchema } from "./command";
+import { vehicleStateSchema } from "./state";
+import { cardDigits, typedLine } from "./text";
+import { instantSchema } from "./time";
+import { zoneSchema } from "./zone";
+
+export const VEHICLE_NAME_MAX = 40;
+export const PLATE_MAX = 20;
+
+export const heaterTypeSchema = z.enum(["original", "aftermarket", "none"]);
+export type HeaterType = z.infer<typeof heaterTypeSchema>;
+
+export const fittingsSchema = z.object({
+  hasGasSensor: z.boolean(),
+  hasOutsideTemp: z.boolean(),
+  heaterType: heaterTypeSchema,
+});
+export type Fittings = z.infer<typeof fittingsSchema>;
+
+export const vehicleSchema = z.object({
+  id: z.uuid(),
+  userId: z.uuid(),
+  unitSerial: z.string(),
+  name: z.string(),
+  plate: z.string().nullable(),
+  ...fittingsSchema.shape,
+  additionalZones: z.array(zoneSchema),
+  createdAt: instantSchema,
+  state: vehicleStateSchema.nullable(),
+  openCommand: commandSchema.nullable(),
+});
+export type Vehicle = z.infer<typeof vehicleSchema>;
+
+const name = typedLine(1, VEHICLE_NAME_MAX);
+const plate = typedLine(0, PLATE_MAX)
+  .transform((text) => text || null)
+  .nullish();
+
+export const unitSerialSchema = cardDigits(10);
+
+export const newVehicleSchema = z.object({
+  unitSerial: unitSerialSchema,
+  pin: cardDigits(4),
+  name,
+  plate,
+});
+export type NewVehicle = z.infer<typeof newVehicleSchema>;
+
+export const vehicleChangeSchema = z.object({ name: name.optional(), plate });
+export type VehicleChange = z.infer<typeof vehicleChangeSchema>;
