@@ -1,0 +1,78 @@
+import { type Command, toInstant } from "@vanwarden/contract";
+import type { Context } from "../context";
+import type { Queryable } from "../database/database";
+import { found } from "../http/refusal";
+import { announce } from "../live/notices";
+
+export const COMMAND_COLUMNS = `c.id, c.vehicle_id AS "vehicleId", c.type, c.params, c.status, c.error,
+  c.queued, c.sent_at AS "sentAt", c.dispatched_at AS "dispatchedAt", c.expires_at AS "expiresAt"`;
+
+/** The only way that a command changes: an ended one never does, and phones hear of every step. */
+export async function advanceCommands(
+  tx: Queryable,
+  sql: { set: string; where: string },
+  values: unknown[],
+): Promise<Command[]> {
+  const rows = await tx.query<Command & { userId: string }>(
+    `UPDATE commands c SET ${sql.set} FROM vehicles v
+     WHERE v.id = c.vehicle_id AND c.open AND ${sql.where}
+     RETURNING v.user_id AS "userId", ${COMMAND_COLUMNS}`,
+    values,
+  );
+  const changes = rows.map(({ userId, ...command }) => ({ userId, command }));
+  await announce(
+    tx,
+    changes.map(({ userId, command }) => ["command", userId, command]),
+  );
+  return changes.map(({ command }) => command);
+}
+
+export function timeOutCommands(tx: Queryable, now: number, vehicleId: string | null = null) {
+  return advanceCommands(
+    tx,
+    { set: "status = 'timeout'", where: "c.expires_at <= $1 AND ($2::uuid IS NULL OR v.id = $2)" },
+    [toInstant(now), vehicleId],
+  );
+}
+
+export function timeOutAllCommands({ db, clock }: Context) {
+  return db.transaction((tx) => timeOutCommands(tx, clock.now()));
+}
+
+export function failCommandsOfVehicles(tx: Queryable, vehicleIds: string[], error: string) {
+  return advanceCommands(tx, { set: "status = 'failed', error = $2", where: "v.id = ANY($1)" }, [
+    vehicleIds,
+    error,
+  ]);
+}
+
+/** `vehicleIdsSql` selects the vehicles, and reads `value` as $1. */
+export function readOpenCommands(
+  db: Queryable,
+  vehicleIdsSql: string,
+  value: unknown,
+  now: number,
+) {
+  return db.query<Command>(
+    `SELECT ${COMMAND_COLUMNS} FROM commands c
+     WHERE c.open AND c.expires_at > $2 AND c.vehicle_id IN (${vehicleIdsSql})`,
+    [value, toInstant(now)],
+  );
+}
+
+/** Never answers "pending" for a command whose time has run out. */
+export async function readOwnCommand(tx: Queryable, userId: string, id: string, now: number) {
+  const read = () =>
+    tx
+      .query<Command>(
+        `SELECT ${COMMAND_COLUMNS} FROM commands c JOIN vehicles v ON v.id = c.vehicle_id
+         WHERE c.id = $1 AND v.user_id = $2`,
+        [id, userId],
+      )
+      .then(found);
+
+  const command = await read();
+  if (Date.parse(command.expiresAt) > now) return command;
+  await timeOutCommands(tx, now, command.vehicleId);
+  return read();
+}

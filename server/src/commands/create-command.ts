@@ -1,0 +1,76 @@
+import {
+  COMMAND_TIMEOUT_MS,
+  type Command,
+  type CommandRefusal,
+  findRefusal,
+  isOffline,
+  queueWaitMs,
+  type RouteInput,
+  toInstant,
+} from "@vanwarden/contract";
+import type { Context } from "../context";
+import { only } from "../database/database";
+import { Refusal } from "../http/refusal";
+import { announce } from "../live/notices";
+import { lockOwnVehicle } from "../vehicles/ownership";
+import { COMMAND_COLUMNS, timeOutCommands } from "./command-store";
+import { readSituation } from "./situation";
+
+const REFUSAL_MESSAGES: Record<CommandRefusal["code"], string> = {
+  not_fitted: "This vehicle does not have that equipment.",
+  gas_alarm: "That is not possible during a gas alarm.",
+  battery_low: "Battery too low",
+  zones_open: "Some zones are not closed.",
+};
+
+export function createCommand(
+  { db, clock }: Context,
+  userId: string,
+  input: RouteInput<"sendCommand">,
+) {
+  const { id: vehicleId, body: request, idempotencyKey } = input;
+  return db.transaction(async (tx): Promise<Command> => {
+    const { unitSerial } = await lockOwnVehicle(tx, userId, vehicleId);
+    const now = clock.now();
+    await timeOutCommands(tx, now, vehicleId);
+
+    const [earlier] = await tx.query<Command & { repeated: boolean }>(
+      `SELECT ${COMMAND_COLUMNS}, (idempotency_key = $2) IS TRUE AS repeated FROM commands c
+       WHERE vehicle_id = $1 AND (open OR idempotency_key = $2) ORDER BY repeated DESC`,
+      [vehicleId, idempotencyKey],
+    );
+    if (earlier) {
+      const { repeated, ...command } = earlier;
+      if (repeated) return command;
+      throw new Refusal("command_pending", "Another command is still pending.");
+    }
+
+    const situation = await readSituation(tx, vehicleId);
+    const refusal = findRefusal(request, situation);
+    if (refusal) throw new Refusal(refusal.code, REFUSAL_MESSAGES[refusal.code], refusal);
+
+    const queued = isOffline(situation.reading, now);
+    const expiresAt = toInstant(now + (queued ? queueWaitMs(request.type) : COMMAND_TIMEOUT_MS));
+    const command = only(
+      await tx.query<Command>(
+        `INSERT INTO commands AS c
+           (vehicle_id, idempotency_key, type, params, status, queued, sent_at, expires_at)
+         VALUES ($1, $2, $3, $4, 'pending', $5, $6, $7) RETURNING ${COMMAND_COLUMNS}`,
+        [
+          vehicleId,
+          idempotencyKey,
+          request.type,
+          request.params,
+          queued,
+          toInstant(now),
+          expiresAt,
+        ],
+      ),
+    );
+    await announce(tx, [
+      ["command", userId, command],
+      ["outgoing", unitSerial],
+    ]);
+    return command;
+  });
+}

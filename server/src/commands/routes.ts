@@ -1,0 +1,32 @@
+import type { Context } from "../context";
+import type { Handlers } from "../http/handlers";
+import { Refusal } from "../http/refusal";
+import { advanceCommands, readOwnCommand } from "./command-store";
+import { createCommand } from "./create-command";
+
+export function commandRoutes(
+  context: Context,
+): Handlers<"sendCommand" | "readCommand" | "cancelCommand"> {
+  const { db, clock } = context;
+  return {
+    sendCommand: (call) => createCommand(context, call.userId, call),
+
+    readCommand: ({ userId, id }) =>
+      db.transaction((tx) => readOwnCommand(tx, userId, id, clock.now())),
+
+    cancelCommand: ({ userId, id }) =>
+      db.transaction(async (tx) => {
+        await readOwnCommand(tx, userId, id, clock.now());
+        const [cancelled] = await advanceCommands(
+          tx,
+          {
+            set: "status = 'failed', error = 'cancelled'",
+            where: "c.id = $1 AND c.dispatched_at IS NULL",
+          },
+          [id],
+        );
+        if (cancelled) return cancelled;
+        throw new Refusal("not_cancellable", "The command has gone to the unit, or has ended.");
+      }),
+  };
+}

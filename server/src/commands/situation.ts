@@ -1,0 +1,20 @@
+import type { CommandSituation, Fittings, VehicleState } from "@vanwarden/contract";
+import { only, type Queryable } from "../database/database";
+import { STATE_COLUMNS, type StoredState, toVehicleState } from "../vehicles/vehicle-state";
+
+type Situation = CommandSituation & { reading: VehicleState | null };
+
+/** What decides whether a vehicle takes a command. Its unit must be locked. */
+export async function readSituation(tx: Queryable, vehicleId: string): Promise<Situation> {
+  const rows = await tx.query<StoredState & { fittings: Fittings; heaterCutoffV: number }>(
+    `SELECT ${STATE_COLUMNS}, u.fittings, t.unit_values -> 'heaterCutoffV' AS "heaterCutoffV"
+     FROM vehicles v
+     JOIN units u ON u.serial = v.unit_serial
+     JOIN vehicle_states s ON s.vehicle_id = v.id
+     JOIN vehicle_settings t ON t.vehicle_id = v.id
+     WHERE v.id = $1`,
+    [vehicleId],
+  );
+  const { fittings, heaterCutoffV, ...stored } = only(rows);
+  return { fittings, heaterCutoffV, reading: toVehicleState(stored) };
+}

@@ -1,0 +1,81 @@
+import { DatabaseUnavailable } from "./errors";
+
+type BatcherOptions<Item, Result> = {
+  /** Commits the items together and gives one result for each. */
+  commit(items: Item[]): Promise<Result[]>;
+  /** The result for an item that fails even alone. Without one, its group fails. */
+  resultOfFailure?(error: unknown): Result | undefined;
+  weigh?(item: Item): number;
+  maxWeight: number;
+  /** How many batches may be on their way at once. */
+  lanes: number;
+};
+
+type Group<Item, Result> = {
+  items: Item[];
+  weight: number;
+  resolve(results: Result[]): void;
+  reject(error: unknown): void;
+};
+
+export type Batcher<Item, Result> = (items: Item[]) => Promise<Result[]>;
+
+/** Commits whatever has gathered while the last commit ran. One call's items stay together, in order. */
+export function createBatcher<Item, Result>({
+  commit,
+  resultOfFailure,
+  weigh = () => 1,
+  maxWeight,
+  lanes,
+}: BatcherOptions<Item, Result>): Batcher<Item, Result> {
+  const waiting: Group<Item, Result>[] = [];
+  let busyLanes = 0;
+
+  function takeBatch() {
+    let weight = 0;
+    const overflow = waiting.findIndex((group, index) => {
+      weight += group.weight;
+      return index > 0 && weight > maxWeight;
+    });
+    return waiting.splice(0, overflow < 0 ? waiting.length : overflow);
+  }
+
+  async function commitOneByOne(items: Item[]) {
+    const results: Result[] = [];
+    for (const item of items) {
+      try {
+        results.push(...(await commit([item])));
+      } catch (error) {
+        const result = resultOfFailure?.(error);
+        if (result === undefined) throw error;
+        results.push(result);
+      }
+    }
+    return results;
+  }
+
+  async function runLane() {
+    while (waiting.length > 0) {
+      const batch = takeBatch();
+      try {
+        const results = await commit(batch.flatMap((group) => group.items));
+        for (const group of batch) group.resolve(results.splice(0, group.items.length));
+      } catch (error) {
+        for (const group of batch) {
+          if (error instanceof DatabaseUnavailable) group.reject(error);
+          else await commitOneByOne(group.items).then(group.resolve, group.reject);
+        }
+      }
+    }
+    busyLanes -= 1;
+  }
+
+  return (items) =>
+    new Promise((resolve, reject) => {
+      const weight = items.reduce((sum, item) => sum + weigh(item), 0);
+      waiting.push({ items, weight, resolve, reject });
+      if (busyLanes === lanes) return;
+      busyLanes += 1;
+      setImmediate(runLane);
+    });
+}

@@ -1,0 +1,78 @@
+import pg from "pg";
+import { DatabaseUnavailable, isDeadlock, isOutage } from "./errors";
+
+export type Queryable = {
+  query<Row = unknown>(text: string, values?: unknown[]): Promise<Row[]>;
+};
+
+export type Database = Queryable & {
+  /** `work` runs again after a deadlock, so it must have no effect outside the database. */
+  transaction<Result>(work: (tx: Queryable) => Promise<Result>): Promise<Result>;
+  close(): Promise<void>;
+};
+
+const ANSWER_WITHIN_MS = 5000;
+const DEADLOCK_RETRIES = 3;
+
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.INT8, Number);
+types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text) => new Date(text).toISOString());
+
+export function connectionSettings(url: string): pg.ClientConfig {
+  return {
+    connectionString: url,
+    application_name: "vanwarden",
+    types,
+    options: "-c jit=off -c timezone=UTC -c datestyle=ISO",
+    connectionTimeoutMillis: ANSWER_WITHIN_MS,
+    // A connection can stall silently: we stop waiting, and the database frees its locks.
+    query_timeout: ANSWER_WITHIN_MS,
+    statement_timeout: ANSWER_WITHIN_MS,
+    idle_in_transaction_session_timeout: ANSWER_WITHIN_MS,
+  };
+}
+
+function rethrow(error: unknown): never {
+  throw isOutage(error) ? new DatabaseUnavailable(error) : error;
+}
+
+function queryable(target: pg.Pool | pg.PoolClient): Queryable {
+  return {
+    query: (text, values) => target.query(text, values).then(({ rows }) => rows, rethrow),
+  };
+}
+
+export function openDatabase(url: string, connections: number): Database {
+  const pool = new pg.Pool({ ...connectionSettings(url), max: connections });
+  // A broken connection fails its next query, which is where it gets handled.
+  pool.on("error", () => {});
+  pool.on("connect", (client) => client.on("error", () => {}));
+
+  async function transaction<Result>(
+    work: (tx: Queryable) => Promise<Result>,
+    retries = DEADLOCK_RETRIES,
+  ): Promise<Result> {
+    const client = await pool.connect().catch(rethrow);
+    const tx = queryable(client);
+    try {
+      await tx.query("BEGIN");
+      const result = await work(tx);
+      await tx.query("COMMIT");
+      client.release();
+      return result;
+    } catch (error) {
+      if (error instanceof DatabaseUnavailable) client.release(true);
+      else await tx.query("ROLLBACK").then(() => client.release(), client.release);
+      if (isDeadlock(error) && retries > 0) return transaction(work, retries - 1);
+      throw error;
+    }
+  }
+
+  return { ...queryable(pool), transaction, close: () => pool.end() };
+}
+
+/** The row of a statement that always returns one. */
+export function only<Row>([row]: Row[]): Row {
+  if (row === undefined) throw new Error("The statement returned no row.");
+  return row;
+}

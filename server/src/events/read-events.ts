@@ -1,0 +1,47 @@
+import {
+  EVENT_CATEGORIES,
+  type EventPage,
+  type EventQuery,
+  toInstant,
+  type VehicleEvent,
+} from "@vanwarden/contract";
+import type { Queryable } from "../database/database";
+import { PAGE_LIMIT, readCursor, toPage } from "../http/paging";
+
+const EVENT_COLUMNS = `id, vehicle_id AS "vehicleId", code, category, zone_id AS "zoneId",
+  command_id AS "commandId", lat, lon, place ->> 'en' AS address, place, snapshot,
+  occurred_at AS "occurredAt"`;
+
+export function readEventsByIds(db: Queryable, ids: string[]): Promise<VehicleEvent[]> {
+  return db.query(`SELECT ${EVENT_COLUMNS} FROM events WHERE id = ANY($1)`, [ids]);
+}
+
+export async function readEventPage(
+  db: Queryable,
+  vehicleId: string,
+  query: EventQuery,
+): Promise<EventPage> {
+  const { category, from = "-infinity", to = "infinity" } = query;
+  const [cursorMs, cursorArrival] = readCursor(query.cursor, 2);
+  const followsCursor = cursorMs !== undefined && !(cursorMs >= Date.parse(to));
+  const before = followsCursor ? [toInstant(cursorMs), cursorArrival] : [to, 0];
+
+  // A page from each category, merged: one index serves every filter at the same small cost.
+  const rows = await db.query<VehicleEvent & { arrival: number }>(
+    `SELECT ${EVENT_COLUMNS}, arrival FROM (
+       SELECT newest.* FROM unnest($2::text[]) AS wanted(name), LATERAL (
+         SELECT * FROM events
+         WHERE vehicle_id = $1 AND category = wanted.name
+           AND occurred_at >= $3 AND (occurred_at, arrival) < ($4, $5)
+         ORDER BY occurred_at DESC, arrival DESC LIMIT ${PAGE_LIMIT}
+       ) AS newest
+       ORDER BY occurred_at DESC, arrival DESC LIMIT ${PAGE_LIMIT}
+     ) AS page`,
+    [vehicleId, category ? [category] : EVENT_CATEGORIES, from, ...before],
+  );
+  return toPage(
+    rows,
+    ({ arrival, ...event }) => event,
+    (row) => [Date.parse(row.occurredAt), row.arrival],
+  );
+}

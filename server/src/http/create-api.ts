@@ -1,0 +1,77 @@
+import { pipeline } from "node:stream/promises";
+import { ROUTES, type RouteName, type RouteSpec, successStatus } from "@vanwarden/contract";
+import cors from "cors";
+import express, { type Express, type Request } from "express";
+import helmet from "helmet";
+import { z } from "zod";
+import type { Context } from "../context";
+import { answerFailure, MAX_BODY_KIB } from "./answer-failure";
+import type { Caller, Download, Handlers } from "./handlers";
+import { notFound, parseInput, Refusal } from "./refusal";
+
+type ApiOptions = Pick<Context, "clock" | "log"> & {
+  handlers: Handlers;
+  identify(token: string): Promise<Caller | null>;
+  browserOrigins: string[];
+  trustProxy: number | string;
+};
+
+const idSchema = z.uuid().toLowerCase();
+const keyHeaderSchema = z.object({ "idempotency-key": z.string().min(1).max(200).optional() });
+
+function readInput(spec: RouteSpec, request: Request) {
+  const id = idSchema.optional().safeParse(request.params.id);
+  if (!id.success) throw notFound();
+  return {
+    id: id.data,
+    address: request.ip ?? "",
+    body: spec.body && parseInput(spec.body, request.body),
+    query: spec.query && parseInput(spec.query, request.query),
+    idempotencyKey:
+      spec.repeatable && parseInput(keyHeaderSchema, request.headers)["idempotency-key"],
+  };
+}
+
+export function createApi(options: ApiOptions): Express {
+  const { clock, log, handlers, identify, browserOrigins, trustProxy } = options;
+  const api = express().set("trust proxy", trustProxy).set("etag", false);
+
+  async function requireCaller(request: Request): Promise<Caller> {
+    const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? "")?.[1];
+    const caller = token ? await identify(token) : null;
+    if (!caller) throw new Refusal("unauthorized", "Sign in first.");
+    return caller;
+  }
+
+  api.use(helmet());
+  if (browserOrigins.length > 0) {
+    api.use(cors({ origin: browserOrigins, exposedHeaders: ["Date"], maxAge: 600 }));
+  }
+  api.use((request, response, next) => {
+    // Android would keep answers on disk. Phones judge what is stale by this Date, not their own.
+    response.set({ "Cache-Control": "no-store", Date: new Date(clock.now()).toUTCString() });
+    // The body parser would read all of an oversized body before refusing it.
+    const oversized = Number(request.headers["content-length"]) > MAX_BODY_KIB * 1024;
+    next(oversized ? Object.assign(new Error("Too large"), { status: 413 }) : undefined);
+  });
+  api.use(express.json({ limit: MAX_BODY_KIB * 1024, type: () => true }));
+
+  for (const name of Object.keys(ROUTES) as RouteName[]) {
+    const spec: RouteSpec = ROUTES[name];
+    const handle = handlers[name] as (call: object) => Promise<unknown>;
+
+    api[spec.method](spec.path, async (request, response) => {
+      const caller = spec.open ? null : await requireCaller(request);
+      const answer = await handle({ ...readInput(spec, request), ...caller });
+      response.status(successStatus(spec));
+      if (spec.answer) return void response.json(answer);
+      if (!spec.download) return void response.end();
+
+      const { filename, chunks } = answer as Download;
+      await pipeline(chunks, response.attachment(filename).type(`${spec.download}; charset=utf-8`));
+    });
+  }
+
+  api.use((_request, _response, next) => next(notFound()));
+  return api.use(answerFailure(log));
+}

@@ -1,0 +1,48 @@
+import type { Logger } from "pino";
+
+export type Chore = {
+  /** Runs it now, or once more if it is running. */
+  wake(): void;
+  stop(): Promise<void>;
+};
+
+/** Repeats `work`, never overlapping. When it answers true, more is waiting and it runs again at once. */
+export function startChore(
+  log: Logger,
+  name: string,
+  everyMs: number,
+  work: () => Promise<unknown>,
+): Chore {
+  let running: Promise<void> | null = null;
+  let wanted = false;
+  let stopped = false;
+
+  async function run() {
+    while (wanted && !stopped) {
+      wanted = false;
+      try {
+        if ((await work()) === true) wanted = true;
+      } catch (err) {
+        log.warn({ err }, `Could not ${name}; will try again.`);
+      }
+    }
+    running = null;
+  }
+
+  function wake() {
+    wanted = true;
+    if (!stopped) running ??= run();
+  }
+
+  const timer = setInterval(wake, everyMs);
+  wake();
+
+  return {
+    wake,
+    async stop() {
+      stopped = true;
+      clearInterval(timer);
+      await running;
+    },
+  };
+}

@@ -1,0 +1,62 @@
+import { randomUUID } from "node:crypto";
+import { type Reading, type ReportedEvent, toInstant } from "@vanwarden/contract";
+import type { Incident } from "../events/incident";
+import type { TrendSample } from "../trends/trend-store";
+import type { VehicleFix } from "../trips/fix-inbox";
+import { describeState, type StoredState } from "../vehicles/vehicle-state";
+import { updateCauses } from "../watch/alarms";
+import { newWatch, type PinFix } from "../watch/watch";
+import { UNKNOWN_READING } from "./reading";
+
+/** A vehicle while one transaction works on it. */
+export type LiveVehicle = StoredState & {
+  serial: string;
+  userId: string;
+  contactDueMs: number | null;
+  /** When and on which connection the unit changed hands. Null for its first owner. */
+  handover: { atMs: number; epoch: number } | null;
+  hasQueuedCommand: boolean;
+};
+
+/** All that a batch of reports adds, gathered to be written together. */
+export type Findings = {
+  changed: Set<LiveVehicle>;
+  newReadings: Set<LiveVehicle>;
+  incidents: Incident[];
+  fixes: VehicleFix[];
+  samples: TrendSample[];
+};
+
+export function newFindings(): Findings {
+  return { changed: new Set(), newReadings: new Set(), incidents: [], fixes: [], samples: [] };
+}
+
+/** `pastReading` is given for a late event, which keeps its own snapshot. */
+type Moment = { atMs: number; fix: PinFix | null; pastReading?: Reading };
+
+export function recordEvents(
+  findings: Findings,
+  vehicle: LiveVehicle,
+  reported: ReportedEvent[],
+  { atMs, fix, pastReading }: Moment,
+) {
+  const events = reported.map(({ code, zoneId = null, commandId = null }) => ({
+    eventId: randomUUID(),
+    code,
+    zoneId,
+    commandId,
+    occurredAt: toInstant(atMs),
+  }));
+  const reading = vehicle.reading ?? UNKNOWN_READING;
+  updateCauses(
+    vehicle.watch,
+    reading,
+    events.map(({ commandId, ...cause }) => cause),
+  );
+  if (events.length === 0) return;
+
+  const snapshot = pastReading
+    ? describeState({ ...vehicle, watch: { ...newWatch(), pin: fix } }, pastReading, atMs)
+    : describeState(vehicle, reading, vehicle.reportedMs ?? atMs);
+  findings.incidents.push({ userId: vehicle.userId, position: fix, snapshot, events });
+}

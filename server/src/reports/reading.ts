@@ -1,0 +1,37 @@
+import type { Reading, ReportedState } from "@vanwarden/contract";
+
+/** What is assumed of a vehicle that has told us nothing: above all, not that it is armed. */
+export const UNKNOWN_READING: Reading = {
+  armMode: "disarmed",
+  alarm: false,
+  panic: false,
+  ignition: false,
+  engineTempC: null,
+  interiorTempC: null,
+  outsideTempC: null,
+  batteryV: null,
+  gsmLevel: 0,
+  gpsSats: 0,
+  heaterOn: false,
+  heaterEndsAt: null,
+  gasPpm: null,
+  gasAlarm: false,
+  gasValveOpen: null,
+  zones: [],
+};
+
+export function toReading(state: ReportedState, previous: Reading | null): Reading {
+  const before = previous ?? UNKNOWN_READING;
+  return {
+    ...state,
+    armMode: state.armMode ?? before.armMode,
+    alarm: state.alarm ?? before.alarm,
+    panic: state.panic ?? before.panic,
+    ignition: state.ignition ?? before.ignition,
+    batteryV: state.batteryV ?? before.batteryV,
+    heaterOn: state.heaterOn ?? before.heaterOn,
+    gasAlarm: state.gasAlarm ?? before.gasAlarm,
+    gasValveOpen: state.gasValveOpen === undefined ? before.gasValveOpen : state.gasValveOpen,
+    zones: state.zones ?? before.zones.map((zone) => ({ ...zone, state: "unknown" })),
+  };
+}

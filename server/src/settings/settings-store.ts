@@ -1,0 +1,121 @@
+import { isDeepStrictEqual } from "node:util";
+import {
+  DEFAULT_SETTINGS,
+  type Settings,
+  type SettingsChange,
+  toInstant,
+  type UnitSettings,
+} from "@vanwarden/contract";
+import type { Context } from "../context";
+import { only, type Queryable } from "../database/database";
+import { found } from "../http/refusal";
+import { announce } from "../live/notices";
+import { lockOwnVehicle, lockUnit, type OwnVehicle } from "../vehicles/ownership";
+
+type SettingsRow = Omit<Settings, keyof UnitSettings> & { unitValues: UnitSettings };
+
+const SETTINGS_COLUMNS = `vehicle_id AS "vehicleId", unit_values AS "unitValues", notify, version,
+  status, updated_at AS "updatedAt"`;
+
+// Phones keep whichever copy has the later time, so it must rise even when two clocks disagree.
+const LATER_THAN_BEFORE = "greatest($1, updated_at + interval '1 millisecond')";
+
+function toSettings({ unitValues, ...row }: SettingsRow): Settings {
+  return { ...row, ...unitValues };
+}
+
+function readRow(db: Queryable, vehicleId: string) {
+  return db
+    .query<SettingsRow>(`SELECT ${SETTINGS_COLUMNS} FROM vehicle_settings WHERE vehicle_id = $1`, [
+      vehicleId,
+    ])
+    .then(found);
+}
+
+export function readSettings(db: Queryable, vehicleId: string): Promise<Settings> {
+  return readRow(db, vehicleId).then(toSettings);
+}
+
+async function nextVersion(tx: Queryable, serial: string): Promise<number> {
+  const rows = await tx.query<{ version: number }>(
+    `UPDATE units SET settings_version = settings_version + 1 WHERE serial = $1
+     RETURNING settings_version AS version`,
+    [serial],
+  );
+  return only(rows).version;
+}
+
+export async function createSettings(
+  tx: Queryable,
+  vehicle: Pick<OwnVehicle, "id" | "unitSerial">,
+  now: number,
+) {
+  const { notify, ...unitValues } = DEFAULT_SETTINGS;
+  const version = await nextVersion(tx, vehicle.unitSerial);
+  await tx.query(
+    `INSERT INTO vehicle_settings (vehicle_id, unit_values, notify, version, status, updated_at)
+     VALUES ($1, $2, $3, $4, 'pending', $5)`,
+    [vehicle.id, unitValues, notify, version, toInstant(now)],
+  );
+}
+
+export function saveSettings(
+  { db, clock }: Context,
+  userId: string,
+  vehicleId: string,
+  change: SettingsChange,
+) {
+  const { notify, ...unitValues } = change;
+  return db.transaction(async (tx) => {
+    const { unitSerial } = await lockOwnVehicle(tx, userId, vehicleId);
+    const before = await readRow(tx, vehicleId);
+    // Saving after a refusal asks the unit again.
+    const asksUnit =
+      before.status === "failed" || !isDeepStrictEqual(unitValues, before.unitValues);
+    const { version, status } = asksUnit
+      ? { version: await nextVersion(tx, unitSerial), status: "pending" }
+      : before;
+
+    const rows = await tx.query<SettingsRow>(
+      `UPDATE vehicle_settings
+       SET updated_at = ${LATER_THAN_BEFORE}, unit_values = $3, notify = $4, version = $5, status = $6
+       WHERE vehicle_id = $2 RETURNING ${SETTINGS_COLUMNS}`,
+      [toInstant(clock.now()), vehicleId, unitValues, notify, version, status],
+    );
+    const settings = toSettings(only(rows));
+    await announce(tx, [
+      ["settings", userId, settings],
+      ["outgoing", unitSerial],
+    ]);
+    return settings;
+  });
+}
+
+export async function readUnansweredSettings(db: Queryable, serial: string) {
+  const [row] = await db.query<SettingsRow>(
+    `SELECT ${SETTINGS_COLUMNS} FROM vehicle_settings JOIN vehicles v ON v.id = vehicle_id
+     WHERE v.unit_serial = $1 AND status = 'pending'`,
+    [serial],
+  );
+  return row && { version: row.version, ...row.unitValues };
+}
+
+export function recordSettingsAnswer(
+  { db, clock }: Context,
+  serial: string,
+  answer: { version: number; ok: boolean },
+) {
+  return db.transaction(async (tx) => {
+    await lockUnit(tx, serial);
+    const rows = await tx.query<SettingsRow & { userId: string }>(
+      `UPDATE vehicle_settings SET updated_at = ${LATER_THAN_BEFORE}, status = $4 FROM vehicles v
+       WHERE v.id = vehicle_id AND v.unit_serial = $2 AND version = $3 AND status = 'pending'
+       RETURNING v.user_id AS "userId", ${SETTINGS_COLUMNS}`,
+      [toInstant(clock.now()), serial, answer.version, answer.ok ? "synced" : "failed"],
+    );
+    await announce(
+      tx,
+      rows.map(({ userId, ...row }) => ["settings", userId, toSettings(row)]),
+    );
+  });
+}

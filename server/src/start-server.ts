@@ -1,0 +1,114 @@
+import { createServer } from "node:http";
+import { UNIT_LINK_PATH } from "@vanwarden/contract";
+import { identify } from "./accounts/sessions";
+import { startPushDelivery } from "./alerts/push-delivery";
+import type { PushSender } from "./alerts/push-sender";
+import { startChores } from "./chores";
+import type { Context } from "./context";
+import { openDatabase } from "./database/database";
+import { migrate } from "./database/migrate";
+import { createApi } from "./http/create-api";
+import { finishRequests, listen } from "./http/listen";
+import { listenForNotices } from "./live/notice-listener";
+import { createPhoneFeed } from "./live/phone-feed";
+import { openPhoneSockets, PHONE_SOCKET_PATH } from "./live/phone-sockets";
+import { createFindPlace } from "./places/find-place";
+import { loadGazetteer } from "./places/gazetteer";
+import { createReportStore, REPORT_LANES } from "./reports/store-reports";
+import { allRoutes } from "./routes";
+import { openUnitGateway, refuseUpgrade } from "./units/unit-gateway";
+
+export type ServerOptions = Pick<Context, "clock" | "log"> & {
+  databaseUrl: string;
+  host: string;
+  port: number;
+  trustProxy: number | string;
+  pushSender: PushSender | null;
+  browserOrigins: string[];
+};
+
+export type RunningServer = { port: number; stop(): Promise<void> };
+
+export async function startServer(options: ServerOptions): Promise<RunningServer> {
+  const { databaseUrl, clock, log, pushSender, browserOrigins } = options;
+  await migrate(databaseUrl);
+  const findPlace = createFindPlace(await loadGazetteer(), log);
+
+  // Each kind of work has its own connections, so a rush of one kind can't delay a disarm or an alarm.
+  const withPool = (size: number): Context => ({
+    db: openDatabase(databaseUrl, size),
+    clock,
+    log,
+    findPlace,
+  });
+  const contexts = {
+    phones: withPool(5),
+    guesses: withPool(2),
+    units: withPool(3),
+    reports: withPool(REPORT_LANES),
+    chores: withPool(4),
+  };
+
+  const http = createServer(
+    createApi({
+      ...options,
+      handlers: allRoutes(contexts.phones, contexts.guesses, pushSender !== null),
+      identify: (token) => identify(contexts.phones, token),
+    }),
+  );
+  const phones = openPhoneSockets(contexts.phones, http, browserOrigins);
+  const feedPhones = createPhoneFeed(contexts.phones, phones);
+  const units = openUnitGateway(contexts.units, createReportStore(contexts.reports));
+  const pushes = pushSender && startPushDelivery(contexts.chores, pushSender);
+  const chores = startChores(contexts.chores);
+
+  http.on("upgrade", (request, socket, head) => {
+    const path = request.url?.split("?")[0];
+    if (path?.startsWith(PHONE_SOCKET_PATH)) return;
+    socket.on("error", socket.destroy);
+    if (path === UNIT_LINK_PATH) void units.accept(request, socket, head);
+    else refuseUpgrade(socket, 404);
+  });
+
+  const listener = await listenForNotices(databaseUrl, log, {
+    onNotice(notice) {
+      switch (notice[0]) {
+        case "pushes":
+          return pushes?.wake();
+        case "signed_out":
+          return phones.signOut(notice[1]);
+        case "linked":
+        case "outgoing":
+        case "connected":
+          return units.onNotice(notice);
+        default:
+          return feedPhones(notice);
+      }
+    },
+    onLost: () => phones.setLive(false),
+    async onListening() {
+      await units.catchUp();
+      phones.setLive(true);
+    },
+  });
+
+  async function stop() {
+    const requests = finishRequests(http);
+    await units.close();
+    phones.close();
+    await Promise.all([
+      requests,
+      listener.stop(),
+      pushes?.stop(),
+      ...chores.map((chore) => chore.stop()),
+    ]);
+    await Promise.all(Object.values(contexts).map(({ db }) => db.close()));
+  }
+
+  try {
+    return { port: await listen(http, options.host, options.port), stop };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+}

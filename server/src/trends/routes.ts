@@ -1,0 +1,17 @@
+import { DAY_MS, HOUR_MS } from "@vanwarden/contract";
+import type { Context } from "../context";
+import type { Handlers } from "../http/handlers";
+import { requireOwnVehicle } from "../vehicles/ownership";
+import { readTrendHours } from "./trend-store";
+
+const DEFAULT_SPAN_MS = 30 * DAY_MS;
+
+export function trendRoutes({ db, clock }: Context): Handlers<"readTrends"> {
+  return {
+    async readTrends({ userId, id, query: { from, to } }) {
+      await requireOwnVehicle(db, userId, id);
+      const toMs = to ? Date.parse(to) : clock.now() + HOUR_MS;
+      return readTrendHours(db, id, from ? Date.parse(from) : toMs - DEFAULT_SPAN_MS, toMs);
+    },
+  };
+}

@@ -1,0 +1,92 @@
+import { toInstant } from "@vanwarden/contract";
+import type { Context } from "../context";
+import type { Queryable } from "../database/database";
+import type { Handlers } from "../http/handlers";
+import { PAGE_LIMIT, readCursor, toPage } from "../http/paging";
+import { requireOwnVehicle } from "../vehicles/ownership";
+import { readFixesAround, readTrack } from "./read-track";
+import { readOwnTrip, readTripAt, readTrips, readTripTotals, toTripSummary } from "./read-trips";
+import { thinTrack } from "./rules/thin-track";
+import { whereOnTrack, whereParked } from "./rules/whereabouts";
+import { trackGpx } from "./track-gpx";
+import { tripsCsv } from "./trips-csv";
+
+type TripRoute = "listTrips" | "exportTrips" | "readTrip" | "exportTrack" | "readPastPosition";
+
+export function tripRoutes(context: Context): Handlers<TripRoute> {
+  const { db, clock, findPlace } = context;
+
+  function inOneSnapshot<Result>(read: (tx: Queryable) => Promise<Result>) {
+    return db.transaction(async (tx) => {
+      await tx.query("SET TRANSACTION ISOLATION LEVEL REPEATABLE READ READ ONLY");
+      return read(tx);
+    });
+  }
+
+  function readTripWithTrack(userId: string, id: string) {
+    return inOneSnapshot(async (tx) => {
+      const trip = await readOwnTrip(tx, userId, id);
+      return { trip, track: await readTrack(tx, trip) };
+    });
+  }
+
+  return {
+    async listTrips({ userId, id, query }) {
+      const [beforeMs] = readCursor(query.cursor, 1);
+      await requireOwnVehicle(db, userId, id);
+      const [totals, page] = await Promise.all([
+        readTripTotals(db, id, query),
+        readTrips(db, id, query, { beforeMs, limit: PAGE_LIMIT }).then((rows) =>
+          toPage(
+            rows,
+            (row) => toTripSummary(row, clock.now()),
+            (row) => [row.startMs],
+          ),
+        ),
+      ]);
+      return { ...page, totals };
+    },
+
+    async exportTrips({ userId, id, query }) {
+      const vehicle = await requireOwnVehicle(db, userId, id);
+      return { filename: "trips.csv", chunks: tripsCsv(context, vehicle, query) };
+    },
+
+    async readTrip({ userId, id, query }) {
+      const { trip, track } = await readTripWithTrack(userId, id);
+      const points = thinTrack(track, query.maxPoints ?? track.length);
+      return {
+        ...toTripSummary(trip, clock.now()),
+        points: points.map(({ lat, lon, kmh, t }) => ({ lat, lon, kmh, t: toInstant(t) })),
+      };
+    },
+
+    async exportTrack({ userId, id }) {
+      const { trip, track } = await readTripWithTrack(userId, id);
+      const { name } = await requireOwnVehicle(db, userId, trip.vehicleId);
+      return { filename: "track.gpx", chunks: trackGpx(name, track) };
+    },
+
+    readPastPosition: ({ userId, id, query }) =>
+      inOneSnapshot(async (tx) => {
+        await requireOwnVehicle(tx, userId, id);
+        const at = Date.parse(query.at);
+        const trip = await readTripAt(tx, id, at);
+        const estimate = trip
+          ? whereOnTrack(await readTrack(tx, trip), at)
+          : whereParked(await readFixesAround(tx, id, at), at);
+        const where = at <= clock.now() ? estimate : null;
+        const place = where && findPlace(where);
+        return {
+          status: where?.status ?? "unknown",
+          lat: where?.lat ?? null,
+          lon: where?.lon ?? null,
+          kmh: where?.kmh ?? null,
+          address: place?.en ?? null,
+          place,
+          fixAt: where && toInstant(where.fixMs),
+          tripId: trip?.id ?? null,
+        };
+      }),
+  };
+}

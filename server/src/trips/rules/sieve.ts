@@ -1,0 +1,39 @@
+import { apartM } from "../../places/distance";
+import { type Fix, isReachable, judgeFix, type MaybeLeap } from "./fix";
+
+const LONE_BEYOND_M = 100;
+
+/** Lets good fixes through, in time order. One is held back until the next shows that it is no stray. */
+export type Sieve = { passed: Fix | null; held: Fix | null; doubted: Fix[] };
+
+type Emit = (fix: Fix & MaybeLeap) => void;
+
+export function emptySieve(): Sieve {
+  return { passed: null, held: null, doubted: [] };
+}
+
+function isLone(before: Fix, fix: Fix, after: Fix): boolean {
+  const outM = apartM(before, fix);
+  if (outM <= LONE_BEYOND_M) return false;
+  return Math.min(outM, apartM(fix, after)) > Math.max(LONE_BEYOND_M, 2 * apartM(before, after));
+}
+
+export function releaseHeld(sieve: Sieve, emit: Emit): void {
+  const { passed, held } = sieve;
+  if (!held) return;
+  emit(passed && !isReachable(passed, held) ? { ...held, leap: true } : held);
+  sieve.passed = held;
+  sieve.held = null;
+}
+
+export function sift(sieve: Sieve, fix: Fix, emit: Emit): void {
+  const { accepted, doubted, overruled } = judgeFix(sieve.held, sieve.doubted, fix);
+  sieve.doubted = doubted;
+  if (overruled) sieve.held = null;
+
+  for (const next of accepted) {
+    const { passed, held } = sieve;
+    if (!(passed && held && isLone(passed, held, next))) releaseHeld(sieve, emit);
+    sieve.held = next;
+  }
+}

@@ -1,0 +1,49 @@
+import { MINUTE_MS } from "@vanwarden/contract";
+import { apartM } from "../../places/distance";
+import { impliedKmh, type Point } from "./fix";
+
+export const STANDING_WITHIN_M = 100;
+export const STANDING_AFTER_MS = 2 * MINUTE_MS;
+
+// Inside the 100 m, these tell the last and first metres of a drive from drift.
+const AT_REST_WITHIN_M = 25;
+export const ROLLING_KMH = 4;
+
+export type Stand = {
+  /** Where and when the vehicle came to rest. */
+  anchor: Point;
+  /** The time of the first fix after that. */
+  restingAt: number;
+  /** The last fix at rest, and any since that look like pulling away. */
+  leaving: [Point, ...Point[]];
+};
+
+export function staysNear(start: Point, points: Point[]): boolean {
+  return points.findLast((point) => apartM(start, point) > STANDING_WITHIN_M) === undefined;
+}
+
+/** `recent` has stayed near `first` for two minutes, but may begin with rolling to a halt. */
+export function arrivalIndex(recent: Point[], first: Point, last: Point): number {
+  const index = recent.findIndex((point) => apartM(point, last) <= AT_REST_WITHIN_M);
+  const approach = recent.slice(1, index + 1);
+  const rolled =
+    impliedKmh(first, approach.at(-1) ?? first) >= ROLLING_KMH &&
+    approach.some((point) => point.kmh >= ROLLING_KMH);
+  return rolled ? index : 0;
+}
+
+export function keepStanding(stand: Stand, point: Point): void {
+  const pullsAway =
+    point.kmh >= ROLLING_KMH &&
+    apartM(stand.anchor, point) > AT_REST_WITHIN_M &&
+    impliedKmh(stand.leaving[0], point) >= ROLLING_KMH;
+  if (pullsAway) stand.leaving.push(point);
+  else stand.leaving = [point];
+}
+
+/** A halt within a trip, pinned to its anchor so that drift adds no distance. */
+export function haltPoints({ anchor, restingAt, leaving: [lastAtRest] }: Stand): Point[] {
+  return [...new Set([restingAt, lastAtRest.t])]
+    .filter((t) => t > anchor.t && t <= lastAtRest.t)
+    .map((t) => ({ ...anchor, t, kmh: 0 }));
+}

@@ -1,0 +1,52 @@
+import { type NewVehicle, toInstant, type Vehicle } from "@vanwarden/contract";
+import { limitGuess, pinGuess } from "../accounts/guess-limits";
+import type { Context } from "../context";
+import { only } from "../database/database";
+import { found, Refusal } from "../http/refusal";
+import { announce } from "../live/notices";
+import { createSettings } from "../settings/settings-store";
+import { hashUnitSecret } from "../units/credentials";
+import { newWatch } from "../watch/watch";
+import { readVehiclesByIds } from "./read-vehicles";
+
+export async function linkUnit(
+  context: Context,
+  userId: string,
+  request: NewVehicle,
+): Promise<Vehicle> {
+  const { clock } = context;
+  const { unitSerial, pin, name, plate } = request;
+
+  const vehicle = await limitGuess(context, pinGuess(unitSerial, userId), async (tx) => {
+    found(await tx.query("SELECT FROM users WHERE id = $1 FOR KEY SHARE", [userId]));
+    const [unit] = await tx.query<{ handoverEpoch: number | null }>(
+      `SELECT CASE WHEN ever_linked THEN epoch END AS "handoverEpoch" FROM units
+       WHERE serial = $1 AND pin_hash = $2 FOR NO KEY UPDATE`,
+      [unitSerial, hashUnitSecret(unitSerial, pin)],
+    );
+    if (!unit) return null;
+
+    const [added] = await tx.query<{ id: string }>(
+      `INSERT INTO vehicles (user_id, unit_serial, name, plate, created_at, handover_epoch)
+       VALUES ($1, $2, $3, $4, $5, $6) ON CONFLICT (unit_serial) DO NOTHING RETURNING id`,
+      [userId, unitSerial, name, plate, toInstant(clock.now()), unit.handoverEpoch],
+    );
+    if (!added) throw new Refusal("already_linked", "This unit already belongs to an account.");
+
+    const { id } = added;
+    await tx.query("UPDATE units SET ever_linked = true WHERE serial = $1", [unitSerial]);
+    await tx.query("INSERT INTO vehicle_states (vehicle_id, watch) VALUES ($1, $2)", [
+      id,
+      newWatch(),
+    ]);
+    await createSettings(tx, { id, unitSerial }, clock.now());
+    await announce(tx, [
+      ["vehicle", userId, id],
+      ["linked", unitSerial],
+    ]);
+    return only(await readVehiclesByIds({ db: tx, clock }, [id]));
+  });
+
+  if (!vehicle) throw new Refusal("not_found", "Unit not found or PIN wrong");
+  return vehicle;
+}

@@ -1,0 +1,44 @@
+import { type Reading, toInstant, type VehicleState } from "@vanwarden/contract";
+import { activeAlarms } from "../watch/alarms";
+import type { Watch } from "../watch/watch";
+
+export type StoredState = {
+  vehicleId: string;
+  revision: number;
+  reading: Reading | null;
+  watch: Watch;
+  reportedMs: number | null;
+};
+
+export const STATE_COLUMNS = `s.vehicle_id AS "vehicleId", s.revision, s.reading, s.watch,
+  s.reported_ms AS "reportedMs"`;
+
+export function describeState(
+  stored: Omit<StoredState, "reading" | "reportedMs">,
+  reading: Reading,
+  atMs: number,
+): VehicleState {
+  const { vehicleId, revision, watch } = stored;
+  const { pin, causes } = watch;
+  const alarms = activeAlarms(reading, watch);
+  return {
+    vehicleId,
+    revision,
+    ...reading,
+    alarm: alarms.length > 0,
+    alarmCause: alarms.map((kind) => causes[kind]).find(Boolean) ?? null,
+    moved: alarms.includes("moved"),
+    contactLost: watch.contactLost,
+    lat: pin?.lat ?? null,
+    lon: pin?.lon ?? null,
+    accuracyM: pin?.accuracyM ?? null,
+    kmh: pin?.kmh ?? null,
+    fixAt: pin && toInstant(pin.t),
+    reportedAt: toInstant(atMs),
+  };
+}
+
+export function toVehicleState(stored: StoredState): VehicleState | null {
+  const { reading, reportedMs } = stored;
+  return reading && reportedMs !== null ? describeState(stored, reading, reportedMs) : null;
+}

@@ -1,0 +1,41 @@
+import {
+  type AlarmCause,
+  categoryOfCode,
+  eventTypeOf,
+  type Reading,
+  WATCH_CODES,
+} from "@vanwarden/contract";
+import type { AlarmKind, Watch } from "./watch";
+
+/** What makes `alarm` true, the most dangerous first. */
+export function activeAlarms(reading: Reading, watch: Watch): AlarmKind[] {
+  const kinds: AlarmKind[] = [];
+  if (reading.gasAlarm) kinds.push("gas");
+  if (reading.panic) kinds.push("panic");
+  if (watch.guard?.moved) kinds.push("moved");
+  if (reading.alarm) kinds.push("intrusion");
+  if (watch.contactLost && reading.armMode === "active_security") kinds.push("contact");
+  return kinds;
+}
+
+function kindCausedBy(code: number, reading: Reading): AlarmKind | null {
+  if (code === WATCH_CODES.moved) return "moved";
+  if (code === WATCH_CODES.contactLost) return "contact";
+  if (eventTypeOf(code)?.calm) return null;
+
+  const category = categoryOfCode(code);
+  if (category === "gas") return "gas";
+  if (category === "emergency") return reading.panic ? "panic" : "intrusion";
+  return category === "alarm" ? "intrusion" : null;
+}
+
+/** Keeps the latest event behind each alarm that is still on, so that the app can link to it. */
+export function updateCauses(watch: Watch, reading: Reading, events: AlarmCause[]): void {
+  const before = watch.causes;
+  watch.causes = {};
+  for (const kind of activeAlarms(reading, watch)) {
+    watch.causes[kind] = events
+      .filter((event) => kindCausedBy(event.code, reading) === kind)
+      .reduce((a, b) => (a && a.occurredAt > b.occurredAt ? a : b), before[kind]);
+  }
+}
