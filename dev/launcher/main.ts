@@ -1,0 +1,56 @@
+import { createServer } from "node:http";
+import express from "express";
+import { buildServer } from "../../server/build/build-server";
+import { listen } from "../../server/src/http/listen";
+import { exitWithError } from "../../server/src/process/operator-error";
+import { consoleRoutes } from "../console/console-routes";
+import { createPushHub } from "../console/push-hub";
+import { DEMO_LOGINS } from "../demo/logins";
+import { startFleet } from "../demo/start-fleet";
+import { recreateDatabase } from "../tools/databases";
+import { startLocalServer } from "../tools/local-server";
+import { startBundler } from "./bundler";
+import { readOptions } from "./options";
+
+async function launch() {
+  const options = await readOptions();
+  const { host, ports, publicHost } = options;
+  const databaseUrl = await recreateDatabase("vanwarden_dev");
+  console.log("Bundling the app and loading the demo fleet. The first run takes about a minute.");
+  const bundled = startBundler(options).catch(exitWithError);
+
+  await buildServer();
+  const pushes = createPushHub();
+  const server = await startLocalServer({
+    databaseUrl,
+    host,
+    port: ports.server,
+    pushSender: pushes.send,
+    browserOrigins: ["localhost", "127.0.0.1", publicHost].map(
+      (name) => `http://${name}:${ports.app}`,
+    ),
+  });
+  const fleet = await startFleet({ serverUrl: server.url, databaseUrl }, options.fleet);
+  await listen(
+    createServer(express().use(pushes.routes, consoleRoutes(fleet))),
+    host,
+    ports.console,
+  );
+  await bundled;
+
+  const { owner, rental, empty } = DEMO_LOGINS;
+  console.log(`
+  App            http://${publicHost}:${ports.app}
+  Unit console   http://${publicHost}:${ports.console}
+  Server         http://${publicHost}:${ports.server}
+
+  Owner          ${owner.email}
+  Rental company ${rental.email}
+  Empty account  ${empty.email}
+  Password       ${owner.password}
+
+Ctrl-C stops everything.`);
+}
+
+for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) process.on(signal, () => process.exit());
+launch().catch(exitWithError);

@@ -1,0 +1,44 @@
+import { resolve } from "node:path";
+import { toInstant } from "@vanwarden/contract";
+import { program } from "commander";
+import { buildServer } from "../../server/build/build-server";
+import { exitWithError } from "../../server/src/process/operator-error";
+import { throwAwayDatabase } from "../tools/databases";
+import { startLocalServer } from "../tools/local-server";
+import { readDrive } from "./read-drive";
+import { replay } from "./replay";
+
+function print({ trips, state, shiftMs }: Awaited<ReturnType<typeof replay>>) {
+  const asRecorded = (at: string) => toInstant(Date.parse(at) - shiftMs).replace(/\.\d+/, "");
+  for (const trip of trips) {
+    console.log(
+      `${asRecorded(trip.startAt)} to ${asRecorded(trip.endAt)}: ${trip.distanceKm.toFixed(2)} km, top ${trip.maxKmh.toFixed(0)} km/h`,
+    );
+    console.log(`  ${trip.startAddress ?? "No address"} → ${trip.endAddress ?? "No address"}`);
+  }
+  const km = trips.reduce((sum, { distanceKm }) => sum + distanceKm, 0);
+  const top = Math.max(0, ...trips.map(({ maxKmh }) => maxKmh));
+  console.log(`Trips: ${trips.length}, ${km.toFixed(2)} km in all, top ${top.toFixed(0)} km/h`);
+  console.log(`Stored position: ${state?.fixAt ? `${state.lat}, ${state.lon}` : "none"}`);
+}
+
+async function run(file: string) {
+  // npm runs scripts from the root, and keeps the caller's folder here.
+  const rows = await readDrive(resolve(process.env.INIT_CWD ?? ".", file));
+  await buildServer();
+  const database = await throwAwayDatabase();
+  try {
+    const server = await startLocalServer({ databaseUrl: database.url });
+    print(await replay(rows, server.url, database.url).finally(server.stop));
+  } finally {
+    await database.drop();
+  }
+}
+
+program
+  .name("npm run replay --")
+  .description("Sends a recorded drive through a simulated unit and a throw-away server.")
+  .argument("<file>", "CSV with the columns t,lat,lon,kmh,sats")
+  .action(run)
+  .parseAsync()
+  .catch(exitWithError);

@@ -1,0 +1,33 @@
+import { execFile } from "node:child_process";
+import { createRequire } from "node:module";
+import { promisify } from "node:util";
+
+export const EXPO_CLI = createRequire(import.meta.url).resolve("expo/bin/cli");
+
+// Expo chooses NODE_ENV itself, and a test runner's would change the bundle.
+const { NODE_ENV, ...inherited } = process.env;
+
+export const EXPO_ENVIRONMENT = {
+  ...inherited,
+  EXPO_OFFLINE: "1",
+  EXPO_NO_TELEMETRY: "1",
+  EXPO_UNSTABLE_HEADLESS: "1",
+  EXPO_NO_TYPESCRIPT_SETUP: "1",
+  EXPO_NO_DEPENDENCY_VALIDATION: "1",
+} as Partial<NodeJS.ProcessEnv> as NodeJS.ProcessEnv;
+
+export function runExpo(folder: string | URL, args: string[], variables = {}) {
+  const env = { ...EXPO_ENVIRONMENT, ...variables };
+  return promisify(execFile)(process.execPath, [EXPO_CLI, ...args], { cwd: folder, env });
+}
+
+/** Builds the dev entry for the browser, as optimised as a release. */
+export async function exportBrowserApp(folder: string): Promise<void> {
+  await runExpo(new URL("..", import.meta.url), [
+    "export",
+    "--platform",
+    "web",
+    "--output-dir",
+    folder,
+  ]);
+}

@@ -1,0 +1,24 @@
+import { openDatabase } from "../../server/src/database/database";
+import { createLog } from "../../server/src/process/log";
+import { type ServerOptions, startServer } from "../../server/src/start-server";
+import { registerUnits, type UnitCard } from "../../server/src/units/credentials";
+
+/** The real server inside this process, on a free loopback port unless told otherwise. */
+export async function startLocalServer(options: Partial<ServerOptions> & { databaseUrl: string }) {
+  const server = await startServer({
+    host: "127.0.0.1",
+    port: 0,
+    trustProxy: 0,
+    clock: Date,
+    log: createLog("error"),
+    pushSender: null,
+    browserOrigins: [],
+    ...options,
+  });
+  return { ...server, url: `http://127.0.0.1:${server.port}` };
+}
+
+export function issueCards(databaseUrl: string, count: number): Promise<UnitCard[]> {
+  const db = openDatabase(databaseUrl, 1);
+  return registerUnits(db, count).finally(db.close);
+}

@@ -1,0 +1,111 @@
+import { setTimeout as sleep } from "node:timers/promises";
+import type { Fittings, ServerFrame, UnitFrame } from "@vanwarden/contract";
+import type { Clock } from "../../server/src/context";
+import type { UnitCard } from "../../server/src/units/credentials";
+import { dial } from "./dial";
+import type { DriveStep } from "./drive";
+import { Firmware } from "./firmware";
+import { FULLY_FITTED } from "./motor-home";
+import { Radio } from "./radio";
+import { setIgnition } from "./security";
+
+const TICK_MS = 1000;
+
+export type UnitOptions = { serverUrl: string; card: UnitCard; fittings?: Fittings; clock?: Clock };
+
+/** Firmware and radio together, speaking the real link. */
+export class SimulatedUnit {
+  readonly firmware: Firmware;
+  readonly radio: Radio;
+  /** How it treats commands and settings. */
+  temper: "obeys" | "rejects" | "ignores" = "obeys";
+  private readonly clock: Clock;
+  private readonly results = new Map<string, UnitFrame>();
+  private journey: { startedAt: number; steps: DriveStep[] } | null = null;
+  private ticker: NodeJS.Timeout | undefined;
+
+  constructor({ serverUrl, card, fittings = FULLY_FITTED, clock = Date }: UnitOptions) {
+    this.clock = clock;
+    this.radio = new Radio({
+      dial: () => dial(serverUrl, card),
+      fittings,
+      onFrame: (frame) => this.receive(frame),
+    });
+    this.firmware = new Firmware(
+      fittings,
+      () => clock.now(),
+      (measurement) => this.radio.report(measurement),
+    );
+  }
+
+  get isMoving(): boolean {
+    return this.journey !== null;
+  }
+
+  start(): void {
+    this.ticker = setInterval(() => this.tick(), TICK_MS);
+    this.radio.switchOn();
+  }
+
+  stop(): void {
+    clearInterval(this.ticker);
+    this.radio.switchOff();
+  }
+
+  /** Resolves once the server has acknowledged everything. */
+  async settled(): Promise<void> {
+    while (!this.radio.isSettled) {
+      if (!this.radio.hasSignal) throw new Error("The unit is switched off.");
+      await sleep(5);
+    }
+  }
+
+  /** Follows the steps in real time. Without the ignition, it is being towed. */
+  move(steps: DriveStep[], ignition: boolean): void {
+    this.journey = { startedAt: this.clock.now(), steps };
+    this.firmware.act((board) => setIgnition(board, ignition));
+  }
+
+  private tick() {
+    if (this.journey) {
+      const { startedAt, steps } = this.journey;
+      const step = steps.findLast(({ afterMs }) => afterMs <= this.clock.now() - startedAt);
+      this.firmware.fix = step?.fix;
+      if (step === steps.at(-1)) {
+        this.journey = null;
+        this.firmware.act((board) => setIgnition(board, false));
+      }
+    }
+    this.firmware.tick();
+  }
+
+  private receive(frame: ServerFrame) {
+    if (frame.type === "ack") return;
+    if (frame.type !== "command" && frame.type !== "settings") return this.firmware.report(true);
+    if (this.temper === "ignores") return;
+    if (frame.type === "command") return this.answerCommand(frame);
+
+    const { type, version, ...settings } = frame;
+    const ok = this.temper === "obeys";
+    if (ok) this.firmware.board.settings = settings;
+    this.radio.send({ type: "settings_result", version, ok });
+  }
+
+  private answerCommand({
+    id,
+    command,
+    params,
+    expiresAt,
+  }: Extract<ServerFrame, { type: "command" }>) {
+    const earlier = this.results.get(id);
+    if (earlier) return this.radio.send(earlier);
+    if (Date.parse(expiresAt) <= this.clock.now()) return;
+
+    this.radio.send({ type: "receipt", id });
+    const error =
+      this.temper === "rejects" ? "rejected" : this.firmware.run(id, { type: command, params });
+    const result: UnitFrame = { type: "result", id, ok: !error, error };
+    this.results.set(id, result);
+    this.radio.send(result);
+  }
+}
