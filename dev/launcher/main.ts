@@ -5,6 +5,7 @@ import { listen } from "../../server/src/http/listen";
 import { exitWithError } from "../../server/src/process/operator-error";
 import { consoleRoutes } from "../console/console-routes";
 import { createPushHub } from "../console/push-hub";
+import { townRoutes } from "../console/town-routes";
 import { DEMO_LOGINS } from "../demo/logins";
 import { startFleet } from "../demo/start-fleet";
 import { recreateDatabase } from "../tools/databases";
@@ -32,7 +33,7 @@ async function launch() {
   });
   const fleet = await startFleet({ serverUrl: server.url, databaseUrl }, options.fleet);
   await listen(
-    createServer(express().use(pushes.routes, consoleRoutes(fleet))),
+    createServer(express().use(pushes.routes, await townRoutes(), consoleRoutes(fleet))),
     host,
     ports.console,
   );

@@ -12,9 +12,8 @@ export const EXPO_ENVIRONMENT = {
   EXPO_OFFLINE: "1",
   EXPO_NO_TELEMETRY: "1",
   EXPO_UNSTABLE_HEADLESS: "1",
-  EXPO_NO_TYPESCRIPT_SETUP: "1",
   EXPO_NO_DEPENDENCY_VALIDATION: "1",
-} as Partial<NodeJS.ProcessEnv> as NodeJS.ProcessEnv;
+};
 
 export function runExpo(folder: string | URL, args: string[], variables = {}) {
   const env = { ...EXPO_ENVIRONMENT, ...variables };

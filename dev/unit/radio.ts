@@ -1,6 +1,7 @@
 import {
   type Fittings,
   MAX_UNACKNOWLEDGED,
+  type Report,
   type ServerFrame,
   type UnitFrame,
 } from "@vanwarden/contract";
@@ -52,7 +53,7 @@ export class Radio {
     this.welcomed = false;
   }
 
-  send(frame: UnitFrame): void {
+  send(frame: UnitFrame | (Omit<Report, "state"> & Measurement)): void {
     if (this.welcomed) this.socket?.send(JSON.stringify(frame));
   }
 

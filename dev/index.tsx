@@ -1,0 +1,38 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { registerRootComponent } from "expo";
+import { App } from "@/app";
+import type { Adapters } from "@/composition/adapters";
+import { createHttpBackend } from "@/infrastructure/http-backend";
+import { createSocketFeed } from "@/infrastructure/socket-feed";
+import { SERVER_URL } from "./stand-ins/addresses";
+import {
+  browserConnectivity,
+  browserDownloads,
+  browserLinks,
+  signal,
+} from "./stand-ins/browser-phone";
+import { CacheInspector } from "./stand-ins/cache-inspector";
+import { DrawnMap } from "./stand-ins/map/drawn-map";
+import { createScriptedPush } from "./stand-ins/scripted-push";
+
+const { channel, onChange, openSettings } = createScriptedPush();
+
+const adapters: Adapters = {
+  platform: "android",
+  backend: createHttpBackend(SERVER_URL),
+  liveFeed: createSocketFeed(SERVER_URL),
+  connectivity: browserConnectivity,
+  secrets: AsyncStorage,
+  cache: AsyncStorage,
+  preferences: AsyncStorage,
+  push: channel,
+  onPushTokenChange: onChange,
+  MapView: DrawnMap,
+  systemLinks: { ...browserLinks, openSettings },
+  shareSheet: browserDownloads,
+  haptics: (feel) => signal("haptics", feel),
+  reportCrash: (error) => signal("crash", String(error)),
+  CacheInspector,
+};
+
+registerRootComponent(() => <App adapters={adapters} />);

@@ -1,0 +1,25 @@
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { type Adapters, AdaptersContext } from "@/composition/adapters";
+import { PreferencesGate } from "@/composition/preferences";
+import { SessionGate } from "@/composition/session";
+import { Root } from "@/navigation/root";
+
+export function App({ adapters }: { adapters: Adapters }) {
+  return (
+    <AdaptersContext value={adapters}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <KeyboardProvider>
+            <PreferencesGate>
+              <SessionGate>
+                <Root />
+              </SessionGate>
+            </PreferencesGate>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </AdaptersContext>
+  );
+}

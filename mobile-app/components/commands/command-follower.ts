@@ -1,0 +1,43 @@
+import { useEffect, useRef } from "react";
+import { useAdapters } from "@/composition/adapters";
+import { useClocked } from "@/composition/use-clock";
+import { useCommandPolling } from "@/composition/use-commands";
+import { useCopy } from "@/composition/use-copy";
+import { useFleetPart } from "@/composition/use-fleet";
+import { useFlash } from "@/design-system";
+import { isUnderWay, phaseOf } from "@/domain/command-phase";
+import type { Fleet } from "@/domain/fleet";
+import { dotted } from "@/i18n/phrases";
+import { describeCommand } from "./command-view";
+
+const selectCommands = ({ vehicles }: Fleet) =>
+  Object.values(vehicles).flatMap(({ name, command }) => (command ? { name, command } : []));
+
+/** Follows every open command to its end, whichever screen is showing, and tells how it went. */
+export function CommandFollower() {
+  const copy = useCopy();
+  const flash = useFlash();
+  const { backend, haptics } = useAdapters();
+  const latest = useFleetPart(selectCommands) ?? [];
+  const phases = useRef<Map<string, string> | null>(null);
+
+  useCommandPolling(latest.map(({ command }) => command));
+  // Renders again at an expiry, which no message announces to a phone that is cut off.
+  useClocked((now) => latest.filter(({ command }) => isUnderWay(phaseOf(command, now))).length);
+
+  useEffect(() => {
+    const now = backend.now();
+    const before = phases.current;
+    phases.current = new Map();
+    for (const { name, command } of latest) {
+      const phase = phaseOf(command, now);
+      phases.current.set(command.id, phase);
+      // What had ended before the app started is no news.
+      if (!before || before.get(command.id) === phase || isUnderWay(phase)) continue;
+      haptics(phase === "done" ? "success" : "failure");
+      if (phase !== "done" || command.queued)
+        flash({ text: dotted(name, describeCommand(copy, command, phase, now).title) });
+    }
+  });
+  return null;
+}

@@ -1,0 +1,84 @@
+import {
+  type CommandParams,
+  type CommandType,
+  type Failure,
+  findRefusal,
+  isOffline,
+  type Zone,
+} from "@vanwarden/contract";
+import { useAdapters } from "@/composition/adapters";
+import { useConnection } from "@/composition/connection";
+import { useClocked } from "@/composition/use-clock";
+import { useCommandPost } from "@/composition/use-commands";
+import { useCopy } from "@/composition/use-copy";
+import { type Question, useAsk, useFlash } from "@/design-system";
+import { isUnderWay, phaseOf } from "@/domain/command-phase";
+import type { KnownVehicle } from "@/domain/fleet";
+import { failureCodeOf, RequestError } from "@/domain/request-error";
+import { describeFailure } from "@/i18n/phrases";
+import { questionBefore } from "./command-question";
+
+export type Commander = ReturnType<typeof useCommander>;
+
+/** Sends a vehicle's commands, with the questions before and the refusals after. */
+export function useCommander(vehicle: KnownVehicle, onLowBattery?: (failure: Failure) => void) {
+  const copy = useCopy();
+  const ask = useAsk();
+  const flash = useFlash();
+  const { backend, haptics } = useAdapters();
+  const { post, sending } = useCommandPost(vehicle.id);
+  const { command, state } = vehicle;
+  const phase = useClocked((now) => command && phaseOf(command, now));
+  const underWay = sending ?? (isUnderWay(phase) ? command : null);
+  const blocked = useConnection() !== "live" || underWay !== null;
+
+  async function askAndPost(
+    type: CommandType,
+    params: CommandParams,
+    openZones: Zone[],
+    own?: Question,
+  ): Promise<void> {
+    const question = questionBefore(copy, type, {
+      openZones,
+      own,
+      isOffline: isOffline(state, backend.now()),
+    });
+    if (question && !(await ask(question))) return;
+    haptics("touch");
+    try {
+      await post({ type, params: openZones.length > 0 ? { force: true } : params });
+    } catch (error) {
+      const failure = error instanceof RequestError ? error.failure : undefined;
+      if (failure?.zones?.length) return askAndPost(type, params, failure.zones);
+      haptics("failure");
+      if (failure?.code === "battery_low" && onLowBattery) return onLowBattery(failure);
+      const unanswered = copy.t("commands.unanswered", {
+        command: copy.t(`commands.names.${type}`),
+      });
+      flash({
+        text: failureCodeOf(error) === "unreachable" ? unanswered : describeFailure(copy, error),
+      });
+    }
+  }
+
+  function send(type: CommandType, params: CommandParams = {}, question?: Question) {
+    // Only open zones are asked about here. The server has the last word on the rest.
+    const refusal = findRefusal(
+      { type, params },
+      { fittings: vehicle, reading: state, heaterCutoffV: 0 },
+    );
+    return askAndPost(type, params, refusal?.code === "zones_open" ? refusal.zones : [], question);
+  }
+
+  return {
+    send,
+    underWay,
+    blocked,
+    buttonFor: (...request: Parameters<typeof send>) => ({
+      label: copy.t(`commands.names.${request[0]}`),
+      busy: underWay?.type === request[0],
+      disabled: blocked,
+      onPress: () => send(...request),
+    }),
+  };
+}

@@ -1,0 +1,54 @@
+import { useNavigation } from "@react-navigation/native";
+import { MINUTE_MS } from "@vanwarden/contract";
+import { useCopy } from "@/composition/use-copy";
+import { ActionButton, Row } from "@/design-system";
+import type { KnownVehicle } from "@/domain/fleet";
+import { inline } from "@/i18n/formats";
+import { dotted } from "@/i18n/phrases";
+import { heatingLeftMs } from "../heater/heater-view";
+import type { Sighting } from "./status-view";
+
+type Props = { vehicle: KnownVehicle; sighting: Sighting; disabled: boolean };
+
+export function EquipmentButtons({ vehicle, sighting: { state, doubt, now }, disabled }: Props) {
+  const { t, formats } = useCopy();
+  const navigation = useNavigation();
+  const tileTo = (screen: "Heater" | "Zones" | "Gas") =>
+    ({
+      shape: "tile",
+      disabled,
+      onPress: () => navigation.navigate(screen, { vehicleId: vehicle.id }),
+    }) as const;
+
+  const isHeating = !doubt && state?.heaterOn;
+  const leftMs = isHeating ? heatingLeftMs(state, now) : null;
+  return (
+    <Row stretch>
+      {vehicle.heaterType !== "none" && (
+        <ActionButton
+          {...tileTo("Heater")}
+          icon="fire"
+          tone={isHeating ? "caution" : "plain"}
+          label={dotted(
+            t("heater.title"),
+            leftMs !== null && inline(formats.minutes(Math.ceil(leftMs / MINUTE_MS))),
+          )}
+        />
+      )}
+      <ActionButton
+        {...tileTo("Zones")}
+        icon="vector-square-plus"
+        tone="plain"
+        label={t("zones.additional")}
+      />
+      {vehicle.hasGasSensor && (
+        <ActionButton
+          {...tileTo("Gas")}
+          icon="propane-tank"
+          tone={state?.gasAlarm ? "alarm" : "plain"}
+          label={t("gas.title")}
+        />
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,44 @@
+import { useAdapters } from "@/composition/adapters";
+import { useCopy } from "@/composition/use-copy";
+import { ActionButton, HoldButton } from "@/design-system";
+import type { Commander } from "../commands/use-commander";
+
+const HOLD_MS = 2000;
+
+export function PanicButton({
+  isOn,
+  commander: { buttonFor, send },
+}: {
+  isOn: boolean;
+  commander: Commander;
+}) {
+  const { t } = useCopy();
+  const { haptics } = useAdapters();
+  if (isOn) return <ActionButton tone="alarm" icon="volume-off" {...buttonFor("panic_off")} />;
+
+  const { label, busy, disabled, onPress } = buttonFor("panic_on");
+  return (
+    <HoldButton
+      icon="bullhorn"
+      label={t("panic.hold")}
+      holdingLabel={t("panic.holding")}
+      holdMs={HOLD_MS}
+      busy={busy}
+      disabled={disabled}
+      onTouch={() => haptics("touch")}
+      onHeld={onPress}
+      onActivate={() =>
+        send(
+          "panic_on",
+          {},
+          {
+            title: t("panic.question"),
+            body: t("panic.questionDetail"),
+            confirm: label,
+            tone: "alarm",
+          },
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import type { Reading, TrendMeasure } from "@vanwarden/contract";
+import { useCopy } from "@/composition/use-copy";
+import { FigureTile, LevelTile, Row } from "@/design-system";
+import { dotted } from "@/i18n/phrases";
+import { batteryLook } from "../fleet/vehicle-view";
+
+const TEMPERATURES = ["engineTempC", "interiorTempC", "outsideTempC"] as const;
+
+type Props = {
+  reading: Reading | null;
+  hasOutsideTemp: boolean;
+  stale?: boolean;
+  onOpen?(measure: TrendMeasure): void;
+};
+
+export function SensorTiles({ reading, hasOutsideTemp, stale, onOpen }: Props) {
+  const { t, formats } = useCopy();
+  const measured = (measure: TrendMeasure) =>
+    measure === "outsideTempC" && !hasOutsideTemp ? null : (reading?.[measure] ?? null);
+  const { share, tone, isLow } = batteryLook(measured("batteryV"));
+
+  return (
+    <>
+      <Row stretch>
+        {TEMPERATURES.map((measure) => (
+          <FigureTile
+            key={measure}
+            label={t(`sensors.${measure}`)}
+            stale={stale}
+            onPress={onOpen && (() => onOpen(measure))}
+            {...formats.celsius(measured(measure))}
+          />
+        ))}
+      </Row>
+      <LevelTile
+        icon="car-battery"
+        label={dotted(t("sensors.batteryV"), isLow && t("fleet.low"))}
+        share={share}
+        tone={tone}
+        stale={stale}
+        onPress={onOpen && (() => onOpen("batteryV"))}
+        {...formats.volts(measured("batteryV"))}
+      />
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import { isOffline } from "@vanwarden/contract";
+import type { VehiclesById } from "@/domain/fleet";
+
+export const FLEET_FILTERS = ["all", "alarm", "offline"] as const;
+export type FleetFilter = (typeof FLEET_FILTERS)[number];
+
+/** Only what decides a vehicle's place in the list, so that most updates leave the list alone. */
+export type FleetEntry = {
+  id: string;
+  name: string;
+  plate: string | null;
+  alarm: boolean;
+  offline: boolean;
+};
+
+export function toEntries(vehicles: VehiclesById, now: number): FleetEntry[] {
+  return Object.values(vehicles).map(({ id, name, plate, state }) => ({
+    id,
+    name,
+    plate,
+    alarm: state?.alarm ?? false,
+    offline: isOffline(state, now),
+  }));
+}
+
+// Letters that Unicode does not take apart into a base and an accent.
+const PLAIN_LETTERS: Record<string, string> = {
+  ß: "ss",
+  ø: "o",
+  æ: "ae",
+  œ: "oe",
+  ł: "l",
+  đ: "d",
+  ı: "i",
+};
+
+function fold(text: string): string {
+  return text
+    .normalize("NFKD")
+    .toLowerCase()
+    .replace(/[ßøæœłđı]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
+    .replace(/[\p{M}\p{P}\s]/gu, "");
+}
+
+/** Puts "Adria 9" before "Adria 10". A collator would cross into native code for each comparison. */
+function sortKey({ alarm, name, id }: FleetEntry): string {
+  return `${alarm ? 0 : 1}${fold(name.replace(/\d+/g, (digits) => digits.padStart(12, "0")))} ${id}`;
+}
+
+export function arrangeFleet(entries: FleetEntry[], search: string): Record<FleetFilter, string[]> {
+  const wanted = fold(search);
+  const found = entries
+    .filter(
+      ({ name, plate }) =>
+        !wanted || fold(name).includes(wanted) || fold(plate ?? "").includes(wanted),
+    )
+    .map((entry) => ({ ...entry, key: sortKey(entry) }))
+    .sort((a, b) => (a.key < b.key ? -1 : 1));
+  const idsOf = (some: FleetEntry[]) => some.map(({ id }) => id);
+  return {
+    all: idsOf(found),
+    alarm: idsOf(found.filter(({ alarm }) => alarm)),
+    offline: idsOf(found.filter(({ offline }) => offline)),
+  };
+}

@@ -1,0 +1,48 @@
+import {
+  type ArmMode,
+  BATTERY_LOW_V,
+  isOffline,
+  MINUTE_MS,
+  type VehicleState,
+} from "@vanwarden/contract";
+import type { GlyphName, Tone } from "@/design-system";
+
+const BATTERY_SCALE_V = { empty: 11, full: 13.2 };
+
+/** Why a state can't be taken for the present. */
+export type Doubt = "new" | "unconfirmed" | "offline" | "contactLost";
+
+export function doubtAbout(
+  state: VehicleState | null,
+  now: number,
+  phoneIsLive: boolean,
+): Doubt | null {
+  if (!state) return "new";
+  if (!phoneIsLive) return "unconfirmed";
+  if (isOffline(state, now)) return "offline";
+  return state.contactLost ? "contactLost" : null;
+}
+
+export const DOUBT_ICON: GlyphName = "cloud-off-outline";
+
+export const MODE_LOOKS: Record<ArmMode, { icon: GlyphName; tone: Tone }> = {
+  disarmed: { icon: "lock-open-variant", tone: "quiet" },
+  armed: { icon: "shield-lock", tone: "safe" },
+  active_security: { icon: "radar", tone: "safe" },
+  stay_home: { icon: "bed", tone: "safe" },
+};
+
+export function batteryLook(volts: number | null): { share: number; isLow: boolean; tone: Tone } {
+  const { empty, full } = BATTERY_SCALE_V;
+  const isLow = volts !== null && volts < BATTERY_LOW_V;
+  const share = volts === null ? 0 : Math.max(0.06, (volts - empty) / (full - empty));
+  return { share, isLow, tone: isLow ? "caution" : "safe" };
+}
+
+export function isDriving({ kmh, fixAt }: VehicleState, now: number): boolean {
+  return Number(kmh) >= 5 && fixAt !== null && now - Date.parse(fixAt) < MINUTE_MS;
+}
+
+export function positionOf({ lat, lon }: { lat: number | null; lon: number | null }) {
+  return lat === null || lon === null ? null : { lat, lon };
+}

@@ -1,0 +1,32 @@
+import { useState } from "react";
+import { useCopy } from "@/composition/use-copy";
+import { ActionButton, TextBox, type TextBoxProps } from "@/design-system";
+import type { FieldSpec } from "./fields";
+
+type Props = Omit<TextBoxProps, "label"> & { spec: FieldSpec; isWrong: boolean };
+
+export function FormInput({ spec: { label, problem, hint, input }, isWrong, ...box }: Props) {
+  const { t } = useCopy();
+  const [revealed, setRevealed] = useState(false);
+  return (
+    <TextBox
+      label={t(label)}
+      hint={hint && t(hint)}
+      problem={isWrong ? t(problem) : undefined}
+      {...input}
+      {...box}
+      secureTextEntry={input.secureTextEntry && !revealed}
+      trailing={
+        input.secureTextEntry && (
+          <ActionButton
+            shape="square"
+            tone="plain"
+            icon={revealed ? "eye-off-outline" : "eye-outline"}
+            label={t(revealed ? "fields.conceal" : "fields.reveal")}
+            onPress={() => setRevealed(!revealed)}
+          />
+        )
+      }
+    />
+  );
+}

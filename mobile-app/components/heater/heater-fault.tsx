@@ -1,0 +1,27 @@
+import { eventTitle } from "@vanwarden/contract";
+import { useCopy } from "@/composition/use-copy";
+import { useEvents } from "@/composition/use-history";
+import { Notice } from "@/design-system";
+import { dotted } from "@/i18n/phrases";
+import { latestFault } from "./heater-view";
+
+export function HeaterFault({ vehicleId }: { vehicleId: string }) {
+  const { t, formats, language } = useCopy();
+  const fault = latestFault(
+    useEvents(vehicleId, { category: "heater" }).data?.pages[0]?.items ?? [],
+  );
+  if (!fault) return null;
+
+  const { event, advice, isOver } = fault;
+  return (
+    <Notice
+      tone={isOver ? "plain" : "caution"}
+      icon={isOver ? "history" : "fire-alert"}
+      title={eventTitle(event.code, language)}
+      detail={dotted(
+        formats.dayAndTime(event.occurredAt),
+        t(isOver ? "heater.startedSince" : advice),
+      )}
+    />
+  );
+}

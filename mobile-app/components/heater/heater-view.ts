@@ -1,0 +1,60 @@
+import type { VehicleEvent, VehicleState } from "@vanwarden/contract";
+import type { Copy, CopyKey } from "@/i18n/copy";
+import { doubtfulStatus, type Sighting } from "../dashboard/status-view";
+import type { Status } from "../shell/status-band";
+
+const ADVICE: Record<number, CopyKey> = {
+  520: "heater.advice.fuel",
+  521: "heater.advice.fuel",
+  522: "heater.advice.airflow",
+  523: "heater.advice.charge",
+  524: "heater.advice.charger",
+  525: "heater.advice.workshop",
+  526: "heater.advice.workshop",
+  527: "heater.advice.workshop",
+  528: "heater.advice.workshop",
+  529: "heater.advice.locked",
+  530: "heater.advice.workshop",
+  531: "heater.advice.gas",
+};
+
+/** A start, a full run or an unlocking shows that the fault before it is over. */
+const RECOVERY_CODES = [501, 503, 504, 505, 506];
+
+/** `events` are the heater's, newest first. */
+export function latestFault(events: VehicleEvent[]) {
+  const index = events.findIndex(({ code }) => code in ADVICE);
+  const event = events[index];
+  const advice = event && ADVICE[event.code];
+  if (!advice) return null;
+  return {
+    event,
+    advice,
+    isOver: events.slice(0, index).some(({ code }) => RECOVERY_CODES.includes(code)),
+  };
+}
+
+export function heatingLeftMs({ heaterEndsAt }: VehicleState, now: number): number | null {
+  return heaterEndsAt ? Math.max(0, Date.parse(heaterEndsAt) - now) : null;
+}
+
+function countdown(ms: number): string {
+  return new Date(ms).toISOString().slice(12, 19).replace(/^0:/, "");
+}
+
+export function heaterStatus(copy: Copy, sighting: Sighting, heaterName: string): Status {
+  const { t, formats } = copy;
+  const { state, doubt, now } = sighting;
+  if (!state || doubt)
+    return doubtfulStatus(copy, sighting, t(state?.heaterOn ? "heater.wasOn" : "heater.wasOff"));
+  if (!state.heaterOn)
+    return { tone: "plain", icon: "fire-off", title: t("common.off"), detail: heaterName };
+
+  const detail = state.heaterEndsAt
+    ? t("heater.left", {
+        left: countdown(heatingLeftMs(state, now) ?? 0),
+        time: formats.time(state.heaterEndsAt),
+      })
+    : heaterName;
+  return { tone: "caution", icon: "fire", title: t("heater.heating"), detail };
+}

@@ -1,0 +1,37 @@
+import { useAdapters } from "@/composition/adapters";
+import { useCopy } from "@/composition/use-copy";
+import { BlankState, Panel, useScheme } from "@/design-system";
+import type { MapScene } from "@/domain/ports/map-scene";
+
+/** With a `height` it lies still in a scrolling page. Without, it fills the screen and can be moved. */
+export function MapPanel({
+  height,
+  ...scene
+}: Omit<MapScene, "label" | "scheme" | "still"> & { height?: number }) {
+  const { t, formats } = useCopy();
+  const { MapView } = useAdapters();
+  const scheme = useScheme();
+  const [pin, ...others] = scene.pins;
+
+  return (
+    <Panel flush stale={!pin} style={height ? { minHeight: height } : { flex: 1 }}>
+      {!pin && (
+        <BlankState
+          icon="map-marker-off"
+          title={t("map.unavailable")}
+          detail={t("map.unavailableDetail")}
+        />
+      )}
+      {pin && !MapView && (
+        <BlankState
+          icon="map-marker"
+          title={others.length > 0 ? t("map.label") : formats.coordinates(pin)}
+          detail={t("map.noMaps")}
+        />
+      )}
+      {pin && MapView && (
+        <MapView label={t("map.label")} scheme={scheme} still={height !== undefined} {...scene} />
+      )}
+    </Panel>
+  );
+}

@@ -1,0 +1,43 @@
+import {
+  allowsNotifyLevel,
+  EVENT_CATEGORIES,
+  type EventCategory,
+  type NotifyLevel,
+  type NotifyMatrix,
+  notifyLevelSchema,
+} from "@vanwarden/contract";
+import { useCopy } from "@/composition/use-copy";
+import { ChoiceBar, Column, Group, Row, SIZE, Words } from "@/design-system";
+
+type Props = { levels: NotifyMatrix; onChange(category: EventCategory, level: NotifyLevel): void };
+
+export function NotifyMatrixGroup({ levels, onChange }: Props) {
+  const { t } = useCopy();
+  return (
+    <Group title={t("settings.notifications")}>
+      {EVENT_CATEGORIES.map((category) => (
+        <Row key={category} gap="hair">
+          <Words as="strong" grow>
+            {t(`events.categories.${category}`)}
+          </Words>
+          <Column style={{ flex: 2, maxWidth: SIZE.narrow }}>
+            <ChoiceBar
+              sunken
+              label={t(`events.categories.${category}`)}
+              value={levels[category]}
+              onChange={(level) => onChange(category, level)}
+              options={notifyLevelSchema.options.map((value) => ({
+                value,
+                label: t(`settings.levels.${value}`),
+                disabled: !allowsNotifyLevel(category, value),
+              }))}
+            />
+          </Column>
+        </Row>
+      ))}
+      <Words as="small" muted>
+        {t("settings.notificationsHint")}
+      </Words>
+    </Group>
+  );
+}

@@ -1,0 +1,72 @@
+import { SETTING_RANGES, type Settings, type UnitSettings } from "@vanwarden/contract";
+import { useEffect, useRef, useState } from "react";
+import type { ScrollView } from "react-native";
+import { useCopy } from "@/composition/use-copy";
+import { Group, type Quantity, Scroller, Words } from "@/design-system";
+import type { KnownVehicle } from "@/domain/fleet";
+import { useDoubt } from "../fleet/use-doubt";
+import { useLeaveGuard } from "../forms/leave-guard";
+import { NumberField } from "../forms/number-field";
+import { NotifyMatrixGroup } from "./notify-matrix";
+import { SaveBar } from "./save-bar";
+import { fromDraft } from "./settings-draft";
+import { useSettingsDraft } from "./use-settings-draft";
+import { VehicleGroup } from "./vehicle-group";
+
+type Props = { vehicle: KnownVehicle; settings: Settings; jumpTo?: { section?: "heater" } };
+
+export function SettingsEditor({ vehicle, settings, jumpTo }: Props) {
+  const { t, formats } = useCopy();
+  const { values, change, hasChanges, discard } = useSettingsDraft(settings);
+  const letLeave = useLeaveGuard(hasChanges, discard);
+  const doubt = useDoubt(vehicle.state);
+  const scroller = useRef<ScrollView>(null);
+  const [heaterY, setHeaterY] = useState(0);
+
+  useEffect(() => {
+    if (jumpTo?.section) scroller.current?.scrollTo({ y: heaterY });
+  }, [jumpTo, heaterY]);
+
+  const field = (name: keyof UnitSettings, show: (value: number) => Quantity) => (
+    <NumberField
+      label={t(`settings.${name}`)}
+      range={SETTING_RANGES[name]}
+      value={values[name]}
+      shown={show(values[name])}
+      onChange={(value) => change(name, value)}
+    />
+  );
+  const outOfTen = (value: number) => ({ value: formats.number(value), unit: "/ 10" });
+
+  return (
+    <>
+      <Scroller ref={scroller}>
+        <Group title={t("settings.sensors")}>
+          {field("shockSens", outOfTen)}
+          {field("tiltSens", outOfTen)}
+          <Words as="small" muted>
+            {t("settings.sensorsHint")}
+          </Words>
+        </Group>
+        {vehicle.heaterType !== "none" && (
+          <Group
+            title={t("heater.settings")}
+            onLayout={({ nativeEvent }) => setHeaterY(nativeEvent.layout.y)}
+          >
+            {field("heaterDefaultMin", formats.minutes)}
+            {field("heaterTargetC", formats.celsius)}
+            {field("heaterCutoffV", formats.volts)}
+          </Group>
+        )}
+        <NotifyMatrixGroup levels={values} onChange={change} />
+        <VehicleGroup vehicle={vehicle} onRemoved={letLeave} />
+      </Scroller>
+      <SaveBar
+        settings={settings}
+        draft={fromDraft(values)}
+        hasChanges={hasChanges}
+        unitIsOffline={doubt !== null && doubt !== "unconfirmed"}
+      />
+    </>
+  );
+}

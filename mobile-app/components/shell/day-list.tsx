@@ -1,0 +1,80 @@
+import { FlashList } from "@shopify/flash-list";
+import type { InfiniteData, UseInfiniteQueryResult } from "@tanstack/react-query";
+import { MINUTE_MS } from "@vanwarden/contract";
+import { type ReactElement, useMemo } from "react";
+import { StyleSheet, View } from "react-native";
+import { useNow } from "@/composition/use-clock";
+import { useCopy } from "@/composition/use-copy";
+import { useRefresh } from "@/composition/use-refresh";
+import { ActionButton, GAP, GroupHeading, SIZE, Spinner } from "@/design-system";
+import { startOfDay } from "@/domain/days";
+import { describeDay } from "@/i18n/phrases";
+import { NotLoaded } from "./not-loaded";
+
+type Props<Item> = {
+  query: UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>>;
+  timeOf(item: Item): string;
+  renderItem(item: Item): ReactElement;
+  whenEmpty: ReactElement;
+};
+
+/** An endless list of the past, under a heading for each day. */
+export function DayList<Item extends { id: string }>({
+  query,
+  timeOf,
+  renderItem,
+  whenEmpty,
+}: Props<Item>) {
+  const copy = useCopy();
+  const now = useNow(MINUTE_MS) - 1;
+  const pull = useRefresh();
+  const { data, error, hasNextPage, isFetchNextPageError, isFetchingNextPage } = query;
+  const loadMore = () => hasNextPage && !isFetchingNextPage && query.fetchNextPage();
+
+  const rows = useMemo(() => {
+    const items = data?.pages.flatMap((page) => page.items) ?? [];
+    const days = items.map((item) => startOfDay(Date.parse(timeOf(item))));
+    return items.flatMap((item, index) =>
+      days[index] === days[index - 1] ? [item] : [Number(days[index]), item],
+    );
+  }, [data, timeOf]);
+
+  if (!data) return <NotLoaded error={error} />;
+  if (rows.length === 0) return whenEmpty;
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={(row) => (typeof row === "number" ? String(row) : row.id)}
+      getItemType={(row) => typeof row}
+      renderItem={({ item: row }) => (
+        <View style={sheet.row}>
+          {typeof row === "number" ? (
+            <GroupHeading title={describeDay(copy, row, now)} />
+          ) : (
+            renderItem(row)
+          )}
+        </View>
+      )}
+      maintainVisibleContentPosition={{ autoscrollToTopThreshold: SIZE.target }}
+      showsVerticalScrollIndicator={false}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      onEndReached={loadMore}
+      onEndReachedThreshold={1}
+      ListFooterComponent={
+        <View style={sheet.footer}>
+          {isFetchNextPageError && (
+            <ActionButton tone="plain" label={copy.t("common.retry")} onPress={loadMore} />
+          )}
+          {hasNextPage && !isFetchNextPageError && <Spinner />}
+        </View>
+      }
+      {...pull}
+    />
+  );
+}
+
+const sheet = StyleSheet.create({
+  row: { paddingBottom: GAP.tight },
+  footer: { alignItems: "center", padding: GAP.near },
+});

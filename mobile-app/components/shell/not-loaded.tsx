@@ -1,0 +1,25 @@
+import { useConnection } from "@/composition/connection";
+import { useCopy } from "@/composition/use-copy";
+import { useRefresh } from "@/composition/use-refresh";
+import { BlankState } from "@/design-system";
+import { describeFailure } from "@/i18n/phrases";
+
+/** Stands where data would, while it loads or when there is none to fall back on. */
+export function NotLoaded({ error }: { error?: unknown }) {
+  const copy = useCopy();
+  const { t } = copy;
+  const connection = useConnection();
+  const { refreshing, onRefresh } = useRefresh();
+
+  if (!error && (connection === "live" || connection === "connecting")) {
+    return <BlankState icon="busy" title={t("common.loading")} />;
+  }
+  return (
+    <BlankState
+      icon="cloud-off-outline"
+      title={t("common.notLoaded")}
+      detail={error ? describeFailure(copy, error) : t("failures.unreachable")}
+      action={{ label: t("common.retry"), busy: refreshing, onPress: onRefresh }}
+    />
+  );
+}

@@ -1,0 +1,22 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { useNavigation } from "@react-navigation/native";
+import { type ReactNode, useContext } from "react";
+import { useCopy } from "@/composition/use-copy";
+import { Page, TitleBar, type TitleBarProps } from "@/design-system";
+
+export type ScreenProps = Omit<TitleBarProps, "back"> & { isRoot?: boolean; children: ReactNode };
+
+export function Screen({ isRoot, children, ...titles }: ScreenProps) {
+  const { t } = useCopy();
+  const navigation = useNavigation();
+  const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  return (
+    <Page aboveTabs={aboveTabs}>
+      <TitleBar
+        {...titles}
+        back={isRoot ? undefined : { label: t("common.back"), onPress: navigation.goBack }}
+      />
+      {children}
+    </Page>
+  );
+}

@@ -1,0 +1,55 @@
+import { type Connection, useConnection } from "@/composition/connection";
+import { useCopy } from "@/composition/use-copy";
+import { useFleetPart } from "@/composition/use-fleet";
+import { useRefresh } from "@/composition/use-refresh";
+import { Notice } from "@/design-system";
+import type { Fleet } from "@/domain/fleet";
+import { describeMoment } from "@/i18n/phrases";
+
+/** The query behind what a screen shows, besides the fleet. */
+export type DataSource = { isRefetchError: boolean; dataUpdatedAt: number };
+
+const selectHeardAt = ({ heardAt }: Fleet) => heardAt;
+
+function LastUpdated({
+  reason,
+  at,
+}: {
+  reason: Exclude<Connection, "live">;
+  at: number | undefined;
+}) {
+  const copy = useCopy();
+  const { t } = copy;
+  const fleetHeardAt = useFleetPart(selectHeardAt);
+  const { refreshing, onRefresh } = useRefresh();
+  const updatedAt = at || fleetHeardAt;
+  if (!updatedAt) return null;
+
+  const retry = {
+    label: t("common.retry"),
+    icon: "refresh",
+    shape: "square",
+    busy: refreshing,
+    onPress: onRefresh,
+  } as const;
+  return (
+    <Notice
+      tone={reason === "connecting" ? "quiet" : "caution"}
+      icon={reason === "connecting" ? "busy" : "cloud-off-outline"}
+      title={t(`connection.${reason}`)}
+      detail={t("connection.lastUpdated", { time: describeMoment(copy, updatedAt, Date.now()) })}
+      action={reason === "unreachable" ? retry : undefined}
+    />
+  );
+}
+
+export function StaleNotice({ source }: { source?: DataSource }) {
+  const connection = useConnection();
+  if (connection === "live" && !source?.isRefetchError) return null;
+  return (
+    <LastUpdated
+      reason={connection === "live" ? "unreachable" : connection}
+      at={source?.dataUpdatedAt}
+    />
+  );
+}

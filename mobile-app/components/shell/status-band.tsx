@@ -1,0 +1,61 @@
+import { StyleSheet } from "react-native";
+import {
+  Column,
+  GAP,
+  Glyph,
+  type GlyphName,
+  ICON,
+  Row,
+  Stripes,
+  Tappable,
+  type Tone,
+  useInks,
+  Words,
+} from "@/design-system";
+
+export type Status = {
+  tone: Tone;
+  icon: GlyphName;
+  title: string;
+  detail: string;
+  advice?: string;
+  stale?: boolean;
+};
+
+/** The headline of a screen, in the colour of what it says. A flush panel clips it. */
+export function StatusBand({
+  tone,
+  icon,
+  title,
+  detail,
+  advice,
+  stale,
+  onPress,
+}: Status & { onPress?(): void }) {
+  const { fill, on } = useInks().tones[stale ? "plain" : tone];
+  const band = (
+    <Column aria-live="polite" style={[sheet.band, { backgroundColor: fill }]}>
+      {stale && <Stripes />}
+      <Row>
+        <Glyph name={icon} size={ICON.large} color={on} />
+        <Column gap="hair" grow>
+          <Words as="display" color={on}>
+            {title}
+          </Words>
+          <Words as="mono" color={on}>
+            {detail}
+          </Words>
+        </Column>
+        {onPress && <Glyph name="chevron-right" color={on} />}
+      </Row>
+      {advice ? (
+        <Words as="strong" color={on}>
+          {advice}
+        </Words>
+      ) : null}
+    </Column>
+  );
+  return onPress ? <Tappable onPress={onPress}>{band}</Tappable> : band;
+}
+
+const sheet = StyleSheet.create({ band: { padding: GAP.apart } });

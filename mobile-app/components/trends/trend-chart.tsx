@@ -1,0 +1,61 @@
+import { DAY_MS, HOUR_MS, type TrendHour, type TrendMeasure } from "@vanwarden/contract";
+import { useMemo, useState } from "react";
+import { useCopy } from "@/composition/use-copy";
+import { BlankState, FigureTile, Row, Scroller, SIZE } from "@/design-system";
+import { inline } from "@/i18n/formats";
+import { dotted } from "@/i18n/phrases";
+import { ChartPanel } from "../shell/chart-panel";
+
+type Props = { measure: TrendMeasure; hours: TrendHour[]; fromMs: number; toMs: number };
+
+export function TrendChart({ measure, hours, fromMs, toMs }: Props) {
+  const { t, formats } = useCopy();
+  const [index, setIndex] = useState<number | null>(null);
+  const points = useMemo(
+    () =>
+      hours.flatMap(({ hour, [measure]: spread }) =>
+        spread ? { x: Date.parse(hour), y: spread.mean, low: spread.min, high: spread.max } : [],
+      ),
+    [hours, measure],
+  );
+  const [first] = points;
+  if (!first)
+    return (
+      <BlankState icon="chart-line" title={t("trends.empty")} detail={t("trends.emptyDetail")} />
+    );
+
+  const measured = measure === "batteryV" ? formats.volts : formats.celsius;
+  const chosen = index === null ? undefined : points[index];
+  return (
+    <Scroller>
+      <ChartPanel
+        label={t("trends.chart", { unit: measured(0).unit })}
+        readout={chosen && dotted(formats.dayAndTime(chosen.x), inline(measured(chosen.y)))}
+        height={SIZE.chart}
+        tone={measure === "batteryV" ? "safe" : "caution"}
+        points={points}
+        fromX={Math.min(fromMs, first.x)}
+        toX={toMs}
+        maxGap={HOUR_MS}
+        describeX={toMs - fromMs > DAY_MS ? formats.shortDay : formats.time}
+        describeY={formats.number}
+        chosen={index}
+        onChoose={setIndex}
+      />
+      <Row stretch>
+        <FigureTile
+          label={t("trends.min")}
+          {...measured(Math.min(...points.map(({ low }) => low)))}
+        />
+        <FigureTile
+          label={t("trends.mean")}
+          {...measured(points.reduce((sum, { y }) => sum + y, 0) / points.length)}
+        />
+        <FigureTile
+          label={t("trends.max")}
+          {...measured(Math.max(...points.map(({ high }) => high)))}
+        />
+      </Row>
+    </Scroller>
+  );
+}

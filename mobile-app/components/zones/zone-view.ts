@@ -1,0 +1,51 @@
+import type { Zone, ZoneKind, ZoneState } from "@vanwarden/contract";
+import type { GlyphName, Tone } from "@/design-system";
+import type { Copy } from "@/i18n/copy";
+import { en } from "@/i18n/en";
+import { dotted } from "@/i18n/phrases";
+
+const ICONS: Record<ZoneKind, GlyphName> = {
+  door_fl: "car-door",
+  door_fr: "car-door",
+  door_rl: "car-door",
+  door_rr: "car-door",
+  side_door: "door",
+  trunk: "bag-suitcase",
+  hood: "engine",
+  window: "window-closed-variant",
+  sunroof: "window-closed",
+  additional: "vector-square",
+};
+
+const TONES: Record<ZoneState, Tone> = {
+  closed: "safe",
+  open: "caution",
+  triggered: "alarm",
+  unknown: "quiet",
+};
+
+/** Shown beside the colour, which must never be the only signal. */
+const MARKS: Partial<Record<ZoneState, GlyphName>> = {
+  open: "lock-open-variant",
+  triggered: "exclamation-thick",
+  unknown: "help",
+};
+
+export function zoneLook({ kind, state, guarded }: Zone, stale = false) {
+  const isMuted = state === "closed" && (stale || !guarded);
+  return { icon: ICONS[kind], tone: isMuted ? "quiet" : TONES[state], mark: MARKS[state] };
+}
+
+/** The installer's label, unless it only names the kind, which we can say in the user's language. */
+export function zoneName({ t }: Copy, { kind, label }: Zone): string {
+  return label.trim() && label !== en.zones.kinds[kind] ? label : t(`zones.kinds.${kind}`);
+}
+
+export function zoneCondition({ t }: Copy, { state, guarded }: Zone): string {
+  return dotted(t(`zones.states.${state}`), !guarded && t("zones.unguarded"));
+}
+
+export function nameOfZoneId(copy: Copy, zones: Zone[], id: string | null): string | undefined {
+  const zone = zones.find((each) => each.id === id);
+  return zone && zoneName(copy, zone);
+}

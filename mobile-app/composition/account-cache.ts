@@ -1,0 +1,106 @@
+import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
+import { type InfiniteData, type Query, QueryClient } from "@tanstack/react-query";
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+} from "@tanstack/react-query-persist-client";
+import type { TextStore } from "@/domain/ports/text-store";
+import { failureCodeOf } from "@/domain/request-error";
+import { KEYS } from "./query-keys";
+
+// Raise it when the shape of cached data changes: the cache is then fetched anew.
+const CACHE_FORMAT = 1;
+const VEHICLE_QUERIES_KEPT = 30;
+const SHORTEST_SAVE_DELAY_MS = 500;
+// A large fleet is saved less often, so that saving takes about a thousandth of the time.
+const DELAY_PER_MS_SPENT = 1000;
+const LONGEST_SAVE_DELAY_MS = 60_000;
+
+export const RETRY_EVERY_MS = 4000;
+
+function createClient() {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        networkMode: "always",
+        retry: false,
+        gcTime: Number.POSITIVE_INFINITY,
+        refetchOnWindowFocus: false,
+        refetchInterval: ({ state }) =>
+          state.error !== null && failureCodeOf(state.error) !== "not_found" && RETRY_EVERY_MS,
+      },
+      // Otherwise a disarm pressed offline would be held, and sent when the network returns.
+      mutations: { networkMode: "always", retry: false },
+    },
+  });
+}
+
+function worthKeeping(client: QueryClient): Query[] {
+  const having = (queryKey: readonly string[]) =>
+    client
+      .getQueryCache()
+      .findAll({ queryKey, predicate: ({ state }) => state.data !== undefined });
+  const recent = having(KEYS.vehicles).sort(
+    (a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt,
+  );
+  return [...having(KEYS.fleet), ...having(KEYS.profile), ...recent.slice(0, VEHICLE_QUERIES_KEPT)];
+}
+
+function firstPageOnly(data: Partial<InfiniteData<unknown>>) {
+  return data.pages ? { pages: data.pages.slice(0, 1), pageParams: [""] } : data;
+}
+
+export type AccountCache = Awaited<ReturnType<typeof openAccountCache>>;
+
+/** One account's server data, restored from the last run and saved as it changes. */
+export async function openAccountCache(store: TextStore, userId: string) {
+  let erased = false;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let delayMs = SHORTEST_SAVE_DELAY_MS;
+
+  const queryClient = createClient();
+  const storage = {
+    ...store,
+    setItem: async (key: string, text: string) => erased || store.setItem(key, text),
+  };
+  const persister = createAsyncStoragePersister({ storage, key: "server-data", throttleTime: 0 });
+  const options = { queryClient, persister, buster: `${CACHE_FORMAT}/${userId}` };
+  // A cache that can't be read has been discarded by the time this fails.
+  await persistQueryClientRestore({ ...options, maxAge: Number.POSITIVE_INFINITY }).catch(() => {});
+
+  async function save() {
+    clearTimeout(timer);
+    timer = undefined;
+    const startedAt = Date.now();
+    const kept = worthKeeping(queryClient);
+    const dehydrateOptions = {
+      shouldDehydrateQuery: (query: Query) => kept.includes(query),
+      shouldDehydrateMutation: () => false,
+      serializeData: firstPageOnly,
+    };
+    // With no room on the phone, the app works on without a saved copy.
+    await persistQueryClientSave({ ...options, dehydrateOptions }).catch(() => {});
+    delayMs = Math.min(
+      LONGEST_SAVE_DELAY_MS,
+      SHORTEST_SAVE_DELAY_MS + (Date.now() - startedAt) * DELAY_PER_MS_SPENT,
+    );
+  }
+
+  const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
+    if (event.type === "removed" || (event.type === "updated" && event.action.type === "success")) {
+      timer ??= setTimeout(save, delayMs);
+    }
+  });
+
+  return {
+    queryClient,
+    save,
+    isErased: () => erased,
+    async erase() {
+      erased = true;
+      unsubscribe();
+      clearTimeout(timer);
+      await persister.removeClient();
+    },
+  };
+}

@@ -1,0 +1,40 @@
+import type { QueryClient } from "@tanstack/react-query";
+import type { Device } from "@vanwarden/contract";
+import { type ComponentType, createContext } from "react";
+import type { Backend } from "@/domain/ports/backend";
+import type { LiveFeed } from "@/domain/ports/live-feed";
+import type { MapScene } from "@/domain/ports/map-scene";
+import type {
+  Connectivity,
+  CrashReporter,
+  Haptics,
+  ShareSheet,
+  SystemLinks,
+} from "@/domain/ports/phone";
+import type { PushChannel } from "@/domain/ports/push-channel";
+import type { TextStore } from "@/domain/ports/text-store";
+import { useRequired } from "./required-context";
+
+/** Everything outside the app, handed in by its entry. */
+export type Adapters = {
+  platform: Device["platform"];
+  backend: Backend;
+  liveFeed: LiveFeed;
+  connectivity: Connectivity;
+  secrets: TextStore;
+  cache: TextStore;
+  preferences: TextStore;
+  push: PushChannel;
+  onPushTokenChange(listener: () => void): () => void;
+  /** Null in a build that can't draw maps. */
+  MapView: ComponentType<MapScene> | null;
+  systemLinks: SystemLinks;
+  shareSheet: ShareSheet;
+  haptics: Haptics;
+  reportCrash: CrashReporter;
+  CacheInspector?: ComponentType<{ client: QueryClient }>;
+};
+
+export const AdaptersContext = createContext<Adapters | null>(null);
+
+export const useAdapters = () => useRequired(AdaptersContext);

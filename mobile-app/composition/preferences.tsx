@@ -1,0 +1,79 @@
+import { LANGUAGES, type Language, languageOfTag } from "@vanwarden/contract";
+import { useCalendars, useLocales } from "expo-localization";
+import { StatusBar } from "expo-status-bar";
+import { createContext, type ReactNode, useEffect, useMemo, useState } from "react";
+import { I18nextProvider } from "react-i18next";
+import { useColorScheme } from "react-native";
+import { z } from "zod";
+import { SchemeContext, useTypefacesReady } from "@/design-system";
+import { createFormats, type Formats } from "@/i18n/formats";
+import { createTranslator } from "@/i18n/translator";
+import { useAdapters } from "./adapters";
+import { useRequired } from "./required-context";
+
+const STORAGE_KEY = "preferences";
+
+export const THEME_CHOICES = ["system", "light", "dark"] as const;
+export const LANGUAGE_CHOICES = ["system", ...LANGUAGES] as const;
+
+const choicesSchema = z.object({
+  theme: z.enum(THEME_CHOICES).catch("system"),
+  language: z.enum(LANGUAGE_CHOICES).catch("system"),
+});
+type Choices = z.infer<typeof choicesSchema>;
+const FOLLOW_THE_PHONE: Choices = { theme: "system", language: "system" };
+
+type Preferences = {
+  choices: Choices;
+  choose(change: Partial<Choices>): void;
+  language: Language;
+  formats: Formats;
+};
+
+const PreferencesContext = createContext<Preferences | null>(null);
+
+export const usePreferences = () => useRequired(PreferencesContext);
+
+/** Holds the app back until it can appear in its own theme, language and typefaces. */
+export function PreferencesGate({ children }: { children: ReactNode }) {
+  const store = useAdapters().preferences;
+  const [stored, setStored] = useState<Choices | null>(null);
+  const typefacesReady = useTypefacesReady();
+  const phoneScheme = useColorScheme() === "dark" ? "dark" : "light";
+  const [{ languageTag }] = useLocales();
+  const [{ uses24hourClock, timeZone }] = useCalendars();
+
+  useEffect(() => {
+    store
+      .getItem(STORAGE_KEY)
+      .then((text) => choicesSchema.parse(JSON.parse(text ?? "{}")))
+      .then(setStored, () => setStored(FOLLOW_THE_PHONE));
+  }, [store]);
+
+  const choices = stored ?? FOLLOW_THE_PHONE;
+  const scheme = choices.theme === "system" ? phoneScheme : choices.theme;
+  const language = choices.language === "system" ? languageOfTag(languageTag) : choices.language;
+  const translator = useMemo(() => createTranslator(language), [language]);
+  const preferences = useMemo(
+    (): Preferences => ({
+      choices,
+      language,
+      formats: createFormats(language, languageTag, uses24hourClock, timeZone ?? "UTC"),
+      choose(change) {
+        setStored({ ...choices, ...change });
+        void store.setItem(STORAGE_KEY, JSON.stringify({ ...choices, ...change }));
+      },
+    }),
+    [choices, language, languageTag, uses24hourClock, timeZone, store],
+  );
+
+  if (!stored || !typefacesReady) return null;
+  return (
+    <PreferencesContext value={preferences}>
+      <SchemeContext value={scheme}>
+        <StatusBar style={scheme === "dark" ? "light" : "dark"} />
+        <I18nextProvider i18n={translator}>{children}</I18nextProvider>
+      </SchemeContext>
+    </PreferencesContext>
+  );
+}

@@ -1,0 +1,12 @@
+export const KEYS = {
+  fleet: ["fleet"],
+  profile: ["profile"],
+  alerts: ["alerts"],
+  vehicles: ["vehicle"],
+  command: (id: string) => ["command", id],
+  /** Everything else about one vehicle starts with this, so that it all goes when the vehicle does. */
+  vehicle: (id: string) => ["vehicle", id],
+  settings: (id: string) => ["vehicle", id, "settings"],
+  events: (id: string) => ["vehicle", id, "events"],
+  event: (id: string, eventId: string) => ["vehicle", id, "event", eventId],
+} as const;

@@ -1,0 +1,80 @@
+import type { Session } from "@vanwarden/contract";
+import { createContext, type ReactNode, useEffect, useMemo, useState } from "react";
+import { createSignInVault, type SignIn } from "@/domain/sign-in-vault";
+import { type AccountCache, openAccountCache } from "./account-cache";
+import { useAdapters } from "./adapters";
+import { useRequired } from "./required-context";
+
+const REPORT_SIGN_OUTS_EVERY_MS = 15_000;
+
+/** `restored` tells a sign-in found at launch from one made just now. */
+export type Account = SignIn & { cache: AccountCache; restored: boolean };
+
+type SessionControl = {
+  account: Account | null;
+  /** The server ended the last sign-in, not the user. */
+  wasRevoked: boolean;
+  begin(session: Session): Promise<void>;
+  end(by: "user" | "server"): Promise<void>;
+};
+
+const SessionContext = createContext<SessionControl | null>(null);
+
+export const useSession = () => useRequired(SessionContext);
+
+export function SessionGate({ children }: { children: ReactNode }) {
+  const { secrets, backend, cache, connectivity, shareSheet } = useAdapters();
+  const vault = useMemo(() => createSignInVault(secrets, backend), [secrets, backend]);
+  const [account, setAccount] = useState<Account | null>();
+  const [wasRevoked, setWasRevoked] = useState(false);
+
+  useEffect(() => {
+    vault
+      .read()
+      .then(
+        async (signIn) =>
+          signIn && {
+            ...signIn,
+            restored: true,
+            cache: await openAccountCache(cache, signIn.userId),
+          },
+      )
+      .then(setAccount, () => setAccount(null));
+  }, [vault, cache]);
+
+  useEffect(() => {
+    const report = () => void vault.reportEnded();
+    const timer = setInterval(report, REPORT_SIGN_OUTS_EVERY_MS);
+    const unsubscribe = connectivity((online) => online && report());
+    report();
+    return () => {
+      clearInterval(timer);
+      unsubscribe();
+    };
+  }, [vault, connectivity]);
+
+  const control = useMemo(
+    (): SessionControl => ({
+      account: account ?? null,
+      wasRevoked,
+      async begin({ token, user }) {
+        const signIn = { token, userId: user.id };
+        await vault.keep(signIn);
+        setAccount({ ...signIn, restored: false, cache: await openAccountCache(cache, user.id) });
+      },
+      async end(by) {
+        // Deleting the account brings a 401 too, which may come first.
+        if (by === "user") setWasRevoked(false);
+        // Late 401s of a sign-in that has ended must not end the next one.
+        if (!account || account.cache.isErased()) return;
+        setWasRevoked(by === "server");
+        await Promise.allSettled([account.cache.erase(), vault.end(account), shareSheet.forget()]);
+        setAccount(null);
+        void vault.reportEnded();
+      },
+    }),
+    [account, wasRevoked, vault, cache, shareSheet],
+  );
+
+  return account === undefined ? null : <SessionContext value={control}>{children}</SessionContext>;
+}

@@ -1,0 +1,56 @@
+import { useQuery, useQueryClient } from "@tanstack/react-query";
+import { useEffect } from "react";
+import { useAdapters } from "./adapters";
+import { usePreferences } from "./preferences";
+import { KEYS } from "./query-keys";
+import { useServer } from "./use-server";
+
+/** Whether an alert gets to this phone while the app is closed, and if not, why. */
+export type AlertReach =
+  "reaches" | "checking" | "denied" | "no_token" | "no_relay" | "unregistered";
+
+export function useAlertReach(): AlertReach {
+  const { push, platform } = useAdapters();
+  const { language } = usePreferences();
+  const call = useServer();
+
+  // Both run again whenever the app resumes or reconnects.
+  const phone = useQuery({
+    queryKey: [...KEYS.alerts, "phone"],
+    queryFn: async () => ({
+      token: await push.register(),
+      permission: await push.permissionStatus(),
+    }),
+    refetchOnMount: false,
+  });
+  const token = phone.data?.token;
+  const server = useQuery({
+    queryKey: [...KEYS.alerts, "server", token, language],
+    queryFn: () => call("registerDevice", { body: { token: token ?? "", platform, language } }),
+    enabled: Boolean(token),
+    refetchOnMount: false,
+  });
+
+  if (phone.isPending) return "checking";
+  if (phone.data && phone.data.permission !== "granted") return "denied";
+  if (!token) return "no_token";
+  if (!server.data) return server.errorUpdateCount > 0 ? "unregistered" : "checking";
+  return server.data.delivers ? "reaches" : "no_relay";
+}
+
+export function usePushUpkeep(): void {
+  const { push, onPushTokenChange } = useAdapters();
+  const client = useQueryClient();
+  useEffect(
+    () => onPushTokenChange(() => client.invalidateQueries({ queryKey: KEYS.alerts })),
+    [onPushTokenChange, client],
+  );
+  // The push may have got through where the socket has silently died.
+  useEffect(
+    () =>
+      push.onReceive(() =>
+        client.refetchQueries({ queryKey: KEYS.fleet }, { cancelRefetch: false }),
+      ),
+    [push, client],
+  );
+}

@@ -1,0 +1,63 @@
+import { useMutation, useMutationState, useQueries, useQueryClient } from "@tanstack/react-query";
+import { type Command, type CommandRequest, isOpenCommand } from "@vanwarden/contract";
+import { heardCommand, heardState } from "@/domain/fleet";
+import { KEYS } from "./query-keys";
+import { useChangeFleet } from "./use-fleet";
+import { useServer } from "./use-server";
+
+const POLL_EVERY_MS = { sent: 2000, queued: 30_000 };
+
+/** Sends once and never again: `sending` is the request that is on its way to the server. */
+export function useCommandPost(id: string) {
+  const call = useServer();
+  const client = useQueryClient();
+  const changeFleet = useChangeFleet();
+  const mutationKey = ["send", id];
+
+  const { mutateAsync } = useMutation({
+    mutationKey,
+    // The key covers Android resending a request by itself.
+    mutationFn: (body: CommandRequest) =>
+      call("sendCommand", { id, body, idempotencyKey: `${Date.now()}-${Math.random()}` }),
+    onSuccess: (command) => changeFleet(heardCommand(command)),
+    // It may have arrived all the same, or been refused for something that this phone has missed.
+    onError: () => void client.invalidateQueries({ queryKey: KEYS.fleet }),
+  });
+  const [sending] = useMutationState({
+    filters: { mutationKey, status: "pending" },
+    select: ({ state }) => state.variables as CommandRequest,
+  });
+  return { post: mutateAsync, sending };
+}
+
+export function useCancelCommand() {
+  const call = useServer();
+  const changeFleet = useChangeFleet();
+  return async (id: string) => changeFleet(heardCommand(await call("cancelCommand", { id })));
+}
+
+/** Polls whether or not the socket looks connected, since a dead one can look so for a while. */
+export function useCommandPolling(commands: Command[]): void {
+  const call = useServer();
+  const changeFleet = useChangeFleet();
+
+  async function poll(id: string) {
+    const command = await call("readCommand", { id });
+    // Its effect must show no later than its end.
+    const state = isOpenCommand(command)
+      ? null
+      : await call("readState", { id: command.vehicleId });
+    if (state) changeFleet(heardState(state));
+    changeFleet(heardCommand(command));
+    return null;
+  }
+
+  useQueries({
+    queries: commands.filter(isOpenCommand).map(({ id, queued, dispatchedAt }) => ({
+      queryKey: KEYS.command(id),
+      queryFn: () => poll(id),
+      refetchInterval: POLL_EVERY_MS[queued && !dispatchedAt ? "queued" : "sent"],
+      gcTime: 0,
+    })),
+  });
+}

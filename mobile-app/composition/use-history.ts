@@ -1,0 +1,99 @@
+import {
+  type InfiniteData,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+} from "@tanstack/react-query";
+import {
+  DAY_MS,
+  type EventPage,
+  type EventQuery,
+  type TripFilter,
+  toInstant,
+} from "@vanwarden/contract";
+import { RETRY_EVERY_MS } from "./account-cache";
+import { useAdapters } from "./adapters";
+import { KEYS } from "./query-keys";
+import { useServer } from "./use-server";
+
+// Native maps slow down, and then crash, on much longer lines.
+const TRACK_POINTS = 1000;
+
+const PAGED = {
+  initialPageParam: "",
+  getNextPageParam: ({ nextCursor }: { nextCursor: string | null }) => nextCursor,
+};
+
+export function useEvents(id: string, filter: EventQuery) {
+  const call = useServer();
+  return useInfiniteQuery({
+    queryKey: [...KEYS.events(id), filter],
+    queryFn: ({ pageParam }) =>
+      call("listEvents", { id, query: { ...filter, cursor: pageParam || undefined } }),
+    ...PAGED,
+  });
+}
+
+export function useEvent(vehicleId: string, id: string) {
+  const call = useServer();
+  const client = useQueryClient();
+  return useQuery({
+    queryKey: KEYS.event(vehicleId, id),
+    queryFn: () => call("readEvent", { id }),
+    // An event never changes, and a list has it whole.
+    staleTime: "static",
+    initialData: () =>
+      client
+        .getQueriesData<InfiniteData<EventPage>>({ queryKey: KEYS.events(vehicleId) })
+        .flatMap(([, list]) => list?.pages.flatMap(({ items }) => items) ?? [])
+        .find((event) => event.id === id),
+  });
+}
+
+/** No message announces trips, so the list is asked for again while somebody is looking. */
+export function useTrips(id: string, filter: TripFilter, isWatched: boolean) {
+  const call = useServer();
+  return useInfiniteQuery({
+    queryKey: [...KEYS.vehicle(id), "trips", filter],
+    queryFn: ({ pageParam }) =>
+      call("listTrips", { id, query: { ...filter, cursor: pageParam || undefined } }),
+    ...PAGED,
+    enabled: isWatched,
+    refetchInterval: ({ state }) => RETRY_EVERY_MS * (state.data?.pages.length ?? 1),
+  });
+}
+
+export function useTrip(vehicleId: string, id: string) {
+  const call = useServer();
+  return useQuery({
+    queryKey: [...KEYS.vehicle(vehicleId), "trip", id],
+    queryFn: () => call("readTrip", { id, query: { maxPoints: TRACK_POINTS } }),
+    refetchInterval: ({ state }) =>
+      Boolean(state.error || state.data?.inProgress) && 2 * RETRY_EVERY_MS,
+  });
+}
+
+export function usePastPosition(id: string, atMs: number) {
+  const call = useServer();
+  return useQuery({
+    queryKey: [...KEYS.vehicle(id), "position", atMs],
+    queryFn: () => call("readPastPosition", { id, query: { at: toInstant(atMs) } }),
+  });
+}
+
+export function useTrends(id: string, days: number) {
+  const call = useServer();
+  const { backend } = useAdapters();
+  return useQuery({
+    queryKey: [...KEYS.vehicle(id), "trends", days],
+    async queryFn() {
+      const toMs = backend.now();
+      const fromMs = toMs - days * DAY_MS;
+      return {
+        fromMs,
+        toMs,
+        hours: await call("readTrends", { id, query: { from: toInstant(fromMs) } }),
+      };
+    },
+  });
+}

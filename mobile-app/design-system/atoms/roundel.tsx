@@ -1,0 +1,25 @@
+import { View } from "react-native";
+import { useInks } from "../theme";
+import { CORNER, ICON, type Tone } from "../tokens";
+import { Glyph, type GlyphName } from "./glyph";
+
+type Props = { icon: GlyphName; tone: Tone; size?: number };
+
+export function Roundel({ icon, tone, size = ICON.large }: Props) {
+  const { fill, on, ink } = useInks().tones[tone];
+  const isSolid = tone === "alarm" || tone === "strong";
+  return (
+    <View
+      style={{
+        width: size,
+        height: size,
+        borderRadius: CORNER.round,
+        backgroundColor: fill,
+        alignItems: "center",
+        justifyContent: "center",
+      }}
+    >
+      <Glyph name={icon} size={Math.round(size * 0.58)} color={isSolid ? on : ink} />
+    </View>
+  );
+}

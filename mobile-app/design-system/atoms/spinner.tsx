@@ -1,0 +1,26 @@
+import { useEffect } from "react";
+import Animated, {
+  cancelAnimation,
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from "react-native-reanimated";
+import { ICON } from "../tokens";
+import { Glyph } from "./glyph";
+
+export function Spinner({ size = ICON.regular, color }: { size?: number; color?: string }) {
+  const degrees = useSharedValue(0);
+  useEffect(() => {
+    degrees.set(withRepeat(withTiming(360, { duration: 900, easing: Easing.linear }), -1));
+    return () => cancelAnimation(degrees);
+  }, [degrees]);
+  const turning = useAnimatedStyle(() => ({ transform: [{ rotate: `${degrees.get()}deg` }] }));
+
+  return (
+    <Animated.View style={turning}>
+      <Glyph name="loading" size={size} color={color} />
+    </Animated.View>
+  );
+}

@@ -1,0 +1,143 @@
+import { useMemo, useState } from "react";
+import { View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import Svg, { Circle, G, Line, Path, Text } from "react-native-svg";
+import { useInks } from "../theme";
+import { OPACITY, type Tone, TYPE } from "../tokens";
+import {
+  type ChartPoint,
+  chartPaths,
+  linearScale,
+  nearestIndex,
+  roundTicks,
+} from "./chart-geometry";
+
+const MARGIN = { left: 38, right: 6, top: 8, bottom: 24 };
+const X_LABELS = [
+  { share: 0, anchor: "start" },
+  { share: 0.5, anchor: "middle" },
+  { share: 1, anchor: "end" },
+] as const;
+const SCREEN_READER_STEPS = 20;
+
+type Props = {
+  label: string;
+  height: number;
+  tone: Tone;
+  points: ChartPoint[];
+  fromX: number;
+  toX: number;
+  maxGap: number;
+  describeX(x: number): string;
+  describeY(y: number): string;
+  chosen: number | null;
+  onChoose(index: number): void;
+};
+
+export function LineChart({
+  label,
+  height,
+  tone,
+  points,
+  fromX,
+  toX,
+  maxGap,
+  describeX,
+  describeY,
+  chosen,
+  onChoose,
+}: Props) {
+  const { rule, muted, text, panel, tones } = useInks();
+  const [width, setWidth] = useState(0);
+  const [left, right, bottom] = [MARGIN.left, width - MARGIN.right, height - MARGIN.bottom];
+
+  const { ticks, x, y, line, band } = useMemo(() => {
+    const ticks = roundTicks(
+      Math.min(...points.map(({ low }) => low)),
+      Math.max(...points.map(({ high }) => high)),
+    );
+    const x = linearScale([fromX, toX], [left, right]);
+    const y = linearScale([Math.min(...ticks), Math.max(...ticks)], [bottom, MARGIN.top]);
+    return { ticks, x, y, ...chartPaths(points, maxGap, x, y) };
+  }, [points, fromX, toX, maxGap, left, right, bottom]);
+
+  const choose = (touch: { x: number }) =>
+    onChoose(nearestIndex(points, linearScale([left, right], [fromX, toX])(touch.x)));
+  const drag = Gesture.Pan().runOnJS(true).activeOffsetX([-4, 4]).onBegin(choose).onUpdate(choose);
+
+  function step(direction: number) {
+    const next = (chosen ?? 0) + direction * Math.ceil(points.length / SCREEN_READER_STEPS);
+    onChoose(Math.min(points.length - 1, Math.max(0, next)));
+  }
+
+  const marked = chosen === null ? undefined : points[chosen];
+  const lettering = {
+    fill: muted,
+    fontFamily: TYPE.mono.fontFamily,
+    fontSize: TYPE.label.fontSize,
+  };
+  return (
+    <GestureDetector gesture={drag} touchAction="pan-y">
+      <View
+        accessible
+        role="slider"
+        aria-label={label}
+        aria-valuemin={0}
+        aria-valuemax={points.length - 1}
+        aria-valuenow={chosen ?? 0}
+        accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
+        onAccessibilityAction={({ nativeEvent }) =>
+          step(nativeEvent.actionName === "increment" ? 1 : -1)
+        }
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        style={{ height }}
+      >
+        {width > 0 && (
+          <Svg width={width} height={height}>
+            {ticks.map((tick) => (
+              <G key={tick}>
+                <Line x1={left} x2={right} y1={y(tick)} y2={y(tick)} stroke={rule} />
+                <Text x={left - 6} y={y(tick) + 4} textAnchor="end" {...lettering}>
+                  {describeY(tick)}
+                </Text>
+              </G>
+            ))}
+            {X_LABELS.map(({ share, anchor }) => (
+              <Text
+                key={anchor}
+                x={left + (right - left) * share}
+                y={height - 4}
+                textAnchor={anchor}
+                {...lettering}
+              >
+                {describeX(fromX + (toX - fromX) * share)}
+              </Text>
+            ))}
+            <Path d={band} fill={tones[tone].ink} opacity={OPACITY.wash} />
+            <Path
+              d={line}
+              fill="none"
+              stroke={tones[tone].ink}
+              strokeWidth={2}
+              strokeLinejoin="round"
+              strokeLinecap="round"
+            />
+            {marked && (
+              <G>
+                <Line x1={x(marked.x)} x2={x(marked.x)} y1={MARGIN.top} y2={bottom} stroke={text} />
+                <Circle
+                  cx={x(marked.x)}
+                  cy={y(marked.y)}
+                  r={5}
+                  fill={text}
+                  stroke={panel}
+                  strokeWidth={2}
+                />
+              </G>
+            )}
+          </Svg>
+        )}
+      </View>
+    </GestureDetector>
+  );
+}

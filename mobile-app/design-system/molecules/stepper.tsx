@@ -1,0 +1,74 @@
+import Slider from "@react-native-community/slider";
+import { ActionButton } from "../atoms/action-button";
+import { Figure, type Quantity } from "../atoms/figure";
+import { Column, Row } from "../atoms/layout";
+import { Words } from "../atoms/words";
+import { useInks } from "../theme";
+import { SIZE } from "../tokens";
+
+export type StepperProps = {
+  label: string;
+  lessLabel: string;
+  moreLabel: string;
+  range: { min: number; max: number; step: number };
+  value: number;
+  shown: Quantity;
+  onChange(value: number): void;
+};
+
+/** A slider between − and + buttons, which serve keyboards, screen readers and exact values. */
+export function Stepper({
+  label,
+  lessLabel,
+  moreLabel,
+  range,
+  value,
+  shown,
+  onChange,
+}: StepperProps) {
+  const { text, outline } = useInks();
+  const { min, max, step } = range;
+  const change = (next: number) => onChange(Number((Math.round(next / step) * step).toFixed(3)));
+
+  return (
+    <Column gap="tight" role="group" aria-label={label}>
+      <Row accessible aria-live="polite">
+        <Words as="strong" grow>
+          {label}
+        </Words>
+        <Figure {...shown} />
+      </Row>
+      <Row>
+        <ActionButton
+          shape="square"
+          tone="quiet"
+          icon="minus"
+          label={lessLabel}
+          disabled={value <= min}
+          onPress={() => change(value - step)}
+        />
+        <Column grow aria-hidden>
+          <Slider
+            style={{ height: SIZE.target }}
+            minimumValue={min}
+            maximumValue={max}
+            step={step}
+            value={value}
+            onValueChange={change}
+            minimumTrackTintColor={text}
+            maximumTrackTintColor={outline}
+            thumbTintColor={text}
+          />
+        </Column>
+        <ActionButton
+          shape="square"
+          tone="quiet"
+          icon="plus"
+          label={moreLabel}
+          disabled={value >= max}
+          onPress={() => change(value + step)}
+        />
+      </Row>
+    </Column>
+  );
+}

@@ -1,0 +1,87 @@
+import {
+  additionalZonesOf,
+  type Command,
+  isOpenCommand,
+  type Vehicle,
+  type VehicleState,
+} from "@vanwarden/contract";
+
+/** `command` is the latest that this phone knows of, open or not, until its outcome is dismissed. */
+export type KnownVehicle = Omit<Vehicle, "openCommand"> & {
+  command: (Command & { dismissed?: true }) | null;
+};
+
+export type VehiclesById = Record<string, KnownVehicle>;
+
+/** `heardAt` is when the server last vouched for all of it. */
+export type Fleet = { vehicles: VehiclesById; heardAt: number };
+
+/** Edits a copy of the record. It replaces the vehicles that it changes, and leaves the rest as they are. */
+export type FleetChange = (vehicles: VehiclesById) => void;
+
+// Answers and socket messages overtake each other, so every merge keeps the newer of the two.
+
+function newerState(known: VehicleState | null | undefined, heard: VehicleState | null) {
+  return known && known.revision >= (heard?.revision ?? -1) ? known : heard;
+}
+
+function progressOf(command: Command): number {
+  if (!isOpenCommand(command)) return 3;
+  if (command.status === "delivered") return 2;
+  return command.dispatchedAt ? 1 : 0;
+}
+
+function newerCommand(known: KnownVehicle["command"] | undefined, heard: Command | null) {
+  if (!known || !heard) return known ?? heard;
+  const isNews =
+    known.id === heard.id ? progressOf(heard) > progressOf(known) : heard.sentAt >= known.sentAt;
+  return isNews ? heard : known;
+}
+
+function merge(known: KnownVehicle | undefined, { openCommand, ...heard }: Vehicle): KnownVehicle {
+  return {
+    ...heard,
+    state: newerState(known?.state, heard.state),
+    command: newerCommand(known?.command, openCommand),
+  };
+}
+
+export function mergeListing(known: VehiclesById, listing: Vehicle[]): VehiclesById {
+  return Object.fromEntries(
+    listing.map((vehicle) => [vehicle.id, merge(known[vehicle.id], vehicle)]),
+  );
+}
+
+function amend(id: string, fields: (known: KnownVehicle) => Partial<KnownVehicle>): FleetChange {
+  return (vehicles) => {
+    const known = vehicles[id];
+    if (known) vehicles[id] = { ...known, ...fields(known) };
+  };
+}
+
+export function heardVehicle(vehicle: Vehicle): FleetChange {
+  return (vehicles) => {
+    vehicles[vehicle.id] = merge(vehicles[vehicle.id], vehicle);
+  };
+}
+
+export function heardRemoval(id: string): FleetChange {
+  return (vehicles) => delete vehicles[id];
+}
+
+export function heardState(heard: VehicleState): FleetChange {
+  return amend(heard.vehicleId, (known) => {
+    const state = newerState(known.state, heard);
+    return { state, additionalZones: additionalZonesOf(state?.zones ?? []) };
+  });
+}
+
+export function heardCommand(heard: Command): FleetChange {
+  return amend(heard.vehicleId, (known) => ({ command: newerCommand(known.command, heard) }));
+}
+
+export function dismissedOutcome(vehicleId: string): FleetChange {
+  return amend(vehicleId, ({ command }) => ({
+    command: command && { ...command, dismissed: true },
+  }));
+}

@@ -1,0 +1,15 @@
+import type { Failure, FailureCode } from "@vanwarden/contract";
+
+/** Holds the server's answer and nothing of the request, whose token must never reach a cache or a log. */
+export class RequestError extends Error {
+  constructor(
+    readonly code: FailureCode | "unreachable",
+    readonly failure?: Failure,
+  ) {
+    super(`The request failed: ${code}`);
+  }
+}
+
+export function failureCodeOf(error: unknown): RequestError["code"] {
+  return error instanceof RequestError ? error.code : "internal";
+}

@@ -1,0 +1,36 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@vanwarden/contract";
+import { startOfDay } from "@/domain/days";
+import { failureCodeOf, RequestError } from "@/domain/request-error";
+import type { Copy } from "./copy";
+import { inline } from "./formats";
+
+export function dotted(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(" · ");
+}
+
+export function describeAge({ t }: Copy, at: string | undefined, now: number): string {
+  if (!at) return t("age.never");
+  const ageMs = now - Date.parse(at);
+  if (ageMs >= 2 * DAY_MS) return t("age.days", { n: Math.floor(ageMs / DAY_MS) });
+  if (ageMs >= HOUR_MS) return t("age.hours", { n: Math.floor(ageMs / HOUR_MS) });
+  return ageMs >= MINUTE_MS ? t("age.minutes", { n: Math.floor(ageMs / MINUTE_MS) }) : t("age.now");
+}
+
+/** The time alone would pass for today's. */
+export function describeMoment({ formats }: Copy, at: string | number, now: number): string {
+  return startOfDay(new Date(at).getTime()) === startOfDay(now)
+    ? formats.time(at)
+    : formats.dayAndTime(at);
+}
+
+export function describeDay({ t, formats }: Copy, at: number, now: number): string {
+  if (startOfDay(at) === startOfDay(now)) return t("common.today");
+  return startOfDay(at) === startOfDay(now, -1) ? t("common.yesterday") : formats.day(at);
+}
+
+export function describeFailure({ t, formats }: Copy, error: unknown): string {
+  const waitS = (error instanceof RequestError && error.failure?.retryAfterS) || 0;
+  return t(`failures.${failureCodeOf(error)}`, {
+    wait: inline(formats.duration(Math.ceil(waitS / 60) * MINUTE_MS)),
+  });
+}

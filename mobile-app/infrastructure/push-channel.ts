@@ -1,0 +1,112 @@
+import { PUSH_CHANNELS, type PushPayload, pushPayloadSchema } from "@vanwarden/contract";
+import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
+import type { PushChannel } from "@/domain/ports/push-channel";
+
+const TOKEN_WITHIN_MS = 15_000;
+
+type Loudness = keyof typeof PUSH_CHANNELS;
+
+const IMPORTANCE: Record<Loudness, Notifications.AndroidImportance> = {
+  urgent: Notifications.AndroidImportance.MAX,
+  routine: Notifications.AndroidImportance.DEFAULT,
+  silent: Notifications.AndroidImportance.LOW,
+};
+
+function withPayload(
+  { request }: Notifications.Notification,
+  listener: (payload: PushPayload) => void,
+) {
+  const { data } = pushPayloadSchema.safeParse(request.content.data);
+  if (data) listener(data);
+}
+
+/** Null in a build without push keys. iOS would otherwise wait for ever while it is offline. */
+async function fetchToken(): Promise<string | null> {
+  const givingUp = new Promise<null>((resolve) => setTimeout(() => resolve(null), TOKEN_WITHIN_MS));
+  const token = await Promise.race([Notifications.getDevicePushTokenAsync(), givingUp]).catch(
+    () => null,
+  );
+  return token && String(token.data);
+}
+
+export function createPushChannel(channelNames: Record<Loudness, string>): PushChannel {
+  let hasAsked = false;
+
+  Notifications.setNotificationHandler({
+    async handleNotification({ request }) {
+      // Android's channel decides for itself, and showing no sound there would hide an alarm's banner.
+      const isLoud = Platform.OS === "android" || Boolean(request.content.sound);
+      return {
+        shouldShowBanner: isLoud,
+        shouldShowList: true,
+        shouldPlaySound: isLoud,
+        shouldSetBadge: false,
+      };
+    },
+  });
+
+  return {
+    async register() {
+      for (const loudness of Platform.OS === "android"
+        ? (Object.keys(IMPORTANCE) as Loudness[])
+        : []) {
+        await Notifications.setNotificationChannelAsync(PUSH_CHANNELS[loudness], {
+          name: channelNames[loudness],
+          importance: IMPORTANCE[loudness],
+          enableVibrate: loudness !== "silent",
+        });
+      }
+      const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+      // Android's prompt counts as leaving the app, and coming back registers again.
+      if (!granted && canAskAgain && !hasAsked) {
+        hasAsked = true;
+        await Notifications.requestPermissionsAsync();
+      }
+      // Also when denied: alerts then work from the moment they are allowed in the system's settings.
+      return fetchToken();
+    },
+
+    async permissionStatus() {
+      const { status } = await Notifications.getPermissionsAsync();
+      const alarms =
+        Platform.OS === "android"
+          ? await Notifications.getNotificationChannelAsync(PUSH_CHANNELS.urgent)
+          : null;
+      return alarms?.importance === Notifications.AndroidImportance.NONE ? "denied" : status;
+    },
+
+    onReceive(listener) {
+      const subscription = Notifications.addNotificationReceivedListener((notification) =>
+        withPayload(notification, listener),
+      );
+      return () => subscription.remove();
+    },
+
+    onOpen(listener) {
+      let openedId: string | undefined;
+      // The tap that started the app can come both ways.
+      function open(response: Notifications.NotificationResponse | null) {
+        if (!response) return;
+        Notifications.clearLastNotificationResponse();
+        withPayload(response.notification, (payload) => {
+          if (payload.eventId !== openedId) listener(payload);
+          openedId = payload.eventId;
+        });
+      }
+      const subscription = Notifications.addNotificationResponseReceivedListener(open);
+      open(Notifications.getLastNotificationResponse());
+      return () => subscription.remove();
+    },
+  };
+}
+
+export function onPushTokenChange(listener: () => void): () => void {
+  let known: unknown;
+  // Fetching the token fires this too, so only a different one counts.
+  const subscription = Notifications.addPushTokenListener(({ data }) => {
+    if (data !== known) listener();
+    known = data;
+  });
+  return () => subscription.remove();
+}

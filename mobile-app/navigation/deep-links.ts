@@ -1,0 +1,34 @@
+import type { LinkingOptions } from "@react-navigation/native";
+import type { RootRoutes } from "@/screens/routes";
+
+export const DEEP_LINKS: LinkingOptions<RootRoutes> = {
+  prefixes: ["vanwarden://"],
+  config: {
+    initialRouteName: "Home",
+    screens: {
+      Home: { screens: { Vehicles: "", Account: "account" } },
+      AddVehicle: "add-vehicle",
+      EditProfile: "account/profile",
+      ChangePassword: "account/password",
+      DeleteAccount: "account/delete",
+      Vehicle: {
+        path: "vehicles/:vehicleId",
+        screens: {
+          Dashboard: "",
+          Map: "map",
+          Events: "events",
+          Trips: "trips",
+          Settings: "settings",
+        },
+      },
+      RenameVehicle: "vehicles/:vehicleId/rename",
+      Heater: "vehicles/:vehicleId/heater",
+      Gas: "vehicles/:vehicleId/gas",
+      Zones: "vehicles/:vehicleId/zones",
+      Trend: "vehicles/:vehicleId/trends/:measure(batteryV|engineTempC|interiorTempC|outsideTempC)",
+      EventDetail: "vehicles/:vehicleId/events/:eventId",
+      TripDetail: "vehicles/:vehicleId/trips/:tripId",
+      PositionLookup: "vehicles/:vehicleId/position",
+    },
+  },
+};

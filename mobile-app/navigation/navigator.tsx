@@ -1,0 +1,64 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from "@react-navigation/native";
+import type { PushPayload } from "@vanwarden/contract";
+import { useEffect, useMemo, useState } from "react";
+import { useCopy } from "@/composition/use-copy";
+import { SCHEMES, useScheme } from "@/design-system";
+import type { RootRoutes } from "@/screens/routes";
+import { DEEP_LINKS } from "./deep-links";
+import { SignedInStack, SignedOutStack } from "./stacks";
+
+const AT_HOME = { routes: [{ name: "Home" }] };
+
+type Props = {
+  isSignedIn: boolean;
+  /** False after a sign-in or a crash, when the link that the app was opened with is stale. */
+  followsLaunchLink: boolean;
+  tappedPush: PushPayload | null;
+  onPushOpened(): void;
+};
+
+export function Navigator({ isSignedIn, followsLaunchLink, tappedPush, onPushOpened }: Props) {
+  const { t } = useCopy();
+  const scheme = useScheme();
+  const navigation = useNavigationContainerRef<RootRoutes>();
+  const [isReady, setReady] = useState(false);
+
+  const theme = useMemo(() => {
+    const { page, text, rule } = SCHEMES[scheme];
+    const colors = {
+      ...DefaultTheme.colors,
+      primary: text,
+      text,
+      background: page,
+      card: page,
+      border: rule,
+    };
+    return { ...DefaultTheme, dark: scheme === "dark", colors };
+  }, [scheme]);
+
+  useEffect(() => {
+    if (!isSignedIn || !isReady || !tappedPush) return;
+    navigation.navigate("EventDetail", {
+      vehicleId: tappedPush.vehicleId,
+      eventId: tappedPush.eventId,
+    });
+    onPushOpened();
+  }, [isSignedIn, isReady, tappedPush, navigation, onPushOpened]);
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={theme}
+      linking={isSignedIn ? DEEP_LINKS : undefined}
+      initialState={isSignedIn && !followsLaunchLink ? AT_HOME : undefined}
+      documentTitle={{ formatter: () => t("signIn.brand") }}
+      onReady={() => setReady(true)}
+    >
+      {isSignedIn ? <SignedInStack /> : <SignedOutStack />}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,50 @@
+import type { PushPayload } from "@vanwarden/contract";
+import { useEffect, useState } from "react";
+import { AccountScope } from "@/components/account/account-scope";
+import { CrashBoundary } from "@/components/shell/crash-boundary";
+import { useAdapters } from "@/composition/adapters";
+import { useSession } from "@/composition/session";
+import { useCopy } from "@/composition/use-copy";
+import { FlashHost, QuestionHost } from "@/design-system";
+import { Navigator } from "./navigator";
+
+export function Root() {
+  const { t } = useCopy();
+  const { push, reportCrash } = useAdapters();
+  const { account } = useSession();
+  // Held here, above sign-in, so that a tap is not lost while there is nowhere to go yet.
+  const [tappedPush, setTappedPush] = useState<PushPayload | null>(null);
+  useEffect(() => push.onOpen(setTappedPush), [push]);
+
+  function renderScreens(hasCrashed: boolean) {
+    const screens = (
+      <QuestionHost cancelLabel={t("common.cancel")}>
+        <Navigator
+          isSignedIn={account !== null}
+          followsLaunchLink={Boolean(account?.restored) && !hasCrashed}
+          tappedPush={tappedPush}
+          onPushOpened={() => setTappedPush(null)}
+        />
+      </QuestionHost>
+    );
+    return account ? (
+      <AccountScope key={account.token} account={account}>
+        {screens}
+      </AccountScope>
+    ) : (
+      screens
+    );
+  }
+
+  function recover(error: unknown) {
+    reportCrash(error);
+    // Cached data may be what crashed it, and would again.
+    account?.cache.queryClient.clear();
+  }
+
+  return (
+    <FlashHost>
+      <CrashBoundary report={recover}>{renderScreens}</CrashBoundary>
+    </FlashHost>
+  );
+}

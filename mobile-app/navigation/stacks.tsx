@@ -1,0 +1,56 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { AddVehicleScreen } from "@/screens/add-vehicle-screen";
+import { ChangePasswordScreen } from "@/screens/change-password-screen";
+import { CreateAccountScreen } from "@/screens/create-account-screen";
+import { DeleteAccountScreen } from "@/screens/delete-account-screen";
+import { EditProfileScreen } from "@/screens/edit-profile-screen";
+import { EventDetailScreen } from "@/screens/event-detail-screen";
+import { GasScreen } from "@/screens/gas-screen";
+import { HeatingScreen } from "@/screens/heating-screen";
+import { PositionLookupScreen } from "@/screens/position-lookup-screen";
+import { RenameVehicleScreen } from "@/screens/rename-vehicle-screen";
+import type { RootRoutes } from "@/screens/routes";
+import { SignInScreen } from "@/screens/sign-in-screen";
+import { TrendScreen } from "@/screens/trend-screen";
+import { TripDetailScreen } from "@/screens/trip-detail-screen";
+import { ZonesScreen } from "@/screens/zones-screen";
+import { HomeTabs } from "./home-tabs";
+import { VehicleTabs } from "./vehicle-tabs";
+
+const Stack = createNativeStackNavigator<RootRoutes>();
+
+const OWN_TITLE_BARS = { headerShown: false };
+
+export function SignedOutStack() {
+  return (
+    <Stack.Navigator screenOptions={OWN_TITLE_BARS}>
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen name="CreateAccount" component={CreateAccountScreen} />
+    </Stack.Navigator>
+  );
+}
+
+export function SignedInStack() {
+  return (
+    <Stack.Navigator screenOptions={OWN_TITLE_BARS}>
+      <Stack.Screen name="Home" component={HomeTabs} />
+      <Stack.Screen
+        name="Vehicle"
+        component={VehicleTabs}
+        getId={({ params }) => params.vehicleId}
+      />
+      <Stack.Screen name="AddVehicle" component={AddVehicleScreen} />
+      <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+      <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+      <Stack.Screen name="RenameVehicle" component={RenameVehicleScreen} />
+      <Stack.Screen name="Heater" component={HeatingScreen} />
+      <Stack.Screen name="Gas" component={GasScreen} />
+      <Stack.Screen name="Zones" component={ZonesScreen} />
+      <Stack.Screen name="Trend" component={TrendScreen} />
+      <Stack.Screen name="EventDetail" component={EventDetailScreen} />
+      <Stack.Screen name="TripDetail" component={TripDetailScreen} />
+      <Stack.Screen name="PositionLookup" component={PositionLookupScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,34 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
+import { newVehicleSchema } from "@vanwarden/contract";
+import { FIELDS } from "@/components/forms/fields";
+import { FormScreen } from "@/components/forms/form-screen";
+import { TextForm } from "@/components/forms/text-form";
+import { useCopy } from "@/composition/use-copy";
+import { useChangeFleet } from "@/composition/use-fleet";
+import { useServer } from "@/composition/use-server";
+import { heardVehicle } from "@/domain/fleet";
+
+export function AddVehicleScreen() {
+  const { t } = useCopy();
+  const navigation = useNavigation();
+  const call = useServer();
+  const changeFleet = useChangeFleet();
+  const { unitSerial, pin, name, plate } = FIELDS;
+  return (
+    <FormScreen title={t("fleet.add")} intro={t("fleet.addIntro")}>
+      <TextForm
+        schema={newVehicleSchema}
+        fields={{ unitSerial, pin, name, plate }}
+        submit={{ label: t("fleet.add") }}
+        refusals={{ not_found: "fleet.unitNotFound" }}
+        onSubmit={(body) => call("addVehicle", { body })}
+        onDone={(vehicle) => {
+          changeFleet(heardVehicle(vehicle));
+          navigation.dispatch(
+            StackActions.replace("Vehicle", { vehicleId: vehicle.id, screen: "Dashboard" }),
+          );
+        }}
+      />
+    </FormScreen>
+  );
+}

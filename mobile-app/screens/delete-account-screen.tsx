@@ -1,0 +1,29 @@
+import { accountDeletionSchema } from "@vanwarden/contract";
+import { FIELDS } from "@/components/forms/fields";
+import { FormScreen } from "@/components/forms/form-screen";
+import { TextForm } from "@/components/forms/text-form";
+import { useSession } from "@/composition/session";
+import { useCopy } from "@/composition/use-copy";
+import { useServer } from "@/composition/use-server";
+import { useFlash } from "@/design-system";
+
+export function DeleteAccountScreen() {
+  const { t } = useCopy();
+  const call = useServer();
+  const flash = useFlash();
+  const { end } = useSession();
+  return (
+    <FormScreen title={t("account.delete")} intro={t("account.deleteIntro")}>
+      <TextForm
+        schema={accountDeletionSchema}
+        fields={{ password: FIELDS.password }}
+        submit={{ label: t("account.deleteConfirm") }}
+        onSubmit={(body) => call("deleteAccount", { body })}
+        onDone={() => {
+          flash({ text: t("account.deleted") });
+          void end("user");
+        }}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,69 @@
+import { EVENT_CATEGORIES, type VehicleEvent } from "@vanwarden/contract";
+import { useState } from "react";
+import { DayRangeFilter } from "@/components/dates/day-range-filter";
+import { EventRow } from "@/components/events/event-row";
+import { DayList } from "@/components/shell/day-list";
+import { VehicleScreen } from "@/components/shell/vehicle-screen";
+import { useCopy } from "@/composition/use-copy";
+import { useEvents } from "@/composition/use-history";
+import { BlankState, ChoiceBar, Row } from "@/design-system";
+import { type DayRange, toTimeRange } from "@/domain/days";
+import type { OfVehicle } from "./routes";
+
+const CATEGORIES = ["all", ...EVENT_CATEGORIES] as const;
+
+type Filter = { category: (typeof CATEGORIES)[number]; days: DayRange | null };
+const EVERYTHING: Filter = { category: "all", days: null };
+
+const timeOf = (event: VehicleEvent) => event.occurredAt;
+
+export function EventsScreen({ vehicleId }: OfVehicle) {
+  const { t } = useCopy();
+  const [{ category, days }, setFilter] = useState(EVERYTHING);
+  const query = { category: category === "all" ? undefined : category, ...toTimeRange(days) };
+  const events = useEvents(vehicleId, query);
+
+  const whenEmpty =
+    query.category || days ? (
+      <BlankState
+        icon="filter-variant"
+        title={t("events.noMatch")}
+        action={{
+          label: t("common.clearFilters"),
+          tone: "plain",
+          onPress: () => setFilter(EVERYTHING),
+        }}
+      />
+    ) : (
+      <BlankState icon="history" title={t("events.empty")} detail={t("events.emptyDetail")} />
+    );
+
+  return (
+    <VehicleScreen vehicleId={vehicleId} source={events}>
+      {() => (
+        <>
+          <ChoiceBar
+            scrolls
+            label={t("events.category")}
+            value={category}
+            onChange={(chosen) => setFilter({ category: chosen, days })}
+            options={CATEGORIES.map((value) => ({ value, label: t(`events.categories.${value}`) }))}
+          />
+          <Row>
+            <DayRangeFilter
+              value={days}
+              onChange={(chosen) => setFilter({ category, days: chosen })}
+            />
+          </Row>
+          <DayList
+            key={JSON.stringify(query)}
+            query={events}
+            timeOf={timeOf}
+            renderItem={(event) => <EventRow event={event} />}
+            whenEmpty={whenEmpty}
+          />
+        </>
+      )}
+    </VehicleScreen>
+  );
+}

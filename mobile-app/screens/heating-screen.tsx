@@ -1,0 +1,30 @@
+import { useNavigation } from "@react-navigation/native";
+import { HeaterControls } from "@/components/heater/heater-controls";
+import { VehicleScreen } from "@/components/shell/vehicle-screen";
+import { useCopy } from "@/composition/use-copy";
+import { BlankState } from "@/design-system";
+import type { RouteProps } from "./routes";
+
+export function HeatingScreen({ route }: RouteProps<"Heater">) {
+  const { t } = useCopy();
+  const navigation = useNavigation();
+  const { vehicleId } = route.params;
+  const openSettings = () =>
+    navigation.navigate(
+      "Vehicle",
+      { vehicleId, screen: "Settings", params: { section: "heater" } },
+      { pop: true },
+    );
+
+  return (
+    <VehicleScreen vehicleId={vehicleId} title={t("heater.title")}>
+      {(vehicle) =>
+        vehicle.heaterType === "none" ? (
+          <BlankState icon="fire-off" title={t("heater.types.none")} />
+        ) : (
+          <HeaterControls vehicle={vehicle} onSettings={openSettings} />
+        )
+      }
+    </VehicleScreen>
+  );
+}

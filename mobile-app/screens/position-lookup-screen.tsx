@@ -1,0 +1,26 @@
+import { useState } from "react";
+import { VehicleScreen } from "@/components/shell/vehicle-screen";
+import { MomentForm } from "@/components/trips/moment-form";
+import { PastPosition } from "@/components/trips/past-position";
+import { useCopy } from "@/composition/use-copy";
+import { FormScroller, Words } from "@/design-system";
+import type { RouteProps } from "./routes";
+
+export function PositionLookupScreen({ route }: RouteProps<"PositionLookup">) {
+  const { t, formats } = useCopy();
+  const { vehicleId } = route.params;
+  const [moments, setMoments] = useState<number[]>([]);
+  return (
+    <VehicleScreen vehicleId={vehicleId} title={t("lookup.title")}>
+      {() => (
+        <FormScroller>
+          <Words muted>{t("lookup.intro", { zone: formats.timeZone.replaceAll("_", " ") })}</Words>
+          <MomentForm onLookUp={setMoments} />
+          {moments.map((at) => (
+            <PastPosition key={at} vehicleId={vehicleId} at={at} />
+          ))}
+        </FormScroller>
+      )}
+    </VehicleScreen>
+  );
+}

@@ -1,0 +1,33 @@
+import { useNavigation } from "@react-navigation/native";
+import { vehicleChangeSchema } from "@vanwarden/contract";
+import { FIELDS } from "@/components/forms/fields";
+import { FormScreen } from "@/components/forms/form-screen";
+import { TextForm } from "@/components/forms/text-form";
+import { useCopy } from "@/composition/use-copy";
+import { useChangeFleet, useVehicle } from "@/composition/use-fleet";
+import { useServer } from "@/composition/use-server";
+import { heardVehicle } from "@/domain/fleet";
+import type { RouteProps } from "./routes";
+
+export function RenameVehicleScreen({ route }: RouteProps<"RenameVehicle">) {
+  const { t } = useCopy();
+  const navigation = useNavigation();
+  const call = useServer();
+  const changeFleet = useChangeFleet();
+  const id = route.params.vehicleId;
+  const { name, plate } = useVehicle(id) ?? {};
+  return (
+    <FormScreen title={t("settings.rename")}>
+      <TextForm
+        schema={vehicleChangeSchema}
+        fields={{ name: FIELDS.name, plate: FIELDS.plate }}
+        initial={{ name, plate }}
+        submit={{ label: t("common.save") }}
+        onSubmit={async (body) =>
+          changeFleet(heardVehicle(await call("changeVehicle", { id, body })))
+        }
+        onDone={() => navigation.goBack()}
+      />
+    </FormScreen>
+  );
+}

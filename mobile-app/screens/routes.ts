@@ -1,0 +1,44 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { TrendMeasure } from "@vanwarden/contract";
+
+export type OfVehicle = { vehicleId: string };
+
+export type HomeTabRoutes = {
+  Vehicles: undefined;
+  Account: undefined;
+};
+
+export type VehicleTabRoutes = {
+  Dashboard: undefined;
+  Map: undefined;
+  Events: undefined;
+  Trips: undefined;
+  Settings: { section?: "heater" } | undefined;
+};
+
+export type RootRoutes = {
+  SignIn: undefined;
+  CreateAccount: undefined;
+  Home: NavigatorScreenParams<HomeTabRoutes> | undefined;
+  AddVehicle: undefined;
+  EditProfile: undefined;
+  ChangePassword: undefined;
+  DeleteAccount: undefined;
+  Vehicle: OfVehicle & NavigatorScreenParams<VehicleTabRoutes>;
+  RenameVehicle: OfVehicle;
+  Heater: OfVehicle;
+  Gas: OfVehicle;
+  Zones: OfVehicle;
+  Trend: OfVehicle & { measure: TrendMeasure };
+  EventDetail: OfVehicle & { eventId: string };
+  TripDetail: OfVehicle & { tripId: string; at?: string };
+  PositionLookup: OfVehicle;
+};
+
+export type RouteProps<Name extends keyof RootRoutes> = { route: { params: RootRoutes[Name] } };
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootRoutes {}
+  }
+}

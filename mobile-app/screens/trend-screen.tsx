@@ -1,0 +1,40 @@
+import { useState } from "react";
+import { NotLoaded } from "@/components/shell/not-loaded";
+import { VehicleScreen } from "@/components/shell/vehicle-screen";
+import { TrendChart } from "@/components/trends/trend-chart";
+import { useCopy } from "@/composition/use-copy";
+import { useTrends } from "@/composition/use-history";
+import { ChoiceBar } from "@/design-system";
+import type { RouteProps } from "./routes";
+
+const PERIODS_IN_DAYS = ["1", "7", "30"] as const;
+
+export function TrendScreen({ route }: RouteProps<"Trend">) {
+  const { t } = useCopy();
+  const { vehicleId, measure } = route.params;
+  const [days, setDays] = useState<(typeof PERIODS_IN_DAYS)[number]>("1");
+  const trends = useTrends(vehicleId, Number(days));
+  const { data, error } = trends;
+  return (
+    <VehicleScreen vehicleId={vehicleId} title={t(`sensors.${measure}`)} source={trends}>
+      {() => (
+        <>
+          <ChoiceBar
+            label={t("trends.period")}
+            value={days}
+            onChange={setDays}
+            options={PERIODS_IN_DAYS.map((value) => ({
+              value,
+              label: t(`trends.periods.${value}`),
+            }))}
+          />
+          {data ? (
+            <TrendChart key={days} measure={measure} {...data} />
+          ) : (
+            <NotLoaded error={error} />
+          )}
+        </>
+      )}
+    </VehicleScreen>
+  );
+}

@@ -1,0 +1,40 @@
+import { NotLoaded } from "@/components/shell/not-loaded";
+import { VehicleScreen } from "@/components/shell/vehicle-screen";
+import { ExportButton } from "@/components/trips/export-button";
+import { TripDetail } from "@/components/trips/trip-detail";
+import { tripTimes, tripTitle } from "@/components/trips/trip-view";
+import { useCopy } from "@/composition/use-copy";
+import { useExport } from "@/composition/use-export";
+import { useTrip } from "@/composition/use-history";
+import { dotted } from "@/i18n/phrases";
+import type { RouteProps } from "./routes";
+
+export function TripDetailScreen({ route }: RouteProps<"TripDetail">) {
+  const copy = useCopy();
+  const { t, formats } = copy;
+  const { vehicleId, tripId, at } = route.params;
+  const query = useTrip(vehicleId, tripId);
+  const { data: trip, error } = query;
+  const share = useExport();
+
+  return (
+    <VehicleScreen
+      vehicleId={vehicleId}
+      source={query}
+      title={trip ? tripTitle(copy, trip) : t("trips.trip")}
+      subtitle={trip && dotted(formats.shortDay(trip.startAt), tripTimes(copy, trip))}
+      trailing={({ name }) =>
+        trip && (
+          <ExportButton
+            label={t("trips.exportGpx")}
+            onExport={() =>
+              share("exportTrack", { id: tripId }, `${name} ${formats.dayAndTime(trip.startAt)}`)
+            }
+          />
+        )
+      }
+    >
+      {() => (trip ? <TripDetail key={tripId} trip={trip} at={at} /> : <NotLoaded error={error} />)}
+    </VehicleScreen>
+  );
+}

@@ -1,0 +1,71 @@
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import type { TripSummary } from "@vanwarden/contract";
+import { DayList } from "@/components/shell/day-list";
+import { VehicleScreen } from "@/components/shell/vehicle-screen";
+import { ExportButton } from "@/components/trips/export-button";
+import { TripFilters } from "@/components/trips/trip-filters";
+import { TripRow } from "@/components/trips/trip-row";
+import { useTripFilter } from "@/components/trips/use-trip-filter";
+import { useCopy } from "@/composition/use-copy";
+import { useExport } from "@/composition/use-export";
+import { useTrips } from "@/composition/use-history";
+import { BlankState } from "@/design-system";
+import type { OfVehicle } from "./routes";
+
+const timeOf = (trip: TripSummary) => trip.startAt;
+
+export function TripsScreen({ vehicleId }: OfVehicle) {
+  const { t, formats } = useCopy();
+  const navigation = useNavigation();
+  const { entries, filter, isSet, enter, clear } = useTripFilter();
+  const trips = useTrips(vehicleId, filter, useIsFocused());
+  const share = useExport();
+  const totals = trips.data?.pages[0]?.totals;
+  const csv = {
+    id: vehicleId,
+    query: { ...filter, locale: formats.locale, timeZone: formats.timeZone },
+  };
+
+  const whenEmpty = isSet ? (
+    <BlankState
+      icon="filter-variant"
+      title={t("trips.noMatch")}
+      action={{ label: t("common.clearFilters"), tone: "plain", onPress: clear }}
+    />
+  ) : (
+    <BlankState icon="road-variant" title={t("trips.empty")} detail={t("trips.emptyDetail")} />
+  );
+
+  return (
+    <VehicleScreen
+      vehicleId={vehicleId}
+      source={trips}
+      trailing={({ name }) =>
+        Boolean(totals?.trips) && (
+          <ExportButton
+            label={t("trips.exportCsv")}
+            onExport={() => share("exportTrips", csv, `${name} ${t("tabs.Trips")}`)}
+          />
+        )
+      }
+    >
+      {() => (
+        <>
+          <TripFilters
+            entries={entries}
+            enter={enter}
+            totals={totals}
+            onLookUp={() => navigation.navigate("PositionLookup", { vehicleId })}
+          />
+          <DayList
+            key={JSON.stringify(filter)}
+            query={trips}
+            timeOf={timeOf}
+            renderItem={(trip) => <TripRow trip={trip} />}
+            whenEmpty={whenEmpty}
+          />
+        </>
+      )}
+    </VehicleScreen>
+  );
+}

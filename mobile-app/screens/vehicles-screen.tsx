@@ -1,0 +1,58 @@
+import { useNavigation } from "@react-navigation/native";
+import { useCallback, useState } from "react";
+import { FleetBrowser } from "@/components/fleet/fleet-browser";
+import { toEntries } from "@/components/fleet/fleet-view";
+import { NotLoaded } from "@/components/shell/not-loaded";
+import { Screen } from "@/components/shell/screen";
+import { StaleNotice } from "@/components/shell/stale-notice";
+import { useNow } from "@/composition/use-clock";
+import { useCopy } from "@/composition/use-copy";
+import { useFleetPart } from "@/composition/use-fleet";
+import { ActionButton, BlankState } from "@/design-system";
+
+export function VehiclesScreen() {
+  const { t } = useCopy();
+  const navigation = useNavigation();
+  const now = useNow();
+  const entries = useFleetPart(useCallback(({ vehicles }) => toEntries(vehicles, now), [now]));
+  const [wantsMap, setWantsMap] = useState(false);
+  const size = entries?.length ?? 0;
+  const add = {
+    icon: "plus",
+    label: t("fleet.add"),
+    onPress: () => navigation.navigate("AddVehicle"),
+  } as const;
+
+  return (
+    <Screen
+      isRoot
+      title={t("tabs.Vehicles")}
+      trailing={
+        <>
+          {size > 1 && (
+            <ActionButton
+              shape="square"
+              tone="plain"
+              icon={wantsMap ? "format-list-bulleted" : "map"}
+              label={t(wantsMap ? "fleet.showList" : "fleet.showMap")}
+              onPress={() => setWantsMap(!wantsMap)}
+            />
+          )}
+          {size > 0 && <ActionButton shape="square" {...add} />}
+        </>
+      }
+    >
+      <StaleNotice />
+      {!entries && <NotLoaded />}
+      {entries && size === 0 && (
+        <BlankState
+          icon="rv-truck"
+          title={t("fleet.empty")}
+          detail={t("fleet.emptyDetail")}
+          action={add}
+        />
+      )}
+      {entries && size > 0 && <FleetBrowser entries={entries} asMap={wantsMap && size > 1} />}
+    </Screen>
+  );
+}
