@@ -6,6 +6,9 @@ export default defineConfig({
   test: {
     include: ["**/*.test.ts"],
     exclude: ["**/node_modules/**", "test/phone/**"],
+    globalSetup: "test/support/build-once.ts",
+    // Each worker runs servers of its own, and PostgreSQL allows 100 connections by default.
+    maxWorkers: 3,
     testTimeout: 30_000,
     hookTimeout: 60_000,
     expect: { requireAssertions: true, poll: { timeout: 10_000, interval: 20 } },

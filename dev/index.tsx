@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { registerRootComponent } from "expo";
+import { enableScreens } from "react-native-screens";
 import { App } from "@/app";
 import type { Adapters } from "@/composition/adapters";
 import { createHttpBackend } from "@/infrastructure/http-backend";
@@ -14,6 +15,9 @@ import {
 import { CacheInspector } from "./stand-ins/cache-inspector";
 import { DrawnMap } from "./stand-ins/map/drawn-map";
 import { createScriptedPush } from "./stand-ins/scripted-push";
+
+// As on a phone, a tab that is not showing leaves the layout and the keyboard order.
+enableScreens();
 
 const { channel, onChange, openSettings } = createScriptedPush();
 

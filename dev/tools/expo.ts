@@ -19,14 +19,3 @@ export function runExpo(folder: string | URL, args: string[], variables = {}) {
   const env = { ...EXPO_ENVIRONMENT, ...variables };
   return promisify(execFile)(process.execPath, [EXPO_CLI, ...args], { cwd: folder, env });
 }
-
-/** Builds the dev entry for the browser, as optimised as a release. */
-export async function exportBrowserApp(folder: string): Promise<void> {
-  await runExpo(new URL("..", import.meta.url), [
-    "export",
-    "--platform",
-    "web",
-    "--output-dir",
-    folder,
-  ]);
-}

@@ -1,7 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import type { InfiniteData, UseInfiniteQueryResult } from "@tanstack/react-query";
 import { MINUTE_MS } from "@vanwarden/contract";
-import { type ReactElement, useMemo } from "react";
+import { type ReactElement, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useNow } from "@/composition/use-clock";
 import { useCopy } from "@/composition/use-copy";
@@ -27,6 +27,7 @@ export function DayList<Item extends { id: string }>({
 }: Props<Item>) {
   const copy = useCopy();
   const now = useNow(MINUTE_MS) - 1;
+  const [isAtTop, setAtTop] = useState(true);
   const pull = useRefresh();
   const { data, error, hasNextPage, isFetchNextPageError, isFetchingNextPage } = query;
   const loadMore = () => hasNextPage && !isFetchingNextPage && query.fetchNextPage();
@@ -55,7 +56,9 @@ export function DayList<Item extends { id: string }>({
           )}
         </View>
       )}
-      maintainVisibleContentPosition={{ autoscrollToTopThreshold: SIZE.target }}
+      // A new row comes into view at the top, and shifts nothing further down.
+      maintainVisibleContentPosition={{ disabled: isAtTop }}
+      onScroll={({ nativeEvent }) => setAtTop(nativeEvent.contentOffset.y < SIZE.target)}
       showsVerticalScrollIndicator={false}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

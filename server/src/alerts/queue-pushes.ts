@@ -67,10 +67,12 @@ export async function queuePushes(
     `INSERT INTO pushes (device_id, vehicle_id, event_id, code, zone_label, occurred_at, silent,
                          urgent, due_at, expires_at)
      SELECT d.id, "vehicleId", "eventId", code, zone, "occurredAt", silent, urgent, $2, $3
-     FROM json_to_recordset($1) AS push("userId" uuid, "vehicleId" uuid, "eventId" uuid, code int,
-            zone text, "occurredAt" timestamptz, silent boolean, urgent boolean)
+     FROM ROWS FROM (json_to_recordset($1) AS (
+       "userId" uuid, "vehicleId" uuid, "eventId" uuid, code int, zone text,
+       "occurredAt" timestamptz, silent boolean, urgent boolean
+     )) WITH ORDINALITY AS push
      JOIN sessions s ON s.user_id = push."userId" JOIN devices d ON d.session_id = s.id
-     FOR KEY SHARE OF d
+     ORDER BY ordinality FOR KEY SHARE OF d
      RETURNING event_id AS "eventId"`,
     [JSON.stringify(pushes), toInstant(now), toInstant(now + RETRY_FOR_MS)],
   );

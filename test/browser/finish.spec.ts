@@ -1,0 +1,160 @@
+import AxeBuilder from "@axe-core/playwright";
+import { MINUTE_MS } from "@vanwarden/contract";
+import { liveThrough } from "../../dev/demo/history";
+import { ROADS, townsOf } from "../../dev/demo/roads";
+import { seededRandom } from "../../dev/tools/random";
+import { setGasLeak } from "../../dev/unit/appliances";
+import { closedZone, FULLY_FITTED, parkedReading } from "../../dev/unit/motor-home";
+import { moveZone } from "../../dev/unit/security";
+import { DICTIONARIES } from "../../mobile-app/i18n/translator";
+import { newVehicle } from "../support/accounts";
+import { range } from "../support/reports";
+import { expect, test } from "./support/fixtures";
+
+const LONG_NAME = "Großglockner-Hochalpenstraßen-Wohnmobil1";
+const TWENTY_ZONES = [
+  ...parkedReading().zones,
+  ...range(1, 11).map((n) =>
+    closedZone(
+      `extra-${n}`,
+      ["window", "additional", "trunk"][n % 3],
+      `Outside storage compartment ${n}`,
+    ),
+  ),
+];
+
+/** The texts that stick out of the window, or are cut off at the side. */
+const clippedTexts = (page) =>
+  page
+    .locator("[dir=auto]")
+    .filter({ visible: true })
+    .evaluateAll((texts) =>
+      texts
+        .filter((text) => !text.closest("input, [aria-hidden=true], [role=radiogroup]"))
+        .filter(
+          (text) =>
+            text.scrollWidth > text.clientWidth + 1 ||
+            text.getBoundingClientRect().right > innerWidth,
+        )
+        .map((text) => text.textContent),
+    );
+
+for (const [colorScheme, locale, width] of [
+  ["light", "de-DE", 320],
+  ["dark", "en-US", 390],
+  ["light", "en-GB", 1100],
+]) {
+  test.describe(`${colorScheme}, ${locale}, ${width} px`, () => {
+    test.use({ colorScheme, locale, viewport: { width, height: width === 320 ? 640 : 844 } });
+    const words = DICTIONARIES[locale.slice(0, 2)];
+
+    test("no screen clips its text or has a serious accessibility fault", async ({
+      world,
+      open,
+      launch,
+    }, info) => {
+      test.slow();
+      const past = liveThrough({
+        fittings: FULLY_FITTED,
+        road: townsOf(ROADS.blackForest),
+        days: 5,
+        untilMs: Date.now(),
+        random: seededRandom("finish"),
+      });
+      const silent = await world.vehicle({
+        names: { name: "Winter store" },
+        state: { armMode: "stay_home", batteryV: 11.4 },
+      });
+      silent.unit.stop();
+      world.clock.advance(11 * MINUTE_MS);
+      await newVehicle(world.account, world.databaseUrl, { name: "New" });
+      const vehicle = await world.vehicle({
+        names: { name: LONG_NAME, plate: "GAP-WM 2027" },
+        state: { zones: structuredClone(TWENTY_ZONES) },
+        fix: past.fix,
+        history: past.reports,
+      });
+
+      let app = await launch(world.url);
+      let shots = 10;
+      async function inspect(name, ready) {
+        await expect(ready.first()).toBeVisible();
+        const { violations } = await new AxeBuilder({ page: app.page })
+          .setLegacyMode()
+          .options({ resultTypes: ["violations"] })
+          .analyze();
+        await app.page.screenshot({ path: info.outputPath(`${shots++}-${name}.png`) });
+        const serious = violations.filter(
+          ({ impact }) => impact === "serious" || impact === "critical",
+        );
+        expect
+          .soft(
+            serious.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`),
+            name,
+          )
+          .toEqual([]);
+        expect.soft(await clippedTexts(app.page), name).toEqual([]);
+      }
+      async function visit(name, target, readyText, wayOut = words.common.back) {
+        await app.tap(target);
+        await inspect(name, app.text(readyText));
+        await app.tap(wayOut);
+      }
+
+      await app.tap(words.signIn.submit);
+      await inspect("sign-in", app.toast);
+      await visit("create-account", words.signIn.create, words.fields.displayName);
+
+      app = await open("/?push=denied");
+      await inspect("vehicles", app.text(LONG_NAME));
+      await visit("fleet-map", words.fleet.showMap, words.modes.names.armed, words.fleet.showList);
+      await visit("add-vehicle", words.fleet.add, words.fields.serial);
+      await visit("dashboard-offline", /^Winter store/, words.status.offline);
+      await visit("dashboard-new", /^New/, words.status.newDetail);
+
+      await app.tap(/^Großglockner/);
+      vehicle.act((board) => moveZone(board, "trunk", true));
+      await inspect("dashboard", app.button(new RegExp(words.zones.kinds.trunk)));
+      await visit(
+        "arm-anyway",
+        words.commands.names.arm,
+        words.commands.openZones,
+        words.commands.armAnyway,
+      );
+      await visit("heater", words.heater.title, words.heater.garage);
+      await visit("gas", words.gas.title, words.gas.reading);
+      await visit("zones", words.zones.additional, words.zones.guardHint);
+      await visit("trend", new RegExp(`^${words.sensors.outsideTempC}`), words.trends.mean);
+      vehicle.act((board) => moveZone(board, "side_door", true));
+      vehicle.act((board) => setGasLeak(board, true));
+      await inspect("dashboard-gas", app.text(words.status.gasAdvice));
+      await visit("event", app.text(words.status.gasAdvice), words.events.source);
+
+      await app.tab(words.tabs.Map);
+      await inspect("map", app.button(words.map.open));
+      await app.tab(words.tabs.Events);
+      await inspect("events", app.heading(words.common.today));
+      await visit("calendar", words.dates.any, words.dates.hint, words.common.cancel);
+      await app.tab(words.tabs.Trips);
+      await inspect("trips", app.button(/→/));
+      await visit("trip", app.button(/→/).first(), words.trips.dragHint);
+      await app.tap(words.lookup.title);
+      await app.fill({ [words.lookup.time]: "0:00" });
+      await visit("look-up", words.lookup.submit, words.lookup.nearestFix);
+      await app.tab(words.tabs.Settings);
+      await inspect("settings", app.text(words.settings.shockSens));
+      await visit("rename", words.settings.rename, words.fields.plate);
+      await inspect("settings-end", app.text(words.settings.remove));
+
+      await app.tap(words.common.back);
+      await app.tab(words.tabs.Account);
+      await inspect("account", app.text(world.account.user.email));
+      await visit("profile", words.account.edit, words.fields.email);
+      await visit("password", words.account.changePassword, words.fields.newPassword);
+      await visit("delete", words.account.delete, words.account.deleteIntro);
+      await app.tab(words.tabs.Vehicles);
+      await app.page.context().setOffline(true);
+      await inspect("vehicles-offline", app.text(words.connection.offline));
+    });
+  });
+}

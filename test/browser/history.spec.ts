@@ -1,0 +1,109 @@
+import { DAY_MS, MINUTE_MS, toInstant } from "@vanwarden/contract";
+import { moveZone } from "../../dev/unit/security";
+import { fixAt, range, withCodes } from "../support/reports";
+import { expect, test } from "./support/fixtures";
+
+test("events scroll endlessly under day headings, and new ones arrive live", async ({
+  world,
+  open,
+}) => {
+  const history = range(1, 130).map((n) => ({
+    ...withCodes(9000 + n),
+    at: toInstant(Date.now() - 3 * DAY_MS - n * 30 * MINUTE_MS),
+  }));
+  const vehicle = await world.vehicle({ history });
+  const app = await open(`${vehicle.path}/events`);
+  await expect(app.text("Service event #9001")).toBeVisible();
+
+  vehicle.act((board) => moveZone(board, "trunk", true));
+  await expect(app.heading("Today")).toBeInViewport();
+  await expect(app.button(/^Trunk opened.*Annecy, France/)).toBeInViewport();
+
+  await app.text("Service event #9001").hover();
+  await expect(async () => {
+    await app.page.mouse.wheel(0, 3000);
+    await expect(app.text("Service event #9130")).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [0] });
+});
+
+test("a day picked in the calendar filters by the phone's own midnight", async ({
+  world,
+  open,
+}) => {
+  const now = new Date();
+  const lastMonth = (day, hour) =>
+    toInstant(
+      Date.UTC(
+        now.getUTCFullYear(),
+        Number(now.toLocaleDateString("en", { month: "numeric", timeZone: "Europe/Berlin" })) - 2,
+        day,
+        hour,
+        30,
+      ),
+    );
+  const history = [
+    [901, 14, 21],
+    [902, 14, 23],
+    [903, 15, 21],
+    [904, 15, 23],
+  ].map(([code, ...time]) => ({ ...withCodes(code), at: lastMonth(...time) }));
+  const app = await open(`${(await world.vehicle({ history })).path}/events`);
+
+  await app.tap("Any date");
+  await app.tap(app.field("Previous month"));
+  await app.tap(app.dialog.getByText("15", { exact: true }));
+  await app.tap("Apply");
+  await expect(app.text(/^Service event/)).toHaveText(["Service event #903", "Service event #902"]);
+});
+
+test("the map follows the vehicle, dates its position, and hands it to the maps app", async ({
+  world,
+  open,
+}) => {
+  const { unit, path } = await world.vehicle();
+  const app = await open(`${path}/map`);
+  await expect(app.text(/just now · accurate to 5\sm/)).toBeVisible();
+  await expect(app.page.getByRole("img", { name: "Map", exact: true })).toContainText("Annecy");
+
+  unit.firmware.fix = fixAt(45.9053, 6.127);
+  unit.firmware.report(false);
+  await expect(app.text("45.90530, 6.12700")).toBeVisible();
+  await app.tap("Open in maps");
+  await expect(app.button(/way to 45\.90530, 6\.12700/)).toBeVisible();
+
+  unit.firmware.fix = undefined;
+  world.clock.advance(245 * MINUTE_MS);
+  unit.firmware.report(true);
+  await app.page.reload();
+  await expect(app.text(/^4 h ago/)).toBeVisible();
+  await app.tab("Dashboard");
+  await expect(app.text("All closed · seen just now")).toBeVisible();
+});
+
+test("a 30,000-point trip shows its true top speed, and dragging its chart moves the marker", async ({
+  world,
+  open,
+}) => {
+  const start = Date.now() - DAY_MS;
+  const history = range(0, 29_999).map((n) => ({
+    at: toInstant(start + n * 1000),
+    fix: fixAt(
+      46 + n * 0.0002,
+      11 + Math.sin(n / 3000) * 0.2,
+      80 + Math.max(0, 39 - 3 * Math.abs(n - 17_777)),
+    ),
+  }));
+  const app = await open(`${(await world.vehicle({ history, fix: null })).path}/trips`);
+  await app.tap(/→/);
+  await expect(app.text("119 km/h")).toBeVisible();
+  await expect(app.text("Average")).toBeVisible();
+
+  const { x, y, width } = await app.page.getByRole("slider").boundingBox();
+  const marker = app.page.getByRole("img", { name: /\d\d:\d\d:\d\d · 80/ });
+  await app.page.mouse.move(x + width * 0.3, y + 40);
+  await app.page.mouse.down();
+  const before = await marker.boundingBox();
+  await app.page.mouse.move(x + width * 0.9, y + 40, { steps: 5 });
+  await expect.poll(async () => (await marker.boundingBox()).y).toBeLessThan(before.y - 80);
+  await expect(app.text(/^\d\d:\d\d:\d\d · 80\skm\/h$/)).toBeVisible();
+});

@@ -1,0 +1,119 @@
+import { test as base, expect } from "@playwright/test";
+import { serveBrowserApp } from "../../../dev/tools/browser-site";
+import { throwAwayDatabase } from "../../../dev/tools/databases";
+import { startLocalServer } from "../../../dev/tools/local-server";
+import { tripsSettled } from "../../../dev/tools/trips-settled";
+import { FULLY_FITTED } from "../../../dev/unit/motor-home";
+import { SimulatedUnit } from "../../../dev/unit/simulated-unit";
+import { startFakeServer } from "../../fake-server/fake-server";
+import { newAccount, newVehicle } from "../../support/accounts";
+import { adjustableClock } from "../../support/clock";
+import { fixAt } from "../../support/reports";
+import { asPhone } from "./phone";
+
+// Chromium's own lines about requests that a test made fail.
+const NETWORK_NOISE = /Failed to load resource|WebSocket connection/;
+
+export { expect };
+
+export const test = base.extend({
+  site: [
+    // biome-ignore lint/correctness/noEmptyPattern: Playwright reads what a fixture needs from this pattern
+    async ({}, provide) => {
+      const site = await serveBrowserApp();
+      await provide(site);
+      await site.stop();
+    },
+    { scope: "worker" },
+  ],
+
+  /** The real server on its own database, with one account. */
+  async world({ site }, provide) {
+    const database = await throwAwayDatabase();
+    const clock = adjustableClock();
+    const server = await startLocalServer({
+      databaseUrl: database.url,
+      clock,
+      pushSender: site.pushSender,
+      browserOrigins: [site.url],
+    });
+    const account = await newAccount(server.url);
+    const units = [];
+
+    async function startUnit(
+      card,
+      { fittings, state, fix = fixAt(45.905, 6.127), history = [] } = {},
+    ) {
+      const unit = new SimulatedUnit({
+        serverUrl: server.url,
+        card,
+        clock,
+        fittings: { ...FULLY_FITTED, ...fittings },
+      });
+      units.push(unit);
+      Object.assign(unit.firmware.board.reading, state);
+      unit.firmware.fix = fix ?? undefined;
+      unit.radio.addBacklog(history);
+      unit.start();
+      await unit.settled();
+      if (history.some((report) => report.fix)) await tripsSettled(database.url);
+      return unit;
+    }
+
+    async function vehicle({ names, ...options } = {}) {
+      const added = await newVehicle(account, database.url, names);
+      const unit = await startUnit(added.card, options);
+      return {
+        ...added,
+        unit,
+        path: `/vehicles/${added.id}`,
+        act: (change) => unit.firmware.act(change),
+      };
+    }
+
+    await provide({
+      url: server.url,
+      databaseUrl: database.url,
+      clock,
+      account,
+      startUnit,
+      vehicle,
+    });
+    for (const unit of units) unit.stop();
+    await server.stop();
+    await database.drop();
+  },
+
+  /** Starts the app on a new phone. Anything that it writes to the console fails the test. */
+  async launch({ browser, site }, provide) {
+    const [contexts, complaints] = [[], []];
+    await provide(async (serverUrl, session, path = "/", before = () => {}) => {
+      const context = await browser.newContext();
+      contexts.push(context);
+      await site.prepare(context, serverUrl, session);
+      const page = await context.newPage();
+      page.on("pageerror", (error) => complaints.push(error.stack));
+      page.on("console", (line) => {
+        if (["error", "warning"].includes(line.type()) && !NETWORK_NOISE.test(line.text()))
+          complaints.push(line.text());
+      });
+      await before(page);
+      await page.goto(site.url + path);
+      return Object.assign(asPhone(page), { complaints });
+    });
+    for (const context of contexts) await context.close();
+    expect(complaints).toEqual([]);
+  },
+
+  open: ({ world, launch }, provide) =>
+    provide((path, before) => launch(world.url, world.account, path, before)),
+
+  async fake({ launch }, provide) {
+    const fake = await startFakeServer();
+    const path = `/vehicles/${fake.fixtures.addVehicle.id}`;
+    const open = (at = path, before = undefined) =>
+      launch(fake.url, fake.fixtures.signIn, at, before);
+    await provide(Object.assign(fake, { path, open }));
+    await fake.stop();
+  },
+});

@@ -1,0 +1,131 @@
+import { randomUUID } from "node:crypto";
+import { DEFAULT_SETTINGS, HOUR_MS, MINUTE_MS, toInstant } from "@vanwarden/contract";
+import { reading } from "../support/reports";
+
+/** The answer to each route that has one. */
+export function createFixtures(now = Date.now()) {
+  const [at, earlier] = [toInstant(now), toInstant(now - HOUR_MS)];
+  const vehicleId = randomUUID();
+  const position = { lat: 45.9, lon: 6.13 };
+  const place = { town: "Annecy", en: "Annecy, France", de: "Annecy, Frankreich" };
+  const user = {
+    id: randomUUID(),
+    email: "fixture@example.com",
+    displayName: "Fixture account",
+    createdAt: at,
+  };
+  const state = {
+    ...reading({ armMode: "armed" }),
+    ...position,
+    vehicleId,
+    revision: 1,
+    alarmCause: null,
+    moved: false,
+    contactLost: false,
+    accuracyM: 6,
+    kmh: 0,
+    fixAt: at,
+    reportedAt: at,
+  };
+  const vehicle = {
+    id: vehicleId,
+    userId: user.id,
+    unitSerial: "1234567890",
+    name: "Big Blue",
+    plate: "FR-HB 207",
+    hasGasSensor: true,
+    hasOutsideTemp: true,
+    heaterType: "original",
+    additionalZones: state.zones.slice(-1),
+    createdAt: at,
+    state,
+    openCommand: null,
+  };
+  const command = {
+    id: randomUUID(),
+    vehicleId,
+    type: "disarm",
+    params: {},
+    status: "pending",
+    error: null,
+    queued: false,
+    sentAt: at,
+    dispatchedAt: at,
+    expiresAt: toInstant(now + MINUTE_MS),
+  };
+  const event = {
+    id: randomUUID(),
+    vehicleId,
+    code: 203,
+    category: "security",
+    zoneId: null,
+    commandId: null,
+    ...position,
+    address: place.en,
+    place,
+    snapshot: state,
+    occurredAt: at,
+  };
+  const trip = {
+    id: randomUUID(),
+    vehicleId,
+    startAt: earlier,
+    endAt: at,
+    startAddress: place.en,
+    endAddress: place.en,
+    startPlace: place,
+    endPlace: place,
+    distanceKm: 42,
+    maxKmh: 90,
+    avgKmh: 42,
+    inProgress: false,
+  };
+  const settings = { ...DEFAULT_SETTINGS, vehicleId, version: 1, status: "synced", updatedAt: at };
+  const session = { token: "fixture-token-0123456789", user };
+  const spread = { min: 12, mean: 12.5, max: 13 };
+
+  return {
+    register: session,
+    signIn: session,
+    readProfile: user,
+    changeProfile: user,
+    registerDevice: { delivers: true },
+    listVehicles: [vehicle],
+    addVehicle: vehicle,
+    changeVehicle: vehicle,
+    readState: state,
+    sendCommand: command,
+    readCommand: { ...command },
+    cancelCommand: { ...command, status: "failed", error: "cancelled" },
+    listEvents: { items: [event], nextCursor: null },
+    readEvent: event,
+    listTrips: {
+      items: [trip],
+      nextCursor: null,
+      totals: { trips: 1, distanceKm: 42, durationMin: 60 },
+    },
+    readTrip: { ...trip, points: [earlier, at].map((t) => ({ ...position, kmh: 90, t })) },
+    exportTrips: "Vehicle\r\nBig Blue\r\n",
+    exportTrack: '<gpx version="1.1" creator="Vanwarden"/>',
+    readPastPosition: {
+      status: "parked",
+      ...position,
+      kmh: 0,
+      address: place.en,
+      place,
+      fixAt: at,
+      tripId: null,
+    },
+    readTrends: [
+      {
+        hour: earlier,
+        batteryV: spread,
+        engineTempC: spread,
+        interiorTempC: spread,
+        outsideTempC: null,
+      },
+    ],
+    readSettings: settings,
+    saveSettings: { ...settings, version: 2, status: "pending" },
+  };
+}

@@ -1,0 +1,35 @@
+import { randomUUID } from "node:crypto";
+import { registerAccount } from "../../dev/tools/api-client";
+import { issueCards } from "../../dev/tools/local-server";
+
+export const PASSWORD = "correct horse battery";
+
+export const newAccount = (url) =>
+  registerAccount(url, {
+    email: `${randomUUID().slice(0, 8)}@example.com`,
+    password: PASSWORD,
+    displayName: "Test account",
+  });
+
+export const linkCard = (account, { serial, pin }, names = {}) =>
+  account.call("addVehicle", { body: { unitSerial: serial, pin, name: "Big Blue", ...names } });
+
+export async function newVehicle(account, databaseUrl, names) {
+  const [card] = await issueCards(databaseUrl, 1);
+  const { id } = await linkCard(account, card, names);
+  const list =
+    (route) =>
+    async (query = {}) =>
+      (await account.call(route, { id, query })).items;
+  return {
+    id,
+    card,
+    account,
+    state: () => account.call("readState", { id }),
+    events: list("listEvents"),
+    codes: async (query = {}) => (await list("listEvents")(query)).map(({ code }) => code),
+    trips: list("listTrips"),
+    command: (type, params = {}) => account.attempt("sendCommand", { id, body: { type, params } }),
+    statusOf: async (command) => (await account.call("readCommand", { id: command.id })).status,
+  };
+}

@@ -1,0 +1,1 @@
+export { buildServer as setup } from "../../server/build/build-server";

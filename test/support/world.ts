@@ -1,0 +1,77 @@
+import { setTimeout as sleep } from "node:timers/promises";
+import { afterAll, beforeAll } from "vitest";
+import { throwAwayDatabase } from "../../dev/tools/databases";
+import { startLocalServer } from "../../dev/tools/local-server";
+import { tripsSettled } from "../../dev/tools/trips-settled";
+import { openDatabase } from "../../server/src/database/database";
+import { newAccount, newVehicle } from "./accounts";
+import { adjustableClock } from "./clock";
+import { openPhone } from "./phone-socket";
+import { openLink } from "./raw-link";
+import { reading } from "./reports";
+
+/** For one test file: the real server on its own database, with a clock and a push sender handed in. */
+export function setUpWorld(options = {}) {
+  const clock = adjustableClock();
+  const pushes = [];
+  let database;
+  let server;
+
+  async function pushSender(batch) {
+    pushes.push(...batch);
+    return batch.map(() => "sent");
+  }
+  const start = (port) =>
+    startLocalServer({ databaseUrl: database.url, port, clock, pushSender, ...options });
+
+  const world = {
+    clock,
+    url: "",
+    databaseUrl: "",
+    db: undefined,
+    account: () => newAccount(world.url),
+    phone: ({ token }) => openPhone(world.url, token),
+    link: (card, fittings) => openLink(world.url, card, { clock, fittings }),
+    pushesOf: ({ id }) => pushes.filter(({ payload }) => payload.vehicleId === id),
+    tripsSettled: () => tripsSettled(database.url),
+
+    /** A vehicle whose unit has never been heard. */
+    unheardVehicle: async (names) => newVehicle(await world.account(), database.url, names),
+
+    async vehicle({ state = {}, fix, fittings, names } = {}) {
+      const vehicle = await world.unheardVehicle(names);
+      const link = await world.link(vehicle.card, fittings);
+      await link.report({ state: reading(state), fix });
+      return { ...vehicle, link };
+    },
+
+    /** Resolves once the silence watch has run at the present time, and every push has gone. */
+    async choresDone() {
+      const now = clock.now();
+      const done =
+        "SELECT FROM service_pulse WHERE beat_ms > $1 AND NOT EXISTS (SELECT FROM pushes)";
+      while ((await world.db.query(done, [now])).length === 0) await sleep(20);
+    },
+
+    async restart(downMs = 0) {
+      await server.stop();
+      clock.advance(downMs);
+      server = await start(server.port);
+    },
+  };
+
+  beforeAll(async () => {
+    database = await throwAwayDatabase();
+    server = await start(0);
+    Object.assign(world, {
+      url: server.url,
+      databaseUrl: database.url,
+      db: openDatabase(database.url, 1),
+    });
+  });
+  afterAll(async () => {
+    await Promise.all([server.stop(), world.db.close()]);
+    await database.drop();
+  });
+  return world;
+}
