@@ -1,13 +1,6 @@
 import type { ExpoConfig } from "expo/config";
 
-const { env } = process;
-const APP_ID = env.VANWARDEN_APP_ID || "com.vanwarden.app";
 const [LIGHT, DARK, GREEN] = ["#F2F1EC", "#101315", "#11703E"];
-
-// The app checks again as it starts, because not every step of a native build sets NODE_ENV.
-if (env.NODE_ENV === "production" && !/^\s*https:\/\//i.test(env.VANWARDEN_SERVER_URL ?? "")) {
-  throw new Error("Set VANWARDEN_SERVER_URL to the server's HTTPS address for a release build.");
-}
 
 const usesApi = (category: string, ...reasons: string[]) => ({
   NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
@@ -21,83 +14,90 @@ const collects = (linkedToUser: boolean) => (type: string) => ({
   NSPrivacyCollectedDataTypePurposes: ["NSPrivacyCollectedDataTypePurposeAppFunctionality"],
 });
 
-const config: ExpoConfig = {
-  name: "Vanwarden",
-  slug: "vanwarden",
-  scheme: "vanwarden",
-  version: "1.0.0",
-  platforms: ["ios", "android"],
-  orientation: "portrait",
-  userInterfaceStyle: "automatic",
-  icon: "./assets/icon.png",
-  ios: {
-    bundleIdentifier: APP_ID,
-    supportsTablet: true,
-    config: { usesNonExemptEncryption: false },
-    entitlements: { "com.apple.developer.usernotifications.time-sensitive": true },
-    privacyManifests: {
-      NSPrivacyTracking: false,
-      NSPrivacyAccessedAPITypes: [
-        usesApi("UserDefaults", "CA92.1"),
-        usesApi("FileTimestamp", "C617.1", "0A2A.1", "3B52.1"),
-        usesApi("SystemBootTime", "35F9.1"),
-        usesApi("DiskSpace", "E174.1", "85F4.1"),
-      ],
-      NSPrivacyCollectedDataTypes: [
-        ...[
-          "EmailAddress",
-          "Name",
-          "UserID",
-          "DeviceID",
-          "PreciseLocation",
-          "OtherUserContent",
-        ].map(collects(true)),
-        ...["CrashData", "PerformanceData", "OtherDiagnosticData"].map(collects(false)),
-      ],
-    },
-  },
-  android: {
-    package: APP_ID,
-    googleServicesFile: env.VANWARDEN_GOOGLE_SERVICES_FILE,
-    allowBackup: false,
-    adaptiveIcon: {
-      foregroundImage: "./assets/adaptive-icon.png",
-      monochromeImage: "./assets/adaptive-icon.png",
-      backgroundColor: DARK,
-    },
-    blockedPermissions: [
-      "SYSTEM_ALERT_WINDOW",
-      "READ_EXTERNAL_STORAGE",
-      "WRITE_EXTERNAL_STORAGE",
-      "USE_BIOMETRIC",
-      "USE_FINGERPRINT",
-    ].map((name) => `android.permission.${name}`),
-  },
-  plugins: [
-    [
-      "expo-splash-screen",
-      {
-        image: "./assets/splash-light.png",
-        imageWidth: 200,
-        backgroundColor: LIGHT,
-        dark: { image: "./assets/splash-dark.png", backgroundColor: DARK },
-      },
-    ],
-    [
-      "expo-notifications",
-      { icon: "./assets/notification-icon.png", color: GREEN, defaultChannel: "alarm" },
-    ],
-    ["expo-secure-store", { faceIDPermission: false }],
-    ["expo-localization", { supportedLocales: ["en", "de"] }],
-    ["react-native-maps", { androidGoogleMapsApiKey: env.VANWARDEN_ANDROID_MAP_KEY }],
-    // With the plugin, a native build uploads its source maps, and fails without Sentry's token.
-    ...(env.SENTRY_AUTH_TOKEN ? ["@sentry/react-native/expo"] : []),
-  ],
-  extra: {
-    serverUrl: env.VANWARDEN_SERVER_URL,
-    sentryDsn: env.VANWARDEN_SENTRY_DSN,
-    hasAndroidMapKey: Boolean(env.VANWARDEN_ANDROID_MAP_KEY),
-  },
-};
+export default function appConfig(): ExpoConfig {
+  const { env } = process;
+  const appId = env.VANWARDEN_APP_ID || "com.vanwarden.app";
+  // The app checks again as it starts, because not every step of a native build sets NODE_ENV.
+  if (env.NODE_ENV === "production" && !/^\s*https:\/\//i.test(env.VANWARDEN_SERVER_URL ?? "")) {
+    throw new Error("Set VANWARDEN_SERVER_URL to the server's HTTPS address for a release build.");
+  }
 
-export default config;
+  return {
+    name: "Vanwarden",
+    slug: "vanwarden",
+    scheme: "vanwarden",
+    version: "1.0.0",
+    platforms: ["ios", "android"],
+    orientation: "portrait",
+    userInterfaceStyle: "automatic",
+    icon: "./assets/icon.png",
+    ios: {
+      bundleIdentifier: appId,
+      supportsTablet: true,
+      config: { usesNonExemptEncryption: false },
+      entitlements: { "com.apple.developer.usernotifications.time-sensitive": true },
+      privacyManifests: {
+        NSPrivacyTracking: false,
+        NSPrivacyAccessedAPITypes: [
+          usesApi("UserDefaults", "CA92.1"),
+          usesApi("FileTimestamp", "C617.1", "0A2A.1", "3B52.1"),
+          usesApi("SystemBootTime", "35F9.1"),
+          usesApi("DiskSpace", "E174.1", "85F4.1"),
+        ],
+        NSPrivacyCollectedDataTypes: [
+          ...[
+            "EmailAddress",
+            "Name",
+            "UserID",
+            "DeviceID",
+            "PreciseLocation",
+            "OtherUserContent",
+          ].map(collects(true)),
+          ...["CrashData", "PerformanceData", "OtherDiagnosticData"].map(collects(false)),
+        ],
+      },
+    },
+    android: {
+      package: appId,
+      googleServicesFile: env.VANWARDEN_GOOGLE_SERVICES_FILE,
+      allowBackup: false,
+      adaptiveIcon: {
+        foregroundImage: "./assets/adaptive-icon.png",
+        monochromeImage: "./assets/adaptive-icon.png",
+        backgroundColor: DARK,
+      },
+      blockedPermissions: [
+        "SYSTEM_ALERT_WINDOW",
+        "READ_EXTERNAL_STORAGE",
+        "WRITE_EXTERNAL_STORAGE",
+        "USE_BIOMETRIC",
+        "USE_FINGERPRINT",
+      ].map((name) => `android.permission.${name}`),
+    },
+    plugins: [
+      [
+        "expo-splash-screen",
+        {
+          image: "./assets/splash-light.png",
+          imageWidth: 200,
+          backgroundColor: LIGHT,
+          dark: { image: "./assets/splash-dark.png", backgroundColor: DARK },
+        },
+      ],
+      [
+        "expo-notifications",
+        { icon: "./assets/notification-icon.png", color: GREEN, defaultChannel: "alarm" },
+      ],
+      ["expo-secure-store", { faceIDPermission: false }],
+      ["expo-localization", { supportedLocales: ["en", "de"] }],
+      ["react-native-maps", { androidGoogleMapsApiKey: env.VANWARDEN_ANDROID_MAP_KEY }],
+      // With the plugin, a native build uploads its source maps, and fails without Sentry's token.
+      ...(env.SENTRY_AUTH_TOKEN ? ["@sentry/react-native/expo"] : []),
+    ],
+    extra: {
+      serverUrl: env.VANWARDEN_SERVER_URL,
+      sentryDsn: env.VANWARDEN_SENTRY_DSN,
+      hasAndroidMapKey: Boolean(env.VANWARDEN_ANDROID_MAP_KEY),
+    },
+  };
+}

@@ -10,7 +10,8 @@ export function optionalParam<Schema extends z.ZodType>(schema: Schema) {
 export const instantParam = z
   .string()
   .overwrite((text) => text.trim().replace(/ (\d\d:\d\d)$/, "+$1"))
-  .pipe(instantSchema.overwrite((text) => toInstant(Date.parse(text) || 0)));
+  .pipe(instantSchema.overwrite((text) => toInstant(Date.parse(text) || 0)))
+  .meta({ format: "date-time" });
 
 /** `from` is inclusive and `to` exclusive. */
 export const timeRangeSchema = z

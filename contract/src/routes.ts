@@ -130,7 +130,7 @@ export const ROUTES = {
     method: "get",
     path: "/vehicles/:id/state",
     summary: "Read the live state, which is null before the unit's first",
-    answer: vehicleStateSchema.nullable(),
+    answer: z.union([vehicleStateSchema, z.null()]),
   },
   sendCommand: {
     method: "post",

@@ -18,6 +18,7 @@ export class Radio {
   private welcomed = false;
   private redial: NodeJS.Timeout | undefined;
   private nextSeq = 1;
+  private readonly awaitingSettled: (() => void)[] = [];
   private unacknowledged: { seq: number; measurement: Measurement }[] = [];
   private backlog: Measurement[] = [];
 
@@ -27,8 +28,11 @@ export class Radio {
     return this.socket !== null;
   }
 
-  get isSettled(): boolean {
-    return this.welcomed && this.unacknowledged.length + this.backlog.length === 0;
+  settled(): Promise<void> {
+    return new Promise((resolve) => {
+      this.awaitingSettled.push(resolve);
+      this.checkSettled();
+    });
   }
 
   switchOn(): void {
@@ -67,6 +71,11 @@ export class Radio {
     this.sendBacklog();
   }
 
+  private checkSettled() {
+    if (!this.welcomed || this.unacknowledged.length + this.backlog.length > 0) return;
+    for (const resolve of this.awaitingSettled.splice(0)) resolve();
+  }
+
   private hasRoom(reserve: number) {
     return this.welcomed && this.unacknowledged.length < MAX_UNACKNOWLEDGED - reserve;
   }
@@ -99,5 +108,6 @@ export class Radio {
     }
     this.options.onFrame(frame);
     this.sendBacklog();
+    this.checkSettled();
   }
 }

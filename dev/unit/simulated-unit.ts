@@ -1,4 +1,3 @@
-import { setTimeout as sleep } from "node:timers/promises";
 import type { Fittings, ServerFrame, UnitFrame } from "@vanwarden/contract";
 import type { Clock } from "../../server/src/context";
 import type { UnitCard } from "../../server/src/units/credentials";
@@ -53,11 +52,8 @@ export class SimulatedUnit {
   }
 
   /** Resolves once the server has acknowledged everything. */
-  async settled(): Promise<void> {
-    while (!this.radio.isSettled) {
-      if (!this.radio.hasSignal) throw new Error("The unit is switched off.");
-      await sleep(5);
-    }
+  settled(): Promise<void> {
+    return this.radio.settled();
   }
 
   /** Follows the steps in real time. Without the ignition, it is being towed. */

@@ -282,6 +282,8 @@ export const de: typeof en = {
     noReading: "Kein Messwert",
     reading: "Messwert",
     valve: "Ventil",
+    open: "Offen",
+    closed: "Zu",
     noValve: "Dieses Fahrzeug hat kein fernbedienbares Ventil.",
     question: "Gasventil öffnen?",
     questionDetail: "Gas strömt dann zu allen Geräten. Der Kocher muss zugedreht sein.",

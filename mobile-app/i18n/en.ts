@@ -260,7 +260,7 @@ export const en = {
     duration: "Duration",
     settings: "Heater settings",
     startedSince: "It has been started again since.",
-    garage: "Never run the heater in a closed garage: its exhaust can kill.",
+    garage: "Never heat in a closed garage: the exhaust can kill.",
     advice: {
       fuel: "Check the fuel level, the air intake and the exhaust before you try again. Repeated failed starts lock the heater.",
       airflow: "Let it cool down, and clear the warm-air outlets.",
@@ -280,6 +280,8 @@ export const en = {
     noReading: "No reading",
     reading: "Reading",
     valve: "Valve",
+    open: "Open",
+    closed: "Closed",
     noValve: "This vehicle has no valve that can be operated from here.",
     question: "Open the gas valve?",
     questionDetail: "Gas will flow to every appliance. Make sure that the cooker is turned off.",

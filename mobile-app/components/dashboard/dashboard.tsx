@@ -1,4 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
+import { useEffect, useRef } from "react";
+import type { ScrollView } from "react-native";
 import { useCopy } from "@/composition/use-copy";
 import { useRefresh } from "@/composition/use-refresh";
 import { Panel, Scroller } from "@/design-system";
@@ -25,6 +27,13 @@ export function Dashboard({ vehicle }: { vehicle: KnownVehicle }) {
   const { id: vehicleId, state, hasOutsideTemp } = vehicle;
   const stale = sighting.doubt !== null;
 
+  const scroller = useRef<ScrollView>(null);
+  const alarm = state?.alarmCause?.eventId ?? state?.alarm;
+  // On a small phone the status may have been scrolled away.
+  useEffect(() => {
+    if (alarm && !state?.panic) scroller.current?.scrollTo({ y: 0 });
+  }, [alarm, state?.panic]);
+
   function openAlarm() {
     const eventId = state?.alarmCause?.eventId;
     if (eventId) navigation.navigate("EventDetail", { vehicleId, eventId });
@@ -33,7 +42,7 @@ export function Dashboard({ vehicle }: { vehicle: KnownVehicle }) {
 
   return (
     <>
-      <Scroller pull={pull}>
+      <Scroller ref={scroller} pull={pull}>
         <Panel flush>
           <StatusBand
             {...securityStatus(copy, sighting)}
@@ -52,7 +61,7 @@ export function Dashboard({ vehicle }: { vehicle: KnownVehicle }) {
           stale={stale}
           onOpen={(measure) => navigation.navigate("Trend", { vehicleId, measure })}
         />
-        <ModeButtons state={state} commander={commander} />
+        <ModeButtons sighting={sighting} commander={commander} />
         <EquipmentButtons vehicle={vehicle} sighting={sighting} disabled={commander.blocked} />
         <PanicButton isOn={state?.panic ?? false} commander={commander} />
         <ModeGuide />

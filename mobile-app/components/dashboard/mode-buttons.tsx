@@ -1,19 +1,16 @@
-import type { VehicleState } from "@vanwarden/contract";
 import { useCopy } from "@/composition/use-copy";
 import { ActionButton, Row } from "@/design-system";
 import type { Commander } from "../commands/use-commander";
 import { MODE_LOOKS } from "../fleet/vehicle-view";
+import type { Sighting } from "./status-view";
 
-export function ModeButtons({
-  state,
-  commander,
-}: {
-  state: VehicleState | null;
-  commander: Commander;
-}) {
+type Props = { sighting: Sighting; commander: Commander };
+
+export function ModeButtons({ sighting: { state, doubt }, commander }: Props) {
   const { t } = useCopy();
   const { buttonFor, send } = commander;
   const mode = state?.armMode ?? "disarmed";
+  const modeTone = doubt || state?.alarm ? "quiet" : "safe";
 
   return (
     <Row stretch>
@@ -41,7 +38,7 @@ export function ModeButtons({
             shape="tile"
             icon={MODE_LOOKS[each].icon}
             {...button}
-            tone={mode === each ? "safe" : "plain"}
+            tone={mode === each ? modeTone : "plain"}
             onPress={mode === each ? offerArmed : button.onPress}
           />
         );

@@ -20,5 +20,5 @@ export function gasStatus(copy: Copy, sighting: Sighting): Status {
 }
 
 export function describeValve({ t }: Copy, isOpen: boolean): string {
-  return t(isOpen ? "zones.states.open" : "zones.states.closed");
+  return t(isOpen ? "gas.open" : "gas.closed");
 }

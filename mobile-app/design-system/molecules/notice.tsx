@@ -46,5 +46,5 @@ const sheet = StyleSheet.create({
     padding: GAP.near,
     paddingLeft: GAP.apart,
   },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: "60%" },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: "50%" },
 });

@@ -74,6 +74,7 @@ const SHEETS = themedSheets((inks) => ({
   input: {
     flex: 1,
     minWidth: 0,
+    paddingRight: GAP.near,
     minHeight: SIZE.target,
     fontFamily: TYPE.body.fontFamily,
     fontSize: TYPE.body.fontSize + 1,

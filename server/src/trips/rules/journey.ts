@@ -5,6 +5,7 @@ import {
   arrivalIndex,
   haltPoints,
   keepStanding,
+  ROLLING_KMH,
   STANDING_AFTER_MS,
   STANDING_WITHIN_M,
   type Stand,
@@ -24,6 +25,8 @@ export type Movement = {
   maxKmh: number;
   /** It has got far enough from its start to count. */
   isTrip: boolean;
+  /** Earlier fixes confirm where it began. */
+  leftAStand: boolean;
 };
 
 /** Cuts checked points into trips. */
@@ -43,7 +46,14 @@ export function emptyJourney(): Journey {
 
 function extend(journey: Journey, points: Point[], output: JourneyOutput) {
   for (const point of points) {
-    journey.movement ??= { start: point, end: point, distanceM: 0, maxKmh: 0, isTrip: false };
+    journey.movement ??= {
+      start: point,
+      end: point,
+      distanceM: 0,
+      maxKmh: 0,
+      isTrip: false,
+      leftAStand: journey.stand !== null,
+    };
     const { movement } = journey;
     movement.distanceM += geodesicM(movement.end, point);
     movement.maxKmh = Math.max(movement.maxKmh, point.kmh);
@@ -89,10 +99,17 @@ function whileMoving(journey: Journey, point: Point, output: JourneyOutput) {
   }
 }
 
+/** The very first fix has no neighbour before it to show that it is a stray. */
+function isFalseStart({ start, end, leftAStand }: Movement, anchor: Point): boolean {
+  const isOneStep = start.t === end.t && anchor.t - start.t <= TRIP_ENDS_AFTER_MS;
+  return isOneStep && !leftAStand && start.kmh < ROLLING_KMH;
+}
+
 function comeToRest(journey: Journey, first: Point, point: Point, output: JourneyOutput) {
   const approach = journey.recent.splice(0, arrivalIndex(journey.recent, first, point) + 1);
   const resting = journey.recent.splice(0);
   const anchor = approach.at(-1) ?? first;
+  if (journey.movement && isFalseStart(journey.movement, anchor)) journey.movement = null;
   // A vehicle that was standing from the first fix on has not moved yet.
   if (journey.movement) extend(journey, approach, output);
 

@@ -1,0 +1,31 @@
+import { beforeAll, expect, test, vi } from "vitest";
+import { toTimeRange } from "../days";
+import { matchesFilter, withEvent } from "../event-pages";
+import { momentsAt } from "../typed-moment";
+
+beforeAll(() => void vi.stubEnv("TZ", "Europe/Berlin"));
+
+test("the day that the clocks go back has 25 hours, with its events in their true order", () => {
+  const noon = new Date(2026, 9, 25, 12).getTime();
+  const filter = toTimeRange({ first: noon, last: noon });
+  expect(filter).toEqual({ from: "2026-10-24T22:00:00.000Z", to: "2026-10-25T23:00:00.000Z" });
+
+  const events = ["01:30", "23:00", "22:30", "00:30"].map((id) => ({
+    id,
+    occurredAt: `2026-10-25T${id}:00.000Z`,
+  }));
+  const [{ items }] = events
+    .filter((event) => matchesFilter(event, filter))
+    .reduce(withEvent, [{ items: [], nextCursor: null }]);
+  expect(items.map(({ id }) => id)).toEqual(["22:30", "01:30", "00:30"]);
+});
+
+test("a time that the clocks repeat is two moments, and one that they skip is none", () => {
+  const at = (day) =>
+    momentsAt(day, [2, 30, 0]).map((ms) => new Date(ms).toISOString().slice(11, 16));
+  expect([at([2026, 9, 25]), at([2026, 2, 29]), at([2026, 0, 1])]).toEqual([
+    ["00:30", "01:30"],
+    [],
+    ["01:30"],
+  ]);
+});

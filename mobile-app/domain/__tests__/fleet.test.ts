@@ -1,0 +1,30 @@
+import { expect, test } from "vitest";
+import { createFixtures } from "../../../test/fake-server/fixtures";
+import { heardCommand, heardState, mergeListing } from "../fleet";
+
+const { addVehicle: vehicle, readState: state, sendCommand: command } = createFixtures();
+
+function after(...changes) {
+  const vehicles = mergeListing({}, [vehicle]);
+  for (const change of changes) change(vehicles);
+  return vehicles;
+}
+
+test("a slow answer never undoes a newer state from the socket", () => {
+  const alarmed = after(heardState({ ...state, revision: 2, alarm: true }), heardState(state));
+  expect(mergeListing(alarmed, [vehicle])[vehicle.id].state.alarm).toBe(true);
+});
+
+test("a command that has ended is not reopened by the answer to sending it, nor by an older listing", () => {
+  const done = after(heardCommand({ ...command, status: "done" }), heardCommand(command));
+  expect(
+    mergeListing(done, [{ ...vehicle, openCommand: command }])[vehicle.id].command.status,
+  ).toBe("done");
+});
+
+test("an update leaves every other vehicle as the same object, so that its card does not render", () => {
+  const vehicles = mergeListing({}, [vehicle, { ...vehicle, id: "other" }]);
+  const { other } = vehicles;
+  heardState({ ...state, revision: 2 })(vehicles);
+  expect(vehicles.other).toBe(other);
+});

@@ -1,0 +1,28 @@
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  rootDir: `${__dirname}/../..`,
+  roots: ["<rootDir>/test/phone", "<rootDir>/mobile-app"],
+  testMatch: ["<rootDir>/test/phone/*.test.tsx"],
+  transform: {
+    "\\.[jt]sx?$": [
+      "babel-jest",
+      {
+        presets: [require.resolve("expo/internal/babel-preset")],
+        caller: { name: "metro", bundler: "metro", platform },
+      },
+    ],
+  },
+  transformIgnorePatterns: [
+    "/node_modules/(?!.*(react-native|expo|navigation|flash-list|sentry))",
+    "/node_modules/@react-native/babel-preset/",
+  ],
+  moduleNameMapper: { "^@/(.*)$": "<rootDir>/mobile-app/$1" },
+  setupFiles: ["react-native-gesture-handler/jestSetup"],
+  setupFilesAfterEnv: ["<rootDir>/test/phone/native-stubs.tsx"],
+});
+
+module.exports = {
+  projects: [project("ios"), project("android")],
+  testTimeout: 180_000,
+  maxWorkers: 2,
+};

@@ -1,0 +1,58 @@
+import { execFile } from "node:child_process";
+import { promisify } from "node:util";
+import { parse } from "csv-parse/sync";
+import { expect, test } from "vitest";
+import { linkCard, PASSWORD } from "../support/accounts";
+import { range } from "../support/reports";
+import { setUpWorld } from "../support/world";
+
+const world = setUpWorld();
+
+async function admin(...args) {
+  const env = { ...process.env, DATABASE_URL: world.databaseUrl };
+  return (
+    await promisify(execFile)(process.execPath, ["server/dist/admin.js", ...args], { env })
+  ).stdout.trim();
+}
+
+test("add-units prints cards that work", async () => {
+  const csv = await admin("add-units", "--count", "500");
+  const cards = parse(csv, { columns: true });
+  expect(csv).toMatch(/^serial,pin,key\n\d{10},\d{4},\w+\n/);
+  expect(new Set(cards.map(({ serial }) => serial)).size).toBe(500);
+  expect((await linkCard(await world.account(), cards[499])).unitSerial).toBe(cards[499].serial);
+  expect((await world.link(cards[499])).welcome.lastSeq).toBe(0);
+});
+
+test("reset-unit unlinks the unit, clears its failed attempts and prints a new PIN", async () => {
+  const { account, card, id } = await world.vehicle();
+  const [phone, buyer] = [await world.phone(account), await world.account()];
+  for (const _ of range(1, 10))
+    await expect(
+      linkCard(buyer, { ...card, pin: card.pin === "0000" ? "1111" : "0000" }),
+    ).rejects.toThrow("404");
+
+  const pin = await admin("reset-unit", card.serial.slice(0, 5), card.serial.slice(5));
+  await expect.poll(() => phone.all("vehicle:removed")).toEqual([{ vehicleId: id }]);
+  expect(await linkCard(buyer, { ...card, pin })).toMatchObject({ state: null });
+});
+
+test("reset-password signs every phone out, clears failed attempts and prints a new password", async () => {
+  const account = await world.account();
+  const phone = await world.phone(account);
+  const signIn = async (password) =>
+    (await account.attempt("signIn", { body: { email: account.user.email, password } })).status;
+  for (const _ of range(1, 10)) await signIn("forgotten");
+
+  const password = await admin("reset-password", account.user.email.toUpperCase());
+  await expect.poll(() => phone.socket.connected).toBe(false);
+  expect([await signIn(PASSWORD), await signIn(password)]).toEqual([401, 200]);
+});
+
+test("a mistake gets a sentence and a failing exit code", async () => {
+  await expect(admin("add-units", "--count", "10,000")).rejects.toThrow("in digits only");
+  await expect(admin("reset-unit", "123")).rejects.toThrow("No unit has the serial 123.");
+  await expect(admin("reset-password", "nobody@example.com")).rejects.toThrow(
+    "No account has the email",
+  );
+});
