@@ -4,6 +4,9 @@ import { openDatabase } from "../../server/src/database/database";
 /** Resolves once the trip finder has taken every acknowledged fix. */
 export async function tripsSettled(databaseUrl: string): Promise<void> {
   const db = openDatabase(databaseUrl, 1);
-  while ((await db.query("SELECT FROM fix_inbox LIMIT 1")).length > 0) await sleep(20);
+  while (
+    (await db.query("SELECT FROM fix_inbox UNION ALL SELECT FROM new_spans LIMIT 1")).length > 0
+  )
+    await sleep(20);
   await db.close();
 }

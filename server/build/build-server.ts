@@ -7,7 +7,7 @@ import { packTowns } from "./pack-towns";
 export async function buildServer(): Promise<void> {
   await build({
     absWorkingDir: fileURLToPath(new URL("..", import.meta.url)),
-    entryPoints: { main: "src/main.ts", admin: "src/admin/main.ts" },
+    entryPoints: { main: "src/main.ts", admin: "src/admin/main.ts", worker: "src/worker/main.ts" },
     outdir: "dist",
     bundle: true,
     packages: "external",

@@ -29,7 +29,8 @@ CREATE INDEX ON failed_attempts (source, failed_at);
 
 -- Units and vehicles
 
--- Whoever links a unit, or changes its vehicle's state, commands or settings, locks this row first.
+-- Holds all that every report changes, so that most reports write one narrow row. Whoever changes
+-- anything that a report depends on locks this row and raises its revision.
 CREATE TABLE units (
   serial text COLLATE "C" PRIMARY KEY,
   pin_hash bytea NOT NULL,
@@ -41,8 +42,14 @@ CREATE TABLE units (
   epoch bigint NOT NULL DEFAULT 0,
   -- Counts across owners, so that a late answer can't confirm another owner's settings.
   settings_version integer NOT NULL DEFAULT 0,
-  ever_linked boolean NOT NULL DEFAULT false
-) WITH (fillfactor = 50);
+  ever_linked boolean NOT NULL DEFAULT false,
+  revision bigint NOT NULL DEFAULT 0,
+  -- These three are null while the unit has no owner.
+  watch json,
+  reported_ms bigint,
+  contact_due_ms bigint
+) WITH (fillfactor = 25);
+CREATE INDEX ON units (contact_due_ms) WHERE contact_due_ms IS NOT NULL;
 
 -- A removed vehicle has no user and no unit. Its row goes once its history has been erased.
 CREATE TABLE vehicles (
@@ -58,15 +65,10 @@ CREATE TABLE vehicles (
 );
 CREATE INDEX ON vehicles (user_id);
 
-CREATE TABLE vehicle_states (
+CREATE TABLE readings (
   vehicle_id uuid PRIMARY KEY REFERENCES vehicles ON DELETE CASCADE,
-  revision bigint NOT NULL DEFAULT 0,
-  reading json,
-  watch json NOT NULL,
-  reported_ms bigint,
-  contact_due_ms bigint
-) WITH (fillfactor = 40);
-CREATE INDEX ON vehicle_states (contact_due_ms) WHERE contact_due_ms IS NOT NULL;
+  reading json
+) WITH (fillfactor = 50);
 
 CREATE TABLE vehicle_settings (
   vehicle_id uuid PRIMARY KEY REFERENCES vehicles ON DELETE CASCADE,
@@ -154,12 +156,21 @@ INSERT INTO service_pulse VALUES (NULL);
 -- Each row holds the fixes of one batch of reports, until the trip finder files them.
 CREATE TABLE fix_inbox (
   id bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY,
-  fixes json NOT NULL
+  fixes text NOT NULL
 );
 ALTER TABLE fix_inbox ALTER fixes SET STORAGE EXTERNAL;
 
+-- Vehicles whose trips are not yet up to date with their fixes.
+CREATE TABLE new_spans (
+  vehicle_id uuid PRIMARY KEY REFERENCES vehicles ON DELETE CASCADE,
+  turn bigint NOT NULL GENERATED ALWAYS AS IDENTITY UNIQUE,
+  from_ms bigint NOT NULL,
+  to_ms bigint NOT NULL
+);
+
+-- No foreign key, which would be checked for each fix: filing locks each vehicle once instead.
 CREATE TABLE fixes (
-  vehicle_id uuid NOT NULL REFERENCES vehicles ON DELETE CASCADE,
+  vehicle_id uuid NOT NULL,
   at_ms bigint NOT NULL,
   lat double precision NOT NULL,
   lon double precision NOT NULL,
@@ -175,6 +186,7 @@ CREATE TABLE track_checkpoints (
   points bytea NOT NULL,
   PRIMARY KEY (vehicle_id, at_ms)
 ) WITH (toast_tuple_target = 8160);
+ALTER TABLE track_checkpoints ALTER finder SET STORAGE EXTERNAL, ALTER points SET STORAGE EXTERNAL;
 
 CREATE TABLE trips (
   id uuid PRIMARY KEY,
@@ -189,7 +201,6 @@ CREATE TABLE trips (
   end_place json
 ) WITH (fillfactor = 80);
 CREATE INDEX ON trips (vehicle_id, start_ms);
-CREATE INDEX ON trips (vehicle_id, settled_ms);
 
 CREATE TABLE trend_hours (
   vehicle_id uuid NOT NULL REFERENCES vehicles ON DELETE CASCADE,

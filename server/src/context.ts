@@ -1,6 +1,6 @@
 import type { Logger } from "pino";
 import type { Database } from "./database/database";
-import type { FindPlace } from "./places/find-place";
+import type { Worker } from "./worker/start-worker";
 
 /** The one source of time: no deadline uses SQL's now(). */
 export type Clock = { now(): number };
@@ -9,5 +9,5 @@ export type Context = {
   db: Database;
   clock: Clock;
   log: Logger;
-  findPlace: FindPlace;
+  worker: Worker;
 };

@@ -12,11 +12,9 @@ import { finishRequests, listen } from "./http/listen";
 import { listenForNotices } from "./live/notice-listener";
 import { createPhoneFeed } from "./live/phone-feed";
 import { openPhoneSockets, PHONE_SOCKET_PATH } from "./live/phone-sockets";
-import { createFindPlace } from "./places/find-place";
-import { loadGazetteer } from "./places/gazetteer";
-import { createReportStore, REPORT_LANES } from "./reports/store-reports";
 import { allRoutes } from "./routes";
 import { openUnitGateway, refuseUpgrade } from "./units/unit-gateway";
+import { startWorker } from "./worker/start-worker";
 
 export type ServerOptions = Pick<Context, "clock" | "log"> & {
   databaseUrl: string;
@@ -32,21 +30,22 @@ export type RunningServer = { port: number; stop(): Promise<void> };
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
   const { databaseUrl, clock, log, pushSender, browserOrigins } = options;
   await migrate(databaseUrl);
-  const findPlace = createFindPlace(await loadGazetteer(), log);
+  const worker = startWorker(databaseUrl, log);
+  // Before any unit can connect, so that the time without a server is excused first.
+  await worker.run("watchSilence", clock.now());
 
   // Each kind of work has its own connections, so a rush of one kind can't delay a disarm or an alarm.
   const withPool = (size: number): Context => ({
     db: openDatabase(databaseUrl, size),
     clock,
     log,
-    findPlace,
+    worker,
   });
   const contexts = {
     phones: withPool(5),
     guesses: withPool(2),
     units: withPool(3),
-    reports: withPool(REPORT_LANES),
-    chores: withPool(4),
+    chores: withPool(2),
   };
 
   const http = createServer(
@@ -58,7 +57,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   );
   const phones = openPhoneSockets(contexts.phones, http, browserOrigins);
   const feedPhones = createPhoneFeed(contexts.phones, phones);
-  const units = openUnitGateway(contexts.units, createReportStore(contexts.reports));
+  const units = openUnitGateway(contexts.units);
   const pushes = pushSender && startPushDelivery(contexts.chores, pushSender);
   const chores = startChores(contexts.chores);
 
@@ -102,7 +101,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       pushes?.stop(),
       ...chores.map((chore) => chore.stop()),
     ]);
-    await Promise.all(Object.values(contexts).map(({ db }) => db.close()));
+    await Promise.all([worker.stop(), ...Object.values(contexts).map(({ db }) => db.close())]);
   }
 
   try {

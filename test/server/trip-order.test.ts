@@ -82,7 +82,7 @@ test("any order, batching or repetition of one set of fixes gives the same trips
           world.db,
           batch.map((fix) => ({ ...fix, vehicleId: vehicle.id })),
         );
-        await updateTrips({ db: world.db, findPlace: () => null });
+        await updateTrips(world.db, () => null);
       }
       await world.tripsSettled();
 

@@ -12,7 +12,7 @@ import type { Context } from "../context";
 import { only } from "../database/database";
 import { Refusal } from "../http/refusal";
 import { announce } from "../live/notices";
-import { lockOwnVehicle } from "../vehicles/ownership";
+import { lockOwnVehicle, lockUnit } from "../vehicles/ownership";
 import { COMMAND_COLUMNS, timeOutCommands } from "./command-store";
 import { readSituation } from "./situation";
 
@@ -50,6 +50,7 @@ export function createCommand(
     if (refusal) throw new Refusal(refusal.code, REFUSAL_MESSAGES[refusal.code], refusal);
 
     const queued = isOffline(situation.reading, now);
+    if (queued) await lockUnit(tx, unitSerial);
     const expiresAt = toInstant(now + (queued ? queueWaitMs(request.type) : COMMAND_TIMEOUT_MS));
     const command = only(
       await tx.query<Command>(

@@ -12,33 +12,34 @@ import { readSituation } from "./situation";
 
 const VEHICLE_OF_UNIT = "SELECT id FROM vehicles WHERE unit_serial = $1";
 
-/**
- * The command that may go to this unit now, marked as gone so that nobody withdraws it any more.
- * A queued one waits for `stateIsFresh`, and must pass that state.
- */
-export function dispatchCommand({ db, clock }: Context, serial: string, stateIsFresh: boolean) {
-  return db.transaction(async (tx): Promise<Command | undefined> => {
+/** Lets a queued command go if the unit's fresh state takes it. Its 60 seconds start now. */
+export async function releaseQueuedCommand({ db, clock }: Context, serial: string): Promise<void> {
+  await db.transaction(async (tx) => {
     await lockUnit(tx, serial);
     const now = clock.now();
     const [command] = await readOpenCommands(tx, VEHICLE_OF_UNIT, serial, now);
-    if (!command || command.dispatchedAt) return command;
+    if (!command?.queued || command.dispatchedAt) return;
 
-    if (command.queued) {
-      if (!stateIsFresh) return undefined;
-      const refusal = findRefusal(command, await readSituation(tx, command.vehicleId));
-      if (refusal) {
-        await failCommandsOfVehicles(tx, [command.vehicleId], refusal.code);
-        return undefined;
-      }
-    }
-    const expiresAt = command.queued ? toInstant(now + COMMAND_TIMEOUT_MS) : command.expiresAt;
-    const [dispatched] = await advanceCommands(
-      tx,
-      { set: "dispatched_at = $2, expires_at = $3", where: "c.id = $1" },
-      [command.id, toInstant(now), expiresAt],
-    );
-    return dispatched;
+    const refusal = findRefusal(command, await readSituation(tx, command.vehicleId));
+    if (refusal) return failCommandsOfVehicles(tx, [command.vehicleId], refusal.code);
+    return advanceCommands(tx, { set: "dispatched_at = $2, expires_at = $3", where: "c.id = $1" }, [
+      command.id,
+      toInstant(now),
+      toInstant(now + COMMAND_TIMEOUT_MS),
+    ]);
   });
+}
+
+/** The command that may go to this unit now, marked as gone so that nobody withdraws it any more. */
+export async function dispatchCommand({ db, clock }: Context, serial: string) {
+  const sql = {
+    set: "dispatched_at = coalesce(dispatched_at, $2)",
+    where: "v.unit_serial = $1 AND expires_at > $2 AND (NOT queued OR dispatched_at IS NOT NULL)",
+  };
+  const [command] = await db.transaction((tx) =>
+    advanceCommands(tx, sql, [serial, toInstant(clock.now())]),
+  );
+  return command;
 }
 
 type Answer = Extract<UnitFrame, { type: "receipt" | "result" }>;

@@ -1,6 +1,11 @@
 import type { CommandSituation, Fittings, VehicleState } from "@vanwarden/contract";
 import { only, type Queryable } from "../database/database";
-import { STATE_COLUMNS, type StoredState, toVehicleState } from "../vehicles/vehicle-state";
+import {
+  STATE_COLUMNS,
+  STATE_TABLES,
+  type StoredState,
+  toVehicleState,
+} from "../vehicles/vehicle-state";
 
 type Situation = CommandSituation & { reading: VehicleState | null };
 
@@ -8,9 +13,7 @@ type Situation = CommandSituation & { reading: VehicleState | null };
 export async function readSituation(tx: Queryable, vehicleId: string): Promise<Situation> {
   const rows = await tx.query<StoredState & { fittings: Fittings; heaterCutoffV: number }>(
     `SELECT ${STATE_COLUMNS}, u.fittings, t.unit_values -> 'heaterCutoffV' AS "heaterCutoffV"
-     FROM vehicles v
-     JOIN units u ON u.serial = v.unit_serial
-     JOIN vehicle_states s ON s.vehicle_id = v.id
+     FROM ${STATE_TABLES}
      JOIN vehicle_settings t ON t.vehicle_id = v.id
      WHERE v.id = $1`,
     [vehicleId],

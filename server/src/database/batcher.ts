@@ -1,5 +1,7 @@
 import { DatabaseUnavailable } from "./errors";
 
+const QUEUE_PER_LANE = 50;
+
 type BatcherOptions<Item, Result> = {
   /** Commits the items together and gives one result for each. */
   commit(items: Item[]): Promise<Result[]>;
@@ -18,7 +20,7 @@ type Group<Item, Result> = {
   reject(error: unknown): void;
 };
 
-export type Batcher<Item, Result> = (items: Item[]) => Promise<Result[]>;
+type Batcher<Item, Result> = (items: Item[]) => Promise<Result[]>;
 
 /** Commits whatever has gathered while the last commit ran. One call's items stay together, in order. */
 export function createBatcher<Item, Result>({
@@ -74,7 +76,8 @@ export function createBatcher<Item, Result>({
     new Promise((resolve, reject) => {
       const weight = items.reduce((sum, item) => sum + weigh(item), 0);
       waiting.push({ items, weight, resolve, reject });
-      if (busyLanes === lanes) return;
+      // A second lane gets past a slow batch. Further ones pay only when there is a queue.
+      if (busyLanes >= Math.min(lanes, 2 + Math.floor(waiting.length / QUEUE_PER_LANE))) return;
       busyLanes += 1;
       setImmediate(runLane);
     });

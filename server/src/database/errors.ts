@@ -2,10 +2,13 @@ import pg from "pg";
 
 /** The database did not answer, or can't serve just now. The same work may succeed later. */
 export class DatabaseUnavailable extends Error {
-  constructor(cause: unknown) {
-    super(`The database is unavailable: ${reasonOf(cause)}`, { cause });
+  constructor(readonly reason: string) {
+    super(`The database is unavailable: ${reason}`);
   }
 }
+
+/** The database will never take these values, however often they are sent. */
+export class BadData extends Error {}
 
 export function reasonOf(error: unknown): string {
   if (error instanceof AggregateError) return reasonOf(error.errors[0]);
@@ -21,7 +24,6 @@ export function isOutage(error: unknown): boolean {
   return !(error instanceof pg.DatabaseError) || hasSqlState(error, /^(08|25|28|3D|53|55|57|58)/);
 }
 
-/** The database will never take these values, however often they are sent. */
 export function isBadData(error: unknown): boolean {
   return hasSqlState(error, /^(22|23502|23514|54)/);
 }

@@ -1,18 +1,19 @@
 import { categoryOfCode, toInstant } from "@vanwarden/contract";
 import { queuePushes } from "../alerts/queue-pushes";
-import type { Context } from "../context";
 import type { Queryable } from "../database/database";
 import type { Notice } from "../live/notices";
+import type { FindPlace } from "../places/find-place";
 import type { Incident } from "./incident";
+
+export type IncidentContext = { now: number; findPlace: FindPlace };
 
 /** Stores events together with their pushes, and returns the notices to announce. */
 export async function storeIncidents(
   tx: Queryable,
-  { clock, findPlace }: Context,
+  { now, findPlace }: IncidentContext,
   incidents: Incident[],
 ): Promise<Notice[]> {
   if (incidents.length === 0) return [];
-  const now = clock.now();
   const pushedIds = await queuePushes(tx, incidents, now);
 
   const rows = incidents.map(({ position, snapshot, events }) => ({

@@ -2,7 +2,7 @@ import pg from "pg";
 import { type Logger, pino } from "pino";
 
 /** The database quotes the values that it refused, and those may be positions or secrets. */
-function describeError(error: unknown) {
+export function describeError(error: unknown) {
   if (error instanceof pg.DatabaseError) {
     const { code, routine, table, constraint } = error;
     return { sqlState: code, routine, table, constraint };

@@ -7,7 +7,7 @@ import { type Findings, type LiveVehicle, recordEvents } from "./findings";
 import { toReading, UNKNOWN_READING } from "./reading";
 import { timeOfReport } from "./report-time";
 
-export type Arrival = { serial: string; epoch: number; arrivedMs: number; report: Report };
+export type Arrival = { epoch: number; arrivedMs: number; report: Report };
 
 type Measurement = Pick<Report, "state"> & {
   atMs: number;
@@ -34,18 +34,12 @@ function admit(
   return { atMs, state, fix, events };
 }
 
-function setLiveState(
-  findings: Findings,
-  vehicle: LiveVehicle,
-  { atMs, state }: Measurement,
-  now: number,
-) {
+function setLiveState(vehicle: LiveVehicle, { atMs, state }: Measurement, now: number) {
   if (state) {
     const reading = toReading(state, vehicle.reading);
     if (reading.armMode !== vehicle.reading?.armMode)
       beginGuard(vehicle.watch, reading.armMode, atMs);
     vehicle.reading = reading;
-    findings.newReadings.add(vehicle);
   }
   const { armMode } = vehicle.reading ?? UNKNOWN_READING;
   vehicle.reportedMs = atMs;
@@ -54,12 +48,8 @@ function setLiveState(
 }
 
 /** Folds one report into its vehicle, and adds what it brings to `findings`. */
-export function applyReport(
-  findings: Findings,
-  vehicle: LiveVehicle,
-  arrival: Arrival,
-  now: number,
-): void {
+export function applyReport(findings: Findings, arrival: Arrival, now: number): void {
+  const { vehicle } = findings;
   const measurement = admit(vehicle, arrival);
   if (!measurement) return;
   const { atMs, state, fix } = measurement;
@@ -70,7 +60,8 @@ export function applyReport(
   if (state) findings.samples.push({ vehicleId, atMs, state });
 
   const travelled = fix ? movePin(watch, fix) : [];
-  if (!backlog) setLiveState(findings, vehicle, measurement, now);
+  if (!backlog) setLiveState(vehicle, measurement, now);
+  if (!backlog && state) findings.hasNewReading = true;
 
   const { armMode, batteryV } = vehicle.reading ?? UNKNOWN_READING;
   // It was disarmed and armed again while out of reach, so it may rightly stand somewhere else.
@@ -83,9 +74,7 @@ export function applyReport(
   if (!backlog && detectLowBattery(watch, batteryV, atMs))
     events.push({ code: WATCH_CODES.batteryLow });
 
-  vehicle.revision += 1;
-  findings.changed.add(vehicle);
-  recordEvents(findings, vehicle, events, {
+  recordEvents(findings, events, {
     atMs,
     fix: fix && watch.pin && isReachable(watch.pin, fix) ? fix : null,
     pastReading: backlog && state ? toReading(state, vehicle.reading) : undefined,

@@ -10,7 +10,6 @@ import { UNKNOWN_READING } from "./reading";
 
 /** A vehicle while one transaction works on it. */
 export type LiveVehicle = StoredState & {
-  serial: string;
   userId: string;
   contactDueMs: number | null;
   /** When and on which connection the unit changed hands. Null for its first owner. */
@@ -18,25 +17,25 @@ export type LiveVehicle = StoredState & {
   hasQueuedCommand: boolean;
 };
 
-/** All that a batch of reports adds, gathered to be written together. */
+/** What one transaction adds to one vehicle. */
 export type Findings = {
-  changed: Set<LiveVehicle>;
-  newReadings: Set<LiveVehicle>;
+  vehicle: LiveVehicle;
+  hasNewReading: boolean;
   incidents: Incident[];
   fixes: VehicleFix[];
   samples: TrendSample[];
 };
 
-export function newFindings(): Findings {
-  return { changed: new Set(), newReadings: new Set(), incidents: [], fixes: [], samples: [] };
+export function newFindings(vehicle: LiveVehicle): Findings {
+  vehicle.revision += 1;
+  return { vehicle, hasNewReading: false, incidents: [], fixes: [], samples: [] };
 }
 
 /** `pastReading` is given for a late event, which keeps its own snapshot. */
 type Moment = { atMs: number; fix: PinFix | null; pastReading?: Reading };
 
 export function recordEvents(
-  findings: Findings,
-  vehicle: LiveVehicle,
+  { vehicle, incidents }: Findings,
   reported: ReportedEvent[],
   { atMs, fix, pastReading }: Moment,
 ) {
@@ -58,5 +57,5 @@ export function recordEvents(
   const snapshot = pastReading
     ? describeState({ ...vehicle, watch: { ...newWatch(), pin: fix } }, pastReading, atMs)
     : describeState(vehicle, reading, vehicle.reportedMs ?? atMs);
-  findings.incidents.push({ userId: vehicle.userId, position: fix, snapshot, events });
+  incidents.push({ userId: vehicle.userId, position: fix, snapshot, events });
 }

@@ -7,10 +7,10 @@ import {
   type UnitSettings,
 } from "@vanwarden/contract";
 import type { Context } from "../context";
-import { only, type Queryable } from "../database/database";
+import { columnsOf, only, type Queryable } from "../database/database";
 import { found } from "../http/refusal";
 import { announce } from "../live/notices";
-import { lockOwnVehicle, lockUnit, type OwnVehicle } from "../vehicles/ownership";
+import { lockOwnVehicle, type OwnVehicle } from "../vehicles/ownership";
 
 type SettingsRow = Omit<Settings, keyof UnitSettings> & { unitValues: UnitSettings };
 
@@ -24,11 +24,12 @@ function toSettings({ unitValues, ...row }: SettingsRow): Settings {
   return { ...row, ...unitValues };
 }
 
-function readRow(db: Queryable, vehicleId: string) {
+function readRow(db: Queryable, vehicleId: string, lock: "" | "FOR UPDATE" = "") {
   return db
-    .query<SettingsRow>(`SELECT ${SETTINGS_COLUMNS} FROM vehicle_settings WHERE vehicle_id = $1`, [
-      vehicleId,
-    ])
+    .query<SettingsRow>(
+      `SELECT ${SETTINGS_COLUMNS} FROM vehicle_settings WHERE vehicle_id = $1 ${lock}`,
+      [vehicleId],
+    )
     .then(found);
 }
 
@@ -68,7 +69,7 @@ export function saveSettings(
   const { notify, ...unitValues } = change;
   return db.transaction(async (tx) => {
     const { unitSerial } = await lockOwnVehicle(tx, userId, vehicleId);
-    const before = await readRow(tx, vehicleId);
+    const before = await readRow(tx, vehicleId, "FOR UPDATE");
     // Saving after a refusal asks the unit again.
     const asksUnit =
       before.status === "failed" || !isDeepStrictEqual(unitValues, before.unitValues);
@@ -91,31 +92,22 @@ export function saveSettings(
   });
 }
 
-export async function readUnansweredSettings(db: Queryable, serial: string) {
-  const [row] = await db.query<SettingsRow>(
-    `SELECT ${SETTINGS_COLUMNS} FROM vehicle_settings JOIN vehicles v ON v.id = vehicle_id
-     WHERE v.unit_serial = $1 AND status = 'pending'`,
-    [serial],
-  );
-  return row && { version: row.version, ...row.unitValues };
-}
+type SettingsAnswer = { serial: string; version: number; ok: boolean };
 
-export function recordSettingsAnswer(
-  { db, clock }: Context,
-  serial: string,
-  answer: { version: number; ok: boolean },
-) {
+export function recordSettingsAnswers({ db, clock }: Context, answers: SettingsAnswer[]) {
   return db.transaction(async (tx) => {
-    await lockUnit(tx, serial);
     const rows = await tx.query<SettingsRow & { userId: string }>(
-      `UPDATE vehicle_settings SET updated_at = ${LATER_THAN_BEFORE}, status = $4 FROM vehicles v
-       WHERE v.id = vehicle_id AND v.unit_serial = $2 AND version = $3 AND status = 'pending'
+      `UPDATE vehicle_settings
+       SET updated_at = ${LATER_THAN_BEFORE}, status = CASE WHEN ok THEN 'synced' ELSE 'failed' END
+       FROM unnest($2::text[], $3::int[], $4::boolean[]) AS answer(serial, answered, ok), vehicles v
+       WHERE v.unit_serial = serial AND v.id = vehicle_id AND version = answered AND status = 'pending'
        RETURNING v.user_id AS "userId", ${SETTINGS_COLUMNS}`,
-      [toInstant(clock.now()), serial, answer.version, answer.ok ? "synced" : "failed"],
+      [toInstant(clock.now()), ...columnsOf(answers, "serial", "version", "ok")],
     );
     await announce(
       tx,
       rows.map(({ userId, ...row }) => ["settings", userId, toSettings(row)]),
     );
+    return answers;
   });
 }

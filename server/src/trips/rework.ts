@@ -24,6 +24,8 @@ export type Rework = {
   span: NewSpan;
   finder: TripFinder;
   resumedAtMs: number;
+  /** No trip that it finds can begin before this. */
+  earliestStartMs: number;
   /** The time of the last fix fed, or UNSETTLED once all are. */
   reachedMs: number;
   done: boolean;
@@ -37,7 +39,17 @@ export function resumeFinder(checkpoint: Checkpoint | null | undefined) {
 
 export function beginRework(span: NewSpan, checkpoint: Checkpoint | undefined): Rework {
   const { finder, atMs } = resumeFinder(checkpoint);
-  return { span, finder, resumedAtMs: atMs, reachedMs: atMs, done: false, trips: [] };
+  const { movement, stand, recent } = finder.journey;
+  const earliestStartMs = (movement?.start ?? stand?.anchor ?? recent[0])?.t ?? 0;
+  return {
+    span,
+    finder,
+    earliestStartMs,
+    resumedAtMs: atMs,
+    reachedMs: atMs,
+    done: false,
+    trips: [],
+  };
 }
 
 export type ReworkPage = { fixes: Fix[]; checkpoints: Checkpoint[]; isLast: boolean };
@@ -60,7 +72,7 @@ export function advanceRework(rework: Rework, page: ReworkPage): NewCheckpoint[]
     rework.trips.push(...trips);
     rework.reachedMs = fix.t;
     // A short tail is cheaper to feed again next time than to store.
-    const isShort = fed.length < Math.max(MIN_CHECKPOINT_FIXES, rememberedFixes(finder));
+    const isShort = fed.length < Math.max(MIN_CHECKPOINT_FIXES, rememberedFixes(finder) / 4);
     if (!isDue && page.isLast && isShort) break;
 
     const state = JSON.stringify(finder);

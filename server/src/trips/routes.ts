@@ -9,12 +9,13 @@ import { readOwnTrip, readTripAt, readTrips, readTripTotals, toTripSummary } fro
 import { thinTrack } from "./rules/thin-track";
 import { whereOnTrack, whereParked } from "./rules/whereabouts";
 import { trackGpx } from "./track-gpx";
+import { toTrackPoints } from "./track-json";
 import { tripsCsv } from "./trips-csv";
 
 type TripRoute = "listTrips" | "exportTrips" | "readTrip" | "exportTrack" | "readPastPosition";
 
 export function tripRoutes(context: Context): Handlers<TripRoute> {
-  const { db, clock, findPlace } = context;
+  const { db, clock, worker } = context;
 
   function inOneSnapshot<Result>(read: (tx: Queryable) => Promise<Result>) {
     return db.transaction(async (tx) => {
@@ -57,14 +58,14 @@ export function tripRoutes(context: Context): Handlers<TripRoute> {
       const points = thinTrack(track, query.maxPoints ?? track.length);
       return {
         ...toTripSummary(trip, clock.now()),
-        points: points.map(({ lat, lon, kmh, t }) => ({ lat, lon, kmh, t: toInstant(t) })),
+        points: toTrackPoints(points),
       };
     },
 
     async exportTrack({ userId, id }) {
       const { trip, track } = await readTripWithTrack(userId, id);
       const { name } = await requireOwnVehicle(db, userId, trip.vehicleId);
-      return { filename: "track.gpx", chunks: trackGpx(name, track) };
+      return { filename: "track.gpx", chunks: trackGpx(name, toTrackPoints(track)) };
     },
 
     readPastPosition: ({ userId, id, query }) =>
@@ -76,7 +77,7 @@ export function tripRoutes(context: Context): Handlers<TripRoute> {
           ? whereOnTrack(await readTrack(tx, trip), at)
           : whereParked(await readFixesAround(tx, id, at), at);
         const where = at <= clock.now() ? estimate : null;
-        const place = where && findPlace(where);
+        const place = where && (await worker.run("findPlace", where));
         return {
           status: where?.status ?? "unknown",
           lat: where?.lat ?? null,

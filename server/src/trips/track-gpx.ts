@@ -1,14 +1,13 @@
-import { toInstant } from "@vanwarden/contract";
+import type { TrackPoint } from "@vanwarden/contract";
 import escapeMarkup from "escape-html";
-import type { Point } from "./rules/fix";
 
 const POINTS_PER_CHUNK = 2000;
 
-function trackPoint({ lat, lon, t }: Point): string {
-  return `<trkpt lat="${lat.toFixed(7)}" lon="${lon.toFixed(7)}"><time>${toInstant(t)}</time></trkpt>\n`;
+function trackPoint({ lat, lon, t }: TrackPoint): string {
+  return `<trkpt lat="${lat.toFixed(7)}" lon="${lon.toFixed(7)}"><time>${t}</time></trkpt>\n`;
 }
 
-export function* trackGpx(vehicleName: string, points: Point[]) {
+export function* trackGpx(vehicleName: string, points: TrackPoint[]) {
   yield `<?xml version="1.0" encoding="UTF-8"?>
 <gpx version="1.1" creator="Vanwarden" xmlns="http://www.topografix.com/GPX/1/1">
 <trk><name>${escapeMarkup(vehicleName)}</name><trkseg>

@@ -1,12 +1,8 @@
-import type { Queryable } from "../database/database";
+import { columnsOf, type Queryable } from "../database/database";
 import { PACKED_FIXES_SQL, packFixes, unpackFixes } from "./packed-fixes";
 import type { Checkpoint, NewCheckpoint, ReworkPage } from "./rework";
 
 type Position = { vehicleId: string; atMs: number };
-
-function asColumns(positions: Position[]) {
-  return [positions.map(({ vehicleId }) => vehicleId), positions.map(({ atMs }) => atMs)];
-}
 
 /** Each vehicle's last checkpoint before the given time. */
 export async function readCheckpointsBefore(tx: Queryable, positions: Position[]) {
@@ -16,7 +12,7 @@ export async function readCheckpointsBefore(tx: Queryable, positions: Position[]
        SELECT at_ms, finder FROM track_checkpoints
        WHERE vehicle_id = wanted.id AND at_ms < wanted.at_ms ORDER BY at_ms DESC LIMIT 1
      ) AS last`,
-    asColumns(positions),
+    columnsOf(positions, "vehicleId", "atMs"),
   );
   return new Map(rows.map((row) => [row.vehicleId, row]));
 }
@@ -39,7 +35,7 @@ export async function readPagesAfter(
        ) AS following
      ) AS page
      ORDER BY wanted.turn`,
-    [...asColumns(positions), size],
+    [...columnsOf(positions, "vehicleId", "atMs"), size],
   );
   return rows.map(({ packed, checkpoints }) => {
     const fixes = unpackFixes(packed);

@@ -1,13 +1,13 @@
-import type { Context } from "../context";
-import { only, type Queryable } from "../database/database";
-import { fileFixes, type NewSpan } from "./fix-inbox";
+import { type Database, only, type Queryable } from "../database/database";
+import type { FindPlace } from "../places/find-place";
+import { fileFixes, type NewSpan, takeNewSpans } from "./fix-inbox";
 import { advanceRework, beginRework, type Rework } from "./rework";
 import { readCheckpointsBefore, readPagesAfter, writeCheckpoints } from "./track-store";
 import { writeTrips } from "./write-trips";
 
 // Small steps, so that an alarm never waits long for the event loop.
-const VEHICLES_PER_STEP = 25;
-const FIXES_PER_STEP = 2500;
+const VEHICLES_PER_STEP = 20;
+const FIXES_PER_STEP = 2400;
 
 async function reworkSpans(tx: Queryable, spans: NewSpan[]): Promise<Rework[]> {
   const starts = spans.map(({ vehicleId, fromMs }) => ({ vehicleId, atMs: fromMs }));
@@ -26,20 +26,21 @@ async function reworkSpans(tx: Queryable, spans: NewSpan[]): Promise<Rework[]> {
   return reworks;
 }
 
-/** Brings trips up to date with the inbox, on one process at a time. True when more is waiting. */
-export function updateTrips({ db, findPlace }: Context): Promise<boolean> {
-  return db.transaction(async (tx) => {
-    const { ours } = only(
-      await tx.query<{ ours: boolean }>(
-        "SELECT pg_try_advisory_xact_lock(hashtext('trips'), 0) AS ours",
-      ),
-    );
-    if (!ours) return false;
+/** Brings trips up to date with the inbox. True when more is waiting. */
+export async function updateTrips(db: Database, findPlace: FindPlace): Promise<boolean> {
+  const more = await db.transaction(fileFixes);
 
-    const { spans, more } = await fileFixes(tx);
-    while (spans.length > 0) {
-      await writeTrips(tx, findPlace, await reworkSpans(tx, spans.splice(0, VEHICLES_PER_STEP)));
-    }
-    return more;
-  });
+  // A short transaction for each step: a long one would keep PostgreSQL from tidying the busy tables.
+  const step = () =>
+    db.transaction(async (tx) => {
+      const spans = await takeNewSpans(tx, VEHICLES_PER_STEP);
+      if (spans.length > 0) await writeTrips(tx, findPlace, await reworkSpans(tx, spans));
+      return spans.length;
+    });
+  const drain = async () => {
+    while ((await step()) === VEHICLES_PER_STEP);
+  };
+  // One computes while the other waits for the database.
+  await Promise.all([drain(), drain()]);
+  return more;
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import type { Queryable } from "../database/database";
+import { columnsOf, type Queryable } from "../database/database";
 import type { FindPlace } from "../places/find-place";
 import type { Rework } from "./rework";
 import { type KnownTrip, keepIds } from "./rules/keep-ids";
@@ -7,16 +7,16 @@ import { type KnownTrip, keepIds } from "./rules/keep-ids";
 /** Replaces the trips that had ended within each reworked stretch by those found there now. */
 export async function writeTrips(tx: Queryable, findPlace: FindPlace, reworks: Rework[]) {
   const known = await tx.query<KnownTrip & { vehicleId: string }>(
-    `SELECT trip.* FROM unnest($1::uuid[], $2::bigint[], $3::bigint[]) AS redone(id, from_ms, to_ms),
-     LATERAL (
-       SELECT id, vehicle_id AS "vehicleId", start_ms AS "startMs", end_ms AS "endMs" FROM trips
-       WHERE vehicle_id = redone.id AND settled_ms > from_ms AND settled_ms <= to_ms
-       ORDER BY settled_ms
-     ) AS trip`,
+    `SELECT trip.* FROM unnest($1::uuid[], $2::bigint[], $3::bigint[], $4::bigint[])
+       AS redone(id, earliest_ms, from_ms, to_ms), LATERAL (
+         SELECT id, vehicle_id AS "vehicleId", start_ms AS "startMs", end_ms AS "endMs" FROM trips
+         WHERE vehicle_id = redone.id AND start_ms BETWEEN earliest_ms AND to_ms
+           AND settled_ms > from_ms AND settled_ms <= to_ms
+         ORDER BY start_ms
+       ) AS trip`,
     [
       reworks.map(({ span }) => span.vehicleId),
-      reworks.map(({ resumedAtMs }) => resumedAtMs),
-      reworks.map(({ reachedMs }) => reachedMs),
+      ...columnsOf(reworks, "earliestStartMs", "resumedAtMs", "reachedMs"),
     ],
   );
 

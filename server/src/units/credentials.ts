@@ -1,5 +1,6 @@
 import { randomInt } from "node:crypto";
 import { fingerprint, randomSecret } from "../accounts/secrets";
+import type { Context } from "../context";
 import type { Queryable } from "../database/database";
 
 export type UnitCard = { serial: string; pin: string; key: string };
@@ -48,14 +49,22 @@ export async function replacePin(tx: Queryable, serial: string): Promise<string 
   return units.length > 0 ? pin : null;
 }
 
-/** The serial of the unit that this Authorization header proves, or null. */
-export async function authenticateUnit(db: Queryable, header = ""): Promise<string | null> {
-  const login = Buffer.from(/^Basic +(\S+)$/i.exec(header)?.[1] ?? "", "base64").toString();
-  const [, serial, key] = /^(\d{10}):(.+)$/.exec(login) ?? [];
-  if (!serial || !key) return null;
-  const units = await db.query("SELECT FROM units WHERE serial = $1 AND key_hash = $2", [
-    serial,
-    hashUnitSecret(serial, key),
-  ]);
-  return units.length > 0 ? serial : null;
+type Login = Omit<UnitCard, "pin">;
+
+export function readLogin(authorization = ""): Login | null {
+  const text = Buffer.from(/^Basic +(\S+)$/i.exec(authorization)?.[1] ?? "", "base64").toString();
+  const [, serial, key] = /^(\d{10}):(.+)$/.exec(text) ?? [];
+  return serial && key ? { serial, key } : null;
+}
+
+export async function checkLogins({ db }: Context, logins: Login[]): Promise<boolean[]> {
+  const rows = await db.query<{ isRight: boolean }>(
+    `SELECT (SELECT key_hash = hash FROM units WHERE serial = given.serial) IS TRUE AS "isRight"
+     FROM unnest($1::text[], $2::bytea[]) WITH ORDINALITY AS given(serial, hash, turn) ORDER BY turn`,
+    [
+      logins.map(({ serial }) => serial),
+      logins.map(({ serial, key }) => hashUnitSecret(serial, key)),
+    ],
+  );
+  return rows.map(({ isRight }) => isRight);
 }

@@ -6,30 +6,31 @@ import {
 } from "@vanwarden/contract";
 import { describeIssues } from "../http/refusal";
 
-export type RefusedFrame = Extract<ServerFrame, { type: "refused" }>;
+/** A report stays text here: the worker thread checks it. */
+type UncheckedReport = { type: "report"; seq: number; text: string; weight: number };
 
-type LooseFrame = { seq?: unknown; state?: unknown; events?: { length?: number } } | null;
-
-/** A report with only a time is a sign of life, unless it meant to say more. */
-function isEmpty(report: Report, sent: LooseFrame): boolean {
-  if (report.fix || report.state || report.events?.length) return false;
-  return !report.at || Boolean(sent?.state) || Boolean(sent?.events?.length);
-}
+export type InboundFrame =
+  Exclude<UnitFrame, Report> | UncheckedReport | Extract<ServerFrame, { type: "refused" }>;
 
 /** The frame, or the refusal to answer it with. */
-export function readFrame(text: string): UnitFrame | RefusedFrame {
-  let sent: LooseFrame;
+export function readFrame(text: string): InboundFrame {
+  let sent: { type?: unknown; seq?: unknown; events?: unknown } | null;
   try {
     sent = JSON.parse(text);
   } catch {
     return { type: "refused", seq: null, reason: "The frame is not JSON." };
   }
 
+  const seq = typeof sent?.seq === "number" ? sent.seq : null;
+  if (sent?.type === "report" && seq !== null) {
+    return {
+      type: "report",
+      seq,
+      text,
+      weight: 1 + (Array.isArray(sent.events) ? sent.events.length : 0),
+    };
+  }
   const { data: frame, error } = unitFrameSchema.safeParse(sent);
-  if (frame && !(frame.type === "report" && isEmpty(frame, sent))) return frame;
-  return {
-    type: "refused",
-    seq: typeof sent?.seq === "number" ? sent.seq : null,
-    reason: error ? describeIssues(error).message : "The report has no usable fix, state or event.",
-  };
+  if (error) return { type: "refused", seq, reason: describeIssues(error).message };
+  return frame as Exclude<UnitFrame, Report>;
 }

@@ -4,9 +4,8 @@ import { MAX_FRAME_BYTES } from "@vanwarden/contract";
 import { type WebSocket, WebSocketServer } from "ws";
 import type { Context } from "../context";
 import type { UnitNotice } from "../live/notices";
-import type { ReportStore } from "../reports/store-reports";
-import { authenticateUnit } from "./credentials";
-import { createGreeter } from "./greetings";
+import { readLogin } from "./credentials";
+import { createLinkServices } from "./link-services";
 import { UnitLink } from "./unit-link";
 
 const PING_EVERY_MS = 60_000;
@@ -19,8 +18,8 @@ export function refuseUpgrade(socket: Duplex, status: number): void {
 }
 
 /** Holds the links of the units that are connected to this process. */
-export function openUnitGateway(context: Context, storeReports: ReportStore) {
-  const services = { context, storeReports, greet: createGreeter(context) };
+export function openUnitGateway(context: Context) {
+  const services = createLinkServices(context);
   const server = new WebSocketServer({ noServer: true, maxPayload: MAX_FRAME_BYTES });
   // For a moment a unit can have two: a dead link, and the one that replaces it.
   const linksBySerial = new Map<string, UnitLink[]>();
@@ -45,9 +44,9 @@ export function openUnitGateway(context: Context, storeReports: ReportStore) {
   return {
     async accept(request: IncomingMessage, socket: Duplex, head: Buffer) {
       try {
-        const serial = await authenticateUnit(context.db, request.headers.authorization);
-        if (!serial) return refuseUpgrade(socket, 401);
-        server.handleUpgrade(request, socket, head, (upgraded) => admit(serial, upgraded));
+        const login = readLogin(request.headers.authorization);
+        if (!login || !(await services.checkLogin(login))) return refuseUpgrade(socket, 401);
+        server.handleUpgrade(request, socket, head, (upgraded) => admit(login.serial, upgraded));
       } catch {
         refuseUpgrade(socket, 503);
       }
@@ -66,8 +65,8 @@ export function openUnitGateway(context: Context, storeReports: ReportStore) {
     async catchUp() {
       if (linksBySerial.size === 0) return;
       const missed = await context.db.query<{ serial: string; isNew: boolean }>(
-        `SELECT v.unit_serial AS serial, s.reading IS NULL AS "isNew" FROM vehicles v
-         JOIN vehicle_states s ON s.vehicle_id = v.id JOIN vehicle_settings t ON t.vehicle_id = v.id
+        `SELECT v.unit_serial AS serial, r.reading IS NULL AS "isNew" FROM vehicles v
+         JOIN readings r ON r.vehicle_id = v.id JOIN vehicle_settings t ON t.vehicle_id = v.id
          WHERE t.status = 'pending' OR v.id IN (SELECT vehicle_id FROM commands WHERE open)`,
       );
       for (const { serial, isNew } of missed)

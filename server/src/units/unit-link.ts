@@ -1,21 +1,16 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { type Fittings, toInstant } from "@vanwarden/contract";
 import type { WebSocket } from "ws";
-import { dispatchCommand, recordCommandAnswer } from "../commands/dispatch";
-import type { Context } from "../context";
+import { dispatchCommand, recordCommandAnswer, releaseQueuedCommand } from "../commands/dispatch";
 import { DatabaseUnavailable } from "../database/errors";
-import type { Arrival } from "../reports/apply-report";
-import { type ReportStore, weighReport } from "../reports/store-reports";
-import { readUnansweredSettings, recordSettingsAnswer } from "../settings/settings-store";
-import type { Greeter } from "./greetings";
+import type { SentReport } from "../reports/sent-report";
+import type { LinkServices } from "./link-services";
 import { type Received, UnitSocket } from "./unit-socket";
 
 // A unit's share of one batch, so that its backlog holds up nobody else.
 const WEIGHT_PER_TURN = 100;
 const FIRST_RETRY_MS = 100;
 const LONGEST_RETRY_MS = 2000;
-
-export type LinkServices = { context: Context; greet: Greeter; storeReports: ReportStore };
 
 /** The conversation with one unit. One step runs at a time, so frames take effect in their order. */
 export class UnitLink {
@@ -57,7 +52,7 @@ export class UnitLink {
     try {
       while (!this.stopping) {
         const next = this.socket.peek();
-        if (this.outgoingIsDue && this.epoch > 0) await this.sendOutgoing(false);
+        if (this.outgoingIsDue && this.epoch > 0) await this.sendOutgoing();
         else if (next) await this.handle(next);
         else break;
       }
@@ -97,20 +92,20 @@ export class UnitLink {
       return this.epoch === 0 ? this.welcome(fittings) : sleep(1);
     }
     if (frame.type === "report" || this.epoch === 0) return socket.close("noHello");
-    await this.persist(() =>
+    await this.persist<unknown>(() =>
       frame.type === "settings_result"
-        ? recordSettingsAnswer(services.context, serial, frame)
+        ? services.recordSettingsAnswer({ ...frame, serial })
         : recordCommandAnswer(services.context, serial, frame),
     );
   }
 
   private async welcome(fittings: Fittings) {
     const { context, greet } = this.services;
-    const [greeting] = await this.persist(() => greet([{ serial: this.serial, fittings }]));
+    const greeting = await this.persist(() => greet({ serial: this.serial, fittings }));
     if (!greeting) return this.socket.close("replaced");
 
     this.epoch = greeting.epoch;
-    this.outgoingIsDue ||= greeting.hasOutgoing;
+    this.outgoingIsDue = true;
     this.socket.send({
       type: "welcome",
       lastSeq: greeting.lastSeq,
@@ -120,52 +115,57 @@ export class UnitLink {
 
   private async storeReports() {
     const { serial, epoch, socket } = this;
-    const arrivals: Arrival[] = [];
+    const reports: SentReport[] = [];
+    const numbers: number[] = [];
     let weight = 0;
-    for (
-      let next = socket.peek();
-      next?.frame.type === "report" && weight < WEIGHT_PER_TURN;
-      next = socket.peek()
-    ) {
-      const arrival = { serial, epoch, arrivedMs: next.arrivedMs, report: next.frame };
-      arrivals.push(arrival);
-      weight += weighReport(arrival);
+    for (let next = socket.peek(); next && weight < WEIGHT_PER_TURN; next = socket.peek()) {
+      const { frame, arrivedMs } = next;
+      if (frame.type !== "report") break;
+      reports.push({ serial, epoch, arrivedMs, text: frame.text, weight: frame.weight });
+      numbers.push(frame.seq);
+      weight += frame.weight;
       socket.advance();
     }
 
     const startedAt = performance.now();
-    const outcomes = await this.persist(() => this.services.storeReports(arrivals));
+    const outcomes = await this.persist(() => this.services.storeReports(reports));
     if (outcomes.includes("superseded")) return socket.close("replaced");
 
-    const stored: number[] = [];
-    for (const [index, { report }] of arrivals.entries()) {
-      if (outcomes[index] !== "unstorable") stored.push(report.seq);
-      else socket.send({ type: "refused", seq: report.seq, reason: "The report can't be stored." });
+    let highestStored = -1;
+    for (const [index, seq] of numbers.entries()) {
+      const outcome = outcomes[index];
+      if (typeof outcome === "object")
+        socket.send({ type: "refused", seq, reason: outcome.refused });
+      else highestStored = Math.max(highestStored, seq);
     }
-    if (stored.length > 0) socket.send({ type: "ack", seq: Math.max(...stored) });
+    if (highestStored >= 0) socket.send({ type: "ack", seq: highestStored });
 
-    if (outcomes.includes("releases_command")) await this.sendOutgoing(true);
+    if (outcomes.includes("releases_command") && socket.isOpen) {
+      await this.persist(() => releaseQueuedCommand(this.services.context, serial));
+      this.outgoingIsDue = true;
+    }
     // A unit that fills its share rests for as long as that took, and so can't keep a lane to itself.
     if (weight >= WEIGHT_PER_TURN) await sleep(Math.min(500, performance.now() - startedAt));
   }
 
-  private async sendOutgoing(stateIsFresh: boolean) {
+  private async sendOutgoing() {
     const {
       serial,
       socket,
-      services: { context },
+      services: { context, readOutgoing },
     } = this;
     this.outgoingIsDue = false;
     if (!socket.isOpen) return;
 
     // Settings first: a heater start must meet the cut-off that the server checked it against.
-    const settings = await this.persist(() => readUnansweredSettings(context.db, serial));
+    const { settings, hasCommand } = (await this.persist(() => readOutgoing(serial))) ?? {};
     if (settings && settings.version !== this.sentSettingsVersion) {
       this.sentSettingsVersion = settings.version;
       socket.send({ type: "settings", ...settings });
     }
 
-    const command = await this.persist(() => dispatchCommand(context, serial, stateIsFresh));
+    if (!hasCommand) return;
+    const command = await this.persist(() => dispatchCommand(context, serial));
     if (command && command.id !== this.sentCommandId) {
       const { id, type, params, expiresAt } = command;
       this.sentCommandId = id;

@@ -1,20 +1,20 @@
-import type { ServerFrame, UnitFrame } from "@vanwarden/contract";
+import type { ServerFrame } from "@vanwarden/contract";
 import type { WebSocket } from "ws";
 import type { Clock } from "../context";
-import { type RefusedFrame, readFrame } from "./read-frame";
+import { type InboundFrame, readFrame } from "./read-frame";
 
 // Past these we stop reading, which slows the unit down and drops nothing.
 const MAX_WAITING_FRAMES = 500;
 const MAX_WAITING_BYTES = 256 * 1024;
 const MAX_UNSENT_BYTES = 256 * 1024;
 
-export const CLOSING = {
+const CLOSING = {
   stopping: [1001, "The server is stopping."],
   noHello: [1008, "The first frame must be hello."],
   replaced: [4000, "A newer connection replaced this one."],
 } as const;
 
-export type Received = { frame: UnitFrame | RefusedFrame; arrivedMs: number; bytes: number };
+export type Received = { frame: InboundFrame; arrivedMs: number; bytes: number };
 
 /** A unit's WebSocket, with bounded memory in both directions. */
 export class UnitSocket {

@@ -34,11 +34,11 @@ export async function linkUnit(
     if (!added) throw new Refusal("already_linked", "This unit already belongs to an account.");
 
     const { id } = added;
-    await tx.query("UPDATE units SET ever_linked = true WHERE serial = $1", [unitSerial]);
-    await tx.query("INSERT INTO vehicle_states (vehicle_id, watch) VALUES ($1, $2)", [
-      id,
-      newWatch(),
-    ]);
+    await tx.query(
+      "UPDATE units SET ever_linked = true, revision = revision + 1, watch = $2 WHERE serial = $1",
+      [unitSerial, newWatch()],
+    );
+    await tx.query("INSERT INTO readings (vehicle_id) VALUES ($1)", [id]);
     await createSettings(tx, { id, unitSerial }, clock.now());
     await announce(tx, [
       ["vehicle", userId, id],

@@ -13,8 +13,9 @@ export function requireOwnVehicle(db: Queryable, userId: string, id: string): Pr
     .then(found);
 }
 
+/** Also outdates every copy of the unit's record, so that its next report reads what changes now. */
 export async function lockUnit(tx: Queryable, serial: string): Promise<void> {
-  await tx.query("SELECT FROM units WHERE serial = $1 FOR NO KEY UPDATE", [serial]);
+  await tx.query("UPDATE units SET revision = revision + 1 WHERE serial = $1", [serial]);
 }
 
 /** Waits for reports that are being stored, and holds back further ones until the commit. */

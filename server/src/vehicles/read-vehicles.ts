@@ -7,7 +7,7 @@ import {
 import { readOpenCommands } from "../commands/command-store";
 import type { Clock } from "../context";
 import type { Queryable } from "../database/database";
-import { STATE_COLUMNS, type StoredState, toVehicleState } from "./vehicle-state";
+import { STATE_COLUMNS, STATE_TABLES, type StoredState, toVehicleState } from "./vehicle-state";
 
 type Reader = { db: Queryable; clock: Clock };
 
@@ -32,9 +32,7 @@ async function readVehicles(
   const rows = await db.query<VehicleRow>(
     `SELECT v.user_id AS "userId", v.unit_serial AS "unitSerial", v.name, v.plate,
             v.created_at AS "createdAt", u.fittings, ${STATE_COLUMNS}
-     FROM vehicles v
-     JOIN units u ON u.serial = v.unit_serial
-     JOIN vehicle_states s ON s.vehicle_id = v.id
+     FROM ${STATE_TABLES}
      WHERE ${condition} ORDER BY v.created_at, v.id`,
     [value],
   );
@@ -62,7 +60,7 @@ export function readVehiclesByIds(reader: Reader, ids: string[]) {
 
 export async function readStatesByIds(db: Queryable, ids: string[]): Promise<VehicleState[]> {
   const rows = await db.query<StoredState>(
-    `SELECT ${STATE_COLUMNS} FROM vehicle_states s WHERE vehicle_id = ANY($1)`,
+    `SELECT ${STATE_COLUMNS} FROM ${STATE_TABLES} WHERE v.id = ANY($1)`,
     [ids],
   );
   return rows.flatMap((row) => toVehicleState(row) ?? []);

@@ -9,8 +9,8 @@ const ROWS_PER_STEP = 10_000;
 /** From this commit on, nothing of these vehicles can be reached. Returns their ids, for erasing. */
 async function unlink(tx: Queryable, condition: string, value: string): Promise<string[]> {
   await tx.query(
-    `SELECT FROM units WHERE serial IN (SELECT unit_serial FROM vehicles WHERE ${condition})
-     ORDER BY serial FOR NO KEY UPDATE`,
+    `UPDATE units SET revision = revision + 1, watch = NULL, reported_ms = NULL, contact_due_ms = NULL
+     WHERE serial IN (SELECT unit_serial FROM vehicles WHERE ${condition})`,
     [value],
   );
   const vehicles = await tx.query<{ id: string; userId: string }>(
@@ -22,7 +22,7 @@ async function unlink(tx: Queryable, condition: string, value: string): Promise<
   await failCommandsOfVehicles(tx, ids, "vehicle_removed");
   await tx.query(
     `WITH unsent AS (DELETE FROM pushes WHERE vehicle_id = ANY($1)),
-          states AS (DELETE FROM vehicle_states WHERE vehicle_id = ANY($1))
+          unsorted AS (DELETE FROM new_spans WHERE vehicle_id = ANY($1))
      UPDATE vehicles SET user_id = NULL, unit_serial = NULL, name = '', plate = NULL
      WHERE id = ANY($1)`,
     [ids],

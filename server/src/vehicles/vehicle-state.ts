@@ -10,8 +10,11 @@ export type StoredState = {
   reportedMs: number | null;
 };
 
-export const STATE_COLUMNS = `s.vehicle_id AS "vehicleId", s.revision, s.reading, s.watch,
-  s.reported_ms AS "reportedMs"`;
+export const STATE_COLUMNS = `v.id AS "vehicleId", u.revision, r.reading, u.watch,
+  u.reported_ms AS "reportedMs"`;
+
+export const STATE_TABLES =
+  "vehicles v JOIN units u ON u.serial = v.unit_serial JOIN readings r ON r.vehicle_id = v.id";
 
 export function describeState(
   stored: Omit<StoredState, "reading" | "reportedMs">,

@@ -1,8 +1,9 @@
 import { WATCH_CODES } from "@vanwarden/contract";
-import type { Context } from "../context";
-import { only, type Queryable } from "../database/database";
+import { type Database, only, type Queryable } from "../database/database";
+import type { FindPlace } from "../places/find-place";
 import { newFindings, recordEvents } from "../reports/findings";
-import { readLiveVehicles, writeFindings } from "../reports/live-vehicles";
+import { hasOwner, lockUnitRecords, saveUnitRecords } from "../reports/unit-records";
+import { writeFindings } from "../reports/write-findings";
 
 const VEHICLES_PER_STEP = 200;
 
@@ -15,55 +16,52 @@ async function excuseDowntime(tx: Queryable, now: number) {
   );
   if (beatMs === null || beatMs >= now) return;
   await tx.query(
-    `UPDATE vehicle_states SET contact_due_ms = contact_due_ms + $2 - greatest($1, reported_ms)
+    `UPDATE units
+     SET contact_due_ms = contact_due_ms + $2 - greatest($1, reported_ms), revision = revision + 1
      WHERE contact_due_ms IS NOT NULL AND reported_ms < $2`,
     [beatMs, now],
   );
 }
 
-async function raiseLostContacts(tx: Queryable, context: Context, now: number): Promise<boolean> {
+async function raiseLostContacts(
+  tx: Queryable,
+  findPlace: FindPlace,
+  now: number,
+): Promise<boolean> {
   const units = await tx.query<{ serial: string }>(
-    `SELECT u.serial FROM vehicle_states s
-     JOIN vehicles v ON v.id = s.vehicle_id JOIN units u ON u.serial = v.unit_serial
-     WHERE s.contact_due_ms <= $1 LIMIT $2 FOR NO KEY UPDATE OF u SKIP LOCKED`,
+    "SELECT serial FROM units WHERE contact_due_ms <= $1 LIMIT $2 FOR NO KEY UPDATE SKIP LOCKED",
     [now, VEHICLES_PER_STEP],
   );
   if (units.length === 0) return false;
 
-  const findings = newFindings();
-  const vehicles = await readLiveVehicles(
+  const records = await lockUnitRecords(
     tx,
     units.map(({ serial }) => serial),
   );
-  for (const vehicle of vehicles.values()) {
-    // A report may have got in just before the lock.
-    if (vehicle.contactDueMs === null || vehicle.contactDueMs > now) continue;
+  const findings = records.filter(hasOwner).map((vehicle) => {
     vehicle.contactDueMs = null;
     vehicle.watch.contactLost = true;
-    vehicle.revision += 1;
-    findings.changed.add(vehicle);
-    recordEvents(findings, vehicle, [{ code: WATCH_CODES.contactLost }], {
-      atMs: now,
-      fix: vehicle.watch.pin,
-    });
-  }
-  await writeFindings(tx, context, findings);
+    const found = newFindings(vehicle);
+    recordEvents(found, [{ code: WATCH_CODES.contactLost }], { atMs: now, fix: vehicle.watch.pin });
+    return found;
+  });
+  await saveUnitRecords(tx, records);
+  await writeFindings(tx, { findPlace, now }, findings);
   return units.length === VEHICLES_PER_STEP;
 }
 
 /** The check for armed vehicles that have gone silent. It answers true when more are waiting. */
-export function createSilenceWatch(context: Context): () => Promise<boolean> {
+export function createSilenceWatch(db: Database, findPlace: FindPlace) {
   // A server that has just started, or had lost the database, was not listening.
   let wasListening = false;
 
-  return async () => {
+  return async (now: number): Promise<boolean> => {
     const resumes = !wasListening;
     wasListening = false;
-    const more = await context.db.transaction(async (tx) => {
-      const now = context.clock.now();
+    const more = await db.transaction(async (tx) => {
       if (resumes) await excuseDowntime(tx, now);
       await tx.query("UPDATE service_pulse SET beat_ms = greatest(beat_ms, $1)", [now]);
-      return raiseLostContacts(tx, context, now);
+      return raiseLostContacts(tx, findPlace, now);
     });
     wasListening = true;
     return more;

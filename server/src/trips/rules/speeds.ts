@@ -17,13 +17,12 @@ export function emptySpeedCheck(): SpeedCheck {
 /** The ends of up to three stretches of at least 5 s, leading away from `fixes[index]`. */
 function stretchEnds(fixes: Fix[], index: number, step: 1 | -1): Fix[] {
   const ends: Fix[] = [];
-  let from = fixes[index];
-  for (let at = index + step; from && at >= 0 && ends.length < STRETCHES; at += step) {
-    const to = fixes[at];
-    if (!to) break;
-    if (Math.abs(to.t - from.t) < STRETCH_MS) continue;
+  let fromMs = Number(fixes[index]?.t);
+  for (let at = index + step; at >= 0 && at < fixes.length && ends.length < STRETCHES; at += step) {
+    const to = fixes[at] as Fix;
+    if (Math.abs(to.t - fromMs) < STRETCH_MS) continue;
     ends.push(to);
-    from = to;
+    fromMs = to.t;
   }
   return ends;
 }
@@ -44,45 +43,49 @@ function deriveKmh(behind: number[], ahead: number[]): number {
 
 const secondsApart = (a: Fix, b: Fix) => Math.abs(a.t - b.t) / 1000;
 
-function checkedKmh(fix: Fix, neighbours: Fix[], endsBehind: Fix[], endsAhead: Fix[]): number {
-  const kmh = fix.kmh !== null && fix.kmh <= MAX_KMH ? fix.kmh : null;
-  const agreeing = neighbours.filter((other) => {
-    const tolerance = Math.min(20, 5 + 5 * secondsApart(fix, other));
-    return kmh !== null && other.kmh !== null && Math.abs(kmh - other.kmh) <= tolerance;
-  }).length;
-  if (kmh !== null && agreeing === 2) return kmh;
+function agrees(fix: Fix, other: Fix | undefined): boolean {
+  if (fix.kmh === null || fix.kmh > MAX_KMH || !other || other.kmh === null) return false;
+  return Math.abs(fix.kmh - other.kmh) <= Math.min(20, 5 + 5 * secondsApart(fix, other));
+}
 
-  const behind = speedsAlong(fix, endsBehind);
-  const ahead = speedsAlong(fix, endsAhead);
+function checkAgainstTrack(fix: Fix, neighbours: Fix[], behind: number[], ahead: number[]): number {
+  const { kmh } = fix;
   const beside = [...behind.slice(0, 1), ...ahead.slice(0, 1)].filter((each) => each <= MAX_KMH);
-  if (kmh === null || beside.length === 0) return deriveKmh(behind, ahead);
+  if (kmh === null || kmh > MAX_KMH || beside.length === 0) return deriveKmh(behind, ahead);
 
   // One agreeing neighbour may share the glitch, so the track must at least come near.
-  const ceiling = (Math.max(...beside) + TRACK_TOLERANCE_KMH) * (agreeing + 1);
+  const leeway = neighbours.some((other) => agrees(fix, other)) ? 2 : 1;
+  const ceiling = (Math.max(...beside) + TRACK_TOLERANCE_KMH) * leeway;
   const brakingS = Math.min(...neighbours.map((other) => secondsApart(fix, other)));
   const floor = Math.min(...beside) - TRACK_TOLERANCE_KMH - BRAKING_KMH_PER_S * brakingS;
   return kmh <= ceiling && kmh >= floor ? kmh : deriveKmh(behind, ahead);
 }
 
-/** Emits the fixes that have enough track around them, or all of them when `atEnd`. */
+/** Null while later fixes could still change the answer. */
+function speedOf(fix: Fix, { fixes, next }: SpeedCheck, atEnd: boolean): number | null {
+  const neighbours = fixes.slice(Math.max(0, next - 1), next + 2).filter((other) => other !== fix);
+  if (agrees(fix, neighbours[0]) && agrees(fix, neighbours[1])) return fix.kmh;
+
+  const ahead = stretchEnds(fixes, next, 1);
+  if (!atEnd && ahead.length === 0) return null;
+  const behind = stretchEnds(fixes, next, -1);
+  if (!atEnd && behind.length + ahead.length < STRETCHES) return null;
+  return checkAgainstTrack(fix, neighbours, speedsAlong(fix, behind), speedsAlong(fix, ahead));
+}
+
+/** Emits the fixes whose speed is settled, or all of them when `atEnd`. */
 export function releaseSpeeds(check: SpeedCheck, emit: Emit, atEnd: boolean): void {
-  const { fixes } = check;
-  for (let fix = fixes[check.next]; fix; fix = fixes[check.next]) {
-    const ahead = stretchEnds(fixes, check.next, 1);
-    if (!atEnd && ahead.length === 0) return;
-    const behind = stretchEnds(fixes, check.next, -1);
-    if (!atEnd && behind.length + ahead.length < STRETCHES) return;
-
-    const neighbours = [fixes[check.next - 1], fixes[check.next + 1]].filter((each) => !!each);
-    emit({ ...fix, kmh: checkedKmh(fix, neighbours, behind, ahead) });
-
-    const oldestNeeded = behind[STRETCHES - 1];
-    const spent = oldestNeeded ? fixes.splice(0, fixes.indexOf(oldestNeeded)).length : 0;
-    check.next += 1 - spent;
+  while (check.next < check.fixes.length) {
+    const fix = check.fixes[check.next] as Fix;
+    const kmh = speedOf(fix, check, atEnd);
+    if (kmh === null) return;
+    emit({ ...fix, kmh });
+    check.next += 1;
   }
 }
 
-export function checkSpeed(check: SpeedCheck, fix: Fix & MaybeLeap, emit: Emit): void {
-  check.fixes.push(fix);
-  releaseSpeeds(check, emit, false);
+/** Drops the fixes that no stretch can reach back to any more. */
+export function forgetSpentFixes(check: SpeedCheck): void {
+  const oldestNeeded = stretchEnds(check.fixes, check.next - 1, -1)[STRETCHES - 1];
+  if (oldestNeeded) check.next -= check.fixes.splice(0, check.fixes.indexOf(oldestNeeded)).length;
 }

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from "@vanwarden/contract";
 import { apartM } from "../../places/distance";
-import { impliedKmh, type Point } from "./fix";
+import { type Fix, impliedKmh, type Point } from "./fix";
 
 export const STANDING_WITHIN_M = 100;
 export const STANDING_AFTER_MS = 2 * MINUTE_MS;
@@ -18,7 +18,7 @@ export type Stand = {
   leaving: [Point, ...Point[]];
 };
 
-export function staysNear(start: Point, points: Point[]): boolean {
+export function staysNear(start: Fix, points: Fix[]): boolean {
   return points.findLast((point) => apartM(start, point) > STANDING_WITHIN_M) === undefined;
 }
 

@@ -9,7 +9,7 @@ import {
   travel,
 } from "./journey";
 import { emptySieve, releaseHeld, type Sieve, sift } from "./sieve";
-import { checkSpeed, emptySpeedCheck, releaseSpeeds, type SpeedCheck } from "./speeds";
+import { emptySpeedCheck, forgetSpentFixes, releaseSpeeds, type SpeedCheck } from "./speeds";
 import { ROLLING_KMH, staysNear } from "./standing";
 
 /**
@@ -40,12 +40,15 @@ function connect({ sieve, detour, speeds, journey }: TripFinder, settledMs: () =
     onTrip: (trip) => findings.trips.push({ ...trip, settledMs: settledMs() }),
   };
   const toJourney = (point: Point & MaybeLeap) => travel(journey, point, output);
-  const toSpeeds = (fix: Fix & MaybeLeap) => checkSpeed(speeds, fix, toJourney);
+  const toSpeeds = (fix: Fix & MaybeLeap) => speeds.fixes.push(fix);
   const toDetour = (fix: Fix & MaybeLeap) => skipDetours(detour, fix, toSpeeds);
   return {
     findings,
     output,
-    take: (fix: Fix) => sift(sieve, fix, toDetour),
+    take(fix: Fix) {
+      sift(sieve, fix, toDetour);
+      releaseSpeeds(speeds, toJourney, false);
+    },
     flush(withLastFix: boolean) {
       if (withLastFix) releaseHeld(sieve, toDetour);
       releaseDetour(detour, toSpeeds);
@@ -62,6 +65,7 @@ export function feed(finder: TripFinder, fixes: Fix[]): Findings {
     now = fix.t;
     take(fix);
   }
+  forgetSpentFixes(finder.speeds);
   return findings;
 }
 

@@ -1,0 +1,80 @@
+import type { Database, Queryable } from "../database/database";
+import type { FindPlace } from "../places/find-place";
+import { applyReport } from "./apply-report";
+import { type Findings, newFindings } from "./findings";
+import { readReport } from "./read-report";
+import { createRecordCopies } from "./record-copies";
+import type { ReportOutcome, SentReport } from "./sent-report";
+import { hasOwner, lockUnitRecords, saveUnitRecords, type UnitRecord } from "./unit-records";
+import { writeFindings } from "./write-findings";
+
+type Slot = { sent: SentReport; outcome: ReportOutcome };
+
+/** Applies one unit's reports to its record, and sets their outcomes. */
+function fold(record: UnitRecord, slots: Slot[], now: number) {
+  let findings: Findings | undefined;
+
+  function apply({ epoch, arrivedMs, text }: SentReport): ReportOutcome {
+    if (epoch !== record.epoch) return "superseded";
+    const report = readReport(text);
+    if (typeof report === "string") return { refused: report };
+    if (report.seq <= record.lastSeq) return "stored";
+
+    record.lastSeq = report.seq;
+    if (!hasOwner(record)) return "stored";
+    findings ??= newFindings(record);
+    applyReport(findings, { epoch, arrivedMs, report }, now);
+    return record.hasQueuedCommand && findings.hasNewReading ? "releases_command" : "stored";
+  }
+
+  for (const slot of slots) slot.outcome = apply(slot.sent);
+  return { record, findings };
+}
+
+/** Stores many units' reports in one transaction. */
+export function createReportCommitter(db: Database, findPlace: FindPlace) {
+  const copies = createRecordCopies();
+
+  return async (reports: SentReport[], now: number): Promise<ReportOutcome[]> => {
+    const bySerial = new Map<string, Slot[]>();
+    const slots = reports.map((sent) => {
+      const slot: Slot = { sent, outcome: "superseded" };
+      bySerial.set(sent.serial, [...(bySerial.get(sent.serial) ?? []), slot]);
+      return slot;
+    });
+
+    async function foldAndSave(tx: Queryable, records: UnitRecord[]) {
+      const folded = records.map((record) => fold(record, bySerial.get(record.serial) ?? [], now));
+      const outdated = await saveUnitRecords(tx, records);
+      return folded.filter(({ record }) => !outdated.includes(record.serial));
+    }
+
+    const committed = await db.transaction(async (tx) => {
+      const serials = [...bySerial.keys()];
+      const saved = await foldAndSave(
+        tx,
+        serials.flatMap((serial) => copies.take(serial) ?? []),
+      );
+      // Whichever had no copy, or an outdated one, is read under its lock.
+      const done = new Set(saved.map(({ record }) => record.serial));
+      saved.push(
+        ...(await foldAndSave(
+          tx,
+          await lockUnitRecords(
+            tx,
+            serials.filter((serial) => !done.has(serial)),
+          ),
+        )),
+      );
+      await writeFindings(
+        tx,
+        { findPlace, now },
+        saved.flatMap(({ findings }) => findings ?? []),
+      );
+      return saved.map(({ record }) => record);
+    });
+
+    copies.handBack(committed, now);
+    return slots.map(({ outcome }) => outcome);
+  };
+}

@@ -1,0 +1,23 @@
+import type { UnitSettings } from "@vanwarden/contract";
+import type { Context } from "../context";
+
+type Outgoing = {
+  serial: string;
+  /** The version that the unit has not answered yet. */
+  settings: (UnitSettings & { version: number }) | null;
+  hasCommand: boolean;
+};
+
+/** What is waiting for each of these units. Nothing waits for one without an owner. */
+export async function readOutgoing({ db }: Context, serials: string[]) {
+  const rows = await db.query<Outgoing>(
+    `SELECT v.unit_serial AS serial,
+       CASE WHEN t.status = 'pending' THEN t.unit_values || jsonb_build_object('version', t.version)
+       END AS settings,
+       EXISTS (SELECT FROM commands WHERE vehicle_id = v.id AND open) AS "hasCommand"
+     FROM vehicles v JOIN vehicle_settings t ON t.vehicle_id = v.id WHERE v.unit_serial = ANY($1)`,
+    [serials],
+  );
+  const bySerial = new Map(rows.map((row) => [row.serial, row]));
+  return serials.map((serial) => bySerial.get(serial));
+}
