@@ -1,6 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { registerRootComponent } from "expo";
-import { enableScreens } from "react-native-screens";
 import { App } from "@/app";
 import type { Adapters } from "@/composition/adapters";
 import { createHttpBackend } from "@/infrastructure/http-backend";
@@ -13,11 +12,12 @@ import {
   signal,
 } from "./stand-ins/browser-phone";
 import { CacheInspector } from "./stand-ins/cache-inspector";
+import { coverScreensLikeAPhone } from "./stand-ins/covered-screens";
 import { DrawnMap } from "./stand-ins/map/drawn-map";
 import { createScriptedPush } from "./stand-ins/scripted-push";
+import { clearSystemBanners } from "./stand-ins/system-banner";
 
-// As on a phone, a tab that is not showing leaves the layout and the keyboard order.
-enableScreens();
+coverScreensLikeAPhone();
 
 const { channel, onChange, openSettings } = createScriptedPush();
 
@@ -31,6 +31,7 @@ const adapters: Adapters = {
   preferences: AsyncStorage,
   push: channel,
   onPushTokenChange: onChange,
+  clearNotifications: clearSystemBanners,
   MapView: DrawnMap,
   systemLinks: { ...browserLinks, openSettings },
   shareSheet: browserDownloads,

@@ -14,7 +14,11 @@ import { fileCache } from "@/infrastructure/file-cache";
 import { haptics } from "@/infrastructure/haptics";
 import { createHttpBackend } from "@/infrastructure/http-backend";
 import { NativeMap } from "@/infrastructure/native-map";
-import { createPushChannel, onPushTokenChange } from "@/infrastructure/push-channel";
+import {
+  clearNotifications,
+  createPushChannel,
+  onPushTokenChange,
+} from "@/infrastructure/push-channel";
 import { secureStore } from "@/infrastructure/secure-store";
 import { shareSheet } from "@/infrastructure/share-sheet";
 import { createSocketFeed } from "@/infrastructure/socket-feed";
@@ -37,6 +41,7 @@ const adapters: Adapters = {
   // The system's settings show these names, so they follow the phone's language.
   push: createPushChannel(DICTIONARIES[languageOfTag(getLocales()[0].languageTag)].alerts.channels),
   onPushTokenChange,
+  clearNotifications,
   // Android crashes on a map without a key.
   MapView: platform === "ios" || build.hasAndroidMapKey ? NativeMap : null,
   systemLinks,

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { instantParam, optionalParam } from "./query";
 import { steppedNumber } from "./stepped-range";
 
 import { instantSchema } from "./time";
@@ -57,6 +58,12 @@ export const commandRequestSchema: z.ZodType<CommandRequest> = z.discriminatedUn
   { error: `must be one of ${commandTypeSchema.options.join(", ")}` },
 );
 export type CommandRequest = { type: CommandType; params: CommandParams };
+
+export const commandQuerySchema = z.object({
+  notAfter: optionalParam(instantParam).describe(
+    "Refuse it if the request arrives later than this.",
+  ),
+});
 
 export const commandStatusSchema = z.enum(["pending", "delivered", "done", "failed", "timeout"]);
 export type CommandStatus = z.infer<typeof commandStatusSchema>;

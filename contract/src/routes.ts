@@ -8,7 +8,7 @@ import {
   sessionSchema,
   userSchema,
 } from "./account";
-import { commandRequestSchema, commandSchema } from "./command";
+import { commandQuerySchema, commandRequestSchema, commandSchema } from "./command";
 import { eventPageSchema, eventQuerySchema, vehicleEventSchema } from "./event";
 import type { FailureCode } from "./failure";
 import { deviceReceiptSchema, deviceSchema } from "./push";
@@ -137,6 +137,7 @@ export const ROUTES = {
     path: "/vehicles/:id/commands",
     summary: "Send a command",
     body: commandRequestSchema,
+    query: commandQuerySchema,
     repeatable: true,
     answer: commandSchema,
     creates: true,

@@ -24,7 +24,7 @@ export const readingSchema = z.object({
   engineTempC: z.number().nullable(),
   interiorTempC: z.number().nullable(),
   outsideTempC: z.number().nullable(),
-  batteryV: z.number().nullable().describe("Null only until the unit reports a usable voltage."),
+  batteryV: z.number().nullable().describe("Null only while the unit reports no usable voltage."),
   gsmLevel: z.int().min(0).max(5),
   gpsSats: z.int().min(0),
   heaterOn: z.boolean(),

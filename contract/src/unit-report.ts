@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { categoryOfCode, isUrgent } from "./event";
 import { armModeSchema } from "./state";
 import { firmwareText } from "./text";
 import { instantSchema, toInstant } from "./time";
@@ -7,7 +8,7 @@ import { zoneIdSchema, zoneKindSchema, zoneStateSchema } from "./zone";
 // One odd value never costs the rest of a report, so every part below falls back on its own.
 
 const MAX_ZONES = 128;
-const MAX_EVENTS = 500;
+const MAX_EVENTS = 1000;
 
 const orAbsent = <Schema extends z.ZodType>(schema: Schema) => schema.optional().catch(undefined);
 const orNull = <Schema extends z.ZodType>(schema: Schema) => schema.nullable().catch(null);
@@ -74,6 +75,12 @@ const reportedEventSchema = z.object({
 });
 export type ReportedEvent = z.infer<typeof reportedEventSchema>;
 
+function urgentFirstWhenTooMany(events: ReportedEvent[]): ReportedEvent[] {
+  if (events.length <= MAX_EVENTS) return events;
+  const urgency = ({ code }: ReportedEvent) => Number(isUrgent(categoryOfCode(code)));
+  return events.sort((a, b) => urgency(b) - urgency(a)).slice(0, MAX_EVENTS);
+}
+
 export const reportSchema = z.object({
   type: z.literal("report"),
   seq: z.int().min(0),
@@ -81,9 +88,6 @@ export const reportSchema = z.object({
   backlog: flag,
   fix: orAbsent(fixSchema),
   state: orAbsent(reportedStateSchema),
-  events: orAbsent(usableItems(reportedEventSchema)).refine(
-    (events = []) => events.length <= MAX_EVENTS,
-    `must not be more than ${MAX_EVENTS}`,
-  ),
+  events: orAbsent(usableItems(reportedEventSchema).transform(urgentFirstWhenTooMany)),
 });
 export type Report = z.infer<typeof reportSchema>;

@@ -7,6 +7,7 @@ const STYLE = `position:fixed;z-index:10000;top:10px;left:50%;translate:-50%;wid
 /** What the phone's system would show over the app. */
 export function showSystemBanner(title: string, message: string, onTap?: () => void): void {
   const banner = document.createElement("button");
+  banner.className = "system-banner";
   banner.style.cssText = STYLE;
   banner.ariaLabel = `Notification: ${title}, ${message}`;
   banner.append(Object.assign(document.createElement("b"), { textContent: title }), message);
@@ -16,4 +17,8 @@ export function showSystemBanner(title: string, message: string, onTap?: () => v
   };
   document.body.append(banner);
   setTimeout(() => banner.remove(), SHOWN_FOR_MS);
+}
+
+export async function clearSystemBanners(): Promise<void> {
+  for (const banner of document.querySelectorAll(".system-banner")) banner.remove();
 }

@@ -26,6 +26,7 @@ export type Adapters = {
   preferences: TextStore;
   push: PushChannel;
   onPushTokenChange(listener: () => void): () => void;
+  clearNotifications(): Promise<void>;
   /** Null in a build that can't draw maps. */
   MapView: ComponentType<MapScene> | null;
   systemLinks: SystemLinks;

@@ -39,8 +39,10 @@ export function ConnectionKeeper({ account: { token, cache }, onEvent, children 
   });
 
   // A suspended socket can look connected, so each return to the app or the network starts afresh.
+  // It also tries while the system reports no network, which can be wrong after a resume.
+  // biome-ignore lint/correctness/useExhaustiveDependencies: a change of network restarts it
   useEffect(() => {
-    if (!hasNetwork || !inForeground) return;
+    if (!inForeground) return;
     return stayInStep({
       client: cache.queryClient,
       listen: (listener) => liveFeed(token, listener),
@@ -50,5 +52,9 @@ export function ConnectionKeeper({ account: { token, cache }, onEvent, children 
   }, [hasNetwork, inForeground, cache, liveFeed, token]);
 
   const shown = standing === "checking" ? "live" : standing;
-  return <ConnectionContext value={hasNetwork ? shown : "offline"}>{children}</ConnectionContext>;
+  return (
+    <ConnectionContext value={hasNetwork || shown === "live" ? shown : "offline"}>
+      {children}
+    </ConnectionContext>
+  );
 }

@@ -23,7 +23,7 @@ const SessionContext = createContext<SessionControl | null>(null);
 export const useSession = () => useRequired(SessionContext);
 
 export function SessionGate({ children }: { children: ReactNode }) {
-  const { secrets, backend, cache, connectivity, shareSheet } = useAdapters();
+  const { secrets, backend, cache, connectivity, shareSheet, clearNotifications } = useAdapters();
   const vault = useMemo(() => createSignInVault(secrets, backend), [secrets, backend]);
   const [account, setAccount] = useState<Account | null>();
   const [wasRevoked, setWasRevoked] = useState(false);
@@ -68,12 +68,17 @@ export function SessionGate({ children }: { children: ReactNode }) {
         // Late 401s of a sign-in that has ended must not end the next one.
         if (!account || account.cache.isErased()) return;
         setWasRevoked(by === "server");
-        await Promise.allSettled([account.cache.erase(), vault.end(account), shareSheet.forget()]);
+        await Promise.allSettled([
+          account.cache.erase(),
+          vault.end(account),
+          shareSheet.forget(),
+          by === "user" && clearNotifications(),
+        ]);
         setAccount(null);
         void vault.reportEnded();
       },
     }),
-    [account, wasRevoked, vault, cache, shareSheet],
+    [account, wasRevoked, vault, cache, shareSheet, clearNotifications],
   );
 
   return account === undefined ? null : <SessionContext value={control}>{children}</SessionContext>;

@@ -1,6 +1,8 @@
 import { useMutation, useMutationState, useQueries, useQueryClient } from "@tanstack/react-query";
-import { type Command, type CommandRequest, isOpenCommand } from "@vanwarden/contract";
+import { type Command, type CommandRequest, isOpenCommand, toInstant } from "@vanwarden/contract";
 import { heardCommand, heardState } from "@/domain/fleet";
+import { ANSWER_WITHIN_MS } from "@/domain/ports/backend";
+import { useAdapters } from "./adapters";
 import { KEYS } from "./query-keys";
 import { useChangeFleet } from "./use-fleet";
 import { useServer } from "./use-server";
@@ -12,13 +14,19 @@ export function useCommandPost(id: string) {
   const call = useServer();
   const client = useQueryClient();
   const changeFleet = useChangeFleet();
+  const { backend } = useAdapters();
   const mutationKey = ["send", id];
 
   const { mutateAsync } = useMutation({
     mutationKey,
-    // The key covers Android resending a request by itself.
     mutationFn: (body: CommandRequest) =>
-      call("sendCommand", { id, body, idempotencyKey: `${Date.now()}-${Math.random()}` }),
+      call("sendCommand", {
+        id,
+        body,
+        // Android may resend a request by itself, and a stalled network may deliver it long after.
+        idempotencyKey: `${Date.now()}-${Math.random()}`,
+        query: { notAfter: toInstant(backend.now() + ANSWER_WITHIN_MS) },
+      }),
     onSuccess: (command) => changeFleet(heardCommand(command)),
     // It may have arrived all the same, or been refused for something that this phone has missed.
     onError: () => void client.invalidateQueries({ queryKey: KEYS.fleet }),

@@ -27,7 +27,7 @@ export function createFormats(
   const clock = {
     hour: is24Hours ? "2-digit" : "numeric",
     minute: "2-digit",
-    hourCycle: is24Hours ? "h23" : undefined,
+    hourCycle: is24Hours ? "h23" : "h12",
   } as const;
 
   // Formatters are slow to build, so each is made on first use and kept.

@@ -7,10 +7,9 @@ import {
   routePath,
 } from "@vanwarden/contract";
 import axios, { type AxiosResponse } from "axios";
-import type { Backend, Reply } from "@/domain/ports/backend";
+import { ANSWER_WITHIN_MS, type Backend, type Reply } from "@/domain/ports/backend";
 import { RequestError } from "@/domain/request-error";
 
-const ANSWER_WITHIN_MS = 12_000;
 const DOWNLOAD_WITHIN_MS = 60_000;
 
 const CODE_OF_STATUS: Record<number, RequestError["code"]> = {

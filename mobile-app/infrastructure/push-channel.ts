@@ -1,8 +1,10 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { PUSH_CHANNELS, type PushPayload, pushPayloadSchema } from "@vanwarden/contract";
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 import type { PushChannel } from "@/domain/ports/push-channel";
 
+const LAUNCH_TAP = "launch-tap";
 const TOKEN_WITHIN_MS = 15_000;
 
 type Loudness = keyof typeof PUSH_CHANNELS;
@@ -84,18 +86,18 @@ export function createPushChannel(channelNames: Record<Loudness, string>): PushC
     },
 
     onOpen(listener) {
-      let openedId: string | undefined;
-      // The tap that started the app can come both ways.
-      function open(response: Notifications.NotificationResponse | null) {
-        if (!response) return;
-        Notifications.clearLastNotificationResponse();
-        withPayload(response.notification, (payload) => {
-          if (payload.eventId !== openedId) listener(payload);
-          openedId = payload.eventId;
+      const subscription = Notifications.addNotificationResponseReceivedListener(
+        ({ notification }) => withPayload(notification, listener),
+      );
+      const launch = Notifications.getLastNotificationResponse();
+      Notifications.clearLastNotificationResponse();
+      if (launch) {
+        withPayload(launch.notification, async (payload) => {
+          // Android repeats the tap that once started the app each time it restores it from Recents.
+          if ((await AsyncStorage.getItem(LAUNCH_TAP)) !== payload.eventId) listener(payload);
+          await AsyncStorage.setItem(LAUNCH_TAP, payload.eventId);
         });
       }
-      const subscription = Notifications.addNotificationResponseReceivedListener(open);
-      open(Notifications.getLastNotificationResponse());
       return () => subscription.remove();
     },
   };
@@ -110,3 +112,5 @@ export function onPushTokenChange(listener: () => void): () => void {
   });
   return () => subscription.remove();
 }
+
+export const clearNotifications = Notifications.dismissAllNotificationsAsync;

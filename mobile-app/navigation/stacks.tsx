@@ -19,11 +19,12 @@ import { VehicleTabs } from "./vehicle-tabs";
 
 const Stack = createNativeStackNavigator<RootRoutes>();
 
-const OWN_TITLE_BARS = { headerShown: false };
+// On iOS 26 a drag on a slider or a chart would otherwise count as a swipe back.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 export function SignedOutStack() {
   return (
-    <Stack.Navigator screenOptions={OWN_TITLE_BARS}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="CreateAccount" component={CreateAccountScreen} />
     </Stack.Navigator>
@@ -32,7 +33,7 @@ export function SignedOutStack() {
 
 export function SignedInStack() {
   return (
-    <Stack.Navigator screenOptions={OWN_TITLE_BARS}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Home" component={HomeTabs} />
       <Stack.Screen
         name="Vehicle"

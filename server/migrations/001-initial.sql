@@ -59,8 +59,8 @@ CREATE TABLE vehicles (
   name text NOT NULL,
   plate text,
   created_at timestamptz NOT NULL,
-  -- The unit's epoch when it changed hands. Null for its first owner.
-  handover_epoch bigint,
+  -- Its unit has had an owner before, of whose time nothing may show.
+  second_hand boolean NOT NULL,
   CHECK ((user_id IS NULL) = (unit_serial IS NULL))
 );
 CREATE INDEX ON vehicles (user_id);

@@ -62,7 +62,7 @@ test("Disarm pressed as the network drops is not sent when it returns, nor after
   const app = await fake.open();
   const context = app.page.context();
   await context.route(
-    "**/commands",
+    "**/commands?*",
     (route) => context.setOffline(true).then(() => route.abort()),
     { times: 1 },
   );

@@ -4,7 +4,7 @@ import { WebSocket } from "ws";
 import { residentMb } from "../../dev/tools/resident-memory";
 import { closedZone } from "../../dev/unit/motor-home";
 import { openPhone } from "../support/phone-socket";
-import { doorAlarm, range, reading } from "../support/reports";
+import { doorAlarm, driveAt, range, reading } from "../support/reports";
 import { openSite } from "../support/site";
 
 const bulkyState = reading({
@@ -61,3 +61,16 @@ test("a phone that stops reading is dropped, while the account's other phone hea
   await once(deaf, "close");
   expect(heard).toBeLessThan(1200);
 }, 90_000);
+
+test("a vehicle whose trips can't be worked out holds up nobody else's", async () => {
+  const site = await openSite();
+  const server = await site.server();
+  const [broken, neighbour] = [await site.vehicle(server), await site.vehicle(server)];
+  await site.db.query("INSERT INTO track_checkpoints VALUES ($1, 0, 'damaged', '')", [broken.id]);
+
+  const drive = driveAt(80, Date.now() - 3_600_000, 10);
+  await broken.link.backlog(drive);
+  await expect.poll(server.output).toContain("Could not update trips");
+  await neighbour.link.backlog(drive);
+  await expect.poll(() => neighbour.trips()).toHaveLength(1);
+});

@@ -87,6 +87,7 @@ test("every screen renders", async () => {
   await visit("Delete account", "Delete everything");
   await phone.tap("Sign out");
   await phone.sees(/^Forgot your password/);
+  expect(require("expo-notifications").dismissAllNotificationsAsync).toHaveBeenCalled();
 });
 
 test("pulling the Dashboard down fetches the state again", async () => {

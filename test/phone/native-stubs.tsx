@@ -69,6 +69,7 @@ jest.mock("expo-notifications", () => {
     getLastNotificationResponse: () =>
       device.launchTap && { notification: { request: { content: { data: device.launchTap } } } },
     clearLastNotificationResponse() {},
+    dismissAllNotificationsAsync: jest.fn(),
     addPushTokenListener: subscribe,
     addNotificationReceivedListener: subscribe,
     addNotificationResponseReceivedListener: subscribe,

@@ -70,6 +70,15 @@ describe("for an online vehicle", () => {
     expect(await send()).toMatchObject({ id: first.id, status: "timeout" });
   });
 
+  test("a request that a stalled network delivers after its deadline creates no command", async () => {
+    const { account, id } = await world.vehicle();
+    const query = { notAfter: new Date(world.clock.now() - 1).toISOString() };
+    expect(
+      (await account.attempt("sendCommand", { id, query, body: { type: "disarm" } })).status,
+    ).toBe(400);
+    expect(await account.call("listVehicles")).toMatchObject([{ openCommand: null }]);
+  });
+
   test("an open command is sent again after a reconnect, with its expiry unchanged", async () => {
     const vehicle = await world.vehicle();
     await vehicle.command("arm");

@@ -122,6 +122,12 @@ test("a later owner sees nothing from before, even when it arrives late or undat
   expect((await buyer.call("listEvents", { id })).items).toMatchObject([{ code: 201 }]);
   expect((await buyer.call("listTrips", { id })).items).toEqual([]);
   expect(await buyer.call("readState", { id })).toMatchObject({ lat: null });
+
+  // Once the old backlog is through, an undated alarm is the buyer's own.
+  world.clock.advance(2 * MINUTE_MS);
+  await link.report();
+  await link.backlog([{ ...withCodes(103), at: "2007-01-01T00:00:00Z" }]);
+  expect((await buyer.call("listEvents", { id })).items[0].code).toBe(103);
 });
 
 test("ten wrong PINs block the account for an hour, and the serial for a day", async () => {

@@ -81,6 +81,38 @@ describe("moved while armed", () => {
     await moveBy(vehicle, 4001, 4002, 4003);
     expect(await vehicle.codes()).toEqual([]);
   });
+
+  /** Reports a minute apart, which waited while the unit was out of reach for half an hour. */
+  function outOfReach(reports) {
+    const from = world.clock.now();
+    world.clock.advance(30 * MINUTE_MS);
+    return reports.map((report, n) => ({ ...report, at: toInstant(from + (n + 1) * MINUTE_MS) }));
+  }
+  const isArmed = { state: reading({ armMode: "armed" }) };
+  const nineKm = range(1, 9).map((km) => ({ fix: north(km * 1000) }));
+
+  test("the owner's own drive raises nothing when it arrives late, without a present fix", async () => {
+    const vehicle = await armed();
+    const backlog = outOfReach([
+      { state: reading(), fix: north(0) },
+      ...nineKm,
+      { ...isArmed, fix: north(9000) },
+    ]);
+    await vehicle.link.report(isArmed);
+    await vehicle.link.backlog(backlog);
+    await moveBy(vehicle, 9001, 9002, 9003);
+    expect(await vehicle.codes()).toEqual([]);
+  });
+
+  test("a vehicle that was armed and towed out of reach raises the alert, and undated backlog can't end it", async () => {
+    const vehicle = await world.vehicle({ fix: north(0) });
+    const backlog = outOfReach([{ ...isArmed, fix: north(0) }, ...nineKm]);
+    await vehicle.link.report({ ...isArmed, fix: north(9000) });
+    await vehicle.link.backlog(backlog);
+    await moveBy(vehicle, 9001, 9002, 9003);
+    await vehicle.link.backlog([{ state: reading(), at: "2007-01-01T00:00:00Z" }]);
+    expect(await vehicle.state()).toMatchObject({ moved: true, alarmCause: { code: 150 } });
+  });
 });
 
 describe("contact lost", () => {

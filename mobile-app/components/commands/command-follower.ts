@@ -1,3 +1,4 @@
+import { isOpenCommand } from "@vanwarden/contract";
 import { useEffect, useRef } from "react";
 import { useAdapters } from "@/composition/adapters";
 import { useClocked } from "@/composition/use-clock";
@@ -9,6 +10,8 @@ import { isUnderWay, phaseOf } from "@/domain/command-phase";
 import type { Fleet } from "@/domain/fleet";
 import { dotted } from "@/i18n/phrases";
 import { describeCommand } from "./command-view";
+
+const JUST_NOW_MS = 15_000;
 
 const selectCommands = ({ vehicles }: Fleet) =>
   Object.values(vehicles).flatMap(({ name, command }) => (command ? { name, command } : []));
@@ -31,11 +34,14 @@ export function CommandFollower() {
     phases.current = new Map();
     for (const { name, command } of latest) {
       const phase = phaseOf(command, now);
+      // One that expired while the app was away has most likely ended well, which the next poll tells.
+      const isUnknown = isOpenCommand(command) && now - Date.parse(command.expiresAt) > JUST_NOW_MS;
+      if (isUnknown && before?.get(command.id) !== phase) continue;
       phases.current.set(command.id, phase);
       // What had ended before the app started is no news.
       if (!before || before.get(command.id) === phase || isUnderWay(phase)) continue;
       haptics(phase === "done" ? "success" : "failure");
-      if (phase !== "done" || command.queued)
+      if (phase !== "done" || command.queued || before.get(command.id) === "timeout")
         flash({ text: dotted(name, describeCommand(copy, command, phase, now).title) });
     }
   });

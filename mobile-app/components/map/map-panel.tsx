@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useAdapters } from "@/composition/adapters";
 import { useCopy } from "@/composition/use-copy";
 import { BlankState, Panel, useScheme } from "@/design-system";
@@ -11,6 +12,8 @@ export function MapPanel({
   const { t, formats } = useCopy();
   const { MapView } = useAdapters();
   const scheme = useScheme();
+  // A map that Android has put aside comes back with its first circle and line.
+  const isFocused = useIsFocused();
   const [pin, ...others] = scene.pins;
 
   return (
@@ -29,7 +32,7 @@ export function MapPanel({
           detail={t("map.noMaps")}
         />
       )}
-      {pin && MapView && (
+      {pin && MapView && isFocused && (
         <MapView label={t("map.label")} scheme={scheme} still={height !== undefined} {...scene} />
       )}
     </Panel>

@@ -1,7 +1,7 @@
-import { FlashList } from "@shopify/flash-list";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import type { InfiniteData, UseInfiniteQueryResult } from "@tanstack/react-query";
 import { MINUTE_MS } from "@vanwarden/contract";
-import { type ReactElement, useMemo, useState } from "react";
+import { type ReactElement, useEffect, useLayoutEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useNow } from "@/composition/use-clock";
 import { useCopy } from "@/composition/use-copy";
@@ -27,10 +27,25 @@ export function DayList<Item extends { id: string }>({
 }: Props<Item>) {
   const copy = useCopy();
   const now = useNow(MINUTE_MS) - 1;
-  const [isAtTop, setAtTop] = useState(true);
   const pull = useRefresh();
-  const { data, error, hasNextPage, isFetchNextPageError, isFetchingNextPage } = query;
-  const loadMore = () => hasNextPage && !isFetchingNextPage && query.fetchNextPage();
+  const { data, error, hasNextPage, isFetchNextPageError, isFetching, fetchNextPage } = query;
+
+  // Asking for a page would cancel a refresh that is under way, and lose what it brings.
+  const [wantsMore, setWantsMore] = useState(false);
+  const loadMore = () => setWantsMore(true);
+  useEffect(() => {
+    if (!wantsMore || isFetching) return;
+    setWantsMore(false);
+    if (hasNextPage) void fetchNextPage();
+  }, [wantsMore, isFetching, hasNextPage, fetchNextPage]);
+
+  // The list keeps its place when a row is added above, which at the very top would hide that row.
+  const list = useRef<FlashListRef<Item | number>>(null);
+  const isAtTop = useRef(true);
+  const newestId = data?.pages[0]?.items[0]?.id;
+  useLayoutEffect(() => {
+    if (newestId && isAtTop.current) requestAnimationFrame(() => list.current?.scrollToTop());
+  }, [newestId]);
 
   const rows = useMemo(() => {
     const items = data?.pages.flatMap((page) => page.items) ?? [];
@@ -44,6 +59,7 @@ export function DayList<Item extends { id: string }>({
   if (rows.length === 0) return whenEmpty;
   return (
     <FlashList
+      ref={list}
       data={rows}
       keyExtractor={(row) => (typeof row === "number" ? String(row) : row.id)}
       getItemType={(row) => typeof row}
@@ -56,9 +72,9 @@ export function DayList<Item extends { id: string }>({
           )}
         </View>
       )}
-      // A new row comes into view at the top, and shifts nothing further down.
-      maintainVisibleContentPosition={{ disabled: isAtTop }}
-      onScroll={({ nativeEvent }) => setAtTop(nativeEvent.contentOffset.y < SIZE.target)}
+      onScroll={({ nativeEvent }) => {
+        isAtTop.current = nativeEvent.contentOffset.y < SIZE.target;
+      }}
       showsVerticalScrollIndicator={false}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

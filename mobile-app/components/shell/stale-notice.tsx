@@ -1,3 +1,4 @@
+import { useEffect, useState } from "react";
 import { type Connection, useConnection } from "@/composition/connection";
 import { useCopy } from "@/composition/use-copy";
 import { useFleetPart } from "@/composition/use-fleet";
@@ -7,7 +8,9 @@ import type { Fleet } from "@/domain/fleet";
 import { describeMoment } from "@/i18n/phrases";
 
 /** The query behind what a screen shows, besides the fleet. */
-export type DataSource = { isRefetchError: boolean; dataUpdatedAt: number };
+export type DataSource = { isRefetchError: boolean; isRefetching: boolean; dataUpdatedAt: number };
+
+const SLOW_AFTER_MS = 1500;
 
 const selectHeardAt = ({ heardAt }: Fleet) => heardAt;
 
@@ -45,11 +48,16 @@ function LastUpdated({
 
 export function StaleNotice({ source }: { source?: DataSource }) {
   const connection = useConnection();
-  if (connection === "live" && !source?.isRefetchError) return null;
-  return (
-    <LastUpdated
-      reason={connection === "live" ? "unreachable" : connection}
-      at={source?.dataUpdatedAt}
-    />
-  );
+  const [isSlow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = source?.isRefetching ? setTimeout(() => setSlow(true), SLOW_AFTER_MS) : undefined;
+    return () => {
+      clearTimeout(timer);
+      setSlow(false);
+    };
+  }, [source?.isRefetching]);
+
+  const ownTrouble = source?.isRefetchError ? "unreachable" : isSlow && "connecting";
+  const reason = connection === "live" ? ownTrouble : connection;
+  return reason && <LastUpdated reason={reason} at={source?.dataUpdatedAt} />;
 }

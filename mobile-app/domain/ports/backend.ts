@@ -1,5 +1,7 @@
 import type { DownloadRoute, RouteAnswer, RouteInput, RouteName } from "@vanwarden/contract";
 
+export const ANSWER_WITHIN_MS = 12_000;
+
 export type Reply<Name extends RouteName> = Name extends DownloadRoute
   ? Uint8Array
   : RouteAnswer<Name>;

@@ -28,7 +28,7 @@ export function createCommand(
   userId: string,
   input: RouteInput<"sendCommand">,
 ) {
-  const { id: vehicleId, body: request, idempotencyKey } = input;
+  const { id: vehicleId, body: request, idempotencyKey, query } = input;
   return db.transaction(async (tx): Promise<Command> => {
     const { unitSerial } = await lockOwnVehicle(tx, userId, vehicleId);
     const now = clock.now();
@@ -45,6 +45,9 @@ export function createCommand(
       throw new Refusal("command_pending", "Another command is still pending.");
     }
 
+    if (query.notAfter && now > Date.parse(query.notAfter)) {
+      throw new Refusal("invalid", "notAfter: the request arrived too late");
+    }
     const situation = await readSituation(tx, vehicleId);
     const refusal = findRefusal(request, situation);
     if (refusal) throw new Refusal(refusal.code, REFUSAL_MESSAGES[refusal.code], refusal);

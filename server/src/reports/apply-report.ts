@@ -1,44 +1,23 @@
-import { GUARD_LIMITS, type Report, type ReportedEvent, WATCH_CODES } from "@vanwarden/contract";
-import { isReachable, isUsable } from "../trips/rules/fix";
+import { GUARD_LIMITS, MINUTE_MS, WATCH_CODES } from "@vanwarden/contract";
+import { isReachable } from "../trips/rules/fix";
 import { detectLowBattery } from "../watch/battery";
-import { beginGuard, detectMove, movePin } from "../watch/movement";
-import type { PinFix } from "../watch/watch";
+import { beginGuard, detectMove, movePin, redateGuard } from "../watch/movement";
+import { type Arrival, admit, type Measurement } from "./admit";
 import { type Findings, type LiveVehicle, recordEvents } from "./findings";
 import { toReading, UNKNOWN_READING } from "./reading";
-import { timeOfReport } from "./report-time";
 
-export type Arrival = { epoch: number; arrivedMs: number; report: Report };
-
-type Measurement = Pick<Report, "state"> & {
-  atMs: number;
-  fix: PinFix | null;
-  events: ReportedEvent[];
-};
-
-/** The part of a report that this vehicle's owner may see, under a time that can be right. */
-function admit(
-  { handover }: LiveVehicle,
-  { report, arrivedMs, epoch }: Arrival,
-): Measurement | null {
-  const { backlog, state, events = [] } = report;
-  const { atMs, trusted } = timeOfReport(report, arrivedMs);
-  const isUndated = backlog && !trusted;
-
-  if (handover) {
-    // Undated backlog may be the last owner's until the unit has had a connection to empty it on.
-    if (isUndated && epoch <= handover.epoch + 1) return null;
-    if (atMs < handover.atMs)
-      return backlog ? null : { atMs: arrivedMs, state, fix: null, events: [] };
-  }
-  const fix = report.fix && !isUndated && isUsable(report.fix) ? { ...report.fix, t: atMs } : null;
-  return { atMs, state, fix, events };
-}
+const VOLTAGE_STANDS_FOR_MS = 5 * MINUTE_MS;
 
 function setLiveState(vehicle: LiveVehicle, { atMs, state }: Measurement, now: number) {
   if (state) {
     const reading = toReading(state, vehicle.reading);
-    if (reading.armMode !== vehicle.reading?.armMode)
-      beginGuard(vehicle.watch, reading.armMode, atMs);
+    const { watch, reportedMs } = vehicle;
+    if (reading.armMode === "disarmed") watch.guard = null;
+    else if (reading.armMode !== vehicle.reading?.armMode)
+      beginGuard(watch, atMs, reportedMs ?? atMs);
+
+    if (state.batteryV !== undefined) watch.batteryReadMs = atMs;
+    if (atMs - watch.batteryReadMs > VOLTAGE_STANDS_FOR_MS) reading.batteryV = null;
     vehicle.reading = reading;
   }
   const { armMode } = vehicle.reading ?? UNKNOWN_READING;
@@ -60,13 +39,17 @@ export function applyReport(findings: Findings, arrival: Arrival, now: number): 
   if (state) findings.samples.push({ vehicleId, atMs, state });
 
   const travelled = fix ? movePin(watch, fix) : [];
+  const goodFix = fix && watch.pin && isReachable(watch.pin, fix) ? fix : null;
   if (!backlog) setLiveState(vehicle, measurement, now);
   if (!backlog && state) findings.hasNewReading = true;
 
   const { armMode, batteryV } = vehicle.reading ?? UNKNOWN_READING;
-  // It was disarmed and armed again while out of reach, so it may rightly stand somewhere else.
-  if (backlog && state?.armMode === "disarmed" && watch.guard && atMs > watch.guard.sinceMs) {
-    beginGuard(watch, armMode, atMs);
+  if (backlog && state?.armMode && !measurement.isUndated) {
+    redateGuard(
+      watch,
+      { atMs, fix: goodFix, isSameMode: state.armMode === armMode },
+      vehicle.reportedMs ?? atMs,
+    );
   }
 
   const events = [...measurement.events];
@@ -76,7 +59,7 @@ export function applyReport(findings: Findings, arrival: Arrival, now: number): 
 
   recordEvents(findings, events, {
     atMs,
-    fix: fix && watch.pin && isReachable(watch.pin, fix) ? fix : null,
+    fix: goodFix,
     pastReading: backlog && state ? toReading(state, vehicle.reading) : undefined,
   });
 }

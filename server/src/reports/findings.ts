@@ -12,8 +12,8 @@ import { UNKNOWN_READING } from "./reading";
 export type LiveVehicle = StoredState & {
   userId: string;
   contactDueMs: number | null;
-  /** When and on which connection the unit changed hands. Null for its first owner. */
-  handover: { atMs: number; epoch: number } | null;
+  /** When the unit changed hands. Null for its first owner. */
+  handoverMs: number | null;
   hasQueuedCommand: boolean;
 };
 

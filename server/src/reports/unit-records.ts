@@ -25,9 +25,8 @@ export async function lockUnitRecords(tx: Queryable, serials: string[]): Promise
   return tx.query(
     `SELECT u.serial, u.epoch, u.last_seq AS "lastSeq", u.revision AS "storedRevision",
        u.contact_due_ms AS "contactDueMs", v.user_id AS "userId", ${STATE_COLUMNS},
-       CASE WHEN v.handover_epoch IS NOT NULL THEN json_build_object(
-         'atMs', extract(epoch FROM v.created_at) * 1000, 'epoch', v.handover_epoch
-       ) END AS handover,
+       CASE WHEN v.second_hand THEN (extract(epoch FROM v.created_at) * 1000)::bigint
+       END AS "handoverMs",
        EXISTS (
          SELECT FROM commands WHERE vehicle_id = v.id AND open AND queued AND dispatched_at IS NULL
        ) AS "hasQueuedCommand"

@@ -66,3 +66,9 @@ export function takeNewSpans(tx: Queryable, limit: number): Promise<NewSpan[]> {
     [limit],
   );
 }
+
+export async function sendFirstSpanToTheBack(db: Queryable): Promise<void> {
+  await db.query(
+    "UPDATE new_spans SET turn = DEFAULT WHERE turn = (SELECT min(turn) FROM new_spans)",
+  );
+}

@@ -1,6 +1,6 @@
 import { type Database, only, type Queryable } from "../database/database";
 import type { FindPlace } from "../places/find-place";
-import { fileFixes, type NewSpan, takeNewSpans } from "./fix-inbox";
+import { fileFixes, type NewSpan, sendFirstSpanToTheBack, takeNewSpans } from "./fix-inbox";
 import { advanceRework, beginRework, type Rework } from "./rework";
 import { readCheckpointsBefore, readPagesAfter, writeCheckpoints } from "./track-store";
 import { writeTrips } from "./write-trips";
@@ -31,16 +31,24 @@ export async function updateTrips(db: Database, findPlace: FindPlace): Promise<b
   const more = await db.transaction(fileFixes);
 
   // A short transaction for each step: a long one would keep PostgreSQL from tidying the busy tables.
-  const step = () =>
+  const step = (size: number) =>
     db.transaction(async (tx) => {
-      const spans = await takeNewSpans(tx, VEHICLES_PER_STEP);
+      const spans = await takeNewSpans(tx, size);
       if (spans.length > 0) await writeTrips(tx, findPlace, await reworkSpans(tx, spans));
-      return spans.length;
+      return spans.length === size;
     });
-  const drain = async () => {
-    while ((await step()) === VEHICLES_PER_STEP);
+  const drain = async (size: number) => {
+    while (await step(size));
   };
+
   // One computes while the other waits for the database.
-  await Promise.all([drain(), drain()]);
+  const lanes = await Promise.allSettled([drain(VEHICLES_PER_STEP), drain(VEHICLES_PER_STEP)]);
+  if (lanes.every(({ status }) => status === "fulfilled")) return more;
+
+  // One by one, up to the vehicle that fails, which must not hold up the others for good.
+  await drain(1).catch(async (error) => {
+    await sendFirstSpanToTheBack(db);
+    throw error;
+  });
   return more;
 }

@@ -19,24 +19,27 @@ export async function linkUnit(
 
   const vehicle = await limitGuess(context, pinGuess(unitSerial, userId), async (tx) => {
     found(await tx.query("SELECT FROM users WHERE id = $1 FOR KEY SHARE", [userId]));
-    const [unit] = await tx.query<{ handoverEpoch: number | null }>(
-      `SELECT CASE WHEN ever_linked THEN epoch END AS "handoverEpoch" FROM units
+    const [unit] = await tx.query<{ epoch: number; secondHand: boolean }>(
+      `SELECT epoch, ever_linked AS "secondHand" FROM units
        WHERE serial = $1 AND pin_hash = $2 FOR NO KEY UPDATE`,
       [unitSerial, hashUnitSecret(unitSerial, pin)],
     );
     if (!unit) return null;
 
     const [added] = await tx.query<{ id: string }>(
-      `INSERT INTO vehicles (user_id, unit_serial, name, plate, created_at, handover_epoch)
+      `INSERT INTO vehicles (user_id, unit_serial, name, plate, created_at, second_hand)
        VALUES ($1, $2, $3, $4, $5, $6) ON CONFLICT (unit_serial) DO NOTHING RETURNING id`,
-      [userId, unitSerial, name, plate, toInstant(clock.now()), unit.handoverEpoch],
+      [userId, unitSerial, name, plate, toInstant(clock.now()), unit.secondHand],
     );
     if (!added) throw new Refusal("already_linked", "This unit already belongs to an account.");
 
     const { id } = added;
+    const inherited = unit.secondHand
+      ? { epoch: unit.epoch, quietSinceMs: clock.now() }
+      : undefined;
     await tx.query(
       "UPDATE units SET ever_linked = true, revision = revision + 1, watch = $2 WHERE serial = $1",
-      [unitSerial, newWatch()],
+      [unitSerial, { ...newWatch(), inherited }],
     );
     await tx.query("INSERT INTO readings (vehicle_id) VALUES ($1)", [id]);
     await createSettings(tx, { id, unitSerial }, clock.now());

@@ -23,10 +23,28 @@ export function movePin(watch: Watch, fix: PinFix): PinFix[] {
 }
 
 /** A change of mode ends the moved episode, and the new mode measures from where the vehicle is. */
-export function beginGuard(watch: Watch, mode: ArmMode, atMs: number): void {
-  const anchor = watch.pin && atMs - watch.pin.t <= ANCHOR_WITHIN_MS ? watch.pin : null;
-  watch.guard =
-    mode === "disarmed" ? null : { sinceMs: atMs, anchor, fixesBeyond: 0, moved: false };
+export function beginGuard(watch: Watch, sinceMs: number, otherModeMs: number): void {
+  const anchor = watch.pin && sinceMs - watch.pin.t <= ANCHOR_WITHIN_MS ? watch.pin : null;
+  watch.guard = { sinceMs, otherModeMs, anchor, fixesBeyond: 0, moved: false };
+}
+
+type PastState = { atMs: number; fix: PinFix | null; isSameMode: boolean };
+
+/** Backlog can show that the mode began earlier or later than it seemed, and so in another place. */
+export function redateGuard(
+  watch: Watch,
+  { atMs, fix, isSameMode }: PastState,
+  reportedMs: number,
+) {
+  const { guard } = watch;
+  if (!guard || atMs <= guard.otherModeMs) return;
+  if (isSameMode) {
+    if (fix && atMs < guard.sinceMs) Object.assign(guard, { sinceMs: atMs, anchor: fix });
+  } else if (atMs < guard.sinceMs) {
+    guard.otherModeMs = atMs;
+  } else {
+    beginGuard(watch, Math.max(atMs, reportedMs), atMs);
+  }
 }
 
 /** True when these good fixes start a moved episode. */

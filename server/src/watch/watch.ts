@@ -7,7 +7,9 @@ export type AlarmKind = "gas" | "panic" | "moved" | "intrusion" | "contact";
 
 /** One spell in an arm mode. */
 export type Guard = {
+  /** The earliest time known in this mode, and the latest known in another. Backlog narrows them. */
   sinceMs: number;
+  otherModeMs: number;
   anchor: PinFix | null;
   fixesBeyond: number;
   moved: boolean;
@@ -20,9 +22,12 @@ export type Watch = {
   doubted: PinFix[];
   guard: Guard | null;
   contactLost: boolean;
+  batteryReadMs: number;
   batteryLowSinceMs: number | null;
   batteryWarned: boolean;
   causes: Partial<Record<AlarmKind, AlarmCause>>;
+  /** While the last owner's backlog may still come: since when this connection has sent none. */
+  inherited?: { epoch: number; quietSinceMs: number };
 };
 
 export function newWatch(): Watch {
@@ -31,6 +36,7 @@ export function newWatch(): Watch {
     doubted: [],
     guard: null,
     contactLost: false,
+    batteryReadMs: 0,
     batteryLowSinceMs: null,
     batteryWarned: false,
     causes: {},

@@ -27,16 +27,26 @@ export const test = base.extend({
     { scope: "worker" },
   ],
 
-  /** The real server on its own database, with one account. */
-  async world({ site }, provide) {
-    const database = await throwAwayDatabase();
-    const clock = adjustableClock();
-    const server = await startLocalServer({
-      databaseUrl: database.url,
-      clock,
-      pushSender: site.pushSender,
-      browserOrigins: [site.url],
-    });
+  /** The real server on its own database. */
+  backend: [
+    async ({ site }, provide) => {
+      const database = await throwAwayDatabase();
+      const clock = adjustableClock();
+      const server = await startLocalServer({
+        databaseUrl: database.url,
+        clock,
+        pushSender: site.pushSender,
+        browserOrigins: [site.url],
+      });
+      await provide({ database, clock, server });
+      await server.stop();
+      await database.drop();
+    },
+    { scope: "worker" },
+  ],
+
+  /** A new account on that server. */
+  async world({ backend: { database, clock, server } }, provide) {
     const account = await newAccount(server.url);
     const units = [];
 
@@ -80,8 +90,7 @@ export const test = base.extend({
       vehicle,
     });
     for (const unit of units) unit.stop();
-    await server.stop();
-    await database.drop();
+    clock.advance(Date.now() - clock.now());
   },
 
   /** Starts the app on a new phone. Anything that it writes to the console fails the test. */

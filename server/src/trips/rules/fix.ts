@@ -10,12 +10,17 @@ export type Point = Fix & { kmh: number };
 /** The track could not have reached this fix from the one before it. */
 export type MaybeLeap = { leap?: true };
 
+export const ROLLING_KMH = 4;
 export const MAX_KMH = 250;
 const MAX_ACCURACY_M = 100;
 const FIXES_TO_OVERRULE = 3;
 
 export function isUsable({ lat, lon, accuracyM }: ReportedFix): boolean {
   return accuracyM <= MAX_ACCURACY_M && !(lat === 0 && lon === 0);
+}
+
+export function reportsRest({ kmh }: Fix): boolean {
+  return kmh !== null && kmh < ROLLING_KMH;
 }
 
 export function impliedKmh(from: Fix, to: Fix): number {

@@ -1,11 +1,10 @@
 import { MINUTE_MS } from "@vanwarden/contract";
 import { apartM, geodesicM } from "../../places/distance";
-import { impliedKmh, isReachable, type MaybeLeap, type Point } from "./fix";
+import { impliedKmh, isReachable, type MaybeLeap, type Point, ROLLING_KMH } from "./fix";
 import {
   arrivalIndex,
   haltPoints,
   keepStanding,
-  ROLLING_KMH,
   STANDING_AFTER_MS,
   STANDING_WITHIN_M,
   type Stand,
@@ -118,20 +117,29 @@ function comeToRest(journey: Journey, first: Point, point: Point, output: Journe
   for (const each of resting) whileStanding(journey, stand, each, output);
 }
 
-function isBreak({ last, movement }: Journey, point: Point, leap: boolean): boolean {
-  if (!last) return false;
-  if (leap)
-    return !(movement?.isTrip && isReachable({ ...last, t: last.t - FROZEN_FOR_MS }, point));
+/** Within a trip, a leap that the time since the freeze can explain was really driven. */
+function catchesUp({ movement, stand }: Journey, last: Point, point: Point): boolean {
+  const frozenAt = Math.min(last.t - FROZEN_FOR_MS, stand?.anchor.t ?? last.t);
+  return Boolean(movement?.isTrip) && isReachable({ ...last, t: frozenAt }, point);
+}
+
+function isSlowGap(last: Point, point: Point): boolean {
   return point.t - last.t > TRIP_ENDS_AFTER_MS && impliedKmh(last, point) < GAP_CROSSING_KMH;
 }
 
 export function travel(journey: Journey, next: Point & MaybeLeap, output: JourneyOutput): void {
   const point = { t: next.t, lat: next.lat, lon: next.lon, kmh: next.kmh };
-  if (isBreak(journey, point, next.leap === true)) breakOff(journey, output);
+  const { last } = journey;
+  if (last && (next.leap ? !catchesUp(journey, last, point) : isSlowGap(last, point))) {
+    breakOff(journey, output);
+    // A gap that ends where it began was a stand.
+    if (staysNear(last, [point]))
+      journey.stand = { anchor: last, restingAt: point.t, leaving: [last] };
+  }
   journey.last = point;
 
   const { stand } = journey;
-  if (stand && apartM(stand.anchor, point) <= STANDING_WITHIN_M) {
+  if (stand && staysNear(stand.anchor, [point])) {
     whileStanding(journey, stand, point, output);
     return;
   }

@@ -1,5 +1,5 @@
 import { apartM } from "../../places/distance";
-import { type Fix, isReachable, judgeFix, type MaybeLeap } from "./fix";
+import { type Fix, impliedKmh, isReachable, judgeFix, type MaybeLeap, reportsRest } from "./fix";
 
 const LONE_BEYOND_M = 100;
 
@@ -12,10 +12,17 @@ export function emptySieve(): Sieve {
   return { passed: null, held: null, doubted: [] };
 }
 
+/** Far from two neighbours that agree: in place, in being at rest, or on a speed that rules the detour out. */
 function isLone(before: Fix, fix: Fix, after: Fix): boolean {
   const outM = apartM(before, fix);
   if (outM <= LONE_BEYOND_M) return false;
-  return Math.min(outM, apartM(fix, after)) > Math.max(LONE_BEYOND_M, 2 * apartM(before, after));
+  const [backM, directM] = [apartM(fix, after), apartM(before, after)];
+  if (backM <= LONE_BEYOND_M) return false;
+  if (Math.min(outM, backM) > 2 * directM) return true;
+  if (reportsRest(before) && reportsRest(fix) && outM + backM > 2 * directM) return true;
+
+  const paceKmh = Math.max(impliedKmh(before, after), before.kmh ?? 0, after.kmh ?? 0);
+  return Math.min(impliedKmh(before, fix), impliedKmh(fix, after)) > 1.5 * paceKmh + 30;
 }
 
 export function releaseHeld(sieve: Sieve, emit: Emit): void {

@@ -31,9 +31,9 @@ function speedsAlong(start: Fix, ends: Fix[]): number[] {
   return ends.map((end, index) => impliedKmh(ends[index - 1] ?? start, end));
 }
 
-/** The median of the three nearest stretches, which one jump can't move. */
+/** The median of three stretches that share no fix, so that one stray or jump can't move it. */
 function deriveKmh(behind: number[], ahead: number[]): number {
-  const nearest = [behind[0], ahead[0], behind[1], ahead[1], behind[2], ahead[2]]
+  const nearest = [behind[0], ahead[1], behind[2], ahead[0], ahead[2], behind[1]]
     .filter((kmh) => kmh !== undefined)
     .slice(0, STRETCHES)
     .sort((a, b) => a - b);
@@ -67,7 +67,7 @@ function speedOf(fix: Fix, { fixes, next }: SpeedCheck, atEnd: boolean): number 
   if (agrees(fix, neighbours[0]) && agrees(fix, neighbours[1])) return fix.kmh;
 
   const ahead = stretchEnds(fixes, next, 1);
-  if (!atEnd && ahead.length === 0) return null;
+  if (!atEnd && ahead.length < 2) return null;
   const behind = stretchEnds(fixes, next, -1);
   if (!atEnd && behind.length + ahead.length < STRETCHES) return null;
   return checkAgainstTrack(fix, neighbours, speedsAlong(fix, behind), speedsAlong(fix, ahead));

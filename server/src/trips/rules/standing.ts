@@ -1,13 +1,12 @@
 import { MINUTE_MS } from "@vanwarden/contract";
 import { apartM } from "../../places/distance";
-import { type Fix, impliedKmh, type Point } from "./fix";
+import { type Fix, impliedKmh, type Point, ROLLING_KMH } from "./fix";
 
 export const STANDING_WITHIN_M = 100;
 export const STANDING_AFTER_MS = 2 * MINUTE_MS;
 
-// Inside the 100 m, these tell the last and first metres of a drive from drift.
+// Inside the 100 m, this and the speed tell the last and first metres of a drive from drift.
 const AT_REST_WITHIN_M = 25;
-export const ROLLING_KMH = 4;
 
 export type Stand = {
   /** Where and when the vehicle came to rest. */

@@ -1,5 +1,5 @@
 import { type Detour, emptyDetour, releaseDetour, skipDetours } from "./detours";
-import type { Fix, MaybeLeap, Point } from "./fix";
+import { type Fix, type MaybeLeap, type Point, ROLLING_KMH, reportsRest } from "./fix";
 import {
   breakOff,
   emptyJourney,
@@ -10,7 +10,7 @@ import {
 } from "./journey";
 import { emptySieve, releaseHeld, type Sieve, sift } from "./sieve";
 import { emptySpeedCheck, forgetSpentFixes, releaseSpeeds, type SpeedCheck } from "./speeds";
-import { ROLLING_KMH, staysNear } from "./standing";
+import { staysNear } from "./standing";
 
 /**
  * All that the rules remember of the fixes so far. It is small, plain JSON: the finder can resume
@@ -70,10 +70,17 @@ export function feed(finder: TripFinder, fixes: Fix[]): Findings {
 }
 
 /** Nothing vouches for the last fix yet, and a parked vehicle's stray must not show as a trip. */
-function mayEndOnStray({ sieve: { passed, held }, journey: { stand } }: TripFinder): boolean {
-  return Boolean(
-    stand && passed && staysNear(stand.anchor, [passed]) && (held?.kmh ?? 0) < ROLLING_KMH,
-  );
+function mayEndOnStray({
+  sieve: { passed, held },
+  speeds,
+  journey: { stand },
+}: TripFinder): boolean {
+  if (!passed || !held || (held.kmh ?? 0) >= ROLLING_KMH) return false;
+  if (stand && staysNear(stand.anchor, [passed])) return true;
+  // A towed vehicle may report rest all the way, so that counts only after it has reported speed.
+  const hasStopped =
+    reportsRest(passed) && speeds.fixes.some(({ kmh }) => Number(kmh) >= ROLLING_KMH);
+  return hasStopped && !staysNear(passed, [held]);
 }
 
 /** What the rest amounts to if no more fixes come. It uses the finder up. */

@@ -89,6 +89,19 @@ describe("gaps", () => {
     expect(tripsOf(withGap(40, 30))).toMatchObject([{ km: about(55.6) }]);
   });
 
+  test("a move without fixes counts when it begins where the vehicle had been parked", () => {
+    const arrived = range(35, 45).map((n) => at(2 * n, north(12_000)));
+    expect(tripsOf([at(0, 48), at(60, 48), ...arrived])).toMatchObject([
+      { from: 60, to: 70, km: about(12) },
+    ]);
+  });
+
+  test("a tow counts in full, although every fix reports rest", () => {
+    expect(tripsOf(range(0, 10).map((n) => ({ ...step(n), kmh: 0 })))).toMatchObject([
+      { km: about(11.1) },
+    ]);
+  });
+
   test("a long gap crossed slowly ends it", () => {
     expect(tripsOf(withGap(16, 2))).toMatchObject([
       { to: 10, km: about(11.1) },
@@ -106,6 +119,42 @@ describe("wrong fixes", () => {
           .with(2, at(2, 48.3, 67)),
       ),
     ).toMatchObject([{ km: expect.closeTo(4.45, 2) }]);
+  });
+
+  test("a stray beside the road joins no track, even though it is within reach", () => {
+    expect(
+      tripsOf(
+        range(0, 4)
+          .map(step)
+          .with(2, at(2, 48.02, 67, 11.047)),
+      ),
+    ).toMatchObject([{ km: expect.closeTo(4.45, 2) }]);
+  });
+
+  test.each([100, 150, 300])("a stray %i m aside does not set a derived top speed", (metres) => {
+    const fixes = cruise(300, null).filter((_, s) => s % 5 === 0);
+    expect(tripsOf(fixes.with(30, { ...fixes[30], lon: 11 + metres / 74_600 }))).toMatchObject([
+      { top: about(90) },
+    ]);
+  });
+
+  test("a stray just before leaving or just after arriving is not billed", () => {
+    const parked = range(-10, -2).map((n) => at(n, 48));
+    const strayed = [
+      ...parked,
+      at(0, 48, 0, 11.027),
+      ...range(1, 9).map(step),
+      at(10, 48.1),
+      at(12, 48.145),
+    ];
+    expect(tripsOf(strayed)).toMatchObject([{ km: about(11.1) }]);
+  });
+
+  test("a position that freezes for seven minutes leaves one whole trip", () => {
+    const frozen = cruise(1200).map((fix, s) =>
+      s > 300 && s < 720 ? { ...fix, lat: north(7500) } : fix,
+    );
+    expect(tripsOf(frozen)).toMatchObject([{ km: about(30) }]);
   });
 
   test("three fixes that agree overrule a wrong first one", () => {
