@@ -9,6 +9,8 @@ export default defineConfig({
     globalSetup: "test/support/build-once.ts",
     // Each worker runs servers of its own, and PostgreSQL allows 100 connections by default.
     maxWorkers: 3,
+    isolate: false,
+    unstubEnvs: true,
     testTimeout: 30_000,
     hookTimeout: 60_000,
     expect: { requireAssertions: true, poll: { timeout: 10_000, interval: 20 } },

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { typedLine } from "./text";
 import { instantSchema } from "./time";
 
-export const PASSWORD_LENGTH = { min: 10, max: 200 } as const;
+const PASSWORD_LENGTH = { min: 10, max: 200 } as const;
 
 const passwordRule = `must have ${PASSWORD_LENGTH.min} to ${PASSWORD_LENGTH.max} characters`;
 
@@ -61,7 +61,5 @@ export const profileChangeSchema = z
 export type ProfileChange = z.infer<typeof profileChangeSchema>;
 
 export const passwordChangeSchema = z.object({ password: givenPassword, newPassword });
-export type PasswordChange = z.infer<typeof passwordChangeSchema>;
 
 export const accountDeletionSchema = z.object({ password: givenPassword });
-export type AccountDeletion = z.infer<typeof accountDeletionSchema>;

@@ -65,8 +65,7 @@ export const commandQuerySchema = z.object({
   ),
 });
 
-export const commandStatusSchema = z.enum(["pending", "delivered", "done", "failed", "timeout"]);
-export type CommandStatus = z.infer<typeof commandStatusSchema>;
+const commandStatusSchema = z.enum(["pending", "delivered", "done", "failed", "timeout"]);
 
 export const commandSchema = z.object({
   id: z.uuid(),

@@ -26,7 +26,6 @@ export type Device = z.infer<typeof deviceSchema>;
 export const deviceReceiptSchema = z.object({
   delivers: z.boolean().describe("False when the server has no push relay."),
 });
-export type DeviceReceipt = z.infer<typeof deviceReceiptSchema>;
 
 export const pushPayloadSchema = z.object({
   eventId: z.uuid(),

@@ -39,7 +39,6 @@ export const tripFilterSchema = timeRangeSchema.safeExtend({
 export type TripFilter = z.infer<typeof tripFilterSchema>;
 
 export const tripQuerySchema = tripFilterSchema.safeExtend({ cursor: cursorParam });
-export type TripQuery = z.infer<typeof tripQuerySchema>;
 
 function knownToIntl(locale: string, timeZone: string): boolean {
   try {
@@ -80,4 +79,3 @@ export const pastPositionSchema = z.object({
   fixAt: instantSchema.nullable().describe("The time of the nearest fix behind the answer."),
   tripId: z.uuid().nullable(),
 });
-export type PastPosition = z.infer<typeof pastPositionSchema>;

@@ -5,11 +5,10 @@ import { cardDigits, typedLine } from "./text";
 import { instantSchema } from "./time";
 import { zoneSchema } from "./zone";
 
-export const VEHICLE_NAME_MAX = 40;
-export const PLATE_MAX = 20;
+const VEHICLE_NAME_MAX = 40;
+const PLATE_MAX = 20;
 
 export const heaterTypeSchema = z.enum(["original", "aftermarket", "none"]);
-export type HeaterType = z.infer<typeof heaterTypeSchema>;
 
 export const fittingsSchema = z.object({
   hasGasSensor: z.boolean(),
@@ -48,4 +47,3 @@ export const newVehicleSchema = z.object({
 export type NewVehicle = z.infer<typeof newVehicleSchema>;
 
 export const vehicleChangeSchema = z.object({ name: name.optional(), plate });
-export type VehicleChange = z.infer<typeof vehicleChangeSchema>;

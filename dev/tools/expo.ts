@@ -1,5 +1,6 @@
 import { execFile } from "node:child_process";
 import { createRequire } from "node:module";
+import { availableParallelism } from "node:os";
 import { promisify } from "node:util";
 
 export const EXPO_CLI = createRequire(import.meta.url).resolve("expo/bin/cli");
@@ -18,4 +19,13 @@ export const EXPO_ENVIRONMENT = {
 export function runExpo(folder: string | URL, args: string[], variables = {}) {
   const env = { ...EXPO_ENVIRONMENT, ...variables };
   return promisify(execFile)(process.execPath, [EXPO_CLI, ...args], { cwd: folder, env });
+}
+
+/** Metro would leave a core idle. */
+export function exportWithExpo(folder: string | URL, args: string[], variables = {}) {
+  return runExpo(
+    folder,
+    ["export", "--max-workers", String(availableParallelism()), ...args],
+    variables,
+  );
 }

@@ -17,7 +17,11 @@ export function useSettings(id: string) {
   const call = useServer();
   return useQuery({
     queryKey: KEYS.settings(id),
-    queryFn: async ({ client }) => newerSettings(client, await call("readSettings", { id })),
+    async queryFn({ client, queryKey }) {
+      const before = client.getQueryData(queryKey);
+      const heard = await call("readSettings", { id });
+      return client.getQueryData(queryKey) === before ? heard : newerSettings(client, heard);
+    },
   });
 }
 

@@ -22,7 +22,9 @@ export type FleetChange = (vehicles: VehiclesById) => void;
 // Answers and socket messages overtake each other, so every merge keeps the newer of the two.
 
 function newerState(known: VehicleState | null | undefined, heard: VehicleState | null) {
-  return known && known.revision >= (heard?.revision ?? -1) ? known : heard;
+  if (!known || !heard) return known ?? heard;
+  // Revisions start lower again when the server is restored from a backup.
+  return heard.revision > known.revision || heard.reportedAt > known.reportedAt ? heard : known;
 }
 
 function progressOf(command: Command): number {

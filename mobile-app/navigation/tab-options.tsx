@@ -2,12 +2,12 @@ import type { BottomTabNavigationOptions } from "@react-navigation/bottom-tabs";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useCopy } from "@/composition/use-copy";
-import { CORNER, GAP, Glyph, type GlyphName, SIZE, useInks, Words } from "@/design-system";
+import { CORNER, GAP, Pictogram, type PictogramName, SIZE, useInks, Words } from "@/design-system";
 import type { HomeTabRoutes, VehicleTabRoutes } from "@/screens/routes";
 
 type TabName = keyof HomeTabRoutes | keyof VehicleTabRoutes;
 
-const ICONS: Record<TabName, GlyphName> = {
+const ICONS: Record<TabName, PictogramName> = {
   Vehicles: "rv-truck",
   Account: "account",
   Dashboard: "shield-home",
@@ -53,11 +53,11 @@ export function useTabOptions() {
   });
 }
 
-function TabIcon({ focused, ...glyph }: { name: GlyphName; color: string; focused: boolean }) {
+function TabIcon({ focused, ...glyph }: { name: PictogramName; color: string; focused: boolean }) {
   const { rule } = useInks();
   return (
     <View style={[sheet.lozenge, focused && { backgroundColor: rule }]}>
-      <Glyph {...glyph} />
+      <Pictogram {...glyph} />
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from "@vanwarden/contract";
 import { expect, test } from "./support/fixtures";
 
-const withClock = (page) => page.clock.install();
+const withClock = { ownClock: true };
 const disarmByFob = ({ fixtures }) =>
   Object.assign(fixtures.readState, { armMode: "disarmed", revision: 2 });
 const callsTo = (fake, name) => fake.calls.filter((each) => each === name).length;

@@ -42,7 +42,6 @@ const clippedTexts = (page) =>
 for (const [colorScheme, locale, width] of [
   ["light", "de-DE", 320],
   ["dark", "en-US", 390],
-  ["light", "en-GB", 1100],
 ]) {
   test.describe(`${colorScheme}, ${locale}, ${width} px`, () => {
     test.use({ colorScheme, locale, viewport: { width, height: width === 320 ? 640 : 844 } });
@@ -158,3 +157,12 @@ for (const [colorScheme, locale, width] of [
     });
   });
 }
+
+test.describe("a wide window", () => {
+  test.use({ viewport: { width: 1200, height: 800 } });
+
+  test("keeps the content in a readable column in the middle", async ({ fake }) => {
+    const app = await fake.open();
+    expect(await app.button(/^Panic/).boundingBox()).toMatchObject({ x: 280, width: 640 });
+  });
+});

@@ -4,6 +4,10 @@ const project = (platform) => ({
   roots: ["<rootDir>/test/phone", "<rootDir>/mobile-app"],
   testMatch: ["<rootDir>/test/phone/*.test.tsx"],
   transform: {
+    "/node_modules/(react-native-|@react-navigation/|@shopify/).*\\.[jt]sx?$": [
+      "<rootDir>/test/phone/quick-transform.cjs",
+      { platform },
+    ],
     "\\.[jt]sx?$": [
       "babel-jest",
       {

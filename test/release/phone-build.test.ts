@@ -1,16 +1,16 @@
 import { cp, readdir, readFile, symlink } from "node:fs/promises";
 import { join, resolve } from "node:path";
 import { expect, test } from "vitest";
-import { runExpo } from "../../dev/tools/expo";
+import { exportWithExpo, runExpo } from "../../dev/tools/expo";
 import { scratchFolder } from "../support/scratch";
 
 const RELEASE = { VANWARDEN_SERVER_URL: "https://vanwarden.example" };
 
 test("the phone's entry exports for iOS and Android with nothing of dev, test or the server inside", async () => {
   const folder = await scratchFolder();
-  await runExpo(
+  await exportWithExpo(
     "mobile-app",
-    ["export", "--source-maps", "--no-bytecode", "--no-minify", "--output-dir", folder],
+    ["--source-maps", "--no-bytecode", "--no-minify", "--output-dir", folder],
     RELEASE,
   );
 
@@ -30,7 +30,7 @@ test("the phone's entry exports for iOS and Android with nothing of dev, test or
 
 test("a release build refuses a server address that isn't HTTPS", async () => {
   await expect(
-    runExpo("mobile-app", ["export", "--output-dir", await scratchFolder()], {
+    exportWithExpo("mobile-app", ["--output-dir", await scratchFolder()], {
       VANWARDEN_SERVER_URL: "http://vanwarden.example",
     }),
   ).rejects.toThrow("HTTPS address");

@@ -1,6 +1,6 @@
 import type { VehicleState } from "@vanwarden/contract";
 import { useCopy } from "@/composition/use-copy";
-import { Glyph, ICON, Row, useInks, Words } from "@/design-system";
+import { ICON, Pictogram, Row, useInks, Words } from "@/design-system";
 import { useDoubt } from "../fleet/use-doubt";
 
 export function SignalReadout({ state }: { state: VehicleState | null }) {
@@ -14,11 +14,11 @@ export function SignalReadout({ state }: { state: VehicleState | null }) {
       gap="tight"
       aria-label={t("status.signal", { gsm: state.gsmLevel, sats: state.gpsSats })}
     >
-      <Glyph name="signal" size={ICON.small} color={muted} />
+      <Pictogram name="signal" size={ICON.small} color={muted} />
       <Words as="mono" muted>
         {state.gsmLevel}/5
       </Words>
-      <Glyph name="satellite-variant" size={ICON.small} color={muted} />
+      <Pictogram name="satellite-variant" size={ICON.small} color={muted} />
       <Words as="mono" muted>
         {state.gpsSats}
       </Words>

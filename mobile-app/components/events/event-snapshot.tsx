@@ -1,6 +1,6 @@
 import type { Fittings, VehicleState } from "@vanwarden/contract";
 import { useCopy } from "@/composition/use-copy";
-import { FactLine, Group, GroupHeading, Panel } from "@/design-system";
+import { FactLine, GroupHeading, Panel, TitledPanel } from "@/design-system";
 import { inline } from "@/i18n/formats";
 import { SensorTiles } from "../dashboard/sensor-tiles";
 import { describeValve } from "../gas/gas-view";
@@ -39,11 +39,11 @@ export function EventSnapshot({
         <FactLine label={t("sensors.gps")} value={formats.number(snapshot.gpsSats)} />
       </Panel>
       {snapshot.zones.length > 0 && (
-        <Group title={t("zones.title")}>
+        <TitledPanel title={t("zones.title")}>
           {snapshot.zones.map((zone) => (
             <ZoneLine key={zone.id} zone={zone} />
           ))}
-        </Group>
+        </TitledPanel>
       )}
     </>
   );

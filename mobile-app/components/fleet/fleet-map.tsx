@@ -2,7 +2,7 @@ import { useConnection } from "@/composition/connection";
 import { useNow } from "@/composition/use-clock";
 import { useCopy } from "@/composition/use-copy";
 import { useFleetSnapshot } from "@/composition/use-fleet";
-import { Column, GAP, Glyph, ICON, Row, useInks, Words } from "@/design-system";
+import { Column, GAP, ICON, Pictogram, Row, useInks, Words } from "@/design-system";
 import { dotted } from "@/i18n/phrases";
 import { MapPanel } from "../map/map-panel";
 import { doubtAbout, positionOf } from "./vehicle-view";
@@ -45,7 +45,7 @@ export function FleetMap({ ids, onOpen }: { ids: string[]; onOpen(id: string): v
       <Row wrap style={{ rowGap: GAP.hair }}>
         {(["alarm", "armed", "disarmed", "stale"] as const).map((kind) => (
           <Row key={kind} gap="hair">
-            <Glyph name="map-marker" size={ICON.small} color={inks[kind]} />
+            <Pictogram name="map-marker" size={ICON.small} color={inks[kind]} />
             <Words as="small">{kinds[kind]}</Words>
           </Row>
         ))}

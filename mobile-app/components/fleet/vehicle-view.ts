@@ -5,7 +5,7 @@ import {
   MINUTE_MS,
   type VehicleState,
 } from "@vanwarden/contract";
-import type { GlyphName, Tone } from "@/design-system";
+import type { PictogramName, Tone } from "@/design-system";
 
 const BATTERY_SCALE_V = { empty: 11, full: 13.2 };
 
@@ -23,9 +23,9 @@ export function doubtAbout(
   return state.contactLost ? "contactLost" : null;
 }
 
-export const DOUBT_ICON: GlyphName = "cloud-off-outline";
+export const DOUBT_ICON: PictogramName = "cloud-off-outline";
 
-export const MODE_LOOKS: Record<ArmMode, { icon: GlyphName; tone: Tone }> = {
+export const MODE_LOOKS: Record<ArmMode, { icon: PictogramName; tone: Tone }> = {
   disarmed: { icon: "lock-open-variant", tone: "quiet" },
   armed: { icon: "shield-lock", tone: "safe" },
   active_security: { icon: "radar", tone: "safe" },

@@ -1,11 +1,11 @@
 import { useCopy } from "@/composition/use-copy";
-import { Stepper, type StepperProps } from "@/design-system";
+import { StepSlider, type StepSliderProps } from "@/design-system";
 
-export function NumberField(props: Omit<StepperProps, "lessLabel" | "moreLabel">) {
+export function NumberField(props: Omit<StepSliderProps, "lessLabel" | "moreLabel">) {
   const { t } = useCopy();
   const { label } = props;
   return (
-    <Stepper
+    <StepSlider
       {...props}
       lessLabel={t("common.less", { label })}
       moreLabel={t("common.more", { label })}

@@ -7,14 +7,14 @@ import {
   notifyLevelSchema,
 } from "@vanwarden/contract";
 import { useCopy } from "@/composition/use-copy";
-import { ChoiceBar, Column, Group, Row, SIZE, Words } from "@/design-system";
+import { ChoiceBar, Column, Row, SIZE, TitledPanel, Words } from "@/design-system";
 
 type Props = { levels: NotifyMatrix; onChange(category: EventCategory, level: NotifyLevel): void };
 
 export function NotifyMatrixGroup({ levels, onChange }: Props) {
   const { t } = useCopy();
   return (
-    <Group title={t("settings.notifications")}>
+    <TitledPanel title={t("settings.notifications")}>
       {EVENT_CATEGORIES.map((category) => (
         <Row key={category} gap="hair">
           <Words as="strong" grow>
@@ -38,6 +38,6 @@ export function NotifyMatrixGroup({ levels, onChange }: Props) {
       <Words as="small" muted>
         {t("settings.notificationsHint")}
       </Words>
-    </Group>
+    </TitledPanel>
   );
 }

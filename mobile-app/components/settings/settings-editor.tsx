@@ -2,7 +2,7 @@ import { SETTING_RANGES, type Settings, type UnitSettings } from "@vanwarden/con
 import { useEffect, useRef, useState } from "react";
 import type { ScrollView } from "react-native";
 import { useCopy } from "@/composition/use-copy";
-import { Group, type Quantity, Scroller, Words } from "@/design-system";
+import { type Quantity, Scroller, TitledPanel, Words } from "@/design-system";
 import type { KnownVehicle } from "@/domain/fleet";
 import { useDoubt } from "../fleet/use-doubt";
 import { useLeaveGuard } from "../forms/leave-guard";
@@ -41,22 +41,22 @@ export function SettingsEditor({ vehicle, settings, jumpTo }: Props) {
   return (
     <>
       <Scroller ref={scroller}>
-        <Group title={t("settings.sensors")}>
+        <TitledPanel title={t("settings.sensors")}>
           {field("shockSens", outOfTen)}
           {field("tiltSens", outOfTen)}
           <Words as="small" muted>
             {t("settings.sensorsHint")}
           </Words>
-        </Group>
+        </TitledPanel>
         {vehicle.heaterType !== "none" && (
-          <Group
+          <TitledPanel
             title={t("heater.settings")}
             onLayout={({ nativeEvent }) => setHeaterY(nativeEvent.layout.y)}
           >
             {field("heaterDefaultMin", formats.minutes)}
             {field("heaterTargetC", formats.celsius)}
             {field("heaterCutoffV", formats.volts)}
-          </Group>
+          </TitledPanel>
         )}
         <NotifyMatrixGroup levels={values} onChange={change} />
         <VehicleGroup vehicle={vehicle} onRemoved={letLeave} />

@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { useCopy } from "@/composition/use-copy";
 import { useRemoveVehicle } from "@/composition/use-fleet";
-import { FactLine, Group, LinkLine, useAsk } from "@/design-system";
+import { FactLine, LinkLine, TitledPanel, useAsk } from "@/design-system";
 import type { KnownVehicle } from "@/domain/fleet";
 import { useAttempt } from "../shell/use-attempt";
 
@@ -33,7 +33,7 @@ export function VehicleGroup({
   }
 
   return (
-    <Group title={t("settings.vehicle")}>
+    <TitledPanel title={t("settings.vehicle")}>
       <FactLine label={t("fields.serial")} value={unitSerial} />
       <LinkLine
         icon="pencil"
@@ -46,6 +46,6 @@ export function VehicleGroup({
         busy={removal.busy}
         onPress={askToRemove}
       />
-    </Group>
+    </TitledPanel>
   );
 }

@@ -2,9 +2,9 @@ import { StyleSheet } from "react-native";
 import {
   Column,
   GAP,
-  Glyph,
-  type GlyphName,
   ICON,
+  Pictogram,
+  type PictogramName,
   Row,
   Stripes,
   Tappable,
@@ -15,7 +15,7 @@ import {
 
 export type Status = {
   tone: Tone;
-  icon: GlyphName;
+  icon: PictogramName;
   title: string;
   detail: string;
   advice?: string;
@@ -37,7 +37,7 @@ export function StatusBand({
     <Column aria-live="polite" style={[sheet.band, { backgroundColor: fill }]}>
       {stale && <Stripes />}
       <Row>
-        <Glyph name={icon} size={ICON.large} color={on} />
+        <Pictogram name={icon} size={ICON.large} color={on} />
         <Column gap="hair" grow>
           <Words as="display" color={on}>
             {title}
@@ -46,7 +46,7 @@ export function StatusBand({
             {detail}
           </Words>
         </Column>
-        {onPress && <Glyph name="chevron-right" color={on} />}
+        {onPress && <Pictogram name="chevron-right" color={on} />}
       </Row>
       {advice ? (
         <Words as="strong" color={on}>

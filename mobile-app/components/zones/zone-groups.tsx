@@ -1,5 +1,5 @@
 import { useCopy } from "@/composition/use-copy";
-import { Group, Panel, Scroller, Toggle, Words } from "@/design-system";
+import { Panel, Scroller, TitledPanel, Toggle, Words } from "@/design-system";
 import type { KnownVehicle } from "@/domain/fleet";
 import { CommandStrip } from "../commands/command-strip";
 import { useCommander } from "../commands/use-commander";
@@ -36,11 +36,11 @@ export function ZoneGroups({ vehicle }: { vehicle: KnownVehicle }) {
           </Words>
         </Panel>
         {openings.length > 0 && (
-          <Group title={t("zones.openings")}>
+          <TitledPanel title={t("zones.openings")}>
             {openings.map((zone) => (
               <ZoneLine key={zone.id} zone={zone} stale={stale} />
             ))}
-          </Group>
+          </TitledPanel>
         )}
       </Scroller>
       <CommandStrip vehicle={vehicle} />

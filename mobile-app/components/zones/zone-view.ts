@@ -1,10 +1,10 @@
 import type { Zone, ZoneKind, ZoneState } from "@vanwarden/contract";
-import type { GlyphName, Tone } from "@/design-system";
+import type { PictogramName, Tone } from "@/design-system";
 import type { Copy } from "@/i18n/copy";
 import { en } from "@/i18n/en";
 import { dotted } from "@/i18n/phrases";
 
-const ICONS: Record<ZoneKind, GlyphName> = {
+const ICONS: Record<ZoneKind, PictogramName> = {
   door_fl: "car-door",
   door_fr: "car-door",
   door_rl: "car-door",
@@ -25,7 +25,7 @@ const TONES: Record<ZoneState, Tone> = {
 };
 
 /** Shown beside the colour, which must never be the only signal. */
-const MARKS: Partial<Record<ZoneState, GlyphName>> = {
+const MARKS: Partial<Record<ZoneState, PictogramName>> = {
   open: "lock-open-variant",
   triggered: "exclamation-thick",
   unknown: "help",

@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 import { useInks } from "../theme";
 import { CORNER, GAP, SIZE, type Tone } from "../tokens";
-import { Glyph, type GlyphName } from "./glyph";
+import { Pictogram, type PictogramName } from "./pictogram";
 import { Spinner } from "./spinner";
 import { Tappable } from "./tappable";
 import { Words } from "./words";
@@ -9,7 +9,7 @@ import { Words } from "./words";
 export type ActionProps = {
   label: string;
   onPress(): void;
-  icon?: GlyphName;
+  icon?: PictogramName;
   tone?: Tone;
   /** A `square` shows only its icon, and a `tile` shares a row with others. */
   shape?: "bar" | "chip" | "square" | "tile";
@@ -35,7 +35,7 @@ export function ActionButton({
       onPress={() => onPress()}
       style={[sheet.base, sheet[shape], { backgroundColor: fill }]}
     >
-      {busy ? <Spinner color={on} /> : icon && <Glyph name={icon} color={on} />}
+      {busy ? <Spinner color={on} /> : icon && <Pictogram name={icon} color={on} />}
       {shape !== "square" && (
         <Words as={shape === "bar" ? "strong" : "control"} color={on} centered>
           {label}

@@ -1,15 +1,15 @@
 import { StyleSheet } from "react-native";
 import { useInks } from "../theme";
 import { CORNER, GAP, ICON, type Tone } from "../tokens";
-import { Glyph, type GlyphName } from "./glyph";
 import { Row } from "./layout";
+import { Pictogram, type PictogramName } from "./pictogram";
 import { Words } from "./words";
 
-export function Pill({ icon, label, tone }: { icon: GlyphName; label: string; tone: Tone }) {
+export function Pill({ icon, label, tone }: { icon: PictogramName; label: string; tone: Tone }) {
   const { fill, on } = useInks().tones[tone];
   return (
     <Row gap="tight" style={[sheet.pill, { backgroundColor: fill }]}>
-      <Glyph name={icon} size={ICON.small} color={on} />
+      <Pictogram name={icon} size={ICON.small} color={on} />
       <Words as="control" color={on}>
         {label}
       </Words>

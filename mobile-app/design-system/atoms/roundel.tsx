@@ -1,9 +1,9 @@
 import { View } from "react-native";
 import { useInks } from "../theme";
 import { CORNER, ICON, type Tone } from "../tokens";
-import { Glyph, type GlyphName } from "./glyph";
+import { Pictogram, type PictogramName } from "./pictogram";
 
-type Props = { icon: GlyphName; tone: Tone; size?: number };
+type Props = { icon: PictogramName; tone: Tone; size?: number };
 
 export function Roundel({ icon, tone, size = ICON.large }: Props) {
   const { fill, on, ink } = useInks().tones[tone];
@@ -19,7 +19,7 @@ export function Roundel({ icon, tone, size = ICON.large }: Props) {
         justifyContent: "center",
       }}
     >
-      <Glyph name={icon} size={Math.round(size * 0.58)} color={isSolid ? on : ink} />
+      <Pictogram name={icon} size={Math.round(size * 0.58)} color={isSolid ? on : ink} />
     </View>
   );
 }

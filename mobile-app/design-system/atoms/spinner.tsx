@@ -8,7 +8,7 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 import { ICON } from "../tokens";
-import { Glyph } from "./glyph";
+import { Pictogram } from "./pictogram";
 
 export function Spinner({ size = ICON.regular, color }: { size?: number; color?: string }) {
   const degrees = useSharedValue(0);
@@ -20,7 +20,7 @@ export function Spinner({ size = ICON.regular, color }: { size?: number; color?:
 
   return (
     <Animated.View style={turning}>
-      <Glyph name="loading" size={size} color={color} />
+      <Pictogram name="loading" size={size} color={color} />
     </Animated.View>
   );
 }

@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { themedSheets, useInks, useSheet } from "../theme";
 import { CORNER, GAP, ICON, SIZE } from "../tokens";
-import { Glyph } from "./glyph";
+import { Pictogram } from "./pictogram";
 import { Spinner } from "./spinner";
 import { Tappable } from "./tappable";
 
@@ -26,7 +26,7 @@ export function Toggle({ label, isOn, onPress, busy, disabled }: Props) {
           {busy ? (
             <Spinner size={ICON.small} />
           ) : (
-            <Glyph name={isOn ? "check" : "close"} size={ICON.small} color={text} />
+            <Pictogram name={isOn ? "check" : "close"} size={ICON.small} color={text} />
           )}
         </View>
       </View>

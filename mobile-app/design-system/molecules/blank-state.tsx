@@ -1,13 +1,13 @@
 import { StyleSheet } from "react-native";
 import { ActionButton, type ActionProps } from "../atoms/action-button";
-import type { GlyphName } from "../atoms/glyph";
 import { Column } from "../atoms/layout";
+import type { PictogramName } from "../atoms/pictogram";
 import { Roundel } from "../atoms/roundel";
 import { Spinner } from "../atoms/spinner";
 import { Words } from "../atoms/words";
 import { GAP, ICON, SIZE } from "../tokens";
 
-type Props = { icon: GlyphName | "busy"; title: string; detail?: string; action?: ActionProps };
+type Props = { icon: PictogramName | "busy"; title: string; detail?: string; action?: ActionProps };
 
 /** Fills a screen that is loading, empty or failed, and says what to do next. */
 export function BlankState({ icon, title, detail, action }: Props) {

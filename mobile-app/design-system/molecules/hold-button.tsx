@@ -8,7 +8,7 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from "react-native-reanimated";
-import { Glyph, type GlyphName } from "../atoms/glyph";
+import { Pictogram, type PictogramName } from "../atoms/pictogram";
 import { Spinner } from "../atoms/spinner";
 import { Tappable } from "../atoms/tappable";
 import { Words } from "../atoms/words";
@@ -20,7 +20,7 @@ const DRIFT_PX = 80;
 const PRESS_FOLLOWS_TOUCH_MS = 500;
 
 type Props = {
-  icon: GlyphName;
+  icon: PictogramName;
   label: string;
   holdingLabel: string;
   holdMs: number;
@@ -92,7 +92,7 @@ export function HoldButton({
           style={sheet.button}
         >
           <Animated.View style={[sheet.progress, filling]} />
-          {busy ? <Spinner color={ink} /> : <Glyph name={icon} color={ink} />}
+          {busy ? <Spinner color={ink} /> : <Pictogram name={icon} color={ink} />}
           <Words as="strong" color={ink}>
             {holding ? holdingLabel : label}
           </Words>

@@ -1,16 +1,16 @@
 import { StyleSheet, View } from "react-native";
 import { Figure, type Quantity } from "../atoms/figure";
-import { Glyph, type GlyphName } from "../atoms/glyph";
 import { Row } from "../atoms/layout";
 import { asPercent } from "../atoms/level";
 import { Panel } from "../atoms/panel";
+import { Pictogram, type PictogramName } from "../atoms/pictogram";
 import { Words } from "../atoms/words";
 import { useInks } from "../theme";
 import { GAP, SIZE, type Tone } from "../tokens";
 
 type Props = Quantity & {
   label: string;
-  icon: GlyphName;
+  icon: PictogramName;
   share: number;
   tone: Tone;
   stale?: boolean;
@@ -29,7 +29,7 @@ export function LevelTile({ label, icon, share, tone, value, unit, ...panel }: P
               { width: asPercent(share), backgroundColor: fill, borderColor: ink },
             ]}
           />
-          <Glyph name={icon} />
+          <Pictogram name={icon} />
           <Words as="label" grow>
             {label}
           </Words>

@@ -1,11 +1,11 @@
-import { Glyph, type GlyphName } from "../atoms/glyph";
 import { Row } from "../atoms/layout";
+import { Pictogram, type PictogramName } from "../atoms/pictogram";
 import { Spinner } from "../atoms/spinner";
 import { Tappable } from "../atoms/tappable";
 import { Words } from "../atoms/words";
 import { useInks } from "../theme";
 
-type LinkProps = { icon: GlyphName; label: string; busy?: boolean; onPress(): void };
+type LinkProps = { icon: PictogramName; label: string; busy?: boolean; onPress(): void };
 
 export function LinkLine({ icon, label, busy, onPress }: LinkProps) {
   const { muted } = useInks();
@@ -17,11 +17,11 @@ export function LinkLine({ icon, label, busy, onPress }: LinkProps) {
       style={{ justifyContent: "center" }}
     >
       <Row>
-        {busy ? <Spinner /> : <Glyph name={icon} />}
+        {busy ? <Spinner /> : <Pictogram name={icon} />}
         <Words as="strong" grow>
           {label}
         </Words>
-        <Glyph name="chevron-right" color={muted} />
+        <Pictogram name="chevron-right" color={muted} />
       </Row>
     </Tappable>
   );

@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 import { ActionButton, type ActionProps } from "../atoms/action-button";
-import { Glyph, type GlyphName } from "../atoms/glyph";
 import { Column, Row } from "../atoms/layout";
+import { Pictogram, type PictogramName } from "../atoms/pictogram";
 import { Spinner } from "../atoms/spinner";
 import { Words } from "../atoms/words";
 import { useInks } from "../theme";
@@ -11,7 +11,7 @@ export type NoticeProps = {
   title: string;
   detail?: string;
   tone: Tone;
-  icon: GlyphName | "busy";
+  icon: PictogramName | "busy";
   action?: ActionProps;
 };
 
@@ -20,7 +20,7 @@ export function Notice({ title, detail, tone, icon, action }: NoticeProps) {
   return (
     <Row wrap role="status" aria-live="polite" style={[sheet.notice, { backgroundColor: fill }]}>
       <Row style={sheet.message}>
-        {icon === "busy" ? <Spinner color={on} /> : <Glyph name={icon} color={on} />}
+        {icon === "busy" ? <Spinner color={on} /> : <Pictogram name={icon} color={on} />}
         <Column gap="hair" grow>
           <Words as="strong" color={on}>
             {title}

@@ -1,7 +1,7 @@
 import { type ReactNode, type Ref, useState } from "react";
 import { TextInput, type TextInputProps } from "react-native";
-import { Glyph, type GlyphName } from "../atoms/glyph";
 import { Column, Row } from "../atoms/layout";
+import { Pictogram, type PictogramName } from "../atoms/pictogram";
 import { Words } from "../atoms/words";
 import { themedSheets, useInks, useScheme, useSheet } from "../theme";
 import { CORNER, GAP, SIZE, TYPE } from "../tokens";
@@ -9,7 +9,7 @@ import { CORNER, GAP, SIZE, TYPE } from "../tokens";
 export type TextBoxProps = TextInputProps & {
   label: string;
   /** Stands for the label, which then shows inside the empty box. */
-  icon?: GlyphName;
+  icon?: PictogramName;
   hint?: string;
   problem?: string;
   trailing?: ReactNode;
@@ -33,7 +33,7 @@ export function TextBox({ label, icon, hint, problem, trailing, ...input }: Text
         gap="tight"
         style={[sheet.box, focused && sheet.focused, Boolean(problem) && sheet.wrong]}
       >
-        {icon && <Glyph name={icon} color={muted} />}
+        {icon && <Pictogram name={icon} color={muted} />}
         <TextInput
           aria-label={label}
           placeholder={icon && label}

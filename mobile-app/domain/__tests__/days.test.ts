@@ -1,9 +1,9 @@
-import { beforeAll, expect, test, vi } from "vitest";
+import { beforeEach, expect, test, vi } from "vitest";
 import { toTimeRange } from "../days";
 import { matchesFilter, withEvent } from "../event-pages";
 import { momentsAt } from "../typed-moment";
 
-beforeAll(() => void vi.stubEnv("TZ", "Europe/Berlin"));
+beforeEach(() => void vi.stubEnv("TZ", "Europe/Berlin"));
 
 test("the day that the clocks go back has 25 hours, with its events in their true order", () => {
   const noon = new Date(2026, 9, 25, 12).getTime();

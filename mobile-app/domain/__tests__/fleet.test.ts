@@ -15,6 +15,11 @@ test("a slow answer never undoes a newer state from the socket", () => {
   expect(mergeListing(alarmed, [vehicle])[vehicle.id].state.alarm).toBe(true);
 });
 
+test("a later report counts even when a restored server gives it a lower revision", () => {
+  const restored = { ...state, revision: 0, reportedAt: new Date(Date.now() + 1000).toISOString() };
+  expect(after(heardState(restored))[vehicle.id].state).toBe(restored);
+});
+
 test("a command that has ended is not reopened by the answer to sending it, nor by an older listing", () => {
   const done = after(heardCommand({ ...command, status: "done" }), heardCommand(command));
   expect(

@@ -2,5 +2,5 @@ import { buildBrowserApp } from "../../../dev/tools/browser-site";
 import { buildServer } from "../../../server/build/build-server";
 
 export default async function buildOnce() {
-  await Promise.all([buildServer(), buildBrowserApp()]);
+  await Promise.all([buildServer(), buildBrowserApp("--no-minify")]);
 }

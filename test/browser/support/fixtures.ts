@@ -14,6 +14,9 @@ import { asPhone } from "./phone";
 // Chromium's own lines about requests that a test made fail.
 const NETWORK_NOISE = /Failed to load resource|WebSocket connection/;
 
+// A page that has compiled the app before starts it in a third of the time.
+const sparePages = new Map();
+
 export { expect };
 
 export const test = base.extend({
@@ -93,35 +96,41 @@ export const test = base.extend({
     clock.advance(Date.now() - clock.now());
   },
 
-  /** Starts the app on a new phone. Anything that it writes to the console fails the test. */
-  async launch({ browser, site }, provide) {
-    const [contexts, complaints] = [[], []];
-    await provide(async (serverUrl, session, path = "/", before = () => {}) => {
-      const context = await browser.newContext();
-      contexts.push(context);
-      await site.prepare(context, serverUrl, session);
-      const page = await context.newPage();
+  /** Starts the app on a wiped phone. Anything that it writes to the console fails the test. */
+  async launch({ browser, site, locale, colorScheme, viewport }, provide) {
+    const kind = JSON.stringify([locale, colorScheme, viewport]);
+    const spares = sparePages.get(kind) ?? [];
+    const [used, complaints] = [[], []];
+    await provide(async (serverUrl, session, path = "/", { ownClock = false } = {}) => {
+      const page = (!ownClock && spares.pop()) || (await browser.newPage());
+      used.push({ page, ownClock });
+      await site.prepare(page, serverUrl, session);
       page.on("pageerror", (error) => complaints.push(error.stack));
       page.on("console", (line) => {
         if (["error", "warning"].includes(line.type()) && !NETWORK_NOISE.test(line.text()))
           complaints.push(line.text());
       });
-      await before(page);
+      if (ownClock) await page.clock.install();
       await page.goto(site.url + path);
       return Object.assign(asPhone(page), { complaints });
     });
-    for (const context of contexts) await context.close();
+    for (const { page, ownClock } of used) {
+      await page.context().setOffline(false);
+      await page.goto(`${site.url}/blank`);
+      page.removeAllListeners("console").removeAllListeners("pageerror");
+      if (ownClock) await page.close();
+      else spares.push(page);
+    }
+    sparePages.set(kind, spares);
     expect(complaints).toEqual([]);
   },
 
-  open: ({ world, launch }, provide) =>
-    provide((path, before) => launch(world.url, world.account, path, before)),
+  open: ({ world, launch }, provide) => provide((path) => launch(world.url, world.account, path)),
 
   async fake({ launch }, provide) {
     const fake = await startFakeServer();
     const path = `/vehicles/${fake.fixtures.addVehicle.id}`;
-    const open = (at = path, before = undefined) =>
-      launch(fake.url, fake.fixtures.signIn, at, before);
+    const open = (at = path, options = {}) => launch(fake.url, fake.fixtures.signIn, at, options);
     await provide(Object.assign(fake, { path, open }));
     await fake.stop();
   },

@@ -2,11 +2,11 @@ import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import { useInks } from "../theme";
 import { ICON } from "../tokens";
 
-export type GlyphName = keyof typeof MaterialCommunityIcons.glyphMap;
+export type PictogramName = keyof typeof MaterialCommunityIcons.glyphMap;
 
-type Props = { name: GlyphName; size?: number; color?: string };
+type Props = { name: PictogramName; size?: number; color?: string };
 
-export function Glyph({ name, size = ICON.regular, color }: Props) {
+export function Pictogram({ name, size = ICON.regular, color }: Props) {
   const { text } = useInks();
   return <MaterialCommunityIcons aria-hidden name={name} size={size} color={color ?? text} />;
 }

@@ -15,7 +15,7 @@ export function GroupHeading({ title }: { title: string }) {
   );
 }
 
-export function Group({ title, children, onLayout }: Props) {
+export function TitledPanel({ title, children, onLayout }: Props) {
   return (
     <Column gap="tight" onLayout={onLayout}>
       <GroupHeading title={title} />

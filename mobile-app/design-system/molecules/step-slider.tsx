@@ -6,7 +6,7 @@ import { Words } from "../atoms/words";
 import { useInks } from "../theme";
 import { SIZE } from "../tokens";
 
-export type StepperProps = {
+export type StepSliderProps = {
   label: string;
   lessLabel: string;
   moreLabel: string;
@@ -17,7 +17,7 @@ export type StepperProps = {
 };
 
 /** A slider between − and + buttons, which serve keyboards, screen readers and exact values. */
-export function Stepper({
+export function StepSlider({
   label,
   lessLabel,
   moreLabel,
@@ -25,7 +25,7 @@ export function Stepper({
   value,
   shown,
   onChange,
-}: StepperProps) {
+}: StepSliderProps) {
   const { text, outline } = useInks();
   const { min, max, step } = range;
   const change = (next: number) => onChange(Number((Math.round(next / step) * step).toFixed(3)));
