@@ -19,7 +19,8 @@ export function useFlash() {
 export function FlashHost({ children }: { children: ReactNode }) {
   const [flash, setFlash] = useState<Flash | null>(null);
   const { fill, on } = useInks().tones[flash?.tone ?? "strong"];
-  const { bottom } = useSafeAreaInsets();
+  // At the top, because the foot of a screen holds its open command and its Save button.
+  const { top } = useSafeAreaInsets();
 
   useEffect(() => {
     if (!flash) return;
@@ -32,7 +33,7 @@ export function FlashHost({ children }: { children: ReactNode }) {
     <FlashContext value={setFlash}>
       {children}
       {flash && (
-        <View style={[sheet.shelf, { bottom: bottom + SIZE.tabBar + GAP.near }]}>
+        <View style={[sheet.shelf, { top: top + GAP.near }]}>
           <View role="alert" style={[sheet.flash, { backgroundColor: fill }]}>
             <Words as="control" color={on} centered>
               {flash.text}
@@ -52,5 +53,12 @@ const sheet = StyleSheet.create({
     alignItems: "center",
     pointerEvents: "none",
   },
-  flash: { maxWidth: SIZE.dialog, padding: GAP.apart, borderRadius: CORNER.control },
+  flash: {
+    width: "100%",
+    maxWidth: SIZE.column,
+    minHeight: SIZE.button,
+    justifyContent: "center",
+    padding: GAP.apart,
+    borderRadius: CORNER.control,
+  },
 });
