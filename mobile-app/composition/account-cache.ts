@@ -4,6 +4,7 @@ import {
   persistQueryClientRestore,
   persistQueryClientSave,
 } from "@tanstack/react-query-persist-client";
+import { AppState } from "react-native";
 import type { TextStore } from "@/domain/ports/text-store";
 import { failureCodeOf } from "@/domain/request-error";
 import { KEYS } from "./query-keys";
@@ -61,7 +62,12 @@ export async function openAccountCache(store: TextStore, userId: string) {
   const queryClient = createClient();
   const storage = {
     ...store,
-    setItem: async (key: string, text: string) => erased || store.setItem(key, text),
+    async setItem(key: string, text: string) {
+      // Serialising and writing a large fleet in one go would make a scroll stutter.
+      if (AppState.currentState === "active")
+        await new Promise((resolve) => setTimeout(resolve, 0));
+      if (!erased) await store.setItem(key, text);
+    },
   };
   const persister = createAsyncStoragePersister({ storage, key: "server-data", throttleTime: 0 });
   const options = { queryClient, persister, buster: `${CACHE_FORMAT}/${userId}` };

@@ -1,13 +1,15 @@
+import { setImmediate } from "node:timers/promises";
 import { type Database, only, type Queryable } from "../database/database";
 import type { FindPlace } from "../places/find-place";
 import { fileFixes, type NewSpan, sendFirstSpanToTheBack, takeNewSpans } from "./fix-inbox";
-import { advanceRework, beginRework, type Rework } from "./rework";
+import { advanceRework, beginRework, type NewCheckpoint, type Rework } from "./rework";
 import { readCheckpointsBefore, readPagesAfter, writeCheckpoints } from "./track-store";
 import { writeTrips } from "./write-trips";
 
 // Small steps, so that an alarm never waits long for the event loop.
 const VEHICLES_PER_STEP = 20;
 const FIXES_PER_STEP = 2400;
+const SLICE_MS = 1;
 
 async function reworkSpans(tx: Queryable, spans: NewSpan[]): Promise<Rework[]> {
   const starts = spans.map(({ vehicleId, fromMs }) => ({ vehicleId, atMs: fromMs }));
@@ -20,7 +22,14 @@ async function reworkSpans(tx: Queryable, spans: NewSpan[]): Promise<Rework[]> {
       atMs: reachedMs,
     }));
     const pages = await readPagesAfter(tx, reached, Math.ceil(FIXES_PER_STEP / open.length));
-    const written = open.flatMap((rework) => advanceRework(rework, only(pages.splice(0, 1))));
+    let yieldedAt = performance.now();
+    const written: NewCheckpoint[] = [];
+    for (const rework of open) {
+      written.push(...advanceRework(rework, only(pages.splice(0, 1))));
+      if (performance.now() - yieldedAt < SLICE_MS) continue;
+      await setImmediate();
+      yieldedAt = performance.now();
+    }
     await writeCheckpoints(tx, written);
   }
   return reworks;

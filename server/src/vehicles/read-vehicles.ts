@@ -33,9 +33,11 @@ async function readVehicles(
     `SELECT v.user_id AS "userId", v.unit_serial AS "unitSerial", v.name, v.plate,
             v.created_at AS "createdAt", u.fittings, ${STATE_COLUMNS}
      FROM ${STATE_TABLES}
-     WHERE ${condition} ORDER BY v.created_at, v.id`,
+     WHERE ${condition}`,
     [value],
   );
+  // Sorted here, so that we can parse the first rows while the database finds the rest.
+  rows.sort((a, b) => (a.createdAt < b.createdAt ? -1 : 1));
   return rows.map((row) => ({
     id: row.vehicleId,
     userId: row.userId,
