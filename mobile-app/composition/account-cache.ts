@@ -65,7 +65,7 @@ export async function openAccountCache(store: TextStore, userId: string) {
     async setItem(key: string, text: string) {
       // Serialising and writing a large fleet in one go would make a scroll stutter.
       if (AppState.currentState === "active")
-        await new Promise((resolve) => setTimeout(resolve, 0));
+        await new Promise<void>((resolve) => setTimeout(resolve, 0));
       if (!erased) await store.setItem(key, text);
     },
   };
