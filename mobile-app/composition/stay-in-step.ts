@@ -4,6 +4,7 @@ import type { LiveListener } from "@/domain/ports/live-feed";
 import { RETRY_EVERY_MS } from "./account-cache";
 import { createLiveMessages } from "./live-updates";
 import { KEYS } from "./query-keys";
+import { refetchFleet } from "./use-fleet";
 
 /** `checking` is a doubt too young to show: most end within a blink, and a banner would only flicker. */
 export type Standing = "live" | "checking" | "connecting" | "unreachable";
@@ -36,12 +37,10 @@ export function stayInStep({ client, listen, onStanding, onEvent }: Options): ()
     if (event.action.type === "error") become("unreachable");
   });
 
-  const checkFleet = () =>
-    client.refetchQueries({ queryKey: KEYS.fleet }, { cancelRefetch: false });
   const poller = setInterval(() => {
     if (!socketIsUp)
       void client.invalidateQueries({ queryKey: KEYS.vehicles }, { cancelRefetch: false });
-    if (!socketIsUp || standing !== "live") void checkFleet();
+    if (!socketIsUp || standing !== "live") void refetchFleet(client);
   }, RETRY_EVERY_MS);
 
   const hangUp = listen({
@@ -50,7 +49,7 @@ export function stayInStep({ client, listen, onStanding, onEvent }: Options): ()
       socketIsUp = connected;
       if (!connected && standing === "live") become("checking");
       // What was asked before the socket came up may miss what happened in between.
-      if (!connected || client.isFetching({ queryKey: KEYS.fleet })) await checkFleet();
+      if (!connected || client.isFetching({ queryKey: KEYS.fleet })) await refetchFleet(client);
       if (connected) await client.invalidateQueries();
     },
   });

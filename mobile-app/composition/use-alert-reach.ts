@@ -3,6 +3,7 @@ import { useEffect } from "react";
 import { useAdapters } from "./adapters";
 import { usePreferences } from "./preferences";
 import { KEYS } from "./query-keys";
+import { refetchFleet } from "./use-fleet";
 import { useServer } from "./use-server";
 
 /** Whether an alert gets to this phone while the app is closed, and if not, why. */
@@ -46,11 +47,5 @@ export function usePushUpkeep(): void {
     [onPushTokenChange, client],
   );
   // The push may have got through where the socket has silently died.
-  useEffect(
-    () =>
-      push.onReceive(() =>
-        client.refetchQueries({ queryKey: KEYS.fleet }, { cancelRefetch: false }),
-      ),
-    [push, client],
-  );
+  useEffect(() => push.onReceive(() => refetchFleet(client)), [push, client]);
 }

@@ -19,6 +19,11 @@ export function useFleetSnapshot() {
   return knownVehicles(useQueryClient());
 }
 
+/** Joins a fetch that is under way, since restarting it could starve a slow link. */
+export function refetchFleet(client: QueryClient): Promise<void> {
+  return client.refetchQueries({ queryKey: KEYS.fleet }, { cancelRefetch: false });
+}
+
 export function useFleetQuery() {
   const call = useServer();
   return queryOptions({

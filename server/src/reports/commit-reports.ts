@@ -39,7 +39,9 @@ export function createReportCommitter(db: Database, findPlace: FindPlace) {
     const bySerial = new Map<string, Slot[]>();
     const slots = reports.map((sent) => {
       const slot: Slot = { sent, outcome: "superseded" };
-      bySerial.set(sent.serial, [...(bySerial.get(sent.serial) ?? []), slot]);
+      const earlier = bySerial.get(sent.serial);
+      if (earlier) earlier.push(slot);
+      else bySerial.set(sent.serial, [slot]);
       return slot;
     });
 
@@ -57,15 +59,8 @@ export function createReportCommitter(db: Database, findPlace: FindPlace) {
       );
       // Whichever had no copy, or an outdated one, is read under its lock.
       const done = new Set(saved.map(({ record }) => record.serial));
-      saved.push(
-        ...(await foldAndSave(
-          tx,
-          await lockUnitRecords(
-            tx,
-            serials.filter((serial) => !done.has(serial)),
-          ),
-        )),
-      );
+      const missing = serials.filter((serial) => !done.has(serial));
+      saved.push(...(await foldAndSave(tx, await lockUnitRecords(tx, missing))));
       await writeFindings(
         tx,
         { findPlace, now },

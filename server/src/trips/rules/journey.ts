@@ -6,7 +6,6 @@ import {
   haltPoints,
   keepStanding,
   STANDING_AFTER_MS,
-  STANDING_WITHIN_M,
   type Stand,
   staysNear,
 } from "./standing";
@@ -88,7 +87,7 @@ function pullAway(journey: Journey, stand: Stand, output: JourneyOutput) {
 function whileMoving(journey: Journey, point: Point, output: JourneyOutput) {
   const { recent } = journey;
   recent.push(point);
-  while (recent[0] && apartM(recent[0], point) > STANDING_WITHIN_M) {
+  while (recent[0] && !staysNear(recent[0], [point])) {
     extend(journey, recent.splice(0, 1), output);
   }
 

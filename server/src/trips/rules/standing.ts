@@ -2,7 +2,7 @@ import { MINUTE_MS } from "@vanwarden/contract";
 import { apartM } from "../../places/distance";
 import { type Fix, impliedKmh, type Point, ROLLING_KMH } from "./fix";
 
-export const STANDING_WITHIN_M = 100;
+const STANDING_WITHIN_M = 100;
 export const STANDING_AFTER_MS = 2 * MINUTE_MS;
 
 // Inside the 100 m, this and the speed tell the last and first metres of a drive from drift.
