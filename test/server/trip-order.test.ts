@@ -59,9 +59,9 @@ const delivery = fc
 
 function tripsInOnePass(fixes) {
   const finder = newTripFinder();
-  const findings = [feed(finder, fixes), conclude(finder)];
-  const points = findings.flatMap((each) => each.points);
-  return findings
+  const found = [feed(finder, fixes), conclude(finder)];
+  const points = found.flatMap((each) => each.points);
+  return found
     .flatMap((each) => each.trips)
     .map(({ start, end, distanceM, maxKmh }) => ({
       distanceKm: distanceM / 1000,

@@ -8,8 +8,8 @@ import {
 } from "@vanwarden/contract";
 import { only, type Queryable } from "../database/database";
 import { found } from "../http/refusal";
-import { TRIP_ENDS_AFTER_MS } from "./rules/journey";
 import { UNSETTLED } from "./rules/trip-finder";
+import { TRIP_ENDS_AFTER_MS } from "./rules/trip-splitter";
 
 export type TripRow = {
   id: string;

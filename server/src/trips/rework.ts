@@ -39,8 +39,8 @@ export function resumeFinder(checkpoint: Checkpoint | null | undefined) {
 
 export function beginRework(span: NewSpan, checkpoint: Checkpoint | undefined): Rework {
   const { finder, atMs } = resumeFinder(checkpoint);
-  const { movement, stand, recent } = finder.journey;
-  const earliestStartMs = (movement?.start ?? stand?.anchor ?? recent[0])?.t ?? 0;
+  const { movement, stop, recent } = finder.splitter;
+  const earliestStartMs = (movement?.start ?? stop?.anchor ?? recent[0])?.t ?? 0;
   return {
     span,
     finder,

@@ -1,12 +1,12 @@
 import { MINUTE_MS } from "@vanwarden/contract";
-import { type Fix, isReachable, type MaybeLeap } from "./fix";
+import { type Fix, isReachable, type MaybeJump } from "./fix";
 
-const PROBATION_MS = MINUTE_MS;
+const JUMP_BACK_WITHIN_MS = MINUTE_MS;
 
-/** Holds back the fixes after a leap. If the track soon leaps back, they were never driven. */
-export type Detour = { from: Fix | null; fixes: (Fix & MaybeLeap)[] };
+/** Holds back the fixes after a jump. If the track soon jumps back, they were never driven. */
+export type Detour = { from: Fix | null; fixes: (Fix & MaybeJump)[] };
 
-type Emit = (fix: Fix & MaybeLeap) => void;
+type Emit = (fix: Fix & MaybeJump) => void;
 
 export function emptyDetour(): Detour {
   return { from: null, fixes: [] };
@@ -19,12 +19,12 @@ export function releaseDetour(detour: Detour, emit: Emit): void {
   }
 }
 
-export function skipDetours(detour: Detour, fix: Fix & MaybeLeap, emit: Emit): void {
-  if (fix.leap && detour.from && isReachable(detour.from, fix)) {
-    detour.fixes = [{ ...fix, leap: undefined }];
+export function skipDetours(detour: Detour, fix: Fix & MaybeJump, emit: Emit): void {
+  if (fix.jump && detour.from && isReachable(detour.from, fix)) {
+    detour.fixes = [{ ...fix, jump: undefined }];
   } else {
     detour.fixes.push(fix);
   }
   const [first = fix] = detour.fixes;
-  if (!first.leap || fix.t - first.t > PROBATION_MS) releaseDetour(detour, emit);
+  if (!first.jump || fix.t - first.t > JUMP_BACK_WITHIN_MS) releaseDetour(detour, emit);
 }

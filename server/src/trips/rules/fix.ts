@@ -8,7 +8,7 @@ export type Fix = Coordinates & { t: number; kmh: number | null };
 export type Point = Fix & { kmh: number };
 
 /** The track could not have reached this fix from the one before it. */
-export type MaybeLeap = { leap?: true };
+export type MaybeJump = { jump?: true };
 
 export const ROLLING_KMH = 4;
 export const MAX_KMH = 250;

@@ -1,4 +1,4 @@
-import { type Fix, impliedKmh, MAX_KMH, type MaybeLeap, type Point } from "./fix";
+import { type Fix, impliedKmh, MAX_KMH, type MaybeJump, type Point } from "./fix";
 
 const STRETCH_MS = 5000;
 const STRETCHES = 3;
@@ -6,9 +6,9 @@ const TRACK_TOLERANCE_KMH = 10;
 const BRAKING_KMH_PER_S = 10;
 
 /** Gives each good fix a speed that can be billed on. `fixes[next]` is the first still without one. */
-export type SpeedCheck = { fixes: (Fix & MaybeLeap)[]; next: number };
+export type SpeedCheck = { fixes: (Fix & MaybeJump)[]; next: number };
 
-type Emit = (point: Point & MaybeLeap) => void;
+type Emit = (point: Point & MaybeJump) => void;
 
 export function emptySpeedCheck(): SpeedCheck {
   return { fixes: [], next: 0 };

@@ -1,82 +1,92 @@
 import { type Detour, emptyDetour, releaseDetour, skipDetours } from "./detours";
-import { type Fix, type MaybeLeap, type Point, ROLLING_KMH, reportsRest } from "./fix";
+import { type Fix, type MaybeJump, type Point, ROLLING_KMH, reportsRest } from "./fix";
+import {
+  filterOutliers,
+  newOutlierFilter,
+  type OutlierFilter,
+  releaseHeld,
+} from "./outlier-filter";
+import { emptySpeedCheck, forgetSpentFixes, releaseSpeeds, type SpeedCheck } from "./speeds";
+import { staysNear } from "./stops";
 import {
   breakOff,
-  emptyJourney,
-  type Journey,
-  type JourneyOutput,
   type Movement,
-  travel,
-} from "./journey";
-import { emptySieve, releaseHeld, type Sieve, sift } from "./sieve";
-import { emptySpeedCheck, forgetSpentFixes, releaseSpeeds, type SpeedCheck } from "./speeds";
-import { staysNear } from "./standing";
+  newTripSplitter,
+  splitTrips,
+  type TripOutput,
+  type TripSplitter,
+} from "./trip-splitter";
 
 /**
  * All that the rules remember of the fixes so far. It is small, plain JSON: the finder can resume
  * from a stored copy, and two equal copies give equal trips from there on.
  */
-export type TripFinder = { sieve: Sieve; detour: Detour; speeds: SpeedCheck; journey: Journey };
+export type TripFinder = {
+  outliers: OutlierFilter;
+  detour: Detour;
+  speeds: SpeedCheck;
+  splitter: TripSplitter;
+};
 
 /** The time of the fix that ended a trip is its `settledMs`. This stands in until one does. */
 export const UNSETTLED = Number.MAX_SAFE_INTEGER;
 
 export type FoundTrip = Movement & { settledMs: number };
-export type Findings = { points: Point[]; trips: FoundTrip[] };
+export type FoundTrack = { points: Point[]; trips: FoundTrip[] };
 
 export function newTripFinder(): TripFinder {
   return {
-    sieve: emptySieve(),
+    outliers: newOutlierFilter(),
     detour: emptyDetour(),
     speeds: emptySpeedCheck(),
-    journey: emptyJourney(),
+    splitter: newTripSplitter(),
   };
 }
 
-function connect({ sieve, detour, speeds, journey }: TripFinder, settledMs: () => number) {
-  const findings: Findings = { points: [], trips: [] };
-  const output: JourneyOutput = {
-    onPoint: (point) => findings.points.push(point),
-    onTrip: (trip) => findings.trips.push({ ...trip, settledMs: settledMs() }),
+function connect({ outliers, detour, speeds, splitter }: TripFinder, settledMs: () => number) {
+  const found: FoundTrack = { points: [], trips: [] };
+  const output: TripOutput = {
+    onPoint: (point) => found.points.push(point),
+    onTrip: (trip) => found.trips.push({ ...trip, settledMs: settledMs() }),
   };
-  const toJourney = (point: Point & MaybeLeap) => travel(journey, point, output);
-  const toSpeeds = (fix: Fix & MaybeLeap) => speeds.fixes.push(fix);
-  const toDetour = (fix: Fix & MaybeLeap) => skipDetours(detour, fix, toSpeeds);
+  const toSplitter = (point: Point & MaybeJump) => splitTrips(splitter, point, output);
+  const toSpeeds = (fix: Fix & MaybeJump) => speeds.fixes.push(fix);
+  const toDetour = (fix: Fix & MaybeJump) => skipDetours(detour, fix, toSpeeds);
   return {
-    findings,
+    found,
     output,
     take(fix: Fix) {
-      sift(sieve, fix, toDetour);
-      releaseSpeeds(speeds, toJourney, false);
+      filterOutliers(outliers, fix, toDetour);
+      releaseSpeeds(speeds, toSplitter, false);
     },
     flush(withLastFix: boolean) {
-      if (withLastFix) releaseHeld(sieve, toDetour);
+      if (withLastFix) releaseHeld(outliers, toDetour);
       releaseDetour(detour, toSpeeds);
-      releaseSpeeds(speeds, toJourney, true);
+      releaseSpeeds(speeds, toSplitter, true);
     },
   };
 }
 
 /** Feeds fixes in time order. What it returns is final: no later fix changes it. */
-export function feed(finder: TripFinder, fixes: Fix[]): Findings {
+export function feed(finder: TripFinder, fixes: Fix[]): FoundTrack {
   let now = 0;
-  const { findings, take } = connect(finder, () => now);
+  const { found, take } = connect(finder, () => now);
   for (const fix of fixes) {
     now = fix.t;
     take(fix);
   }
   forgetSpentFixes(finder.speeds);
-  return findings;
+  return found;
 }
 
 /** Nothing vouches for the last fix yet, and a parked vehicle's stray must not show as a trip. */
 function mayEndOnStray({
-  sieve: { passed, held },
+  outliers: { passed, held },
   speeds,
-  journey: { stand },
+  splitter: { stop },
 }: TripFinder): boolean {
   if (!passed || !held || (held.kmh ?? 0) >= ROLLING_KMH) return false;
-  if (stand && staysNear(stand.anchor, [passed])) return true;
+  if (stop && staysNear(stop.anchor, [passed])) return true;
   // A towed vehicle may report rest all the way, so that counts only after it has reported speed.
   const hasStopped =
     reportsRest(passed) && speeds.fixes.some(({ kmh }) => Number(kmh) >= ROLLING_KMH);
@@ -84,13 +94,13 @@ function mayEndOnStray({
 }
 
 /** What the rest amounts to if no more fixes come. It uses the finder up. */
-export function conclude(finder: TripFinder): Findings {
-  const { findings, output, flush } = connect(finder, () => UNSETTLED);
+export function conclude(finder: TripFinder): FoundTrack {
+  const { found, output, flush } = connect(finder, () => UNSETTLED);
   flush(!mayEndOnStray(finder));
-  breakOff(finder.journey, output);
-  return findings;
+  breakOff(finder.splitter, output);
+  return found;
 }
 
-export function rememberedFixes({ speeds, journey }: TripFinder): number {
-  return speeds.fixes.length + journey.recent.length + (journey.stand?.leaving.length ?? 0);
+export function rememberedFixes({ speeds, splitter }: TripFinder): number {
+  return speeds.fixes.length + splitter.recent.length + (splitter.stop?.leaving.length ?? 0);
 }

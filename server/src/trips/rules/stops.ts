@@ -8,7 +8,7 @@ export const STANDING_AFTER_MS = 2 * MINUTE_MS;
 // Inside the 100 m, this and the speed tell the last and first metres of a drive from drift.
 const AT_REST_WITHIN_M = 25;
 
-export type Stand = {
+export type Stop = {
   /** Where and when the vehicle came to rest. */
   anchor: Point;
   /** The time of the first fix after that. */
@@ -31,17 +31,17 @@ export function arrivalIndex(recent: Point[], first: Point, last: Point): number
   return rolled ? index : 0;
 }
 
-export function keepStanding(stand: Stand, point: Point): void {
+export function keepStanding(stop: Stop, point: Point): void {
   const pullsAway =
     point.kmh >= ROLLING_KMH &&
-    apartM(stand.anchor, point) > AT_REST_WITHIN_M &&
-    impliedKmh(stand.leaving[0], point) >= ROLLING_KMH;
-  if (pullsAway) stand.leaving.push(point);
-  else stand.leaving = [point];
+    apartM(stop.anchor, point) > AT_REST_WITHIN_M &&
+    impliedKmh(stop.leaving[0], point) >= ROLLING_KMH;
+  if (pullsAway) stop.leaving.push(point);
+  else stop.leaving = [point];
 }
 
 /** A halt within a trip, pinned to its anchor so that drift adds no distance. */
-export function haltPoints({ anchor, restingAt, leaving: [lastAtRest] }: Stand): Point[] {
+export function haltPoints({ anchor, restingAt, leaving: [lastAtRest] }: Stop): Point[] {
   return [...new Set([restingAt, lastAtRest.t])]
     .filter((t) => t > anchor.t && t <= lastAtRest.t)
     .map((t) => ({ ...anchor, t, kmh: 0 }));

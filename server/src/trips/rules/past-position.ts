@@ -1,14 +1,14 @@
 import { type Coordinates, DAY_MS, MINUTE_MS } from "@vanwarden/contract";
 import { apartM } from "../../places/distance";
 import type { Fix, Point } from "./fix";
-import { TRIP_BEYOND_M, TRIP_ENDS_AFTER_MS } from "./journey";
-import { emptySieve, releaseHeld, sift } from "./sieve";
-import { STANDING_AFTER_MS } from "./standing";
+import { filterOutliers, newOutlierFilter, releaseHeld } from "./outlier-filter";
+import { STANDING_AFTER_MS } from "./stops";
+import { TRIP_BEYOND_M, TRIP_ENDS_AFTER_MS } from "./trip-splitter";
 
 // A fine may rest on the answer, so no speed is made up for the middle of a longer silence.
 const INTERPOLATE_WITHIN_MS = 3 * MINUTE_MS;
 
-export type Whereabouts = Coordinates & {
+export type PositionEstimate = Coordinates & {
   status: "driving" | "parked";
   kmh: number;
   fixMs: number;
@@ -18,11 +18,11 @@ function around<Kind extends Fix>(fixes: Kind[], at: number) {
   return [fixes.findLast((fix) => fix.t <= at), fixes.find((fix) => fix.t >= at)] as const;
 }
 
-function parkedAt({ lat, lon, t }: Fix): Whereabouts {
+function parkedAt({ lat, lon, t }: Fix): PositionEstimate {
   return { status: "parked", lat, lon, kmh: 0, fixMs: t };
 }
 
-export function whereOnTrack(points: Point[], at: number): Whereabouts | null {
+export function whereOnTrack(points: Point[], at: number): PositionEstimate | null {
   const [before, after] = around(points, at);
   if (!before || !after) return null;
 
@@ -44,12 +44,12 @@ export function whereOnTrack(points: Point[], at: number): Whereabouts | null {
 }
 
 /** For a moment outside every trip, from the raw fixes on both sides of it. */
-export function whereParked(fixes: Fix[], at: number): Whereabouts | null {
+export function whereParked(fixes: Fix[], at: number): PositionEstimate | null {
   const good: Fix[] = [];
-  const sieve = emptySieve();
+  const outliers = newOutlierFilter();
   const keep = (fix: Fix) => good.push(fix);
-  for (const fix of fixes) sift(sieve, fix, keep);
-  releaseHeld(sieve, keep);
+  for (const fix of fixes) filterOutliers(outliers, fix, keep);
+  releaseHeld(outliers, keep);
 
   const [before, after] = around(good, at);
   if (!before) return null;
