@@ -2,8 +2,8 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { type Adapters, AdaptersContext } from "@/composition/adapters";
-import { PreferencesGate } from "@/composition/preferences";
-import { SessionGate } from "@/composition/session";
+import { PreferencesProvider } from "@/composition/preferences";
+import { SessionProvider } from "@/composition/session";
 import { Root } from "@/navigation/root";
 
 export function App({ adapters }: { adapters: Adapters }) {
@@ -12,11 +12,11 @@ export function App({ adapters }: { adapters: Adapters }) {
       <GestureHandlerRootView>
         <SafeAreaProvider>
           <KeyboardProvider>
-            <PreferencesGate>
-              <SessionGate>
+            <PreferencesProvider>
+              <SessionProvider>
                 <Root />
-              </SessionGate>
-            </PreferencesGate>
+              </SessionProvider>
+            </PreferencesProvider>
           </KeyboardProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

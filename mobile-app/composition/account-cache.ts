@@ -36,7 +36,7 @@ function createClient() {
   });
 }
 
-function worthKeeping(client: QueryClient): Query[] {
+function queriesToSave(client: QueryClient): Query[] {
   const having = (queryKey: readonly string[]) =>
     client
       .getQueryCache()
@@ -78,7 +78,7 @@ export async function openAccountCache(store: TextStore, userId: string) {
     clearTimeout(timer);
     timer = undefined;
     const startedAt = Date.now();
-    const kept = worthKeeping(queryClient);
+    const kept = queriesToSave(queryClient);
     const dehydrateOptions = {
       shouldDehydrateQuery: (query: Query) => kept.includes(query),
       shouldDehydrateMutation: () => false,

@@ -13,7 +13,7 @@ import type {
 } from "@/domain/ports/phone";
 import type { PushChannel } from "@/domain/ports/push-channel";
 import type { TextStore } from "@/domain/ports/text-store";
-import { useRequired } from "./required-context";
+import { useRequiredContext } from "./required-context";
 
 /** Everything outside the app, handed in by its entry. */
 export type Adapters = {
@@ -38,4 +38,4 @@ export type Adapters = {
 
 export const AdaptersContext = createContext<Adapters | null>(null);
 
-export const useAdapters = () => useRequired(AdaptersContext);
+export const useAdapters = () => useRequiredContext(AdaptersContext);

@@ -9,8 +9,8 @@ import {
   useState,
 } from "react";
 import { useAdapters } from "./adapters";
+import { type SyncStatus, startLiveSync } from "./live-sync";
 import type { Account } from "./session";
-import { type Standing, stayInStep } from "./stay-in-step";
 import { useFleetQuery } from "./use-fleet";
 import { useHasNetwork, useIsInForeground } from "./use-phone-state";
 
@@ -25,9 +25,9 @@ export function useConnection(): Connection {
 
 type Props = { account: Account; onEvent(event: VehicleEvent): void; children: ReactNode };
 
-export function ConnectionKeeper({ account: { token, cache }, onEvent, children }: Props) {
+export function ConnectionProvider({ account: { token, cache }, onEvent, children }: Props) {
   const { liveFeed } = useAdapters();
-  const [standing, setStanding] = useState<Standing>("connecting");
+  const [status, setStatus] = useState<SyncStatus>("connecting");
   const hasNetwork = useHasNetwork();
   const inForeground = useIsInForeground(cache.save);
   const handleEvent = useEffectEvent(onEvent);
@@ -43,15 +43,15 @@ export function ConnectionKeeper({ account: { token, cache }, onEvent, children 
   // biome-ignore lint/correctness/useExhaustiveDependencies: a change of network restarts it
   useEffect(() => {
     if (!inForeground) return;
-    return stayInStep({
+    return startLiveSync({
       client: cache.queryClient,
       listen: (listener) => liveFeed(token, listener),
-      onStanding: setStanding,
+      onStatus: setStatus,
       onEvent: (event) => handleEvent(event),
     });
   }, [hasNetwork, inForeground, cache, liveFeed, token]);
 
-  const shown = standing === "checking" ? "live" : standing;
+  const shown = status === "checking" ? "live" : status;
   return (
     <ConnectionContext value={hasNetwork || shown === "live" ? shown : "offline"}>
       {children}

@@ -2,18 +2,18 @@ import type { InfiniteData, Query, QueryClient } from "@tanstack/react-query";
 import type { EventPage, EventQuery, LiveMessages, VehicleEvent } from "@vanwarden/contract";
 import { matchesFilter, withEvent } from "@/domain/event-pages";
 import {
+  commandReceived,
   type FleetChange,
-  heardCommand,
-  heardRemoval,
-  heardState,
-  heardVehicle,
+  stateReceived,
+  vehicleReceived,
+  vehicleRemoved,
 } from "@/domain/fleet";
 import { KEYS } from "./query-keys";
 import { changeFleet } from "./use-fleet";
 import { storeSettings } from "./use-settings";
 
 // The first change shows at once. A stream of them is drawn ten times a second.
-const GATHER_FOR_MS = 100;
+const BATCH_FOR_MS = 100;
 
 /** An answer that is on its way may be older than this message, so the message is applied again behind it. */
 function nowAndAfterFetch(query: Query | undefined, apply: () => void) {
@@ -40,38 +40,38 @@ function storeEvent(client: QueryClient, event: VehicleEvent) {
   }
 }
 
-type Observers = { isInStep(): boolean; onEvent(event: VehicleEvent): void };
+type Observers = { isLive(): boolean; onEvent(event: VehicleEvent): void };
 
 /** Writes what the socket says into the cache. */
 export function createLiveMessages(
   client: QueryClient,
-  { isInStep, onEvent }: Observers,
+  { isLive, onEvent }: Observers,
 ): LiveMessages {
-  const gathered: FleetChange[] = [];
-  let isGathering = false;
+  const batch: FleetChange[] = [];
+  let isBatching = false;
 
   function flush() {
-    const changes = gathered.splice(0);
-    isGathering = changes.length > 0;
-    if (!isGathering) return;
-    setTimeout(flush, GATHER_FOR_MS);
+    const changes = batch.splice(0);
+    isBatching = changes.length > 0;
+    if (!isBatching) return;
+    setTimeout(flush, BATCH_FOR_MS);
     nowAndAfterFetch(client.getQueryCache().find({ queryKey: KEYS.fleet }), () =>
-      changeFleet(client, changes, isInStep() ? Date.now() : undefined),
+      changeFleet(client, changes, isLive() ? Date.now() : undefined),
     );
   }
 
-  function gather(change: FleetChange) {
-    gathered.push(change);
-    if (!isGathering) flush();
+  function enqueue(change: FleetChange) {
+    batch.push(change);
+    if (!isBatching) flush();
   }
 
   return {
-    "state:update": (state) => gather(heardState(state)),
-    "command:update": (command) => gather(heardCommand(command)),
-    "vehicle:update": (vehicle) => gather(heardVehicle(vehicle)),
+    "state:update": (state) => enqueue(stateReceived(state)),
+    "command:update": (command) => enqueue(commandReceived(command)),
+    "vehicle:update": (vehicle) => enqueue(vehicleReceived(vehicle)),
     "settings:update": (settings) => storeSettings(client, settings),
     "vehicle:removed"({ vehicleId }) {
-      gather(heardRemoval(vehicleId));
+      enqueue(vehicleRemoved(vehicleId));
       client.removeQueries({ queryKey: KEYS.vehicle(vehicleId) });
     },
     "event:new"(event) {

@@ -5,11 +5,11 @@ import { createContext, type ReactNode, useEffect, useMemo, useState } from "rea
 import { I18nextProvider } from "react-i18next";
 import { useColorScheme } from "react-native";
 import { z } from "zod";
-import { SchemeContext, useTypefacesReady } from "@/design-system";
+import { SchemeContext, useFontsReady } from "@/design-system";
 import { createFormats, type Formats } from "@/i18n/formats";
 import { createTranslator } from "@/i18n/translator";
 import { useAdapters } from "./adapters";
-import { useRequired } from "./required-context";
+import { useRequiredContext } from "./required-context";
 
 const STORAGE_KEY = "preferences";
 
@@ -32,13 +32,13 @@ type Preferences = {
 
 const PreferencesContext = createContext<Preferences | null>(null);
 
-export const usePreferences = () => useRequired(PreferencesContext);
+export const usePreferences = () => useRequiredContext(PreferencesContext);
 
-/** Holds the app back until it can appear in its own theme, language and typefaces. */
-export function PreferencesGate({ children }: { children: ReactNode }) {
+/** Holds the app back until it can appear in its own theme, language and fonts. */
+export function PreferencesProvider({ children }: { children: ReactNode }) {
   const store = useAdapters().preferences;
   const [stored, setStored] = useState<Choices | null>(null);
-  const typefacesReady = useTypefacesReady();
+  const fontsReady = useFontsReady();
   const phoneScheme = useColorScheme() === "dark" ? "dark" : "light";
   const [{ languageTag }] = useLocales();
   const [{ uses24hourClock, timeZone }] = useCalendars();
@@ -67,7 +67,7 @@ export function PreferencesGate({ children }: { children: ReactNode }) {
     [choices, language, languageTag, uses24hourClock, timeZone, store],
   );
 
-  if (!stored || !typefacesReady) return null;
+  if (!stored || !fontsReady) return null;
   return (
     <PreferencesContext value={preferences}>
       <SchemeContext value={scheme}>

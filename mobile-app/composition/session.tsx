@@ -1,9 +1,9 @@
 import type { Session } from "@vanwarden/contract";
 import { createContext, type ReactNode, useEffect, useMemo, useState } from "react";
-import { createSignInVault, type SignIn } from "@/domain/sign-in-vault";
+import { createSignInStore, type SignIn } from "@/domain/sign-in-store";
 import { type AccountCache, openAccountCache } from "./account-cache";
 import { useAdapters } from "./adapters";
-import { useRequired } from "./required-context";
+import { useRequiredContext } from "./required-context";
 
 const REPORT_SIGN_OUTS_EVERY_MS = 15_000;
 
@@ -20,16 +20,16 @@ type SessionControl = {
 
 const SessionContext = createContext<SessionControl | null>(null);
 
-export const useSession = () => useRequired(SessionContext);
+export const useSession = () => useRequiredContext(SessionContext);
 
-export function SessionGate({ children }: { children: ReactNode }) {
+export function SessionProvider({ children }: { children: ReactNode }) {
   const { secrets, backend, cache, connectivity, shareSheet, clearNotifications } = useAdapters();
-  const vault = useMemo(() => createSignInVault(secrets, backend), [secrets, backend]);
+  const signIns = useMemo(() => createSignInStore(secrets, backend), [secrets, backend]);
   const [account, setAccount] = useState<Account | null>();
   const [wasRevoked, setWasRevoked] = useState(false);
 
   useEffect(() => {
-    vault
+    signIns
       .read()
       .then(
         async (signIn) =>
@@ -40,10 +40,10 @@ export function SessionGate({ children }: { children: ReactNode }) {
           },
       )
       .then(setAccount, () => setAccount(null));
-  }, [vault, cache]);
+  }, [signIns, cache]);
 
   useEffect(() => {
-    const report = () => void vault.reportEnded();
+    const report = () => void signIns.reportEnded();
     const timer = setInterval(report, REPORT_SIGN_OUTS_EVERY_MS);
     const unsubscribe = connectivity((online) => online && report());
     report();
@@ -51,7 +51,7 @@ export function SessionGate({ children }: { children: ReactNode }) {
       clearInterval(timer);
       unsubscribe();
     };
-  }, [vault, connectivity]);
+  }, [signIns, connectivity]);
 
   const control = useMemo(
     (): SessionControl => ({
@@ -59,7 +59,7 @@ export function SessionGate({ children }: { children: ReactNode }) {
       wasRevoked,
       async begin({ token, user }) {
         const signIn = { token, userId: user.id };
-        await vault.keep(signIn);
+        await signIns.keep(signIn);
         setAccount({ ...signIn, restored: false, cache: await openAccountCache(cache, user.id) });
       },
       async end(by) {
@@ -70,15 +70,15 @@ export function SessionGate({ children }: { children: ReactNode }) {
         setWasRevoked(by === "server");
         await Promise.allSettled([
           account.cache.erase(),
-          vault.end(account),
+          signIns.end(account),
           shareSheet.forget(),
           by === "user" && clearNotifications(),
         ]);
         setAccount(null);
-        void vault.reportEnded();
+        void signIns.reportEnded();
       },
     }),
-    [account, wasRevoked, vault, cache, shareSheet, clearNotifications],
+    [account, wasRevoked, signIns, cache, shareSheet, clearNotifications],
   );
 
   return account === undefined ? null : <SessionContext value={control}>{children}</SessionContext>;

@@ -18,7 +18,7 @@ function subscribe(listener: () => void) {
 }
 
 /** A plain value that depends on the server's time. The component renders again only when it changes. */
-export function useClocked<Value extends string | number | boolean | null>(
+export function useClockValue<Value extends string | number | boolean | null>(
   at: (now: number) => Value,
 ): Value {
   const { backend } = useAdapters();
@@ -27,5 +27,5 @@ export function useClocked<Value extends string | number | boolean | null>(
 
 /** The server's time, rounded up to `stepMs` so that nothing looks fresher than it is. */
 export function useNow(stepMs = 5000): number {
-  return useClocked((now) => Math.ceil(now / stepMs) * stepMs);
+  return useClockValue((now) => Math.ceil(now / stepMs) * stepMs);
 }

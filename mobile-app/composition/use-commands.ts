@@ -1,6 +1,6 @@
 import { useMutation, useMutationState, useQueries, useQueryClient } from "@tanstack/react-query";
 import { type Command, type CommandRequest, isOpenCommand, toInstant } from "@vanwarden/contract";
-import { heardCommand, heardState } from "@/domain/fleet";
+import { commandReceived, stateReceived } from "@/domain/fleet";
 import { ANSWER_WITHIN_MS } from "@/domain/ports/backend";
 import { useAdapters } from "./adapters";
 import { KEYS } from "./query-keys";
@@ -27,7 +27,7 @@ export function useCommandPost(id: string) {
         idempotencyKey: `${Date.now()}-${Math.random()}`,
         query: { notAfter: toInstant(backend.now() + ANSWER_WITHIN_MS) },
       }),
-    onSuccess: (command) => changeFleet(heardCommand(command)),
+    onSuccess: (command) => changeFleet(commandReceived(command)),
     // It may have arrived all the same, or been refused for something that this phone has missed.
     onError: () => void client.invalidateQueries({ queryKey: KEYS.fleet }),
   });
@@ -41,7 +41,7 @@ export function useCommandPost(id: string) {
 export function useCancelCommand() {
   const call = useServer();
   const changeFleet = useChangeFleet();
-  return async (id: string) => changeFleet(heardCommand(await call("cancelCommand", { id })));
+  return async (id: string) => changeFleet(commandReceived(await call("cancelCommand", { id })));
 }
 
 /** Polls whether or not the socket looks connected, since a dead one can look so for a while. */
@@ -55,8 +55,8 @@ export function useCommandPolling(commands: Command[]): void {
     const state = isOpenCommand(command)
       ? null
       : await call("readState", { id: command.vehicleId });
-    if (state) changeFleet(heardState(state));
-    changeFleet(heardCommand(command));
+    if (state) changeFleet(stateReceived(state));
+    changeFleet(commandReceived(command));
     return null;
   }
 

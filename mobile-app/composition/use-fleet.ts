@@ -3,9 +3,9 @@ import { useCallback } from "react";
 import {
   type Fleet,
   type FleetChange,
-  heardRemoval,
   type KnownVehicle,
   mergeListing,
+  vehicleRemoved,
 } from "@/domain/fleet";
 import { KEYS } from "./query-keys";
 import { useServer } from "./use-server";
@@ -36,14 +36,14 @@ export function useFleetQuery() {
 }
 
 /** Reads a part of the fleet, and renders again only when that part changes. `select` must be stable. */
-export function useFleetPart<Part>(select: (fleet: Fleet) => Part): Part | undefined {
+export function useFleetSelector<Part>(select: (fleet: Fleet) => Part): Part | undefined {
   // The connection alone decides when to fetch.
   return useQuery({ ...useFleetQuery(), select, enabled: false }).data;
 }
 
 /** Undefined until the fleet has loaded, and null when it has no such vehicle. */
 export function useVehicle(id: string): KnownVehicle | null | undefined {
-  return useFleetPart(useCallback((fleet) => fleet.vehicles[id] ?? null, [id]));
+  return useFleetSelector(useCallback((fleet) => fleet.vehicles[id] ?? null, [id]));
 }
 
 export function changeFleet(client: QueryClient, changes: FleetChange[], heardAt?: number): void {
@@ -65,7 +65,7 @@ export function useRemoveVehicle() {
   const call = useServer();
   return async (id: string) => {
     await call("removeVehicle", { id });
-    changeFleet(client, [heardRemoval(id)]);
+    changeFleet(client, [vehicleRemoved(id)]);
     client.removeQueries({ queryKey: KEYS.vehicle(id) });
   };
 }

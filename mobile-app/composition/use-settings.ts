@@ -4,13 +4,13 @@ import { KEYS } from "./query-keys";
 import { useServer } from "./use-server";
 
 /** The unit's confirmation can overtake the answer to the save that asked for it. */
-function newerSettings(client: QueryClient, heard: Settings): Settings {
-  const known = client.getQueryData<Settings>(KEYS.settings(heard.vehicleId));
-  return known && known.updatedAt > heard.updatedAt ? known : heard;
+function newerSettings(client: QueryClient, received: Settings): Settings {
+  const known = client.getQueryData<Settings>(KEYS.settings(received.vehicleId));
+  return known && known.updatedAt > received.updatedAt ? known : received;
 }
 
-export function storeSettings(client: QueryClient, heard: Settings): void {
-  client.setQueryData(KEYS.settings(heard.vehicleId), newerSettings(client, heard));
+export function storeSettings(client: QueryClient, received: Settings): void {
+  client.setQueryData(KEYS.settings(received.vehicleId), newerSettings(client, received));
 }
 
 export function useSettings(id: string) {
@@ -19,8 +19,8 @@ export function useSettings(id: string) {
     queryKey: KEYS.settings(id),
     async queryFn({ client, queryKey }) {
       const before = client.getQueryData(queryKey);
-      const heard = await call("readSettings", { id });
-      return client.getQueryData(queryKey) === before ? heard : newerSettings(client, heard);
+      const received = await call("readSettings", { id });
+      return client.getQueryData(queryKey) === before ? received : newerSettings(client, received);
     },
   });
 }

@@ -1,6 +1,6 @@
 import { createContext, useContext } from "react";
 import { StyleSheet } from "react-native";
-import { type Inks, SCHEMES, type Scheme } from "./tokens";
+import { type Colors, SCHEMES, type Scheme } from "./tokens";
 
 export const SchemeContext = createContext<Scheme>("light");
 
@@ -8,13 +8,13 @@ export function useScheme(): Scheme {
   return useContext(SchemeContext);
 }
 
-export function useInks(): Inks {
+export function useColors(): Colors {
   return SCHEMES[useScheme()];
 }
 
 /** Builds a style sheet once for each scheme. */
-export function themedSheets<Sheet extends StyleSheet.NamedStyles<Sheet>>(
-  build: (inks: Inks) => Sheet,
+export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  build: (colors: Colors) => Styles,
 ) {
   return {
     light: StyleSheet.create(build(SCHEMES.light)),
@@ -22,6 +22,6 @@ export function themedSheets<Sheet extends StyleSheet.NamedStyles<Sheet>>(
   };
 }
 
-export function useSheet<Sheet>(sheets: Record<Scheme, Sheet>): Sheet {
-  return sheets[useScheme()];
+export function useThemedStyles<Styles>(themed: Record<Scheme, Styles>): Styles {
+  return themed[useScheme()];
 }

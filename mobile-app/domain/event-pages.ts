@@ -12,9 +12,9 @@ export function withEvent(pages: EventPage[], event: VehicleEvent): EventPage[] 
   if (pages.some(({ items }) => items.some(({ id }) => id === event.id))) return pages;
 
   const isNewer = ({ occurredAt }: VehicleEvent) => occurredAt > event.occurredAt;
-  const home = pages.find(({ items, nextCursor }) => !nextCursor || !items.every(isNewer));
+  const target = pages.find(({ items, nextCursor }) => !nextCursor || !items.every(isNewer));
   return pages.map((page) => {
-    if (page !== home) return page;
+    if (page !== target) return page;
     const newer = page.items.filter(isNewer);
     return { ...page, items: [...newer, event, ...page.items.slice(newer.length)] };
   });

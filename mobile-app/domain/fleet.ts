@@ -21,10 +21,12 @@ export type FleetChange = (vehicles: VehiclesById) => void;
 
 // Answers and socket messages overtake each other, so every merge keeps the newer of the two.
 
-function newerState(known: VehicleState | null | undefined, heard: VehicleState | null) {
-  if (!known || !heard) return known ?? heard;
+function newerState(known: VehicleState | null | undefined, received: VehicleState | null) {
+  if (!known || !received) return known ?? received;
   // Revisions start lower again when the server is restored from a backup.
-  return heard.revision > known.revision || heard.reportedAt > known.reportedAt ? heard : known;
+  return received.revision > known.revision || received.reportedAt > known.reportedAt
+    ? received
+    : known;
 }
 
 function progressOf(command: Command): number {
@@ -33,17 +35,22 @@ function progressOf(command: Command): number {
   return command.dispatchedAt ? 1 : 0;
 }
 
-function newerCommand(known: KnownVehicle["command"] | undefined, heard: Command | null) {
-  if (!known || !heard) return known ?? heard;
-  const isNews =
-    known.id === heard.id ? progressOf(heard) > progressOf(known) : heard.sentAt >= known.sentAt;
-  return isNews ? heard : known;
+function newerCommand(known: KnownVehicle["command"] | undefined, received: Command | null) {
+  if (!known || !received) return known ?? received;
+  const isNewer =
+    known.id === received.id
+      ? progressOf(received) > progressOf(known)
+      : received.sentAt >= known.sentAt;
+  return isNewer ? received : known;
 }
 
-function merge(known: KnownVehicle | undefined, { openCommand, ...heard }: Vehicle): KnownVehicle {
+function merge(
+  known: KnownVehicle | undefined,
+  { openCommand, ...received }: Vehicle,
+): KnownVehicle {
   return {
-    ...heard,
-    state: newerState(known?.state, heard.state),
+    ...received,
+    state: newerState(known?.state, received.state),
     command: newerCommand(known?.command, openCommand),
   };
 }
@@ -61,28 +68,28 @@ function amend(id: string, fields: (known: KnownVehicle) => Partial<KnownVehicle
   };
 }
 
-export function heardVehicle(vehicle: Vehicle): FleetChange {
+export function vehicleReceived(vehicle: Vehicle): FleetChange {
   return (vehicles) => {
     vehicles[vehicle.id] = merge(vehicles[vehicle.id], vehicle);
   };
 }
 
-export function heardRemoval(id: string): FleetChange {
+export function vehicleRemoved(id: string): FleetChange {
   return (vehicles) => delete vehicles[id];
 }
 
-export function heardState(heard: VehicleState): FleetChange {
-  return amend(heard.vehicleId, (known) => {
-    const state = newerState(known.state, heard);
+export function stateReceived(received: VehicleState): FleetChange {
+  return amend(received.vehicleId, (known) => {
+    const state = newerState(known.state, received);
     return { state, additionalZones: additionalZonesOf(state?.zones ?? []) };
   });
 }
 
-export function heardCommand(heard: Command): FleetChange {
-  return amend(heard.vehicleId, (known) => ({ command: newerCommand(known.command, heard) }));
+export function commandReceived(received: Command): FleetChange {
+  return amend(received.vehicleId, (known) => ({ command: newerCommand(known.command, received) }));
 }
 
-export function dismissedOutcome(vehicleId: string): FleetChange {
+export function outcomeDismissed(vehicleId: string): FleetChange {
   return amend(vehicleId, ({ command }) => ({
     command: command && { ...command, dismissed: true },
   }));

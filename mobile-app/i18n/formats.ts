@@ -9,7 +9,7 @@ function localeFor(language: Language, phoneTag: string): string {
   return language + (/-[A-Z]{2}\b/.exec(phoneTag)?.[0] ?? "");
 }
 
-export function inline({ value, unit }: Measure): string {
+export function withUnit({ value, unit }: Measure): string {
   return unit ? `${value}\u00a0${unit}` : value;
 }
 

@@ -2,9 +2,9 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from "@vanwarden/contract";
 import { startOfDay } from "@/domain/days";
 import { failureCodeOf, RequestError } from "@/domain/request-error";
 import type { Copy } from "./copy";
-import { inline } from "./formats";
+import { withUnit } from "./formats";
 
-export function dotted(...parts: (string | false | null | undefined)[]): string {
+export function joinParts(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(" · ");
 }
 
@@ -31,6 +31,6 @@ export function describeDay({ t, formats }: Copy, at: number, now: number): stri
 export function describeFailure({ t, formats }: Copy, error: unknown): string {
   const waitS = (error instanceof RequestError && error.failure?.retryAfterS) || 0;
   return t(`failures.${failureCodeOf(error)}`, {
-    wait: inline(formats.duration(Math.ceil(waitS / 60) * MINUTE_MS)),
+    wait: withUnit(formats.duration(Math.ceil(waitS / 60) * MINUTE_MS)),
   });
 }

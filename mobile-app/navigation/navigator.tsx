@@ -28,14 +28,14 @@ export function Navigator({ isSignedIn, followsLaunchLink, tappedPush, onPushOpe
   const [isReady, setReady] = useState(false);
 
   const theme = useMemo(() => {
-    const { page, text, rule } = SCHEMES[scheme];
+    const { page, text, divider } = SCHEMES[scheme];
     const colors = {
       ...DefaultTheme.colors,
       primary: text,
       text,
       background: page,
       card: page,
-      border: rule,
+      border: divider,
     };
     return { ...DefaultTheme, dark: scheme === "dark", colors };
   }, [scheme]);

@@ -1,11 +1,11 @@
 import type { PushPayload } from "@vanwarden/contract";
 import { useEffect, useState } from "react";
 import { AccountScope } from "@/components/account/account-scope";
-import { CrashBoundary } from "@/components/shell/crash-boundary";
+import { ErrorBoundary } from "@/components/shell/error-boundary";
 import { useAdapters } from "@/composition/adapters";
 import { useSession } from "@/composition/session";
 import { useCopy } from "@/composition/use-copy";
-import { FlashHost, QuestionHost } from "@/design-system";
+import { ConfirmProvider, SnackbarProvider } from "@/design-system";
 import { Navigator } from "./navigator";
 
 export function Root() {
@@ -18,14 +18,14 @@ export function Root() {
 
   function renderScreens(hasCrashed: boolean) {
     const screens = (
-      <QuestionHost cancelLabel={t("common.cancel")}>
+      <ConfirmProvider cancelLabel={t("common.cancel")}>
         <Navigator
           isSignedIn={account !== null}
           followsLaunchLink={Boolean(account?.restored) && !hasCrashed}
           tappedPush={tappedPush}
           onPushOpened={() => setTappedPush(null)}
         />
-      </QuestionHost>
+      </ConfirmProvider>
     );
     return account ? (
       <AccountScope key={account.token} account={account}>
@@ -43,8 +43,8 @@ export function Root() {
   }
 
   return (
-    <FlashHost>
-      <CrashBoundary report={recover}>{renderScreens}</CrashBoundary>
-    </FlashHost>
+    <SnackbarProvider>
+      <ErrorBoundary report={recover}>{renderScreens}</ErrorBoundary>
+    </SnackbarProvider>
   );
 }

@@ -2,12 +2,12 @@ import type { BottomTabNavigationOptions } from "@react-navigation/bottom-tabs";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useCopy } from "@/composition/use-copy";
-import { CORNER, GAP, Pictogram, type PictogramName, SIZE, useInks, Words } from "@/design-system";
+import { AppText, Icon, type IconName, RADIUS, SIZE, SPACING, useColors } from "@/design-system";
 import type { HomeTabRoutes, VehicleTabRoutes } from "@/screens/routes";
 
 type TabName = keyof HomeTabRoutes | keyof VehicleTabRoutes;
 
-const ICONS: Record<TabName, PictogramName> = {
+const ICONS: Record<TabName, IconName> = {
   Vehicles: "rv-truck",
   Account: "account",
   Dashboard: "shield-home",
@@ -19,7 +19,7 @@ const ICONS: Record<TabName, PictogramName> = {
 
 export function useTabOptions() {
   const { t } = useCopy();
-  const { text, muted } = useInks();
+  const { text, muted } = useColors();
   const { bottom } = useSafeAreaInsets();
 
   return ({ route: { name } }: { route: { name: TabName } }): BottomTabNavigationOptions => ({
@@ -33,40 +33,40 @@ export function useTabOptions() {
       width: "100%",
       maxWidth: SIZE.column,
       alignSelf: "center",
-      paddingTop: GAP.hair,
+      paddingTop: SPACING.xs,
       elevation: 0,
     },
     tabBarIcon: ({ color, focused }) => (
       <TabIcon name={ICONS[name]} color={color} focused={focused} />
     ),
     tabBarLabel: ({ color }) => (
-      <Words
-        as="tab"
+      <AppText
+        variant="tab"
         color={color}
         numberOfLines={1}
         maxFontSizeMultiplier={1.1}
-        style={{ marginHorizontal: -GAP.tight, maxWidth: SIZE.column }}
+        style={{ marginHorizontal: -SPACING.sm, maxWidth: SIZE.column }}
       >
         {t(`tabs.${name}`)}
-      </Words>
+      </AppText>
     ),
   });
 }
 
-function TabIcon({ focused, ...glyph }: { name: PictogramName; color: string; focused: boolean }) {
-  const { rule } = useInks();
+function TabIcon({ focused, ...glyph }: { name: IconName; color: string; focused: boolean }) {
+  const { divider } = useColors();
   return (
-    <View style={[sheet.lozenge, focused && { backgroundColor: rule }]}>
-      <Pictogram {...glyph} />
+    <View style={[styles.highlight, focused && { backgroundColor: divider }]}>
+      <Icon {...glyph} />
     </View>
   );
 }
 
-const sheet = StyleSheet.create({
-  lozenge: {
+const styles = StyleSheet.create({
+  highlight: {
     width: SIZE.button,
     alignItems: "center",
-    paddingVertical: GAP.hair,
-    borderRadius: CORNER.round,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.round,
   },
 });

@@ -1,22 +1,22 @@
 import { useNavigation } from "@react-navigation/native";
-import { AlertReachNotice } from "@/components/account/alert-reach-notice";
+import { AlertDeliveryNotice } from "@/components/account/alert-delivery-notice";
+import { ConnectionNotice } from "@/components/shell/connection-notice";
 import { Screen } from "@/components/shell/screen";
-import { StaleNotice } from "@/components/shell/stale-notice";
 import { LANGUAGE_CHOICES, THEME_CHOICES, usePreferences } from "@/composition/preferences";
 import { useSession } from "@/composition/session";
 import { useCopy } from "@/composition/use-copy";
 import { useProfile } from "@/composition/use-profile";
 import {
-  ChoiceBar,
+  AppText,
   Column,
   GroupHeading,
-  LinkLine,
+  IconBadge,
+  LinkRow,
+  PageScroll,
   Panel,
-  Roundel,
   Row,
-  Scroller,
+  SegmentedButtons,
   SIZE,
-  Words,
 } from "@/design-system";
 
 export function AccountScreen() {
@@ -28,42 +28,42 @@ export function AccountScreen() {
 
   return (
     <Screen isRoot title={t("tabs.Account")}>
-      <StaleNotice source={profile} />
-      <Scroller>
+      <ConnectionNotice source={profile} />
+      <PageScroll>
         <Panel>
           <Row>
-            <Roundel icon="account" tone="quiet" size={SIZE.button} />
-            <Column gap="hair" grow>
-              <Words as="title">{profile.data?.displayName ?? t("common.loading")}</Words>
-              <Words as="mono" muted>
+            <IconBadge icon="account" tone="quiet" size={SIZE.button} />
+            <Column gap="xs" grow>
+              <AppText variant="title">{profile.data?.displayName ?? t("common.loading")}</AppText>
+              <AppText variant="mono" muted>
                 {profile.data?.email}
-              </Words>
+              </AppText>
             </Column>
           </Row>
         </Panel>
-        <AlertReachNotice />
-        <Panel lines>
-          <LinkLine
+        <AlertDeliveryNotice />
+        <Panel rows>
+          <LinkRow
             icon="pencil"
             label={t("account.edit")}
             onPress={() => navigation.navigate("EditProfile")}
           />
-          <LinkLine
+          <LinkRow
             icon="key-variant"
             label={t("account.changePassword")}
             onPress={() => navigation.navigate("ChangePassword")}
           />
-          <LinkLine icon="logout" label={t("account.signOut")} onPress={() => end("user")} />
+          <LinkRow icon="logout" label={t("account.signOut")} onPress={() => end("user")} />
         </Panel>
         <GroupHeading title={t("account.theme")} />
-        <ChoiceBar
+        <SegmentedButtons
           label={t("account.theme")}
           value={choices.theme}
           onChange={(theme) => choose({ theme })}
           options={THEME_CHOICES.map((value) => ({ value, label: t(`account.themes.${value}`) }))}
         />
         <GroupHeading title={t("account.language")} />
-        <ChoiceBar
+        <SegmentedButtons
           label={t("account.language")}
           value={choices.language}
           onChange={(language) => choose({ language })}
@@ -73,17 +73,17 @@ export function AccountScreen() {
           }))}
         />
         <GroupHeading title={t("account.data")} />
-        <Panel lines>
-          <LinkLine
+        <Panel rows>
+          <LinkRow
             icon="trash-can-outline"
             label={t("account.delete")}
             onPress={() => navigation.navigate("DeleteAccount")}
           />
         </Panel>
-        <Words as="small" muted centered>
+        <AppText variant="small" muted centered>
           {t("account.credit")}
-        </Words>
-      </Scroller>
+        </AppText>
+      </PageScroll>
     </Screen>
   );
 }

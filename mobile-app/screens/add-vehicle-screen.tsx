@@ -6,7 +6,7 @@ import { TextForm } from "@/components/forms/text-form";
 import { useCopy } from "@/composition/use-copy";
 import { useChangeFleet } from "@/composition/use-fleet";
 import { useServer } from "@/composition/use-server";
-import { heardVehicle } from "@/domain/fleet";
+import { vehicleReceived } from "@/domain/fleet";
 
 export function AddVehicleScreen() {
   const { t } = useCopy();
@@ -23,7 +23,7 @@ export function AddVehicleScreen() {
         refusals={{ not_found: "fleet.unitNotFound" }}
         onSubmit={(body) => call("addVehicle", { body })}
         onDone={(vehicle) => {
-          changeFleet(heardVehicle(vehicle));
+          changeFleet(vehicleReceived(vehicle));
           navigation.dispatch(
             StackActions.replace("Vehicle", { vehicleId: vehicle.id, screen: "Dashboard" }),
           );

@@ -5,13 +5,13 @@ import { FormScreen } from "@/components/forms/form-screen";
 import { TextForm } from "@/components/forms/text-form";
 import { useCopy } from "@/composition/use-copy";
 import { useServer } from "@/composition/use-server";
-import { useFlash } from "@/design-system";
+import { useSnackbar } from "@/design-system";
 
 export function ChangePasswordScreen() {
   const { t } = useCopy();
   const navigation = useNavigation();
   const call = useServer();
-  const flash = useFlash();
+  const showSnackbar = useSnackbar();
   return (
     <FormScreen title={t("account.changePassword")} intro={t("account.changePasswordIntro")}>
       <TextForm
@@ -23,7 +23,7 @@ export function ChangePasswordScreen() {
         submit={{ label: t("account.changePassword") }}
         onSubmit={(body) => call("changePassword", { body })}
         onDone={() => {
-          flash({ text: t("account.passwordChanged") });
+          showSnackbar({ text: t("account.passwordChanged") });
           navigation.goBack();
         }}
       />

@@ -5,12 +5,12 @@ import { TextForm } from "@/components/forms/text-form";
 import { useSession } from "@/composition/session";
 import { useCopy } from "@/composition/use-copy";
 import { useServer } from "@/composition/use-server";
-import { useFlash } from "@/design-system";
+import { useSnackbar } from "@/design-system";
 
 export function DeleteAccountScreen() {
   const { t } = useCopy();
   const call = useServer();
-  const flash = useFlash();
+  const showSnackbar = useSnackbar();
   const { end } = useSession();
   return (
     <FormScreen title={t("account.delete")} intro={t("account.deleteIntro")}>
@@ -20,7 +20,7 @@ export function DeleteAccountScreen() {
         submit={{ label: t("account.deleteConfirm") }}
         onSubmit={(body) => call("deleteAccount", { body })}
         onDone={() => {
-          flash({ text: t("account.deleted") });
+          showSnackbar({ text: t("account.deleted") });
           void end("user");
         }}
       />

@@ -6,7 +6,7 @@ import { DayList } from "@/components/shell/day-list";
 import { VehicleScreen } from "@/components/shell/vehicle-screen";
 import { useCopy } from "@/composition/use-copy";
 import { useEvents } from "@/composition/use-history";
-import { BlankState, ChoiceBar, Row } from "@/design-system";
+import { EmptyState, Row, SegmentedButtons } from "@/design-system";
 import { type DayRange, toTimeRange } from "@/domain/days";
 import type { OfVehicle } from "./routes";
 
@@ -25,7 +25,7 @@ export function EventsScreen({ vehicleId }: OfVehicle) {
 
   const whenEmpty =
     query.category || days ? (
-      <BlankState
+      <EmptyState
         icon="filter-variant"
         title={t("events.noMatch")}
         action={{
@@ -35,14 +35,14 @@ export function EventsScreen({ vehicleId }: OfVehicle) {
         }}
       />
     ) : (
-      <BlankState icon="history" title={t("events.empty")} detail={t("events.emptyDetail")} />
+      <EmptyState icon="history" title={t("events.empty")} detail={t("events.emptyDetail")} />
     );
 
   return (
     <VehicleScreen vehicleId={vehicleId} source={events}>
       {() => (
         <>
-          <ChoiceBar
+          <SegmentedButtons
             scrolls
             label={t("events.category")}
             value={category}

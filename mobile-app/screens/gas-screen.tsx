@@ -1,7 +1,7 @@
 import { GasControls } from "@/components/gas/gas-controls";
 import { VehicleScreen } from "@/components/shell/vehicle-screen";
 import { useCopy } from "@/composition/use-copy";
-import { BlankState } from "@/design-system";
+import { EmptyState } from "@/design-system";
 import type { RouteProps } from "./routes";
 
 export function GasScreen({ route }: RouteProps<"Gas">) {
@@ -12,7 +12,7 @@ export function GasScreen({ route }: RouteProps<"Gas">) {
         vehicle.hasGasSensor ? (
           <GasControls vehicle={vehicle} />
         ) : (
-          <BlankState icon="propane-tank" title={t("gas.none")} />
+          <EmptyState icon="propane-tank" title={t("gas.none")} />
         )
       }
     </VehicleScreen>

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { HeaterControls } from "@/components/heater/heater-controls";
 import { VehicleScreen } from "@/components/shell/vehicle-screen";
 import { useCopy } from "@/composition/use-copy";
-import { BlankState } from "@/design-system";
+import { EmptyState } from "@/design-system";
 import type { RouteProps } from "./routes";
 
 export function HeatingScreen({ route }: RouteProps<"Heater">) {
@@ -20,7 +20,7 @@ export function HeatingScreen({ route }: RouteProps<"Heater">) {
     <VehicleScreen vehicleId={vehicleId} title={t("heater.title")}>
       {(vehicle) =>
         vehicle.heaterType === "none" ? (
-          <BlankState icon="fire-off" title={t("heater.types.none")} />
+          <EmptyState icon="fire-off" title={t("heater.types.none")} />
         ) : (
           <HeaterControls vehicle={vehicle} onSettings={openSettings} />
         )

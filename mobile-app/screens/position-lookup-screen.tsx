@@ -3,7 +3,7 @@ import { VehicleScreen } from "@/components/shell/vehicle-screen";
 import { MomentForm } from "@/components/trips/moment-form";
 import { PastPosition } from "@/components/trips/past-position";
 import { useCopy } from "@/composition/use-copy";
-import { FormScroller, Words } from "@/design-system";
+import { AppText, FormScroll } from "@/design-system";
 import type { RouteProps } from "./routes";
 
 export function PositionLookupScreen({ route }: RouteProps<"PositionLookup">) {
@@ -13,13 +13,15 @@ export function PositionLookupScreen({ route }: RouteProps<"PositionLookup">) {
   return (
     <VehicleScreen vehicleId={vehicleId} title={t("lookup.title")}>
       {() => (
-        <FormScroller>
-          <Words muted>{t("lookup.intro", { zone: formats.timeZone.replaceAll("_", " ") })}</Words>
+        <FormScroll>
+          <AppText muted>
+            {t("lookup.intro", { zone: formats.timeZone.replaceAll("_", " ") })}
+          </AppText>
           <MomentForm onLookUp={setMoments} />
           {moments.map((at) => (
             <PastPosition key={at} vehicleId={vehicleId} at={at} />
           ))}
-        </FormScroller>
+        </FormScroll>
       )}
     </VehicleScreen>
   );

@@ -6,7 +6,7 @@ import { TextForm } from "@/components/forms/text-form";
 import { useCopy } from "@/composition/use-copy";
 import { useChangeFleet, useVehicle } from "@/composition/use-fleet";
 import { useServer } from "@/composition/use-server";
-import { heardVehicle } from "@/domain/fleet";
+import { vehicleReceived } from "@/domain/fleet";
 import type { RouteProps } from "./routes";
 
 export function RenameVehicleScreen({ route }: RouteProps<"RenameVehicle">) {
@@ -24,7 +24,7 @@ export function RenameVehicleScreen({ route }: RouteProps<"RenameVehicle">) {
         initial={{ name, plate }}
         submit={{ label: t("common.save") }}
         onSubmit={async (body) =>
-          changeFleet(heardVehicle(await call("changeVehicle", { id, body })))
+          changeFleet(vehicleReceived(await call("changeVehicle", { id, body })))
         }
         onDone={() => navigation.goBack()}
       />

@@ -6,7 +6,7 @@ import { TextForm } from "@/components/forms/text-form";
 import { useAdapters } from "@/composition/adapters";
 import { useSession } from "@/composition/session";
 import { useCopy } from "@/composition/use-copy";
-import { ActionButton, Column, FormScroller, GAP, Notice, Page, Words } from "@/design-system";
+import { ActionButton, AppText, Column, FormScroll, Notice, Page, SPACING } from "@/design-system";
 
 export function SignInScreen() {
   const { t } = useCopy();
@@ -16,15 +16,15 @@ export function SignInScreen() {
 
   return (
     <Page>
-      <FormScroller>
-        <Column gap="tight" style={{ alignItems: "center", paddingVertical: GAP.far }}>
+      <FormScroll>
+        <Column gap="sm" style={{ alignItems: "center", paddingVertical: SPACING.xl }}>
           <BrandMark />
-          <Words role="heading" as="display">
+          <AppText role="heading" variant="display">
             {t("signIn.brand")}
-          </Words>
-          <Words muted centered>
+          </AppText>
+          <AppText muted centered>
             {t("signIn.tagline")}
-          </Words>
+          </AppText>
         </Column>
         {wasRevoked && <Notice tone="caution" icon="bell-off" title={t("failures.unauthorized")} />}
         <TextForm
@@ -39,10 +39,10 @@ export function SignInScreen() {
           label={t("signIn.create")}
           onPress={() => navigation.navigate("CreateAccount")}
         />
-        <Words as="small" muted centered>
+        <AppText variant="small" muted centered>
           {t("signIn.forgot")}
-        </Words>
-      </FormScroller>
+        </AppText>
+      </FormScroll>
     </Page>
   );
 }

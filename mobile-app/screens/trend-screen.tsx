@@ -4,7 +4,7 @@ import { VehicleScreen } from "@/components/shell/vehicle-screen";
 import { TrendChart } from "@/components/trends/trend-chart";
 import { useCopy } from "@/composition/use-copy";
 import { useTrends } from "@/composition/use-history";
-import { ChoiceBar } from "@/design-system";
+import { SegmentedButtons } from "@/design-system";
 import type { RouteProps } from "./routes";
 
 const PERIODS_IN_DAYS = ["1", "7", "30"] as const;
@@ -19,7 +19,7 @@ export function TrendScreen({ route }: RouteProps<"Trend">) {
     <VehicleScreen vehicleId={vehicleId} title={t(`sensors.${measure}`)} source={trends}>
       {() => (
         <>
-          <ChoiceBar
+          <SegmentedButtons
             label={t("trends.period")}
             value={days}
             onChange={setDays}

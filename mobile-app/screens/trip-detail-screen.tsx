@@ -6,7 +6,7 @@ import { tripTimes, tripTitle } from "@/components/trips/trip-view";
 import { useCopy } from "@/composition/use-copy";
 import { useExport } from "@/composition/use-export";
 import { useTrip } from "@/composition/use-history";
-import { dotted } from "@/i18n/phrases";
+import { joinParts } from "@/i18n/phrases";
 import type { RouteProps } from "./routes";
 
 export function TripDetailScreen({ route }: RouteProps<"TripDetail">) {
@@ -22,7 +22,7 @@ export function TripDetailScreen({ route }: RouteProps<"TripDetail">) {
       vehicleId={vehicleId}
       source={query}
       title={trip ? tripTitle(copy, trip) : t("trips.trip")}
-      subtitle={trip && dotted(formats.shortDay(trip.startAt), tripTimes(copy, trip))}
+      subtitle={trip && joinParts(formats.shortDay(trip.startAt), tripTimes(copy, trip))}
       trailing={({ name }) =>
         trip && (
           <ExportButton

@@ -9,7 +9,7 @@ import { useTripFilter } from "@/components/trips/use-trip-filter";
 import { useCopy } from "@/composition/use-copy";
 import { useExport } from "@/composition/use-export";
 import { useTrips } from "@/composition/use-history";
-import { BlankState } from "@/design-system";
+import { EmptyState } from "@/design-system";
 import type { OfVehicle } from "./routes";
 
 const timeOf = (trip: TripSummary) => trip.startAt;
@@ -27,13 +27,13 @@ export function TripsScreen({ vehicleId }: OfVehicle) {
   };
 
   const whenEmpty = isSet ? (
-    <BlankState
+    <EmptyState
       icon="filter-variant"
       title={t("trips.noMatch")}
       action={{ label: t("common.clearFilters"), tone: "plain", onPress: clear }}
     />
   ) : (
-    <BlankState icon="road-variant" title={t("trips.empty")} detail={t("trips.emptyDetail")} />
+    <EmptyState icon="road-variant" title={t("trips.empty")} detail={t("trips.emptyDetail")} />
   );
 
   return (

@@ -2,19 +2,19 @@ import { useNavigation } from "@react-navigation/native";
 import { useCallback, useState } from "react";
 import { FleetBrowser } from "@/components/fleet/fleet-browser";
 import { toEntries } from "@/components/fleet/fleet-view";
+import { ConnectionNotice } from "@/components/shell/connection-notice";
 import { NotLoaded } from "@/components/shell/not-loaded";
 import { Screen } from "@/components/shell/screen";
-import { StaleNotice } from "@/components/shell/stale-notice";
 import { useNow } from "@/composition/use-clock";
 import { useCopy } from "@/composition/use-copy";
-import { useFleetPart } from "@/composition/use-fleet";
-import { ActionButton, BlankState } from "@/design-system";
+import { useFleetSelector } from "@/composition/use-fleet";
+import { ActionButton, EmptyState } from "@/design-system";
 
 export function VehiclesScreen() {
   const { t } = useCopy();
   const navigation = useNavigation();
   const now = useNow();
-  const entries = useFleetPart(useCallback(({ vehicles }) => toEntries(vehicles, now), [now]));
+  const entries = useFleetSelector(useCallback(({ vehicles }) => toEntries(vehicles, now), [now]));
   const [wantsMap, setWantsMap] = useState(false);
   const size = entries?.length ?? 0;
   const add = {
@@ -42,10 +42,10 @@ export function VehiclesScreen() {
         </>
       }
     >
-      <StaleNotice />
+      <ConnectionNotice />
       {!entries && <NotLoaded />}
       {entries && size === 0 && (
-        <BlankState
+        <EmptyState
           icon="rv-truck"
           title={t("fleet.empty")}
           detail={t("fleet.emptyDetail")}

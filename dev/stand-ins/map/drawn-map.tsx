@@ -1,7 +1,7 @@
 import type { Coordinates } from "@vanwarden/contract";
 import { type PointerEvent, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { ActionButton, Column, GAP } from "@/design-system";
+import { ActionButton, Column, SPACING } from "@/design-system";
 import { frameOf } from "@/domain/map-frame";
 import type { MapScene } from "@/domain/ports/map-scene";
 import { MapDrawing } from "./map-drawing";
@@ -40,7 +40,7 @@ export function DrawnMap(scene: MapScene) {
         {view && <MapDrawing view={view} {...scene} />}
       </div>
       {!scene.still && (
-        <Column gap="tight" style={{ position: "absolute", top: GAP.near, right: GAP.near }}>
+        <Column gap="sm" style={{ position: "absolute", top: SPACING.md, right: SPACING.md }}>
           <ActionButton
             shape="square"
             tone="strong"

@@ -1,4 +1,4 @@
-import { SCHEMES, TYPE } from "@/design-system";
+import { SCHEMES, TYPOGRAPHY } from "@/design-system";
 import type { MapScene } from "@/domain/ports/map-scene";
 import { useTownLabels } from "./use-towns";
 import type { Viewport } from "./viewport";
@@ -14,7 +14,7 @@ export function MapDrawing({
   onPinPress,
   still,
 }: MapScene & { view: Viewport }) {
-  const { land, rule, muted, panel } = SCHEMES[scheme];
+  const { land, divider, muted, panel } = SCHEMES[scheme];
   const { width, height, bar, toPixel } = view;
   const points = track?.points ?? [];
   const stride = Math.ceil(points.length / TOWNS_ALONG_A_TRACK);
@@ -35,12 +35,12 @@ export function MapDrawing({
         aria-label={label}
         width={width}
         height={height}
-        fontFamily={TYPE.mono.fontFamily}
+        fontFamily={TYPOGRAPHY.mono.fontFamily}
         fontSize={11}
       >
         <rect width={width} height={height} fill={land} />
         <path
-          stroke={rule}
+          stroke={divider}
           d={[
             ...gridLines(width).map((x) => `M${x} 0V${height}`),
             ...gridLines(height).map((y) => `M0 ${height - y}H${width}`),

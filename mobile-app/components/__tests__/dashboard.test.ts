@@ -5,10 +5,10 @@ import { createTranslator } from "@/i18n/translator";
 import { closedZone } from "../../../dev/unit/motor-home";
 import { createFixtures } from "../../../test/fake-server/fixtures";
 import { describeVoltages } from "../commands/command-view";
-import { securityStatus } from "../dashboard/status-view";
+import { securityHeadline } from "../dashboard/status-view";
 import { PLAN, placeZones } from "../dashboard/zone-places";
-import { doubtAbout } from "../fleet/vehicle-view";
-import { gasStatus } from "../gas/gas-view";
+import { stalenessOf } from "../fleet/vehicle-view";
+import { gasHeadline } from "../gas/gas-view";
 
 const copy = {
   t: createTranslator("en").t,
@@ -16,24 +16,24 @@ const copy = {
   formats: createFormats("en", "en-GB", true, "UTC"),
 };
 
-function sight(changes, ageMs = 0, phoneIsLive = true) {
+function statusOf(changes, ageMs = 0, phoneIsLive = true) {
   const state = { ...createFixtures(0).readState, ...changes };
-  return { state, now: ageMs, doubt: doubtAbout(state, ageMs, phoneIsLive) };
+  return { state, now: ageMs, staleness: stalenessOf(state, ageMs, phoneIsLive) };
 }
 
 test.each([
-  ["Armed", "safe", sight({}, 10 * MINUTE_MS)],
-  ["Offline", "quiet", sight({}, 10 * MINUTE_MS + 1)],
-  ["Contact lost", "quiet", sight({ contactLost: true })],
-  ["Not live", "quiet", sight({}, 0, false)],
-  ["Alarm", "alarm", sight({ alarm: true, moved: true }, 60 * MINUTE_MS, false)],
-  ["Gas alarm", "alarm", sight({ alarm: true, panic: true, gasAlarm: true })],
-])("an armed vehicle can read %s, in the %s tone", (title, tone, sighting) => {
-  expect(securityStatus(copy, sighting)).toMatchObject({ title, tone });
+  ["Armed", "safe", statusOf({}, 10 * MINUTE_MS)],
+  ["Offline", "quiet", statusOf({}, 10 * MINUTE_MS + 1)],
+  ["Contact lost", "quiet", statusOf({ contactLost: true })],
+  ["Not live", "quiet", statusOf({}, 0, false)],
+  ["Alarm", "alarm", statusOf({ alarm: true, moved: true }, 60 * MINUTE_MS, false)],
+  ["Gas alarm", "alarm", statusOf({ alarm: true, panic: true, gasAlarm: true })],
+])("an armed vehicle can read %s, in the %s tone", (title, tone, status) => {
+  expect(securityHeadline(copy, status)).toMatchObject({ title, tone });
 });
 
 test("a gas sensor without a reading is no all-clear", () => {
-  expect(gasStatus(copy, sight({ gasPpm: null }))).toMatchObject({
+  expect(gasHeadline(copy, statusOf({ gasPpm: null }))).toMatchObject({
     title: "No reading",
     tone: "caution",
   });

@@ -2,14 +2,14 @@ import { QueryClientProvider } from "@tanstack/react-query";
 import { eventTitle, type VehicleEvent } from "@vanwarden/contract";
 import type { ReactNode } from "react";
 import { useAdapters } from "@/composition/adapters";
-import { ConnectionKeeper } from "@/composition/connection";
+import { ConnectionProvider } from "@/composition/connection";
 import type { Account } from "@/composition/session";
-import { useAlertReach, usePushUpkeep } from "@/composition/use-alert-reach";
+import { useAlertDelivery, usePushListeners } from "@/composition/use-alert-delivery";
 import { useCopy } from "@/composition/use-copy";
 import { knownVehicles } from "@/composition/use-fleet";
-import { useFlash } from "@/design-system";
-import { dotted } from "@/i18n/phrases";
-import { CommandFollower } from "../commands/command-follower";
+import { useSnackbar } from "@/design-system";
+import { joinParts } from "@/i18n/phrases";
+import { CommandMonitor } from "../commands/command-monitor";
 import { eventLook } from "../events/event-view";
 
 type Props = { account: Account; children: ReactNode };
@@ -17,23 +17,26 @@ type Props = { account: Account; children: ReactNode };
 function Connected({ account, children }: Props) {
   const { language } = useCopy();
   const { haptics } = useAdapters();
-  const flash = useFlash();
-  const reach = useAlertReach();
-  usePushUpkeep();
+  const showSnackbar = useSnackbar();
+  const delivery = useAlertDelivery();
+  usePushListeners();
 
   // Where no push will come, the open app must speak up itself.
   function announceAlarm(event: VehicleEvent) {
-    if (reach === "reaches" || eventLook(event).tone !== "alarm") return;
+    if (delivery === "reaches" || eventLook(event).tone !== "alarm") return;
     const vehicle = knownVehicles(account.cache.queryClient)[event.vehicleId];
     haptics("failure");
-    flash({ tone: "alarm", text: dotted(vehicle?.name, eventTitle(event.code, language)) });
+    showSnackbar({
+      tone: "alarm",
+      text: joinParts(vehicle?.name, eventTitle(event.code, language)),
+    });
   }
 
   return (
-    <ConnectionKeeper account={account} onEvent={announceAlarm}>
-      <CommandFollower />
+    <ConnectionProvider account={account} onEvent={announceAlarm}>
+      <CommandMonitor />
       {children}
-    </ConnectionKeeper>
+    </ConnectionProvider>
   );
 }
 

@@ -1,7 +1,7 @@
 import type { CommandType, Zone } from "@vanwarden/contract";
 import type { Question } from "@/design-system";
 import type { Copy } from "@/i18n/copy";
-import { ZoneLine } from "../zones/zone-line";
+import { ZoneRow } from "../zones/zone-row";
 import { describeQueueWait } from "./command-view";
 
 type Concerns = { openZones: Zone[]; isOffline: boolean; own?: Question };
@@ -9,9 +9,9 @@ type Concerns = { openZones: Zone[]; isOffline: boolean; own?: Question };
 function openZonesQuestion({ t }: Copy, zones: Zone[]): Question {
   return {
     title: t("commands.openZones"),
-    confirm: t("commands.armAnyway"),
+    confirmLabel: t("commands.armAnyway"),
     body: t("commands.openZonesDetail"),
-    extra: zones.map((zone) => <ZoneLine key={zone.id} zone={zone} />),
+    extra: zones.map((zone) => <ZoneRow key={zone.id} zone={zone} />),
   };
 }
 
@@ -26,6 +26,7 @@ export function questionBefore(
   if (!isOffline) return question;
 
   const wait = describeQueueWait(copy, type);
-  if (!question) return { title: t("commands.offline"), body: wait, confirm: t("commands.queue") };
+  if (!question)
+    return { title: t("commands.offline"), body: wait, confirmLabel: t("commands.queue") };
   return { ...question, body: `${question.body}\n\n${t("commands.offline")}. ${wait}` };
 }

@@ -8,7 +8,7 @@ import {
 } from "@vanwarden/contract";
 import type { CommandPhase } from "@/domain/command-phase";
 import type { Copy, CopyKey } from "@/i18n/copy";
-import { inline } from "@/i18n/formats";
+import { withUnit } from "@/i18n/formats";
 import { describeMoment } from "@/i18n/phrases";
 
 const REASONS = new Map<string | null, CopyKey>([
@@ -61,11 +61,11 @@ export function describeQueueWait({ t }: Copy, type: CommandType): string {
 
 export function describeVoltages({ t, formats }: Copy, { batteryV, cutoffV }: Partial<Failure>) {
   if (batteryV === undefined || cutoffV === undefined) return undefined;
-  const cutoff = inline(formats.volts(cutoffV));
+  const cutoff = withUnit(formats.volts(cutoffV));
   // 11.78 V must not read as 11.8 V beside a cutoff of 11.8 V.
   const battery =
-    inline(formats.volts(batteryV)) === cutoff
+    withUnit(formats.volts(batteryV)) === cutoff
       ? formats.exactVolts(batteryV)
       : formats.volts(batteryV);
-  return t("commands.batteryDetail", { battery: inline(battery), cutoff });
+  return t("commands.batteryDetail", { battery: withUnit(battery), cutoff });
 }

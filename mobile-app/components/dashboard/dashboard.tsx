@@ -3,11 +3,11 @@ import { useEffect, useRef } from "react";
 import type { ScrollView } from "react-native";
 import { useCopy } from "@/composition/use-copy";
 import { useRefresh } from "@/composition/use-refresh";
-import { Panel, Scroller } from "@/design-system";
+import { PageScroll, Panel } from "@/design-system";
 import type { KnownVehicle } from "@/domain/fleet";
-import { AlertReachNotice } from "../account/alert-reach-notice";
-import { CommandStrip } from "../commands/command-strip";
-import { useCommander } from "../commands/use-commander";
+import { AlertDeliveryNotice } from "../account/alert-delivery-notice";
+import { CommandNotice } from "../commands/command-notice";
+import { useCommandSender } from "../commands/use-command-sender";
 import { StatusBand } from "../shell/status-band";
 import { EquipmentButtons } from "./equipment-buttons";
 import { ModeButtons } from "./mode-buttons";
@@ -15,23 +15,23 @@ import { ModeGuide } from "./mode-guide";
 import { MotorHomePlan } from "./motor-home-plan";
 import { PanicButton } from "./panic-button";
 import { SensorTiles } from "./sensor-tiles";
-import { securityStatus } from "./status-view";
-import { useSighting } from "./use-sighting";
+import { securityHeadline } from "./status-view";
+import { useVehicleStatus } from "./use-vehicle-status";
 
 export function Dashboard({ vehicle }: { vehicle: KnownVehicle }) {
   const copy = useCopy();
   const navigation = useNavigation();
   const pull = useRefresh();
-  const commander = useCommander(vehicle);
-  const sighting = useSighting(vehicle);
+  const sender = useCommandSender(vehicle);
+  const status = useVehicleStatus(vehicle);
   const { id: vehicleId, state, hasOutsideTemp } = vehicle;
-  const stale = sighting.doubt !== null;
+  const stale = status.staleness !== null;
 
-  const scroller = useRef<ScrollView>(null);
+  const scrollView = useRef<ScrollView>(null);
   const alarm = state?.alarmCause?.eventId ?? state?.alarm;
   // On a small phone the status may have been scrolled away.
   useEffect(() => {
-    if (alarm && !state?.panic) scroller.current?.scrollTo({ y: 0 });
+    if (alarm && !state?.panic) scrollView.current?.scrollTo({ y: 0 });
   }, [alarm, state?.panic]);
 
   function openAlarm() {
@@ -42,10 +42,10 @@ export function Dashboard({ vehicle }: { vehicle: KnownVehicle }) {
 
   return (
     <>
-      <Scroller ref={scroller} pull={pull}>
+      <PageScroll ref={scrollView} pull={pull}>
         <Panel flush>
           <StatusBand
-            {...securityStatus(copy, sighting)}
+            {...securityHeadline(copy, status)}
             onPress={state?.alarm ? openAlarm : undefined}
           />
           <MotorHomePlan
@@ -54,19 +54,19 @@ export function Dashboard({ vehicle }: { vehicle: KnownVehicle }) {
             onPress={() => navigation.navigate("Zones", { vehicleId })}
           />
         </Panel>
-        <AlertReachNotice onlyTrouble />
+        <AlertDeliveryNotice onlyTrouble />
         <SensorTiles
           reading={state}
           hasOutsideTemp={hasOutsideTemp}
           stale={stale}
           onOpen={(measure) => navigation.navigate("Trend", { vehicleId, measure })}
         />
-        <ModeButtons sighting={sighting} commander={commander} />
-        <EquipmentButtons vehicle={vehicle} sighting={sighting} disabled={commander.blocked} />
-        <PanicButton isOn={state?.panic ?? false} commander={commander} />
+        <ModeButtons status={status} sender={sender} />
+        <EquipmentButtons vehicle={vehicle} status={status} disabled={sender.blocked} />
+        <PanicButton isOn={state?.panic ?? false} sender={sender} />
         <ModeGuide />
-      </Scroller>
-      <CommandStrip vehicle={vehicle} />
+      </PageScroll>
+      <CommandNotice vehicle={vehicle} />
     </>
   );
 }

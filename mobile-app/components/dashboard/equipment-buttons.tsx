@@ -3,14 +3,14 @@ import { MINUTE_MS } from "@vanwarden/contract";
 import { useCopy } from "@/composition/use-copy";
 import { ActionButton, Row } from "@/design-system";
 import type { KnownVehicle } from "@/domain/fleet";
-import { inline } from "@/i18n/formats";
-import { dotted } from "@/i18n/phrases";
+import { withUnit } from "@/i18n/formats";
+import { joinParts } from "@/i18n/phrases";
 import { heatingLeftMs } from "../heater/heater-view";
-import type { Sighting } from "./status-view";
+import type { VehicleStatus } from "./status-view";
 
-type Props = { vehicle: KnownVehicle; sighting: Sighting; disabled: boolean };
+type Props = { vehicle: KnownVehicle; status: VehicleStatus; disabled: boolean };
 
-export function EquipmentButtons({ vehicle, sighting: { state, doubt, now }, disabled }: Props) {
+export function EquipmentButtons({ vehicle, status: { state, staleness, now }, disabled }: Props) {
   const { t, formats } = useCopy();
   const navigation = useNavigation();
   const tileTo = (screen: "Heater" | "Zones" | "Gas") =>
@@ -20,7 +20,7 @@ export function EquipmentButtons({ vehicle, sighting: { state, doubt, now }, dis
       onPress: () => navigation.navigate(screen, { vehicleId: vehicle.id }),
     }) as const;
 
-  const isHeating = !doubt && state?.heaterOn;
+  const isHeating = !staleness && state?.heaterOn;
   const leftMs = isHeating ? heatingLeftMs(state, now) : null;
   return (
     <Row stretch>
@@ -29,9 +29,9 @@ export function EquipmentButtons({ vehicle, sighting: { state, doubt, now }, dis
           {...tileTo("Heater")}
           icon="fire"
           tone={isHeating ? "caution" : "plain"}
-          label={dotted(
+          label={joinParts(
             t("heater.title"),
-            leftMs !== null && inline(formats.minutes(Math.ceil(leftMs / MINUTE_MS))),
+            leftMs !== null && withUnit(formats.minutes(Math.ceil(leftMs / MINUTE_MS))),
           )}
         />
       )}

@@ -1,16 +1,16 @@
 import { useCopy } from "@/composition/use-copy";
 import { ActionButton, Row } from "@/design-system";
-import type { Commander } from "../commands/use-commander";
+import type { CommandSender } from "../commands/use-command-sender";
 import { MODE_LOOKS } from "../fleet/vehicle-view";
-import type { Sighting } from "./status-view";
+import type { VehicleStatus } from "./status-view";
 
-type Props = { sighting: Sighting; commander: Commander };
+type Props = { status: VehicleStatus; sender: CommandSender };
 
-export function ModeButtons({ sighting: { state, doubt }, commander }: Props) {
+export function ModeButtons({ status: { state, staleness }, sender }: Props) {
   const { t } = useCopy();
-  const { buttonFor, send } = commander;
+  const { buttonFor, send } = sender;
   const mode = state?.armMode ?? "disarmed";
-  const modeTone = doubt || state?.alarm ? "quiet" : "safe";
+  const modeTone = staleness || state?.alarm ? "quiet" : "safe";
 
   return (
     <Row stretch>
@@ -29,7 +29,7 @@ export function ModeButtons({ sighting: { state, doubt }, commander }: Props) {
             {
               title: t("modes.isOn", { mode: button.label }),
               body: t(`modes.lines.${each}`),
-              confirm: t("modes.switchToArmed"),
+              confirmLabel: t("modes.switchToArmed"),
             },
           );
         return (

@@ -1,5 +1,5 @@
 import { useCopy } from "@/composition/use-copy";
-import { Pictogram, Row, TitledPanel, Words } from "@/design-system";
+import { AppText, Icon, Row, TitledPanel } from "@/design-system";
 import { MODE_LOOKS } from "../fleet/vehicle-view";
 
 export function ModeGuide() {
@@ -8,11 +8,11 @@ export function ModeGuide() {
     <TitledPanel title={t("modes.title")}>
       {(["armed", "active_security", "stay_home"] as const).map((mode) => (
         <Row key={mode}>
-          <Pictogram name={MODE_LOOKS[mode].icon} />
-          <Words as="small" muted grow>
-            <Words as="control">{t(`modes.names.${mode}`)}. </Words>
+          <Icon name={MODE_LOOKS[mode].icon} />
+          <AppText variant="small" muted grow>
+            <AppText variant="control">{t(`modes.names.${mode}`)}. </AppText>
             {t(`modes.lines.${mode}`)}
-          </Words>
+          </AppText>
         </Row>
       ))}
     </TitledPanel>

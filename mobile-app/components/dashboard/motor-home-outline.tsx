@@ -1,10 +1,10 @@
 import { memo } from "react";
 import Svg, { G, Path, Rect } from "react-native-svg";
-import { useInks } from "@/design-system";
+import { useColors } from "@/design-system";
 import { PLAN } from "./zone-places";
 
 export const MotorHomeOutline = memo(function MotorHomeOutline() {
-  const { bodywork, glass, muted, outline } = useInks();
+  const { bodywork, glass, muted, outline } = useColors();
   const side = (
     <G>
       <Rect x={96} y={27} width={34} height={8} rx={3} fill={muted} />

@@ -2,15 +2,15 @@ import type { Zone } from "@vanwarden/contract";
 import { useWindowDimensions, View } from "react-native";
 import { useCopy } from "@/composition/use-copy";
 import {
-  CORNER,
-  GAP,
+  createThemedStyles,
+  IconBadge,
   OPACITY,
-  Roundel,
+  RADIUS,
   SIZE,
+  SPACING,
   Stripes,
   Tappable,
-  themedSheets,
-  useSheet,
+  useThemedStyles,
 } from "@/design-system";
 import { zoneCondition, zoneLook, zoneName } from "../zones/zone-view";
 import { MotorHomeOutline } from "./motor-home-outline";
@@ -23,8 +23,8 @@ type Props = { zones: Zone[]; stale: boolean; onPress(): void };
 
 export function MotorHomePlan({ zones, stale, onPress }: Props) {
   const copy = useCopy();
-  const sheet = useSheet(SHEETS);
-  const width = Math.min(SIZE.dialog, useWindowDimensions().width - 2 * (GAP.apart + GAP.tight));
+  const styles = useThemedStyles(STYLES);
+  const width = Math.min(SIZE.dialog, useWindowDimensions().width - 2 * (SPACING.lg + SPACING.sm));
   const scale = width / PLAN.width;
   const unclosed = zones
     .filter(({ state }) => state !== "closed")
@@ -34,7 +34,7 @@ export function MotorHomePlan({ zones, stale, onPress }: Props) {
     <Tappable
       aria-label={[copy.t("zones.title"), ...unclosed].join(", ")}
       onPress={onPress}
-      style={sheet.ground}
+      style={styles.plan}
     >
       {stale && <Stripes />}
       <View aria-hidden style={{ width, height: PLAN.height * scale }}>
@@ -44,13 +44,16 @@ export function MotorHomePlan({ zones, stale, onPress }: Props) {
           return (
             <View
               key={`${x}/${y}`}
-              style={[sheet.badge, { left: (x - BADGE / 2) * scale, top: (y - BADGE / 2) * scale }]}
+              style={[
+                styles.badge,
+                { left: (x - BADGE / 2) * scale, top: (y - BADGE / 2) * scale },
+              ]}
             >
-              {tone === "alarm" && <View style={sheet.halo} />}
-              <Roundel icon={icon} tone={tone} size={BADGE * scale - 2 * GAP.hair} />
+              {tone === "alarm" && <View style={styles.halo} />}
+              <IconBadge icon={icon} tone={tone} size={BADGE * scale - 2 * SPACING.xs} />
               {mark && (
-                <View style={sheet.mark}>
-                  <Roundel icon={mark} tone="strong" size={MARK} />
+                <View style={styles.mark}>
+                  <IconBadge icon={mark} tone="strong" size={MARK} />
                 </View>
               )}
             </View>
@@ -61,20 +64,20 @@ export function MotorHomePlan({ zones, stale, onPress }: Props) {
   );
 }
 
-const SHEETS = themedSheets(({ panel, tones }) => ({
-  ground: { alignItems: "center", paddingVertical: GAP.hair },
+const STYLES = createThemedStyles(({ panel, tones }) => ({
+  plan: { alignItems: "center", paddingVertical: SPACING.xs },
   badge: {
     position: "absolute",
-    padding: GAP.hair,
-    borderRadius: CORNER.round,
+    padding: SPACING.xs,
+    borderRadius: RADIUS.round,
     backgroundColor: panel,
   },
   halo: {
     position: "absolute",
-    inset: -GAP.near,
-    borderRadius: CORNER.round,
-    backgroundColor: tones.alarm.ink,
+    inset: -SPACING.md,
+    borderRadius: RADIUS.round,
+    backgroundColor: tones.alarm.accent,
     opacity: OPACITY.wash,
   },
-  mark: { position: "absolute", top: -GAP.hair, right: -2 * GAP.hair },
+  mark: { position: "absolute", top: -SPACING.xs, right: -2 * SPACING.xs },
 }));

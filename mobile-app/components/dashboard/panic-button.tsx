@@ -1,16 +1,16 @@
 import { useAdapters } from "@/composition/adapters";
 import { useCopy } from "@/composition/use-copy";
 import { ActionButton, HoldButton } from "@/design-system";
-import type { Commander } from "../commands/use-commander";
+import type { CommandSender } from "../commands/use-command-sender";
 
 const HOLD_MS = 2000;
 
 export function PanicButton({
   isOn,
-  commander: { buttonFor, send },
+  sender: { buttonFor, send },
 }: {
   isOn: boolean;
-  commander: Commander;
+  sender: CommandSender;
 }) {
   const { t } = useCopy();
   const { haptics } = useAdapters();
@@ -34,7 +34,7 @@ export function PanicButton({
           {
             title: t("panic.question"),
             body: t("panic.questionDetail"),
-            confirm: label,
+            confirmLabel: label,
             tone: "alarm",
           },
         )

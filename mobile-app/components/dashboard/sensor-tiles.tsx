@@ -1,7 +1,7 @@
 import type { Reading, TrendMeasure } from "@vanwarden/contract";
 import { useCopy } from "@/composition/use-copy";
-import { FigureTile, LevelTile, Row } from "@/design-system";
-import { dotted } from "@/i18n/phrases";
+import { LevelTile, Row, ValueTile } from "@/design-system";
+import { joinParts } from "@/i18n/phrases";
 import { batteryLook } from "../fleet/vehicle-view";
 
 const TEMPERATURES = ["engineTempC", "interiorTempC", "outsideTempC"] as const;
@@ -23,7 +23,7 @@ export function SensorTiles({ reading, hasOutsideTemp, stale, onOpen }: Props) {
     <>
       <Row stretch>
         {TEMPERATURES.map((measure) => (
-          <FigureTile
+          <ValueTile
             key={measure}
             label={t(`sensors.${measure}`)}
             stale={stale}
@@ -34,7 +34,7 @@ export function SensorTiles({ reading, hasOutsideTemp, stale, onOpen }: Props) {
       </Row>
       <LevelTile
         icon="car-battery"
-        label={dotted(t("sensors.batteryV"), isLow && t("fleet.low"))}
+        label={joinParts(t("sensors.batteryV"), isLow && t("fleet.low"))}
         share={share}
         tone={tone}
         stale={stale}

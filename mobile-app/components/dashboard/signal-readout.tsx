@@ -1,27 +1,27 @@
 import type { VehicleState } from "@vanwarden/contract";
 import { useCopy } from "@/composition/use-copy";
-import { ICON, Pictogram, Row, useInks, Words } from "@/design-system";
-import { useDoubt } from "../fleet/use-doubt";
+import { AppText, ICON_SIZE, Icon, Row, useColors } from "@/design-system";
+import { useStaleness } from "../fleet/use-staleness";
 
 export function SignalReadout({ state }: { state: VehicleState | null }) {
   const { t } = useCopy();
-  const { muted } = useInks();
-  if (useDoubt(state) || !state) return null;
+  const { muted } = useColors();
+  if (useStaleness(state) || !state) return null;
   return (
     <Row
       accessible
       role="img"
-      gap="tight"
+      gap="sm"
       aria-label={t("status.signal", { gsm: state.gsmLevel, sats: state.gpsSats })}
     >
-      <Pictogram name="signal" size={ICON.small} color={muted} />
-      <Words as="mono" muted>
+      <Icon name="signal" size={ICON_SIZE.small} color={muted} />
+      <AppText variant="mono" muted>
         {state.gsmLevel}/5
-      </Words>
-      <Pictogram name="satellite-variant" size={ICON.small} color={muted} />
-      <Words as="mono" muted>
+      </AppText>
+      <Icon name="satellite-variant" size={ICON_SIZE.small} color={muted} />
+      <AppText variant="mono" muted>
         {state.gpsSats}
-      </Words>
+      </AppText>
     </Row>
   );
 }

@@ -1,29 +1,33 @@
 import { eventTitle, type VehicleState } from "@vanwarden/contract";
 import type { Copy } from "@/i18n/copy";
-import { describeAge, describeMoment, dotted } from "@/i18n/phrases";
-import { DOUBT_ICON, type Doubt, MODE_LOOKS } from "../fleet/vehicle-view";
-import type { Status } from "../shell/status-band";
+import { describeAge, describeMoment, joinParts } from "@/i18n/phrases";
+import { MODE_LOOKS, STALE_ICON, type Staleness } from "../fleet/vehicle-view";
+import type { Headline } from "../shell/status-band";
 import { nameOfZoneId, zoneName } from "../zones/zone-view";
 
-export type Sighting = { state: VehicleState | null; doubt: Doubt | null; now: number };
+export type VehicleStatus = {
+  state: VehicleState | null;
+  staleness: Staleness | null;
+  now: number;
+};
 
-export function describeSeen(copy: Copy, { state, now }: Sighting): string {
+export function describeSeen(copy: Copy, { state, now }: VehicleStatus): string {
   return copy.t("status.seen", { age: describeAge(copy, state?.reportedAt, now) });
 }
 
 /** The headline for a state that is not the present. `was` says what it last showed. */
-export function doubtfulStatus(copy: Copy, sighting: Sighting, was?: string): Status {
+export function staleHeadline(copy: Copy, status: VehicleStatus, was?: string): Headline {
   return {
     tone: "quiet",
     stale: true,
-    icon: DOUBT_ICON,
-    title: copy.t(`status.${sighting.doubt ?? "new"}`),
-    detail: sighting.state ? dotted(was, describeSeen(copy, sighting)) : copy.t("status.newDetail"),
+    icon: STALE_ICON,
+    title: copy.t(`status.${status.staleness ?? "new"}`),
+    detail: status.state ? joinParts(was, describeSeen(copy, status)) : copy.t("status.newDetail"),
   };
 }
 
 /** An alarm stays red when it gets old: nothing has said that it is over. */
-export function alarmStatus(copy: Copy, state: VehicleState, sighting: Sighting): Status {
+export function alarmHeadline(copy: Copy, state: VehicleState, status: VehicleStatus): Headline {
   const { t, language } = copy;
   const cause = state.alarmCause;
   const title = t(state.gasAlarm ? "status.gas" : state.panic ? "status.panic" : "status.alarm");
@@ -32,11 +36,11 @@ export function alarmStatus(copy: Copy, state: VehicleState, sighting: Sighting)
     tone: "alarm",
     icon: state.gasAlarm ? "exit-run" : "alarm-light",
     title,
-    detail: dotted(
+    detail: joinParts(
       what !== title && what,
       cause && nameOfZoneId(copy, state.zones, cause.zoneId),
-      cause && describeMoment(copy, cause.occurredAt, sighting.now),
-      (!cause || sighting.doubt) && describeSeen(copy, sighting),
+      cause && describeMoment(copy, cause.occurredAt, status.now),
+      (!cause || status.staleness) && describeSeen(copy, status),
     ),
     advice: state.gasAlarm ? t("status.gasAdvice") : undefined,
   };
@@ -52,14 +56,14 @@ function describeOpenings(copy: Copy, { zones }: VehicleState) {
 }
 
 /** Answers "is it safe?". */
-export function securityStatus(copy: Copy, sighting: Sighting): Status {
-  const { state, doubt } = sighting;
-  if (!state) return doubtfulStatus(copy, sighting);
-  if (state.alarm) return alarmStatus(copy, state, sighting);
-  if (doubt) return doubtfulStatus(copy, sighting, copy.t(`modes.was.${state.armMode}`));
+export function securityHeadline(copy: Copy, status: VehicleStatus): Headline {
+  const { state, staleness } = status;
+  if (!state) return staleHeadline(copy, status);
+  if (state.alarm) return alarmHeadline(copy, state, status);
+  if (staleness) return staleHeadline(copy, status, copy.t(`modes.was.${state.armMode}`));
   return {
     ...MODE_LOOKS[state.armMode],
     title: copy.t(`modes.names.${state.armMode}`),
-    detail: dotted(describeOpenings(copy, state), describeSeen(copy, sighting)),
+    detail: joinParts(describeOpenings(copy, state), describeSeen(copy, status)),
   };
 }

@@ -17,7 +17,7 @@ const SPOTS: Spot[] = [
 ];
 
 /** Where each kind belongs. Further zones of a kind take the free spots nearest to its last place. */
-const HOMES: Record<ZoneKind, Spot[]> = {
+const PREFERRED_SPOTS: Record<ZoneKind, Spot[]> = {
   door_fl: row(PLAN.leftWall, [246]),
   door_fr: row(PLAN.rightWall, [246]),
   hood: row(PLAN.middle, [312]),
@@ -34,7 +34,7 @@ const HOMES: Record<ZoneKind, Spot[]> = {
   additional: row(PLAN.middle, [22]),
 };
 
-const KINDS = Object.keys(HOMES);
+const KINDS = Object.keys(PREFERRED_SPOTS);
 
 /** With more zones than spots, closed ones are left out, so that nothing open is hidden. */
 export function placeZones(zones: Zone[]): (Spot & { zone: Zone })[] {
@@ -48,8 +48,8 @@ export function placeZones(zones: Zone[]): (Spot & { zone: Zone })[] {
     zones
       .filter((zone) => zone.kind === kind && shown.has(zone))
       .flatMap((zone, index) => {
-        const homes = HOMES[zone.kind];
-        const { x = 0, y = 0 } = homes[index] ?? homes.at(-1) ?? {};
+        const preferred = PREFERRED_SPOTS[zone.kind];
+        const { x = 0, y = 0 } = preferred[index] ?? preferred.at(-1) ?? {};
         const distance = (spot: Spot) => Math.hypot(spot.x - x, spot.y - y);
         const spot = free.sort((a, b) => distance(a) - distance(b)).shift();
         return spot ? { ...spot, zone } : [];

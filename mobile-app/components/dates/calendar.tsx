@@ -2,7 +2,7 @@ import { useCalendars } from "expo-localization";
 import { useWindowDimensions, View } from "react-native";
 import CalendarPicker from "react-native-calendar-picker";
 import { useCopy } from "@/composition/use-copy";
-import { GAP, Roundel, SIZE, TYPE, useInks } from "@/design-system";
+import { IconBadge, SIZE, SPACING, TYPOGRAPHY, useColors } from "@/design-system";
 
 type Props = {
   first?: number;
@@ -16,13 +16,14 @@ const dayOf2023 = (month: number, day: number) => new Date(2023, month, day, 12)
 
 export function Calendar({ first, last, picksRange, onPick }: Props) {
   const { t, formats } = useCopy();
-  const { text, muted, tones } = useInks();
+  const { text, muted, tones } = useColors();
   const [{ firstWeekday }] = useCalendars();
   const startsOnMonday = firstWeekday !== 1;
-  const width = Math.min(SIZE.dialog, useWindowDimensions().width - 2 * GAP.near) - 2 * GAP.apart;
+  const width =
+    Math.min(SIZE.dialog, useWindowDimensions().width - 2 * SPACING.md) - 2 * SPACING.lg;
   const arrow = (label: string, icon: "chevron-left" | "chevron-right") => (
     <View accessible role="img" aria-label={label}>
-      <Roundel icon={icon} tone="quiet" size={SIZE.target} />
+      <IconBadge icon={icon} tone="quiet" size={SIZE.target} />
     </View>
   );
 
@@ -49,8 +50,8 @@ export function Calendar({ first, last, picksRange, onPick }: Props) {
       nextComponent={arrow(t("dates.next"), "chevron-right")}
       textStyle={{
         color: text,
-        fontFamily: TYPE.strong.fontFamily,
-        fontSize: TYPE.control.fontSize,
+        fontFamily: TYPOGRAPHY.strong.fontFamily,
+        fontSize: TYPOGRAPHY.control.fontSize,
       }}
       disabledDatesTextStyle={{ color: muted }}
       dayLabelsWrapper={{ borderTopWidth: 0, borderBottomWidth: 0 }}

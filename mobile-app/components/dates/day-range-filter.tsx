@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useAdapters } from "@/composition/adapters";
 import { useCopy } from "@/composition/use-copy";
-import { ActionButton, Dialog, Row, Words } from "@/design-system";
+import { ActionButton, AppText, Dialog, Row } from "@/design-system";
 import { type DayRange, startOfDay } from "@/domain/days";
 import { Calendar } from "./calendar";
 
@@ -51,7 +51,7 @@ export function DayRangeFilter({
           ]}
           cancel={{ label: t("common.cancel"), onPress: () => setDraft(null) }}
         >
-          <Row wrap gap="tight">
+          <Row wrap gap="sm">
             {PRESETS.map(([name, days]) => (
               <ActionButton
                 key={name}
@@ -77,9 +77,9 @@ export function DayRangeFilter({
               setDraft((days) => (edge === "first" ? { first: day } : { ...days, last: day }))
             }
           />
-          <Words as="small" muted>
+          <AppText variant="small" muted>
             {t("dates.hint")}
-          </Words>
+          </AppText>
         </Dialog>
       )}
     </>

@@ -3,18 +3,18 @@ import { eventTitle, type VehicleEvent } from "@vanwarden/contract";
 import { useCopy } from "@/composition/use-copy";
 import {
   ActionButton,
+  AppText,
   Column,
-  FactLine,
+  DetailRow,
+  IconBadge,
+  PageScroll,
   Panel,
-  Roundel,
   Row,
-  Scroller,
   SIZE,
-  useInks,
-  Words,
+  useColors,
 } from "@/design-system";
 import type { KnownVehicle } from "@/domain/fleet";
-import { dotted } from "@/i18n/phrases";
+import { joinParts } from "@/i18n/phrases";
 import { positionOf } from "../fleet/vehicle-view";
 import { DirectionsButton } from "../map/directions-button";
 import { MapPanel } from "../map/map-panel";
@@ -26,35 +26,35 @@ export function EventDetail({ event, vehicle }: { event: VehicleEvent; vehicle: 
   const copy = useCopy();
   const { t, formats, language } = copy;
   const navigation = useNavigation();
-  const { pins, tones } = useInks();
+  const { pins, tones } = useColors();
   const look = eventLook(event);
   const title = eventTitle(event.code, language);
   const zone = nameOfZoneId(copy, event.snapshot.zones, event.zoneId);
   const position = positionOf(event);
 
   return (
-    <Scroller>
+    <PageScroll>
       <Panel>
         <Row>
-          <Roundel {...look} size={SIZE.button} />
-          <Column gap="hair" grow>
-            <Words role="heading" as="title">
+          <IconBadge {...look} size={SIZE.button} />
+          <Column gap="xs" grow>
+            <AppText role="heading" variant="title">
               {title}
-            </Words>
-            <Words as="mono" muted>
-              {dotted(formats.day(event.occurredAt), formats.exactTime(event.occurredAt))}
-            </Words>
+            </AppText>
+            <AppText variant="mono" muted>
+              {joinParts(formats.day(event.occurredAt), formats.exactTime(event.occurredAt))}
+            </AppText>
           </Column>
         </Row>
         {/* A tapped push lands here, not on the Dashboard. */}
         {event.category === "gas" && vehicle.state?.gasAlarm && (
-          <Words as="strong" color={tones.alarm.ink}>
+          <AppText variant="strong" color={tones.alarm.accent}>
             {t("status.gasAdvice")}
-          </Words>
+          </AppText>
         )}
-        {zone ? <FactLine label={t("events.zone")} value={zone} /> : null}
-        <FactLine label={t("events.source")} value={t(`events.sources.${eventSource(event)}`)} />
-        {event.place && <FactLine label={t("events.place")} value={event.place[language]} />}
+        {zone ? <DetailRow label={t("events.zone")} value={zone} /> : null}
+        <DetailRow label={t("events.source")} value={t(`events.sources.${eventSource(event)}`)} />
+        {event.place && <DetailRow label={t("events.place")} value={event.place[language]} />}
       </Panel>
       <ActionButton
         icon="shield-home"
@@ -85,6 +85,6 @@ export function EventDetail({ event, vehicle }: { event: VehicleEvent; vehicle: 
       />
       {position && <DirectionsButton to={position} tone="plain" />}
       <EventSnapshot snapshot={event.snapshot} fittings={vehicle} />
-    </Scroller>
+    </PageScroll>
   );
 }

@@ -2,8 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { eventTitle, type VehicleEvent } from "@vanwarden/contract";
 import { memo } from "react";
 import { useCopy } from "@/composition/use-copy";
-import { Column, GAP, Panel, Roundel, Row, Words } from "@/design-system";
-import { dotted } from "@/i18n/phrases";
+import { AppText, Column, IconBadge, Panel, Row, SPACING } from "@/design-system";
+import { joinParts } from "@/i18n/phrases";
 import { nameOfZoneId } from "../zones/zone-view";
 import { eventLook } from "./event-view";
 
@@ -11,7 +11,7 @@ export const EventRow = memo(function EventRow({ event }: { event: VehicleEvent 
   const copy = useCopy();
   const { t, formats, language } = copy;
   const navigation = useNavigation();
-  const detail = dotted(
+  const detail = joinParts(
     event.commandId && t("events.byApp"),
     nameOfZoneId(copy, event.snapshot.zones, event.zoneId),
     event.place?.[language] ?? (event.lat === null && t("map.unavailable")),
@@ -19,25 +19,25 @@ export const EventRow = memo(function EventRow({ event }: { event: VehicleEvent 
 
   return (
     <Panel
-      style={{ padding: GAP.near + GAP.hair }}
+      style={{ padding: SPACING.md + SPACING.xs }}
       onPress={() =>
         navigation.navigate("EventDetail", { vehicleId: event.vehicleId, eventId: event.id })
       }
     >
       <Row>
-        <Roundel {...eventLook(event)} />
-        <Column gap="hair" grow>
-          <Row gap="tight" style={{ alignItems: "baseline" }}>
-            <Words as="strong" grow>
+        <IconBadge {...eventLook(event)} />
+        <Column gap="xs" grow>
+          <Row gap="sm" style={{ alignItems: "baseline" }}>
+            <AppText variant="strong" grow>
               {eventTitle(event.code, language)}
-            </Words>
-            <Words as="mono" muted>
+            </AppText>
+            <AppText variant="mono" muted>
               {formats.time(event.occurredAt)}
-            </Words>
+            </AppText>
           </Row>
-          <Words as="small" muted numberOfLines={2}>
+          <AppText variant="small" muted numberOfLines={2}>
             {detail}
-          </Words>
+          </AppText>
         </Column>
       </Row>
     </Panel>

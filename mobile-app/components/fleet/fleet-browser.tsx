@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useCallback, useDeferredValue, useMemo, useState } from "react";
 import { useCopy } from "@/composition/use-copy";
-import { ActionButton, BlankState, ChoiceBar, TextBox } from "@/design-system";
+import { ActionButton, EmptyState, SegmentedButtons, TextField } from "@/design-system";
 import { FleetList } from "./fleet-list";
 import { FleetMap } from "./fleet-map";
 import { arrangeFleet, FLEET_FILTERS, type FleetEntry, type FleetFilter } from "./fleet-view";
@@ -27,7 +27,7 @@ export function FleetBrowser({ entries, asMap }: { entries: FleetEntry[]; asMap:
   return (
     <>
       {(entries.length > 1 || typed !== "") && (
-        <TextBox
+        <TextField
           icon="magnify"
           label={t("fleet.search")}
           value={typed}
@@ -47,7 +47,7 @@ export function FleetBrowser({ entries, asMap }: { entries: FleetEntry[]; asMap:
           }
         />
       )}
-      <ChoiceBar
+      <SegmentedButtons
         label={t("fleet.filter")}
         value={filter}
         onChange={setFilter}
@@ -59,7 +59,7 @@ export function FleetBrowser({ entries, asMap }: { entries: FleetEntry[]; asMap:
       {arranged[filter].length > 0 ? (
         <Vehicles key={`${filter}/${search}`} ids={arranged[filter]} onOpen={open} />
       ) : (
-        <BlankState
+        <EmptyState
           icon="magnify"
           title={t("fleet.noMatch")}
           action={{ label: t("common.clearFilters"), tone: "plain", onPress: clear }}

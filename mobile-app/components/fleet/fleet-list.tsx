@@ -14,14 +14,14 @@ export function FleetList({ ids, onOpen }: { ids: string[]; onOpen(id: string): 
   const pull = useRefresh();
   const [frozen, setFrozen] = useState<string[] | null>(null);
   const isTouched = useRef(false);
-  const thaw = useRef<ReturnType<typeof setTimeout>>(undefined);
-  useEffect(() => () => clearTimeout(thaw.current), []);
+  const unfreezeTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => () => clearTimeout(unfreezeTimer.current), []);
 
   function freeze(touched: boolean) {
     isTouched.current = touched;
-    clearTimeout(thaw.current);
+    clearTimeout(unfreezeTimer.current);
     setFrozen(frozen ?? ids);
-    if (!touched) thaw.current = setTimeout(() => setFrozen(null), SETTLES_AFTER_MS);
+    if (!touched) unfreezeTimer.current = setTimeout(() => setFrozen(null), SETTLES_AFTER_MS);
   }
   const press = () => freeze(true);
   const release = () => isTouched.current && freeze(false);

@@ -2,17 +2,17 @@ import { useConnection } from "@/composition/connection";
 import { useNow } from "@/composition/use-clock";
 import { useCopy } from "@/composition/use-copy";
 import { useFleetSnapshot } from "@/composition/use-fleet";
-import { Column, GAP, ICON, Pictogram, Row, useInks, Words } from "@/design-system";
-import { dotted } from "@/i18n/phrases";
+import { AppText, Column, ICON_SIZE, Icon, Row, SPACING, useColors } from "@/design-system";
+import { joinParts } from "@/i18n/phrases";
 import { MapPanel } from "../map/map-panel";
-import { doubtAbout, positionOf } from "./vehicle-view";
+import { positionOf, stalenessOf } from "./vehicle-view";
 
 // Hundreds of pins are redrawn at this pace, not on every update.
 const REDRAW_EVERY_MS = 2000;
 
 export function FleetMap({ ids, onOpen }: { ids: string[]; onOpen(id: string): void }) {
   const { t } = useCopy();
-  const inks = useInks().pins;
+  const pinColors = useColors().pins;
   const now = useNow(REDRAW_EVERY_MS);
   const phoneIsLive = useConnection() === "live";
   const vehicles = useFleetSnapshot();
@@ -29,30 +29,30 @@ export function FleetMap({ ids, onOpen }: { ids: string[]; onOpen(id: string): v
     const position = state && positionOf(state);
     if (!position) return [];
     const mode = state.armMode === "disarmed" ? "disarmed" : "armed";
-    const kind = state.alarm ? "alarm" : doubtAbout(state, now, phoneIsLive) ? "stale" : mode;
+    const kind = state.alarm ? "alarm" : stalenessOf(state, now, phoneIsLive) ? "stale" : mode;
     return {
       id,
       ...position,
-      label: dotted(name, kinds[kind]),
-      color: inks[kind],
+      label: joinParts(name, kinds[kind]),
+      color: pinColors[kind],
       urgent: state.alarm,
     };
   });
 
   return (
-    <Column grow style={{ paddingBottom: GAP.near }}>
+    <Column grow style={{ paddingBottom: SPACING.md }}>
       <MapPanel pins={pins} onPinPress={onOpen} />
-      <Row wrap style={{ rowGap: GAP.hair }}>
+      <Row wrap style={{ rowGap: SPACING.xs }}>
         {(["alarm", "armed", "disarmed", "stale"] as const).map((kind) => (
-          <Row key={kind} gap="hair">
-            <Pictogram name="map-marker" size={ICON.small} color={inks[kind]} />
-            <Words as="small">{kinds[kind]}</Words>
+          <Row key={kind} gap="xs">
+            <Icon name="map-marker" size={ICON_SIZE.small} color={pinColors[kind]} />
+            <AppText variant="small">{kinds[kind]}</AppText>
           </Row>
         ))}
         {pins.length < ids.length && (
-          <Words as="small" muted>
+          <AppText variant="small" muted>
             {t("fleet.unplaced", { n: ids.length - pins.length })}
-          </Words>
+          </AppText>
         )}
       </Row>
     </Column>

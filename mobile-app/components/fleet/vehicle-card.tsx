@@ -1,24 +1,24 @@
 import { memo } from "react";
-import { useClocked } from "@/composition/use-clock";
+import { useClockValue } from "@/composition/use-clock";
 import { useCopy } from "@/composition/use-copy";
 import { useVehicle } from "@/composition/use-fleet";
 import {
+  AppText,
   Column,
-  GAP,
-  Level,
+  createThemedStyles,
+  LevelBar,
   Panel,
   Pill,
   Row,
   SIZE,
-  themedSheets,
-  useInks,
-  useSheet,
-  Words,
+  SPACING,
+  useColors,
+  useThemedStyles,
 } from "@/design-system";
-import { inline } from "@/i18n/formats";
-import { describeAge, dotted } from "@/i18n/phrases";
-import { useDoubt } from "./use-doubt";
-import { batteryLook, DOUBT_ICON, isDriving, MODE_LOOKS } from "./vehicle-view";
+import { withUnit } from "@/i18n/formats";
+import { describeAge, joinParts } from "@/i18n/phrases";
+import { useStaleness } from "./use-staleness";
+import { batteryLook, isDriving, MODE_LOOKS, STALE_ICON } from "./vehicle-view";
 
 type Props = { id: string; onOpen(id: string): void };
 
@@ -26,14 +26,14 @@ type Props = { id: string; onOpen(id: string): void };
 export const VehicleCard = memo(function VehicleCard({ id, onOpen }: Props) {
   const copy = useCopy();
   const { t, formats } = copy;
-  const sheet = useSheet(SHEETS);
-  const { tones } = useInks();
+  const styles = useThemedStyles(STYLES);
+  const { tones } = useColors();
   const vehicle = useVehicle(id);
   const state = vehicle?.state ?? null;
-  const doubt = useDoubt(state);
-  const contact = useClocked((now) =>
-    dotted(
-      state && !doubt && isDriving(state, now) && t("fleet.driving"),
+  const staleness = useStaleness(state);
+  const contact = useClockValue((now) =>
+    joinParts(
+      state && !staleness && isDriving(state, now) && t("fleet.driving"),
       describeAge(copy, state?.reportedAt, now),
     ),
   );
@@ -43,29 +43,29 @@ export const VehicleCard = memo(function VehicleCard({ id, onOpen }: Props) {
   const battery = batteryLook(volts);
   return (
     <Panel
-      stale={doubt !== null}
+      stale={staleness !== null}
       onPress={() => onOpen(id)}
-      style={[sheet.card, state?.alarm && sheet.alarmed]}
+      style={[styles.card, state?.alarm && styles.alarmed]}
     >
-      <Row wrap style={sheet.top}>
-        <Column gap="hair" style={sheet.names}>
-          <Words as="title">{vehicle.name}</Words>
+      <Row wrap style={styles.top}>
+        <Column gap="xs" style={styles.names}>
+          <AppText variant="title">{vehicle.name}</AppText>
           {vehicle.plate ? (
-            <Words as="mono" muted>
+            <AppText variant="mono" muted>
               {vehicle.plate}
-            </Words>
+            </AppText>
           ) : null}
         </Column>
-        <Row wrap gap="tight" style={sheet.names}>
+        <Row wrap gap="sm" style={styles.names}>
           {state?.alarm && <Pill icon="alarm-light" tone="alarm" label={t("status.alarm")} />}
-          {doubt && (
+          {staleness && (
             <Pill
-              icon={DOUBT_ICON}
+              icon={STALE_ICON}
               tone="quiet"
-              label={dotted(t(`status.${doubt}`), state && t(`modes.was.${state.armMode}`))}
+              label={joinParts(t(`status.${staleness}`), state && t(`modes.was.${state.armMode}`))}
             />
           )}
-          {state && !doubt && (
+          {state && !staleness && (
             <Pill
               icon={MODE_LOOKS[state.armMode].icon}
               tone={state.alarm ? "quiet" : MODE_LOOKS[state.armMode].tone}
@@ -74,33 +74,33 @@ export const VehicleCard = memo(function VehicleCard({ id, onOpen }: Props) {
           )}
         </Row>
       </Row>
-      <Row wrap style={sheet.foot}>
-        <Level
+      <Row wrap style={styles.foot}>
+        <LevelBar
           width={SIZE.tile}
           share={battery.share}
-          tone={doubt && !battery.isLow ? "quiet" : battery.tone}
+          tone={staleness && !battery.isLow ? "quiet" : battery.tone}
         />
-        <Words as="strong" color={battery.isLow ? tones.caution.ink : undefined}>
-          {dotted(inline(formats.volts(volts)), battery.isLow && t("fleet.low"))}
-        </Words>
-        <Words as="mono" muted style={sheet.contact}>
+        <AppText variant="strong" color={battery.isLow ? tones.caution.accent : undefined}>
+          {joinParts(withUnit(formats.volts(volts)), battery.isLow && t("fleet.low"))}
+        </AppText>
+        <AppText variant="mono" muted style={styles.contact}>
           {contact}
-        </Words>
+        </AppText>
       </Row>
     </Panel>
   );
 });
 
-const SHEETS = themedSheets((inks) => ({
+const STYLES = createThemedStyles((colors) => ({
   card: {
-    marginBottom: GAP.near,
-    padding: GAP.apart - GAP.hair,
-    borderWidth: GAP.hair,
-    borderColor: inks.panel,
+    marginBottom: SPACING.md,
+    padding: SPACING.lg - SPACING.xs,
+    borderWidth: SPACING.xs,
+    borderColor: colors.panel,
   },
-  alarmed: { borderColor: inks.tones.alarm.ink },
+  alarmed: { borderColor: colors.tones.alarm.accent },
   top: { alignItems: "flex-start", justifyContent: "space-between" },
   names: { flexShrink: 1 },
-  foot: { rowGap: GAP.hair },
+  foot: { rowGap: SPACING.xs },
   contact: { marginLeft: "auto" },
 }));

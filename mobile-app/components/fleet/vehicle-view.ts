@@ -5,27 +5,27 @@ import {
   MINUTE_MS,
   type VehicleState,
 } from "@vanwarden/contract";
-import type { PictogramName, Tone } from "@/design-system";
+import type { IconName, Tone } from "@/design-system";
 
 const BATTERY_SCALE_V = { empty: 11, full: 13.2 };
 
 /** Why a state can't be taken for the present. */
-export type Doubt = "new" | "unconfirmed" | "offline" | "contactLost";
+export type Staleness = "new" | "unconfirmed" | "offline" | "contactLost";
 
-export function doubtAbout(
+export function stalenessOf(
   state: VehicleState | null,
   now: number,
   phoneIsLive: boolean,
-): Doubt | null {
+): Staleness | null {
   if (!state) return "new";
   if (!phoneIsLive) return "unconfirmed";
   if (isOffline(state, now)) return "offline";
   return state.contactLost ? "contactLost" : null;
 }
 
-export const DOUBT_ICON: PictogramName = "cloud-off-outline";
+export const STALE_ICON: IconName = "cloud-off-outline";
 
-export const MODE_LOOKS: Record<ArmMode, { icon: PictogramName; tone: Tone }> = {
+export const MODE_LOOKS: Record<ArmMode, { icon: IconName; tone: Tone }> = {
   disarmed: { icon: "lock-open-variant", tone: "quiet" },
   armed: { icon: "shield-lock", tone: "safe" },
   active_security: { icon: "radar", tone: "safe" },

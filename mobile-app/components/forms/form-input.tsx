@@ -1,15 +1,15 @@
 import { useState } from "react";
 import { useCopy } from "@/composition/use-copy";
-import { ActionButton, TextBox, type TextBoxProps } from "@/design-system";
+import { ActionButton, TextField, type TextFieldProps } from "@/design-system";
 import type { FieldSpec } from "./fields";
 
-type Props = Omit<TextBoxProps, "label"> & { spec: FieldSpec; isWrong: boolean };
+type Props = Omit<TextFieldProps, "label"> & { spec: FieldSpec; isWrong: boolean };
 
 export function FormInput({ spec: { label, problem, hint, input }, isWrong, ...box }: Props) {
   const { t } = useCopy();
   const [revealed, setRevealed] = useState(false);
   return (
-    <TextBox
+    <TextField
       label={t(label)}
       hint={hint && t(hint)}
       problem={isWrong ? t(problem) : undefined}

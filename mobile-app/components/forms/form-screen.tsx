@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { FormScroller, Words } from "@/design-system";
+import { AppText, FormScroll } from "@/design-system";
 import { Screen } from "../shell/screen";
 
 export function FormScreen({
@@ -13,10 +13,10 @@ export function FormScreen({
 }) {
   return (
     <Screen title={title}>
-      <FormScroller>
-        {intro ? <Words muted>{intro}</Words> : null}
+      <FormScroll>
+        {intro ? <AppText muted>{intro}</AppText> : null}
         {children}
-      </FormScroller>
+      </FormScroll>
     </Screen>
   );
 }

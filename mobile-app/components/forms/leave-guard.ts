@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { createContext, type RefObject, useContext, useEffect, useRef } from "react";
 import { useCopy } from "@/composition/use-copy";
-import { useAsk } from "@/design-system";
+import { useConfirm } from "@/design-system";
 
 export type MayLeave = (() => Promise<boolean>) | null;
 
@@ -11,7 +11,7 @@ export const TabGuardContext = createContext<RefObject<MayLeave>>({ current: nul
 /** Asks before unsaved changes are left. Returns the way out for when they have been dealt with. */
 export function useLeaveGuard(hasChanges: boolean, discard?: () => void): () => void {
   const { t } = useCopy();
-  const ask = useAsk();
+  const confirm = useConfirm();
   const navigation = useNavigation();
   const tabGuard = useContext(TabGuardContext);
   const released = useRef(false);
@@ -19,10 +19,10 @@ export function useLeaveGuard(hasChanges: boolean, discard?: () => void): () => 
   async function mayLeave() {
     const agreed =
       released.current ||
-      (await ask({
+      (await confirm({
         title: t("unsaved.title"),
         body: t("unsaved.body"),
-        confirm: t("unsaved.confirm"),
+        confirmLabel: t("unsaved.confirm"),
       }));
     if (agreed) discard?.();
     return agreed;

@@ -54,16 +54,16 @@ export function TextForm<Values, Result>({
       Keyboard.dismiss();
       try {
         const result = await onSubmit(schema.parse(value));
-        letLeave();
+        allowLeave();
         onDone?.(result);
       } catch (error) {
-        const ownWords = refusals?.[failureCodeOf(error)];
-        setFailure(ownWords ? copy.t(ownWords) : describeFailure(copy, error));
+        const ownKey = refusals?.[failureCodeOf(error)];
+        setFailure(ownKey ? copy.t(ownKey) : describeFailure(copy, error));
       }
     },
   });
   const isSubmitting = useStore(form.store, (state) => state.isSubmitting);
-  const letLeave: () => void = useLeaveGuard(
+  const allowLeave: () => void = useLeaveGuard(
     useStore(form.store, (state) => !state.isDefaultValue),
   );
   const send = () => isSubmitting || form.handleSubmit();

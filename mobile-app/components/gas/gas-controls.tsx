@@ -1,35 +1,35 @@
 import { useCopy } from "@/composition/use-copy";
-import { ActionButton, FigureTile, Panel, Row, Scroller, Words } from "@/design-system";
+import { ActionButton, AppText, PageScroll, Panel, Row, ValueTile } from "@/design-system";
 import type { KnownVehicle } from "@/domain/fleet";
-import { CommandStrip } from "../commands/command-strip";
-import { useCommander } from "../commands/use-commander";
-import { useSighting } from "../dashboard/use-sighting";
+import { CommandNotice } from "../commands/command-notice";
+import { useCommandSender } from "../commands/use-command-sender";
+import { useVehicleStatus } from "../dashboard/use-vehicle-status";
 import { StatusBand } from "../shell/status-band";
-import { describeValve, gasStatus } from "./gas-view";
+import { describeValve, gasHeadline } from "./gas-view";
 
 export function GasControls({ vehicle }: { vehicle: KnownVehicle }) {
   const copy = useCopy();
   const { t, formats } = copy;
-  const { buttonFor, blocked } = useCommander(vehicle);
-  const sighting = useSighting(vehicle);
-  const stale = sighting.doubt !== null;
+  const { buttonFor, blocked } = useCommandSender(vehicle);
+  const status = useVehicleStatus(vehicle);
+  const stale = status.staleness !== null;
   const { gasPpm = null, gasValveOpen, gasAlarm } = vehicle.state ?? {};
   const question = {
     title: t("gas.question"),
     body: t("gas.questionDetail"),
-    confirm: t("commands.names.gas_open"),
+    confirmLabel: t("commands.names.gas_open"),
   };
 
   return (
     <>
-      <Scroller>
+      <PageScroll>
         <Panel flush>
-          <StatusBand {...gasStatus(copy, sighting)} />
+          <StatusBand {...gasHeadline(copy, status)} />
         </Panel>
         <Row stretch>
-          <FigureTile label={t("gas.reading")} stale={stale} {...formats.ppm(gasPpm)} />
+          <ValueTile label={t("gas.reading")} stale={stale} {...formats.ppm(gasPpm)} />
           {typeof gasValveOpen === "boolean" && (
-            <FigureTile
+            <ValueTile
               label={t("gas.valve")}
               stale={stale}
               value={describeValve(copy, gasValveOpen)}
@@ -45,17 +45,17 @@ export function GasControls({ vehicle }: { vehicle: KnownVehicle }) {
           />
         )}
         {gasValveOpen === false && gasAlarm && (
-          <Words as="small" muted centered>
+          <AppText variant="small" muted centered>
             {t("failures.gas_alarm")}
-          </Words>
+          </AppText>
         )}
         {gasValveOpen === null && (
-          <Words as="small" muted centered>
+          <AppText variant="small" muted centered>
             {t("gas.noValve")}
-          </Words>
+          </AppText>
         )}
-      </Scroller>
-      <CommandStrip vehicle={vehicle} />
+      </PageScroll>
+      <CommandNotice vehicle={vehicle} />
     </>
   );
 }

@@ -1,13 +1,18 @@
 import type { Copy } from "@/i18n/copy";
-import { alarmStatus, describeSeen, doubtfulStatus, type Sighting } from "../dashboard/status-view";
-import type { Status } from "../shell/status-band";
+import {
+  alarmHeadline,
+  describeSeen,
+  staleHeadline,
+  type VehicleStatus,
+} from "../dashboard/status-view";
+import type { Headline } from "../shell/status-band";
 
-export function gasStatus(copy: Copy, sighting: Sighting): Status {
-  const { state, doubt } = sighting;
-  if (state?.gasAlarm) return alarmStatus(copy, state, sighting);
-  if (!state || doubt) return doubtfulStatus(copy, sighting, copy.t("gas.wasClear"));
+export function gasHeadline(copy: Copy, status: VehicleStatus): Headline {
+  const { state, staleness } = status;
+  if (state?.gasAlarm) return alarmHeadline(copy, state, status);
+  if (!state || staleness) return staleHeadline(copy, status, copy.t("gas.wasClear"));
 
-  const detail = describeSeen(copy, sighting);
+  const detail = describeSeen(copy, status);
   // A sensor that gives no reading is no all-clear.
   if (state.gasPpm === null)
     return {

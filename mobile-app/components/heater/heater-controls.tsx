@@ -2,18 +2,26 @@ import { DEFAULT_SETTINGS, type Failure, HEATER_MINUTES } from "@vanwarden/contr
 import { useState } from "react";
 import { useCopy } from "@/composition/use-copy";
 import { useSettings } from "@/composition/use-settings";
-import { ActionButton, LevelTile, LinkLine, Notice, Panel, Scroller, Words } from "@/design-system";
+import {
+  ActionButton,
+  AppText,
+  LevelTile,
+  LinkRow,
+  Notice,
+  PageScroll,
+  Panel,
+} from "@/design-system";
 import type { KnownVehicle } from "@/domain/fleet";
-import { inline } from "@/i18n/formats";
-import { dotted } from "@/i18n/phrases";
-import { CommandStrip } from "../commands/command-strip";
+import { withUnit } from "@/i18n/formats";
+import { joinParts } from "@/i18n/phrases";
+import { CommandNotice } from "../commands/command-notice";
 import { describeVoltages } from "../commands/command-view";
-import { useCommander } from "../commands/use-commander";
-import { useSighting } from "../dashboard/use-sighting";
+import { useCommandSender } from "../commands/use-command-sender";
+import { useVehicleStatus } from "../dashboard/use-vehicle-status";
 import { NumberField } from "../forms/number-field";
 import { StatusBand } from "../shell/status-band";
 import { HeaterFault } from "./heater-fault";
-import { heaterStatus } from "./heater-view";
+import { heaterHeadline } from "./heater-view";
 
 export function HeaterControls({
   vehicle,
@@ -25,10 +33,10 @@ export function HeaterControls({
   const copy = useCopy();
   const { t, formats } = copy;
   const settings = useSettings(vehicle.id).data;
-  const sighting = useSighting(vehicle, 1000);
+  const status = useVehicleStatus(vehicle, 1000);
   const [chosenMinutes, setMinutes] = useState<number>();
   const [lowBattery, setLowBattery] = useState<Failure | null>(null);
-  const { buttonFor } = useCommander(vehicle, setLowBattery);
+  const { buttonFor } = useCommandSender(vehicle, setLowBattery);
 
   const minutes = chosenMinutes ?? (settings ?? DEFAULT_SETTINGS).heaterDefaultMin;
   const interiorC = vehicle.state?.interiorTempC ?? null;
@@ -37,19 +45,19 @@ export function HeaterControls({
 
   return (
     <>
-      <Scroller>
+      <PageScroll>
         <Panel flush>
-          <StatusBand {...heaterStatus(copy, sighting, t(`heater.types.${vehicle.heaterType}`))} />
+          <StatusBand {...heaterHeadline(copy, status, t(`heater.types.${vehicle.heaterType}`))} />
         </Panel>
         <LevelTile
           icon="thermometer"
-          label={dotted(
+          label={joinParts(
             t("sensors.interiorTempC"),
-            `${t("heater.target")}\u00a0${inline(formats.celsius(targetC))}`,
+            `${t("heater.target")}\u00a0${withUnit(formats.celsius(targetC))}`,
           )}
           share={interiorC && targetC ? interiorC / targetC : 0}
           tone="caution"
-          stale={sighting.doubt !== null}
+          stale={status.staleness !== null}
           {...formats.celsius(interiorC)}
         />
         <HeaterFault vehicleId={vehicle.id} />
@@ -83,15 +91,15 @@ export function HeaterControls({
               )}
             </>
           )}
-          <Words as="small" muted>
+          <AppText variant="small" muted>
             {t("heater.garage")}
-          </Words>
+          </AppText>
         </Panel>
-        <Panel lines>
-          <LinkLine icon="tune-variant" label={t("heater.settings")} onPress={onSettings} />
+        <Panel rows>
+          <LinkRow icon="tune-variant" label={t("heater.settings")} onPress={onSettings} />
         </Panel>
-      </Scroller>
-      <CommandStrip vehicle={vehicle} />
+      </PageScroll>
+      <CommandNotice vehicle={vehicle} />
     </>
   );
 }

@@ -2,7 +2,7 @@ import { eventTitle } from "@vanwarden/contract";
 import { useCopy } from "@/composition/use-copy";
 import { useEvents } from "@/composition/use-history";
 import { Notice } from "@/design-system";
-import { dotted } from "@/i18n/phrases";
+import { joinParts } from "@/i18n/phrases";
 import { latestFault } from "./heater-view";
 
 export function HeaterFault({ vehicleId }: { vehicleId: string }) {
@@ -18,7 +18,7 @@ export function HeaterFault({ vehicleId }: { vehicleId: string }) {
       tone={isOver ? "plain" : "caution"}
       icon={isOver ? "history" : "fire-alert"}
       title={eventTitle(event.code, language)}
-      detail={dotted(
+      detail={joinParts(
         formats.dayAndTime(event.occurredAt),
         t(isOver ? "heater.startedSince" : advice),
       )}

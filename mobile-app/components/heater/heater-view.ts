@@ -1,7 +1,7 @@
 import type { VehicleEvent, VehicleState } from "@vanwarden/contract";
 import type { Copy, CopyKey } from "@/i18n/copy";
-import { doubtfulStatus, type Sighting } from "../dashboard/status-view";
-import type { Status } from "../shell/status-band";
+import { staleHeadline, type VehicleStatus } from "../dashboard/status-view";
+import type { Headline } from "../shell/status-band";
 
 const ADVICE: Record<number, CopyKey> = {
   520: "heater.advice.fuel",
@@ -42,11 +42,11 @@ function countdown(ms: number): string {
   return new Date(ms).toISOString().slice(12, 19).replace(/^0:/, "");
 }
 
-export function heaterStatus(copy: Copy, sighting: Sighting, heaterName: string): Status {
+export function heaterHeadline(copy: Copy, status: VehicleStatus, heaterName: string): Headline {
   const { t, formats } = copy;
-  const { state, doubt, now } = sighting;
-  if (!state || doubt)
-    return doubtfulStatus(copy, sighting, t(state?.heaterOn ? "heater.wasOn" : "heater.wasOff"));
+  const { state, staleness, now } = status;
+  if (!state || staleness)
+    return staleHeadline(copy, status, t(state?.heaterOn ? "heater.wasOn" : "heater.wasOff"));
   if (!state.heaterOn)
     return { tone: "plain", icon: "fire-off", title: t("common.off"), detail: heaterName };
 

@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useAdapters } from "@/composition/adapters";
 import { useCopy } from "@/composition/use-copy";
-import { BlankState, Panel, useScheme } from "@/design-system";
+import { EmptyState, Panel, useScheme } from "@/design-system";
 import type { MapScene } from "@/domain/ports/map-scene";
 
 /** With a `height` it lies still in a scrolling page. Without, it fills the screen and can be moved. */
@@ -19,14 +19,14 @@ export function MapPanel({
   return (
     <Panel flush stale={!pin} style={height ? { minHeight: height } : { flex: 1 }}>
       {!pin && (
-        <BlankState
+        <EmptyState
           icon="map-marker-off"
           title={t("map.unavailable")}
           detail={t("map.unavailableDetail")}
         />
       )}
       {pin && !MapView && (
-        <BlankState
+        <EmptyState
           icon="map-marker"
           title={others.length > 0 ? t("map.label") : formats.coordinates(pin)}
           detail={t("map.noMaps")}

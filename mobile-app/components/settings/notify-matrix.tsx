@@ -7,7 +7,7 @@ import {
   notifyLevelSchema,
 } from "@vanwarden/contract";
 import { useCopy } from "@/composition/use-copy";
-import { ChoiceBar, Column, Row, SIZE, TitledPanel, Words } from "@/design-system";
+import { AppText, Column, Row, SegmentedButtons, SIZE, TitledPanel } from "@/design-system";
 
 type Props = { levels: NotifyMatrix; onChange(category: EventCategory, level: NotifyLevel): void };
 
@@ -16,13 +16,13 @@ export function NotifyMatrixGroup({ levels, onChange }: Props) {
   return (
     <TitledPanel title={t("settings.notifications")}>
       {EVENT_CATEGORIES.map((category) => (
-        <Row key={category} gap="hair">
-          <Words as="strong" grow>
+        <Row key={category} gap="xs">
+          <AppText variant="strong" grow>
             {t(`events.categories.${category}`)}
-          </Words>
+          </AppText>
           <Column style={{ flex: 2, maxWidth: SIZE.narrow }}>
-            <ChoiceBar
-              sunken
+            <SegmentedButtons
+              onPanel
               label={t(`events.categories.${category}`)}
               value={levels[category]}
               onChange={(level) => onChange(category, level)}
@@ -35,9 +35,9 @@ export function NotifyMatrixGroup({ levels, onChange }: Props) {
           </Column>
         </Row>
       ))}
-      <Words as="small" muted>
+      <AppText variant="small" muted>
         {t("settings.notificationsHint")}
-      </Words>
+      </AppText>
     </TitledPanel>
   );
 }

@@ -3,7 +3,7 @@ import { useEffect } from "react";
 import { useConnection } from "@/composition/connection";
 import { useCopy } from "@/composition/use-copy";
 import { useSaveSettings } from "@/composition/use-settings";
-import { ActionButton, Column, GAP, Notice, useFlash } from "@/design-system";
+import { ActionButton, Column, Notice, SPACING, useSnackbar } from "@/design-system";
 import { describeFailure } from "@/i18n/phrases";
 
 type Props = {
@@ -21,7 +21,7 @@ export function SaveBar({
 }: Props) {
   const copy = useCopy();
   const { t } = copy;
-  const flash = useFlash();
+  const showSnackbar = useSnackbar();
   const { mutate, reset, error, isPending, isSuccess } = useSaveSettings(vehicleId);
   const save = {
     busy: isPending,
@@ -31,13 +31,13 @@ export function SaveBar({
 
   useEffect(() => {
     if (!isSuccess || hasChanges || status !== "synced") return;
-    flash({ text: t("common.saved") });
+    showSnackbar({ text: t("common.saved") });
     reset();
-  }, [isSuccess, hasChanges, status, flash, reset, t]);
+  }, [isSuccess, hasChanges, status, showSnackbar, reset, t]);
 
   if (!hasChanges && status === "synced") return null;
   return (
-    <Column gap="tight" style={{ paddingBottom: GAP.near }}>
+    <Column gap="sm" style={{ paddingBottom: SPACING.md }}>
       {status === "pending" && (
         <Notice
           tone="quiet"

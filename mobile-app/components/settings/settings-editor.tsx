@@ -2,9 +2,9 @@ import { SETTING_RANGES, type Settings, type UnitSettings } from "@vanwarden/con
 import { useEffect, useRef, useState } from "react";
 import type { ScrollView } from "react-native";
 import { useCopy } from "@/composition/use-copy";
-import { type Quantity, Scroller, TitledPanel, Words } from "@/design-system";
+import { AppText, PageScroll, type Quantity, TitledPanel } from "@/design-system";
 import type { KnownVehicle } from "@/domain/fleet";
-import { useDoubt } from "../fleet/use-doubt";
+import { useStaleness } from "../fleet/use-staleness";
 import { useLeaveGuard } from "../forms/leave-guard";
 import { NumberField } from "../forms/number-field";
 import { NotifyMatrixGroup } from "./notify-matrix";
@@ -18,13 +18,13 @@ type Props = { vehicle: KnownVehicle; settings: Settings; jumpTo?: { section?: "
 export function SettingsEditor({ vehicle, settings, jumpTo }: Props) {
   const { t, formats } = useCopy();
   const { values, change, hasChanges, discard } = useSettingsDraft(settings);
-  const letLeave = useLeaveGuard(hasChanges, discard);
-  const doubt = useDoubt(vehicle.state);
-  const scroller = useRef<ScrollView>(null);
+  const allowLeave = useLeaveGuard(hasChanges, discard);
+  const staleness = useStaleness(vehicle.state);
+  const scrollView = useRef<ScrollView>(null);
   const [heaterY, setHeaterY] = useState(0);
 
   useEffect(() => {
-    if (jumpTo?.section) scroller.current?.scrollTo({ y: heaterY });
+    if (jumpTo?.section) scrollView.current?.scrollTo({ y: heaterY });
   }, [jumpTo, heaterY]);
 
   const field = (name: keyof UnitSettings, show: (value: number) => Quantity) => (
@@ -40,13 +40,13 @@ export function SettingsEditor({ vehicle, settings, jumpTo }: Props) {
 
   return (
     <>
-      <Scroller ref={scroller}>
+      <PageScroll ref={scrollView}>
         <TitledPanel title={t("settings.sensors")}>
           {field("shockSens", outOfTen)}
           {field("tiltSens", outOfTen)}
-          <Words as="small" muted>
+          <AppText variant="small" muted>
             {t("settings.sensorsHint")}
-          </Words>
+          </AppText>
         </TitledPanel>
         {vehicle.heaterType !== "none" && (
           <TitledPanel
@@ -59,13 +59,13 @@ export function SettingsEditor({ vehicle, settings, jumpTo }: Props) {
           </TitledPanel>
         )}
         <NotifyMatrixGroup levels={values} onChange={change} />
-        <VehicleGroup vehicle={vehicle} onRemoved={letLeave} />
-      </Scroller>
+        <VehicleGroup vehicle={vehicle} onRemoved={allowLeave} />
+      </PageScroll>
       <SaveBar
         settings={settings}
         draft={fromDraft(values)}
         hasChanges={hasChanges}
-        unitIsOffline={doubt !== null && doubt !== "unconfirmed"}
+        unitIsOffline={staleness !== null && staleness !== "unconfirmed"}
       />
     </>
   );

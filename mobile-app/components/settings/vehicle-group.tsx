@@ -1,9 +1,9 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { useCopy } from "@/composition/use-copy";
 import { useRemoveVehicle } from "@/composition/use-fleet";
-import { FactLine, LinkLine, TitledPanel, useAsk } from "@/design-system";
+import { DetailRow, LinkRow, TitledPanel, useConfirm } from "@/design-system";
 import type { KnownVehicle } from "@/domain/fleet";
-import { useAttempt } from "../shell/use-attempt";
+import { useAction } from "../shell/use-action";
 
 export function VehicleGroup({
   vehicle: { id, name, unitSerial },
@@ -13,11 +13,11 @@ export function VehicleGroup({
   onRemoved(): void;
 }) {
   const { t } = useCopy();
-  const ask = useAsk();
+  const confirm = useConfirm();
   const navigation = useNavigation();
   const removeVehicle = useRemoveVehicle();
 
-  const removal = useAttempt(async () => {
+  const removal = useAction(async () => {
     await removeVehicle(id);
     onRemoved();
     navigation.dispatch(StackActions.popTo("Home"));
@@ -27,20 +27,20 @@ export function VehicleGroup({
     const question = {
       title: t("settings.removeQuestion", { name }),
       body: t("settings.removeDetail"),
-      confirm: t("settings.removeConfirm"),
+      confirmLabel: t("settings.removeConfirm"),
     };
-    if (await ask(question)) await removal.onPress();
+    if (await confirm(question)) await removal.onPress();
   }
 
   return (
     <TitledPanel title={t("settings.vehicle")}>
-      <FactLine label={t("fields.serial")} value={unitSerial} />
-      <LinkLine
+      <DetailRow label={t("fields.serial")} value={unitSerial} />
+      <LinkRow
         icon="pencil"
         label={t("settings.rename")}
         onPress={() => navigation.navigate("RenameVehicle", { vehicleId: id })}
       />
-      <LinkLine
+      <LinkRow
         icon="trash-can-outline"
         label={t("settings.remove")}
         busy={removal.busy}

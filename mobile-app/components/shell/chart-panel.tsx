@@ -1,6 +1,6 @@
 import type { ComponentProps } from "react";
 import { useCopy } from "@/composition/use-copy";
-import { Column, LineChart, Panel, Words } from "@/design-system";
+import { AppText, Column, LineChart, Panel } from "@/design-system";
 
 /** `readout` puts the chosen point into words. */
 export function ChartPanel({
@@ -10,13 +10,13 @@ export function ChartPanel({
   const { t } = useCopy();
   return (
     <Panel>
-      <Column gap="hair">
-        <Words as="label" muted>
+      <Column gap="xs">
+        <AppText variant="label" muted>
           {chart.label}
-        </Words>
-        <Words aria-live="polite" as="strong" muted={!readout}>
+        </AppText>
+        <AppText aria-live="polite" variant="strong" muted={!readout}>
           {readout ?? t("trips.dragHint")}
-        </Words>
+        </AppText>
       </Column>
       <LineChart {...chart} />
     </Panel>

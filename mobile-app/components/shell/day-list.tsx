@@ -6,7 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { useNow } from "@/composition/use-clock";
 import { useCopy } from "@/composition/use-copy";
 import { useRefresh } from "@/composition/use-refresh";
-import { ActionButton, GAP, GroupHeading, SIZE, Spinner } from "@/design-system";
+import { ActionButton, GroupHeading, SIZE, SPACING, Spinner } from "@/design-system";
 import { startOfDay } from "@/domain/days";
 import { describeDay } from "@/i18n/phrases";
 import { NotLoaded } from "./not-loaded";
@@ -64,7 +64,7 @@ export function DayList<Item extends { id: string }>({
       keyExtractor={(row) => (typeof row === "number" ? String(row) : row.id)}
       getItemType={(row) => typeof row}
       renderItem={({ item: row }) => (
-        <View style={sheet.row}>
+        <View style={styles.row}>
           {typeof row === "number" ? (
             <GroupHeading title={describeDay(copy, row, now)} />
           ) : (
@@ -81,7 +81,7 @@ export function DayList<Item extends { id: string }>({
       onEndReached={loadMore}
       onEndReachedThreshold={1}
       ListFooterComponent={
-        <View style={sheet.footer}>
+        <View style={styles.footer}>
           {isFetchNextPageError && (
             <ActionButton tone="plain" label={copy.t("common.retry")} onPress={loadMore} />
           )}
@@ -93,7 +93,7 @@ export function DayList<Item extends { id: string }>({
   );
 }
 
-const sheet = StyleSheet.create({
-  row: { paddingBottom: GAP.tight },
-  footer: { alignItems: "center", padding: GAP.near },
+const styles = StyleSheet.create({
+  row: { paddingBottom: SPACING.sm },
+  footer: { alignItems: "center", padding: SPACING.md },
 });

@@ -1,7 +1,7 @@
 import { useConnection } from "@/composition/connection";
 import { useCopy } from "@/composition/use-copy";
 import { useRefresh } from "@/composition/use-refresh";
-import { BlankState } from "@/design-system";
+import { EmptyState } from "@/design-system";
 import { describeFailure } from "@/i18n/phrases";
 
 /** Stands where data would, while it loads or when there is none to fall back on. */
@@ -12,10 +12,10 @@ export function NotLoaded({ error }: { error?: unknown }) {
   const { refreshing, onRefresh } = useRefresh();
 
   if (!error && (connection === "live" || connection === "connecting")) {
-    return <BlankState icon="busy" title={t("common.loading")} />;
+    return <EmptyState icon="busy" title={t("common.loading")} />;
   }
   return (
-    <BlankState
+    <EmptyState
       icon="cloud-off-outline"
       title={t("common.notLoaded")}
       detail={error ? describeFailure(copy, error) : t("failures.unreachable")}

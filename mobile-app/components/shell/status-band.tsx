@@ -1,21 +1,21 @@
 import { StyleSheet } from "react-native";
 import {
+  AppText,
   Column,
-  GAP,
-  ICON,
-  Pictogram,
-  type PictogramName,
+  ICON_SIZE,
+  Icon,
+  type IconName,
   Row,
+  SPACING,
   Stripes,
   Tappable,
   type Tone,
-  useInks,
-  Words,
+  useColors,
 } from "@/design-system";
 
-export type Status = {
+export type Headline = {
   tone: Tone;
-  icon: PictogramName;
+  icon: IconName;
   title: string;
   detail: string;
   advice?: string;
@@ -31,31 +31,31 @@ export function StatusBand({
   advice,
   stale,
   onPress,
-}: Status & { onPress?(): void }) {
-  const { fill, on } = useInks().tones[stale ? "plain" : tone];
+}: Headline & { onPress?(): void }) {
+  const { fill, on } = useColors().tones[stale ? "plain" : tone];
   const band = (
-    <Column aria-live="polite" style={[sheet.band, { backgroundColor: fill }]}>
+    <Column aria-live="polite" style={[styles.band, { backgroundColor: fill }]}>
       {stale && <Stripes />}
       <Row>
-        <Pictogram name={icon} size={ICON.large} color={on} />
-        <Column gap="hair" grow>
-          <Words as="display" color={on}>
+        <Icon name={icon} size={ICON_SIZE.large} color={on} />
+        <Column gap="xs" grow>
+          <AppText variant="display" color={on}>
             {title}
-          </Words>
-          <Words as="mono" color={on}>
+          </AppText>
+          <AppText variant="mono" color={on}>
             {detail}
-          </Words>
+          </AppText>
         </Column>
-        {onPress && <Pictogram name="chevron-right" color={on} />}
+        {onPress && <Icon name="chevron-right" color={on} />}
       </Row>
       {advice ? (
-        <Words as="strong" color={on}>
+        <AppText variant="strong" color={on}>
           {advice}
-        </Words>
+        </AppText>
       ) : null}
     </Column>
   );
   return onPress ? <Tappable onPress={onPress}>{band}</Tappable> : band;
 }
 
-const sheet = StyleSheet.create({ band: { padding: GAP.apart } });
+const styles = StyleSheet.create({ band: { padding: SPACING.lg } });

@@ -3,11 +3,11 @@ import type { ReactNode } from "react";
 import { useConnection } from "@/composition/connection";
 import { useCopy } from "@/composition/use-copy";
 import { useVehicle } from "@/composition/use-fleet";
-import { BlankState } from "@/design-system";
+import { EmptyState } from "@/design-system";
 import type { KnownVehicle } from "@/domain/fleet";
+import { ConnectionNotice, type DataSource } from "./connection-notice";
 import { NotLoaded } from "./not-loaded";
 import { Screen } from "./screen";
-import { type DataSource, StaleNotice } from "./stale-notice";
 
 type Props = {
   vehicleId: string;
@@ -32,11 +32,11 @@ export function VehicleScreen({ vehicleId, title, subtitle, source, trailing, ch
       subtitle={subtitle ?? (title ? vehicle?.name : vehicle?.plate)}
       trailing={vehicle && trailing?.(vehicle)}
     >
-      <StaleNotice source={source} />
+      <ConnectionNotice source={source} />
       {vehicle && children(vehicle)}
       {!vehicle && !isGone && <NotLoaded />}
       {isGone && (
-        <BlankState
+        <EmptyState
           icon="rv-truck"
           title={t("fleet.gone")}
           action={{

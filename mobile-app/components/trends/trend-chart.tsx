@@ -1,9 +1,9 @@
 import { DAY_MS, HOUR_MS, type TrendHour, type TrendMeasure } from "@vanwarden/contract";
 import { useMemo, useState } from "react";
 import { useCopy } from "@/composition/use-copy";
-import { BlankState, FigureTile, Row, Scroller, SIZE } from "@/design-system";
-import { inline } from "@/i18n/formats";
-import { dotted } from "@/i18n/phrases";
+import { EmptyState, PageScroll, Row, SIZE, ValueTile } from "@/design-system";
+import { withUnit } from "@/i18n/formats";
+import { joinParts } from "@/i18n/phrases";
 import { ChartPanel } from "../shell/chart-panel";
 
 type Props = { measure: TrendMeasure; hours: TrendHour[]; fromMs: number; toMs: number };
@@ -21,16 +21,16 @@ export function TrendChart({ measure, hours, fromMs, toMs }: Props) {
   const [first] = points;
   if (!first)
     return (
-      <BlankState icon="chart-line" title={t("trends.empty")} detail={t("trends.emptyDetail")} />
+      <EmptyState icon="chart-line" title={t("trends.empty")} detail={t("trends.emptyDetail")} />
     );
 
   const measured = measure === "batteryV" ? formats.volts : formats.celsius;
   const chosen = index === null ? undefined : points[index];
   return (
-    <Scroller>
+    <PageScroll>
       <ChartPanel
         label={t("trends.chart", { unit: measured(0).unit })}
-        readout={chosen && dotted(formats.dayAndTime(chosen.x), inline(measured(chosen.y)))}
+        readout={chosen && joinParts(formats.dayAndTime(chosen.x), withUnit(measured(chosen.y)))}
         height={SIZE.chart}
         tone={measure === "batteryV" ? "safe" : "caution"}
         points={points}
@@ -43,19 +43,19 @@ export function TrendChart({ measure, hours, fromMs, toMs }: Props) {
         onChoose={setIndex}
       />
       <Row stretch>
-        <FigureTile
+        <ValueTile
           label={t("trends.min")}
           {...measured(Math.min(...points.map(({ low }) => low)))}
         />
-        <FigureTile
+        <ValueTile
           label={t("trends.mean")}
           {...measured(points.reduce((sum, { y }) => sum + y, 0) / points.length)}
         />
-        <FigureTile
+        <ValueTile
           label={t("trends.max")}
           {...measured(Math.max(...points.map(({ high }) => high)))}
         />
       </Row>
-    </Scroller>
+    </PageScroll>
   );
 }

@@ -1,6 +1,6 @@
 import { useConnection } from "@/composition/connection";
 import { ActionButton } from "@/design-system";
-import { useAttempt } from "../shell/use-attempt";
+import { useAction } from "../shell/use-action";
 
 export function ExportButton({ label, onExport }: { label: string; onExport(): Promise<void> }) {
   const isLive = useConnection() === "live";
@@ -11,7 +11,7 @@ export function ExportButton({ label, onExport }: { label: string; onExport(): P
       icon="export-variant"
       label={label}
       disabled={!isLive}
-      {...useAttempt(onExport)}
+      {...useAction(onExport)}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { Keyboard } from "react-native";
 import { useCopy } from "@/composition/use-copy";
-import { ActionButton, Column, Dialog, Row, TextBox } from "@/design-system";
+import { ActionButton, Column, Dialog, Row, TextField } from "@/design-system";
 import { momentsAt, parseDay, parseTimeOfDay } from "@/domain/typed-moment";
 import { Calendar } from "../dates/calendar";
 
@@ -34,7 +34,7 @@ export function MomentForm({ onLookUp }: { onLookUp(moments: number[]): void }) 
     <>
       <Row stretch>
         <Column style={{ flex: 3 }}>
-          <TextBox
+          <TextField
             label={t("lookup.date")}
             value={dayText}
             onChangeText={setDayText}
@@ -52,7 +52,7 @@ export function MomentForm({ onLookUp }: { onLookUp(moments: number[]): void }) 
           />
         </Column>
         <Column style={{ flex: 2 }}>
-          <TextBox
+          <TextField
             label={t("lookup.time")}
             placeholder="14:05"
             value={timeText}

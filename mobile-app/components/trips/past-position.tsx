@@ -2,9 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import { toInstant } from "@vanwarden/contract";
 import { useCopy } from "@/composition/use-copy";
 import { usePastPosition } from "@/composition/use-history";
-import { ActionButton, FactLine, Panel, SIZE, useInks, Words } from "@/design-system";
-import { inline } from "@/i18n/formats";
-import { describeMoment, dotted } from "@/i18n/phrases";
+import { ActionButton, AppText, DetailRow, Panel, SIZE, useColors } from "@/design-system";
+import { withUnit } from "@/i18n/formats";
+import { describeMoment, joinParts } from "@/i18n/phrases";
 import { positionOf } from "../fleet/vehicle-view";
 import { MapPanel } from "../map/map-panel";
 import { NotLoaded } from "../shell/not-loaded";
@@ -13,7 +13,7 @@ export function PastPosition({ vehicleId, at }: { vehicleId: string; at: number 
   const copy = useCopy();
   const { t, formats, language } = copy;
   const navigation = useNavigation();
-  const { pins } = useInks();
+  const { pins } = useColors();
   const { data, error } = usePastPosition(vehicleId, at);
   if (!data) return <NotLoaded error={error} />;
 
@@ -23,16 +23,16 @@ export function PastPosition({ vehicleId, at }: { vehicleId: string; at: number 
   return (
     <>
       <Panel>
-        <Words as="mono" muted>
-          {dotted(formats.day(at), formats.zonedTime(at))}
-        </Words>
-        <Words role="status" as="figure">
-          {t(`lookup.${status}`, { place, speed: inline(formats.kmh(data.kmh)) })}
-        </Words>
-        {status === "unknown" && <Words muted>{t("lookup.unknownDetail")}</Words>}
-        {status === "driving" && <FactLine label={t("events.place")} value={place} />}
+        <AppText variant="mono" muted>
+          {joinParts(formats.day(at), formats.zonedTime(at))}
+        </AppText>
+        <AppText role="status" variant="figure">
+          {t(`lookup.${status}`, { place, speed: withUnit(formats.kmh(data.kmh)) })}
+        </AppText>
+        {status === "unknown" && <AppText muted>{t("lookup.unknownDetail")}</AppText>}
+        {status === "driving" && <DetailRow label={t("events.place")} value={place} />}
         {fixAt !== null && (
-          <FactLine
+          <DetailRow
             label={t("lookup.nearestFix")}
             value={
               status === "driving" ? formats.exactTime(fixAt) : describeMoment(copy, fixAt, at)

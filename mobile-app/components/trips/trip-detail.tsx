@@ -2,25 +2,25 @@ import { MINUTE_MS, type Trip } from "@vanwarden/contract";
 import { useMemo, useState } from "react";
 import { useCopy } from "@/composition/use-copy";
 import {
-  FactLine,
-  FigureTile,
+  DetailRow,
   Notice,
   nearestIndex,
+  PageScroll,
   Panel,
   Row,
-  Scroller,
   SIZE,
-  useInks,
+  useColors,
+  ValueTile,
 } from "@/design-system";
-import { inline } from "@/i18n/formats";
-import { dotted } from "@/i18n/phrases";
+import { withUnit } from "@/i18n/formats";
+import { joinParts } from "@/i18n/phrases";
 import { MapPanel } from "../map/map-panel";
 import { ChartPanel } from "../shell/chart-panel";
 import { tripDurationMs } from "./trip-view";
 
 export function TripDetail({ trip, at }: { trip: Trip; at?: string }) {
   const { t, formats, language } = useCopy();
-  const inks = useInks().pins;
+  const pinColors = useColors().pins;
   const { points } = trip;
   const speeds = useMemo(
     () => points.map(({ t, kmh }) => ({ x: Date.parse(t), y: kmh, low: 0, high: kmh })),
@@ -30,7 +30,8 @@ export function TripDetail({ trip, at }: { trip: Trip; at?: string }) {
   const [chosenAt, setChosenAt] = useState(at ? Date.parse(at) : undefined);
   const index = chosenAt ? nearestIndex(speeds, chosenAt) : null;
   const chosen = index === null ? undefined : points[index];
-  const readout = chosen && dotted(formats.exactTime(chosen.t), inline(formats.kmh(chosen.kmh)));
+  const readout =
+    chosen && joinParts(formats.exactTime(chosen.t), withUnit(formats.kmh(chosen.kmh)));
 
   // The moving marker is always there, because a native map must keep the same children.
   const pins = [
@@ -38,18 +39,18 @@ export function TripDetail({ trip, at }: { trip: Trip; at?: string }) {
       id: "chosen",
       spot: chosen ?? points[0],
       label: readout ?? t("trips.start"),
-      color: chosen ? inks.stale : inks.armed,
+      color: chosen ? pinColors.stale : pinColors.armed,
     },
-    { id: "start", spot: points[0], label: t("trips.start"), color: inks.armed },
-    { id: "end", spot: points.at(-1), label: t("trips.end"), color: inks.vehicle },
+    { id: "start", spot: points[0], label: t("trips.start"), color: pinColors.armed },
+    { id: "end", spot: points.at(-1), label: t("trips.end"), color: pinColors.vehicle },
   ].flatMap(({ spot, ...pin }) => (spot ? { ...pin, lat: spot.lat, lon: spot.lon } : []));
 
   return (
-    <Scroller>
+    <PageScroll>
       {trip.inProgress && (
         <Notice tone="safe" icon="navigation-variant" title={t("trips.inProgress")} />
       )}
-      <MapPanel height={SIZE.map} pins={pins} track={{ points, color: inks.armed }} />
+      <MapPanel height={SIZE.map} pins={pins} track={{ points, color: pinColors.armed }} />
       <ChartPanel
         label={t("trips.speed")}
         readout={readout}
@@ -65,23 +66,23 @@ export function TripDetail({ trip, at }: { trip: Trip; at?: string }) {
         onChoose={(next) => setChosenAt(speeds[next]?.x)}
       />
       <Row stretch>
-        <FigureTile label={t("trips.distance")} {...formats.km(trip.distanceKm)} />
-        <FigureTile label={t("trips.duration")} {...formats.duration(tripDurationMs(trip))} />
+        <ValueTile label={t("trips.distance")} {...formats.km(trip.distanceKm)} />
+        <ValueTile label={t("trips.duration")} {...formats.duration(tripDurationMs(trip))} />
       </Row>
       <Row stretch>
-        <FigureTile label={t("trips.average")} {...formats.kmh(trip.avgKmh)} />
-        <FigureTile label={t("trips.top")} {...formats.kmh(trip.maxKmh)} />
+        <ValueTile label={t("trips.average")} {...formats.kmh(trip.avgKmh)} />
+        <ValueTile label={t("trips.top")} {...formats.kmh(trip.maxKmh)} />
       </Row>
       <Panel>
-        <FactLine
+        <DetailRow
           label={t("trips.start")}
           value={trip.startPlace?.[language] ?? t("trips.unknownPlace")}
         />
-        <FactLine
+        <DetailRow
           label={t("trips.end")}
           value={trip.endPlace?.[language] ?? t("trips.unknownPlace")}
         />
       </Panel>
-    </Scroller>
+    </PageScroll>
   );
 }

@@ -1,9 +1,9 @@
 import { MINUTE_MS, type TripPage } from "@vanwarden/contract";
 import { useCopy } from "@/composition/use-copy";
-import { ActionButton, Column, Row, TextBox, Words } from "@/design-system";
+import { ActionButton, AppText, Column, Row, TextField } from "@/design-system";
 import { parseAmount } from "@/domain/typed-amount";
-import { inline } from "@/i18n/formats";
-import { dotted } from "@/i18n/phrases";
+import { withUnit } from "@/i18n/formats";
+import { joinParts } from "@/i18n/phrases";
 import { DayRangeFilter } from "../dates/day-range-filter";
 import type { TripFilterState } from "./use-trip-filter";
 
@@ -16,7 +16,7 @@ export function TripFilters({ entries, enter, totals, onLookUp }: Props) {
   const { t, formats } = useCopy();
   return (
     <>
-      <Row wrap gap="tight">
+      <Row wrap gap="sm">
         <DayRangeFilter value={entries.days} onChange={(days) => enter({ days })} />
         <ActionButton
           shape="chip"
@@ -29,7 +29,7 @@ export function TripFilters({ entries, enter, totals, onLookUp }: Props) {
       <Row stretch>
         {(["minKm", "overKmh"] as const).map((name) => (
           <Column key={name} grow>
-            <TextBox
+            <TextField
               label={t(`trips.${name}`)}
               placeholder={t("trips.any")}
               inputMode="decimal"
@@ -42,13 +42,13 @@ export function TripFilters({ entries, enter, totals, onLookUp }: Props) {
         ))}
       </Row>
       {totals && totals.trips > 0 && (
-        <Words as="strong" centered>
-          {dotted(
+        <AppText variant="strong" centered>
+          {joinParts(
             t(totals.trips === 1 ? "trips.one" : "trips.many", { n: formats.number(totals.trips) }),
-            inline(formats.km(totals.distanceKm)),
-            inline(formats.duration(totals.durationMin * MINUTE_MS)),
+            withUnit(formats.km(totals.distanceKm)),
+            withUnit(formats.duration(totals.durationMin * MINUTE_MS)),
           )}
-        </Words>
+        </AppText>
       )}
     </>
   );

@@ -2,8 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import type { TripSummary } from "@vanwarden/contract";
 import { memo } from "react";
 import { useCopy } from "@/composition/use-copy";
-import { Column, Panel, Pill, Row, Words } from "@/design-system";
-import { LabelledFigures } from "./labelled-figures";
+import { AppText, Column, Panel, Pill, Row } from "@/design-system";
+import { StatRow } from "./stat-row";
 import { tripDurationMs, tripTimes, tripTitle } from "./trip-view";
 
 export const TripRow = memo(function TripRow({ trip }: { trip: TripSummary }) {
@@ -16,19 +16,19 @@ export const TripRow = memo(function TripRow({ trip }: { trip: TripSummary }) {
         navigation.navigate("TripDetail", { vehicleId: trip.vehicleId, tripId: trip.id })
       }
     >
-      <Column gap="hair">
-        <Words as="title">{tripTitle(copy, trip)}</Words>
+      <Column gap="xs">
+        <AppText variant="title">{tripTitle(copy, trip)}</AppText>
         <Row wrap>
-          <Words as="mono" muted>
+          <AppText variant="mono" muted>
             {tripTimes(copy, trip)}
-          </Words>
+          </AppText>
           {trip.inProgress && (
             <Pill icon="navigation-variant" tone="safe" label={t("trips.inProgress")} />
           )}
         </Row>
       </Column>
-      <LabelledFigures
-        figures={[
+      <StatRow
+        stats={[
           [t("trips.distance"), formats.km(trip.distanceKm)],
           [t("trips.duration"), formats.duration(tripDurationMs(trip))],
           [t("trips.top"), formats.kmh(trip.maxKmh)],

@@ -1,27 +1,27 @@
 import { useCopy } from "@/composition/use-copy";
-import { Panel, Scroller, TitledPanel, Toggle, Words } from "@/design-system";
+import { AppText, PageScroll, Panel, TitledPanel, Toggle } from "@/design-system";
 import type { KnownVehicle } from "@/domain/fleet";
-import { CommandStrip } from "../commands/command-strip";
-import { useCommander } from "../commands/use-commander";
-import { SilenceNotice } from "../fleet/silence-notice";
-import { useDoubt } from "../fleet/use-doubt";
-import { ZoneLine } from "./zone-line";
+import { CommandNotice } from "../commands/command-notice";
+import { useCommandSender } from "../commands/use-command-sender";
+import { UnitOfflineNotice } from "../fleet/unit-offline-notice";
+import { useStaleness } from "../fleet/use-staleness";
+import { ZoneRow } from "./zone-row";
 import { zoneName } from "./zone-view";
 
 export function ZoneGroups({ vehicle }: { vehicle: KnownVehicle }) {
   const copy = useCopy();
   const { t } = copy;
-  const { send, underWay, blocked } = useCommander(vehicle);
-  const stale = useDoubt(vehicle.state) !== null;
+  const { send, underWay, blocked } = useCommandSender(vehicle);
+  const stale = useStaleness(vehicle.state) !== null;
   const openings = vehicle.state?.zones.filter(({ kind }) => kind !== "additional") ?? [];
 
   return (
     <>
-      <Scroller>
-        <SilenceNotice state={vehicle.state} />
+      <PageScroll>
+        <UnitOfflineNotice state={vehicle.state} />
         <Panel stale={stale}>
           {vehicle.additionalZones.map((zone) => (
-            <ZoneLine key={zone.id} zone={zone} stale={stale}>
+            <ZoneRow key={zone.id} zone={zone} stale={stale}>
               <Toggle
                 label={t("zones.guard", { zone: zoneName(copy, zone) })}
                 isOn={zone.guarded}
@@ -29,21 +29,21 @@ export function ZoneGroups({ vehicle }: { vehicle: KnownVehicle }) {
                 disabled={blocked}
                 onPress={() => send(zone.guarded ? "zone_off" : "zone_on", { zoneId: zone.id })}
               />
-            </ZoneLine>
+            </ZoneRow>
           ))}
-          <Words as="small" muted>
+          <AppText variant="small" muted>
             {t(vehicle.additionalZones.length > 0 ? "zones.guardHint" : "zones.none")}
-          </Words>
+          </AppText>
         </Panel>
         {openings.length > 0 && (
           <TitledPanel title={t("zones.openings")}>
             {openings.map((zone) => (
-              <ZoneLine key={zone.id} zone={zone} stale={stale} />
+              <ZoneRow key={zone.id} zone={zone} stale={stale} />
             ))}
           </TitledPanel>
         )}
-      </Scroller>
-      <CommandStrip vehicle={vehicle} />
+      </PageScroll>
+      <CommandNotice vehicle={vehicle} />
     </>
   );
 }

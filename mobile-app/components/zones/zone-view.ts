@@ -1,10 +1,10 @@
 import type { Zone, ZoneKind, ZoneState } from "@vanwarden/contract";
-import type { PictogramName, Tone } from "@/design-system";
+import type { IconName, Tone } from "@/design-system";
 import type { Copy } from "@/i18n/copy";
 import { en } from "@/i18n/en";
-import { dotted } from "@/i18n/phrases";
+import { joinParts } from "@/i18n/phrases";
 
-const ICONS: Record<ZoneKind, PictogramName> = {
+const ICONS: Record<ZoneKind, IconName> = {
   door_fl: "car-door",
   door_fr: "car-door",
   door_rl: "car-door",
@@ -25,7 +25,7 @@ const TONES: Record<ZoneState, Tone> = {
 };
 
 /** Shown beside the colour, which must never be the only signal. */
-const MARKS: Partial<Record<ZoneState, PictogramName>> = {
+const MARKS: Partial<Record<ZoneState, IconName>> = {
   open: "lock-open-variant",
   triggered: "exclamation-thick",
   unknown: "help",
@@ -42,7 +42,7 @@ export function zoneName({ t }: Copy, { kind, label }: Zone): string {
 }
 
 export function zoneCondition({ t }: Copy, { state, guarded }: Zone): string {
-  return dotted(t(`zones.states.${state}`), !guarded && t("zones.unguarded"));
+  return joinParts(t(`zones.states.${state}`), !guarded && t("zones.unguarded"));
 }
 
 export function nameOfZoneId(copy: Copy, zones: Zone[], id: string | null): string | undefined {

@@ -12,12 +12,12 @@ test.each(Object.keys(SCHEMES))(
   "all text has a contrast of 4.5 in %s, on stripes too",
   (scheme) => {
     const { tones, page, panel, stripe } = SCHEMES[scheme];
-    for (const { fill, on, ink } of Object.values(tones)) {
+    for (const { fill, on, accent } of Object.values(tones)) {
       for (const pair of [
         [on, fill],
-        [ink, page],
-        [ink, panel],
-        [ink, stripe],
+        [accent, page],
+        [accent, panel],
+        [accent, stripe],
       ]) {
         const [dark, light] = pair.map(luminance).sort();
         expect(light / dark, pair.join(" on ")).toBeGreaterThanOrEqual(4.5);

@@ -1,15 +1,15 @@
 import { StyleSheet } from "react-native";
-import { useInks } from "../theme";
-import { CORNER, GAP, SIZE, type Tone } from "../tokens";
-import { Pictogram, type PictogramName } from "./pictogram";
+import { useColors } from "../theme";
+import { RADIUS, SIZE, SPACING, type Tone } from "../tokens";
+import { AppText } from "./app-text";
+import { Icon, type IconName } from "./icon";
 import { Spinner } from "./spinner";
 import { Tappable } from "./tappable";
-import { Words } from "./words";
 
 export type ActionProps = {
   label: string;
   onPress(): void;
-  icon?: PictogramName;
+  icon?: IconName;
   tone?: Tone;
   /** A `square` shows only its icon, and a `tile` shares a row with others. */
   shape?: "bar" | "chip" | "square" | "tile";
@@ -26,45 +26,45 @@ export function ActionButton({
   busy,
   disabled,
 }: ActionProps) {
-  const { fill, on } = useInks().tones[tone];
+  const { fill, on } = useColors().tones[tone];
   return (
     <Tappable
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
-      style={[sheet.base, sheet[shape], { backgroundColor: fill }]}
+      style={[styles.base, styles[shape], { backgroundColor: fill }]}
     >
-      {busy ? <Spinner color={on} /> : icon && <Pictogram name={icon} color={on} />}
+      {busy ? <Spinner color={on} /> : icon && <Icon name={icon} color={on} />}
       {shape !== "square" && (
-        <Words as={shape === "bar" ? "strong" : "control"} color={on} centered>
+        <AppText variant={shape === "bar" ? "strong" : "control"} color={on} centered>
           {label}
-        </Words>
+        </AppText>
       )}
     </Tappable>
   );
 }
 
-const sheet = StyleSheet.create({
+const styles = StyleSheet.create({
   base: {
     alignItems: "center",
     justifyContent: "center",
-    gap: GAP.tight,
-    borderRadius: CORNER.control,
+    gap: SPACING.sm,
+    borderRadius: RADIUS.control,
   },
   bar: {
     flexDirection: "row",
     minHeight: SIZE.button,
-    paddingHorizontal: GAP.apart,
-    paddingVertical: GAP.tight,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
   },
-  chip: { flexDirection: "row", paddingHorizontal: GAP.near + GAP.hair },
+  chip: { flexDirection: "row", paddingHorizontal: SPACING.md + SPACING.xs },
   square: {},
   tile: {
     flex: 1,
     minHeight: SIZE.tile,
-    borderRadius: CORNER.panel,
-    paddingVertical: GAP.near,
-    paddingHorizontal: GAP.hair,
+    borderRadius: RADIUS.panel,
+    paddingVertical: SPACING.md,
+    paddingHorizontal: SPACING.xs,
   },
 });

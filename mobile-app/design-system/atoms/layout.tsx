@@ -1,12 +1,12 @@
 import { View, type ViewProps } from "react-native";
-import { GAP } from "../tokens";
+import { SPACING } from "../tokens";
 
-type Props = ViewProps & { gap?: keyof typeof GAP; grow?: boolean };
+type Props = ViewProps & { gap?: keyof typeof SPACING; grow?: boolean };
 
 const GROW = { flex: 1, minWidth: 0 };
 
-export function Column({ gap = "near", grow, style, ...view }: Props) {
-  return <View style={[{ gap: GAP[gap] }, grow && GROW, style]} {...view} />;
+export function Column({ gap = "md", grow, style, ...view }: Props) {
+  return <View style={[{ gap: SPACING[gap] }, grow && GROW, style]} {...view} />;
 }
 
 export function Row({

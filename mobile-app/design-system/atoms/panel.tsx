@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { type StyleProp, View, type ViewStyle } from "react-native";
-import { themedSheets, useSheet } from "../theme";
-import { CORNER, GAP } from "../tokens";
+import { createThemedStyles, useThemedStyles } from "../theme";
+import { RADIUS, SPACING } from "../tokens";
 import { Stripes } from "./stripes";
 import { Tappable } from "./tappable";
 
@@ -9,20 +9,20 @@ type Props = {
   children: ReactNode;
   /** Without padding, for content that reaches the edges. */
   flush?: boolean;
-  /** For lines that bring their own height. */
-  lines?: boolean;
+  /** For rows that bring their own height. */
+  rows?: boolean;
   stale?: boolean;
   onPress?(): void;
   style?: StyleProp<ViewStyle>;
 };
 
-export function Panel({ children, flush, lines, stale, onPress, style }: Props) {
-  const sheet = useSheet(SHEETS);
+export function Panel({ children, flush, rows, stale, onPress, style }: Props) {
+  const styles = useThemedStyles(STYLES);
   const frame = [
-    sheet.panel,
-    !flush && sheet.padded,
-    lines && sheet.lines,
-    stale && sheet.stale,
+    styles.panel,
+    !flush && styles.padded,
+    rows && styles.rows,
+    stale && styles.stale,
     style,
   ];
   const content = (
@@ -40,9 +40,14 @@ export function Panel({ children, flush, lines, stale, onPress, style }: Props) 
   );
 }
 
-const SHEETS = themedSheets((inks) => ({
-  panel: { backgroundColor: inks.panel, borderRadius: CORNER.panel, overflow: "hidden" },
-  lines: { paddingVertical: GAP.tight, gap: 0 },
-  stale: { outlineWidth: 1, outlineOffset: -1, outlineStyle: "solid", outlineColor: inks.rule },
-  padded: { padding: GAP.apart, gap: GAP.near },
+const STYLES = createThemedStyles((colors) => ({
+  panel: { backgroundColor: colors.panel, borderRadius: RADIUS.panel, overflow: "hidden" },
+  rows: { paddingVertical: SPACING.sm, gap: 0 },
+  stale: {
+    outlineWidth: 1,
+    outlineOffset: -1,
+    outlineStyle: "solid",
+    outlineColor: colors.divider,
+  },
+  padded: { padding: SPACING.lg, gap: SPACING.md },
 }));

@@ -1,27 +1,27 @@
 import { StyleSheet } from "react-native";
-import { useInks } from "../theme";
-import { CORNER, GAP, ICON, type Tone } from "../tokens";
+import { useColors } from "../theme";
+import { ICON_SIZE, RADIUS, SPACING, type Tone } from "../tokens";
+import { AppText } from "./app-text";
+import { Icon, type IconName } from "./icon";
 import { Row } from "./layout";
-import { Pictogram, type PictogramName } from "./pictogram";
-import { Words } from "./words";
 
-export function Pill({ icon, label, tone }: { icon: PictogramName; label: string; tone: Tone }) {
-  const { fill, on } = useInks().tones[tone];
+export function Pill({ icon, label, tone }: { icon: IconName; label: string; tone: Tone }) {
+  const { fill, on } = useColors().tones[tone];
   return (
-    <Row gap="tight" style={[sheet.pill, { backgroundColor: fill }]}>
-      <Pictogram name={icon} size={ICON.small} color={on} />
-      <Words as="control" color={on}>
+    <Row gap="sm" style={[styles.pill, { backgroundColor: fill }]}>
+      <Icon name={icon} size={ICON_SIZE.small} color={on} />
+      <AppText variant="control" color={on}>
         {label}
-      </Words>
+      </AppText>
     </Row>
   );
 }
 
-const sheet = StyleSheet.create({
+const styles = StyleSheet.create({
   pill: {
-    borderRadius: CORNER.round,
-    paddingHorizontal: GAP.near,
-    paddingVertical: GAP.tight,
+    borderRadius: RADIUS.round,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
     flexShrink: 1,
   },
 });

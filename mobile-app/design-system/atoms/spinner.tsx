@@ -7,10 +7,10 @@ import Animated, {
   withRepeat,
   withTiming,
 } from "react-native-reanimated";
-import { ICON } from "../tokens";
-import { Pictogram } from "./pictogram";
+import { ICON_SIZE } from "../tokens";
+import { Icon } from "./icon";
 
-export function Spinner({ size = ICON.regular, color }: { size?: number; color?: string }) {
+export function Spinner({ size = ICON_SIZE.regular, color }: { size?: number; color?: string }) {
   const degrees = useSharedValue(0);
   useEffect(() => {
     degrees.set(withRepeat(withTiming(360, { duration: 900, easing: Easing.linear }), -1));
@@ -20,7 +20,7 @@ export function Spinner({ size = ICON.regular, color }: { size?: number; color?:
 
   return (
     <Animated.View style={turning}>
-      <Pictogram name="loading" size={size} color={color} />
+      <Icon name="loading" size={size} color={color} />
     </Animated.View>
   );
 }

@@ -1,11 +1,11 @@
 import { useId } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Defs, Path, Pattern, Rect } from "react-native-svg";
-import { useInks } from "../theme";
+import { useColors } from "../theme";
 
 /** Lies behind whatever is stale or unknown. Its parent clips it. */
 export function Stripes() {
-  const { stripe } = useInks();
+  const { stripe } = useColors();
   const id = `stripes${useId().replace(/\W/g, "")}`;
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, { pointerEvents: "none" }]}>

@@ -1,7 +1,7 @@
 import { View } from "react-native";
-import { themedSheets, useInks, useSheet } from "../theme";
-import { CORNER, GAP, ICON, SIZE } from "../tokens";
-import { Pictogram } from "./pictogram";
+import { createThemedStyles, useColors, useThemedStyles } from "../theme";
+import { ICON_SIZE, RADIUS, SIZE, SPACING } from "../tokens";
+import { Icon } from "./icon";
 import { Spinner } from "./spinner";
 import { Tappable } from "./tappable";
 
@@ -9,8 +9,8 @@ type Props = { label: string; isOn: boolean; onPress(): void; busy: boolean; dis
 
 /** Unlike the system's switch, it moves only once `isOn` does, so it never claims too much. */
 export function Toggle({ label, isOn, onPress, busy, disabled }: Props) {
-  const sheet = useSheet(SHEETS);
-  const { text } = useInks();
+  const styles = useThemedStyles(STYLES);
+  const { text } = useColors();
   return (
     <Tappable
       role="switch"
@@ -19,14 +19,14 @@ export function Toggle({ label, isOn, onPress, busy, disabled }: Props) {
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={onPress}
-      style={sheet.target}
+      style={styles.target}
     >
-      <View style={[sheet.track, isOn && sheet.trackOn]}>
-        <View style={sheet.knob}>
+      <View style={[styles.track, isOn && styles.trackOn]}>
+        <View style={styles.knob}>
           {busy ? (
-            <Spinner size={ICON.small} />
+            <Spinner size={ICON_SIZE.small} />
           ) : (
-            <Pictogram name={isOn ? "check" : "close"} size={ICON.small} color={text} />
+            <Icon name={isOn ? "check" : "close"} size={ICON_SIZE.small} color={text} />
           )}
         </View>
       </View>
@@ -34,21 +34,21 @@ export function Toggle({ label, isOn, onPress, busy, disabled }: Props) {
   );
 }
 
-const SHEETS = themedSheets((inks) => ({
+const STYLES = createThemedStyles((colors) => ({
   target: { justifyContent: "center" },
   track: {
     width: SIZE.button,
-    padding: GAP.hair,
-    borderRadius: CORNER.round,
-    backgroundColor: inks.outline,
+    padding: SPACING.xs,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.outline,
   },
-  trackOn: { alignItems: "flex-end", backgroundColor: inks.tones.safe.ink },
+  trackOn: { alignItems: "flex-end", backgroundColor: colors.tones.safe.accent },
   knob: {
     width: SIZE.button / 2,
     aspectRatio: 1,
     alignItems: "center",
     justifyContent: "center",
-    borderRadius: CORNER.round,
-    backgroundColor: inks.panel,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.panel,
   },
 }));

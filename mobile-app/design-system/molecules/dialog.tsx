@@ -2,15 +2,15 @@ import type { ReactNode } from "react";
 import { Modal, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ActionButton, type ActionProps } from "../atoms/action-button";
+import { AppText } from "../atoms/app-text";
 import { Column } from "../atoms/layout";
-import { Words } from "../atoms/words";
-import { themedSheets, useSheet } from "../theme";
-import { CORNER, GAP, SIZE } from "../tokens";
+import { createThemedStyles, useThemedStyles } from "../theme";
+import { RADIUS, SIZE, SPACING } from "../tokens";
 
 type Props = { title: string; children: ReactNode; actions: ActionProps[]; cancel: ActionProps };
 
 export function Dialog({ title, children, actions, cancel }: Props) {
-  const sheet = useSheet(SHEETS);
+  const styles = useThemedStyles(STYLES);
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal
@@ -20,15 +20,17 @@ export function Dialog({ title, children, actions, cancel }: Props) {
       aria-label={title}
       onRequestClose={cancel.onPress}
     >
-      <View style={[sheet.veil, { paddingTop: top + GAP.near, paddingBottom: bottom + GAP.near }]}>
-        <Column gap="apart" style={sheet.card}>
-          <Words role="heading" as="figure">
+      <View
+        style={[styles.scrim, { paddingTop: top + SPACING.md, paddingBottom: bottom + SPACING.md }]}
+      >
+        <Column gap="lg" style={styles.card}>
+          <AppText role="heading" variant="figure">
             {title}
-          </Words>
-          <ScrollView tabIndex={0} contentContainerStyle={sheet.content}>
+          </AppText>
+          <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
-          <Column gap="tight">
+          <Column gap="sm">
             {actions.map((action) => (
               <ActionButton key={action.label} {...action} />
             ))}
@@ -40,21 +42,21 @@ export function Dialog({ title, children, actions, cancel }: Props) {
   );
 }
 
-const SHEETS = themedSheets((inks) => ({
-  veil: {
+const STYLES = createThemedStyles((colors) => ({
+  scrim: {
     flex: 1,
     alignItems: "center",
     justifyContent: "center",
-    paddingHorizontal: GAP.near,
-    backgroundColor: inks.veil,
+    paddingHorizontal: SPACING.md,
+    backgroundColor: colors.scrim,
   },
   card: {
     width: "100%",
     maxWidth: SIZE.dialog,
     maxHeight: "100%",
-    padding: GAP.apart,
-    borderRadius: CORNER.panel,
-    backgroundColor: inks.panel,
+    padding: SPACING.lg,
+    borderRadius: RADIUS.panel,
+    backgroundColor: colors.panel,
   },
-  content: { gap: GAP.near },
+  content: { gap: SPACING.md },
 }));

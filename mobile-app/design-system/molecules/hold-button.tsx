@@ -8,19 +8,19 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from "react-native-reanimated";
-import { Pictogram, type PictogramName } from "../atoms/pictogram";
+import { AppText } from "../atoms/app-text";
+import { Icon, type IconName } from "../atoms/icon";
 import { Spinner } from "../atoms/spinner";
 import { Tappable } from "../atoms/tappable";
-import { Words } from "../atoms/words";
-import { themedSheets, useInks, useSheet } from "../theme";
-import { CORNER, GAP, OPACITY, SIZE } from "../tokens";
+import { createThemedStyles, useColors, useThemedStyles } from "../theme";
+import { OPACITY, RADIUS, SIZE, SPACING } from "../tokens";
 
 // A frightened thumb drifts.
 const DRIFT_PX = 80;
 const PRESS_FOLLOWS_TOUCH_MS = 500;
 
 type Props = {
-  icon: PictogramName;
+  icon: IconName;
   label: string;
   holdingLabel: string;
   holdMs: number;
@@ -43,8 +43,8 @@ export function HoldButton({
   onHeld,
   onActivate,
 }: Props) {
-  const sheet = useSheet(SHEETS);
-  const { ink } = useInks().tones.alarm;
+  const styles = useThemedStyles(STYLES);
+  const { accent } = useColors().tones.alarm;
   const [holding, setHolding] = useState(false);
   const releasedAt = useRef(0);
   const progress = useSharedValue(0);
@@ -89,29 +89,29 @@ export function HoldButton({
           accessibilityActions={[{ name: "activate" }]}
           onAccessibilityAction={disabled ? undefined : onActivate}
           onAccessibilityTap={disabled ? undefined : onActivate}
-          style={sheet.button}
+          style={styles.button}
         >
-          <Animated.View style={[sheet.progress, filling]} />
-          {busy ? <Spinner color={ink} /> : <Pictogram name={icon} color={ink} />}
-          <Words as="strong" color={ink}>
+          <Animated.View style={[styles.progress, filling]} />
+          {busy ? <Spinner color={accent} /> : <Icon name={icon} color={accent} />}
+          <AppText variant="strong" color={accent}>
             {holding ? holdingLabel : label}
-          </Words>
+          </AppText>
         </Tappable>
       </View>
     </GestureDetector>
   );
 }
 
-const SHEETS = themedSheets(({ panel, tones }) => ({
+const STYLES = createThemedStyles(({ panel, tones }) => ({
   button: {
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
-    gap: GAP.near,
-    minHeight: SIZE.button + GAP.hair,
-    borderRadius: CORNER.panel,
+    gap: SPACING.md,
+    minHeight: SIZE.button + SPACING.xs,
+    borderRadius: RADIUS.panel,
     borderWidth: 1,
-    borderColor: tones.alarm.ink,
+    borderColor: tones.alarm.accent,
     backgroundColor: panel,
     overflow: "hidden",
   },
@@ -120,7 +120,7 @@ const SHEETS = themedSheets(({ panel, tones }) => ({
     top: 0,
     bottom: 0,
     left: 0,
-    backgroundColor: tones.alarm.ink,
+    backgroundColor: tones.alarm.accent,
     opacity: OPACITY.wash,
   },
 }));

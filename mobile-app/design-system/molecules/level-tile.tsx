@@ -1,16 +1,16 @@
 import { StyleSheet, View } from "react-native";
-import { Figure, type Quantity } from "../atoms/figure";
+import { AppText } from "../atoms/app-text";
+import { Icon, type IconName } from "../atoms/icon";
 import { Row } from "../atoms/layout";
-import { asPercent } from "../atoms/level";
+import { asPercent } from "../atoms/level-bar";
 import { Panel } from "../atoms/panel";
-import { Pictogram, type PictogramName } from "../atoms/pictogram";
-import { Words } from "../atoms/words";
-import { useInks } from "../theme";
-import { GAP, SIZE, type Tone } from "../tokens";
+import { type Quantity, QuantityText } from "../atoms/quantity-text";
+import { useColors } from "../theme";
+import { SIZE, SPACING, type Tone } from "../tokens";
 
 type Props = Quantity & {
   label: string;
-  icon: PictogramName;
+  icon: IconName;
   share: number;
   tone: Tone;
   stale?: boolean;
@@ -18,31 +18,31 @@ type Props = Quantity & {
 };
 
 export function LevelTile({ label, icon, share, tone, value, unit, ...panel }: Props) {
-  const { fill, ink } = useInks().tones[panel.stale ? "quiet" : tone];
+  const { fill, accent } = useColors().tones[panel.stale ? "quiet" : tone];
   return (
     <Panel flush {...panel}>
-      <Row style={sheet.tile}>
-        <Row grow style={sheet.scale}>
+      <Row style={styles.tile}>
+        <Row grow style={styles.scale}>
           <View
             style={[
-              sheet.level,
-              { width: asPercent(share), backgroundColor: fill, borderColor: ink },
+              styles.level,
+              { width: asPercent(share), backgroundColor: fill, borderColor: accent },
             ]}
           />
-          <Pictogram name={icon} />
-          <Words as="label" grow>
+          <Icon name={icon} />
+          <AppText variant="label" grow>
             {label}
-          </Words>
+          </AppText>
         </Row>
-        <Figure value={value} unit={unit} />
+        <QuantityText value={value} unit={unit} />
       </Row>
     </Panel>
   );
 }
 
-const sheet = StyleSheet.create({
-  tile: { paddingRight: GAP.apart },
-  scale: { minHeight: SIZE.button, alignSelf: "stretch", paddingLeft: GAP.apart },
+const styles = StyleSheet.create({
+  tile: { paddingRight: SPACING.lg },
+  scale: { minHeight: SIZE.button, alignSelf: "stretch", paddingLeft: SPACING.lg },
   // The line runs along the foot, where it can't strike through the text.
-  level: { position: "absolute", top: 0, bottom: 0, left: 0, borderBottomWidth: 2 * GAP.hair },
+  level: { position: "absolute", top: 0, bottom: 0, left: 0, borderBottomWidth: 2 * SPACING.xs },
 });

@@ -2,8 +2,8 @@ import { useMemo, useState } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Svg, { Circle, G, Line, Path, Text } from "react-native-svg";
-import { useInks } from "../theme";
-import { OPACITY, type Tone, TYPE } from "../tokens";
+import { useColors } from "../theme";
+import { OPACITY, type Tone, TYPOGRAPHY } from "../tokens";
 import {
   type ChartPoint,
   chartPaths,
@@ -47,7 +47,7 @@ export function LineChart({
   chosen,
   onChoose,
 }: Props) {
-  const { rule, muted, text, panel, tones } = useInks();
+  const { divider, muted, text, panel, tones } = useColors();
   const [width, setWidth] = useState(0);
   const [left, right, bottom] = [MARGIN.left, width - MARGIN.right, height - MARGIN.bottom];
 
@@ -71,10 +71,10 @@ export function LineChart({
   }
 
   const marked = chosen === null ? undefined : points[chosen];
-  const lettering = {
+  const axisText = {
     fill: muted,
-    fontFamily: TYPE.mono.fontFamily,
-    fontSize: TYPE.label.fontSize,
+    fontFamily: TYPOGRAPHY.mono.fontFamily,
+    fontSize: TYPOGRAPHY.label.fontSize,
   };
   return (
     <GestureDetector gesture={drag} touchAction="pan-y">
@@ -96,8 +96,8 @@ export function LineChart({
           <Svg width={width} height={height}>
             {ticks.map((tick) => (
               <G key={tick}>
-                <Line x1={left} x2={right} y1={y(tick)} y2={y(tick)} stroke={rule} />
-                <Text x={left - 6} y={y(tick) + 4} textAnchor="end" {...lettering}>
+                <Line x1={left} x2={right} y1={y(tick)} y2={y(tick)} stroke={divider} />
+                <Text x={left - 6} y={y(tick) + 4} textAnchor="end" {...axisText}>
                   {describeY(tick)}
                 </Text>
               </G>
@@ -108,16 +108,16 @@ export function LineChart({
                 x={left + (right - left) * share}
                 y={height - 4}
                 textAnchor={anchor}
-                {...lettering}
+                {...axisText}
               >
                 {describeX(fromX + (toX - fromX) * share)}
               </Text>
             ))}
-            <Path d={band} fill={tones[tone].ink} opacity={OPACITY.wash} />
+            <Path d={band} fill={tones[tone].accent} opacity={OPACITY.wash} />
             <Path
               d={line}
               fill="none"
-              stroke={tones[tone].ink}
+              stroke={tones[tone].accent}
               strokeWidth={2}
               strokeLinejoin="round"
               strokeLinecap="round"

@@ -1,34 +1,34 @@
 import { StyleSheet } from "react-native";
 import { ActionButton, type ActionProps } from "../atoms/action-button";
+import { AppText } from "../atoms/app-text";
+import { Icon, type IconName } from "../atoms/icon";
 import { Column, Row } from "../atoms/layout";
-import { Pictogram, type PictogramName } from "../atoms/pictogram";
 import { Spinner } from "../atoms/spinner";
-import { Words } from "../atoms/words";
-import { useInks } from "../theme";
-import { CORNER, GAP, SIZE, type Tone } from "../tokens";
+import { useColors } from "../theme";
+import { RADIUS, SIZE, SPACING, type Tone } from "../tokens";
 
 export type NoticeProps = {
   title: string;
   detail?: string;
   tone: Tone;
-  icon: PictogramName | "busy";
+  icon: IconName | "busy";
   action?: ActionProps;
 };
 
 export function Notice({ title, detail, tone, icon, action }: NoticeProps) {
-  const { fill, on } = useInks().tones[tone];
+  const { fill, on } = useColors().tones[tone];
   return (
-    <Row wrap role="status" aria-live="polite" style={[sheet.notice, { backgroundColor: fill }]}>
-      <Row style={sheet.message}>
-        {icon === "busy" ? <Spinner color={on} /> : <Pictogram name={icon} color={on} />}
-        <Column gap="hair" grow>
-          <Words as="strong" color={on}>
+    <Row wrap role="status" aria-live="polite" style={[styles.notice, { backgroundColor: fill }]}>
+      <Row style={styles.message}>
+        {icon === "busy" ? <Spinner color={on} /> : <Icon name={icon} color={on} />}
+        <Column gap="xs" grow>
+          <AppText variant="strong" color={on}>
             {title}
-          </Words>
+          </AppText>
           {detail ? (
-            <Words as="small" color={on}>
+            <AppText variant="small" color={on}>
               {detail}
-            </Words>
+            </AppText>
           ) : null}
         </Column>
       </Row>
@@ -37,14 +37,14 @@ export function Notice({ title, detail, tone, icon, action }: NoticeProps) {
   );
 }
 
-const sheet = StyleSheet.create({
+const styles = StyleSheet.create({
   notice: {
     minHeight: SIZE.button,
     alignContent: "center",
     justifyContent: "flex-end",
-    borderRadius: CORNER.panel,
-    padding: GAP.near,
-    paddingLeft: GAP.apart,
+    borderRadius: RADIUS.panel,
+    padding: SPACING.md,
+    paddingLeft: SPACING.lg,
   },
   message: { flexGrow: 1, flexShrink: 1, flexBasis: "50%" },
 });

@@ -2,28 +2,28 @@ import type { ReactNode, Ref } from "react";
 import { RefreshControl, ScrollView, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useInks } from "../theme";
-import { GAP, SIZE } from "../tokens";
+import { useColors } from "../theme";
+import { SIZE, SPACING } from "../tokens";
 
-const CONTENT = { flexGrow: 1, gap: GAP.near, paddingBottom: GAP.apart };
+const CONTENT = { flexGrow: 1, gap: SPACING.md, paddingBottom: SPACING.lg };
 
 /** A screen's frame: clear of the system's bars, and a readable column in a wide window. */
 export function Page({ children, aboveTabs }: { children: ReactNode; aboveTabs?: boolean }) {
   const insets = useSafeAreaInsets();
-  const { page } = useInks();
+  const { page } = useColors();
   return (
     <View
       style={{
         flex: 1,
         alignItems: "center",
         backgroundColor: page,
-        paddingTop: insets.top + GAP.near,
+        paddingTop: insets.top + SPACING.md,
         paddingBottom: aboveTabs ? 0 : insets.bottom,
-        paddingLeft: insets.left + GAP.apart,
-        paddingRight: insets.right + GAP.apart,
+        paddingLeft: insets.left + SPACING.lg,
+        paddingRight: insets.right + SPACING.lg,
       }}
     >
-      <View role="main" style={{ flex: 1, width: "100%", maxWidth: SIZE.column, gap: GAP.near }}>
+      <View role="main" style={{ flex: 1, width: "100%", maxWidth: SIZE.column, gap: SPACING.md }}>
         {children}
       </View>
     </View>
@@ -32,10 +32,10 @@ export function Page({ children, aboveTabs }: { children: ReactNode; aboveTabs?:
 
 export type PullToRefresh = { refreshing: boolean; onRefresh(): void };
 
-type ScrollerProps = { children: ReactNode; pull?: PullToRefresh; ref?: Ref<ScrollView> };
+type PageScrollProps = { children: ReactNode; pull?: PullToRefresh; ref?: Ref<ScrollView> };
 
-export function Scroller({ children, pull, ref }: ScrollerProps) {
-  const { muted } = useInks();
+export function PageScroll({ children, pull, ref }: PageScrollProps) {
+  const { muted } = useColors();
   return (
     <ScrollView
       ref={ref}
@@ -49,13 +49,13 @@ export function Scroller({ children, pull, ref }: ScrollerProps) {
   );
 }
 
-export function FormScroller({ children }: { children: ReactNode }) {
+export function FormScroll({ children }: { children: ReactNode }) {
   return (
     <KeyboardAwareScrollView
       bottomOffset={SIZE.tile}
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
-      contentContainerStyle={[CONTENT, { gap: GAP.apart }]}
+      contentContainerStyle={[CONTENT, { gap: SPACING.lg }]}
     >
       {children}
     </KeyboardAwareScrollView>

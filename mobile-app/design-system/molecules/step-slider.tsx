@@ -1,9 +1,9 @@
 import Slider from "@react-native-community/slider";
 import { ActionButton } from "../atoms/action-button";
-import { Figure, type Quantity } from "../atoms/figure";
+import { AppText } from "../atoms/app-text";
 import { Column, Row } from "../atoms/layout";
-import { Words } from "../atoms/words";
-import { useInks } from "../theme";
+import { type Quantity, QuantityText } from "../atoms/quantity-text";
+import { useColors } from "../theme";
 import { SIZE } from "../tokens";
 
 export type StepSliderProps = {
@@ -26,17 +26,17 @@ export function StepSlider({
   shown,
   onChange,
 }: StepSliderProps) {
-  const { text, outline } = useInks();
+  const { text, outline } = useColors();
   const { min, max, step } = range;
   const change = (next: number) => onChange(Number((Math.round(next / step) * step).toFixed(3)));
 
   return (
-    <Column gap="tight" role="group" aria-label={label}>
+    <Column gap="sm" role="group" aria-label={label}>
       <Row accessible aria-live="polite">
-        <Words as="strong" grow>
+        <AppText variant="strong" grow>
           {label}
-        </Words>
-        <Figure {...shown} />
+        </AppText>
+        <QuantityText {...shown} />
       </Row>
       <Row>
         <ActionButton

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { ActionButton } from "../atoms/action-button";
+import { AppText } from "../atoms/app-text";
 import { Column, Row } from "../atoms/layout";
-import { Words } from "../atoms/words";
 import { SIZE } from "../tokens";
 
 export type TitleBarProps = {
@@ -16,13 +16,13 @@ export function TitleBar({ title, subtitle, back, trailing }: TitleBarProps) {
     <Row style={{ minHeight: SIZE.button }}>
       {back && <ActionButton shape="square" tone="plain" icon="arrow-left" {...back} />}
       <Column grow style={{ gap: 0 }}>
-        <Words role="heading" as={back ? "title" : "display"} numberOfLines={2}>
+        <AppText role="heading" variant={back ? "title" : "display"} numberOfLines={2}>
           {title}
-        </Words>
+        </AppText>
         {subtitle ? (
-          <Words as="mono" muted numberOfLines={2}>
+          <AppText variant="mono" muted numberOfLines={2}>
             {subtitle}
-          </Words>
+          </AppText>
         ) : null}
       </Column>
       {trailing}

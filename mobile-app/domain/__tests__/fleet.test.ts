@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { createFixtures } from "../../../test/fake-server/fixtures";
-import { heardCommand, heardState, mergeListing } from "../fleet";
+import { commandReceived, mergeListing, stateReceived } from "../fleet";
 
 const { addVehicle: vehicle, readState: state, sendCommand: command } = createFixtures();
 
@@ -11,17 +11,20 @@ function after(...changes) {
 }
 
 test("a slow answer never undoes a newer state from the socket", () => {
-  const alarmed = after(heardState({ ...state, revision: 2, alarm: true }), heardState(state));
+  const alarmed = after(
+    stateReceived({ ...state, revision: 2, alarm: true }),
+    stateReceived(state),
+  );
   expect(mergeListing(alarmed, [vehicle])[vehicle.id].state.alarm).toBe(true);
 });
 
 test("a later report counts even when a restored server gives it a lower revision", () => {
   const restored = { ...state, revision: 0, reportedAt: new Date(Date.now() + 1000).toISOString() };
-  expect(after(heardState(restored))[vehicle.id].state).toBe(restored);
+  expect(after(stateReceived(restored))[vehicle.id].state).toBe(restored);
 });
 
 test("a command that has ended is not reopened by the answer to sending it, nor by an older listing", () => {
-  const done = after(heardCommand({ ...command, status: "done" }), heardCommand(command));
+  const done = after(commandReceived({ ...command, status: "done" }), commandReceived(command));
   expect(
     mergeListing(done, [{ ...vehicle, openCommand: command }])[vehicle.id].command.status,
   ).toBe("done");
@@ -30,6 +33,6 @@ test("a command that has ended is not reopened by the answer to sending it, nor 
 test("an update leaves every other vehicle as the same object, so that its card does not render", () => {
   const vehicles = mergeListing({}, [vehicle, { ...vehicle, id: "other" }]);
   const { other } = vehicles;
-  heardState({ ...state, revision: 2 })(vehicles);
+  stateReceived({ ...state, revision: 2 })(vehicles);
   expect(vehicles.other).toBe(other);
 });

@@ -8,27 +8,27 @@ import {
 } from "@vanwarden/contract";
 import { useAdapters } from "@/composition/adapters";
 import { useConnection } from "@/composition/connection";
-import { useClocked } from "@/composition/use-clock";
+import { useClockValue } from "@/composition/use-clock";
 import { useCommandPost } from "@/composition/use-commands";
 import { useCopy } from "@/composition/use-copy";
-import { type Question, useAsk, useFlash } from "@/design-system";
+import { type Question, useConfirm, useSnackbar } from "@/design-system";
 import { isUnderWay, phaseOf } from "@/domain/command-phase";
 import type { KnownVehicle } from "@/domain/fleet";
 import { failureCodeOf, RequestError } from "@/domain/request-error";
 import { describeFailure } from "@/i18n/phrases";
 import { questionBefore } from "./command-question";
 
-export type Commander = ReturnType<typeof useCommander>;
+export type CommandSender = ReturnType<typeof useCommandSender>;
 
 /** Sends a vehicle's commands, with the questions before and the refusals after. */
-export function useCommander(vehicle: KnownVehicle, onLowBattery?: (failure: Failure) => void) {
+export function useCommandSender(vehicle: KnownVehicle, onLowBattery?: (failure: Failure) => void) {
   const copy = useCopy();
-  const ask = useAsk();
-  const flash = useFlash();
+  const confirm = useConfirm();
+  const showSnackbar = useSnackbar();
   const { backend, haptics } = useAdapters();
   const { post, sending } = useCommandPost(vehicle.id);
   const { command, state } = vehicle;
-  const phase = useClocked((now) => command && phaseOf(command, now));
+  const phase = useClockValue((now) => command && phaseOf(command, now));
   const underWay = sending ?? (isUnderWay(phase) ? command : null);
   const blocked = useConnection() !== "live" || underWay !== null;
 
@@ -43,7 +43,7 @@ export function useCommander(vehicle: KnownVehicle, onLowBattery?: (failure: Fai
       own,
       isOffline: isOffline(state, backend.now()),
     });
-    if (question && !(await ask(question))) return;
+    if (question && !(await confirm(question))) return;
     haptics("touch");
     try {
       await post({ type, params: openZones.length > 0 ? { force: true } : params });
@@ -55,7 +55,7 @@ export function useCommander(vehicle: KnownVehicle, onLowBattery?: (failure: Fai
       const unanswered = copy.t("commands.unanswered", {
         command: copy.t(`commands.names.${type}`),
       });
-      flash({
+      showSnackbar({
         text: failureCodeOf(error) === "unreachable" ? unanswered : describeFailure(copy, error),
       });
     }

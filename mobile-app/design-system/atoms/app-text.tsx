@@ -1,23 +1,23 @@
 import { Text, type TextProps } from "react-native";
-import { useInks } from "../theme";
-import { TYPE } from "../tokens";
+import { useColors } from "../theme";
+import { TYPOGRAPHY } from "../tokens";
 
 type Props = TextProps & {
-  as?: keyof typeof TYPE;
+  variant?: keyof typeof TYPOGRAPHY;
   color?: string;
   muted?: boolean;
   centered?: boolean;
   grow?: boolean;
 };
 
-export function Words({ as = "body", color, muted, centered, grow, style, ...text }: Props) {
-  const inks = useInks();
+export function AppText({ variant = "body", color, muted, centered, grow, style, ...text }: Props) {
+  const colors = useColors();
   return (
     <Text
       maxFontSizeMultiplier={2}
       style={[
-        TYPE[as],
-        { color: color ?? (muted ? inks.muted : inks.text) },
+        TYPOGRAPHY[variant],
+        { color: color ?? (muted ? colors.muted : colors.text) },
         grow ? { flex: 1 } : { flexShrink: 1 },
         centered && { textAlign: "center" },
         style,

@@ -1,8 +1,8 @@
 import { ScrollView, View } from "react-native";
+import { AppText } from "../atoms/app-text";
 import { Tappable } from "../atoms/tappable";
-import { Words } from "../atoms/words";
-import { themedSheets, useInks, useSheet } from "../theme";
-import { CORNER, GAP } from "../tokens";
+import { createThemedStyles, useColors, useThemedStyles } from "../theme";
+import { RADIUS, SPACING } from "../tokens";
 
 type Props<Value> = {
   label: string;
@@ -10,20 +10,20 @@ type Props<Value> = {
   value: Value;
   onChange(value: NoInfer<Value>): void;
   /** It lies on a panel, not on the page. */
-  sunken?: boolean;
+  onPanel?: boolean;
   scrolls?: boolean;
 };
 
-export function ChoiceBar<Value extends string>({
+export function SegmentedButtons<Value extends string>({
   label,
   options,
   value,
   onChange,
-  sunken,
+  onPanel,
   scrolls,
 }: Props<Value>) {
-  const sheet = useSheet(SHEETS);
-  const { tones } = useInks();
+  const styles = useThemedStyles(STYLES);
+  const { tones } = useColors();
   const choices = options.map((option) => {
     const isChosen = option.value === value;
     return (
@@ -33,22 +33,22 @@ export function ChoiceBar<Value extends string>({
         aria-checked={isChosen}
         disabled={option.disabled}
         onPress={() => onChange(option.value)}
-        style={[sheet.choice, isChosen && sheet.chosen]}
+        style={[styles.choice, isChosen && styles.chosen]}
       >
-        <Words as="control" centered color={isChosen ? tones.strong.on : undefined}>
+        <AppText variant="control" centered color={isChosen ? tones.strong.on : undefined}>
           {option.label}
-        </Words>
+        </AppText>
       </Tappable>
     );
   });
 
   return (
-    <View role="radiogroup" aria-label={label} style={[sheet.bar, sunken && sheet.sunken]}>
+    <View role="radiogroup" aria-label={label} style={[styles.bar, onPanel && styles.onPanel]}>
       {scrolls ? (
         <ScrollView
           horizontal
           showsHorizontalScrollIndicator={false}
-          contentContainerStyle={sheet.scrolled}
+          contentContainerStyle={styles.scrolled}
         >
           {choices}
         </ScrollView>
@@ -59,21 +59,21 @@ export function ChoiceBar<Value extends string>({
   );
 }
 
-const SHEETS = themedSheets((inks) => ({
+const STYLES = createThemedStyles((colors) => ({
   bar: {
     flexDirection: "row",
-    padding: GAP.hair,
-    borderRadius: CORNER.control + GAP.hair,
-    backgroundColor: inks.panel,
+    padding: SPACING.xs,
+    borderRadius: RADIUS.control + SPACING.xs,
+    backgroundColor: colors.panel,
     overflow: "hidden",
   },
-  sunken: { backgroundColor: inks.page },
+  onPanel: { backgroundColor: colors.page },
   scrolled: { flexGrow: 1 },
   choice: {
     flexGrow: 1,
     justifyContent: "center",
-    paddingHorizontal: GAP.near + GAP.hair,
-    borderRadius: CORNER.control,
+    paddingHorizontal: SPACING.md + SPACING.xs,
+    borderRadius: RADIUS.control,
   },
-  chosen: { backgroundColor: inks.tones.strong.fill },
+  chosen: { backgroundColor: colors.tones.strong.fill },
 }));

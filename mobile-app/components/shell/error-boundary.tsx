@@ -1,13 +1,13 @@
 import { Component, type ReactNode } from "react";
 import { useCopy } from "@/composition/use-copy";
-import { BlankState, Page } from "@/design-system";
+import { EmptyState, Page } from "@/design-system";
 import type { CrashReporter } from "@/domain/ports/phone";
 
 function CrashPage({ onRestart }: { onRestart(): void }) {
   const { t } = useCopy();
   return (
     <Page>
-      <BlankState
+      <EmptyState
         icon="wrench"
         title={t("crash.title")}
         detail={t("crash.body")}
@@ -20,7 +20,7 @@ function CrashPage({ onRestart }: { onRestart(): void }) {
 type Props = { report: CrashReporter; children(hasCrashed: boolean): ReactNode };
 type State = { phase: "running" | "crashed" | "restarted" };
 
-export class CrashBoundary extends Component<Props, State> {
+export class ErrorBoundary extends Component<Props, State> {
   state: State = { phase: "running" };
 
   static getDerivedStateFromError(): State {

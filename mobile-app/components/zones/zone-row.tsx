@@ -1,10 +1,10 @@
 import type { Zone } from "@vanwarden/contract";
 import type { ReactNode } from "react";
 import { useCopy } from "@/composition/use-copy";
-import { Column, Roundel, Row, Words } from "@/design-system";
+import { AppText, Column, IconBadge, Row } from "@/design-system";
 import { zoneCondition, zoneLook, zoneName } from "./zone-view";
 
-export function ZoneLine({
+export function ZoneRow({
   zone,
   stale,
   children,
@@ -17,12 +17,12 @@ export function ZoneLine({
   const { icon, tone } = zoneLook(zone, stale);
   return (
     <Row>
-      <Roundel icon={icon} tone={tone} />
-      <Column accessible gap="hair" grow>
-        <Words as="strong">{zoneName(copy, zone)}</Words>
-        <Words as="mono" muted>
+      <IconBadge icon={icon} tone={tone} />
+      <Column accessible gap="xs" grow>
+        <AppText variant="strong">{zoneName(copy, zone)}</AppText>
+        <AppText variant="mono" muted>
           {zoneCondition(copy, zone)}
-        </Words>
+        </AppText>
       </Column>
       {children}
     </Row>

@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, useCallback, useContext, useState } from "react";
-import { Words } from "../atoms/words";
+import { AppText } from "../atoms/app-text";
 import type { Tone } from "../tokens";
 import { Dialog } from "./dialog";
 
@@ -7,18 +7,18 @@ export type Question = {
   title: string;
   body: string;
   extra?: ReactNode;
-  confirm: string;
+  confirmLabel: string;
   tone?: Tone;
 };
 
-const AskContext = createContext(async (_question: Question) => false);
+const ConfirmContext = createContext(async (_question: Question) => false);
 
 /** Asks in a dialog, and resolves with whether the user agreed. */
-export function useAsk() {
-  return useContext(AskContext);
+export function useConfirm() {
+  return useContext(ConfirmContext);
 }
 
-export function QuestionHost({
+export function ConfirmProvider({
   children,
   cancelLabel,
 }: {
@@ -26,7 +26,7 @@ export function QuestionHost({
   cancelLabel: string;
 }) {
   const [open, setOpen] = useState<(Question & { resolve(agreed: boolean): void }) | null>(null);
-  const ask = useCallback(
+  const confirm = useCallback(
     (question: Question) => new Promise<boolean>((resolve) => setOpen({ ...question, resolve })),
     [],
   );
@@ -37,18 +37,18 @@ export function QuestionHost({
   }
 
   return (
-    <AskContext value={ask}>
+    <ConfirmContext value={confirm}>
       {children}
       {open && (
         <Dialog
           title={open.title}
-          actions={[{ label: open.confirm, tone: open.tone, onPress: () => answer(true) }]}
+          actions={[{ label: open.confirmLabel, tone: open.tone, onPress: () => answer(true) }]}
           cancel={{ label: cancelLabel, onPress: () => answer(false) }}
         >
           {open.extra}
-          <Words>{open.body}</Words>
+          <AppText>{open.body}</AppText>
         </Dialog>
       )}
-    </AskContext>
+    </ConfirmContext>
   );
 }

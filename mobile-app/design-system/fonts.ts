@@ -7,7 +7,7 @@ import { SpaceMono_700Bold } from "@expo-google-fonts/space-mono/700Bold";
 import { useFonts } from "expo-font";
 
 /** Also true when they failed to load: the system's font is better than no app. */
-export function useTypefacesReady(): boolean {
+export function useFontsReady(): boolean {
   const [loaded, error] = useFonts({
     Archivo_400Regular,
     Archivo_700Bold,

@@ -7,10 +7,10 @@ import { refetchFleet } from "./use-fleet";
 import { useServer } from "./use-server";
 
 /** Whether an alert gets to this phone while the app is closed, and if not, why. */
-export type AlertReach =
+export type AlertDelivery =
   "reaches" | "checking" | "denied" | "no_token" | "no_relay" | "unregistered";
 
-export function useAlertReach(): AlertReach {
+export function useAlertDelivery(): AlertDelivery {
   const { push, platform } = useAdapters();
   const { language } = usePreferences();
   const call = useServer();
@@ -39,7 +39,7 @@ export function useAlertReach(): AlertReach {
   return server.data.delivers ? "reaches" : "no_relay";
 }
 
-export function usePushUpkeep(): void {
+export function usePushListeners(): void {
   const { push, onPushTokenChange } = useAdapters();
   const client = useQueryClient();
   useEffect(

@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 import { type Connection, useConnection } from "@/composition/connection";
 import { useCopy } from "@/composition/use-copy";
-import { useFleetPart } from "@/composition/use-fleet";
+import { useFleetSelector } from "@/composition/use-fleet";
 import { useRefresh } from "@/composition/use-refresh";
 import { Notice } from "@/design-system";
 import type { Fleet } from "@/domain/fleet";
@@ -23,7 +23,7 @@ function LastUpdated({
 }) {
   const copy = useCopy();
   const { t } = copy;
-  const fleetHeardAt = useFleetPart(selectHeardAt);
+  const fleetHeardAt = useFleetSelector(selectHeardAt);
   const { refreshing, onRefresh } = useRefresh();
   const updatedAt = at || fleetHeardAt;
   if (!updatedAt) return null;
@@ -46,7 +46,7 @@ function LastUpdated({
   );
 }
 
-export function StaleNotice({ source }: { source?: DataSource }) {
+export function ConnectionNotice({ source }: { source?: DataSource }) {
   const connection = useConnection();
   const [isSlow, setSlow] = useState(false);
   useEffect(() => {

@@ -1,14 +1,14 @@
 import { isOpenCommand } from "@vanwarden/contract";
 import { useEffect, useRef } from "react";
 import { useAdapters } from "@/composition/adapters";
-import { useClocked } from "@/composition/use-clock";
+import { useClockValue } from "@/composition/use-clock";
 import { useCommandPolling } from "@/composition/use-commands";
 import { useCopy } from "@/composition/use-copy";
-import { useFleetPart } from "@/composition/use-fleet";
-import { useFlash } from "@/design-system";
+import { useFleetSelector } from "@/composition/use-fleet";
+import { useSnackbar } from "@/design-system";
 import { isUnderWay, phaseOf } from "@/domain/command-phase";
 import type { Fleet } from "@/domain/fleet";
-import { dotted } from "@/i18n/phrases";
+import { joinParts } from "@/i18n/phrases";
 import { describeCommand } from "./command-view";
 
 const JUST_NOW_MS = 15_000;
@@ -17,16 +17,16 @@ const selectCommands = ({ vehicles }: Fleet) =>
   Object.values(vehicles).flatMap(({ name, command }) => (command ? { name, command } : []));
 
 /** Follows every open command to its end, whichever screen is showing, and tells how it went. */
-export function CommandFollower() {
+export function CommandMonitor() {
   const copy = useCopy();
-  const flash = useFlash();
+  const showSnackbar = useSnackbar();
   const { backend, haptics } = useAdapters();
-  const latest = useFleetPart(selectCommands) ?? [];
+  const latest = useFleetSelector(selectCommands) ?? [];
   const phases = useRef<Map<string, string> | null>(null);
 
   useCommandPolling(latest.map(({ command }) => command));
   // Renders again at an expiry, which no message announces to a phone that is cut off.
-  useClocked((now) => latest.filter(({ command }) => isUnderWay(phaseOf(command, now))).length);
+  useClockValue((now) => latest.filter(({ command }) => isUnderWay(phaseOf(command, now))).length);
 
   useEffect(() => {
     const now = backend.now();
@@ -42,7 +42,7 @@ export function CommandFollower() {
       if (!before || before.get(command.id) === phase || isUnderWay(phase)) continue;
       haptics(phase === "done" ? "success" : "failure");
       if (phase !== "done" || command.queued || before.get(command.id) === "timeout")
-        flash({ text: dotted(name, describeCommand(copy, command, phase, now).title) });
+        showSnackbar({ text: joinParts(name, describeCommand(copy, command, phase, now).title) });
     }
   });
   return null;

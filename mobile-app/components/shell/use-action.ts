@@ -1,18 +1,18 @@
 import { useState } from "react";
 import { useCopy } from "@/composition/use-copy";
-import { useFlash } from "@/design-system";
+import { useSnackbar } from "@/design-system";
 import { describeFailure } from "@/i18n/phrases";
 
 /** Button props for work that takes a moment: busy meanwhile, and a toast if it fails. */
-export function useAttempt(work: () => Promise<unknown>) {
+export function useAction(work: () => Promise<unknown>) {
   const copy = useCopy();
-  const flash = useFlash();
+  const showSnackbar = useSnackbar();
   const [busy, setBusy] = useState(false);
   return {
     busy,
     async onPress() {
       setBusy(true);
-      await work().catch((error) => flash({ text: describeFailure(copy, error) }));
+      await work().catch((error) => showSnackbar({ text: describeFailure(copy, error) }));
       setBusy(false);
     },
   };

@@ -1,30 +1,30 @@
 import { View } from "react-native";
 import { useConnection } from "@/composition/connection";
-import { useClocked } from "@/composition/use-clock";
+import { useClockValue } from "@/composition/use-clock";
 import { useCancelCommand } from "@/composition/use-commands";
 import { useCopy } from "@/composition/use-copy";
 import { useChangeFleet } from "@/composition/use-fleet";
-import { GAP, Notice } from "@/design-system";
+import { Notice, SPACING } from "@/design-system";
 import { phaseOf } from "@/domain/command-phase";
-import { dismissedOutcome, type KnownVehicle } from "@/domain/fleet";
-import { useAttempt } from "../shell/use-attempt";
+import { type KnownVehicle, outcomeDismissed } from "@/domain/fleet";
+import { useAction } from "../shell/use-action";
 import { describeCommand } from "./command-view";
 
 /** The open command, or how the last one went wrong. It sits at the foot, so no button moves for it. */
-export function CommandStrip({ vehicle: { id, command } }: { vehicle: KnownVehicle }) {
+export function CommandNotice({ vehicle: { id, command } }: { vehicle: KnownVehicle }) {
   const copy = useCopy();
   const changeFleet = useChangeFleet();
   const cancelCommand = useCancelCommand();
-  const cancel = useAttempt(async () => command && cancelCommand(command.id));
+  const cancel = useAction(async () => command && cancelCommand(command.id));
   const isLive = useConnection() === "live";
-  const phase = useClocked((now) => command && phaseOf(command, now));
+  const phase = useClockValue((now) => command && phaseOf(command, now));
   if (!command || !phase || phase === "done" || command.dismissed || command.error === "cancelled")
     return null;
 
   const text = describeCommand(copy, command, phase, Date.now());
-  const dismiss = { label: copy.t("common.ok"), onPress: () => changeFleet(dismissedOutcome(id)) };
+  const dismiss = { label: copy.t("common.ok"), onPress: () => changeFleet(outcomeDismissed(id)) };
   return (
-    <View style={{ paddingBottom: GAP.near }}>
+    <View style={{ paddingBottom: SPACING.md }}>
       {phase === "pending" && <Notice {...text} tone="quiet" icon="busy" />}
       {phase === "waiting" && (
         <Notice

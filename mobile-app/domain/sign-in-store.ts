@@ -8,7 +8,7 @@ const SIGN_IN = "sign-in";
 const ENDED_TOKENS = "ended-tokens";
 
 /** Keeps the sign-in, and each ended token until the server has heard of it and stopped its pushes. */
-export function createSignInVault(secrets: TextStore, backend: Backend) {
+export function createSignInStore(secrets: TextStore, backend: Backend) {
   const readEnded = async (): Promise<string[]> =>
     JSON.parse((await secrets.getItem(ENDED_TOKENS)) ?? "[]");
   const writeEnded = (tokens: string[]) =>
@@ -28,11 +28,11 @@ export function createSignInVault(secrets: TextStore, backend: Backend) {
 
     async reportEnded() {
       for (const token of await readEnded()) {
-        const heard = await backend.call("signOut", {}, token).then(
+        const isReported = await backend.call("signOut", {}, token).then(
           () => true,
           (error) => failureCodeOf(error) === "unauthorized",
         );
-        if (heard) await writeEnded((await readEnded()).filter((other) => other !== token));
+        if (isReported) await writeEnded((await readEnded()).filter((other) => other !== token));
       }
     },
   };

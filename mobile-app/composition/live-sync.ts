@@ -6,48 +6,49 @@ import { createLiveMessages } from "./live-updates";
 import { KEYS } from "./query-keys";
 import { refetchFleet } from "./use-fleet";
 
-/** `checking` is a doubt too young to show: most end within a blink, and a banner would only flicker. */
-export type Standing = "live" | "checking" | "connecting" | "unreachable";
+/** `checking` is a lost socket too recent to show: most end within a blink, and a banner would only flicker. */
+export type SyncStatus = "live" | "checking" | "connecting" | "unreachable";
 
-const DOUBT_SHOWN_AFTER_MS = 700;
+const CHECKING_FOR_MS = 700;
 
 type Options = {
   client: QueryClient;
   listen(listener: LiveListener): () => void;
-  onStanding(standing: Standing): void;
+  onStatus(status: SyncStatus): void;
   onEvent(event: VehicleEvent): void;
 };
 
-/** Keeps the cache in step with the server, by socket or else by polling, until it is stopped. */
-export function stayInStep({ client, listen, onStanding, onEvent }: Options): () => void {
-  let standing: Standing = "connecting";
+/** Keeps the cache in sync with the server, by socket or else by polling, until it is stopped. */
+export function startLiveSync({ client, listen, onStatus, onEvent }: Options): () => void {
+  let status: SyncStatus = "connecting";
   let socketIsUp = false;
-  let doubt: ReturnType<typeof setTimeout> | undefined;
+  let checkTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function become(next: Standing) {
-    clearTimeout(doubt);
-    standing = next;
-    onStanding(next);
-    if (next === "checking") doubt = setTimeout(() => become("connecting"), DOUBT_SHOWN_AFTER_MS);
+  function setStatus(next: SyncStatus) {
+    clearTimeout(checkTimer);
+    status = next;
+    onStatus(next);
+    if (next === "checking")
+      checkTimer = setTimeout(() => setStatus("connecting"), CHECKING_FOR_MS);
   }
 
   const unsubscribe = client.getQueryCache().subscribe((event) => {
     if (event.type !== "updated" || event.query.queryKey[0] !== KEYS.fleet[0]) return;
-    if (event.action.type === "success" && !event.action.manual) become("live");
-    if (event.action.type === "error") become("unreachable");
+    if (event.action.type === "success" && !event.action.manual) setStatus("live");
+    if (event.action.type === "error") setStatus("unreachable");
   });
 
   const poller = setInterval(() => {
     if (!socketIsUp)
       void client.invalidateQueries({ queryKey: KEYS.vehicles }, { cancelRefetch: false });
-    if (!socketIsUp || standing !== "live") void refetchFleet(client);
+    if (!socketIsUp || status !== "live") void refetchFleet(client);
   }, RETRY_EVERY_MS);
 
-  const hangUp = listen({
-    messages: createLiveMessages(client, { isInStep: () => standing === "live", onEvent }),
+  const disconnect = listen({
+    messages: createLiveMessages(client, { isLive: () => status === "live", onEvent }),
     async onConnected(connected) {
       socketIsUp = connected;
-      if (!connected && standing === "live") become("checking");
+      if (!connected && status === "live") setStatus("checking");
       // What was asked before the socket came up may miss what happened in between.
       if (!connected || client.isFetching({ queryKey: KEYS.fleet })) await refetchFleet(client);
       if (connected) await client.invalidateQueries();
@@ -56,9 +57,9 @@ export function stayInStep({ client, listen, onStanding, onEvent }: Options): ()
   void client.invalidateQueries();
 
   return () => {
-    hangUp();
+    disconnect();
     unsubscribe();
     clearInterval(poller);
-    become("connecting");
+    setStatus("connecting");
   };
 }

@@ -1,19 +1,19 @@
 import { useAdapters } from "@/composition/adapters";
 import { useConnection } from "@/composition/connection";
-import { useAlertReach } from "@/composition/use-alert-reach";
+import { useAlertDelivery } from "@/composition/use-alert-delivery";
 import { useCopy } from "@/composition/use-copy";
 import { Notice } from "@/design-system";
-import { useAttempt } from "../shell/use-attempt";
+import { useAction } from "../shell/use-action";
 
-export function AlertReachNotice({ onlyTrouble }: { onlyTrouble?: boolean }) {
+export function AlertDeliveryNotice({ onlyTrouble }: { onlyTrouble?: boolean }) {
   const { t } = useCopy();
-  const openSettings = useAttempt(useAdapters().systemLinks.openSettings);
-  const reach = useAlertReach();
+  const openSettings = useAction(useAdapters().systemLinks.openSettings);
+  const delivery = useAlertDelivery();
   // Out of touch, this phone can't tell: its registration from an earlier launch probably holds.
-  const isUnknown = useConnection() !== "live" && reach === "unregistered";
-  const detail = t(`alerts.why.${reach}`);
+  const isUnknown = useConnection() !== "live" && delivery === "unregistered";
+  const detail = t(`alerts.why.${delivery}`);
 
-  if (reach === "denied") {
+  if (delivery === "denied") {
     return (
       <Notice
         tone="caution"
@@ -24,13 +24,13 @@ export function AlertReachNotice({ onlyTrouble }: { onlyTrouble?: boolean }) {
       />
     );
   }
-  if (reach !== "reaches" && reach !== "checking" && !isUnknown) {
+  if (delivery !== "reaches" && delivery !== "checking" && !isUnknown) {
     return (
       <Notice tone="caution" icon="bell-alert" title={t("alerts.unreached")} detail={detail} />
     );
   }
   if (onlyTrouble) return null;
-  return reach === "reaches" ? (
+  return delivery === "reaches" ? (
     <Notice tone="safe" icon="bell-check" title={t("alerts.reaches")} detail={detail} />
   ) : (
     <Notice tone="plain" icon="busy" title={t("alerts.checking")} detail={detail} />

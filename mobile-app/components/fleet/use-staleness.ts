@@ -1,0 +1,9 @@
+import type { VehicleState } from "@vanwarden/contract";
+import { useConnection } from "@/composition/connection";
+import { useClockValue } from "@/composition/use-clock";
+import { type Staleness, stalenessOf } from "./vehicle-view";
+
+export function useStaleness(state: VehicleState | null): Staleness | null {
+  const phoneIsLive = useConnection() === "live";
+  return useClockValue((now) => stalenessOf(state, now, phoneIsLive));
+}

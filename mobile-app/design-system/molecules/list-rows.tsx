@@ -1,0 +1,39 @@
+import { AppText } from "../atoms/app-text";
+import { Icon, type IconName } from "../atoms/icon";
+import { Row } from "../atoms/layout";
+import { Spinner } from "../atoms/spinner";
+import { Tappable } from "../atoms/tappable";
+import { useColors } from "../theme";
+
+type LinkProps = { icon: IconName; label: string; busy?: boolean; onPress(): void };
+
+export function LinkRow({ icon, label, busy, onPress }: LinkProps) {
+  const { muted } = useColors();
+  return (
+    <Tappable
+      aria-label={label}
+      disabled={busy}
+      onPress={onPress}
+      style={{ justifyContent: "center" }}
+    >
+      <Row>
+        {busy ? <Spinner /> : <Icon name={icon} />}
+        <AppText variant="strong" grow>
+          {label}
+        </AppText>
+        <Icon name="chevron-right" color={muted} />
+      </Row>
+    </Tappable>
+  );
+}
+
+export function DetailRow({ label, value }: { label: string; value: string }) {
+  return (
+    <Row accessible wrap style={{ justifyContent: "space-between", rowGap: 0 }}>
+      <AppText muted>{label}</AppText>
+      <AppText variant="strong" selectable>
+        {value}
+      </AppText>
+    </Row>
+  );
+}
