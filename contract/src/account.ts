@@ -22,13 +22,17 @@ const givenPassword = passwordOf(1);
 const newPassword = passwordOf(PASSWORD_LENGTH.min);
 const displayName = typedLine(1, 80);
 
+const emailRule = "must be an email address";
+
 export const emailSchema = z
   .string()
   .trim()
   .toLowerCase()
   .normalize("NFC")
   .max(254, { abort: true })
-  .regex(/^[^\s@\p{C}]+@[^\s@.\p{C}]+(\.[^\s@.\p{C}]+)+$/u, "must be an email address");
+  // Apart from the pattern, which is published for languages that have no \p.
+  .refine((text) => !/\p{C}/u.test(text), { error: emailRule, abort: true })
+  .regex(/^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/, emailRule);
 
 export const userSchema = z.object({
   id: z.uuid(),
