@@ -11,7 +11,7 @@ import { openLink } from "./raw-link";
 import { reading } from "./reports";
 
 /** For one test file: the real server on its own database, with a clock and a push sender handed in. */
-export function setUpWorld(options = {}) {
+export function setUpWorld({ beforeStart, ...options } = {}) {
   const clock = adjustableClock();
   const pushes = [];
   let database;
@@ -62,6 +62,7 @@ export function setUpWorld(options = {}) {
 
   beforeAll(async () => {
     database = await throwAwayDatabase();
+    await beforeStart?.(database.url);
     server = await start(0);
     Object.assign(world, {
       url: server.url,
