@@ -1,13 +1,10 @@
-import { iso1A2Code } from "@rapideditor/country-coder";
 import type { Coordinates, Language, Place } from "@vanwarden/contract";
 import type { Logger } from "pino";
 import { apartM, bearingDegrees } from "./distance";
-import type { NearestTown } from "./gazetteer";
+import type { FindTown } from "./gazetteer";
 
 /** Never throws and never waits: an address is not worth an event. */
 export type FindPlace = (point: Coordinates) => Place | null;
-
-const WITHIN_KM = 300;
 
 const WORDING = {
   en: {
@@ -22,27 +19,26 @@ const WORDING = {
   },
 };
 
-function describe(point: Coordinates, nearestTown: NearestTown): Place | null {
-  const town = nearestTown(point, WITHIN_KM);
+function describe(point: Coordinates, findTown: FindTown): Place | null {
+  const town = findTown(point);
   if (!town) return null;
 
   const km = apartM(town, point) / 1000;
   const octant = Math.round(bearingDegrees(town, point) / 45) % 8;
-  // The nearest town may lie across a border.
-  const country = iso1A2Code([point.lon, point.lat], { level: "territory" });
+  const inTown = km < Math.max(1, town.radiusKm);
 
   const addressIn = (language: Language) => {
     const { compass, of, countries } = WORDING[language];
-    const spot = km < 1 ? town.name : `${Math.round(km)} km ${compass[octant]} ${of} ${town.name}`;
-    return country ? `${spot}, ${countries.of(country)}` : spot;
+    const spot = inTown ? town.name : `${Math.round(km)} km ${compass[octant]} ${of} ${town.name}`;
+    return `${spot}, ${countries.of(town.country)}`;
   };
   return { town: town.name, en: addressIn("en"), de: addressIn("de") };
 }
 
-export function createFindPlace(nearestTown: NearestTown, log: Logger): FindPlace {
+export function createFindPlace(findTown: FindTown, log: Logger): FindPlace {
   return (point) => {
     try {
-      return describe(point, nearestTown);
+      return describe(point, findTown);
     } catch (err) {
       log.warn({ err }, "Could not look up an address.");
       return null;

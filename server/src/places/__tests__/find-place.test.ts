@@ -4,7 +4,8 @@ import { createFindPlace } from "../find-place";
 import { loadGazetteer } from "../gazetteer";
 
 const log = createLog("silent");
-const annecy = () => ({ name: "Annecy", lat: 45.9, lon: 6.12 });
+const annecy = () => ({ name: "Annecy", lat: 45.9, lon: 6.12, country: "FR", radiusKm: 1.8 });
+const findPlace = createFindPlace(await loadGazetteer(), log);
 
 test("an address gives the way from the nearest town, in both languages", () => {
   expect(createFindPlace(annecy, log)({ lat: 45.913, lon: 6.138 })).toEqual({
@@ -14,14 +15,29 @@ test("an address gives the way from the nearest town, in both languages", () => 
   });
 });
 
-test("the country is the vehicle's, even when the nearest town lies across a border", () => {
-  expect(createFindPlace(annecy, log)({ lat: 46.2, lon: 6.14 }).en).toBe(
-    "33 km N of Annecy, Switzerland",
-  );
+test.each([
+  [50.9413, 6.9583, "Köln, Germany"],
+  [53.5527, 10.0067, "Hamburg, Germany"],
+  [48.1851, 16.3767, "Vienna, Austria"],
+  [48.8584, 2.2945, "Paris, France"],
+  [52.5163, 13.3777, "Berlin, Germany"],
+  [52.3989, 13.0657, "Potsdam, Germany"],
+  [48.2603, 11.4342, "Dachau, Germany"],
+])("a city names its districts, but not its neighbours: %d, %d is %s", (lat, lon, address) => {
+  expect(findPlace({ lat, lon }).en).toBe(address);
 });
 
-test("the bundled gazetteer knows towns in any script, and nothing in mid-ocean", async () => {
-  const findPlace = createFindPlace(await loadGazetteer(), log);
+test.each([
+  [48.8597, -113.436, /of (North |South )?Browning, United States$/],
+  [48.5725, 7.812, /^Kehl, Germany$/],
+  [32.545, -117.03, /United States$/],
+  [35.2923, -2.9381, /^Melilla, Spain$/],
+  [65.848, 24.146, /^Tornio, Finland$/],
+])("by a border, the town lies in the country that is named: %d, %d", (lat, lon, address) => {
+  expect(findPlace({ lat, lon }).en).toMatch(address);
+});
+
+test("the bundled gazetteer knows towns in any script, and nothing in mid-ocean", () => {
   expect(findPlace({ lat: 69.649, lon: 18.955 }).en).toBe("Tromsø, Norway");
   expect(findPlace({ lat: -45, lon: -130 })).toBeNull();
 });
