@@ -14,9 +14,19 @@ const collects = (linkedToUser: boolean) => (type: string) => ({
   NSPrivacyCollectedDataTypePurposes: ["NSPrivacyCollectedDataTypePurposeAppFunctionality"],
 });
 
+/** The stores want a higher number with each upload, so by default it counts minutes. */
+function buildNumber(given: string | undefined): number {
+  if (!given) return Math.floor((Date.now() - Date.UTC(2026, 0)) / 60_000);
+  if (!/^\s*[1-9]\d{0,8}\s*$/.test(given)) {
+    throw new Error("VANWARDEN_BUILD_NUMBER must be a whole number of up to nine digits.");
+  }
+  return Number(given);
+}
+
 export default function appConfig(): ExpoConfig {
   const { env } = process;
   const appId = env.VANWARDEN_APP_ID || "com.vanwarden.app";
+  const build = buildNumber(env.VANWARDEN_BUILD_NUMBER);
   // The app checks again as it starts, because not every step of a native build sets NODE_ENV.
   if (env.NODE_ENV === "production" && !/^\s*https:\/\//i.test(env.VANWARDEN_SERVER_URL ?? "")) {
     throw new Error("Set VANWARDEN_SERVER_URL to the server's HTTPS address for a release build.");
@@ -33,6 +43,7 @@ export default function appConfig(): ExpoConfig {
     icon: "./assets/icon.png",
     ios: {
       bundleIdentifier: appId,
+      buildNumber: String(build),
       supportsTablet: true,
       config: { usesNonExemptEncryption: false },
       entitlements: { "com.apple.developer.usernotifications.time-sensitive": true },
@@ -59,6 +70,7 @@ export default function appConfig(): ExpoConfig {
     },
     android: {
       package: appId,
+      versionCode: build,
       googleServicesFile: env.VANWARDEN_GOOGLE_SERVICES_FILE,
       allowBackup: false,
       adaptiveIcon: {
@@ -75,6 +87,10 @@ export default function appConfig(): ExpoConfig {
       ].map((name) => `android.permission.${name}`),
     },
     plugins: [
+      // Built with Xcode 27, an app without a scene manifest crashes at launch.
+      ["expo-build-properties", { ios: { enableSceneSupport: true } }],
+      ["expo-dev-client", { addGeneratedScheme: false }],
+      "./plugins/with-fresh-push-tap.ts",
       [
         "expo-splash-screen",
         {

@@ -1,7 +1,8 @@
 import { cp, readdir, readFile, symlink } from "node:fs/promises";
 import { join, resolve } from "node:path";
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 import { exportWithExpo, runExpo } from "../../dev/tools/expo";
+import appConfig from "../../mobile-app/app.config";
 import { scratchFolder } from "../support/scratch";
 
 const RELEASE = { VANWARDEN_SERVER_URL: "https://vanwarden.example" };
@@ -36,14 +37,26 @@ test("a release build refuses a server address that isn't HTTPS", async () => {
   ).rejects.toThrow("HTTPS address");
 });
 
+test("each build gets a higher number than the last, unless one is given", () => {
+  const numberAt = (time) => {
+    vi.setSystemTime(time);
+    return appConfig().android.versionCode;
+  };
+  onTestFinished(() => vi.useRealTimers().unstubAllEnvs());
+  expect(numberAt("2027-03-01T10:01Z")).toBeGreaterThan(numberAt("2027-03-01T10:00Z"));
+  vi.stubEnv("VANWARDEN_BUILD_NUMBER", "1.2");
+  expect(appConfig).toThrow("whole number");
+});
+
 test("expo prebuild writes our identity, entitlement and privacy manifest, and only the permissions in use", async () => {
   const folder = await scratchFolder();
-  for (const name of ["package.json", "app.config.ts", "assets"])
+  for (const name of ["package.json", "app.config.ts", "assets", "plugins"])
     await cp(join("mobile-app", name), join(folder, name), { recursive: true });
   await symlink(resolve("node_modules"), join(folder, "node_modules"));
   await runExpo(folder, ["prebuild", "--no-install"], {
     ...RELEASE,
     VANWARDEN_ANDROID_MAP_KEY: "map-key",
+    VANWARDEN_BUILD_NUMBER: "42",
   });
   const read = (path) => readFile(join(folder, path), "utf8");
 
@@ -61,7 +74,12 @@ test("expo prebuild writes our identity, entitlement and privacy manifest, and o
     "@drawable/notification_icon",
   ])
     expect(manifest).toContain(setting);
-  expect(await read("android/app/build.gradle")).toContain("applicationId 'com.vanwarden.app'");
+  expect(await read("android/app/build.gradle")).toMatch(
+    /applicationId 'com\.vanwarden\.app'.*versionCode 42\n/s,
+  );
+  expect(await read("android/app/src/main/java/com/vanwarden/app/MainActivity.kt")).toMatch(
+    /removeExtra\("google\.message_id"\)\s+super\.onCreate/,
+  );
   expect(await read("android/app/src/main/res/mipmap-anydpi-v26/ic_launcher.xml")).toContain(
     "<monochrome",
   );
@@ -71,7 +89,13 @@ test("expo prebuild writes our identity, entitlement and privacy manifest, and o
 
   const info = await read("ios/Vanwarden/Info.plist");
   expect(info).toContain("<string>vanwarden</string>");
-  expect(info).not.toContain("UsageDescription");
+  expect(info).toMatch(/CFBundleVersion<\/key>\s*<string>42</);
+  expect(info).toMatch(/UIApplicationSceneManifest.*ExpoAppSceneDelegate/s);
+  // The development client's, which a build phase takes out of every build but Debug.
+  expect(info.match(/\w+UsageDescription/g)).toEqual(["NSLocalNetworkUsageDescription"]);
+  expect(await read("ios/Vanwarden.xcodeproj/project.pbxproj")).toContain(
+    "Delete :NSLocalNetworkUsageDescription",
+  );
   expect(info).toMatch(/NSAllowsArbitraryLoads<\/key>\s*<false/);
   expect(await read("ios/Vanwarden/Vanwarden.entitlements")).toMatch(
     /aps-environment.*usernotifications\.time-sensitive/s,
