@@ -1,4 +1,4 @@
-import { HOUR_MS } from "@vanwarden/contract";
+import { momentsOfLocalTime } from "./local-time";
 
 type Day = [year: number, monthIndex: number, day: number];
 type TimeOfDay = [hours: number, minutes: number, seconds: number];
@@ -34,10 +34,6 @@ export function parseTimeOfDay(text: string): TimeOfDay | null {
   return [half ? (hours % 12) + (half === "p" ? 12 : 0) : hours, minutes, seconds];
 }
 
-/** Usually one moment. None in the hour that the clocks skip, and two in the hour that they repeat. */
 export function momentsAt(day: Day, time: TimeOfDay): number[] {
-  const first = new Date(...day, ...time).getTime();
-  return [first - HOUR_MS, first, first + HOUR_MS].filter(
-    (at) => new Date(at).getHours() === time[0],
-  );
+  return momentsOfLocalTime(Date.UTC(...day, ...time));
 }

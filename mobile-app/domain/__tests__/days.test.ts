@@ -1,9 +1,23 @@
-import { beforeEach, expect, test, vi } from "vitest";
+import { afterEach, beforeEach, expect, test, vi } from "vitest";
 import { toTimeRange } from "../days";
 import { matchesFilter, withEvent } from "../event-pages";
 import { momentsAt } from "../typed-moment";
 
-beforeEach(() => void vi.stubEnv("TZ", "Europe/Berlin"));
+beforeEach(() => void vi.stubEnv("TZ", "Europe/Berlin").setSystemTime("2026-12-01T12:00Z"));
+afterEach(() => void vi.unstubAllGlobals().useRealTimers());
+
+/** As on Hermes: Intl follows the phone to its new zone, and Date stays in the one it started in. */
+function travelTo(timeZone) {
+  const { DateTimeFormat } = Intl;
+  vi.stubGlobal("Intl", {
+    DateTimeFormat: class extends DateTimeFormat {
+      constructor(locale, options) {
+        super(locale, { timeZone, ...options });
+      }
+    },
+  });
+  vi.setSystemTime(Date.now() + 60_000);
+}
 
 test("the day that the clocks go back has 25 hours, with its events in their true order", () => {
   const noon = new Date(2026, 9, 25, 12).getTime();
@@ -28,4 +42,22 @@ test("a time that the clocks repeat is two moments, and one that they skip is no
     [],
     ["01:30"],
   ]);
+});
+
+test("days and typed times follow the phone into another time zone", () => {
+  const at = Date.parse("2026-07-01T22:30Z");
+  expect(toTimeRange({ first: at, last: at }).from).toBe("2026-07-01T22:00:00.000Z");
+
+  travelTo("Europe/Lisbon");
+  expect(toTimeRange({ first: at, last: at }).from).toBe("2026-06-30T23:00:00.000Z");
+  expect(momentsAt([2026, 6, 1], [23, 30, 0])).toEqual([at]);
+});
+
+test("a day whose midnight the clocks skip starts at one", () => {
+  travelTo("Atlantic/Azores");
+  const at = Date.parse("2026-03-29T12:00Z");
+  expect(toTimeRange({ first: at, last: at })).toEqual({
+    from: "2026-03-29T01:00:00.000Z",
+    to: "2026-03-30T00:00:00.000Z",
+  });
 });

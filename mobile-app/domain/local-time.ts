@@ -1,0 +1,62 @@
+import { DAY_MS, MINUTE_MS } from "@vanwarden/contract";
+
+// On Hermes, Date keeps the time zone that the app started in, and a motor home leaves it.
+// A new Intl formatter asks the system, so all local time is worked out from one.
+
+const CHECK_ZONE_EVERY_MS = 10_000;
+// Clocks change only on the quarter hour.
+const QUARTER_HOUR_MS = 15 * MINUTE_MS;
+
+let zone = { name: "", checkedAt: Number.NEGATIVE_INFINITY };
+
+export function phoneTimeZone(): string {
+  if (Math.abs(Date.now() - zone.checkedAt) > CHECK_ZONE_EVERY_MS) {
+    zone = { name: new Intl.DateTimeFormat().resolvedOptions().timeZone, checkedAt: Date.now() };
+  }
+  return zone.name;
+}
+
+/** Keeps something slow to make, such as a formatter, until the phone changes its time zone. */
+export function oncePerTimeZone<Value>(make: () => Value): () => Value {
+  let kept: { name: string; value: Value } | undefined;
+  return () => {
+    const name = phoneTimeZone();
+    if (kept?.name !== name) kept = { name, value: make() };
+    return kept.value;
+  };
+}
+
+const phoneClock = oncePerTimeZone(() => ({
+  offsets: new Map<number, number>(),
+  formatter: new Intl.DateTimeFormat("en-US", {
+    year: "numeric",
+    month: "numeric",
+    day: "numeric",
+    hour: "numeric",
+    minute: "numeric",
+    hourCycle: "h23",
+  }),
+}));
+
+function offsetAt(at: number): number {
+  const { offsets, formatter } = phoneClock();
+  const quarter = Math.floor(at / QUARTER_HOUR_MS) * QUARTER_HOUR_MS;
+  let offset = offsets.get(quarter);
+  if (offset === undefined) {
+    const [month = 1, day, year = 0, ...time] = formatter.format(quarter).split(/\D+/).map(Number);
+    offset = Date.UTC(year, month - 1, day, ...time) - quarter;
+    offsets.set(quarter, offset);
+  }
+  return offset;
+}
+
+/** What the phone's clock shows at that moment, counted as if it were UTC. */
+export function toLocalTime(at: number): number {
+  return at + offsetAt(at);
+}
+
+/** Usually one moment. None in the hour that the clocks skip, and two in the hour that they repeat. */
+export function momentsOfLocalTime(local: number): number[] {
+  const offsets = new Set([offsetAt(local - DAY_MS), offsetAt(local + DAY_MS)]);
+  return [...offsets].map((offset) => local - offset).filter((at) => toLocalTime(at) === local);
+}
