@@ -1,16 +1,22 @@
 import type { Coordinates } from "@vanwarden/contract";
-import { useEffect, useMemo, useRef, useState } from "react";
+import { type RefObject, useEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
-import MapView, { Circle, Marker, Polyline } from "react-native-maps";
+import MapView, { Circle, Marker, Polyline, type Region } from "react-native-maps";
 import { frameOf } from "@/domain/map-frame";
 import type { MapScene } from "@/domain/ports/map-scene";
 
 const toLatLng = ({ lat, lon }: Coordinates) => ({ latitude: lat, longitude: lon });
 
-function FramedMap({ label, scheme, pins, track, follow, still, onPinPress }: MapScene) {
+function regionOf(scene: MapScene): Region {
+  const frame = frameOf(scene);
+  return { ...toLatLng(frame), latitudeDelta: frame.latSpan, longitudeDelta: frame.lonSpan };
+}
+
+function FramedMap({ lastRegion, ...scene }: MapScene & { lastRegion: RefObject<Region | null> }) {
+  const { label, scheme, pins, track, follow, still, onPinPress } = scene;
   const map = useRef<MapView>(null);
   // fitToCoordinates is ignored, or throws, until the map is ready.
-  const [frame] = useState(() => frameOf({ pins, track }));
+  const [initialRegion] = useState(() => lastRegion.current ?? regionOf(scene));
   const line = useMemo(() => track?.points.map(toLatLng), [track?.points]);
 
   const { lat, lon } = follow ?? {};
@@ -25,10 +31,9 @@ function FramedMap({ label, scheme, pins, track, follow, still, onPinPress }: Ma
       accessibilityLabel={label}
       style={StyleSheet.absoluteFill}
       userInterfaceStyle={scheme}
-      initialRegion={{
-        ...toLatLng(frame),
-        latitudeDelta: frame.latSpan,
-        longitudeDelta: frame.lonSpan,
+      initialRegion={initialRegion}
+      onRegionChangeComplete={(region) => {
+        lastRegion.current = region;
       }}
       scrollEnabled={!still}
       rotateEnabled={false}
@@ -64,10 +69,13 @@ function FramedMap({ label, scheme, pins, track, follow, still, onPinPress }: Ma
   );
 }
 
-/** Android reads the scheme only once and mislays children that come and go, so either makes a new map. */
+/**
+ * Android reads the scheme and a pin's zIndex only once, and mislays children that come, go or
+ * change order, as a new zIndex makes them. So each of these makes a new map, where the last one was.
+ */
 export function NativeMap(scene: MapScene) {
+  const lastRegion = useRef<Region>(null);
   const pins = [...scene.pins].sort((a, b) => (a.id < b.id ? -1 : 1));
-  return (
-    <FramedMap key={[scene.scheme, ...pins.map(({ id }) => id)].join()} {...scene} pins={pins} />
-  );
+  const key = [scene.scheme, ...pins.map(({ id, urgent }) => (urgent ? `${id}!` : id))].join();
+  return <FramedMap key={key} {...scene} pins={pins} lastRegion={lastRegion} />;
 }
