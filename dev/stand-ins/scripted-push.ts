@@ -4,6 +4,8 @@ import type { Push } from "../../server/src/alerts/push-sender";
 import { CONSOLE_URL } from "./addresses";
 import { showSystemBanner } from "./system-banner";
 
+const SILENCES = ["muted", "do_not_disturb", "total_silence"] as const;
+
 function listeners<Value>() {
   const all = new Set<(value: Value) => void>();
   return {
@@ -18,7 +20,8 @@ function listeners<Value>() {
 }
 
 /**
- * The address scripts it: `?push=denied` refuses permission, `?push=null` gives no token, and
+ * The address scripts it: `?push=denied` refuses permission, `?push=null` gives no token,
+ * `?push=muted`, `do_not_disturb` or `total_silence` silences alarms, and
  * `?tap=PAYLOAD` starts the app as if from a tapped notification.
  */
 export function createScriptedPush() {
@@ -40,9 +43,21 @@ export function createScriptedPush() {
     if (!silent) showSystemBanner(title, message, () => opened.tell(payload));
   };
 
+  const openSettings = async () =>
+    showSystemBanner("System settings", "Tap to allow notifications.", () => {
+      answer = null;
+      changed.tell();
+    });
+
   const channel: PushChannel = {
     register: async () => (answer === "null" ? null : token),
     permissionStatus: async () => (answer === "denied" ? "denied" : "granted"),
+    watchAlarmSound(listener) {
+      const report = () => listener(SILENCES.find((sound) => sound === answer) ?? "audible");
+      report();
+      return changed.add(report);
+    },
+    openSoundSettings: openSettings,
     onReceive: received.add,
     onOpen(listener) {
       const launchTap = script.get("tap");
@@ -52,13 +67,5 @@ export function createScriptedPush() {
     },
   };
 
-  return {
-    channel,
-    onChange: changed.add,
-    openSettings: async () =>
-      showSystemBanner("System settings", "Tap to allow notifications.", () => {
-        answer = null;
-        changed.tell();
-      }),
-  };
+  return { channel, onChange: changed.add, openSettings };
 }

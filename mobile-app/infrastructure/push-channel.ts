@@ -1,19 +1,13 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { PUSH_CHANNELS, type PushPayload, pushPayloadSchema } from "@vanwarden/contract";
+import { type PushPayload, pushPayloadSchema } from "@vanwarden/contract";
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 import type { PushChannel } from "@/domain/ports/push-channel";
+import { openSoundSettings, watchAlarmSound } from "./alarm-sound";
+import { type ChannelNames, createChannels, readAlarmChannel } from "./android-channels";
 
 const LAUNCH_TAP = "launch-tap";
 const TOKEN_WITHIN_MS = 15_000;
-
-type Loudness = keyof typeof PUSH_CHANNELS;
-
-const IMPORTANCE: Record<Loudness, Notifications.AndroidImportance> = {
-  urgent: Notifications.AndroidImportance.MAX,
-  routine: Notifications.AndroidImportance.DEFAULT,
-  silent: Notifications.AndroidImportance.LOW,
-};
 
 function withPayload(
   { request }: Notifications.Notification,
@@ -21,6 +15,15 @@ function withPayload(
 ) {
   const { data } = pushPayloadSchema.safeParse(request.content.data);
   if (data) listener(data);
+}
+
+/** Android repeats the tap that once started the app when it starts it again from Recents. */
+async function isRepeatedTap({ request }: Notifications.Notification): Promise<boolean> {
+  if (Platform.OS !== "android") return false;
+  // By message, because a second push about the same event is a new tap.
+  const last = await AsyncStorage.getItem(LAUNCH_TAP);
+  AsyncStorage.setItem(LAUNCH_TAP, request.identifier).catch(() => {});
+  return last === request.identifier;
 }
 
 /** Null in a build without push keys. iOS would otherwise wait for ever while it is offline. */
@@ -32,7 +35,7 @@ async function fetchToken(): Promise<string | null> {
   return token && String(token.data);
 }
 
-export function createPushChannel(channelNames: Record<Loudness, string>): PushChannel {
+export function createPushChannel(channelNames: ChannelNames): PushChannel {
   let hasAsked = false;
 
   Notifications.setNotificationHandler({
@@ -50,15 +53,7 @@ export function createPushChannel(channelNames: Record<Loudness, string>): PushC
 
   return {
     async register() {
-      for (const loudness of Platform.OS === "android"
-        ? (Object.keys(IMPORTANCE) as Loudness[])
-        : []) {
-        await Notifications.setNotificationChannelAsync(PUSH_CHANNELS[loudness], {
-          name: channelNames[loudness],
-          importance: IMPORTANCE[loudness],
-          enableVibrate: loudness !== "silent",
-        });
-      }
+      if (Platform.OS === "android") await createChannels(channelNames);
       const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
       // Android's prompt counts as leaving the app, and coming back registers again.
       if (!granted && canAskAgain && !hasAsked) {
@@ -71,12 +66,12 @@ export function createPushChannel(channelNames: Record<Loudness, string>): PushC
 
     async permissionStatus() {
       const { status } = await Notifications.getPermissionsAsync();
-      const alarms =
-        Platform.OS === "android"
-          ? await Notifications.getNotificationChannelAsync(PUSH_CHANNELS.urgent)
-          : null;
+      const alarms = await readAlarmChannel();
       return alarms?.importance === Notifications.AndroidImportance.NONE ? "denied" : status;
     },
+
+    watchAlarmSound,
+    openSoundSettings,
 
     onReceive(listener) {
       const subscription = Notifications.addNotificationReceivedListener((notification) =>
@@ -93,9 +88,7 @@ export function createPushChannel(channelNames: Record<Loudness, string>): PushC
       Notifications.clearLastNotificationResponse();
       if (launch) {
         withPayload(launch.notification, async (payload) => {
-          // Android repeats the tap that once started the app each time it restores it from Recents.
-          if ((await AsyncStorage.getItem(LAUNCH_TAP)) !== payload.eventId) listener(payload);
-          await AsyncStorage.setItem(LAUNCH_TAP, payload.eventId);
+          if (!(await isRepeatedTap(launch.notification))) listener(payload);
         });
       }
       return () => subscription.remove();
