@@ -1,10 +1,16 @@
-import { afterEach, beforeEach, expect, test, vi } from "vitest";
+import { afterAll, beforeEach, expect, test, vi } from "vitest";
 import { toTimeRange } from "../days";
 import { matchesFilter, withEvent } from "../event-pages";
 import { momentsAt } from "../typed-moment";
 
-beforeEach(() => void vi.stubEnv("TZ", "Europe/Berlin").setSystemTime("2026-12-01T12:00Z"));
-afterEach(() => void vi.unstubAllGlobals().useRealTimers());
+const waitAMinute = () => void vi.setSystemTime(Date.now() + 60_000);
+
+beforeEach(() => {
+  vi.stubEnv("TZ", "Europe/Berlin");
+  waitAMinute();
+  return () => vi.unstubAllGlobals();
+});
+afterAll(() => void vi.useRealTimers());
 
 /** As on Hermes: Intl follows the phone to its new zone, and Date stays in the one it started in. */
 function travelTo(timeZone) {
@@ -16,7 +22,7 @@ function travelTo(timeZone) {
       }
     },
   });
-  vi.setSystemTime(Date.now() + 60_000);
+  waitAMinute();
 }
 
 test("the day that the clocks go back has 25 hours, with its events in their true order", () => {
