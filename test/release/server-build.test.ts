@@ -31,6 +31,10 @@ test("the build runs from a copy outside the checkout, with only its own depende
       headers: { Origin: "http://localhost:8080" },
     });
     expect([health.status, health.headers.get("Access-Control-Allow-Origin")]).toEqual([204, null]);
+
+    // Caddy keeps an idle connection for 120 s, and answers 502 if the server closes it first.
+    const keepAlive = (await fetch(`${server.url}/health`)).headers.get("Keep-Alive");
+    expect(Number(/timeout=(\d+)/.exec(keepAlive)[1])).toBeGreaterThan(120);
   } finally {
     await server.stop();
   }

@@ -1,14 +1,21 @@
 import { once } from "node:events";
-import type { Server as HttpServer } from "node:http";
+import { Server as HttpServer } from "node:http";
 import type { AddressInfo, Server } from "node:net";
 import { reasonOf } from "../database/errors";
 import { OperatorError } from "../process/operator-error";
 
 // After a restart, every unit connects at once.
 const WAITING_CONNECTIONS = 4096;
+// A proxy answers 502 if we close a connection just as it sends on it. Caddy keeps one for 2 minutes.
+const IDLE_CONNECTION_MS = 180_000;
 
 /** Resolves with the port, which the system chooses when 0 is asked for. */
 export async function listen(server: Server, host: string, port: number): Promise<number> {
+  if (server instanceof HttpServer) {
+    server.keepAliveTimeout = IDLE_CONNECTION_MS;
+    // This one counts for a spare connection that has not carried a request yet.
+    server.headersTimeout = IDLE_CONNECTION_MS;
+  }
   try {
     await once(server.listen({ host, port, backlog: WAITING_CONNECTIONS }), "listening");
   } catch (error) {
