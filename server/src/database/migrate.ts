@@ -2,11 +2,13 @@ import { runner } from "node-pg-migrate";
 import pg from "pg";
 import { MIGRATIONS_FOLDER } from "../paths";
 import { OperatorError } from "../process/operator-error";
+import { checkConnection } from "./check-connection";
 import { reasonOf } from "./errors";
 
 const quiet = () => {};
 
 export async function migrate(url: string): Promise<void> {
+  await checkConnection(url);
   // Its own connection, without the pools' time limits: a migration may take long.
   const client = new pg.Client({ connectionString: url, connectionTimeoutMillis: 5000 });
   client.on("error", quiet);
@@ -22,7 +24,7 @@ export async function migrate(url: string): Promise<void> {
     });
   } catch (error) {
     throw new OperatorError(
-      `The database in DATABASE_URL can't be used (${reasonOf(error)}): check its address and login, and that PostgreSQL is running.`,
+      `The database in DATABASE_URL can't be migrated (${reasonOf(error)}): check that its login owns the database.`,
     );
   } finally {
     await client.end();

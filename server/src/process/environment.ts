@@ -1,7 +1,6 @@
-import { userInfo } from "node:os";
 import express from "express";
-import pg from "pg";
 import { z } from "zod";
+import { toDriverAddress } from "../database/address";
 import { OperatorError } from "./operator-error";
 
 function isProxyList(value: string): boolean {
@@ -12,19 +11,13 @@ function isProxyList(value: string): boolean {
   }
 }
 
-/** Like psql, falls back on the system's user. pg only looks at $USER, which a service may lack. */
-function withUser(url: string): string {
-  if (new pg.Client(url).user) return url;
-  return `${url}${url.includes("?") ? "&" : "?"}user=${encodeURIComponent(userInfo().username)}`;
-}
-
 const environmentSchema = z.object({
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//)
     // A socket address has a user but no host, which pg reads and URL doesn't.
     .refine((url) => URL.canParse(url.replace("@/", "@localhost/")))
-    .transform(withUser)
+    .transform(toDriverAddress)
     .describe("PostgreSQL's address, such as postgres://user:password@localhost/vanwarden"),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000).describe("a port from 0 to 65535"),
   HOST: z.string().default("127.0.0.1"),
