@@ -45,7 +45,7 @@ module.exports = {
       "^server/src/trips/rules/",
       {
         path: "^server/",
-        pathNot: "^server/src/(trips/rules/|places/distance)",
+        pathNot: "^server/src/(trips/rules/|geo/(distance|fix))",
       },
     ),
     rule("domain-is-plain", "Its logic is tested without React or a phone.", app("domain"), {

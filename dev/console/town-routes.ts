@@ -1,5 +1,5 @@
 import { Router } from "express";
-import { loadGazetteer } from "../../server/src/places/gazetteer";
+import { loadGazetteer } from "../../server/src/geo/gazetteer";
 
 /** Gives the browser's map its names: the town for each "lat,lon" in `near`. */
 export async function townRoutes(): Promise<Router> {

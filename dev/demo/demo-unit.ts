@@ -1,5 +1,5 @@
 import type { Coordinates } from "@vanwarden/contract";
-import type { UnitCard } from "../../server/src/units/credentials";
+import type { UnitCard } from "../../server/src/units/registry";
 import type { Random } from "../tools/random";
 import { planDrive } from "../unit/drive";
 import { pressFob } from "../unit/security";

@@ -1,5 +1,5 @@
 import type { Coordinates } from "@vanwarden/contract";
-import { apartM } from "../../server/src/places/distance";
+import { apartM } from "../../server/src/geo/distance";
 import type { Random } from "../tools/random";
 
 type Road = Record<string, [lat: number, lon: number]>;

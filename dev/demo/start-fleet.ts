@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from "@vanwarden/contract";
-import { only } from "../../server/src/database/database";
-import type { UnitCard } from "../../server/src/units/credentials";
+import { only } from "../../server/src/platform/database/database";
+import type { UnitCard } from "../../server/src/units/registry";
 import { type ApiClient, registerAccount } from "../tools/api-client";
 import { issueCards, startLocalServer } from "../tools/local-server";
 import { seededRandom } from "../tools/random";

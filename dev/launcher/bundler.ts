@@ -1,6 +1,6 @@
 import { spawn } from "node:child_process";
 import { setTimeout as sleep } from "node:timers/promises";
-import { exitWithError, OperatorError } from "../../server/src/process/operator-error";
+import { exitWithError, OperatorError } from "../../server/src/platform/process/operator-error";
 import { EXPO_CLI, EXPO_ENVIRONMENT } from "../tools/expo";
 import type { DevOptions } from "./options";
 

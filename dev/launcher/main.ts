@@ -1,8 +1,8 @@
 import { createServer } from "node:http";
 import express from "express";
 import { buildServer } from "../../server/build/build-server";
-import { listen } from "../../server/src/http/listen";
-import { exitWithError } from "../../server/src/process/operator-error";
+import { listen } from "../../server/src/platform/http/listen";
+import { exitWithError } from "../../server/src/platform/process/operator-error";
 import { consoleRoutes } from "../console/console-routes";
 import { createPushHub } from "../console/push-hub";
 import { townRoutes } from "../console/town-routes";

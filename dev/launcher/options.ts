@@ -1,8 +1,8 @@
 import { createServer } from "node:net";
 import { networkInterfaces } from "node:os";
 import { InvalidArgumentError, program } from "commander";
-import { listen } from "../../server/src/http/listen";
-import { OperatorError } from "../../server/src/process/operator-error";
+import { listen } from "../../server/src/platform/http/listen";
+import { OperatorError } from "../../server/src/platform/process/operator-error";
 import { FEATURED_RENTALS } from "../demo/vehicles";
 
 const wholeNumber = (min: number, max: number) => (text: string) => {

@@ -2,7 +2,7 @@ import { resolve } from "node:path";
 import { toInstant } from "@vanwarden/contract";
 import { program } from "commander";
 import { buildServer } from "../../server/build/build-server";
-import { exitWithError } from "../../server/src/process/operator-error";
+import { exitWithError } from "../../server/src/platform/process/operator-error";
 import { throwAwayDatabase } from "../tools/databases";
 import { startLocalServer } from "../tools/local-server";
 import { readDrive } from "./read-drive";

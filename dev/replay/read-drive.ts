@@ -1,8 +1,8 @@
 import { readFile } from "node:fs/promises";
 import { parse } from "csv-parse/sync";
 import { z } from "zod";
-import { reasonOf } from "../../server/src/database/errors";
-import { OperatorError } from "../../server/src/process/operator-error";
+import { reasonOf } from "../../server/src/platform/database/errors";
+import { OperatorError } from "../../server/src/platform/process/operator-error";
 
 const REQUIRED_COLUMNS = ["t", "lat", "lon"];
 

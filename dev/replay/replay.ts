@@ -1,5 +1,5 @@
 import { HOUR_MS, type TripSummary, toInstant } from "@vanwarden/contract";
-import { only } from "../../server/src/database/database";
+import { only } from "../../server/src/platform/database/database";
 import { DEMO_LOGINS } from "../demo/logins";
 import { registerAccount } from "../tools/api-client";
 import { issueCards } from "../tools/local-server";

@@ -3,7 +3,7 @@ import { fileURLToPath } from "node:url";
 import type { Page } from "@playwright/test";
 import type { Session } from "@vanwarden/contract";
 import express from "express";
-import { finishRequests, listen } from "../../server/src/http/listen";
+import { finishRequests, listen } from "../../server/src/platform/http/listen";
 import { createPushHub } from "../console/push-hub";
 import { townRoutes } from "../console/town-routes";
 import { exportWithExpo } from "./expo";

@@ -1,6 +1,6 @@
 import { existsSync } from "node:fs";
 import { delimiter, join } from "node:path";
-import { OperatorError } from "../../server/src/process/operator-error";
+import { OperatorError } from "../../server/src/platform/process/operator-error";
 
 const NAMES = ["chromium", "chromium-browser", "google-chrome"];
 

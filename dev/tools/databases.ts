@@ -2,9 +2,9 @@ import { randomBytes } from "node:crypto";
 import { existsSync } from "node:fs";
 import { userInfo } from "node:os";
 import pg from "pg";
-import { reasonOf } from "../../server/src/database/errors";
-import { readEnvironment } from "../../server/src/process/environment";
-import { OperatorError } from "../../server/src/process/operator-error";
+import { reasonOf } from "../../server/src/platform/database/errors";
+import { readEnvironment } from "../../server/src/platform/process/environment";
+import { OperatorError } from "../../server/src/platform/process/operator-error";
 
 const SOCKET_FOLDERS = ["/var/run/postgresql", "/tmp"];
 

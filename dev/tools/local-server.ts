@@ -1,7 +1,7 @@
-import { openDatabase } from "../../server/src/database/database";
-import { createLog } from "../../server/src/process/log";
-import { type ServerOptions, startServer } from "../../server/src/start-server";
-import { registerUnits, type UnitCard } from "../../server/src/units/credentials";
+import { type ServerOptions, startServer } from "../../server/src/entry/start-server";
+import { openDatabase } from "../../server/src/platform/database/database";
+import { createLog } from "../../server/src/platform/process/log";
+import { registerUnits, type UnitCard } from "../../server/src/units/registry";
 
 /** The real server inside this process, on a free loopback port unless told otherwise. */
 export async function startLocalServer(options: Partial<ServerOptions> & { databaseUrl: string }) {

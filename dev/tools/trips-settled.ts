@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from "node:timers/promises";
-import { openDatabase } from "../../server/src/database/database";
+import { openDatabase } from "../../server/src/platform/database/database";
 
 /** Resolves once the trip finder has taken every acknowledged fix. */
 export async function tripsSettled(databaseUrl: string): Promise<void> {

@@ -1,6 +1,6 @@
 import type { Fittings, ServerFrame, UnitFrame } from "@vanwarden/contract";
-import type { Clock } from "../../server/src/context";
-import type { UnitCard } from "../../server/src/units/credentials";
+import type { Clock } from "../../server/src/platform/context";
+import type { UnitCard } from "../../server/src/units/registry";
 import { dial } from "./dial";
 import type { DriveStep } from "./drive";
 import { Firmware } from "./firmware";

@@ -7,7 +7,11 @@ import { packTowns } from "./pack-towns";
 export async function buildServer(): Promise<void> {
   await build({
     absWorkingDir: fileURLToPath(new URL("..", import.meta.url)),
-    entryPoints: { main: "src/main.ts", admin: "src/admin/main.ts", worker: "src/worker/main.ts" },
+    entryPoints: {
+      main: "src/entry/main.ts",
+      admin: "src/entry/admin/main.ts",
+      worker: "src/entry/worker/main.ts",
+    },
     outdir: "dist",
     bundle: true,
     packages: "external",

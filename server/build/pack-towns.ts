@@ -1,7 +1,7 @@
 import { serialize } from "node:v8";
 import KDBush from "kdbush";
-import { countryAt } from "../src/places/country";
-import type { PackedTowns } from "../src/places/gazetteer";
+import { countryAt } from "../src/geo/country";
+import type { PackedTowns } from "../src/geo/gazetteer";
 
 /** GeoNames' codes for districts, and for historical, abandoned and destroyed places. */
 const NOT_TOWNS = ["PPLX", "PPLH", "PPLQ", "PPLW"];

@@ -4,7 +4,7 @@ import { FAILURE_STATUS, ROUTES, successStatus } from "@vanwarden/contract";
 import cors from "cors";
 import express from "express";
 import { Server } from "socket.io";
-import { finishRequests, listen } from "../../server/src/http/listen";
+import { finishRequests, listen } from "../../server/src/platform/http/listen";
 import { createFixtures } from "./fixtures";
 
 /**

@@ -7,7 +7,7 @@ import {
   tripSchema,
 } from "@vanwarden/contract";
 import { expect, test } from "vitest";
-import { geodesicM } from "../../server/src/places/distance";
+import { geodesicM } from "../../server/src/geo/distance";
 import { driveAt, fixAt, range, reading, stepsFrom } from "../support/reports";
 import { setUpWorld } from "../support/world";
 

@@ -1,7 +1,7 @@
 import { connect, createServer } from "node:net";
 import pg from "pg";
 import { onTestFinished } from "vitest";
-import { listen } from "../../server/src/http/listen";
+import { listen } from "../../server/src/platform/http/listen";
 
 /** Stands between a server and PostgreSQL, and can cut the connections or silently swallow their bytes. */
 export async function startDatabaseProxy(databaseUrl) {

@@ -1,7 +1,7 @@
 import { createServer } from "node:http";
 import express from "express";
 import { onTestFinished } from "vitest";
-import { listen } from "../../server/src/http/listen";
+import { listen } from "../../server/src/platform/http/listen";
 
 /** Answers like gorush in sync mode. `mode` makes it hang or fail, and `errors` fails single tokens. */
 export async function startRelay() {

@@ -2,7 +2,7 @@ import { onTestFinished } from "vitest";
 import { throwAwayDatabase } from "../../dev/tools/databases";
 import { spawnServer } from "../../dev/tools/server-process";
 import { SimulatedUnit } from "../../dev/unit/simulated-unit";
-import { openDatabase } from "../../server/src/database/database";
+import { openDatabase } from "../../server/src/platform/database/database";
 import { newAccount, newVehicle } from "./accounts";
 import { openLink } from "./raw-link";
 import { startRelay } from "./relay";

@@ -3,7 +3,7 @@ import { afterAll, beforeAll } from "vitest";
 import { throwAwayDatabase } from "../../dev/tools/databases";
 import { startLocalServer } from "../../dev/tools/local-server";
 import { tripsSettled } from "../../dev/tools/trips-settled";
-import { openDatabase } from "../../server/src/database/database";
+import { openDatabase } from "../../server/src/platform/database/database";
 import { newAccount, newVehicle } from "./accounts";
 import { adjustableClock } from "./clock";
 import { openPhone } from "./phone-socket";

@@ -1,6 +1,6 @@
 import type { Coordinates } from "@vanwarden/contract";
 import { useEffect, useState } from "react";
-import type { Town } from "../../../server/src/places/gazetteer";
+import type { Town } from "../../../server/src/geo/gazetteer";
 import { CONSOLE_URL } from "../addresses";
 import type { Pixel, Viewport } from "./viewport";
 

@@ -1,11 +1,11 @@
 import type { User } from "@vanwarden/contract";
-import type { Context } from "../context";
-import type { Queryable } from "../database/database";
-import type { Handlers } from "../http/handlers";
-import { Refusal } from "../http/refusal";
-import { eraseNow, unlinkVehiclesOfUser } from "../vehicles/removal";
-import { forgiveGuesses, limitGuess, passwordGuess } from "./guess-limits";
-import { endSession, endSessionsOfUser, openSession } from "./sessions";
+import { forgiveGuesses, limitGuess, passwordGuess } from "../access/attempts";
+import { endSession, endSessionsOfUser, openSession } from "../access/sessions";
+import { eraseNow, unlinkVehiclesOfUser } from "../erasure/remove-vehicles";
+import type { Context } from "../platform/context";
+import type { Queryable } from "../platform/database/database";
+import type { Handlers } from "../platform/http/handlers";
+import { Refusal } from "../platform/http/refusal";
 import { checkCredentials, createUser, readUser, setPassword, updateProfile } from "./users";
 
 type AccountRoute =

@@ -6,9 +6,9 @@ import {
   toInstant,
   type User,
 } from "@vanwarden/contract";
-import { only, type Queryable } from "../database/database";
-import { isDuplicate } from "../database/errors";
-import { found, Refusal } from "../http/refusal";
+import { only, type Queryable } from "../platform/database/database";
+import { isDuplicate } from "../platform/database/errors";
+import { found, Refusal } from "../platform/http/refusal";
 
 const USER_COLUMNS = `id, email, display_name AS "displayName", created_at AS "createdAt"`;
 

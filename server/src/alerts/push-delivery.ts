@@ -1,5 +1,5 @@
-import type { Context } from "../context";
-import { type Chore, startChore } from "../process/chore";
+import type { Context } from "../platform/context";
+import { type Chore, startChore } from "../platform/jobs";
 import { claimPushes, settlePushes } from "./push-outbox";
 import { MAX_PUSHES_PER_SEND, type Push, type PushSender } from "./push-sender";
 

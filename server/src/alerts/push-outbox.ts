@@ -1,5 +1,5 @@
 import { categoryOfCode, type Language, toInstant } from "@vanwarden/contract";
-import type { Context } from "../context";
+import type { Context } from "../platform/context";
 import { MAX_PUSHES_PER_SEND, type Push, type PushOutcome, SEND_WITHIN_MS } from "./push-sender";
 import { pushMessage } from "./push-text";
 

@@ -6,8 +6,8 @@ import {
   type NotifyMatrix,
   toInstant,
 } from "@vanwarden/contract";
-import type { Queryable } from "../database/database";
-import type { Incident } from "../events/incident";
+import type { Incident } from "../events/event-batch";
+import type { Queryable } from "../platform/database/database";
 
 const PUSHES_PER_CODE_AND_MINUTE = 3;
 const RETRY_FOR_MS = DAY_MS;

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import type { Context } from "../context";
+import type { Context } from "../platform/context";
 import { type Push, type PushOutcome, type PushSender, SEND_WITHIN_MS } from "./push-sender";
 import { type AppleApp, toRelayEntry } from "./relay-entry";
 

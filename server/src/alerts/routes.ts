@@ -1,7 +1,7 @@
 import { toInstant } from "@vanwarden/contract";
-import type { Context } from "../context";
-import type { Handlers } from "../http/handlers";
-import { Refusal } from "../http/refusal";
+import type { Context } from "../platform/context";
+import type { Handlers } from "../platform/http/handlers";
+import { Refusal } from "../platform/http/refusal";
 
 // A phone's token changes now and then. The older ones die at the relay, or fall off here.
 const TOKENS_PER_SIGN_IN = 10;

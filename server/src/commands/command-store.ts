@@ -1,8 +1,8 @@
 import { type Command, toInstant } from "@vanwarden/contract";
-import type { Context } from "../context";
-import type { Queryable } from "../database/database";
-import { found } from "../http/refusal";
-import { announce } from "../live/notices";
+import { announce } from "../platform/bus/publish";
+import type { Context } from "../platform/context";
+import type { Queryable } from "../platform/database/database";
+import { found } from "../platform/http/refusal";
 
 export const COMMAND_COLUMNS = `c.id, c.vehicle_id AS "vehicleId", c.type, c.params, c.status, c.error,
   c.queued, c.sent_at AS "sentAt", c.dispatched_at AS "dispatchedAt", c.expires_at AS "expiresAt"`;

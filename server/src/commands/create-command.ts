@@ -8,11 +8,11 @@ import {
   type RouteInput,
   toInstant,
 } from "@vanwarden/contract";
-import type { Context } from "../context";
-import { only } from "../database/database";
-import { Refusal } from "../http/refusal";
-import { announce } from "../live/notices";
-import { lockOwnVehicle, lockUnit } from "../vehicles/ownership";
+import { lockOwnVehicle, lockUnit } from "../access/vehicle-access";
+import { announce } from "../platform/bus/publish";
+import type { Context } from "../platform/context";
+import { only } from "../platform/database/database";
+import { Refusal } from "../platform/http/refusal";
 import { COMMAND_COLUMNS, timeOutCommands } from "./command-store";
 import { readSituation } from "./situation";
 

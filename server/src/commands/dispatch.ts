@@ -5,8 +5,8 @@ import {
   toInstant,
   type UnitFrame,
 } from "@vanwarden/contract";
-import type { Context } from "../context";
-import { lockUnit } from "../vehicles/ownership";
+import { lockUnit } from "../access/vehicle-access";
+import type { Context } from "../platform/context";
 import { advanceCommands, failCommandsOfVehicles, readOpenCommands } from "./command-store";
 import { readSituation } from "./situation";
 

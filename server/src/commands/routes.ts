@@ -1,6 +1,6 @@
-import type { Context } from "../context";
-import type { Handlers } from "../http/handlers";
-import { Refusal } from "../http/refusal";
+import type { Context } from "../platform/context";
+import type { Handlers } from "../platform/http/handlers";
+import { Refusal } from "../platform/http/refusal";
 import { advanceCommands, readOwnCommand } from "./command-store";
 import { createCommand } from "./create-command";
 

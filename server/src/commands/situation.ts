@@ -1,11 +1,11 @@
 import type { CommandSituation, Fittings, VehicleState } from "@vanwarden/contract";
-import { only, type Queryable } from "../database/database";
+import { only, type Queryable } from "../platform/database/database";
 import {
   STATE_COLUMNS,
   STATE_TABLES,
   type StoredState,
   toVehicleState,
-} from "../vehicles/vehicle-state";
+} from "../watch/describe-state";
 
 type Situation = CommandSituation & { reading: VehicleState | null };
 

@@ -5,8 +5,8 @@ import {
   toInstant,
   type VehicleEvent,
 } from "@vanwarden/contract";
-import type { Queryable } from "../database/database";
-import { PAGE_LIMIT, readCursor, toPage } from "../http/paging";
+import type { Queryable } from "../platform/database/database";
+import { PAGE_LIMIT, readCursor, toPage } from "../platform/http/paging";
 
 const EVENT_COLUMNS = `id, vehicle_id AS "vehicleId", code, category, zone_id AS "zoneId",
   command_id AS "commandId", lat, lon, place ->> 'en' AS address, place, snapshot,

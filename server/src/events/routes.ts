@@ -1,7 +1,7 @@
-import type { Context } from "../context";
-import type { Handlers } from "../http/handlers";
-import { found } from "../http/refusal";
-import { requireOwnVehicle } from "../vehicles/ownership";
+import { requireOwnVehicle } from "../access/vehicle-access";
+import type { Context } from "../platform/context";
+import type { Handlers } from "../platform/http/handlers";
+import { found } from "../platform/http/refusal";
 import { readEventPage, readEventsByIds } from "./read-events";
 
 export function eventRoutes({ db }: Context): Handlers<"listEvents" | "readEvent"> {

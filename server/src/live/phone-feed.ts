@@ -1,7 +1,7 @@
-import type { Context } from "../context";
 import { readEventsByIds } from "../events/read-events";
+import type { PhoneNotice } from "../platform/bus/publish";
+import type { Context } from "../platform/context";
 import { readStatesByIds, readVehiclesByIds } from "../vehicles/read-vehicles";
-import type { PhoneNotice } from "./notices";
 import type { PhoneSockets } from "./phone-sockets";
 
 const NOTICES_PER_ROUND = 500;

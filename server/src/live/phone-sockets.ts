@@ -1,9 +1,9 @@
 import type { Server as HttpServer } from "node:http";
 import type { LiveMessages } from "@vanwarden/contract";
 import { Server, type Socket } from "socket.io";
-import { identify } from "../accounts/sessions";
-import type { Context } from "../context";
-import type { Caller } from "../http/handlers";
+import { identify } from "../access/sessions";
+import type { Context } from "../platform/context";
+import type { Caller } from "../platform/http/handlers";
 
 export const PHONE_SOCKET_PATH = "/socket.io/";
 

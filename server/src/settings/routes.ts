@@ -1,6 +1,6 @@
-import type { Context } from "../context";
-import type { Handlers } from "../http/handlers";
-import { requireOwnVehicle } from "../vehicles/ownership";
+import { requireOwnVehicle } from "../access/vehicle-access";
+import type { Context } from "../platform/context";
+import type { Handlers } from "../platform/http/handlers";
 import { readSettings, saveSettings } from "./settings-store";
 
 export function settingsRoutes(context: Context): Handlers<"readSettings" | "saveSettings"> {

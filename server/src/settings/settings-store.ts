@@ -6,11 +6,11 @@ import {
   toInstant,
   type UnitSettings,
 } from "@vanwarden/contract";
-import type { Context } from "../context";
-import { columnsOf, only, type Queryable } from "../database/database";
-import { found } from "../http/refusal";
-import { announce } from "../live/notices";
-import { lockOwnVehicle, type OwnVehicle } from "../vehicles/ownership";
+import { lockOwnVehicle, type OwnVehicle } from "../access/vehicle-access";
+import { announce } from "../platform/bus/publish";
+import type { Context } from "../platform/context";
+import { columnsOf, only, type Queryable } from "../platform/database/database";
+import { found } from "../platform/http/refusal";
 
 type SettingsRow = Omit<Settings, keyof UnitSettings> & { unitValues: UnitSettings };
 

@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS } from "@vanwarden/contract";
-import type { Context } from "../context";
-import type { Handlers } from "../http/handlers";
-import { requireOwnVehicle } from "../vehicles/ownership";
+import { requireOwnVehicle } from "../access/vehicle-access";
+import type { Context } from "../platform/context";
+import type { Handlers } from "../platform/http/handlers";
 import { readTrendHours } from "./trend-store";
 
 const DEFAULT_SPAN_MS = 30 * DAY_MS;

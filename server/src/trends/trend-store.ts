@@ -1,5 +1,5 @@
 import { HOUR_MS, type ReportedState, type TrendHour, toInstant } from "@vanwarden/contract";
-import type { Queryable } from "../database/database";
+import type { Queryable } from "../platform/database/database";
 
 export type TrendSample = { vehicleId: string; atMs: number; state: ReportedState };
 

@@ -1,5 +1,5 @@
-import type { Queryable } from "../database/database";
-import type { Fix } from "./rules/fix";
+import type { Fix } from "../geo/fix";
+import type { Queryable } from "../platform/database/database";
 
 export type VehicleFix = Fix & { vehicleId: string };
 

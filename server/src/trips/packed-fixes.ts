@@ -1,4 +1,4 @@
-import type { Fix } from "./rules/fix";
+import type { Fix } from "../geo/fix";
 
 // Four big-endian doubles a fix: time, latitude, longitude, and speed or -1.
 const FIX_BYTES = 32;

@@ -1,8 +1,8 @@
-import { only, type Queryable } from "../database/database";
+import type { Fix, Point } from "../geo/fix";
+import { only, type Queryable } from "../platform/database/database";
 import { PACKED_FIXES_SQL, unpackFixes } from "./packed-fixes";
 import type { TripRow } from "./read-trips";
 import { resumeFinder } from "./rework";
-import type { Fix, Point } from "./rules/fix";
 import { conclude, feed, UNSETTLED } from "./rules/trip-finder";
 import { readCheckpointsBefore, readPagesAfter } from "./track-store";
 

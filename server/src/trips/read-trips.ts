@@ -6,8 +6,8 @@ import {
   type TripSummary,
   toInstant,
 } from "@vanwarden/contract";
-import { only, type Queryable } from "../database/database";
-import { found } from "../http/refusal";
+import { only, type Queryable } from "../platform/database/database";
+import { found } from "../platform/http/refusal";
 import { UNSETTLED } from "./rules/trip-finder";
 import { TRIP_ENDS_AFTER_MS } from "./rules/trip-splitter";
 

@@ -1,5 +1,5 @@
+import type { Fix, Point } from "../geo/fix";
 import type { NewSpan } from "./fix-inbox";
-import type { Fix, Point } from "./rules/fix";
 import {
   conclude,
   type FoundTrip,

@@ -1,9 +1,9 @@
 import { toInstant } from "@vanwarden/contract";
-import type { Context } from "../context";
-import type { Queryable } from "../database/database";
-import type { Handlers } from "../http/handlers";
-import { PAGE_LIMIT, readCursor, toPage } from "../http/paging";
-import { requireOwnVehicle } from "../vehicles/ownership";
+import { requireOwnVehicle } from "../access/vehicle-access";
+import type { Context } from "../platform/context";
+import type { Queryable } from "../platform/database/database";
+import type { Handlers } from "../platform/http/handlers";
+import { PAGE_LIMIT, readCursor, toPage } from "../platform/http/paging";
 import { readFixesAround, readTrack } from "./read-track";
 import { readOwnTrip, readTripAt, readTrips, readTripTotals, toTripSummary } from "./read-trips";
 import { whereOnTrack, whereParked } from "./rules/past-position";

@@ -1,5 +1,5 @@
 import { MINUTE_MS, type TrackPoint, toInstant } from "@vanwarden/contract";
-import type { Point } from "./rules/fix";
+import type { Point } from "../geo/fix";
 
 /** Formats each minute only once: for a long track, toISOString would take most of the answer's time. */
 export function toTrackPoints(points: Point[]): TrackPoint[] {

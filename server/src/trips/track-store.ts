@@ -1,4 +1,4 @@
-import { columnsOf, type Queryable } from "../database/database";
+import { columnsOf, type Queryable } from "../platform/database/database";
 import { PACKED_FIXES_SQL, packFixes, unpackFixes } from "./packed-fixes";
 import type { Checkpoint, NewCheckpoint, ReworkPage } from "./rework";
 

@@ -1,7 +1,7 @@
 import { languageOfTag, MINUTE_MS, type TripExport } from "@vanwarden/contract";
 import { type Options, stringify } from "csv-stringify/sync";
-import type { Context } from "../context";
-import type { OwnVehicle } from "../vehicles/ownership";
+import type { OwnVehicle } from "../access/vehicle-access";
+import type { Context } from "../platform/context";
 import { readTrips, type TripRow, toTripSummary } from "./read-trips";
 
 const TRIPS_PER_CHUNK = 250;

@@ -1,6 +1,6 @@
 import { setImmediate } from "node:timers/promises";
-import { type Database, only, type Queryable } from "../database/database";
-import type { FindPlace } from "../places/find-place";
+import type { FindPlace } from "../geo/find-place";
+import { type Database, only, type Queryable } from "../platform/database/database";
 import { fileFixes, type NewSpan, sendFirstSpanToTheBack, takeNewSpans } from "./fix-inbox";
 import { advanceRework, beginRework, type NewCheckpoint, type Rework } from "./rework";
 import { readCheckpointsBefore, readPagesAfter, writeCheckpoints } from "./track-store";

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { columnsOf, type Queryable } from "../database/database";
-import type { FindPlace } from "../places/find-place";
+import type { FindPlace } from "../geo/find-place";
+import { columnsOf, type Queryable } from "../platform/database/database";
 import type { Rework } from "./rework";
 import { type KnownTrip, keepIds } from "./rules/keep-ids";
 

@@ -1,5 +1,5 @@
 import type { UnitSettings } from "@vanwarden/contract";
-import type { Context } from "../context";
+import type { Context } from "../platform/context";
 
 type Outgoing = {
   serial: string;

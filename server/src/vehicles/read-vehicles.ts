@@ -5,9 +5,14 @@ import {
   type VehicleState,
 } from "@vanwarden/contract";
 import { readOpenCommands } from "../commands/command-store";
-import type { Clock } from "../context";
-import type { Queryable } from "../database/database";
-import { STATE_COLUMNS, STATE_TABLES, type StoredState, toVehicleState } from "./vehicle-state";
+import type { Clock } from "../platform/context";
+import type { Queryable } from "../platform/database/database";
+import {
+  STATE_COLUMNS,
+  STATE_TABLES,
+  type StoredState,
+  toVehicleState,
+} from "../watch/describe-state";
 
 type Reader = { db: Queryable; clock: Clock };
 

@@ -1,11 +1,11 @@
-import type { Context } from "../context";
-import type { Handlers } from "../http/handlers";
-import { found } from "../http/refusal";
-import { announce } from "../live/notices";
-import { linkUnit } from "./link-unit";
-import { lockOwnVehicle, requireOwnVehicle } from "./ownership";
+import { lockOwnVehicle, requireOwnVehicle } from "../access/vehicle-access";
+import { eraseNow, unlinkUnit } from "../erasure/remove-vehicles";
+import { announce } from "../platform/bus/publish";
+import type { Context } from "../platform/context";
+import type { Handlers } from "../platform/http/handlers";
+import { found } from "../platform/http/refusal";
+import { linkUnit } from "./claim-unit";
 import { readStatesByIds, readVehiclesByIds, readVehiclesOfUser } from "./read-vehicles";
-import { eraseNow, unlinkUnit } from "./removal";
 
 type VehicleRoute = "listVehicles" | "addVehicle" | "changeVehicle" | "removeVehicle" | "readState";
 

@@ -5,7 +5,7 @@ import {
   type Reading,
   WATCH_CODES,
 } from "@vanwarden/contract";
-import type { AlarmKind, Watch } from "./watch";
+import type { AlarmKind, Watch } from "./watch-state";
 
 /** What makes `alarm` true, the most dangerous first. */
 export function activeAlarms(reading: Reading, watch: Watch): AlarmKind[] {

@@ -1,5 +1,5 @@
 import { BATTERY_LOW_V, MINUTE_MS } from "@vanwarden/contract";
-import type { Watch } from "./watch";
+import type { Watch } from "./watch-state";
 
 const LOW_FOR_MS = 10 * MINUTE_MS;
 // Well above the warning level, so that a voltage hovering around it warns once.

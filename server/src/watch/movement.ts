@@ -1,7 +1,7 @@
 import { type ArmMode, GUARD_LIMITS, MINUTE_MS } from "@vanwarden/contract";
-import { apartM } from "../places/distance";
-import { judgeFix } from "../trips/rules/fix";
-import type { PinFix, Watch } from "./watch";
+import { apartM } from "../geo/distance";
+import { judgeFix } from "../geo/fix";
+import type { PinFix, Watch } from "./watch-state";
 
 const ANCHOR_WITHIN_MS = 10 * MINUTE_MS;
 const FIXES_TO_COUNT_AS_MOVED = 3;

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from "@vanwarden/contract";
-import { type Fix, isReachable, type MaybeJump } from "./fix";
+import { type Fix, isReachable, type MaybeJump } from "../../geo/fix";
 
 const JUMP_BACK_WITHIN_MS = MINUTE_MS;
 

@@ -1,5 +1,12 @@
-import { apartM } from "../../places/distance";
-import { type Fix, impliedKmh, isReachable, judgeFix, type MaybeJump, reportsRest } from "./fix";
+import { apartM } from "../../geo/distance";
+import {
+  type Fix,
+  impliedKmh,
+  isReachable,
+  judgeFix,
+  type MaybeJump,
+  reportsRest,
+} from "../../geo/fix";
 
 const OUTLIER_BEYOND_M = 100;
 

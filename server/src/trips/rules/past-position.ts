@@ -1,6 +1,6 @@
 import { type Coordinates, DAY_MS, MINUTE_MS } from "@vanwarden/contract";
-import { apartM } from "../../places/distance";
-import type { Fix, Point } from "./fix";
+import { apartM } from "../../geo/distance";
+import type { Fix, Point } from "../../geo/fix";
 import { filterOutliers, newOutlierFilter, releaseHeld } from "./outlier-filter";
 import { STANDING_AFTER_MS } from "./stops";
 import { TRIP_BEYOND_M, TRIP_ENDS_AFTER_MS } from "./trip-splitter";

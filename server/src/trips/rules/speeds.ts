@@ -1,4 +1,4 @@
-import { type Fix, impliedKmh, MAX_KMH, type MaybeJump, type Point } from "./fix";
+import { type Fix, impliedKmh, MAX_KMH, type MaybeJump, type Point } from "../../geo/fix";
 
 const STRETCH_MS = 5000;
 const STRETCHES = 3;

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from "@vanwarden/contract";
-import { apartM } from "../../places/distance";
-import { type Fix, impliedKmh, type Point, ROLLING_KMH } from "./fix";
+import { apartM } from "../../geo/distance";
+import { type Fix, impliedKmh, type Point, ROLLING_KMH } from "../../geo/fix";
 
 const STANDING_WITHIN_M = 100;
 export const STANDING_AFTER_MS = 2 * MINUTE_MS;

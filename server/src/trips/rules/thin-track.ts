@@ -1,5 +1,5 @@
 import simplify from "simplify-js";
-import type { Point } from "./fix";
+import type { Point } from "../../geo/fix";
 
 const FINEST_DEGREES = 0.00002;
 

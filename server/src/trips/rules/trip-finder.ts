@@ -1,5 +1,5 @@
+import { type Fix, type MaybeJump, type Point, ROLLING_KMH, reportsRest } from "../../geo/fix";
 import { type Detour, emptyDetour, releaseDetour, skipDetours } from "./detours";
-import { type Fix, type MaybeJump, type Point, ROLLING_KMH, reportsRest } from "./fix";
 import {
   filterOutliers,
   newOutlierFilter,

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from "@vanwarden/contract";
-import { apartM, geodesicM } from "../../places/distance";
-import { impliedKmh, isReachable, type MaybeJump, type Point, ROLLING_KMH } from "./fix";
+import { apartM, geodesicM } from "../../geo/distance";
+import { impliedKmh, isReachable, type MaybeJump, type Point, ROLLING_KMH } from "../../geo/fix";
 import {
   arrivalIndex,
   haltPoints,

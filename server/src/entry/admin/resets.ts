@@ -1,0 +1,35 @@
+import { randomBytes } from "node:crypto";
+import { emailSchema, unitSerialSchema } from "@vanwarden/contract";
+import { forgiveGuessersOf, forgiveGuesses } from "../../access/attempts";
+import { endSessionsOfUser } from "../../access/sessions";
+import { setPassword } from "../../accounts/users";
+import { eraseNow, unlinkUnit } from "../../erasure/remove-vehicles";
+import type { Database } from "../../platform/database/database";
+import { OperatorError } from "../../platform/process/operator-error";
+import { replacePin } from "../../units/registry";
+
+/** Returns the unit's new PIN. */
+export async function resetUnit(db: Database, typedSerial: string): Promise<string> {
+  const serial = unitSerialSchema.catch("").parse(typedSerial);
+  const { pin, removed } = await db.transaction(async (tx) => {
+    const pin = await replacePin(tx, serial);
+    if (!pin) throw new OperatorError(`No unit has the serial ${typedSerial}.`);
+    await forgiveGuessersOf(tx, serial);
+    return { pin, removed: await unlinkUnit(tx, serial) };
+  });
+  await eraseNow(db, removed);
+  return pin;
+}
+
+/** Returns the account's new password. */
+export function resetPassword(db: Database, typedEmail: string): Promise<string> {
+  const email = emailSchema.catch("").parse(typedEmail);
+  const password = randomBytes(10).toString("hex");
+  return db.transaction(async (tx) => {
+    const user = await setPassword(tx, { email, password });
+    if (!user) throw new OperatorError(`No account has the email ${typedEmail}.`);
+    await endSessionsOfUser(tx, user.id);
+    await forgiveGuesses(tx, email, user.id);
+    return password;
+  });
+}

@@ -1,0 +1,36 @@
+import { createRelaySender } from "../alerts/relay-sender";
+import { readEnvironment } from "../platform/process/environment";
+import { createLog } from "../platform/process/log";
+import { exitWithError } from "../platform/process/operator-error";
+import { startServer } from "./start-server";
+
+// Nothing acknowledged is lost by exiting, so a stalled database need not hold up a stop.
+const STOP_WITHIN_MS = 15_000;
+
+async function serve() {
+  const environment = readEnvironment(process.env);
+  const { HOST: host, PUSH_RELAY_URL: url } = environment;
+  const log = createLog(environment.LOG_LEVEL);
+  const app = { topic: environment.PUSH_IOS_TOPIC, sandbox: environment.PUSH_IOS_SANDBOX };
+
+  const { port, stop } = await startServer({
+    databaseUrl: environment.DATABASE_URL,
+    host,
+    port: environment.PORT,
+    trustProxy: environment.TRUST_PROXY,
+    clock: Date,
+    log,
+    pushSender: url ? createRelaySender({ url, app, clock: Date, log }) : null,
+    browserOrigins: [],
+  });
+  const stopWanted = new Promise((resolve) => process.on("SIGTERM", resolve).on("SIGINT", resolve));
+  if (!url) log.warn("PUSH_RELAY_URL is not set, so alerts won't reach a closed app.");
+  log.info({ host, port }, `Vanwarden is listening on ${host}:${port}.`);
+
+  await stopWanted;
+  setTimeout(() => process.exit(1), STOP_WITHIN_MS);
+  await stop();
+  process.exit(0);
+}
+
+serve().catch(exitWithError);

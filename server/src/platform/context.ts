@@ -1,0 +1,13 @@
+import type { Logger } from "pino";
+import type { Worker } from "../entry/worker/start-worker";
+import type { Database } from "./database/database";
+
+/** The one source of time: no deadline uses SQL's now(). */
+export type Clock = { now(): number };
+
+export type Context = {
+  db: Database;
+  clock: Clock;
+  log: Logger;
+  worker: Worker;
+};
