@@ -5,8 +5,8 @@ import {
 } from "@react-navigation/native";
 import type { PushPayload } from "@vanwarden/contract";
 import { useEffect, useMemo, useState } from "react";
-import { useCopy } from "@/composition/use-copy";
 import { SCHEMES, useScheme } from "@/design-system";
+import { useCopy } from "@/i18n/use-copy";
 import type { RootRoutes } from "@/screens/routes";
 import { DEEP_LINKS } from "./deep-links";
 import { SignedInStack, SignedOutStack } from "./stacks";

@@ -1,11 +1,11 @@
 import type { PushPayload } from "@vanwarden/contract";
 import { useEffect, useState } from "react";
-import { AccountScope } from "@/components/account/account-scope";
-import { ErrorBoundary } from "@/components/shell/error-boundary";
+import { ErrorBoundary } from "@/components/common/error-boundary";
 import { useAdapters } from "@/composition/adapters";
 import { useSession } from "@/composition/session";
-import { useCopy } from "@/composition/use-copy";
 import { ConfirmProvider, SnackbarProvider } from "@/design-system";
+import { useCopy } from "@/i18n/use-copy";
+import { AccountScope } from "./account-scope";
 import { Navigator } from "./navigator";
 
 export function Root() {

@@ -1,8 +1,8 @@
 import type { BottomTabNavigationOptions } from "@react-navigation/bottom-tabs";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useCopy } from "@/composition/use-copy";
 import { AppText, Icon, type IconName, RADIUS, SIZE, SPACING, useColors } from "@/design-system";
+import { useCopy } from "@/i18n/use-copy";
 import type { HomeTabRoutes, VehicleTabRoutes } from "@/screens/routes";
 
 type TabName = keyof HomeTabRoutes | keyof VehicleTabRoutes;

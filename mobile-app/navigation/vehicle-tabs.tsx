@@ -1,8 +1,8 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useRef } from "react";
-import { type MayLeave, TabGuardContext } from "@/components/forms/leave-guard";
 import { DashboardScreen } from "@/screens/dashboard-screen";
 import { EventsScreen } from "@/screens/events-screen";
+import { type MayLeave, TabGuardContext } from "@/screens/hooks/use-leave-guard";
 import { MapScreen } from "@/screens/map-screen";
 import type { RouteProps, VehicleTabRoutes } from "@/screens/routes";
 import { TripsScreen } from "@/screens/trips-screen";

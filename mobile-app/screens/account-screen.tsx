@@ -1,10 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { AlertDeliveryNotice } from "@/components/account/alert-delivery-notice";
-import { ConnectionNotice } from "@/components/shell/connection-notice";
-import { Screen } from "@/components/shell/screen";
 import { LANGUAGE_CHOICES, THEME_CHOICES, usePreferences } from "@/composition/preferences";
 import { useSession } from "@/composition/session";
-import { useCopy } from "@/composition/use-copy";
 import { useProfile } from "@/composition/use-profile";
 import {
   AppText,
@@ -18,6 +14,10 @@ import {
   SegmentedButtons,
   SIZE,
 } from "@/design-system";
+import { useCopy } from "@/i18n/use-copy";
+import { AlertDeliveryNotice } from "./parts/alert-delivery-notice";
+import { ConnectionNotice } from "./parts/connection-notice";
+import { Screen } from "./parts/screen";
 
 export function AccountScreen() {
   const { t } = useCopy();

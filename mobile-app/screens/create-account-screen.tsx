@@ -1,10 +1,10 @@
 import { registrationSchema } from "@vanwarden/contract";
 import { FIELDS } from "@/components/forms/fields";
-import { FormScreen } from "@/components/forms/form-screen";
-import { TextForm } from "@/components/forms/text-form";
 import { useAdapters } from "@/composition/adapters";
 import { useSession } from "@/composition/session";
-import { useCopy } from "@/composition/use-copy";
+import { useCopy } from "@/i18n/use-copy";
+import { FormScreen } from "./parts/form-screen";
+import { TextForm } from "./parts/text-form";
 
 export function CreateAccountScreen() {
   const { t } = useCopy();

@@ -1,6 +1,6 @@
 import { Dashboard } from "@/components/dashboard/dashboard";
 import { SignalReadout } from "@/components/dashboard/signal-readout";
-import { VehicleScreen } from "@/components/shell/vehicle-screen";
+import { VehicleScreen } from "./parts/vehicle-screen";
 import type { OfVehicle } from "./routes";
 
 export function DashboardScreen({ vehicleId }: OfVehicle) {

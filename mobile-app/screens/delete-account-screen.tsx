@@ -1,11 +1,11 @@
 import { accountDeletionSchema } from "@vanwarden/contract";
 import { FIELDS } from "@/components/forms/fields";
-import { FormScreen } from "@/components/forms/form-screen";
-import { TextForm } from "@/components/forms/text-form";
 import { useSession } from "@/composition/session";
-import { useCopy } from "@/composition/use-copy";
 import { useServer } from "@/composition/use-server";
 import { useSnackbar } from "@/design-system";
+import { useCopy } from "@/i18n/use-copy";
+import { FormScreen } from "./parts/form-screen";
+import { TextForm } from "./parts/text-form";
 
 export function DeleteAccountScreen() {
   const { t } = useCopy();

@@ -2,10 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import { profileChangeSchema } from "@vanwarden/contract";
 import { z } from "zod";
 import { FIELDS } from "@/components/forms/fields";
-import { FormScreen } from "@/components/forms/form-screen";
-import { TextForm } from "@/components/forms/text-form";
-import { useCopy } from "@/composition/use-copy";
 import { useChangeProfile, useProfile } from "@/composition/use-profile";
+import { useCopy } from "@/i18n/use-copy";
+import { FormScreen } from "./parts/form-screen";
+import { TextForm } from "./parts/text-form";
 
 export function EditProfileScreen() {
   const { t } = useCopy();

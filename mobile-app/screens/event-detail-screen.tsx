@@ -1,8 +1,8 @@
 import { EventDetail } from "@/components/events/event-detail";
-import { NotLoaded } from "@/components/shell/not-loaded";
-import { VehicleScreen } from "@/components/shell/vehicle-screen";
-import { useCopy } from "@/composition/use-copy";
 import { useEvent } from "@/composition/use-history";
+import { useCopy } from "@/i18n/use-copy";
+import { NotLoaded } from "./parts/not-loaded";
+import { VehicleScreen } from "./parts/vehicle-screen";
 import type { RouteProps } from "./routes";
 
 export function EventDetailScreen({ route }: RouteProps<"EventDetail">) {

@@ -1,13 +1,13 @@
 import { EVENT_CATEGORIES, type VehicleEvent } from "@vanwarden/contract";
 import { useState } from "react";
+import { DayList } from "@/components/common/day-list";
 import { DayRangeFilter } from "@/components/dates/day-range-filter";
 import { EventRow } from "@/components/events/event-row";
-import { DayList } from "@/components/shell/day-list";
-import { VehicleScreen } from "@/components/shell/vehicle-screen";
-import { useCopy } from "@/composition/use-copy";
 import { useEvents } from "@/composition/use-history";
 import { EmptyState, Row, SegmentedButtons } from "@/design-system";
 import { type DayRange, toTimeRange } from "@/domain/days";
+import { useCopy } from "@/i18n/use-copy";
+import { VehicleScreen } from "./parts/vehicle-screen";
 import type { OfVehicle } from "./routes";
 
 const CATEGORIES = ["all", ...EVENT_CATEGORIES] as const;

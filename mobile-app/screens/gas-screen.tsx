@@ -1,7 +1,7 @@
 import { GasControls } from "@/components/gas/gas-controls";
-import { VehicleScreen } from "@/components/shell/vehicle-screen";
-import { useCopy } from "@/composition/use-copy";
 import { EmptyState } from "@/design-system";
+import { useCopy } from "@/i18n/use-copy";
+import { VehicleScreen } from "./parts/vehicle-screen";
 import type { RouteProps } from "./routes";
 
 export function GasScreen({ route }: RouteProps<"Gas">) {

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { HeaterControls } from "@/components/heater/heater-controls";
-import { VehicleScreen } from "@/components/shell/vehicle-screen";
-import { useCopy } from "@/composition/use-copy";
 import { EmptyState } from "@/design-system";
+import { useCopy } from "@/i18n/use-copy";
+import { VehicleScreen } from "./parts/vehicle-screen";
 import type { RouteProps } from "./routes";
 
 export function HeatingScreen({ route }: RouteProps<"Heater">) {

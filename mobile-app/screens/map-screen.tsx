@@ -1,5 +1,5 @@
 import { LivePosition } from "@/components/map/live-position";
-import { VehicleScreen } from "@/components/shell/vehicle-screen";
+import { VehicleScreen } from "./parts/vehicle-screen";
 import type { OfVehicle } from "./routes";
 
 export function MapScreen({ vehicleId }: OfVehicle) {

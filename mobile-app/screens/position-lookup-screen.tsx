@@ -1,9 +1,9 @@
 import { useState } from "react";
-import { VehicleScreen } from "@/components/shell/vehicle-screen";
 import { MomentForm } from "@/components/trips/moment-form";
 import { PastPosition } from "@/components/trips/past-position";
-import { useCopy } from "@/composition/use-copy";
 import { AppText, FormScroll } from "@/design-system";
+import { useCopy } from "@/i18n/use-copy";
+import { VehicleScreen } from "./parts/vehicle-screen";
 import type { RouteProps } from "./routes";
 
 export function PositionLookupScreen({ route }: RouteProps<"PositionLookup">) {

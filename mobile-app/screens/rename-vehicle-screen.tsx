@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { vehicleChangeSchema } from "@vanwarden/contract";
 import { FIELDS } from "@/components/forms/fields";
-import { FormScreen } from "@/components/forms/form-screen";
-import { TextForm } from "@/components/forms/text-form";
-import { useCopy } from "@/composition/use-copy";
 import { useChangeFleet, useVehicle } from "@/composition/use-fleet";
 import { useServer } from "@/composition/use-server";
 import { vehicleReceived } from "@/domain/fleet";
+import { useCopy } from "@/i18n/use-copy";
+import { FormScreen } from "./parts/form-screen";
+import { TextForm } from "./parts/text-form";
 import type { RouteProps } from "./routes";
 
 export function RenameVehicleScreen({ route }: RouteProps<"RenameVehicle">) {

@@ -2,11 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import { credentialsSchema } from "@vanwarden/contract";
 import { BrandMark } from "@/components/account/brand-mark";
 import { FIELDS } from "@/components/forms/fields";
-import { TextForm } from "@/components/forms/text-form";
 import { useAdapters } from "@/composition/adapters";
 import { useSession } from "@/composition/session";
-import { useCopy } from "@/composition/use-copy";
 import { ActionButton, AppText, Column, FormScroll, Notice, Page, SPACING } from "@/design-system";
+import { useCopy } from "@/i18n/use-copy";
+import { TextForm } from "./parts/text-form";
 
 export function SignInScreen() {
   const { t } = useCopy();

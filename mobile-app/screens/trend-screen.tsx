@@ -1,10 +1,10 @@
 import { useState } from "react";
-import { NotLoaded } from "@/components/shell/not-loaded";
-import { VehicleScreen } from "@/components/shell/vehicle-screen";
 import { TrendChart } from "@/components/trends/trend-chart";
-import { useCopy } from "@/composition/use-copy";
 import { useTrends } from "@/composition/use-history";
 import { SegmentedButtons } from "@/design-system";
+import { useCopy } from "@/i18n/use-copy";
+import { NotLoaded } from "./parts/not-loaded";
+import { VehicleScreen } from "./parts/vehicle-screen";
 import type { RouteProps } from "./routes";
 
 const PERIODS_IN_DAYS = ["1", "7", "30"] as const;

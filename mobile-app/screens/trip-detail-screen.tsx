@@ -1,12 +1,12 @@
-import { NotLoaded } from "@/components/shell/not-loaded";
-import { VehicleScreen } from "@/components/shell/vehicle-screen";
-import { ExportButton } from "@/components/trips/export-button";
 import { TripDetail } from "@/components/trips/trip-detail";
 import { tripTimes, tripTitle } from "@/components/trips/trip-view";
-import { useCopy } from "@/composition/use-copy";
 import { useExport } from "@/composition/use-export";
 import { useTrip } from "@/composition/use-history";
 import { joinParts } from "@/i18n/phrases";
+import { useCopy } from "@/i18n/use-copy";
+import { ExportButton } from "./parts/export-button";
+import { NotLoaded } from "./parts/not-loaded";
+import { VehicleScreen } from "./parts/vehicle-screen";
 import type { RouteProps } from "./routes";
 
 export function TripDetailScreen({ route }: RouteProps<"TripDetail">) {

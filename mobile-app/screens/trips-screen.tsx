@@ -1,15 +1,15 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import type { TripSummary } from "@vanwarden/contract";
-import { DayList } from "@/components/shell/day-list";
-import { VehicleScreen } from "@/components/shell/vehicle-screen";
-import { ExportButton } from "@/components/trips/export-button";
+import { DayList } from "@/components/common/day-list";
 import { TripFilters } from "@/components/trips/trip-filters";
 import { TripRow } from "@/components/trips/trip-row";
-import { useTripFilter } from "@/components/trips/use-trip-filter";
-import { useCopy } from "@/composition/use-copy";
 import { useExport } from "@/composition/use-export";
 import { useTrips } from "@/composition/use-history";
 import { EmptyState } from "@/design-system";
+import { useCopy } from "@/i18n/use-copy";
+import { useTripFilter } from "./hooks/use-trip-filter";
+import { ExportButton } from "./parts/export-button";
+import { VehicleScreen } from "./parts/vehicle-screen";
 import type { OfVehicle } from "./routes";
 
 const timeOf = (trip: TripSummary) => trip.startAt;

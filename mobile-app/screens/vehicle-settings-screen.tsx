@@ -1,8 +1,8 @@
 import { type RouteProp, useRoute } from "@react-navigation/native";
 import { SettingsEditor } from "@/components/settings/settings-editor";
-import { NotLoaded } from "@/components/shell/not-loaded";
-import { VehicleScreen } from "@/components/shell/vehicle-screen";
 import { useSettings } from "@/composition/use-settings";
+import { NotLoaded } from "./parts/not-loaded";
+import { VehicleScreen } from "./parts/vehicle-screen";
 import type { OfVehicle, VehicleTabRoutes } from "./routes";
 
 export function VehicleSettingsScreen({ vehicleId }: OfVehicle) {

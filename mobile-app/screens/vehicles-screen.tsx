@@ -2,13 +2,13 @@ import { useNavigation } from "@react-navigation/native";
 import { useCallback, useState } from "react";
 import { FleetBrowser } from "@/components/fleet/fleet-browser";
 import { toEntries } from "@/components/fleet/fleet-view";
-import { ConnectionNotice } from "@/components/shell/connection-notice";
-import { NotLoaded } from "@/components/shell/not-loaded";
-import { Screen } from "@/components/shell/screen";
 import { useNow } from "@/composition/use-clock";
-import { useCopy } from "@/composition/use-copy";
 import { useFleetSelector } from "@/composition/use-fleet";
 import { ActionButton, EmptyState } from "@/design-system";
+import { useCopy } from "@/i18n/use-copy";
+import { ConnectionNotice } from "./parts/connection-notice";
+import { NotLoaded } from "./parts/not-loaded";
+import { Screen } from "./parts/screen";
 
 export function VehiclesScreen() {
   const { t } = useCopy();

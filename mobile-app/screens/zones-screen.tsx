@@ -1,6 +1,6 @@
-import { VehicleScreen } from "@/components/shell/vehicle-screen";
 import { ZoneGroups } from "@/components/zones/zone-groups";
-import { useCopy } from "@/composition/use-copy";
+import { useCopy } from "@/i18n/use-copy";
+import { VehicleScreen } from "./parts/vehicle-screen";
 import type { RouteProps } from "./routes";
 
 export function ZonesScreen({ route }: RouteProps<"Zones">) {

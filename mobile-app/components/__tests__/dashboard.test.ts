@@ -5,10 +5,10 @@ import { createTranslator } from "@/i18n/translator";
 import { closedZone } from "../../../dev/unit/motor-home";
 import { createFixtures } from "../../../test/fake-server/fixtures";
 import { describeVoltages } from "../commands/command-view";
-import { securityHeadline } from "../dashboard/status-view";
 import { PLAN, placeZones } from "../dashboard/zone-places";
-import { stalenessOf } from "../fleet/vehicle-view";
 import { gasHeadline } from "../gas/gas-view";
+import { securityHeadline } from "../status/headlines";
+import { stalenessOf } from "../status/vehicle-view";
 
 const copy = {
   t: createTranslator("en").t,

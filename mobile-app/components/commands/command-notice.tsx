@@ -2,12 +2,12 @@ import { View } from "react-native";
 import { useConnection } from "@/composition/connection";
 import { useClockValue } from "@/composition/use-clock";
 import { useCancelCommand } from "@/composition/use-commands";
-import { useCopy } from "@/composition/use-copy";
 import { useChangeFleet } from "@/composition/use-fleet";
 import { Notice, SPACING } from "@/design-system";
 import { phaseOf } from "@/domain/command-phase";
 import { type KnownVehicle, outcomeDismissed } from "@/domain/fleet";
-import { useAction } from "../shell/use-action";
+import { useCopy } from "@/i18n/use-copy";
+import { useAction } from "@/screens/hooks/use-action";
 import { describeCommand } from "./command-view";
 
 /** The open command, or how the last one went wrong. It sits at the foot, so no button moves for it. */

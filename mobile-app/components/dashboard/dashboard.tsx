@@ -1,22 +1,22 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useRef } from "react";
 import type { ScrollView } from "react-native";
-import { useCopy } from "@/composition/use-copy";
 import { useRefresh } from "@/composition/use-refresh";
 import { PageScroll, Panel } from "@/design-system";
 import type { KnownVehicle } from "@/domain/fleet";
-import { AlertDeliveryNotice } from "../account/alert-delivery-notice";
+import { useCopy } from "@/i18n/use-copy";
+import { useCommandSender } from "@/screens/hooks/use-command-sender";
+import { useVehicleStatus } from "@/screens/hooks/use-vehicle-status";
+import { AlertDeliveryNotice } from "@/screens/parts/alert-delivery-notice";
 import { CommandNotice } from "../commands/command-notice";
-import { useCommandSender } from "../commands/use-command-sender";
-import { StatusBand } from "../shell/status-band";
+import { securityHeadline } from "../status/headlines";
+import { SensorTiles } from "../status/sensor-tiles";
+import { StatusBand } from "../status/status-band";
 import { EquipmentButtons } from "./equipment-buttons";
 import { ModeButtons } from "./mode-buttons";
 import { ModeGuide } from "./mode-guide";
 import { MotorHomePlan } from "./motor-home-plan";
 import { PanicButton } from "./panic-button";
-import { SensorTiles } from "./sensor-tiles";
-import { securityHeadline } from "./status-view";
-import { useVehicleStatus } from "./use-vehicle-status";
 
 export function Dashboard({ vehicle }: { vehicle: KnownVehicle }) {
   const copy = useCopy();

@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { MINUTE_MS } from "@vanwarden/contract";
-import { useCopy } from "@/composition/use-copy";
 import { ActionButton, Row } from "@/design-system";
 import type { KnownVehicle } from "@/domain/fleet";
 import { withUnit } from "@/i18n/formats";
 import { joinParts } from "@/i18n/phrases";
+import { useCopy } from "@/i18n/use-copy";
 import { heatingLeftMs } from "../heater/heater-view";
-import type { VehicleStatus } from "./status-view";
+import type { VehicleStatus } from "../status/headlines";
 
 type Props = { vehicle: KnownVehicle; status: VehicleStatus; disabled: boolean };
 

@@ -1,8 +1,8 @@
-import { useCopy } from "@/composition/use-copy";
 import { ActionButton, Row } from "@/design-system";
-import type { CommandSender } from "../commands/use-command-sender";
-import { MODE_LOOKS } from "../fleet/vehicle-view";
-import type { VehicleStatus } from "./status-view";
+import { useCopy } from "@/i18n/use-copy";
+import type { CommandSender } from "@/screens/hooks/use-command-sender";
+import type { VehicleStatus } from "../status/headlines";
+import { MODE_LOOKS } from "../status/vehicle-view";
 
 type Props = { status: VehicleStatus; sender: CommandSender };
 

@@ -1,6 +1,6 @@
-import { useCopy } from "@/composition/use-copy";
 import { AppText, Icon, Row, TitledPanel } from "@/design-system";
-import { MODE_LOOKS } from "../fleet/vehicle-view";
+import { useCopy } from "@/i18n/use-copy";
+import { MODE_LOOKS } from "../status/vehicle-view";
 
 export function ModeGuide() {
   const { t } = useCopy();

@@ -1,6 +1,5 @@
 import type { Zone } from "@vanwarden/contract";
 import { useWindowDimensions, View } from "react-native";
-import { useCopy } from "@/composition/use-copy";
 import {
   createThemedStyles,
   IconBadge,
@@ -12,6 +11,7 @@ import {
   Tappable,
   useThemedStyles,
 } from "@/design-system";
+import { useCopy } from "@/i18n/use-copy";
 import { zoneCondition, zoneLook, zoneName } from "../zones/zone-view";
 import { MotorHomeOutline } from "./motor-home-outline";
 import { PLAN, placeZones } from "./zone-places";

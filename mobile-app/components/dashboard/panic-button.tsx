@@ -1,7 +1,7 @@
 import { useAdapters } from "@/composition/adapters";
-import { useCopy } from "@/composition/use-copy";
 import { ActionButton, HoldButton } from "@/design-system";
-import type { CommandSender } from "../commands/use-command-sender";
+import { useCopy } from "@/i18n/use-copy";
+import type { CommandSender } from "@/screens/hooks/use-command-sender";
 
 const HOLD_MS = 2000;
 

@@ -1,7 +1,7 @@
 import type { VehicleState } from "@vanwarden/contract";
-import { useCopy } from "@/composition/use-copy";
 import { AppText, ICON_SIZE, Icon, Row, useColors } from "@/design-system";
-import { useStaleness } from "../fleet/use-staleness";
+import { useCopy } from "@/i18n/use-copy";
+import { useStaleness } from "@/screens/hooks/use-staleness";
 
 export function SignalReadout({ state }: { state: VehicleState | null }) {
   const { t } = useCopy();

@@ -1,8 +1,8 @@
 import { useCalendars } from "expo-localization";
 import { useWindowDimensions, View } from "react-native";
 import CalendarPicker from "react-native-calendar-picker";
-import { useCopy } from "@/composition/use-copy";
 import { IconBadge, SIZE, SPACING, TYPOGRAPHY, useColors } from "@/design-system";
+import { useCopy } from "@/i18n/use-copy";
 
 type Props = {
   first?: number;

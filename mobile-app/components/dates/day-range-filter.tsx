@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { useAdapters } from "@/composition/adapters";
-import { useCopy } from "@/composition/use-copy";
 import { ActionButton, AppText, Dialog, Row } from "@/design-system";
 import { type DayRange, startOfDay } from "@/domain/days";
+import { useCopy } from "@/i18n/use-copy";
 import { Calendar } from "./calendar";
 
 const PRESETS = [

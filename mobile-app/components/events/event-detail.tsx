@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { eventTitle, type VehicleEvent } from "@vanwarden/contract";
-import { useCopy } from "@/composition/use-copy";
 import {
   ActionButton,
   AppText,
@@ -15,9 +14,10 @@ import {
 } from "@/design-system";
 import type { KnownVehicle } from "@/domain/fleet";
 import { joinParts } from "@/i18n/phrases";
-import { positionOf } from "../fleet/vehicle-view";
+import { useCopy } from "@/i18n/use-copy";
 import { DirectionsButton } from "../map/directions-button";
 import { MapPanel } from "../map/map-panel";
+import { positionOf } from "../status/vehicle-view";
 import { nameOfZoneId } from "../zones/zone-view";
 import { EventSnapshot } from "./event-snapshot";
 import { eventLook, eventSource } from "./event-view";

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { eventTitle, type VehicleEvent } from "@vanwarden/contract";
 import { memo } from "react";
-import { useCopy } from "@/composition/use-copy";
 import { AppText, Column, IconBadge, Panel, Row, SPACING } from "@/design-system";
 import { joinParts } from "@/i18n/phrases";
+import { useCopy } from "@/i18n/use-copy";
 import { nameOfZoneId } from "../zones/zone-view";
 import { eventLook } from "./event-view";
 

@@ -1,9 +1,9 @@
 import type { Fittings, VehicleState } from "@vanwarden/contract";
-import { useCopy } from "@/composition/use-copy";
 import { DetailRow, GroupHeading, Panel, TitledPanel } from "@/design-system";
 import { withUnit } from "@/i18n/formats";
-import { SensorTiles } from "../dashboard/sensor-tiles";
+import { useCopy } from "@/i18n/use-copy";
 import { describeValve } from "../gas/gas-view";
+import { SensorTiles } from "../status/sensor-tiles";
 import { ZoneRow } from "../zones/zone-row";
 
 export function EventSnapshot({

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useCallback, useDeferredValue, useMemo, useState } from "react";
-import { useCopy } from "@/composition/use-copy";
 import { ActionButton, EmptyState, SegmentedButtons, TextField } from "@/design-system";
+import { useCopy } from "@/i18n/use-copy";
 import { FleetList } from "./fleet-list";
 import { FleetMap } from "./fleet-map";
 import { arrangeFleet, FLEET_FILTERS, type FleetEntry, type FleetFilter } from "./fleet-view";

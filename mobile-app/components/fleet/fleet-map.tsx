@@ -1,11 +1,11 @@
 import { useConnection } from "@/composition/connection";
 import { useNow } from "@/composition/use-clock";
-import { useCopy } from "@/composition/use-copy";
 import { useFleetSnapshot } from "@/composition/use-fleet";
 import { AppText, Column, ICON_SIZE, Icon, Row, SPACING, useColors } from "@/design-system";
 import { joinParts } from "@/i18n/phrases";
+import { useCopy } from "@/i18n/use-copy";
 import { MapPanel } from "../map/map-panel";
-import { positionOf, stalenessOf } from "./vehicle-view";
+import { positionOf, stalenessOf } from "../status/vehicle-view";
 
 // Hundreds of pins are redrawn at this pace, not on every update.
 const REDRAW_EVERY_MS = 2000;

@@ -1,6 +1,5 @@
 import { memo } from "react";
 import { useClockValue } from "@/composition/use-clock";
-import { useCopy } from "@/composition/use-copy";
 import { useVehicle } from "@/composition/use-fleet";
 import {
   AppText,
@@ -17,8 +16,9 @@ import {
 } from "@/design-system";
 import { withUnit } from "@/i18n/formats";
 import { describeAge, joinParts } from "@/i18n/phrases";
-import { useStaleness } from "./use-staleness";
-import { batteryLook, isDriving, MODE_LOOKS, STALE_ICON } from "./vehicle-view";
+import { useCopy } from "@/i18n/use-copy";
+import { useStaleness } from "@/screens/hooks/use-staleness";
+import { batteryLook, isDriving, MODE_LOOKS, STALE_ICON } from "../status/vehicle-view";
 
 type Props = { id: string; onOpen(id: string): void };
 

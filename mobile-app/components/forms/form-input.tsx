@@ -1,6 +1,6 @@
 import { useState } from "react";
-import { useCopy } from "@/composition/use-copy";
 import { ActionButton, TextField, type TextFieldProps } from "@/design-system";
+import { useCopy } from "@/i18n/use-copy";
 import type { FieldSpec } from "./fields";
 
 type Props = Omit<TextFieldProps, "label"> & { spec: FieldSpec; isWrong: boolean };

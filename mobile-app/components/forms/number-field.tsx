@@ -1,5 +1,5 @@
-import { useCopy } from "@/composition/use-copy";
 import { StepSlider, type StepSliderProps } from "@/design-system";
+import { useCopy } from "@/i18n/use-copy";
 
 export function NumberField(props: Omit<StepSliderProps, "lessLabel" | "moreLabel">) {
   const { t } = useCopy();

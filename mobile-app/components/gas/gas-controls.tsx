@@ -1,10 +1,10 @@
-import { useCopy } from "@/composition/use-copy";
 import { ActionButton, AppText, PageScroll, Panel, Row, ValueTile } from "@/design-system";
 import type { KnownVehicle } from "@/domain/fleet";
+import { useCopy } from "@/i18n/use-copy";
+import { useCommandSender } from "@/screens/hooks/use-command-sender";
+import { useVehicleStatus } from "@/screens/hooks/use-vehicle-status";
 import { CommandNotice } from "../commands/command-notice";
-import { useCommandSender } from "../commands/use-command-sender";
-import { useVehicleStatus } from "../dashboard/use-vehicle-status";
-import { StatusBand } from "../shell/status-band";
+import { StatusBand } from "../status/status-band";
 import { describeValve, gasHeadline } from "./gas-view";
 
 export function GasControls({ vehicle }: { vehicle: KnownVehicle }) {

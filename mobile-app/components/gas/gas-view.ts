@@ -4,8 +4,8 @@ import {
   describeSeen,
   staleHeadline,
   type VehicleStatus,
-} from "../dashboard/status-view";
-import type { Headline } from "../shell/status-band";
+} from "../status/headlines";
+import type { Headline } from "../status/status-band";
 
 export function gasHeadline(copy: Copy, status: VehicleStatus): Headline {
   const { state, staleness } = status;

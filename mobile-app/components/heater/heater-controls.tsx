@@ -1,6 +1,5 @@
 import { DEFAULT_SETTINGS, type Failure, HEATER_MINUTES } from "@vanwarden/contract";
 import { useState } from "react";
-import { useCopy } from "@/composition/use-copy";
 import { useSettings } from "@/composition/use-settings";
 import {
   ActionButton,
@@ -14,12 +13,13 @@ import {
 import type { KnownVehicle } from "@/domain/fleet";
 import { withUnit } from "@/i18n/formats";
 import { joinParts } from "@/i18n/phrases";
+import { useCopy } from "@/i18n/use-copy";
+import { useCommandSender } from "@/screens/hooks/use-command-sender";
+import { useVehicleStatus } from "@/screens/hooks/use-vehicle-status";
 import { CommandNotice } from "../commands/command-notice";
 import { describeVoltages } from "../commands/command-view";
-import { useCommandSender } from "../commands/use-command-sender";
-import { useVehicleStatus } from "../dashboard/use-vehicle-status";
 import { NumberField } from "../forms/number-field";
-import { StatusBand } from "../shell/status-band";
+import { StatusBand } from "../status/status-band";
 import { HeaterFault } from "./heater-fault";
 import { heaterHeadline } from "./heater-view";
 

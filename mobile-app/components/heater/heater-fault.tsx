@@ -1,8 +1,8 @@
 import { eventTitle } from "@vanwarden/contract";
-import { useCopy } from "@/composition/use-copy";
 import { useEvents } from "@/composition/use-history";
 import { Notice } from "@/design-system";
 import { joinParts } from "@/i18n/phrases";
+import { useCopy } from "@/i18n/use-copy";
 import { latestFault } from "./heater-view";
 
 export function HeaterFault({ vehicleId }: { vehicleId: string }) {

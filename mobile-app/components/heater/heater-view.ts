@@ -1,7 +1,7 @@
 import type { VehicleEvent, VehicleState } from "@vanwarden/contract";
 import type { Copy, CopyKey } from "@/i18n/copy";
-import { staleHeadline, type VehicleStatus } from "../dashboard/status-view";
-import type { Headline } from "../shell/status-band";
+import { staleHeadline, type VehicleStatus } from "../status/headlines";
+import type { Headline } from "../status/status-band";
 
 const ADVICE: Record<number, CopyKey> = {
   520: "heater.advice.fuel",

@@ -1,7 +1,7 @@
 import type { Coordinates } from "@vanwarden/contract";
 import { useAdapters } from "@/composition/adapters";
-import { useCopy } from "@/composition/use-copy";
 import { ActionButton, type Tone, useSnackbar } from "@/design-system";
+import { useCopy } from "@/i18n/use-copy";
 
 export function DirectionsButton({ to, tone }: { to: Coordinates; tone?: Tone }) {
   const { t } = useCopy();

@@ -1,11 +1,11 @@
 import { OFFLINE_AFTER_MS } from "@vanwarden/contract";
-import { useCopy } from "@/composition/use-copy";
 import { AppText, Column, Panel, SPACING, useColors } from "@/design-system";
 import type { KnownVehicle } from "@/domain/fleet";
 import { withUnit } from "@/i18n/formats";
 import { describeAge, describeMoment, joinParts } from "@/i18n/phrases";
-import { useVehicleStatus } from "../dashboard/use-vehicle-status";
-import { isDriving, positionOf } from "../fleet/vehicle-view";
+import { useCopy } from "@/i18n/use-copy";
+import { useVehicleStatus } from "@/screens/hooks/use-vehicle-status";
+import { isDriving, positionOf } from "../status/vehicle-view";
 import { DirectionsButton } from "./directions-button";
 import { MapPanel } from "./map-panel";
 

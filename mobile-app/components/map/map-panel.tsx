@@ -1,8 +1,8 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useAdapters } from "@/composition/adapters";
-import { useCopy } from "@/composition/use-copy";
 import { EmptyState, Panel, useScheme } from "@/design-system";
 import type { MapScene } from "@/domain/ports/map-scene";
+import { useCopy } from "@/i18n/use-copy";
 
 /** With a `height` it lies still in a scrolling page. Without, it fills the screen and can be moved. */
 export function MapPanel({

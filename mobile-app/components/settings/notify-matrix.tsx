@@ -6,8 +6,8 @@ import {
   type NotifyMatrix,
   notifyLevelSchema,
 } from "@vanwarden/contract";
-import { useCopy } from "@/composition/use-copy";
 import { AppText, Column, Row, SegmentedButtons, SIZE, TitledPanel } from "@/design-system";
+import { useCopy } from "@/i18n/use-copy";
 
 type Props = { levels: NotifyMatrix; onChange(category: EventCategory, level: NotifyLevel): void };
 

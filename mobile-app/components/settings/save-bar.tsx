@@ -1,10 +1,10 @@
 import type { Settings, SettingsChange } from "@vanwarden/contract";
 import { useEffect } from "react";
 import { useConnection } from "@/composition/connection";
-import { useCopy } from "@/composition/use-copy";
 import { useSaveSettings } from "@/composition/use-settings";
 import { ActionButton, Column, Notice, SPACING, useSnackbar } from "@/design-system";
 import { describeFailure } from "@/i18n/phrases";
+import { useCopy } from "@/i18n/use-copy";
 
 type Props = {
   settings: Settings;

@@ -1,16 +1,16 @@
 import { SETTING_RANGES, type Settings, type UnitSettings } from "@vanwarden/contract";
 import { useEffect, useRef, useState } from "react";
 import type { ScrollView } from "react-native";
-import { useCopy } from "@/composition/use-copy";
 import { AppText, PageScroll, type Quantity, TitledPanel } from "@/design-system";
 import type { KnownVehicle } from "@/domain/fleet";
-import { useStaleness } from "../fleet/use-staleness";
-import { useLeaveGuard } from "../forms/leave-guard";
+import { fromDraft } from "@/domain/settings-draft";
+import { useCopy } from "@/i18n/use-copy";
+import { useLeaveGuard } from "@/screens/hooks/use-leave-guard";
+import { useSettingsDraft } from "@/screens/hooks/use-settings-draft";
+import { useStaleness } from "@/screens/hooks/use-staleness";
 import { NumberField } from "../forms/number-field";
 import { NotifyMatrixGroup } from "./notify-matrix";
 import { SaveBar } from "./save-bar";
-import { fromDraft } from "./settings-draft";
-import { useSettingsDraft } from "./use-settings-draft";
 import { VehicleGroup } from "./vehicle-group";
 
 type Props = { vehicle: KnownVehicle; settings: Settings; jumpTo?: { section?: "heater" } };

@@ -1,9 +1,9 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
-import { useCopy } from "@/composition/use-copy";
 import { useRemoveVehicle } from "@/composition/use-fleet";
 import { DetailRow, LinkRow, TitledPanel, useConfirm } from "@/design-system";
 import type { KnownVehicle } from "@/domain/fleet";
-import { useAction } from "../shell/use-action";
+import { useCopy } from "@/i18n/use-copy";
+import { useAction } from "@/screens/hooks/use-action";
 
 export function VehicleGroup({
   vehicle: { id, name, unitSerial },

@@ -1,10 +1,10 @@
 import { DAY_MS, HOUR_MS, type TrendHour, type TrendMeasure } from "@vanwarden/contract";
 import { useMemo, useState } from "react";
-import { useCopy } from "@/composition/use-copy";
 import { EmptyState, PageScroll, Row, SIZE, ValueTile } from "@/design-system";
 import { withUnit } from "@/i18n/formats";
 import { joinParts } from "@/i18n/phrases";
-import { ChartPanel } from "../shell/chart-panel";
+import { useCopy } from "@/i18n/use-copy";
+import { ChartPanel } from "../common/chart-panel";
 
 type Props = { measure: TrendMeasure; hours: TrendHour[]; fromMs: number; toMs: number };
 

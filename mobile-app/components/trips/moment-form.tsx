@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { Keyboard } from "react-native";
-import { useCopy } from "@/composition/use-copy";
 import { ActionButton, Column, Dialog, Row, TextField } from "@/design-system";
 import { momentsAt, parseDay, parseTimeOfDay } from "@/domain/typed-moment";
+import { useCopy } from "@/i18n/use-copy";
 import { Calendar } from "../dates/calendar";
 
 export function MomentForm({ onLookUp }: { onLookUp(moments: number[]): void }) {

@@ -1,13 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { toInstant } from "@vanwarden/contract";
-import { useCopy } from "@/composition/use-copy";
 import { usePastPosition } from "@/composition/use-history";
 import { ActionButton, AppText, DetailRow, Panel, SIZE, useColors } from "@/design-system";
 import { withUnit } from "@/i18n/formats";
 import { describeMoment, joinParts } from "@/i18n/phrases";
-import { positionOf } from "../fleet/vehicle-view";
+import { useCopy } from "@/i18n/use-copy";
+import { NotLoaded } from "@/screens/parts/not-loaded";
 import { MapPanel } from "../map/map-panel";
-import { NotLoaded } from "../shell/not-loaded";
+import { positionOf } from "../status/vehicle-view";
 
 export function PastPosition({ vehicleId, at }: { vehicleId: string; at: number }) {
   const copy = useCopy();

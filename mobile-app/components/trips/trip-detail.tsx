@@ -1,6 +1,5 @@
 import { MINUTE_MS, type Trip } from "@vanwarden/contract";
 import { useMemo, useState } from "react";
-import { useCopy } from "@/composition/use-copy";
 import {
   DetailRow,
   Notice,
@@ -14,8 +13,9 @@ import {
 } from "@/design-system";
 import { withUnit } from "@/i18n/formats";
 import { joinParts } from "@/i18n/phrases";
+import { useCopy } from "@/i18n/use-copy";
+import { ChartPanel } from "../common/chart-panel";
 import { MapPanel } from "../map/map-panel";
-import { ChartPanel } from "../shell/chart-panel";
 import { tripDurationMs } from "./trip-view";
 
 export function TripDetail({ trip, at }: { trip: Trip; at?: string }) {

@@ -1,11 +1,11 @@
 import { MINUTE_MS, type TripPage } from "@vanwarden/contract";
-import { useCopy } from "@/composition/use-copy";
 import { ActionButton, AppText, Column, Row, TextField } from "@/design-system";
 import { parseAmount } from "@/domain/typed-amount";
 import { withUnit } from "@/i18n/formats";
 import { joinParts } from "@/i18n/phrases";
+import { useCopy } from "@/i18n/use-copy";
+import type { TripFilterState } from "@/screens/hooks/use-trip-filter";
 import { DayRangeFilter } from "../dates/day-range-filter";
-import type { TripFilterState } from "./use-trip-filter";
 
 type Props = Pick<TripFilterState, "entries" | "enter"> & {
   totals?: TripPage["totals"];

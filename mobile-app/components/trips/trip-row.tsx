@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import type { TripSummary } from "@vanwarden/contract";
 import { memo } from "react";
-import { useCopy } from "@/composition/use-copy";
 import { AppText, Column, Panel, Pill, Row } from "@/design-system";
+import { useCopy } from "@/i18n/use-copy";
 import { StatRow } from "./stat-row";
 import { tripDurationMs, tripTimes, tripTitle } from "./trip-view";
 

@@ -1,10 +1,10 @@
-import { useCopy } from "@/composition/use-copy";
 import { AppText, PageScroll, Panel, TitledPanel, Toggle } from "@/design-system";
 import type { KnownVehicle } from "@/domain/fleet";
+import { useCopy } from "@/i18n/use-copy";
+import { useCommandSender } from "@/screens/hooks/use-command-sender";
+import { useStaleness } from "@/screens/hooks/use-staleness";
 import { CommandNotice } from "../commands/command-notice";
-import { useCommandSender } from "../commands/use-command-sender";
-import { UnitOfflineNotice } from "../fleet/unit-offline-notice";
-import { useStaleness } from "../fleet/use-staleness";
+import { UnitOfflineNotice } from "../status/unit-offline-notice";
 import { ZoneRow } from "./zone-row";
 import { zoneName } from "./zone-view";
 

@@ -1,7 +1,7 @@
 import type { Zone } from "@vanwarden/contract";
 import type { ReactNode } from "react";
-import { useCopy } from "@/composition/use-copy";
 import { AppText, Column, IconBadge, Row } from "@/design-system";
+import { useCopy } from "@/i18n/use-copy";
 import { zoneCondition, zoneLook, zoneName } from "./zone-view";
 
 export function ZoneRow({

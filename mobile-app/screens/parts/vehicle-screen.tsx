@@ -1,10 +1,10 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useConnection } from "@/composition/connection";
-import { useCopy } from "@/composition/use-copy";
 import { useVehicle } from "@/composition/use-fleet";
 import { EmptyState } from "@/design-system";
 import type { KnownVehicle } from "@/domain/fleet";
+import { useCopy } from "@/i18n/use-copy";
 import { ConnectionNotice, type DataSource } from "./connection-notice";
 import { NotLoaded } from "./not-loaded";
 import { Screen } from "./screen";

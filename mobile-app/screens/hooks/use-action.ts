@@ -1,7 +1,7 @@
 import { useState } from "react";
-import { useCopy } from "@/composition/use-copy";
 import { useSnackbar } from "@/design-system";
 import { describeFailure } from "@/i18n/phrases";
+import { useCopy } from "@/i18n/use-copy";
 
 /** Button props for work that takes a moment: busy meanwhile, and a toast if it fails. */
 export function useAction(work: () => Promise<unknown>) {

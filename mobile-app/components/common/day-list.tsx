@@ -4,12 +4,12 @@ import { MINUTE_MS } from "@vanwarden/contract";
 import { type ReactElement, useEffect, useLayoutEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useNow } from "@/composition/use-clock";
-import { useCopy } from "@/composition/use-copy";
 import { useRefresh } from "@/composition/use-refresh";
 import { ActionButton, GroupHeading, SIZE, SPACING, Spinner } from "@/design-system";
 import { startOfDay } from "@/domain/days";
 import { describeDay } from "@/i18n/phrases";
-import { NotLoaded } from "./not-loaded";
+import { useCopy } from "@/i18n/use-copy";
+import { NotLoaded } from "@/screens/parts/not-loaded";
 
 type Props<Item> = {
   query: UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>>;

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { AppText, FormScroll } from "@/design-system";
-import { Screen } from "../shell/screen";
+import { Screen } from "./screen";
 
 export function FormScreen({
   title,

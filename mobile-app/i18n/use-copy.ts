@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import type { Copy } from "@/i18n/copy";
-import { usePreferences } from "./preferences";
+import { usePreferences } from "@/composition/preferences";
+import type { Copy } from "./copy";
 
 export function useCopy(): Copy {
   const { t } = useTranslation();

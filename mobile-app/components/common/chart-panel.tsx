@@ -1,6 +1,6 @@
 import type { ComponentProps } from "react";
-import { useCopy } from "@/composition/use-copy";
 import { AppText, Column, LineChart, Panel } from "@/design-system";
+import { useCopy } from "@/i18n/use-copy";
 
 /** `readout` puts the chosen point into words. */
 export function ChartPanel({

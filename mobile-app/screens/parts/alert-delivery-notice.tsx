@@ -1,9 +1,9 @@
 import { useAdapters } from "@/composition/adapters";
 import { useConnection } from "@/composition/connection";
 import { useAlertDelivery } from "@/composition/use-alert-delivery";
-import { useCopy } from "@/composition/use-copy";
 import { Notice } from "@/design-system";
-import { useAction } from "../shell/use-action";
+import { useCopy } from "@/i18n/use-copy";
+import { useAction } from "../hooks/use-action";
 
 export function AlertDeliveryNotice({ onlyTrouble }: { onlyTrouble?: boolean }) {
   const { t } = useCopy();

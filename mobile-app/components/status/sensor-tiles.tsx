@@ -1,8 +1,8 @@
 import type { Reading, TrendMeasure } from "@vanwarden/contract";
-import { useCopy } from "@/composition/use-copy";
 import { LevelTile, Row, ValueTile } from "@/design-system";
 import { joinParts } from "@/i18n/phrases";
-import { batteryLook } from "../fleet/vehicle-view";
+import { useCopy } from "@/i18n/use-copy";
+import { batteryLook } from "./vehicle-view";
 
 const TEMPERATURES = ["engineTempC", "interiorTempC", "outsideTempC"] as const;
 

@@ -1,7 +1,7 @@
 import { useForm, useStore } from "@tanstack/react-form";
 import type { Settings } from "@vanwarden/contract";
 import { useLayoutEffect, useMemo, useRef, useState } from "react";
-import { differences, toDraft } from "./settings-draft";
+import { differences, toDraft } from "@/domain/settings-draft";
 
 /** The settings being edited. A live update moves only the fields that the user has left alone. */
 export function useSettingsDraft(settings: Settings) {

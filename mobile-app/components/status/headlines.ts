@@ -1,9 +1,9 @@
 import { eventTitle, type VehicleState } from "@vanwarden/contract";
 import type { Copy } from "@/i18n/copy";
 import { describeAge, describeMoment, joinParts } from "@/i18n/phrases";
-import { MODE_LOOKS, STALE_ICON, type Staleness } from "../fleet/vehicle-view";
-import type { Headline } from "../shell/status-band";
 import { nameOfZoneId, zoneName } from "../zones/zone-view";
+import type { Headline } from "./status-band";
+import { MODE_LOOKS, STALE_ICON, type Staleness } from "./vehicle-view";
 
 export type VehicleStatus = {
   state: VehicleState | null;

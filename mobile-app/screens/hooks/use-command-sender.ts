@@ -6,17 +6,17 @@ import {
   isOffline,
   type Zone,
 } from "@vanwarden/contract";
+import { questionBefore } from "@/components/commands/command-question";
 import { useAdapters } from "@/composition/adapters";
 import { useConnection } from "@/composition/connection";
 import { useClockValue } from "@/composition/use-clock";
 import { useCommandPost } from "@/composition/use-commands";
-import { useCopy } from "@/composition/use-copy";
 import { type Question, useConfirm, useSnackbar } from "@/design-system";
 import { isUnderWay, phaseOf } from "@/domain/command-phase";
 import type { KnownVehicle } from "@/domain/fleet";
 import { failureCodeOf, RequestError } from "@/domain/request-error";
 import { describeFailure } from "@/i18n/phrases";
-import { questionBefore } from "./command-question";
+import { useCopy } from "@/i18n/use-copy";
 
 export type CommandSender = ReturnType<typeof useCommandSender>;
 

@@ -1,6 +1,6 @@
 import { useConnection } from "@/composition/connection";
 import { ActionButton } from "@/design-system";
-import { useAction } from "../shell/use-action";
+import { useAction } from "../hooks/use-action";
 
 export function ExportButton({ label, onExport }: { label: string; onExport(): Promise<void> }) {
   const isLive = useConnection() === "live";

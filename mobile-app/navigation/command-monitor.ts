@@ -1,15 +1,15 @@
 import { isOpenCommand } from "@vanwarden/contract";
 import { useEffect, useRef } from "react";
+import { describeCommand } from "@/components/commands/command-view";
 import { useAdapters } from "@/composition/adapters";
 import { useClockValue } from "@/composition/use-clock";
 import { useCommandPolling } from "@/composition/use-commands";
-import { useCopy } from "@/composition/use-copy";
 import { useFleetSelector } from "@/composition/use-fleet";
 import { useSnackbar } from "@/design-system";
 import { isUnderWay, phaseOf } from "@/domain/command-phase";
 import type { Fleet } from "@/domain/fleet";
 import { joinParts } from "@/i18n/phrases";
-import { describeCommand } from "./command-view";
+import { useCopy } from "@/i18n/use-copy";
 
 const JUST_NOW_MS = 15_000;
 

@@ -1,8 +1,8 @@
 import { useConnection } from "@/composition/connection";
-import { useCopy } from "@/composition/use-copy";
 import { useRefresh } from "@/composition/use-refresh";
 import { EmptyState } from "@/design-system";
 import { describeFailure } from "@/i18n/phrases";
+import { useCopy } from "@/i18n/use-copy";
 
 /** Stands where data would, while it loads or when there is none to fall back on. */
 export function NotLoaded({ error }: { error?: unknown }) {

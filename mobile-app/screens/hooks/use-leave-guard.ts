@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { createContext, type RefObject, useContext, useEffect, useRef } from "react";
-import { useCopy } from "@/composition/use-copy";
 import { useConfirm } from "@/design-system";
+import { useCopy } from "@/i18n/use-copy";
 
 export type MayLeave = (() => Promise<boolean>) | null;
 

@@ -1,9 +1,9 @@
 import type { VehicleState } from "@vanwarden/contract";
 import { useNow } from "@/composition/use-clock";
-import { useCopy } from "@/composition/use-copy";
 import { Notice } from "@/design-system";
 import { describeAge } from "@/i18n/phrases";
-import { useStaleness } from "./use-staleness";
+import { useCopy } from "@/i18n/use-copy";
+import { useStaleness } from "@/screens/hooks/use-staleness";
 import { STALE_ICON } from "./vehicle-view";
 
 export function UnitOfflineNotice({ state }: { state: VehicleState | null }) {

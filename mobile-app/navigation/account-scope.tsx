@@ -1,16 +1,16 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { eventTitle, type VehicleEvent } from "@vanwarden/contract";
 import type { ReactNode } from "react";
+import { eventLook } from "@/components/events/event-view";
 import { useAdapters } from "@/composition/adapters";
 import { ConnectionProvider } from "@/composition/connection";
 import type { Account } from "@/composition/session";
 import { useAlertDelivery, usePushListeners } from "@/composition/use-alert-delivery";
-import { useCopy } from "@/composition/use-copy";
 import { knownVehicles } from "@/composition/use-fleet";
 import { useSnackbar } from "@/design-system";
 import { joinParts } from "@/i18n/phrases";
-import { CommandMonitor } from "../commands/command-monitor";
-import { eventLook } from "../events/event-view";
+import { useCopy } from "@/i18n/use-copy";
+import { CommandMonitor } from "./command-monitor";
 
 type Props = { account: Account; children: ReactNode };
 

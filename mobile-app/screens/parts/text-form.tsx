@@ -2,14 +2,14 @@ import { revalidateLogic, useForm, useStore } from "@tanstack/react-form";
 import { useRef, useState } from "react";
 import { Keyboard, type TextInput } from "react-native";
 import type { z } from "zod";
-import { useCopy } from "@/composition/use-copy";
+import type { FieldSpec } from "@/components/forms/fields";
+import { FormInput } from "@/components/forms/form-input";
 import { ActionButton, Notice, type Tone } from "@/design-system";
 import { failureCodeOf, type RequestError } from "@/domain/request-error";
 import type { CopyKey } from "@/i18n/copy";
 import { describeFailure } from "@/i18n/phrases";
-import type { FieldSpec } from "./fields";
-import { FormInput } from "./form-input";
-import { useLeaveGuard } from "./leave-guard";
+import { useCopy } from "@/i18n/use-copy";
+import { useLeaveGuard } from "../hooks/use-leave-guard";
 
 type Props<Values, Result> = {
   schema: z.ZodType<Values>;

@@ -1,8 +1,8 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useContext } from "react";
-import { useCopy } from "@/composition/use-copy";
 import { Page, TitleBar, type TitleBarProps } from "@/design-system";
+import { useCopy } from "@/i18n/use-copy";
 
 export type ScreenProps = Omit<TitleBarProps, "back"> & { isRoot?: boolean; children: ReactNode };
 

@@ -1,11 +1,11 @@
 import { useEffect, useState } from "react";
 import { type Connection, useConnection } from "@/composition/connection";
-import { useCopy } from "@/composition/use-copy";
 import { useFleetSelector } from "@/composition/use-fleet";
 import { useRefresh } from "@/composition/use-refresh";
 import { Notice } from "@/design-system";
 import type { Fleet } from "@/domain/fleet";
 import { describeMoment } from "@/i18n/phrases";
+import { useCopy } from "@/i18n/use-copy";
 
 /** The query behind what a screen shows, besides the fleet. */
 export type DataSource = { isRefetchError: boolean; isRefetching: boolean; dataUpdatedAt: number };

@@ -1,7 +1,7 @@
 import { Component, type ReactNode } from "react";
-import { useCopy } from "@/composition/use-copy";
 import { EmptyState, Page } from "@/design-system";
 import type { CrashReporter } from "@/domain/ports/phone";
+import { useCopy } from "@/i18n/use-copy";
 
 function CrashPage({ onRestart }: { onRestart(): void }) {
   const { t } = useCopy();
