@@ -80,8 +80,22 @@ module.exports = {
       path: "^(mobile-app|contract)/",
       pathNot: app("design-system"),
     }),
-    rule("components-know-no-screens", "Screens are made of them.", app("components"), {
-      path: app("screens", "navigation"),
+    rule("components-take-props", "Screens fetch, navigate and wire them.", app("components"), {
+      path: [
+        app("composition", "screens", "navigation"),
+        "^node_modules/(@react-navigation|@tanstack/react-query)/",
+      ],
+    }),
+    {
+      name: "no-folder-cycles-in-the-app",
+      comment: "Folders in a cycle can't be changed apart.",
+      severity: "error",
+      scope: "folder",
+      from: { path: "^mobile-app/components/[^/]+$" },
+      to: { circular: true },
+    },
+    rule("screens-are-leaves", "Hooks and parts serve any screen.", app("screens/(hooks|parts)"), {
+      path: "^mobile-app/screens/[^/]+-screen",
     }),
     rule("screens-know-no-navigators", "Navigators are made of them.", app("screens"), {
       path: app("navigation"),

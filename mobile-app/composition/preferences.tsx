@@ -1,4 +1,4 @@
-import { LANGUAGES, type Language, languageOfTag } from "@vanwarden/contract";
+import { LANGUAGES, languageOfTag } from "@vanwarden/contract";
 import { useCalendars, useLocales } from "expo-localization";
 import { StatusBar } from "expo-status-bar";
 import { createContext, type ReactNode, useEffect, useMemo, useState } from "react";
@@ -6,8 +6,9 @@ import { I18nextProvider } from "react-i18next";
 import { useColorScheme } from "react-native";
 import { z } from "zod";
 import { SchemeContext, useFontsReady } from "@/design-system";
-import { createFormats, type Formats } from "@/i18n/formats";
+import { createFormats } from "@/i18n/formats";
 import { createTranslator } from "@/i18n/translator";
+import { LocaleContext } from "@/i18n/use-copy";
 import { useAdapters } from "./adapters";
 import { useRequiredContext } from "./required-context";
 
@@ -26,8 +27,6 @@ const FOLLOW_THE_PHONE: Choices = { theme: "system", language: "system" };
 type Preferences = {
   choices: Choices;
   choose(change: Partial<Choices>): void;
-  language: Language;
-  formats: Formats;
 };
 
 const PreferencesContext = createContext<Preferences | null>(null);
@@ -54,17 +53,22 @@ export function PreferencesProvider({ children }: { children: ReactNode }) {
   const scheme = choices.theme === "system" ? phoneScheme : choices.theme;
   const language = choices.language === "system" ? languageOfTag(languageTag) : choices.language;
   const translator = useMemo(() => createTranslator(language), [language]);
+  const locale = useMemo(
+    () => ({
+      language,
+      formats: createFormats(language, languageTag, uses24hourClock, timeZone ?? "UTC"),
+    }),
+    [language, languageTag, uses24hourClock, timeZone],
+  );
   const preferences = useMemo(
     (): Preferences => ({
       choices,
-      language,
-      formats: createFormats(language, languageTag, uses24hourClock, timeZone ?? "UTC"),
       choose(change) {
         setStored({ ...choices, ...change });
         void store.setItem(STORAGE_KEY, JSON.stringify({ ...choices, ...change }));
       },
     }),
-    [choices, language, languageTag, uses24hourClock, timeZone, store],
+    [choices, store],
   );
 
   if (!stored || !fontsReady) return null;
@@ -72,7 +76,9 @@ export function PreferencesProvider({ children }: { children: ReactNode }) {
     <PreferencesContext value={preferences}>
       <SchemeContext value={scheme}>
         <StatusBar style={scheme === "dark" ? "light" : "dark"} />
-        <I18nextProvider i18n={translator}>{children}</I18nextProvider>
+        <I18nextProvider i18n={translator}>
+          <LocaleContext value={locale}>{children}</LocaleContext>
+        </I18nextProvider>
       </SchemeContext>
     </PreferencesContext>
   );

@@ -1,7 +1,7 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
+import { useCopy } from "@/i18n/use-copy";
 import { useAdapters } from "./adapters";
-import { usePreferences } from "./preferences";
 import { KEYS } from "./query-keys";
 import { refetchFleet } from "./use-fleet";
 import { useServer } from "./use-server";
@@ -12,7 +12,7 @@ export type AlertDelivery =
 
 export function useAlertDelivery(): AlertDelivery {
   const { push, platform } = useAdapters();
-  const { language } = usePreferences();
+  const { language } = useCopy();
   const call = useServer();
 
   // Both run again whenever the app resumes or reconnects.

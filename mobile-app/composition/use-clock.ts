@@ -1,4 +1,5 @@
 import { useSyncExternalStore } from "react";
+import { startOfDay } from "@/domain/days";
 import { useAdapters } from "./adapters";
 
 const listeners = new Set<() => void>();
@@ -28,4 +29,9 @@ export function useClockValue<Value extends string | number | boolean | null>(
 /** The server's time, rounded up to `stepMs` so that nothing looks fresher than it is. */
 export function useNow(stepMs = 5000): number {
   return useClockValue((now) => Math.ceil(now / stepMs) * stepMs);
+}
+
+/** The start of the phone's day, by the server's time. */
+export function useToday(): number {
+  return useClockValue((now) => startOfDay(now));
 }

@@ -9,6 +9,7 @@ import { SCHEMES, useScheme } from "@/design-system";
 import { useCopy } from "@/i18n/use-copy";
 import type { RootRoutes } from "@/screens/routes";
 import { DEEP_LINKS } from "./deep-links";
+import { MapProvider } from "./map-provider";
 import { SignedInStack, SignedOutStack } from "./stacks";
 
 const AT_HOME = { routes: [{ name: "Home" }] };
@@ -58,7 +59,7 @@ export function Navigator({ isSignedIn, followsLaunchLink, tappedPush, onPushOpe
       documentTitle={{ formatter: () => t("signIn.brand") }}
       onReady={() => setReady(true)}
     >
-      {isSignedIn ? <SignedInStack /> : <SignedOutStack />}
+      <MapProvider>{isSignedIn ? <SignedInStack /> : <SignedOutStack />}</MapProvider>
     </NavigationContainer>
   );
 }

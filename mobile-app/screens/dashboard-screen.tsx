@@ -1,11 +1,99 @@
-import { Dashboard } from "@/components/dashboard/dashboard";
+import { useNavigation } from "@react-navigation/native";
+import type { VehicleState } from "@vanwarden/contract";
+import { useEffect, useRef } from "react";
+import type { ScrollView } from "react-native";
+import { EquipmentButtons } from "@/components/dashboard/equipment-buttons";
+import { ModeButtons } from "@/components/dashboard/mode-buttons";
+import { ModeGuide } from "@/components/dashboard/mode-guide";
+import { MotorHomePlan } from "@/components/dashboard/motor-home-plan";
+import { PanicButton } from "@/components/dashboard/panic-button";
 import { SignalReadout } from "@/components/dashboard/signal-readout";
+import { securityHeadline } from "@/components/status/headlines";
+import { SensorTiles } from "@/components/status/sensor-tiles";
+import { StatusBand } from "@/components/status/status-band";
+import { useAdapters } from "@/composition/adapters";
+import { useRefresh } from "@/composition/use-refresh";
+import { PageScroll, Panel } from "@/design-system";
+import type { KnownVehicle } from "@/domain/fleet";
+import { useCopy } from "@/i18n/use-copy";
+import { useCommandSender } from "./hooks/use-command-sender";
+import { useStaleness } from "./hooks/use-staleness";
+import { useVehicleStatus } from "./hooks/use-vehicle-status";
+import { AlertDeliveryNotice } from "./parts/alert-delivery-notice";
+import { LatestCommand } from "./parts/latest-command";
 import { VehicleScreen } from "./parts/vehicle-screen";
 import type { OfVehicle } from "./routes";
 
+function Signal({ state }: { state: VehicleState | null }) {
+  return !useStaleness(state) && state && <SignalReadout state={state} />;
+}
+
+function Dashboard({ vehicle }: { vehicle: KnownVehicle }) {
+  const copy = useCopy();
+  const navigation = useNavigation();
+  const { haptics } = useAdapters();
+  const pull = useRefresh();
+  const sender = useCommandSender(vehicle);
+  const status = useVehicleStatus(vehicle);
+  const { id: vehicleId, state, hasOutsideTemp } = vehicle;
+  const stale = status.staleness !== null;
+
+  const scrollView = useRef<ScrollView>(null);
+  const alarm = state?.alarmCause?.eventId ?? state?.alarm;
+  // On a small phone the status may have been scrolled away.
+  useEffect(() => {
+    if (alarm && !state?.panic) scrollView.current?.scrollTo({ y: 0 });
+  }, [alarm, state?.panic]);
+
+  function openAlarm() {
+    const eventId = state?.alarmCause?.eventId;
+    if (eventId) navigation.navigate("EventDetail", { vehicleId, eventId });
+    else navigation.navigate("Vehicle", { vehicleId, screen: "Events" });
+  }
+
+  return (
+    <>
+      <PageScroll ref={scrollView} pull={pull}>
+        <Panel flush>
+          <StatusBand
+            {...securityHeadline(copy, status)}
+            onPress={state?.alarm ? openAlarm : undefined}
+          />
+          <MotorHomePlan
+            zones={state?.zones ?? []}
+            stale={stale}
+            onPress={() => navigation.navigate("Zones", { vehicleId })}
+          />
+        </Panel>
+        <AlertDeliveryNotice onlyTrouble />
+        <SensorTiles
+          reading={state}
+          hasOutsideTemp={hasOutsideTemp}
+          stale={stale}
+          onOpen={(measure) => navigation.navigate("Trend", { vehicleId, measure })}
+        />
+        <ModeButtons status={status} sender={sender} />
+        <EquipmentButtons
+          fittings={vehicle}
+          status={status}
+          disabled={sender.blocked}
+          onOpen={(screen) => navigation.navigate(screen, { vehicleId })}
+        />
+        <PanicButton
+          isOn={state?.panic ?? false}
+          sender={sender}
+          onTouch={() => haptics("touch")}
+        />
+        <ModeGuide />
+      </PageScroll>
+      <LatestCommand vehicle={vehicle} />
+    </>
+  );
+}
+
 export function DashboardScreen({ vehicleId }: OfVehicle) {
   return (
-    <VehicleScreen vehicleId={vehicleId} trailing={({ state }) => <SignalReadout state={state} />}>
+    <VehicleScreen vehicleId={vehicleId} trailing={({ state }) => <Signal state={state} />}>
       {(vehicle) => <Dashboard vehicle={vehicle} />}
     </VehicleScreen>
   );

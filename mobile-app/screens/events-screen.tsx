@@ -1,12 +1,14 @@
+import { useNavigation } from "@react-navigation/native";
 import { EVENT_CATEGORIES, type VehicleEvent } from "@vanwarden/contract";
-import { useState } from "react";
-import { DayList } from "@/components/common/day-list";
+import { useCallback, useState } from "react";
 import { DayRangeFilter } from "@/components/dates/day-range-filter";
 import { EventRow } from "@/components/events/event-row";
+import { useToday } from "@/composition/use-clock";
 import { useEvents } from "@/composition/use-history";
 import { EmptyState, Row, SegmentedButtons } from "@/design-system";
 import { type DayRange, toTimeRange } from "@/domain/days";
 import { useCopy } from "@/i18n/use-copy";
+import { HistoryList } from "./parts/history-list";
 import { VehicleScreen } from "./parts/vehicle-screen";
 import type { OfVehicle } from "./routes";
 
@@ -22,6 +24,12 @@ export function EventsScreen({ vehicleId }: OfVehicle) {
   const [{ category, days }, setFilter] = useState(EVERYTHING);
   const query = { category: category === "all" ? undefined : category, ...toTimeRange(days) };
   const events = useEvents(vehicleId, query);
+  const today = useToday();
+  const navigation = useNavigation();
+  const openEvent = useCallback(
+    (eventId: string) => navigation.navigate("EventDetail", { vehicleId, eventId }),
+    [navigation, vehicleId],
+  );
 
   const whenEmpty =
     query.category || days ? (
@@ -52,14 +60,15 @@ export function EventsScreen({ vehicleId }: OfVehicle) {
           <Row>
             <DayRangeFilter
               value={days}
+              today={today}
               onChange={(chosen) => setFilter({ category, days: chosen })}
             />
           </Row>
-          <DayList
+          <HistoryList
             key={JSON.stringify(query)}
             query={events}
             timeOf={timeOf}
-            renderItem={(event) => <EventRow event={event} />}
+            renderItem={(event) => <EventRow event={event} onOpen={openEvent} />}
             whenEmpty={whenEmpty}
           />
         </>

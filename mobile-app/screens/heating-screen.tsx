@@ -1,28 +1,59 @@
 import { useNavigation } from "@react-navigation/native";
+import { type Failure, SECOND_MS } from "@vanwarden/contract";
+import { useState } from "react";
 import { HeaterControls } from "@/components/heater/heater-controls";
+import { useEvents } from "@/composition/use-history";
+import { useSettings } from "@/composition/use-settings";
 import { EmptyState } from "@/design-system";
+import type { KnownVehicle } from "@/domain/fleet";
 import { useCopy } from "@/i18n/use-copy";
+import { useCommandSender } from "./hooks/use-command-sender";
+import { useVehicleStatus } from "./hooks/use-vehicle-status";
+import { LatestCommand } from "./parts/latest-command";
 import { VehicleScreen } from "./parts/vehicle-screen";
 import type { RouteProps } from "./routes";
 
-export function HeatingScreen({ route }: RouteProps<"Heater">) {
-  const { t } = useCopy();
+function Heating({ vehicle }: { vehicle: KnownVehicle }) {
   const navigation = useNavigation();
-  const { vehicleId } = route.params;
+  const settings = useSettings(vehicle.id).data;
+  const events = useEvents(vehicle.id, { category: "heater" }).data?.pages[0]?.items ?? [];
+  const status = useVehicleStatus(vehicle, SECOND_MS);
+  const [lowBattery, setLowBattery] = useState<Failure | null>(null);
+  const sender = useCommandSender(vehicle, setLowBattery);
   const openSettings = () =>
     navigation.navigate(
       "Vehicle",
-      { vehicleId, screen: "Settings", params: { section: "heater" } },
+      { vehicleId: vehicle.id, screen: "Settings", params: { section: "heater" } },
       { pop: true },
     );
 
   return (
-    <VehicleScreen vehicleId={vehicleId} title={t("heater.title")}>
+    <>
+      <HeaterControls
+        heaterType={vehicle.heaterType}
+        status={status}
+        settings={settings}
+        events={events}
+        lowBattery={lowBattery}
+        sender={sender}
+        onStart={() => setLowBattery(null)}
+        onSettings={openSettings}
+      />
+      <LatestCommand vehicle={vehicle} />
+    </>
+  );
+}
+
+export function HeatingScreen({ route }: RouteProps<"Heater">) {
+  const { t } = useCopy();
+
+  return (
+    <VehicleScreen vehicleId={route.params.vehicleId} title={t("heater.title")}>
       {(vehicle) =>
         vehicle.heaterType === "none" ? (
           <EmptyState icon="fire-off" title={t("heater.types.none")} />
         ) : (
-          <HeaterControls vehicle={vehicle} onSettings={openSettings} />
+          <Heating vehicle={vehicle} />
         )
       }
     </VehicleScreen>

@@ -1,14 +1,16 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import type { TripSummary } from "@vanwarden/contract";
-import { DayList } from "@/components/common/day-list";
+import { useCallback } from "react";
 import { TripFilters } from "@/components/trips/trip-filters";
 import { TripRow } from "@/components/trips/trip-row";
+import { useToday } from "@/composition/use-clock";
 import { useExport } from "@/composition/use-export";
 import { useTrips } from "@/composition/use-history";
 import { EmptyState } from "@/design-system";
 import { useCopy } from "@/i18n/use-copy";
 import { useTripFilter } from "./hooks/use-trip-filter";
 import { ExportButton } from "./parts/export-button";
+import { HistoryList } from "./parts/history-list";
 import { VehicleScreen } from "./parts/vehicle-screen";
 import type { OfVehicle } from "./routes";
 
@@ -20,6 +22,11 @@ export function TripsScreen({ vehicleId }: OfVehicle) {
   const { entries, filter, isSet, enter, clear } = useTripFilter();
   const trips = useTrips(vehicleId, filter, useIsFocused());
   const share = useExport();
+  const today = useToday();
+  const openTrip = useCallback(
+    (tripId: string) => navigation.navigate("TripDetail", { vehicleId, tripId }),
+    [navigation, vehicleId],
+  );
   const totals = trips.data?.pages[0]?.totals;
   const csv = {
     id: vehicleId,
@@ -53,15 +60,16 @@ export function TripsScreen({ vehicleId }: OfVehicle) {
         <>
           <TripFilters
             entries={entries}
-            enter={enter}
+            today={today}
+            onEnter={enter}
             totals={totals}
             onLookUp={() => navigation.navigate("PositionLookup", { vehicleId })}
           />
-          <DayList
+          <HistoryList
             key={JSON.stringify(filter)}
             query={trips}
             timeOf={timeOf}
-            renderItem={(trip) => <TripRow trip={trip} />}
+            renderItem={(trip) => <TripRow trip={trip} onOpen={openTrip} />}
             whenEmpty={whenEmpty}
           />
         </>

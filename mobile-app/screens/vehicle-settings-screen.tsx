@@ -1,9 +1,68 @@
-import { type RouteProp, useRoute } from "@react-navigation/native";
-import { SettingsEditor } from "@/components/settings/settings-editor";
+import { type RouteProp, StackActions, useNavigation, useRoute } from "@react-navigation/native";
+import type { Settings } from "@vanwarden/contract";
+import { useEffect, useRef, useState } from "react";
+import type { ScrollView } from "react-native";
+import { NotifyMatrixGroup } from "@/components/settings/notify-matrix";
+import { SaveBar } from "@/components/settings/save-bar";
+import { UnitSettingsGroups } from "@/components/settings/unit-settings-groups";
+import { VehicleGroup } from "@/components/settings/vehicle-group";
 import { useSettings } from "@/composition/use-settings";
+import { PageScroll } from "@/design-system";
+import type { KnownVehicle } from "@/domain/fleet";
+import { isUnitSilent } from "@/domain/vehicle-status";
+import { useLeaveGuard } from "./hooks/use-leave-guard";
+import { useSettingsDraft } from "./hooks/use-settings-draft";
+import { useSettingsSave } from "./hooks/use-settings-save";
+import { useStaleness } from "./hooks/use-staleness";
+import { useVehicleRemoval } from "./hooks/use-vehicle-removal";
 import { NotLoaded } from "./parts/not-loaded";
 import { VehicleScreen } from "./parts/vehicle-screen";
 import type { OfVehicle, VehicleTabRoutes } from "./routes";
+
+type Props = { vehicle: KnownVehicle; settings: Settings; jumpTo: VehicleTabRoutes["Settings"] };
+
+function SettingsEditor({ vehicle, settings, jumpTo }: Props) {
+  const navigation = useNavigation();
+  const staleness = useStaleness(vehicle.state);
+  const { values, change, hasChanges, discard } = useSettingsDraft(settings);
+  const saving = useSettingsSave(settings, values, hasChanges);
+  const allowLeave = useLeaveGuard(hasChanges, discard);
+  const removal = useVehicleRemoval(vehicle, () => {
+    allowLeave();
+    navigation.dispatch(StackActions.popTo("Home"));
+  });
+
+  const scrollView = useRef<ScrollView>(null);
+  const [heaterY, setHeaterY] = useState(0);
+  useEffect(() => {
+    if (jumpTo?.section) scrollView.current?.scrollTo({ y: heaterY });
+  }, [jumpTo, heaterY]);
+
+  return (
+    <>
+      <PageScroll ref={scrollView}>
+        <UnitSettingsGroups
+          values={values}
+          hasHeater={vehicle.heaterType !== "none"}
+          onChange={change}
+          onHeaterLayout={({ nativeEvent }) => setHeaterY(nativeEvent.layout.y)}
+        />
+        <NotifyMatrixGroup levels={values} onChange={change} />
+        <VehicleGroup
+          unitSerial={vehicle.unitSerial}
+          removal={removal}
+          onRename={() => navigation.navigate("RenameVehicle", { vehicleId: vehicle.id })}
+        />
+      </PageScroll>
+      <SaveBar
+        status={settings.status}
+        hasChanges={hasChanges}
+        unitIsOffline={isUnitSilent(staleness)}
+        {...saving}
+      />
+    </>
+  );
+}
 
 export function VehicleSettingsScreen({ vehicleId }: OfVehicle) {
   const { params } = useRoute<RouteProp<VehicleTabRoutes, "Settings">>();

@@ -7,6 +7,7 @@ import { useFleetSelector } from "@/composition/use-fleet";
 import { ActionButton, EmptyState } from "@/design-system";
 import { useCopy } from "@/i18n/use-copy";
 import { ConnectionNotice } from "./parts/connection-notice";
+import { LiveFleetList, LiveFleetMap } from "./parts/live-fleet";
 import { NotLoaded } from "./parts/not-loaded";
 import { Screen } from "./parts/screen";
 
@@ -17,6 +18,7 @@ export function VehiclesScreen() {
   const entries = useFleetSelector(useCallback(({ vehicles }) => toEntries(vehicles, now), [now]));
   const [wantsMap, setWantsMap] = useState(false);
   const size = entries?.length ?? 0;
+  const Vehicles = wantsMap && size > 1 ? LiveFleetMap : LiveFleetList;
   const add = {
     icon: "plus",
     label: t("fleet.add"),
@@ -52,7 +54,9 @@ export function VehiclesScreen() {
           action={add}
         />
       )}
-      {entries && size > 0 && <FleetBrowser entries={entries} asMap={wantsMap && size > 1} />}
+      {entries && size > 0 && (
+        <FleetBrowser entries={entries}>{(ids) => <Vehicles ids={ids} />}</FleetBrowser>
+      )}
     </Screen>
   );
 }

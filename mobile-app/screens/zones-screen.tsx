@@ -1,13 +1,39 @@
+import { UnitOfflineNotice } from "@/components/status/unit-offline-notice";
 import { ZoneGroups } from "@/components/zones/zone-groups";
+import { PageScroll } from "@/design-system";
+import type { KnownVehicle } from "@/domain/fleet";
 import { useCopy } from "@/i18n/use-copy";
+import { useCommandSender } from "./hooks/use-command-sender";
+import { useVehicleStatus } from "./hooks/use-vehicle-status";
+import { LatestCommand } from "./parts/latest-command";
 import { VehicleScreen } from "./parts/vehicle-screen";
 import type { RouteProps } from "./routes";
+
+function Zones({ vehicle }: { vehicle: KnownVehicle }) {
+  const status = useVehicleStatus(vehicle);
+  const { send, underWay, blocked } = useCommandSender(vehicle);
+  return (
+    <>
+      <PageScroll>
+        <UnitOfflineNotice status={status} />
+        <ZoneGroups
+          zones={vehicle.state?.zones ?? []}
+          stale={status.staleness !== null}
+          disabled={blocked}
+          busyZoneId={underWay?.params.zoneId}
+          onToggle={({ id, guarded }) => send(guarded ? "zone_off" : "zone_on", { zoneId: id })}
+        />
+      </PageScroll>
+      <LatestCommand vehicle={vehicle} />
+    </>
+  );
+}
 
 export function ZonesScreen({ route }: RouteProps<"Zones">) {
   const { t } = useCopy();
   return (
     <VehicleScreen vehicleId={route.params.vehicleId} title={t("zones.additional")}>
-      {(vehicle) => <ZoneGroups vehicle={vehicle} />}
+      {(vehicle) => <Zones vehicle={vehicle} />}
     </VehicleScreen>
   );
 }

@@ -1,5 +1,6 @@
 import { MINUTE_MS } from "@vanwarden/contract";
 import { expect, test } from "vitest";
+import { stalenessOf } from "@/domain/vehicle-status";
 import { createFormats } from "@/i18n/formats";
 import { createTranslator } from "@/i18n/translator";
 import { closedZone } from "../../../dev/unit/motor-home";
@@ -8,7 +9,6 @@ import { describeVoltages } from "../commands/command-view";
 import { PLAN, placeZones } from "../dashboard/zone-places";
 import { gasHeadline } from "../gas/gas-view";
 import { securityHeadline } from "../status/headlines";
-import { stalenessOf } from "../status/vehicle-view";
 
 const copy = {
   t: createTranslator("en").t,

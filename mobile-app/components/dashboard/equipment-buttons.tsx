@@ -1,30 +1,31 @@
-import { useNavigation } from "@react-navigation/native";
-import { MINUTE_MS } from "@vanwarden/contract";
+import { type Fittings, MINUTE_MS } from "@vanwarden/contract";
 import { ActionButton, Row } from "@/design-system";
-import type { KnownVehicle } from "@/domain/fleet";
+import type { VehicleStatus } from "@/domain/vehicle-status";
 import { withUnit } from "@/i18n/formats";
 import { joinParts } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
 import { heatingLeftMs } from "../heater/heater-view";
-import type { VehicleStatus } from "../status/headlines";
 
-type Props = { vehicle: KnownVehicle; status: VehicleStatus; disabled: boolean };
+type Equipment = "Heater" | "Zones" | "Gas";
 
-export function EquipmentButtons({ vehicle, status: { state, staleness, now }, disabled }: Props) {
+type Props = {
+  fittings: Fittings;
+  status: VehicleStatus;
+  disabled: boolean;
+  onOpen(equipment: Equipment): void;
+};
+
+export function EquipmentButtons({ fittings, status, disabled, onOpen }: Props) {
   const { t, formats } = useCopy();
-  const navigation = useNavigation();
-  const tileTo = (screen: "Heater" | "Zones" | "Gas") =>
-    ({
-      shape: "tile",
-      disabled,
-      onPress: () => navigation.navigate(screen, { vehicleId: vehicle.id }),
-    }) as const;
+  const { state, staleness, now } = status;
+  const tileTo = (equipment: Equipment) =>
+    ({ shape: "tile", disabled, onPress: () => onOpen(equipment) }) as const;
 
   const isHeating = !staleness && state?.heaterOn;
   const leftMs = isHeating ? heatingLeftMs(state, now) : null;
   return (
     <Row stretch>
-      {vehicle.heaterType !== "none" && (
+      {fittings.heaterType !== "none" && (
         <ActionButton
           {...tileTo("Heater")}
           icon="fire"
@@ -41,7 +42,7 @@ export function EquipmentButtons({ vehicle, status: { state, staleness, now }, d
         tone="plain"
         label={t("zones.additional")}
       />
-      {vehicle.hasGasSensor && (
+      {fittings.hasGasSensor && (
         <ActionButton
           {...tileTo("Gas")}
           icon="propane-tank"

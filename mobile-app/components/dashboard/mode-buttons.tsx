@@ -1,7 +1,7 @@
 import { ActionButton, Row } from "@/design-system";
+import type { VehicleStatus } from "@/domain/vehicle-status";
 import { useCopy } from "@/i18n/use-copy";
-import type { CommandSender } from "@/screens/hooks/use-command-sender";
-import type { VehicleStatus } from "../status/headlines";
+import type { CommandSender } from "../commands/command-sender";
 import { MODE_LOOKS } from "../status/vehicle-view";
 
 type Props = { status: VehicleStatus; sender: CommandSender };

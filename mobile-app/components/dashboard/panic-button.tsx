@@ -1,19 +1,13 @@
-import { useAdapters } from "@/composition/adapters";
 import { ActionButton, HoldButton } from "@/design-system";
 import { useCopy } from "@/i18n/use-copy";
-import type { CommandSender } from "@/screens/hooks/use-command-sender";
+import type { CommandSender } from "../commands/command-sender";
 
 const HOLD_MS = 2000;
 
-export function PanicButton({
-  isOn,
-  sender: { buttonFor, send },
-}: {
-  isOn: boolean;
-  sender: CommandSender;
-}) {
+type Props = { isOn: boolean; sender: CommandSender; onTouch(): void };
+
+export function PanicButton({ isOn, sender: { buttonFor, send }, onTouch }: Props) {
   const { t } = useCopy();
-  const { haptics } = useAdapters();
   if (isOn) return <ActionButton tone="alarm" icon="volume-off" {...buttonFor("panic_off")} />;
 
   const { label, busy, disabled, onPress } = buttonFor("panic_on");
@@ -25,7 +19,7 @@ export function PanicButton({
       holdMs={HOLD_MS}
       busy={busy}
       disabled={disabled}
-      onTouch={() => haptics("touch")}
+      onTouch={onTouch}
       onHeld={onPress}
       onActivate={() =>
         send(

@@ -1,12 +1,10 @@
 import type { VehicleState } from "@vanwarden/contract";
 import { AppText, ICON_SIZE, Icon, Row, useColors } from "@/design-system";
 import { useCopy } from "@/i18n/use-copy";
-import { useStaleness } from "@/screens/hooks/use-staleness";
 
-export function SignalReadout({ state }: { state: VehicleState | null }) {
+export function SignalReadout({ state }: { state: VehicleState }) {
   const { t } = useCopy();
   const { muted } = useColors();
-  if (useStaleness(state) || !state) return null;
   return (
     <Row
       accessible

@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { useAdapters } from "@/composition/adapters";
 import { ActionButton, AppText, Dialog, Row } from "@/design-system";
 import { type DayRange, startOfDay } from "@/domain/days";
 import { useCopy } from "@/i18n/use-copy";
@@ -11,15 +10,10 @@ const PRESETS = [
   ["dates.month", 30],
 ] as const;
 
-export function DayRangeFilter({
-  value,
-  onChange,
-}: {
-  value: DayRange | null;
-  onChange(days: DayRange | null): void;
-}) {
+type Props = { value: DayRange | null; today: number; onChange(days: DayRange | null): void };
+
+export function DayRangeFilter({ value, today, onChange }: Props) {
   const { t, formats } = useCopy();
-  const { backend } = useAdapters();
   const [draft, setDraft] = useState<Partial<DayRange> | null>(null);
   const label = value
     ? [...new Set([value.first, value.last].map(formats.shortDay))].join(" – ")
@@ -58,7 +52,7 @@ export function DayRangeFilter({
                 shape="chip"
                 tone="quiet"
                 label={t(name)}
-                onPress={() => apply(startOfDay(backend.now(), 1 - days), backend.now())}
+                onPress={() => apply(startOfDay(today, 1 - days), today)}
               />
             ))}
             {value && (

@@ -1,5 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
-import { eventTitle, type VehicleEvent } from "@vanwarden/contract";
+import { type Coordinates, eventTitle, type VehicleEvent } from "@vanwarden/contract";
 import {
   ActionButton,
   AppText,
@@ -13,19 +12,25 @@ import {
   useColors,
 } from "@/design-system";
 import type { KnownVehicle } from "@/domain/fleet";
+import { positionOf } from "@/domain/vehicle-status";
 import { joinParts } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
 import { DirectionsButton } from "../map/directions-button";
 import { MapPanel } from "../map/map-panel";
-import { positionOf } from "../status/vehicle-view";
 import { nameOfZoneId } from "../zones/zone-view";
 import { EventSnapshot } from "./event-snapshot";
 import { eventLook, eventSource } from "./event-view";
 
-export function EventDetail({ event, vehicle }: { event: VehicleEvent; vehicle: KnownVehicle }) {
+type Props = {
+  event: VehicleEvent;
+  vehicle: KnownVehicle;
+  onDashboard(): void;
+  onDirections(to: Coordinates): void;
+};
+
+export function EventDetail({ event, vehicle, onDashboard, onDirections }: Props) {
   const copy = useCopy();
   const { t, formats, language } = copy;
-  const navigation = useNavigation();
   const { pins, tones } = useColors();
   const look = eventLook(event);
   const title = eventTitle(event.code, language);
@@ -60,13 +65,7 @@ export function EventDetail({ event, vehicle }: { event: VehicleEvent; vehicle: 
         icon="shield-home"
         tone={vehicle.state?.alarm ? "strong" : "plain"}
         label={t("events.toDashboard")}
-        onPress={() =>
-          navigation.navigate(
-            "Vehicle",
-            { vehicleId: vehicle.id, screen: "Dashboard" },
-            { pop: true },
-          )
-        }
+        onPress={onDashboard}
       />
       <MapPanel
         height={SIZE.smallMap}
@@ -83,7 +82,7 @@ export function EventDetail({ event, vehicle }: { event: VehicleEvent; vehicle: 
             : []
         }
       />
-      {position && <DirectionsButton to={position} tone="plain" />}
+      {position && <DirectionsButton tone="plain" onPress={() => onDirections(position)} />}
       <EventSnapshot snapshot={event.snapshot} fittings={vehicle} />
     </PageScroll>
   );

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { eventTitle, type VehicleEvent } from "@vanwarden/contract";
 import { memo } from "react";
 import { AppText, Column, IconBadge, Panel, Row, SPACING } from "@/design-system";
@@ -7,10 +6,11 @@ import { useCopy } from "@/i18n/use-copy";
 import { nameOfZoneId } from "../zones/zone-view";
 import { eventLook } from "./event-view";
 
-export const EventRow = memo(function EventRow({ event }: { event: VehicleEvent }) {
+type Props = { event: VehicleEvent; onOpen(eventId: string): void };
+
+export const EventRow = memo(function EventRow({ event, onOpen }: Props) {
   const copy = useCopy();
   const { t, formats, language } = copy;
-  const navigation = useNavigation();
   const detail = joinParts(
     event.commandId && t("events.byApp"),
     nameOfZoneId(copy, event.snapshot.zones, event.zoneId),
@@ -18,12 +18,7 @@ export const EventRow = memo(function EventRow({ event }: { event: VehicleEvent 
   );
 
   return (
-    <Panel
-      style={{ padding: SPACING.md + SPACING.xs }}
-      onPress={() =>
-        navigation.navigate("EventDetail", { vehicleId: event.vehicleId, eventId: event.id })
-      }
-    >
+    <Panel style={{ padding: SPACING.md + SPACING.xs }} onPress={() => onOpen(event.id)}>
       <Row>
         <IconBadge {...eventLook(event)} />
         <Column gap="xs" grow>

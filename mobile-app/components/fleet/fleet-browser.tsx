@@ -1,23 +1,20 @@
-import { useNavigation } from "@react-navigation/native";
-import { useCallback, useDeferredValue, useMemo, useState } from "react";
+import { Fragment, type ReactNode, useDeferredValue, useMemo, useState } from "react";
 import { ActionButton, EmptyState, SegmentedButtons, TextField } from "@/design-system";
 import { useCopy } from "@/i18n/use-copy";
-import { FleetList } from "./fleet-list";
-import { FleetMap } from "./fleet-map";
 import { arrangeFleet, FLEET_FILTERS, type FleetEntry, type FleetFilter } from "./fleet-view";
 
-export function FleetBrowser({ entries, asMap }: { entries: FleetEntry[]; asMap: boolean }) {
+type Props = {
+  entries: FleetEntry[];
+  /** Shows the vehicles that match, in their order. */
+  children(ids: string[]): ReactNode;
+};
+
+export function FleetBrowser({ entries, children }: Props) {
   const { t } = useCopy();
-  const navigation = useNavigation();
   const [filter, setFilter] = useState<FleetFilter>("all");
   const [typed, setTyped] = useState("");
   const search = useDeferredValue(typed);
   const arranged = useMemo(() => arrangeFleet(entries, search), [entries, search]);
-  const open = useCallback(
-    (vehicleId: string) => navigation.navigate("Vehicle", { vehicleId, screen: "Dashboard" }),
-    [navigation],
-  );
-  const Vehicles = asMap ? FleetMap : FleetList;
 
   function clear() {
     setTyped("");
@@ -57,7 +54,7 @@ export function FleetBrowser({ entries, asMap }: { entries: FleetEntry[]; asMap:
         }))}
       />
       {arranged[filter].length > 0 ? (
-        <Vehicles key={`${filter}/${search}`} ids={arranged[filter]} onOpen={open} />
+        <Fragment key={`${filter}/${search}`}>{children(arranged[filter])}</Fragment>
       ) : (
         <EmptyState
           icon="magnify"

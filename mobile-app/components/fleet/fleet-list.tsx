@@ -1,17 +1,16 @@
 import { FlashList } from "@shopify/flash-list";
-import { useCallback, useEffect, useRef, useState } from "react";
-import { useRefresh } from "@/composition/use-refresh";
-import { Column } from "@/design-system";
-import { VehicleCard } from "./vehicle-card";
+import { type ComponentType, useCallback, useEffect, useRef, useState } from "react";
+import { Column, type PullToRefresh } from "@/design-system";
 
 const SETTLES_AFTER_MS = 1200;
 const TOP_STAYS_IN_VIEW = { disabled: true };
 
 const keyOf = (id: string) => id;
 
+type Props = { ids: string[]; pull: PullToRefresh; Card: ComponentType<{ id: string }> };
+
 /** The order stands still from a touch until shortly after it, so no row jumps under a finger. */
-export function FleetList({ ids, onOpen }: { ids: string[]; onOpen(id: string): void }) {
-  const pull = useRefresh();
+export function FleetList({ ids, pull, Card }: Props) {
   const [frozen, setFrozen] = useState<string[] | null>(null);
   const isTouched = useRef(false);
   const unfreezeTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
@@ -25,10 +24,7 @@ export function FleetList({ ids, onOpen }: { ids: string[]; onOpen(id: string): 
   }
   const press = () => freeze(true);
   const release = () => isTouched.current && freeze(false);
-  const renderCard = useCallback(
-    ({ item }: { item: string }) => <VehicleCard id={item} onOpen={onOpen} />,
-    [onOpen],
-  );
+  const renderCard = useCallback(({ item }: { item: string }) => <Card id={item} />, [Card]);
 
   return (
     <Column

@@ -1,21 +1,20 @@
-import { useConnection } from "@/composition/connection";
-import { useNow } from "@/composition/use-clock";
-import { useFleetSnapshot } from "@/composition/use-fleet";
 import { AppText, Column, ICON_SIZE, Icon, Row, SPACING, useColors } from "@/design-system";
+import type { KnownVehicle } from "@/domain/fleet";
+import { positionOf, stalenessOf } from "@/domain/vehicle-status";
 import { joinParts } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
 import { MapPanel } from "../map/map-panel";
-import { positionOf, stalenessOf } from "../status/vehicle-view";
 
-// Hundreds of pins are redrawn at this pace, not on every update.
-const REDRAW_EVERY_MS = 2000;
+type Props = {
+  vehicles: KnownVehicle[];
+  now: number;
+  phoneIsLive: boolean;
+  onOpen(id: string): void;
+};
 
-export function FleetMap({ ids, onOpen }: { ids: string[]; onOpen(id: string): void }) {
+export function FleetMap({ vehicles, now, phoneIsLive, onOpen }: Props) {
   const { t } = useCopy();
   const pinColors = useColors().pins;
-  const now = useNow(REDRAW_EVERY_MS);
-  const phoneIsLive = useConnection() === "live";
-  const vehicles = useFleetSnapshot();
 
   const kinds = {
     alarm: t("status.alarm"),
@@ -24,8 +23,7 @@ export function FleetMap({ ids, onOpen }: { ids: string[]; onOpen(id: string): v
     stale: t(phoneIsLive ? "status.offline" : "status.unconfirmed"),
   };
 
-  const pins = ids.flatMap((id) => {
-    const { name, state } = vehicles[id] ?? {};
+  const pins = vehicles.flatMap(({ id, name, state }) => {
     const position = state && positionOf(state);
     if (!position) return [];
     const mode = state.armMode === "disarmed" ? "disarmed" : "armed";
@@ -49,9 +47,9 @@ export function FleetMap({ ids, onOpen }: { ids: string[]; onOpen(id: string): v
             <AppText variant="small">{kinds[kind]}</AppText>
           </Row>
         ))}
-        {pins.length < ids.length && (
+        {pins.length < vehicles.length && (
           <AppText variant="small" muted>
-            {t("fleet.unplaced", { n: ids.length - pins.length })}
+            {t("fleet.unplaced", { n: vehicles.length - pins.length })}
           </AppText>
         )}
       </Row>

@@ -1,5 +1,8 @@
 import { isOffline } from "@vanwarden/contract";
 import type { VehiclesById } from "@/domain/fleet";
+import { isDriving, type VehicleStatus } from "@/domain/vehicle-status";
+import type { Copy } from "@/i18n/copy";
+import { describeAge, joinParts } from "@/i18n/phrases";
 
 export const FLEET_FILTERS = ["all", "alarm", "offline"] as const;
 export type FleetFilter = (typeof FLEET_FILTERS)[number];
@@ -62,4 +65,11 @@ export function arrangeFleet(entries: FleetEntry[], search: string): Record<Flee
     alarm: idsOf(found.filter(({ alarm }) => alarm)),
     offline: idsOf(found.filter(({ offline }) => offline)),
   };
+}
+
+export function describeContact(copy: Copy, { state, staleness, now }: VehicleStatus): string {
+  return joinParts(
+    state && !staleness && isDriving(state, now) && copy.t("fleet.driving"),
+    describeAge(copy, state?.reportedAt, now),
+  );
 }

@@ -1,6 +1,3 @@
-import { memo } from "react";
-import { useClockValue } from "@/composition/use-clock";
-import { useVehicle } from "@/composition/use-fleet";
 import {
   AppText,
   Column,
@@ -14,37 +11,32 @@ import {
   useColors,
   useThemedStyles,
 } from "@/design-system";
+import type { KnownVehicle } from "@/domain/fleet";
+import type { Staleness } from "@/domain/vehicle-status";
 import { withUnit } from "@/i18n/formats";
-import { describeAge, joinParts } from "@/i18n/phrases";
+import { joinParts } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
-import { useStaleness } from "@/screens/hooks/use-staleness";
-import { batteryLook, isDriving, MODE_LOOKS, STALE_ICON } from "../status/vehicle-view";
+import { batteryLook, MODE_LOOKS, STALE_ICON } from "../status/vehicle-view";
 
-type Props = { id: string; onOpen(id: string): void };
+type Props = {
+  vehicle: KnownVehicle;
+  staleness: Staleness | null;
+  contact: string;
+  onPress(): void;
+};
 
-/** Follows its own vehicle, so that an update renders no other card. */
-export const VehicleCard = memo(function VehicleCard({ id, onOpen }: Props) {
-  const copy = useCopy();
-  const { t, formats } = copy;
+export function VehicleCard({ vehicle, staleness, contact, onPress }: Props) {
+  const { t, formats } = useCopy();
   const styles = useThemedStyles(STYLES);
   const { tones } = useColors();
-  const vehicle = useVehicle(id);
-  const state = vehicle?.state ?? null;
-  const staleness = useStaleness(state);
-  const contact = useClockValue((now) =>
-    joinParts(
-      state && !staleness && isDriving(state, now) && t("fleet.driving"),
-      describeAge(copy, state?.reportedAt, now),
-    ),
-  );
-  if (!vehicle) return null;
+  const { state } = vehicle;
 
   const volts = state?.batteryV ?? null;
   const battery = batteryLook(volts);
   return (
     <Panel
       stale={staleness !== null}
-      onPress={() => onOpen(id)}
+      onPress={onPress}
       style={[styles.card, state?.alarm && styles.alarmed]}
     >
       <Row wrap style={styles.top}>
@@ -89,7 +81,7 @@ export const VehicleCard = memo(function VehicleCard({ id, onOpen }: Props) {
       </Row>
     </Panel>
   );
-});
+}
 
 const STYLES = createThemedStyles((colors) => ({
   card: {

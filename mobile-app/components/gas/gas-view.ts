@@ -1,10 +1,6 @@
+import type { VehicleStatus } from "@/domain/vehicle-status";
 import type { Copy } from "@/i18n/copy";
-import {
-  alarmHeadline,
-  describeSeen,
-  staleHeadline,
-  type VehicleStatus,
-} from "../status/headlines";
+import { alarmHeadline, describeSeen, staleHeadline } from "../status/headlines";
 import type { Headline } from "../status/status-band";
 
 export function gasHeadline(copy: Copy, status: VehicleStatus): Headline {

@@ -1,15 +1,12 @@
-import { eventTitle } from "@vanwarden/contract";
-import { useEvents } from "@/composition/use-history";
+import { eventTitle, type VehicleEvent } from "@vanwarden/contract";
 import { Notice } from "@/design-system";
 import { joinParts } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
 import { latestFault } from "./heater-view";
 
-export function HeaterFault({ vehicleId }: { vehicleId: string }) {
+export function HeaterFault({ events }: { events: VehicleEvent[] }) {
   const { t, formats, language } = useCopy();
-  const fault = latestFault(
-    useEvents(vehicleId, { category: "heater" }).data?.pages[0]?.items ?? [],
-  );
+  const fault = latestFault(events);
   if (!fault) return null;
 
   const { event, advice, isOver } = fault;

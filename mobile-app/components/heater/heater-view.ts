@@ -1,6 +1,7 @@
 import type { VehicleEvent, VehicleState } from "@vanwarden/contract";
+import type { VehicleStatus } from "@/domain/vehicle-status";
 import type { Copy, CopyKey } from "@/i18n/copy";
-import { staleHeadline, type VehicleStatus } from "../status/headlines";
+import { staleHeadline } from "../status/headlines";
 import type { Headline } from "../status/status-band";
 
 const ADVICE: Record<number, CopyKey> = {

@@ -1,19 +1,20 @@
-import { OFFLINE_AFTER_MS } from "@vanwarden/contract";
+import { type Coordinates, OFFLINE_AFTER_MS } from "@vanwarden/contract";
 import { AppText, Column, Panel, SPACING, useColors } from "@/design-system";
 import type { KnownVehicle } from "@/domain/fleet";
+import { isDriving, positionOf, type VehicleStatus } from "@/domain/vehicle-status";
 import { withUnit } from "@/i18n/formats";
 import { describeAge, describeMoment, joinParts } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
-import { useVehicleStatus } from "@/screens/hooks/use-vehicle-status";
-import { isDriving, positionOf } from "../status/vehicle-view";
 import { DirectionsButton } from "./directions-button";
 import { MapPanel } from "./map-panel";
 
-export function LivePosition({ vehicle }: { vehicle: KnownVehicle }) {
+type Props = { vehicle: KnownVehicle; status: VehicleStatus; onDirections(to: Coordinates): void };
+
+export function LivePosition({ vehicle, status, onDirections }: Props) {
   const copy = useCopy();
   const { t, formats } = copy;
   const pinColors = useColors().pins;
-  const { state, staleness, now } = useVehicleStatus(vehicle);
+  const { state, staleness, now } = status;
   const position = state && positionOf(state);
   // A unit can be online for hours without a fix.
   const stale = staleness !== null || now - Date.parse(state?.fixAt ?? "") > OFFLINE_AFTER_MS;
@@ -43,7 +44,7 @@ export function LivePosition({ vehicle }: { vehicle: KnownVehicle }) {
               {formats.coordinates(position)}
             </AppText>
           </Column>
-          <DirectionsButton to={position} />
+          <DirectionsButton onPress={() => onDirections(position)} />
         </Panel>
       )}
     </Column>

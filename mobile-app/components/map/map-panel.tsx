@@ -1,8 +1,10 @@
-import { useIsFocused } from "@react-navigation/native";
-import { useAdapters } from "@/composition/adapters";
+import { type ComponentType, createContext, useContext } from "react";
 import { EmptyState, Panel, useScheme } from "@/design-system";
 import type { MapScene } from "@/domain/ports/map-scene";
 import { useCopy } from "@/i18n/use-copy";
+
+/** What draws the maps. Null in a build that can't. */
+export const MapViewContext = createContext<ComponentType<MapScene> | null>(null);
 
 /** With a `height` it lies still in a scrolling page. Without, it fills the screen and can be moved. */
 export function MapPanel({
@@ -10,10 +12,8 @@ export function MapPanel({
   ...scene
 }: Omit<MapScene, "label" | "scheme" | "still"> & { height?: number }) {
   const { t, formats } = useCopy();
-  const { MapView } = useAdapters();
+  const MapView = useContext(MapViewContext);
   const scheme = useScheme();
-  // A map that Android has put aside comes back with its first circle and line.
-  const isFocused = useIsFocused();
   const [pin, ...others] = scene.pins;
 
   return (
@@ -32,7 +32,7 @@ export function MapPanel({
           detail={t("map.noMaps")}
         />
       )}
-      {pin && MapView && isFocused && (
+      {pin && MapView && (
         <MapView label={t("map.label")} scheme={scheme} still={height !== undefined} {...scene} />
       )}
     </Panel>

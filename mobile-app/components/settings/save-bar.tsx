@@ -1,39 +1,20 @@
-import type { Settings, SettingsChange } from "@vanwarden/contract";
-import { useEffect } from "react";
-import { useConnection } from "@/composition/connection";
-import { useSaveSettings } from "@/composition/use-settings";
-import { ActionButton, Column, Notice, SPACING, useSnackbar } from "@/design-system";
+import type { Settings } from "@vanwarden/contract";
+import { ActionButton, type ActionState, Column, Notice, SPACING } from "@/design-system";
 import { describeFailure } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
 
 type Props = {
-  settings: Settings;
-  draft: SettingsChange;
+  status: Settings["status"];
   hasChanges: boolean;
   unitIsOffline: boolean;
+  /** Why the last save failed. */
+  error: Error | null;
+  save: ActionState;
 };
 
-export function SaveBar({
-  settings: { vehicleId, status },
-  draft,
-  hasChanges,
-  unitIsOffline,
-}: Props) {
+export function SaveBar({ status, hasChanges, unitIsOffline, error, save }: Props) {
   const copy = useCopy();
   const { t } = copy;
-  const showSnackbar = useSnackbar();
-  const { mutate, reset, error, isPending, isSuccess } = useSaveSettings(vehicleId);
-  const save = {
-    busy: isPending,
-    disabled: useConnection() !== "live",
-    onPress: () => mutate(draft),
-  };
-
-  useEffect(() => {
-    if (!isSuccess || hasChanges || status !== "synced") return;
-    showSnackbar({ text: t("common.saved") });
-    reset();
-  }, [isSuccess, hasChanges, status, showSnackbar, reset, t]);
 
   if (!hasChanges && status === "synced") return null;
   return (

@@ -1,15 +1,10 @@
 import { eventTitle, type VehicleState } from "@vanwarden/contract";
+import type { VehicleStatus } from "@/domain/vehicle-status";
 import type { Copy } from "@/i18n/copy";
 import { describeAge, describeMoment, joinParts } from "@/i18n/phrases";
 import { nameOfZoneId, zoneName } from "../zones/zone-view";
 import type { Headline } from "./status-band";
-import { MODE_LOOKS, STALE_ICON, type Staleness } from "./vehicle-view";
-
-export type VehicleStatus = {
-  state: VehicleState | null;
-  staleness: Staleness | null;
-  now: number;
-};
+import { MODE_LOOKS, STALE_ICON } from "./vehicle-view";
 
 export function describeSeen(copy: Copy, { state, now }: VehicleStatus): string {
   return copy.t("status.seen", { age: describeAge(copy, state?.reportedAt, now) });

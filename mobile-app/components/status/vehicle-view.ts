@@ -1,27 +1,7 @@
-import {
-  type ArmMode,
-  BATTERY_LOW_V,
-  isOffline,
-  MINUTE_MS,
-  type VehicleState,
-} from "@vanwarden/contract";
+import { type ArmMode, BATTERY_LOW_V } from "@vanwarden/contract";
 import type { IconName, Tone } from "@/design-system";
 
 const BATTERY_SCALE_V = { empty: 11, full: 13.2 };
-
-/** Why a state can't be taken for the present. */
-export type Staleness = "new" | "unconfirmed" | "offline" | "contactLost";
-
-export function stalenessOf(
-  state: VehicleState | null,
-  now: number,
-  phoneIsLive: boolean,
-): Staleness | null {
-  if (!state) return "new";
-  if (!phoneIsLive) return "unconfirmed";
-  if (isOffline(state, now)) return "offline";
-  return state.contactLost ? "contactLost" : null;
-}
 
 export const STALE_ICON: IconName = "cloud-off-outline";
 
@@ -37,12 +17,4 @@ export function batteryLook(volts: number | null): { share: number; isLow: boole
   const isLow = volts !== null && volts < BATTERY_LOW_V;
   const share = volts === null ? 0 : Math.max(0.06, (volts - empty) / (full - empty));
   return { share, isLow, tone: isLow ? "caution" : "safe" };
-}
-
-export function isDriving({ kmh, fixAt }: VehicleState, now: number): boolean {
-  return Number(kmh) >= 5 && fixAt !== null && now - Date.parse(fixAt) < MINUTE_MS;
-}
-
-export function positionOf({ lat, lon }: { lat: number | null; lon: number | null }) {
-  return lat === null || lon === null ? null : { lat, lon };
 }

@@ -1,25 +1,25 @@
-import { useNavigation } from "@react-navigation/native";
-import { toInstant } from "@vanwarden/contract";
-import { usePastPosition } from "@/composition/use-history";
+import type { RouteAnswer } from "@vanwarden/contract";
 import { ActionButton, AppText, DetailRow, Panel, SIZE, useColors } from "@/design-system";
+import { positionOf } from "@/domain/vehicle-status";
 import { withUnit } from "@/i18n/formats";
 import { describeMoment, joinParts } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
-import { NotLoaded } from "@/screens/parts/not-loaded";
 import { MapPanel } from "../map/map-panel";
-import { positionOf } from "../status/vehicle-view";
 
-export function PastPosition({ vehicleId, at }: { vehicleId: string; at: number }) {
+type Props = {
+  at: number;
+  found: RouteAnswer<"readPastPosition">;
+  onOpenTrip(tripId: string): void;
+};
+
+export function PastPosition({ at, found, onOpenTrip }: Props) {
   const copy = useCopy();
   const { t, formats, language } = copy;
-  const navigation = useNavigation();
   const { pins } = useColors();
-  const { data, error } = usePastPosition(vehicleId, at);
-  if (!data) return <NotLoaded error={error} />;
 
-  const { status, tripId, fixAt } = data;
-  const position = positionOf(data);
-  const place = data.place?.[language] ?? (position ? formats.coordinates(position) : "");
+  const { status, tripId, fixAt } = found;
+  const position = positionOf(found);
+  const place = found.place?.[language] ?? (position ? formats.coordinates(position) : "");
   return (
     <>
       <Panel>
@@ -27,7 +27,7 @@ export function PastPosition({ vehicleId, at }: { vehicleId: string; at: number 
           {joinParts(formats.day(at), formats.zonedTime(at))}
         </AppText>
         <AppText role="status" variant="figure">
-          {t(`lookup.${status}`, { place, speed: withUnit(formats.kmh(data.kmh)) })}
+          {t(`lookup.${status}`, { place, speed: withUnit(formats.kmh(found.kmh)) })}
         </AppText>
         {status === "unknown" && <AppText muted>{t("lookup.unknownDetail")}</AppText>}
         {status === "driving" && <DetailRow label={t("events.place")} value={place} />}
@@ -44,9 +44,7 @@ export function PastPosition({ vehicleId, at }: { vehicleId: string; at: number 
             tone="quiet"
             icon="road-variant"
             label={t("lookup.showTrip")}
-            onPress={() =>
-              navigation.navigate("TripDetail", { vehicleId, tripId, at: toInstant(at) })
-            }
+            onPress={() => onOpenTrip(tripId)}
           />
         )}
       </Panel>

@@ -1,23 +1,28 @@
 import { MINUTE_MS, type TripPage } from "@vanwarden/contract";
 import { ActionButton, AppText, Column, Row, TextField } from "@/design-system";
+import type { DayRange } from "@/domain/days";
 import { parseAmount } from "@/domain/typed-amount";
 import { withUnit } from "@/i18n/formats";
 import { joinParts } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
-import type { TripFilterState } from "@/screens/hooks/use-trip-filter";
 import { DayRangeFilter } from "../dates/day-range-filter";
 
-type Props = Pick<TripFilterState, "entries" | "enter"> & {
+export type TripFilterEntries = { days: DayRange | null; minKm: string; overKmh: string };
+
+type Props = {
+  entries: TripFilterEntries;
+  today: number;
   totals?: TripPage["totals"];
+  onEnter(change: Partial<TripFilterEntries>): void;
   onLookUp(): void;
 };
 
-export function TripFilters({ entries, enter, totals, onLookUp }: Props) {
+export function TripFilters({ entries, today, totals, onEnter, onLookUp }: Props) {
   const { t, formats } = useCopy();
   return (
     <>
       <Row wrap gap="sm">
-        <DayRangeFilter value={entries.days} onChange={(days) => enter({ days })} />
+        <DayRangeFilter value={entries.days} today={today} onChange={(days) => onEnter({ days })} />
         <ActionButton
           shape="chip"
           tone="plain"
@@ -36,7 +41,7 @@ export function TripFilters({ entries, enter, totals, onLookUp }: Props) {
               enterKeyHint="done"
               value={entries[name]}
               problem={parseAmount(entries[name]) === null ? t("trips.amountProblem") : undefined}
-              onChangeText={(text) => enter({ [name]: text })}
+              onChangeText={(text) => onEnter({ [name]: text })}
             />
           </Column>
         ))}

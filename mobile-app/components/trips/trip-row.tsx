@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import type { TripSummary } from "@vanwarden/contract";
 import { memo } from "react";
 import { AppText, Column, Panel, Pill, Row } from "@/design-system";
@@ -6,16 +5,13 @@ import { useCopy } from "@/i18n/use-copy";
 import { StatRow } from "./stat-row";
 import { tripDurationMs, tripTimes, tripTitle } from "./trip-view";
 
-export const TripRow = memo(function TripRow({ trip }: { trip: TripSummary }) {
+type Props = { trip: TripSummary; onOpen(tripId: string): void };
+
+export const TripRow = memo(function TripRow({ trip, onOpen }: Props) {
   const copy = useCopy();
   const { t, formats } = copy;
-  const navigation = useNavigation();
   return (
-    <Panel
-      onPress={() =>
-        navigation.navigate("TripDetail", { vehicleId: trip.vehicleId, tripId: trip.id })
-      }
-    >
+    <Panel onPress={() => onOpen(trip.id)}>
       <Column gap="xs">
         <AppText variant="title">{tripTitle(copy, trip)}</AppText>
         <Row wrap>

@@ -1,49 +1,48 @@
-import { AppText, PageScroll, Panel, TitledPanel, Toggle } from "@/design-system";
-import type { KnownVehicle } from "@/domain/fleet";
+import { additionalZonesOf, type Zone } from "@vanwarden/contract";
+import { AppText, Panel, TitledPanel, Toggle } from "@/design-system";
 import { useCopy } from "@/i18n/use-copy";
-import { useCommandSender } from "@/screens/hooks/use-command-sender";
-import { useStaleness } from "@/screens/hooks/use-staleness";
-import { CommandNotice } from "../commands/command-notice";
-import { UnitOfflineNotice } from "../status/unit-offline-notice";
 import { ZoneRow } from "./zone-row";
 import { zoneName } from "./zone-view";
 
-export function ZoneGroups({ vehicle }: { vehicle: KnownVehicle }) {
+type Props = {
+  zones: Zone[];
+  stale: boolean;
+  disabled: boolean;
+  busyZoneId?: string;
+  onToggle(zone: Zone): void;
+};
+
+export function ZoneGroups({ zones, stale, disabled, busyZoneId, onToggle }: Props) {
   const copy = useCopy();
   const { t } = copy;
-  const { send, underWay, blocked } = useCommandSender(vehicle);
-  const stale = useStaleness(vehicle.state) !== null;
-  const openings = vehicle.state?.zones.filter(({ kind }) => kind !== "additional") ?? [];
+  const additional = additionalZonesOf(zones);
+  const openings = zones.filter((zone) => !additional.includes(zone));
 
   return (
     <>
-      <PageScroll>
-        <UnitOfflineNotice state={vehicle.state} />
-        <Panel stale={stale}>
-          {vehicle.additionalZones.map((zone) => (
-            <ZoneRow key={zone.id} zone={zone} stale={stale}>
-              <Toggle
-                label={t("zones.guard", { zone: zoneName(copy, zone) })}
-                isOn={zone.guarded}
-                busy={underWay?.params.zoneId === zone.id}
-                disabled={blocked}
-                onPress={() => send(zone.guarded ? "zone_off" : "zone_on", { zoneId: zone.id })}
-              />
-            </ZoneRow>
+      <Panel stale={stale}>
+        {additional.map((zone) => (
+          <ZoneRow key={zone.id} zone={zone} stale={stale}>
+            <Toggle
+              label={t("zones.guard", { zone: zoneName(copy, zone) })}
+              isOn={zone.guarded}
+              busy={busyZoneId === zone.id}
+              disabled={disabled}
+              onPress={() => onToggle(zone)}
+            />
+          </ZoneRow>
+        ))}
+        <AppText variant="small" muted>
+          {t(additional.length > 0 ? "zones.guardHint" : "zones.none")}
+        </AppText>
+      </Panel>
+      {openings.length > 0 && (
+        <TitledPanel title={t("zones.openings")}>
+          {openings.map((zone) => (
+            <ZoneRow key={zone.id} zone={zone} stale={stale} />
           ))}
-          <AppText variant="small" muted>
-            {t(vehicle.additionalZones.length > 0 ? "zones.guardHint" : "zones.none")}
-          </AppText>
-        </Panel>
-        {openings.length > 0 && (
-          <TitledPanel title={t("zones.openings")}>
-            {openings.map((zone) => (
-              <ZoneRow key={zone.id} zone={zone} stale={stale} />
-            ))}
-          </TitledPanel>
-        )}
-      </PageScroll>
-      <CommandNotice vehicle={vehicle} />
+        </TitledPanel>
+      )}
     </>
   );
 }

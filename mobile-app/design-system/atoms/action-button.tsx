@@ -6,15 +6,15 @@ import { Icon, type IconName } from "./icon";
 import { Spinner } from "./spinner";
 import { Tappable } from "./tappable";
 
-export type ActionProps = {
+/** What a button does, apart from how it looks. */
+export type ActionState = { onPress(): void; busy?: boolean; disabled?: boolean };
+
+export type ActionProps = ActionState & {
   label: string;
-  onPress(): void;
   icon?: IconName;
   tone?: Tone;
   /** A `square` shows only its icon, and a `tile` shares a row with others. */
   shape?: "bar" | "chip" | "square" | "tile";
-  busy?: boolean;
-  disabled?: boolean;
 };
 
 export function ActionButton({

@@ -1,19 +1,15 @@
-import { useState } from "react";
+import { useMutation } from "@tanstack/react-query";
 import { useSnackbar } from "@/design-system";
 import { describeFailure } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
 
-/** Button props for work that takes a moment: busy meanwhile, and a toast if it fails. */
+/** Button props for work that takes a moment: busy meanwhile, and a snackbar if it fails. */
 export function useAction(work: () => Promise<unknown>) {
   const copy = useCopy();
   const showSnackbar = useSnackbar();
-  const [busy, setBusy] = useState(false);
-  return {
-    busy,
-    async onPress() {
-      setBusy(true);
-      await work().catch((error) => showSnackbar({ text: describeFailure(copy, error) }));
-      setBusy(false);
-    },
-  };
+  const { isPending, mutate } = useMutation({
+    mutationFn: () => work(),
+    onError: (error) => showSnackbar({ text: describeFailure(copy, error) }),
+  });
+  return { busy: isPending, onPress: () => mutate() };
 }

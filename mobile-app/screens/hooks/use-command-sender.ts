@@ -7,6 +7,7 @@ import {
   type Zone,
 } from "@vanwarden/contract";
 import { questionBefore } from "@/components/commands/command-question";
+import type { CommandSender } from "@/components/commands/command-sender";
 import { useAdapters } from "@/composition/adapters";
 import { useConnection } from "@/composition/connection";
 import { useClockValue } from "@/composition/use-clock";
@@ -18,10 +19,11 @@ import { failureCodeOf, RequestError } from "@/domain/request-error";
 import { describeFailure } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
 
-export type CommandSender = ReturnType<typeof useCommandSender>;
-
 /** Sends a vehicle's commands, with the questions before and the refusals after. */
-export function useCommandSender(vehicle: KnownVehicle, onLowBattery?: (failure: Failure) => void) {
+export function useCommandSender(
+  vehicle: KnownVehicle,
+  onLowBattery?: (failure: Failure) => void,
+): CommandSender {
   const copy = useCopy();
   const confirm = useConfirm();
   const showSnackbar = useSnackbar();
@@ -74,7 +76,7 @@ export function useCommandSender(vehicle: KnownVehicle, onLowBattery?: (failure:
     send,
     underWay,
     blocked,
-    buttonFor: (...request: Parameters<typeof send>) => ({
+    buttonFor: (...request) => ({
       label: copy.t(`commands.names.${request[0]}`),
       busy: underWay?.type === request[0],
       disabled: blocked,

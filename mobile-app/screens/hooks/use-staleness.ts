@@ -1,7 +1,7 @@
 import type { VehicleState } from "@vanwarden/contract";
-import { type Staleness, stalenessOf } from "@/components/status/vehicle-view";
 import { useConnection } from "@/composition/connection";
 import { useClockValue } from "@/composition/use-clock";
+import { type Staleness, stalenessOf } from "@/domain/vehicle-status";
 
 export function useStaleness(state: VehicleState | null): Staleness | null {
   const phoneIsLive = useConnection() === "live";

@@ -1,13 +1,10 @@
 import type { TripFilter } from "@vanwarden/contract";
 import { useState } from "react";
-import { type DayRange, toTimeRange } from "@/domain/days";
+import type { TripFilterEntries } from "@/components/trips/trip-filters";
+import { toTimeRange } from "@/domain/days";
 import { parseAmount } from "@/domain/typed-amount";
 
-type Entries = { days: DayRange | null; minKm: string; overKmh: string };
-
-const NOTHING_ENTERED: Entries = { days: null, minKm: "", overKmh: "" };
-
-export type TripFilterState = ReturnType<typeof useTripFilter>;
+const NOTHING_ENTERED: TripFilterEntries = { days: null, minKm: "", overKmh: "" };
 
 export function useTripFilter() {
   const [entries, setEntries] = useState(NOTHING_ENTERED);
@@ -20,7 +17,8 @@ export function useTripFilter() {
     entries,
     filter,
     isSet: Object.values(filter).some((value) => value !== undefined),
-    enter: (change: Partial<Entries>) => setEntries((before) => ({ ...before, ...change })),
+    enter: (change: Partial<TripFilterEntries>) =>
+      setEntries((before) => ({ ...before, ...change })),
     clear: () => setEntries(NOTHING_ENTERED),
   };
 }

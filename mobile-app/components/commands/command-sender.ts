@@ -1,0 +1,18 @@
+import type { CommandParams, CommandRequest, CommandType } from "@vanwarden/contract";
+import type { Question } from "@/design-system";
+
+type Request = [type: CommandType, params?: CommandParams, question?: Question];
+
+/** How a component sends the commands of one vehicle. */
+export type CommandSender = {
+  underWay: CommandRequest | null;
+  /** No command can be sent just now. */
+  blocked: boolean;
+  send(...request: Request): void;
+  buttonFor(...request: Request): {
+    label: string;
+    busy: boolean;
+    disabled: boolean;
+    onPress(): void;
+  };
+};

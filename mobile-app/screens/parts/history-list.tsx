@@ -1,0 +1,44 @@
+import type { InfiniteData, UseInfiniteQueryResult } from "@tanstack/react-query";
+import { type ReactElement, useEffect, useMemo, useState } from "react";
+import { DayList, type DayListProps } from "@/components/common/day-list";
+import { useToday } from "@/composition/use-clock";
+import { useRefresh } from "@/composition/use-refresh";
+import { NotLoaded } from "./not-loaded";
+
+type Props<Item> = Pick<DayListProps<Item>, "timeOf" | "renderItem"> & {
+  query: UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>>;
+  whenEmpty: ReactElement;
+};
+
+/** Shows a paged query as a list of days, and fetches on as it is scrolled. */
+export function HistoryList<Item extends { id: string }>({
+  query,
+  whenEmpty,
+  ...rows
+}: Props<Item>) {
+  const today = useToday();
+  const pull = useRefresh();
+  const { data, error, hasNextPage, isFetchNextPageError, isFetching, fetchNextPage } = query;
+  const items = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
+
+  // Asking for a page would cancel a refresh that is under way, and lose what it brings.
+  const [wantsMore, setWantsMore] = useState(false);
+  useEffect(() => {
+    if (!wantsMore || isFetching) return;
+    setWantsMore(false);
+    if (hasNextPage) void fetchNextPage();
+  }, [wantsMore, isFetching, hasNextPage, fetchNextPage]);
+
+  if (!items) return <NotLoaded error={error} />;
+  if (items.length === 0) return whenEmpty;
+  return (
+    <DayList
+      {...rows}
+      items={items}
+      today={today}
+      pull={pull}
+      more={isFetchNextPageError ? "failed" : hasNextPage ? "loading" : "none"}
+      onLoadMore={() => setWantsMore(true)}
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo, useCallback } from "react";
+import { FleetList } from "@/components/fleet/fleet-list";
+import { FleetMap } from "@/components/fleet/fleet-map";
+import { describeContact } from "@/components/fleet/fleet-view";
+import { VehicleCard } from "@/components/fleet/vehicle-card";
+import { useConnection } from "@/composition/connection";
+import { useClockValue, useNow } from "@/composition/use-clock";
+import { useFleetSnapshot, useVehicle } from "@/composition/use-fleet";
+import { useRefresh } from "@/composition/use-refresh";
+import { useCopy } from "@/i18n/use-copy";
+import { useStaleness } from "../hooks/use-staleness";
+
+// Hundreds of pins are redrawn at this pace, not on every update.
+const REDRAW_EVERY_MS = 2000;
+
+function useOpenVehicle() {
+  const navigation = useNavigation();
+  return useCallback(
+    (vehicleId: string) => navigation.navigate("Vehicle", { vehicleId, screen: "Dashboard" }),
+    [navigation],
+  );
+}
+
+/** Follows its own vehicle, so that an update renders no other card. */
+const LiveCard = memo(function LiveCard({ id }: { id: string }) {
+  const copy = useCopy();
+  const openVehicle = useOpenVehicle();
+  const vehicle = useVehicle(id);
+  const state = vehicle?.state ?? null;
+  const staleness = useStaleness(state);
+  const contact = useClockValue((now) => describeContact(copy, { state, staleness, now }));
+  return (
+    vehicle && (
+      <VehicleCard
+        vehicle={vehicle}
+        staleness={staleness}
+        contact={contact}
+        onPress={() => openVehicle(id)}
+      />
+    )
+  );
+});
+
+export function LiveFleetList({ ids }: { ids: string[] }) {
+  return <FleetList ids={ids} pull={useRefresh()} Card={LiveCard} />;
+}
+
+export function LiveFleetMap({ ids }: { ids: string[] }) {
+  const now = useNow(REDRAW_EVERY_MS);
+  const phoneIsLive = useConnection() === "live";
+  const openVehicle = useOpenVehicle();
+  const fleet = useFleetSnapshot();
+  const vehicles = ids.flatMap((id) => fleet[id] ?? []);
+  return <FleetMap vehicles={vehicles} now={now} phoneIsLive={phoneIsLive} onOpen={openVehicle} />;
+}
