@@ -1,0 +1,57 @@
+import type { dashboard as english } from "../en/dashboard";
+
+export const dashboard: typeof english = {
+  modes: {
+    title: "Was die Modi tun",
+    names: {
+      disarmed: "Unscharf",
+      armed: "Scharf",
+      active_security: "Aktivschutz",
+      stay_home: "An Bord",
+    },
+    was: {
+      disarmed: "war unscharf",
+      armed: "war scharf",
+      active_security: "war im Aktivschutz",
+      stay_home: "war im An-Bord-Modus",
+    },
+    lines: {
+      armed:
+        "Überwacht Öffnungen, Erschütterung und Neigung. Meldet 10 Minuten Funkstille oder 500 m Bewegung.",
+      active_security: "Ebenso, aber wachsamer: meldet 90 Sekunden Funkstille oder 150 m Bewegung.",
+      stay_home:
+        "Zum Schlafen im Fahrzeug: überwacht die Öffnungen, ohne Erschütterung und Neigung.",
+    },
+    isOn: "{{mode}} ist an",
+    switchToArmed: "Zu „Scharf“ wechseln",
+  },
+  status: {
+    alarm: "Alarm",
+    panic: "Panikalarm",
+    gas: "Gasalarm",
+    gasAdvice:
+      "Alle sofort raus! Türen offen lassen, keine Flammen, keine Schalter. Wähle draußen den Notruf.",
+    offline: "Offline",
+    contactLost: "Kein Kontakt",
+    unconfirmed: "Nicht aktuell",
+    "new": "Noch keine Meldung",
+    newDetail: "Das Gerät meldet sich, sobald es Strom und Empfang hat.",
+    allClosed: "Alles zu",
+    zoneOpen: "{{zone}} offen",
+    zoneUnknown: "{{zone}} unbekannt",
+    zonesOpen: "{{n}} Zonen nicht zu",
+    seen: "gemeldet {{age}}",
+    signal: "Mobilfunk {{gsm}} von 5, {{sats}} GPS-Satelliten",
+  },
+  sensors: {
+    title: "Sensoren",
+    batteryV: "Batterie",
+    engineTempC: "Motor",
+    interiorTempC: "Innen",
+    outsideTempC: "Außen",
+    mode: "Modus",
+    ignition: "Zündung",
+    gsm: "Mobilfunk",
+    gps: "GPS-Satelliten",
+  },
+};

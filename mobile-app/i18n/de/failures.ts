@@ -1,0 +1,23 @@
+import type { failures as english } from "../en/failures";
+
+export const failures: typeof english = {
+  failures: {
+    unreachable: "Der Server ist nicht erreichbar. Prüfe die Verbindung und versuche es erneut.",
+    unavailable: "Der Server ist gerade nicht verfügbar. Versuche es gleich noch einmal.",
+    internal: "Etwas ist schiefgegangen. Versuche es erneut.",
+    invalid: "Der Server hat diese Eingaben nicht angenommen.",
+    too_large: "Das ist zu lang.",
+    unauthorized: "Du wurdest abgemeldet. Melde dich wieder an, um weiter Alarme zu erhalten.",
+    wrong_password: "Das Passwort ist falsch.",
+    not_found: "Das ist nicht mehr in deinem Konto.",
+    email_taken: "Zu dieser E-Mail gibt es schon ein Konto.",
+    already_linked: "Dieses Gerät gehört schon zu einem Konto. Es muss dort erst entfernt werden.",
+    command_pending: "Ein anderer Befehl läuft noch.",
+    not_cancellable: "Zu spät: Der Befehl ist schon beim Gerät.",
+    not_fitted: "Dieses Fahrzeug hat diese Ausstattung nicht.",
+    gas_alarm: "Bei Gasalarm nicht möglich.",
+    battery_low: "Batterie zu schwach",
+    zones_open: "Eine Zone ist offen.",
+    rate_limited: "Zu viele Fehlversuche. Versuche es in {{wait}} wieder.",
+  },
+};

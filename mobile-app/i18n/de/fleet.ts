@@ -1,0 +1,27 @@
+import type { fleet as english } from "../en/fleet";
+
+export const fleet: typeof english = {
+  fleet: {
+    add: "Fahrzeug hinzufügen",
+    addIntro: "Seriennummer und PIN stehen auf der Karte, die dem Gerät beilag.",
+    unitNotFound: "Gerät nicht gefunden oder PIN falsch",
+    empty: "Noch keine Fahrzeuge",
+    emptyDetail: "Halte die Karte deines Geräts bereit.",
+    noMatch: "Keine passenden Fahrzeuge",
+    search: "Name oder Kennzeichen",
+    clearSearch: "Leeren",
+    filter: "Filter",
+    filters: {
+      all: "Alle",
+      alarm: "Alarm",
+      offline: "Offline",
+    },
+    showMap: "Auf der Karte zeigen",
+    showList: "Als Liste zeigen",
+    unplaced: "Ohne Position: {{n}}",
+    low: "schwach",
+    driving: "fährt",
+    gone: "Dieses Fahrzeug ist nicht mehr in deinem Konto",
+    toList: "Zu deinen Fahrzeugen",
+  },
+};

@@ -1,0 +1,14 @@
+import type { map as english } from "../en/map";
+
+export const map: typeof english = {
+  map: {
+    label: "Karte",
+    unavailable: "Position nicht verfügbar",
+    unavailableDetail: "Das Gerät braucht freie Sicht zum Himmel, um seine Position zu finden.",
+    noMaps: "Diese Version der App kann keine Karten zeigen.",
+    from: "Position von {{time}}",
+    accuracy: "auf {{metres}} genau",
+    open: "In Karten öffnen",
+    noApp: "Es ließ sich keine Karten-App öffnen.",
+  },
+};

@@ -1,0 +1,22 @@
+export const alerts = {
+  alerts: {
+    reaches: "Notifications are on",
+    checking: "Checking notifications…",
+    denied: "Notifications are off",
+    unreached: "Alerts won't reach a closed app",
+    why: {
+      reaches: "Alarms reach this phone even when the app is closed.",
+      checking: "This takes a moment.",
+      denied: "You won't hear of an alarm.",
+      no_token: "This phone could not be set up for pushes.",
+      no_relay: "The server is not set up to send pushes.",
+      unregistered: "The server has not confirmed this phone yet.",
+    },
+    openSettings: "Open settings",
+    channels: {
+      urgent: "Alarms, gas and emergencies",
+      routine: "Other events",
+      silent: "Silent events",
+    },
+  },
+};

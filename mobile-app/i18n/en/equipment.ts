@@ -1,0 +1,43 @@
+export const equipment = {
+  heater: {
+    title: "Heater",
+    types: {
+      original: "Factory-fitted heater",
+      aftermarket: "Aftermarket heater",
+      none: "This vehicle has no heater",
+    },
+    heating: "Heating",
+    left: "{{left}} left · until {{time}}",
+    wasOn: "was heating",
+    wasOff: "was off",
+    target: "Target",
+    duration: "Duration",
+    settings: "Heater settings",
+    startedSince: "It has been started again since.",
+    garage: "Never heat in a closed garage: the exhaust can kill.",
+    advice: {
+      fuel: "Check the fuel level, the air intake and the exhaust before you try again. Repeated failed starts lock the heater.",
+      airflow: "Let it cool down, and clear the warm-air outlets.",
+      charge: "Charge the battery before you start it again.",
+      charger: "Have the charger and the alternator checked.",
+      locked:
+        "It locked itself after repeated faults. Its manual or a workshop can tell you how to unlock it.",
+      gas: "Find the cause of the gas alarm before you start it again.",
+      workshop: "Check its fuse. If it happens again, have a workshop look at it.",
+    },
+  },
+  gas: {
+    title: "Gas",
+    none: "This vehicle has no gas sensor",
+    clear: "No gas alarm",
+    wasClear: "had no gas alarm",
+    noReading: "No reading",
+    reading: "Reading",
+    valve: "Valve",
+    open: "Open",
+    closed: "Closed",
+    noValve: "This vehicle has no valve that can be operated from here.",
+    question: "Open the gas valve?",
+    questionDetail: "Gas will flow to every appliance. Make sure that the cooker is turned off.",
+  },
+};

@@ -1,0 +1,30 @@
+export const events = {
+  events: {
+    event: "Event",
+    category: "Category",
+    categories: {
+      all: "All",
+      alarm: "Alarm",
+      security: "Security",
+      service: "Service",
+      engine: "Engine",
+      heater: "Heater",
+      gas: "Gas",
+      emergency: "Emergency",
+    },
+    empty: "No events yet",
+    emptyDetail: "Whatever the unit notices will be listed here.",
+    noMatch: "No events match",
+    source: "Source",
+    sources: {
+      command: "Command from the app",
+      fob: "The fob",
+      unit: "The unit itself",
+      server: "Vanwarden's own watch",
+    },
+    byApp: "From the app",
+    zone: "Zone",
+    place: "Place",
+    toDashboard: "Go to the Dashboard",
+  },
+};

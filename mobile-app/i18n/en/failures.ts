@@ -1,0 +1,21 @@
+export const failures = {
+  failures: {
+    unreachable: "The server can't be reached. Check your connection and try again.",
+    unavailable: "The server is not available just now. Try again shortly.",
+    internal: "Something went wrong. Try again.",
+    invalid: "The server did not accept these entries.",
+    too_large: "That is too long.",
+    unauthorized: "You were signed out. Sign in again to keep getting alerts.",
+    wrong_password: "The password is wrong.",
+    not_found: "This is no longer in your account.",
+    email_taken: "That email already has an account.",
+    already_linked: "This unit already belongs to an account. It must be removed there first.",
+    command_pending: "Another command is still pending.",
+    not_cancellable: "Too late: the command has gone to the unit.",
+    not_fitted: "This vehicle does not have that equipment.",
+    gas_alarm: "Not possible during a gas alarm.",
+    battery_low: "Battery too low",
+    zones_open: "A zone is open.",
+    rate_limited: "Too many failed attempts. Try again in {{wait}}.",
+  },
+};

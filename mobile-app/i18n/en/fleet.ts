@@ -1,0 +1,25 @@
+export const fleet = {
+  fleet: {
+    add: "Add vehicle",
+    addIntro: "The serial and the PIN are on the card that came with the unit.",
+    unitNotFound: "Unit not found or PIN wrong",
+    empty: "No vehicles yet",
+    emptyDetail: "Have the card from your unit ready.",
+    noMatch: "No vehicles match",
+    search: "Search name or plate",
+    clearSearch: "Clear",
+    filter: "Filter",
+    filters: {
+      all: "All",
+      alarm: "Alarm",
+      offline: "Offline",
+    },
+    showMap: "Show on a map",
+    showList: "Show as a list",
+    unplaced: "Without a position: {{n}}",
+    low: "low",
+    driving: "driving",
+    gone: "This vehicle is no longer in your account",
+    toList: "Go to your vehicles",
+  },
+};

@@ -1,0 +1,34 @@
+import { account } from "./account";
+import { alerts } from "./alerts";
+import { commands } from "./commands";
+import { common } from "./common";
+import { dashboard } from "./dashboard";
+import { equipment } from "./equipment";
+import { events } from "./events";
+import { failures } from "./failures";
+import { fields } from "./fields";
+import { fleet } from "./fleet";
+import { map } from "./map";
+import { settings } from "./settings";
+import { trends } from "./trends";
+import { trips } from "./trips";
+import { zones } from "./zones";
+
+// No plural forms: Hermes has no Intl.PluralRules.
+export const en = {
+  ...account,
+  ...alerts,
+  ...commands,
+  ...common,
+  ...dashboard,
+  ...equipment,
+  ...events,
+  ...failures,
+  ...fields,
+  ...fleet,
+  ...map,
+  ...settings,
+  ...trends,
+  ...trips,
+  ...zones,
+};

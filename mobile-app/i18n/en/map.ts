@@ -1,0 +1,12 @@
+export const map = {
+  map: {
+    label: "Map",
+    unavailable: "Position not available",
+    unavailableDetail: "The unit needs a clear view of the sky to find its position.",
+    noMaps: "This build of the app can't draw maps.",
+    from: "Position from {{time}}",
+    accuracy: "accurate to {{metres}}",
+    open: "Open in maps",
+    noApp: "No maps app could be opened.",
+  },
+};
