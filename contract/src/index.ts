@@ -1,4 +1,5 @@
 export * from "./account";
+export * from "./age";
 export * from "./catalogue";
 export * from "./command";
 export * from "./command-rules";

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from "@vanwarden/contract";
+import { MINUTE_MS, roundAge } from "@vanwarden/contract";
 import { startOfDay } from "@/domain/days";
 import { failureCodeOf, RequestError } from "@/domain/request-error";
 import type { Copy } from "./copy";
@@ -10,10 +10,8 @@ export function joinParts(...parts: (string | false | null | undefined)[]): stri
 
 export function describeAge({ t }: Copy, at: string | undefined, now: number): string {
   if (!at) return t("age.never");
-  const ageMs = now - Date.parse(at);
-  if (ageMs >= 2 * DAY_MS) return t("age.days", { n: Math.floor(ageMs / DAY_MS) });
-  if (ageMs >= HOUR_MS) return t("age.hours", { n: Math.floor(ageMs / HOUR_MS) });
-  return ageMs >= MINUTE_MS ? t("age.minutes", { n: Math.floor(ageMs / MINUTE_MS) }) : t("age.now");
+  const { count, unit } = roundAge(now - Date.parse(at));
+  return count > 0 ? t(`age.${unit}`, { n: count }) : t("age.now");
 }
 
 /** The time alone would pass for today's. */
