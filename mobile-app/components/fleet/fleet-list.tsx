@@ -7,10 +7,17 @@ const TOP_STAYS_IN_VIEW = { disabled: true };
 
 const keyOf = (id: string) => id;
 
-type Props = { ids: string[]; pull: PullToRefresh; Card: ComponentType<{ id: string }> };
+export type CardProps = { id: string; onOpen(id: string): void };
+
+type Props = {
+  ids: string[];
+  pull: PullToRefresh;
+  Card: ComponentType<CardProps>;
+  onOpen(id: string): void;
+};
 
 /** The order stands still from a touch until shortly after it, so no row jumps under a finger. */
-export function FleetList({ ids, pull, Card }: Props) {
+export function FleetList({ ids, pull, Card, onOpen }: Props) {
   const [frozen, setFrozen] = useState<string[] | null>(null);
   const isTouched = useRef(false);
   const unfreezeTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
@@ -24,7 +31,10 @@ export function FleetList({ ids, pull, Card }: Props) {
   }
   const press = () => freeze(true);
   const release = () => isTouched.current && freeze(false);
-  const renderCard = useCallback(({ item }: { item: string }) => <Card id={item} />, [Card]);
+  const renderCard = useCallback(
+    ({ item }: { item: string }) => <Card id={item} onOpen={onOpen} />,
+    [Card, onOpen],
+  );
 
   return (
     <Column

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo, useCallback } from "react";
-import { FleetList } from "@/components/fleet/fleet-list";
+import { type CardProps, FleetList } from "@/components/fleet/fleet-list";
 import { FleetMap } from "@/components/fleet/fleet-map";
 import { describeContact } from "@/components/fleet/fleet-view";
 import { VehicleCard } from "@/components/fleet/vehicle-card";
@@ -23,9 +23,8 @@ function useOpenVehicle() {
 }
 
 /** Follows its own vehicle, so that an update renders no other card. */
-const LiveCard = memo(function LiveCard({ id }: { id: string }) {
+const LiveCard = memo(function LiveCard({ id, onOpen }: CardProps) {
   const copy = useCopy();
-  const openVehicle = useOpenVehicle();
   const vehicle = useVehicle(id);
   const state = vehicle?.state ?? null;
   const staleness = useStaleness(state);
@@ -36,14 +35,16 @@ const LiveCard = memo(function LiveCard({ id }: { id: string }) {
         vehicle={vehicle}
         staleness={staleness}
         contact={contact}
-        onPress={() => openVehicle(id)}
+        onPress={() => onOpen(id)}
       />
     )
   );
 });
 
 export function LiveFleetList({ ids }: { ids: string[] }) {
-  return <FleetList ids={ids} pull={useRefresh()} Card={LiveCard} />;
+  const pull = useRefresh();
+  const openVehicle = useOpenVehicle();
+  return <FleetList ids={ids} pull={pull} Card={LiveCard} onOpen={openVehicle} />;
 }
 
 export function LiveFleetMap({ ids }: { ids: string[] }) {
