@@ -1,4 +1,5 @@
 import { z } from "zod";
+import type { Permission } from "./access";
 import {
   accountDeletionSchema,
   credentialsSchema,
@@ -27,12 +28,16 @@ import {
 } from "./trip";
 import { newVehicleSchema, vehicleChangeSchema, vehicleSchema } from "./vehicle";
 
-export type RouteSpec = {
+/**
+ * An open route needs no token. A permission is needed for the vehicle to which `:id` belongs.
+ * Without an `:id`, the route is about every vehicle for which the caller has that permission.
+ */
+type RouteAccess = { open: true; needs?: never } | { open?: never; needs: "sign_in" | Permission };
+
+export type RouteSpec = RouteAccess & {
   method: "get" | "post" | "put" | "patch" | "delete";
   path: string;
   summary: string;
-  /** Needs no token. */
-  open?: true;
   body?: z.ZodType;
   query?: z.ZodObject;
   /** Takes an Idempotency-Key header. */
@@ -72,12 +77,24 @@ export const ROUTES = {
     answer: sessionSchema,
     failures: ["unauthorized", "rate_limited"],
   },
-  signOut: { method: "post", path: "/auth/logout", summary: "End this token, with its pushes" },
-  readProfile: { method: "get", path: "/me", summary: "Read the profile", answer: userSchema },
+  signOut: {
+    method: "post",
+    path: "/auth/logout",
+    summary: "End this token, with its pushes",
+    needs: "sign_in",
+  },
+  readProfile: {
+    method: "get",
+    path: "/me",
+    summary: "Read the profile",
+    needs: "sign_in",
+    answer: userSchema,
+  },
   changeProfile: {
     method: "patch",
     path: "/me",
     summary: "Change the profile",
+    needs: "sign_in",
     body: profileChangeSchema,
     answer: userSchema,
     failures: ["wrong_password", "email_taken", "rate_limited"],
@@ -86,6 +103,7 @@ export const ROUTES = {
     method: "put",
     path: "/me/password",
     summary: "Change the password and sign other phones out",
+    needs: "sign_in",
     body: passwordChangeSchema,
     failures: ["wrong_password", "rate_limited"],
   },
@@ -93,6 +111,7 @@ export const ROUTES = {
     method: "delete",
     path: "/me",
     summary: "Delete the account with all its data",
+    needs: "sign_in",
     body: accountDeletionSchema,
     failures: ["wrong_password", "rate_limited"],
   },
@@ -100,6 +119,7 @@ export const ROUTES = {
     method: "put",
     path: "/devices",
     summary: "Send this sign-in's pushes to a push token",
+    needs: "sign_in",
     body: deviceSchema,
     answer: deviceReceiptSchema,
   },
@@ -107,12 +127,14 @@ export const ROUTES = {
     method: "get",
     path: "/vehicles",
     summary: "List the account's vehicles",
+    needs: "watch",
     answer: z.array(vehicleSchema),
   },
   addVehicle: {
     method: "post",
     path: "/vehicles",
     summary: "Link a unit by its serial and PIN",
+    needs: "sign_in",
     body: newVehicleSchema,
     answer: vehicleSchema,
     creates: true,
@@ -122,20 +144,28 @@ export const ROUTES = {
     method: "patch",
     path: "/vehicles/:id",
     summary: "Change a vehicle's name or plate",
+    needs: "configure",
     body: vehicleChangeSchema,
     answer: vehicleSchema,
   },
-  removeVehicle: { method: "delete", path: "/vehicles/:id", summary: "Unlink and erase a vehicle" },
+  removeVehicle: {
+    method: "delete",
+    path: "/vehicles/:id",
+    summary: "Unlink and erase a vehicle",
+    needs: "remove",
+  },
   readState: {
     method: "get",
     path: "/vehicles/:id/state",
     summary: "Read the live state, which is null before the unit's first",
+    needs: "watch",
     answer: z.union([vehicleStateSchema, z.null()]),
   },
   sendCommand: {
     method: "post",
     path: "/vehicles/:id/commands",
     summary: "Send a command",
+    needs: "command",
     body: commandRequestSchema,
     query: commandQuerySchema,
     repeatable: true,
@@ -147,12 +177,14 @@ export const ROUTES = {
     method: "get",
     path: "/commands/:id",
     summary: "Read a command",
+    needs: "watch",
     answer: commandSchema,
   },
   cancelCommand: {
     method: "delete",
     path: "/commands/:id",
     summary: "Withdraw a command that has not gone to the unit",
+    needs: "command",
     answer: commandSchema,
     failures: ["not_cancellable"],
   },
@@ -160,6 +192,7 @@ export const ROUTES = {
     method: "get",
     path: "/vehicles/:id/events",
     summary: "List events, newest first",
+    needs: "history",
     query: eventQuerySchema,
     answer: eventPageSchema,
   },
@@ -167,12 +200,14 @@ export const ROUTES = {
     method: "get",
     path: "/events/:id",
     summary: "Read an event",
+    needs: "history",
     answer: vehicleEventSchema,
   },
   listTrips: {
     method: "get",
     path: "/vehicles/:id/trips",
     summary: "List the trips that overlap a range, newest first",
+    needs: "history",
     query: tripQuerySchema,
     answer: tripPageSchema,
   },
@@ -180,6 +215,7 @@ export const ROUTES = {
     method: "get",
     path: "/vehicles/:id/trips.csv",
     summary: "Export trips for a spreadsheet",
+    needs: "history",
     query: tripExportSchema,
     download: "text/csv",
   },
@@ -187,6 +223,7 @@ export const ROUTES = {
     method: "get",
     path: "/trips/:id",
     summary: "Read a trip with its track",
+    needs: "history",
     query: trackQuerySchema,
     answer: tripSchema,
   },
@@ -194,12 +231,14 @@ export const ROUTES = {
     method: "get",
     path: "/trips/:id/track.gpx",
     summary: "Export a trip as GPX 1.1",
+    needs: "history",
     download: "application/gpx+xml",
   },
   readPastPosition: {
     method: "get",
     path: "/vehicles/:id/position",
     summary: "Find the place and speed at a moment",
+    needs: "history",
     query: positionQuerySchema,
     answer: pastPositionSchema,
   },
@@ -207,6 +246,7 @@ export const ROUTES = {
     method: "get",
     path: "/vehicles/:id/trends",
     summary: "Read hourly voltage and temperatures, oldest first",
+    needs: "history",
     query: timeRangeSchema,
     answer: z.array(trendHourSchema),
   },
@@ -214,12 +254,14 @@ export const ROUTES = {
     method: "get",
     path: "/vehicles/:id/settings",
     summary: "Read the settings",
+    needs: "watch",
     answer: settingsSchema,
   },
   saveSettings: {
     method: "put",
     path: "/vehicles/:id/settings",
     summary: "Save the settings",
+    needs: "configure",
     body: settingsChangeSchema,
     answer: settingsSchema,
   },

@@ -46,7 +46,7 @@ test("the password still signs in", async () => {
 
 test("the unsent push goes, once", async () => {
   world.clock.advance(2000);
-  await world.choresDone();
+  await world.jobsDone();
   expect(world.pushesOf(alarmed)).toMatchObject([
     { token: "phone-of-format-1", title: "In alarm", payload: { category: "alarm" } },
   ]);

@@ -12,7 +12,7 @@ const register = (account, token, language) =>
 async function watched(options) {
   const vehicle = await world.vehicle(options);
   await register(vehicle.account, vehicle.id);
-  return { ...vehicle, pushes: () => world.choresDone().then(() => world.pushesOf(vehicle)) };
+  return { ...vehicle, pushes: () => world.jobsDone().then(() => world.pushesOf(vehicle)) };
 }
 
 test("a push names the vehicle and what happened, in the phone's language", async () => {
@@ -121,7 +121,7 @@ test("a push token belongs to the sign-in that last registered it, until that si
 
   await second.account.call("signOut");
   await second.link.report(doorAlarm());
-  await world.choresDone();
+  await world.jobsDone();
   expect(world.pushesOf(second)).toHaveLength(1);
 });
 

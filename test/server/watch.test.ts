@@ -118,7 +118,7 @@ describe("moved while armed", () => {
 describe("contact lost", () => {
   async function codesAfter(ms, vehicle) {
     world.clock.advance(ms);
-    await world.choresDone();
+    await world.jobsDone();
     return vehicle.codes();
   }
 

@@ -46,7 +46,7 @@ export function setUpWorld({ beforeStart, ...options } = {}) {
     },
 
     /** Resolves once the silence watch has run at the present time, and every push has gone. */
-    async choresDone() {
+    async jobsDone() {
       const now = clock.now();
       const done =
         "SELECT FROM service_pulse WHERE beat_ms > $1 AND NOT EXISTS (SELECT FROM pushes)";

@@ -8,9 +8,9 @@ type Party = "subject" | "source";
 type Limit = { per: readonly Party[]; failures: number; withinMs: number };
 
 /** `subject` is what is guessed at, and `source` who guesses. */
-type Guess = Record<Party, string> & { limits: readonly Limit[]; queueBy: readonly Party[] };
+type Attempt = Record<Party, string> & { limits: readonly Limit[]; queueBy: readonly Party[] };
 
-export function passwordGuess(email: string, address: string): Guess {
+export function passwordAttempt(email: string, address: string): Attempt {
   return {
     subject: email,
     source: address,
@@ -23,7 +23,7 @@ export function passwordGuess(email: string, address: string): Guess {
   };
 }
 
-export function pinGuess(serial: string, userId: string): Guess {
+export function pinAttempt(serial: string, userId: string): Attempt {
   return {
     subject: serial,
     source: userId,
@@ -35,7 +35,7 @@ export function pinGuess(serial: string, userId: string): Guess {
   };
 }
 
-async function refuseWhenSpent(tx: Queryable, guess: Guess, limit: Limit, now: number) {
+async function refuseWhenSpent(tx: Queryable, attempt: Attempt, limit: Limit, now: number) {
   const [oldest] = await tx.query<{ failedAt: string }>(
     `SELECT failed_at AS "failedAt" FROM failed_attempts
      WHERE failed_at > $1 AND ${limit.per.map((party, n) => `${party} = $${n + 3}`).join(" AND ")}
@@ -43,7 +43,7 @@ async function refuseWhenSpent(tx: Queryable, guess: Guess, limit: Limit, now: n
     [
       toInstant(now - limit.withinMs),
       limit.failures - 1,
-      ...limit.per.map((party) => fingerprint(guess[party])),
+      ...limit.per.map((party) => fingerprint(attempt[party])),
     ],
   );
   if (!oldest) return;
@@ -52,28 +52,28 @@ async function refuseWhenSpent(tx: Queryable, guess: Guess, limit: Limit, now: n
 }
 
 /**
- * Runs `attempt` in a transaction and counts a null result as a failed guess. Guesses queue in the
+ * Runs `check` in a transaction and counts a null result as a failed attempt. Attempts queue in the
  * database, so the limits hold against parallel ones on any number of processes.
  */
-export function limitGuess<Result>(
+export function limitAttempt<Result>(
   { db, clock }: Context,
-  guess: Guess,
-  attempt: (tx: Queryable) => Promise<Result | null>,
+  attempt: Attempt,
+  check: (tx: Queryable) => Promise<Result | null>,
 ): Promise<Result | null> {
   return db.transaction(async (tx) => {
-    for (const party of guess.queueBy) {
+    for (const party of attempt.queueBy) {
       await tx.query("SELECT pg_advisory_xact_lock($1)", [
-        fingerprint(guess[party]).readBigInt64BE(),
+        fingerprint(attempt[party]).readBigInt64BE(),
       ]);
     }
     const now = clock.now();
-    for (const limit of guess.limits) await refuseWhenSpent(tx, guess, limit, now);
+    for (const limit of attempt.limits) await refuseWhenSpent(tx, attempt, limit, now);
 
-    const result = await attempt(tx);
+    const result = await check(tx);
     if (result === null) {
       await tx.query("INSERT INTO failed_attempts VALUES ($1, $2, $3)", [
-        fingerprint(guess.subject),
-        fingerprint(guess.source),
+        fingerprint(attempt.subject),
+        fingerprint(attempt.source),
         toInstant(now),
       ]);
     }
@@ -82,20 +82,20 @@ export function limitGuess<Result>(
 }
 
 /** Clears the counts against, or by, these emails, serials and accounts. */
-export async function forgiveGuesses(tx: Queryable, ...parties: string[]): Promise<void> {
+export async function clearAttempts(tx: Queryable, ...parties: string[]): Promise<void> {
   await tx.query("DELETE FROM failed_attempts WHERE subject = ANY($1) OR source = ANY($1)", [
     parties.map(fingerprint),
   ]);
 }
 
-export async function forgetOldGuesses({ db, clock }: Context): Promise<void> {
+export async function dropOldAttempts({ db, clock }: Context): Promise<void> {
   await db.query("DELETE FROM failed_attempts WHERE failed_at < $1", [
     toInstant(clock.now() - DAY_MS),
   ]);
 }
 
 /** Clears the counts of everyone who guessed at this, as its owner will have after losing the card. */
-export async function forgiveGuessersOf(tx: Queryable, subject: string): Promise<void> {
+export async function clearAttemptsAround(tx: Queryable, subject: string): Promise<void> {
   await tx.query(
     "DELETE FROM failed_attempts WHERE source IN (SELECT source FROM failed_attempts WHERE subject = $1)",
     [fingerprint(subject)],

@@ -1,9 +1,11 @@
 import { DAY_MS, toInstant } from "@vanwarden/contract";
-import { announce } from "../platform/bus/publish";
+import { publish } from "../platform/bus/publish";
 import type { Context } from "../platform/context";
 import { fingerprint, randomSecret } from "../platform/crypto";
 import type { Queryable } from "../platform/database/database";
-import type { Caller } from "../platform/http/handlers";
+import { signedOut } from "./topics";
+
+export type Caller = { userId: string; sessionId: string };
 
 // Long enough to outlast a winter: a phone that is silently signed out misses alarms.
 const DISUSE_LIMIT_MS = 365 * DAY_MS;
@@ -42,9 +44,9 @@ async function endSessions(tx: Queryable, condition: string, values: unknown[]) 
     `DELETE FROM sessions WHERE ${condition} RETURNING id`,
     values,
   );
-  await announce(
+  await publish(
     tx,
-    ended.map(({ id }) => ["signed_out", id]),
+    ended.map(({ id }) => signedOut.message({ sessionId: id })),
   );
 }
 

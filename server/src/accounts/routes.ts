@@ -1,10 +1,11 @@
 import type { User } from "@vanwarden/contract";
-import { forgiveGuesses, limitGuess, passwordGuess } from "../access/attempts";
+import { clearAttempts, limitAttempt, passwordAttempt } from "../access/attempts";
+import type { Handlers } from "../access/handlers";
 import { endSession, endSessionsOfUser, openSession } from "../access/sessions";
-import { eraseNow, unlinkVehiclesOfUser } from "../erasure/remove-vehicles";
+import { eraseNow } from "../erasure/erase-history";
+import { removeVehiclesOfOwner } from "../erasure/remove-vehicles";
 import type { Context } from "../platform/context";
 import type { Queryable } from "../platform/database/database";
-import type { Handlers } from "../platform/http/handlers";
 import { Refusal } from "../platform/http/refusal";
 import { checkCredentials, createUser, readUser, setPassword, updateProfile } from "./users";
 
@@ -27,7 +28,7 @@ export function accountRoutes(context: Context): Handlers<AccountRoute> {
     const { password } = body;
     if (!password) throw new Refusal("invalid", "password: is needed for this change");
     const { email } = await readUser(db, userId);
-    const outcome = await limitGuess(context, passwordGuess(email, address), async (tx) => {
+    const outcome = await limitAttempt(context, passwordAttempt(email, address), async (tx) => {
       const user = await checkCredentials(tx, { email, password });
       return user?.id === userId ? { result: await work(tx, user) } : null;
     });
@@ -44,10 +45,14 @@ export function accountRoutes(context: Context): Handlers<AccountRoute> {
       }),
 
     async signIn({ body, address }) {
-      const session = await limitGuess(context, passwordGuess(body.email, address), async (tx) => {
-        const user = await checkCredentials(tx, body);
-        return user && { token: await openSession(tx, user.id, clock.now()), user };
-      });
+      const session = await limitAttempt(
+        context,
+        passwordAttempt(body.email, address),
+        async (tx) => {
+          const user = await checkCredentials(tx, body);
+          return user && { token: await openSession(tx, user.id, clock.now()), user };
+        },
+      );
       if (!session) throw new Refusal("unauthorized", "The email or password is wrong.");
       return session;
     },
@@ -76,11 +81,11 @@ export function accountRoutes(context: Context): Handlers<AccountRoute> {
       const vehicleIds = await withPassword(call, async (tx, { id, email }) => {
         // No vehicle can be added past this lock.
         await tx.query("SELECT FROM users WHERE id = $1 FOR UPDATE", [id]);
-        const unlinked = await unlinkVehiclesOfUser(tx, id);
+        const removed = await removeVehiclesOfOwner(tx, id, clock.now());
         await endSessionsOfUser(tx, id);
-        await forgiveGuesses(tx, email);
+        await clearAttempts(tx, email);
         await tx.query("DELETE FROM users WHERE id = $1", [id]);
-        return unlinked;
+        return removed;
       });
       await eraseNow(db, vehicleIds);
     },

@@ -1,5 +1,5 @@
 import type { Context } from "../platform/context";
-import { type Chore, startChore } from "../platform/jobs";
+import { type Job, startJob } from "../platform/jobs";
 import { claimPushes, settlePushes } from "./push-outbox";
 import { MAX_PUSHES_PER_SEND, type Push, type PushSender } from "./push-sender";
 
@@ -7,7 +7,7 @@ const CHECK_EVERY_MS = 500;
 // Routine pushes get only some of the slots, so a slow relay always has room for an alarm.
 const SENDS_AT_ONCE = { urgent: 32, routine: 4 };
 
-export function startPushDelivery(context: Context, send: PushSender): Chore {
+export function startPushDelivery(context: Context, send: PushSender): Job {
   const { log } = context;
   const underWay = new Set<Promise<void>>();
 
@@ -17,7 +17,7 @@ export function startPushDelivery(context: Context, send: PushSender): Chore {
       return [];
     });
     await settlePushes(context, pushes, outcomes);
-    if (pushes.length === MAX_PUSHES_PER_SEND) chore.wake();
+    if (pushes.length === MAX_PUSHES_PER_SEND) job.wake();
   }
 
   async function sendDue(kind: keyof typeof SENDS_AT_ONCE) {
@@ -32,7 +32,7 @@ export function startPushDelivery(context: Context, send: PushSender): Chore {
     return pushes.length === MAX_PUSHES_PER_SEND;
   }
 
-  const chore = startChore(
+  const job = startJob(
     log,
     "fetch due pushes",
     CHECK_EVERY_MS,
@@ -40,9 +40,9 @@ export function startPushDelivery(context: Context, send: PushSender): Chore {
   );
 
   return {
-    wake: chore.wake,
+    wake: job.wake,
     async stop() {
-      await chore.stop();
+      await job.stop();
       await Promise.all(underWay);
     },
   };

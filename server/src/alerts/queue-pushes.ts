@@ -5,52 +5,56 @@ import {
   MINUTE_MS,
   type NotifyMatrix,
   toInstant,
+  type VehicleState,
 } from "@vanwarden/contract";
-import type { Incident } from "../events/event-batch";
+import { ACCESS } from "../access/vehicle-access";
+import { topic } from "../platform/bus/topic";
 import type { Queryable } from "../platform/database/database";
+import type { EventBatch } from "../watch/event-batch";
 
+export const pushesQueued = topic<null>("pushes");
+
+const NEVER_THROTTLED = ["gas", "emergency"];
 const PUSHES_PER_CODE_AND_MINUTE = 3;
 const RETRY_FOR_MS = DAY_MS;
 
-type Audience = { vehicleId: string; notify: NotifyMatrix; recentCodes: number[] };
+type AlertChoices = { vehicleId: string; notify: NotifyMatrix; recentCodes: number[] };
 
-function isHeldBack(code: number, { recentCodes }: Audience): boolean {
-  const category = categoryOfCode(code);
-  if (category === "gas" || category === "emergency") return false;
+function isHeldBack(code: number, { recentCodes }: AlertChoices): boolean {
+  if (NEVER_THROTTLED.includes(categoryOfCode(code))) return false;
   return recentCodes.filter((recent) => recent === code).length >= PUSHES_PER_CODE_AND_MINUTE;
 }
 
-async function readAudiences(tx: Queryable, incidents: Incident[], now: number) {
-  const rows = await tx.query<Audience>(
+async function readAlertChoices(tx: Queryable, batches: EventBatch<VehicleState>[], now: number) {
+  const rows = await tx.query<AlertChoices>(
     `SELECT t.vehicle_id AS "vehicleId", t.notify, ARRAY(
        SELECT code FROM events
-       WHERE vehicle_id = t.vehicle_id AND pushed_at > $2 AND category NOT IN ('gas', 'emergency')
+       WHERE vehicle_id = t.vehicle_id AND pushed_at > $2 AND category NOT IN ('${NEVER_THROTTLED.join("', '")}')
      ) AS "recentCodes"
      FROM vehicle_settings t WHERE t.vehicle_id = ANY($1)`,
-    [incidents.map(({ snapshot }) => snapshot.vehicleId), toInstant(now - MINUTE_MS)],
+    [batches.map(({ snapshot }) => snapshot.vehicleId), toInstant(now - MINUTE_MS)],
   );
   return new Map(rows.map((row) => [row.vehicleId, row]));
 }
 
-/** Writes a push for each of the owner's phones, and returns the ids of the events that notify. */
+/** Writes a push for each phone of the vehicle's people, and returns the ids of the events that notify. */
 export async function queuePushes(
   tx: Queryable,
-  incidents: Incident[],
+  batches: EventBatch<VehicleState>[],
   now: number,
 ): Promise<Set<string>> {
-  const audiences = await readAudiences(tx, incidents, now);
+  const choicesByVehicle = await readAlertChoices(tx, batches, now);
 
-  const pushes = incidents.flatMap(({ userId, snapshot: { vehicleId, zones }, events }) =>
+  const pushes = batches.flatMap(({ snapshot: { vehicleId, zones }, events }) =>
     events.flatMap(({ eventId, code, zoneId, occurredAt }) => {
-      const audience = audiences.get(vehicleId);
+      const choices = choicesByVehicle.get(vehicleId);
       const category = categoryOfCode(code);
-      if (!audience || audience.notify[category] === "off" || isHeldBack(code, audience)) return [];
+      if (!choices || choices.notify[category] === "off" || isHeldBack(code, choices)) return [];
 
-      audience.recentCodes.push(code);
+      choices.recentCodes.push(code);
       const zone = zones.find(({ id }) => id === zoneId)?.label;
-      const silent = audience.notify[category] === "silent";
+      const silent = choices.notify[category] === "silent";
       return {
-        userId,
         vehicleId,
         eventId,
         code,
@@ -68,10 +72,11 @@ export async function queuePushes(
                          urgent, due_at, expires_at)
      SELECT d.id, "vehicleId", "eventId", code, zone, "occurredAt", silent, urgent, $2, $3
      FROM ROWS FROM (json_to_recordset($1) AS (
-       "userId" uuid, "vehicleId" uuid, "eventId" uuid, code int, zone text,
+       "vehicleId" uuid, "eventId" uuid, code int, zone text,
        "occurredAt" timestamptz, silent boolean, urgent boolean
      )) WITH ORDINALITY AS push
-     JOIN sessions s ON s.user_id = push."userId" JOIN devices d ON d.session_id = s.id
+     JOIN ${ACCESS} a ON a.vehicle_id = push."vehicleId"
+     JOIN sessions s ON s.user_id = a.user_id JOIN devices d ON d.session_id = s.id
      ORDER BY ordinality FOR KEY SHARE OF d
      RETURNING event_id AS "eventId"`,
     [JSON.stringify(pushes), toInstant(now), toInstant(now + RETRY_FOR_MS)],

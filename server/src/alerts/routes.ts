@@ -1,6 +1,6 @@
 import { toInstant } from "@vanwarden/contract";
+import type { Handlers } from "../access/handlers";
 import type { Context } from "../platform/context";
-import type { Handlers } from "../platform/http/handlers";
 import { Refusal } from "../platform/http/refusal";
 
 // A phone's token changes now and then. The older ones die at the relay, or fall off here.

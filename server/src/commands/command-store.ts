@@ -1,5 +1,6 @@
 import { type Command, toInstant } from "@vanwarden/contract";
-import { announce } from "../platform/bus/publish";
+import { toPhones } from "../access/topics";
+import { publish } from "../platform/bus/publish";
 import type { Context } from "../platform/context";
 import type { Queryable } from "../platform/database/database";
 import { found } from "../platform/http/refusal";
@@ -13,18 +14,16 @@ export async function advanceCommands(
   sql: { set: string; where: string },
   values: unknown[],
 ): Promise<Command[]> {
-  const rows = await tx.query<Command & { userId: string }>(
+  const commands = await tx.query<Command>(
     `UPDATE commands c SET ${sql.set} FROM vehicles v
-     WHERE v.id = c.vehicle_id AND c.open AND ${sql.where}
-     RETURNING v.user_id AS "userId", ${COMMAND_COLUMNS}`,
+     WHERE v.id = c.vehicle_id AND c.open AND ${sql.where} RETURNING ${COMMAND_COLUMNS}`,
     values,
   );
-  const changes = rows.map(({ userId, ...command }) => ({ userId, command }));
-  await announce(
+  await publish(
     tx,
-    changes.map(({ userId, command }) => ["command", userId, command]),
+    commands.map((each) => toPhones.message(["command", each.vehicleId, each])),
   );
-  return changes.map(({ command }) => command);
+  return commands;
 }
 
 export function timeOutCommands(tx: Queryable, now: number, vehicleId: string | null = null) {
@@ -61,14 +60,10 @@ export function readOpenCommands(
 }
 
 /** Never answers "pending" for a command whose time has run out. */
-export async function readOwnCommand(tx: Queryable, userId: string, id: string, now: number) {
+export async function readCommand(tx: Queryable, id: string, now: number) {
   const read = () =>
     tx
-      .query<Command>(
-        `SELECT ${COMMAND_COLUMNS} FROM commands c JOIN vehicles v ON v.id = c.vehicle_id
-         WHERE c.id = $1 AND v.user_id = $2`,
-        [id, userId],
-      )
+      .query<Command>(`SELECT ${COMMAND_COLUMNS} FROM commands c WHERE c.id = $1`, [id])
       .then(found);
 
   const command = await read();

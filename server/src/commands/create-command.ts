@@ -5,14 +5,15 @@ import {
   findRefusal,
   isOffline,
   queueWaitMs,
-  type RouteInput,
   toInstant,
 } from "@vanwarden/contract";
-import { lockOwnVehicle, lockUnit } from "../access/vehicle-access";
-import { announce } from "../platform/bus/publish";
+import type { Call } from "../access/handlers";
+import { toPhones, toUnit } from "../access/topics";
+import { publish } from "../platform/bus/publish";
 import type { Context } from "../platform/context";
 import { only } from "../platform/database/database";
 import { Refusal } from "../platform/http/refusal";
+import { lockVehicle } from "../state/unit-records";
 import { COMMAND_COLUMNS, timeOutCommands } from "./command-store";
 import { readSituation } from "./situation";
 
@@ -25,12 +26,11 @@ const REFUSAL_MESSAGES: Record<CommandRefusal["code"], string> = {
 
 export function createCommand(
   { db, clock }: Context,
-  userId: string,
-  input: RouteInput<"sendCommand">,
+  { vehicle, body: request, idempotencyKey, query }: Call<"sendCommand">,
 ) {
-  const { id: vehicleId, body: request, idempotencyKey, query } = input;
+  const { id: vehicleId, unitSerial } = vehicle;
   return db.transaction(async (tx): Promise<Command> => {
-    const { unitSerial } = await lockOwnVehicle(tx, userId, vehicleId);
+    await lockVehicle(tx, vehicle);
     const now = clock.now();
     await timeOutCommands(tx, now, vehicleId);
 
@@ -53,7 +53,6 @@ export function createCommand(
     if (refusal) throw new Refusal(refusal.code, REFUSAL_MESSAGES[refusal.code], refusal);
 
     const queued = isOffline(situation.reading, now);
-    if (queued) await lockUnit(tx, unitSerial);
     const expiresAt = toInstant(now + (queued ? queueWaitMs(request.type) : COMMAND_TIMEOUT_MS));
     const command = only(
       await tx.query<Command>(
@@ -71,9 +70,9 @@ export function createCommand(
         ],
       ),
     );
-    await announce(tx, [
-      ["command", userId, command],
-      ["outgoing", unitSerial],
+    await publish(tx, [
+      toPhones.message(["command", vehicleId, command]),
+      toUnit.message(["outgoing", unitSerial]),
     ]);
     return command;
   });

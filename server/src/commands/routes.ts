@@ -1,7 +1,7 @@
+import type { Handlers } from "../access/handlers";
 import type { Context } from "../platform/context";
-import type { Handlers } from "../platform/http/handlers";
 import { Refusal } from "../platform/http/refusal";
-import { advanceCommands, readOwnCommand } from "./command-store";
+import { advanceCommands, readCommand } from "./command-store";
 import { createCommand } from "./create-command";
 
 export function commandRoutes(
@@ -9,14 +9,13 @@ export function commandRoutes(
 ): Handlers<"sendCommand" | "readCommand" | "cancelCommand"> {
   const { db, clock } = context;
   return {
-    sendCommand: (call) => createCommand(context, call.userId, call),
+    sendCommand: (call) => createCommand(context, call),
 
-    readCommand: ({ userId, id }) =>
-      db.transaction((tx) => readOwnCommand(tx, userId, id, clock.now())),
+    readCommand: ({ id }) => db.transaction((tx) => readCommand(tx, id, clock.now())),
 
-    cancelCommand: ({ userId, id }) =>
+    cancelCommand: ({ id }) =>
       db.transaction(async (tx) => {
-        await readOwnCommand(tx, userId, id, clock.now());
+        await readCommand(tx, id, clock.now());
         const [cancelled] = await advanceCommands(
           tx,
           {

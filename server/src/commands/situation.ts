@@ -1,11 +1,6 @@
 import type { CommandSituation, Fittings, VehicleState } from "@vanwarden/contract";
 import { only, type Queryable } from "../platform/database/database";
-import {
-  STATE_COLUMNS,
-  STATE_TABLES,
-  type StoredState,
-  toVehicleState,
-} from "../watch/describe-state";
+import { STATE_COLUMNS, STATE_TABLES, type StoredState, toVehicleState } from "../state/read-state";
 
 type Situation = CommandSituation & { reading: VehicleState | null };
 

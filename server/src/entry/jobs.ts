@@ -1,23 +1,24 @@
 import { HOUR_MS } from "@vanwarden/contract";
-import { forgetOldGuesses } from "../access/attempts";
+import { dropOldAttempts } from "../access/attempts";
 import { endDisusedSessions } from "../access/sessions";
 import { dropExpiredPushes } from "../alerts/push-outbox";
 import { timeOutAllCommands } from "../commands/command-store";
-import { eraseRemovedVehicles } from "../erasure/remove-vehicles";
+import { eraseRemovedVehicles } from "../erasure/erase-history";
 import type { Context } from "../platform/context";
-import { type Chore, startChore } from "../platform/jobs";
+import { type Job, startJob } from "../platform/jobs";
+import type { Worker } from "./worker/start-worker";
 
 /** Every process runs these. What is due stands in the database, so any one of them can do it. */
-export function startChores(context: Context): Chore[] {
-  const { db, log, clock, worker } = context;
+export function startJobs(context: Context, worker: Worker): Job[] {
+  const { db, log, clock } = context;
   return [
-    startChore(log, "time out commands", 500, () => timeOutAllCommands(context)),
-    startChore(log, "watch for silence", 500, () => worker.run("watchSilence", clock.now())),
-    startChore(log, "update trips", 2000, () => worker.run("updateTrips")),
-    startChore(log, "erase removed vehicles", 5000, () => eraseRemovedVehicles(db)),
-    startChore(log, "drop what has expired", HOUR_MS, async () => {
+    startJob(log, "time out commands", 500, () => timeOutAllCommands(context)),
+    startJob(log, "watch for silence", 500, () => worker.run("watchSilence", clock.now())),
+    startJob(log, "update trips", 2000, () => worker.run("updateTrips")),
+    startJob(log, "erase removed vehicles", 5000, () => eraseRemovedVehicles(db)),
+    startJob(log, "drop what has expired", HOUR_MS, async () => {
       await endDisusedSessions(context);
-      await forgetOldGuesses(context);
+      await dropOldAttempts(context);
       await dropExpiredPushes(context);
     }),
   ];

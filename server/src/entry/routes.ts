@@ -1,25 +1,28 @@
+import type { Handlers } from "../access/handlers";
 import { accountRoutes } from "../accounts/routes";
 import { deviceRoutes } from "../alerts/routes";
 import { commandRoutes } from "../commands/routes";
 import { eventRoutes } from "../events/routes";
 import type { Context } from "../platform/context";
-import type { Handlers } from "../platform/http/handlers";
 import { settingsRoutes } from "../settings/routes";
 import { trendRoutes } from "../trends/routes";
 import { tripRoutes } from "../trips/routes";
 import { vehicleRoutes } from "../vehicles/routes";
+import type { Worker } from "./worker/start-worker";
 
-export function allRoutes(context: Context, guessing: Context, deliversPushes: boolean): Handlers {
+type RouteNeeds = { context: Context; attempts: Context; worker: Worker; deliversPushes: boolean };
+
+export function allRoutes({ context, attempts, worker, deliversPushes }: RouteNeeds): Handlers {
   return {
     async health() {
       await context.db.query("SELECT");
     },
-    ...accountRoutes(guessing),
+    ...accountRoutes(attempts),
     ...deviceRoutes(context, deliversPushes),
-    ...vehicleRoutes(context, guessing),
+    ...vehicleRoutes(context, attempts),
     ...commandRoutes(context),
     ...eventRoutes(context),
-    ...tripRoutes(context),
+    ...tripRoutes(context, (point) => worker.run("findPlace", point)),
     ...trendRoutes(context),
     ...settingsRoutes(context),
   };

@@ -1,18 +1,23 @@
 import { createServer } from "node:http";
 import { UNIT_LINK_PATH } from "@vanwarden/contract";
+import { withAccessCheck } from "../access/check-access";
 import { identify } from "../access/sessions";
+import { signedOut, toPhones, toUnit } from "../access/topics";
 import { startPushDelivery } from "../alerts/push-delivery";
 import type { PushSender } from "../alerts/push-sender";
+import { pushesQueued } from "../alerts/queue-pushes";
 import { createPhoneFeed } from "../live/phone-feed";
 import { openPhoneSockets, PHONE_SOCKET_PATH } from "../live/phone-sockets";
-import { listenForNotices } from "../platform/bus/subscribe";
+import { subscribe } from "../platform/bus/subscribe";
 import type { Context } from "../platform/context";
 import { openDatabase } from "../platform/database/database";
 import { migrate } from "../platform/database/migrate";
 import { createApi } from "../platform/http/create-api";
 import { finishRequests, listen } from "../platform/http/listen";
-import { openUnitGateway, refuseUpgrade } from "../protocols/native/gateway";
-import { startChores } from "./jobs";
+import { openNativeGateway, refuseUpgrade } from "../protocols/native/gateway";
+import { createConnectedUnits } from "../units/connected-units";
+import { createUnitServices } from "../units/unit-services";
+import { startJobs } from "./jobs";
 import { allRoutes } from "./routes";
 import { startWorker } from "./worker/start-worker";
 
@@ -39,51 +44,53 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     db: openDatabase(databaseUrl, size),
     clock,
     log,
-    worker,
   });
   const contexts = {
     phones: withPool(5),
-    guesses: withPool(2),
+    attempts: withPool(2),
     units: withPool(3),
-    chores: withPool(2),
+    jobs: withPool(2),
   };
 
+  const handlers = allRoutes({
+    context: contexts.phones,
+    attempts: contexts.attempts,
+    worker,
+    deliversPushes: pushSender !== null,
+  });
   const http = createServer(
     createApi({
       ...options,
-      handlers: allRoutes(contexts.phones, contexts.guesses, pushSender !== null),
+      handle: withAccessCheck(contexts.phones.db, handlers),
       identify: (token) => identify(contexts.phones, token),
     }),
   );
   const phones = openPhoneSockets(contexts.phones, http, browserOrigins);
   const feedPhones = createPhoneFeed(contexts.phones, phones);
-  const units = openUnitGateway(contexts.units);
-  const pushes = pushSender && startPushDelivery(contexts.chores, pushSender);
-  const chores = startChores(contexts.chores);
+  const units = createConnectedUnits(
+    createUnitServices(contexts.units, (reports) =>
+      worker.run("storeReports", reports, clock.now()),
+    ),
+  );
+  const gateway = openNativeGateway(contexts.units, units);
+  const pushes = pushSender && startPushDelivery(contexts.jobs, pushSender);
+  const jobs = startJobs(contexts.jobs, worker);
 
   http.on("upgrade", (request, socket, head) => {
     const path = request.url?.split("?")[0];
     if (path?.startsWith(PHONE_SOCKET_PATH)) return;
     socket.on("error", socket.destroy);
-    if (path === UNIT_LINK_PATH) void units.accept(request, socket, head);
+    if (path === UNIT_LINK_PATH) void gateway.accept(request, socket, head);
     else refuseUpgrade(socket, 404);
   });
 
-  const listener = await listenForNotices(databaseUrl, log, {
-    onNotice(notice) {
-      switch (notice[0]) {
-        case "pushes":
-          return pushes?.wake();
-        case "signed_out":
-          return phones.signOut(notice[1]);
-        case "linked":
-        case "outgoing":
-        case "connected":
-          return units.onNotice(notice);
-        default:
-          return feedPhones(notice);
-      }
-    },
+  const listener = await subscribe(databaseUrl, log, {
+    subscriptions: [
+      toPhones.subscription(feedPhones),
+      toUnit.subscription(units.onMessage),
+      pushesQueued.subscription(() => pushes?.wake()),
+      signedOut.subscription(({ sessionId }) => phones.signOut(sessionId)),
+    ],
     onLost: () => phones.setLive(false),
     async onListening() {
       await units.catchUp();
@@ -93,13 +100,13 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
 
   async function stop() {
     const requests = finishRequests(http);
-    await units.close();
+    await gateway.close();
     phones.close();
     await Promise.all([
       requests,
       listener.stop(),
       pushes?.stop(),
-      ...chores.map((chore) => chore.stop()),
+      ...jobs.map((job) => job.stop()),
     ]);
     await Promise.all([worker.stop(), ...Object.values(contexts).map(({ db }) => db.close())]);
   }

@@ -1,22 +1,24 @@
-import { categoryOfCode, toInstant } from "@vanwarden/contract";
-import { queuePushes } from "../alerts/queue-pushes";
+import { categoryOfCode, toInstant, type VehicleState } from "@vanwarden/contract";
+import { toPhones } from "../access/topics";
+import { pushesQueued, queuePushes } from "../alerts/queue-pushes";
 import type { FindPlace } from "../geo/find-place";
-import type { Notice } from "../platform/bus/publish";
+import type { BusMessage } from "../platform/bus/topic";
 import type { Queryable } from "../platform/database/database";
-import type { Incident } from "./event-batch";
+import type { EventBatch } from "../watch/event-batch";
 
-export type IncidentContext = { now: number; findPlace: FindPlace };
+export type EventContext = { now: number; findPlace: FindPlace };
+export type VehicleEvents = EventBatch<VehicleState>;
 
-/** Stores events together with their pushes, and returns the notices to announce. */
-export async function storeIncidents(
+/** Stores events together with their pushes, and returns the messages to publish. */
+export async function storeEvents(
   tx: Queryable,
-  { now, findPlace }: IncidentContext,
-  incidents: Incident[],
-): Promise<Notice[]> {
-  if (incidents.length === 0) return [];
-  const pushedIds = await queuePushes(tx, incidents, now);
+  { now, findPlace }: EventContext,
+  batches: VehicleEvents[],
+): Promise<BusMessage[]> {
+  if (batches.length === 0) return [];
+  const pushedIds = await queuePushes(tx, batches, now);
 
-  const rows = incidents.map(({ position, snapshot, events }) => ({
+  const rows = batches.map(({ position, snapshot, events }) => ({
     vehicleId: snapshot.vehicleId,
     lat: position?.lat,
     lon: position?.lon,
@@ -33,16 +35,16 @@ export async function storeIncidents(
                          place, snapshot, pushed_at)
      SELECT "eventId", "vehicleId", "occurredAt", code, category, "zoneId", "commandId", lat, lon,
             place, snapshot, "pushedAt"
-     FROM json_to_recordset($1) AS incident(
+     FROM json_to_recordset($1) AS batch(
             "vehicleId" uuid, lat float8, lon float8, place json, snapshot json, events json),
-          json_to_recordset(incident.events) AS event(
+          json_to_recordset(batch.events) AS event(
             "eventId" uuid, "occurredAt" timestamptz, code int, category text, "zoneId" text,
             "commandId" uuid, "pushedAt" timestamptz)`,
     [JSON.stringify(rows)],
   );
 
-  const notices = incidents.flatMap(({ userId, events }) =>
-    events.map(({ eventId }): Notice => ["event", userId, eventId]),
+  const messages = batches.flatMap(({ snapshot, events }) =>
+    events.map(({ eventId }) => toPhones.message(["event", snapshot.vehicleId, eventId])),
   );
-  return pushedIds.size > 0 ? [...notices, ["pushes"]] : notices;
+  return pushedIds.size > 0 ? [...messages, pushesQueued.message(null)] : messages;
 }

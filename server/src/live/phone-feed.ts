@@ -1,60 +1,72 @@
+import type { VehicleMessage } from "../access/topics";
+import { readAudiences } from "../access/vehicle-access";
 import { readEventsByIds } from "../events/read-events";
-import type { PhoneNotice } from "../platform/bus/publish";
 import type { Context } from "../platform/context";
-import { readStatesByIds, readVehiclesByIds } from "../vehicles/read-vehicles";
+import { readStatesByIds } from "../state/read-state";
+import { readVehiclesByIds } from "../vehicles/read-vehicles";
 import type { PhoneSockets } from "./phone-sockets";
 
-const NOTICES_PER_ROUND = 500;
+const MESSAGES_PER_ROUND = 500;
 const MAX_WAITING = 50_000;
 
-/** Turns notices into messages for the phones that are connected to this process, in their order. */
+/** Reads these things at once. Each is then sent at the first message that names it. */
+async function load<Item>(
+  ids: string[],
+  read: (ids: string[]) => Promise<Item[]>,
+  idOf: (item: Item) => string,
+) {
+  const items = ids.length > 0 ? await read(ids) : [];
+  const unsent = new Map(items.map((item) => [idOf(item), item]));
+  return (id: string, emit: (item: Item) => void) => {
+    const item = unsent.get(id);
+    if (item && unsent.delete(id)) emit(item);
+  };
+}
+
+/** Passes vehicles' messages on to the phones that are connected to this process, in their order. */
 export function createPhoneFeed(context: Context, phones: PhoneSockets) {
   const { db, log } = context;
-  const waiting: PhoneNotice[] = [];
+  const waiting: VehicleMessage[] = [];
   let sending = false;
 
-  async function send(notices: PhoneNotice[]) {
-    async function load<Item>(
-      kind: PhoneNotice[0],
-      read: (ids: string[]) => Promise<Item[]>,
-      idOf: (item: Item) => string,
-    ) {
-      const ids = notices.flatMap(([each, , id]) => (each === kind ? [id as string] : []));
-      const items = ids.length > 0 ? await read(ids) : [];
-      const unsent = new Map(items.map((item) => [idOf(item), item]));
-      return (id: string, emit: (item: Item) => void) => {
-        const item = unsent.get(id);
-        if (item && unsent.delete(id)) emit(item);
-      };
-    }
+  async function address(messages: VehicleMessage[]) {
+    const audiences = await readAudiences(
+      db,
+      messages.map(([, vehicleId]) => vehicleId),
+    );
+    return messages.flatMap((message) => {
+      const [kind, vehicleId, subject] = message;
+      const audience = kind === "access_ended" ? [subject] : (audiences.get(vehicleId) ?? []);
+      const userIds = audience.filter(phones.isConnected);
+      // socket.io would take no room for all rooms.
+      return userIds.length > 0 ? { message, userIds } : [];
+    });
+  }
 
-    // Read after every notice here was committed, so a state is never older than a result behind it.
+  async function send(messages: VehicleMessage[]) {
+    const deliveries = await address(messages);
+    const idsOf = (wanted: "state" | "event" | "vehicle") =>
+      deliveries.flatMap(({ message: [kind, vehicleId, subject] }) => {
+        if (kind !== wanted) return [];
+        return kind === "event" ? subject : vehicleId;
+      });
+
+    // Read after every message here was committed, so a state is never older than a result behind it.
     const [withState, withEvent, withVehicle] = await Promise.all([
-      load(
-        "state",
-        (ids) => readStatesByIds(db, ids),
-        ({ vehicleId }) => vehicleId,
-      ),
-      load(
-        "event",
-        (ids) => readEventsByIds(db, ids),
-        ({ id }) => id,
-      ),
-      load(
-        "vehicle",
-        (ids) => readVehiclesByIds(context, ids),
-        ({ id }) => id,
-      ),
+      load(idsOf("state"), readStatesByIds.bind(null, db), ({ vehicleId }) => vehicleId),
+      load(idsOf("event"), readEventsByIds.bind(null, db), ({ id }) => id),
+      load(idsOf("vehicle"), readVehiclesByIds.bind(null, context), ({ id }) => id),
     ]);
 
-    for (const [kind, userId, subject] of notices) {
-      const account = phones.of(userId);
-      if (kind === "command") account.emit("command:update", subject);
-      else if (kind === "settings") account.emit("settings:update", subject);
-      else if (kind === "removed") account.emit("vehicle:removed", { vehicleId: subject });
-      else if (kind === "state") withState(subject, (state) => account.emit("state:update", state));
-      else if (kind === "event") withEvent(subject, (event) => account.emit("event:new", event));
-      else withVehicle(subject, (vehicle) => account.emit("vehicle:update", vehicle));
+    for (const { message, userIds } of deliveries) {
+      const [kind, vehicleId, subject] = message;
+      const to = phones.of(userIds);
+      if (kind === "command") to.emit("command:update", subject);
+      else if (kind === "settings") to.emit("settings:update", subject);
+      else if (kind === "access_ended") to.emit("vehicle:removed", { vehicleId });
+      else if (kind === "event") withEvent(subject, (event) => to.emit("event:new", event));
+      else if (kind === "state") withState(vehicleId, (state) => to.emit("state:update", state));
+      else withVehicle(vehicleId, (vehicle) => to.emit("vehicle:update", vehicle));
     }
   }
 
@@ -62,7 +74,7 @@ export function createPhoneFeed(context: Context, phones: PhoneSockets) {
     try {
       while (waiting.length > 0) {
         if (waiting.length > MAX_WAITING) throw new Error("The feed fell behind.");
-        await send(waiting.splice(0, NOTICES_PER_ROUND));
+        await send(waiting.splice(0, MESSAGES_PER_ROUND));
       }
     } catch (err) {
       log.warn({ err }, "Could not update phones; they will reconnect and refetch.");
@@ -72,9 +84,9 @@ export function createPhoneFeed(context: Context, phones: PhoneSockets) {
     sending = false;
   }
 
-  return (notice: PhoneNotice) => {
-    if (!phones.isConnected(notice[1])) return;
-    waiting.push(notice);
+  return (message: VehicleMessage) => {
+    if (!phones.hasAny()) return;
+    waiting.push(message);
     if (!sending) queueMicrotask(drain);
     sending = true;
   };

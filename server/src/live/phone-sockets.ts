@@ -1,9 +1,8 @@
 import type { Server as HttpServer } from "node:http";
 import type { LiveMessages } from "@vanwarden/contract";
 import { Server, type Socket } from "socket.io";
-import { identify } from "../access/sessions";
+import { type Caller, identify } from "../access/sessions";
 import type { Context } from "../platform/context";
-import type { Caller } from "../platform/http/handlers";
 
 export const PHONE_SOCKET_PATH = "/socket.io/";
 
@@ -73,7 +72,8 @@ export function openPhoneSockets(context: Context, http: HttpServer, browserOrig
   return {
     hangUpAll,
     isConnected: (userId: string) => io.sockets.adapter.rooms.has(userId),
-    of: (userId: string) => io.to(userId),
+    hasAny: () => io.sockets.sockets.size > 0,
+    of: (userIds: string[]) => io.to(userIds),
     signOut: (sessionId: string) => io.in(sessionId).disconnectSockets(true),
     /** A connected phone believes that it is up to date, so none stays while changes may be missed. */
     setLive(isLive: boolean) {

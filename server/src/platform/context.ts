@@ -1,13 +1,7 @@
 import type { Logger } from "pino";
-import type { Worker } from "../entry/worker/start-worker";
 import type { Database } from "./database/database";
 
 /** The one source of time: no deadline uses SQL's now(). */
 export type Clock = { now(): number };
 
-export type Context = {
-  db: Database;
-  clock: Clock;
-  log: Logger;
-  worker: Worker;
-};
+export type Context = { db: Database; clock: Clock; log: Logger };

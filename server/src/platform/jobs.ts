@@ -1,18 +1,18 @@
 import type { Logger } from "pino";
 
-export type Chore = {
+export type Job = {
   /** Runs it now, or once more if it is running. */
   wake(): void;
   stop(): Promise<void>;
 };
 
 /** Repeats `work`, never overlapping. When it answers true, more is waiting and it runs again at once. */
-export function startChore(
+export function startJob(
   log: Logger,
   name: string,
   everyMs: number,
   work: () => Promise<unknown>,
-): Chore {
+): Job {
   let running: Promise<void> | null = null;
   let wanted = false;
   let stopped = false;

@@ -6,11 +6,13 @@ import {
   toInstant,
   type UnitSettings,
 } from "@vanwarden/contract";
-import { lockOwnVehicle, type OwnVehicle } from "../access/vehicle-access";
-import { announce } from "../platform/bus/publish";
+import { toPhones, toUnit } from "../access/topics";
+import type { VisibleVehicle } from "../access/vehicle-access";
+import { publish } from "../platform/bus/publish";
 import type { Context } from "../platform/context";
 import { columnsOf, only, type Queryable } from "../platform/database/database";
 import { found } from "../platform/http/refusal";
+import { lockVehicle } from "../state/unit-records";
 
 type SettingsRow = Omit<Settings, keyof UnitSettings> & { unitValues: UnitSettings };
 
@@ -48,7 +50,7 @@ async function nextVersion(tx: Queryable, serial: string): Promise<number> {
 
 export async function createSettings(
   tx: Queryable,
-  vehicle: Pick<OwnVehicle, "id" | "unitSerial">,
+  vehicle: Pick<VisibleVehicle, "id" | "unitSerial">,
   now: number,
 ) {
   const { notify, ...unitValues } = DEFAULT_SETTINGS;
@@ -62,13 +64,13 @@ export async function createSettings(
 
 export function saveSettings(
   { db, clock }: Context,
-  userId: string,
-  vehicleId: string,
+  vehicle: VisibleVehicle,
   change: SettingsChange,
 ) {
+  const { id: vehicleId, unitSerial } = vehicle;
   const { notify, ...unitValues } = change;
   return db.transaction(async (tx) => {
-    const { unitSerial } = await lockOwnVehicle(tx, userId, vehicleId);
+    await lockVehicle(tx, vehicle);
     const before = await readRow(tx, vehicleId, "FOR UPDATE");
     // Saving after a refusal asks the unit again.
     const asksUnit =
@@ -84,29 +86,32 @@ export function saveSettings(
       [toInstant(clock.now()), vehicleId, unitValues, notify, version, status],
     );
     const settings = toSettings(only(rows));
-    await announce(tx, [
-      ["settings", userId, settings],
-      ["outgoing", unitSerial],
+    await publish(tx, [
+      toPhones.message(["settings", vehicleId, settings]),
+      toUnit.message(["outgoing", unitSerial]),
     ]);
     return settings;
   });
 }
 
-type SettingsAnswer = { serial: string; version: number; ok: boolean };
+export type SettingsAnswer = { version: number; ok: boolean };
 
-export function recordSettingsAnswers({ db, clock }: Context, answers: SettingsAnswer[]) {
+export function recordSettingsAnswers(
+  { db, clock }: Context,
+  answers: (SettingsAnswer & { serial: string })[],
+) {
   return db.transaction(async (tx) => {
-    const rows = await tx.query<SettingsRow & { userId: string }>(
+    const rows = await tx.query<SettingsRow>(
       `UPDATE vehicle_settings
        SET updated_at = ${LATER_THAN_BEFORE}, status = CASE WHEN ok THEN 'synced' ELSE 'failed' END
        FROM unnest($2::text[], $3::int[], $4::boolean[]) AS answer(serial, answered, ok), vehicles v
        WHERE v.unit_serial = serial AND v.id = vehicle_id AND version = answered AND status = 'pending'
-       RETURNING v.user_id AS "userId", ${SETTINGS_COLUMNS}`,
+       RETURNING ${SETTINGS_COLUMNS}`,
       [toInstant(clock.now()), ...columnsOf(answers, "serial", "version", "ok")],
     );
-    await announce(
+    await publish(
       tx,
-      rows.map(({ userId, ...row }) => ["settings", userId, toSettings(row)]),
+      rows.map((row) => toPhones.message(["settings", row.vehicleId, toSettings(row)])),
     );
     return answers;
   });

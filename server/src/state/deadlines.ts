@@ -1,9 +1,9 @@
-import { WATCH_CODES } from "@vanwarden/contract";
 import type { FindPlace } from "../geo/find-place";
 import { type Database, only, type Queryable } from "../platform/database/database";
-import { newFindings, recordEvents } from "./effects";
-import { hasOwner, lockUnitRecords, saveUnitRecords } from "./unit-records";
-import { writeFindings } from "./write-state";
+import { applyInput, noEffects } from "./effects";
+import { lockUnitRecords } from "./unit-records";
+import { writeHistory } from "./write-history";
+import { writeState } from "./write-state";
 
 const VEHICLES_PER_STEP = 200;
 
@@ -17,8 +17,8 @@ async function excuseDowntime(tx: Queryable, now: number) {
   if (beatMs === null || beatMs >= now) return;
   await tx.query(
     `UPDATE units
-     SET contact_due_ms = contact_due_ms + $2 - greatest($1, reported_ms), revision = revision + 1
-     WHERE contact_due_ms IS NOT NULL AND reported_ms < $2`,
+     SET due_ms = due_ms + $2 - greatest($1, reported_ms), revision = revision + 1
+     WHERE due_ms IS NOT NULL AND reported_ms < $2`,
     [beatMs, now],
   );
 }
@@ -29,7 +29,7 @@ async function raiseLostContacts(
   now: number,
 ): Promise<boolean> {
   const units = await tx.query<{ serial: string }>(
-    "SELECT serial FROM units WHERE contact_due_ms <= $1 LIMIT $2 FOR NO KEY UPDATE SKIP LOCKED",
+    "SELECT serial FROM units WHERE due_ms <= $1 LIMIT $2 FOR NO KEY UPDATE SKIP LOCKED",
     [now, VEHICLES_PER_STEP],
   );
   if (units.length === 0) return false;
@@ -38,15 +38,8 @@ async function raiseLostContacts(
     tx,
     units.map(({ serial }) => serial),
   );
-  const findings = records.filter(hasOwner).map((vehicle) => {
-    vehicle.contactDueMs = null;
-    vehicle.watch.contactLost = true;
-    const found = newFindings(vehicle);
-    recordEvents(found, [{ code: WATCH_CODES.contactLost }], { atMs: now, fix: vehicle.watch.pin });
-    return found;
-  });
-  await saveUnitRecords(tx, records);
-  await writeFindings(tx, { findPlace, now }, findings);
+  const effects = records.map((record) => applyInput(noEffects(record), { kind: "deadline" }, now));
+  await writeHistory(tx, { findPlace, now }, await writeState(tx, effects));
   return units.length === VEHICLES_PER_STEP;
 }
 

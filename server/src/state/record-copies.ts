@@ -8,15 +8,9 @@ export function createRecordCopies() {
   let sweptAtMs = 0;
 
   return {
-    /** Folding changes the copy, so it counts again only once it is handed back after the commit. */
-    take(serial: string): UnitRecord | undefined {
-      const entry = recent.get(serial);
-      const copy = entry?.copy;
-      if (entry) entry.copy = undefined;
-      return copy;
-    },
+    of: (serials: string[]) => serials.flatMap((serial) => recent.get(serial)?.copy ?? []),
 
-    handBack(records: UnitRecord[], now: number) {
+    keep(records: UnitRecord[], now: number) {
       if (Math.abs(now - sweptAtMs) > KEPT_FOR_MS) {
         sweptAtMs = now;
         for (const [serial, { atMs }] of recent)

@@ -1,13 +1,16 @@
+import type { Observation } from "../watch/observation";
+
 export const REPORT_LANES = 4;
 
-/** A report frame as it came in, on the unit's connection number `epoch`. */
-export type SentReport = {
+/** Observation number `count` of the unit's connection number `epoch`. */
+export type UnitReport = {
   serial: string;
   epoch: number;
-  arrivedMs: number;
-  text: string;
-  weight: number;
+  count: number;
+  observation: Observation;
+  /** The protocol's own note of how far it has got, which is committed with the observation. */
+  cursor: unknown;
 };
 
-/** `releases_command`: stored, and it is the fresh state that a queued command has waited for. */
-export type ReportOutcome = "stored" | "releases_command" | "superseded" | { refused: string };
+/** `superseded`: a newer connection has taken over. `unstorable`: the database will never take it. */
+export type ReportOutcome = "stored" | "superseded" | "unstorable";

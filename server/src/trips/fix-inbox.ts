@@ -37,7 +37,7 @@ export async function fileFixes(tx: Queryable): Promise<boolean> {
      ),
      owned AS (
        SELECT id FROM vehicles
-       WHERE id = ANY(ARRAY(SELECT DISTINCT "vehicleId" FROM posted)) AND user_id IS NOT NULL
+       WHERE id = ANY(ARRAY(SELECT DISTINCT "vehicleId" FROM posted)) AND NOT removed
        FOR KEY SHARE
      ),
      filed AS (

@@ -72,14 +72,8 @@ export function readTripTotals(db: Queryable, vehicleId: string, filter: TripFil
     .then(only);
 }
 
-export function readOwnTrip(db: Queryable, userId: string, id: string): Promise<TripRow> {
-  return db
-    .query<TripRow>(
-      `SELECT ${TRIP_COLUMNS} FROM trips
-       WHERE id = $1 AND EXISTS (SELECT FROM vehicles WHERE id = vehicle_id AND user_id = $2)`,
-      [id, userId],
-    )
-    .then(found);
+export function readTrip(db: Queryable, id: string): Promise<TripRow> {
+  return db.query<TripRow>(`SELECT ${TRIP_COLUMNS} FROM trips WHERE id = $1`, [id]).then(found);
 }
 
 export async function readTripAt(db: Queryable, vehicleId: string, at: number) {

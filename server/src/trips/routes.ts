@@ -1,11 +1,10 @@
-import { toInstant } from "@vanwarden/contract";
-import { requireOwnVehicle } from "../access/vehicle-access";
+import { type Coordinates, type Place, toInstant } from "@vanwarden/contract";
+import type { Handlers } from "../access/handlers";
 import type { Context } from "../platform/context";
 import type { Queryable } from "../platform/database/database";
-import type { Handlers } from "../platform/http/handlers";
 import { PAGE_LIMIT, readCursor, toPage } from "../platform/http/paging";
 import { readFixesAround, readTrack } from "./read-track";
-import { readOwnTrip, readTripAt, readTrips, readTripTotals, toTripSummary } from "./read-trips";
+import { readTrip, readTripAt, readTrips, readTripTotals, toTripSummary } from "./read-trips";
 import { whereOnTrack, whereParked } from "./rules/past-position";
 import { thinTrack } from "./rules/thin-track";
 import { trackGpx } from "./track-gpx";
@@ -14,8 +13,11 @@ import { tripsCsv } from "./trips-csv";
 
 type TripRoute = "listTrips" | "exportTrips" | "readTrip" | "exportTrack" | "readPastPosition";
 
-export function tripRoutes(context: Context): Handlers<TripRoute> {
-  const { db, clock, worker } = context;
+export function tripRoutes(
+  context: Context,
+  findPlace: (point: Coordinates) => Promise<Place | null>,
+): Handlers<TripRoute> {
+  const { db, clock } = context;
 
   function inOneSnapshot<Result>(read: (tx: Queryable) => Promise<Result>) {
     return db.transaction(async (tx) => {
@@ -24,17 +26,16 @@ export function tripRoutes(context: Context): Handlers<TripRoute> {
     });
   }
 
-  function readTripWithTrack(userId: string, id: string) {
+  function readTripWithTrack(id: string) {
     return inOneSnapshot(async (tx) => {
-      const trip = await readOwnTrip(tx, userId, id);
+      const trip = await readTrip(tx, id);
       return { trip, track: await readTrack(tx, trip) };
     });
   }
 
   return {
-    async listTrips({ userId, id, query }) {
+    async listTrips({ vehicle: { id }, query }) {
       const [beforeMs] = readCursor(query.cursor, 1);
-      await requireOwnVehicle(db, userId, id);
       const [totals, page] = await Promise.all([
         readTripTotals(db, id, query),
         readTrips(db, id, query, { beforeMs, limit: PAGE_LIMIT }).then((rows) =>
@@ -48,13 +49,12 @@ export function tripRoutes(context: Context): Handlers<TripRoute> {
       return { ...page, totals };
     },
 
-    async exportTrips({ userId, id, query }) {
-      const vehicle = await requireOwnVehicle(db, userId, id);
+    async exportTrips({ vehicle, query }) {
       return { filename: "trips.csv", chunks: tripsCsv(context, vehicle, query) };
     },
 
-    async readTrip({ userId, id, query }) {
-      const { trip, track } = await readTripWithTrack(userId, id);
+    async readTrip({ id, query }) {
+      const { trip, track } = await readTripWithTrack(id);
       const points = thinTrack(track, query.maxPoints ?? track.length);
       return {
         ...toTripSummary(trip, clock.now()),
@@ -62,22 +62,20 @@ export function tripRoutes(context: Context): Handlers<TripRoute> {
       };
     },
 
-    async exportTrack({ userId, id }) {
-      const { trip, track } = await readTripWithTrack(userId, id);
-      const { name } = await requireOwnVehicle(db, userId, trip.vehicleId);
+    async exportTrack({ vehicle: { name }, id }) {
+      const { track } = await readTripWithTrack(id);
       return { filename: "track.gpx", chunks: trackGpx(name, toTrackPoints(track)) };
     },
 
-    readPastPosition: ({ userId, id, query }) =>
+    readPastPosition: ({ vehicle: { id }, query }) =>
       inOneSnapshot(async (tx) => {
-        await requireOwnVehicle(tx, userId, id);
         const at = Date.parse(query.at);
         const trip = await readTripAt(tx, id, at);
         const estimate = trip
           ? whereOnTrack(await readTrack(tx, trip), at)
           : whereParked(await readFixesAround(tx, id, at), at);
         const where = at <= clock.now() ? estimate : null;
-        const place = where && (await worker.run("findPlace", where));
+        const place = where && (await findPlace(where));
         return {
           status: where?.status ?? "unknown",
           lat: where?.lat ?? null,

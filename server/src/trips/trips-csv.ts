@@ -1,6 +1,6 @@
 import { languageOfTag, MINUTE_MS, type TripExport } from "@vanwarden/contract";
 import { type Options, stringify } from "csv-stringify/sync";
-import type { OwnVehicle } from "../access/vehicle-access";
+import type { VisibleVehicle } from "../access/vehicle-access";
 import type { Context } from "../platform/context";
 import { readTrips, type TripRow, toTripSummary } from "./read-trips";
 
@@ -38,7 +38,11 @@ const HEADINGS = {
 };
 const YES = { en: "yes", de: "ja" };
 
-export async function* tripsCsv({ db, clock }: Context, vehicle: OwnVehicle, query: TripExport) {
+export async function* tripsCsv(
+  { db, clock }: Context,
+  vehicle: VisibleVehicle,
+  query: TripExport,
+) {
   const { locale = "en", timeZone = "UTC" } = query;
   const language = languageOfTag(locale);
   // Where the decimal mark is a comma, spreadsheets expect semicolons between cells.

@@ -21,3 +21,11 @@ export async function readOutgoing({ db }: Context, serials: string[]) {
   const bySerial = new Map(rows.map((row) => [row.serial, row]));
   return serials.map((serial) => bySerial.get(serial));
 }
+
+export function readUnitsWithOutgoing({ db }: Context) {
+  return db.query<{ serial: string; isNew: boolean }>(
+    `SELECT v.unit_serial AS serial, r.reading IS NULL AS "isNew" FROM vehicles v
+     JOIN readings r ON r.vehicle_id = v.id JOIN vehicle_settings t ON t.vehicle_id = v.id
+     WHERE t.status = 'pending' OR v.id IN (SELECT vehicle_id FROM commands WHERE open)`,
+  );
+}

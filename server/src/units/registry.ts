@@ -49,13 +49,7 @@ export async function replacePin(tx: Queryable, serial: string): Promise<string 
   return units.length > 0 ? pin : null;
 }
 
-type Login = Omit<UnitCard, "pin">;
-
-export function readLogin(authorization = ""): Login | null {
-  const text = Buffer.from(/^Basic +(\S+)$/i.exec(authorization)?.[1] ?? "", "base64").toString();
-  const [, serial, key] = /^(\d{10}):(.+)$/.exec(text) ?? [];
-  return serial && key ? { serial, key } : null;
-}
+export type Login = Omit<UnitCard, "pin">;
 
 export async function checkLogins({ db }: Context, logins: Login[]): Promise<boolean[]> {
   const rows = await db.query<{ isRight: boolean }>(

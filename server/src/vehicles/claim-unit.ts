@@ -1,15 +1,16 @@
 import { type NewVehicle, toInstant, type Vehicle } from "@vanwarden/contract";
-import { limitGuess, pinGuess } from "../access/attempts";
-import { announce } from "../platform/bus/publish";
+import { limitAttempt, pinAttempt } from "../access/attempts";
+import { toPhones, toUnit } from "../access/topics";
+import { publish } from "../platform/bus/publish";
 import type { Context } from "../platform/context";
 import { only } from "../platform/database/database";
 import { found, Refusal } from "../platform/http/refusal";
 import { createSettings } from "../settings/settings-store";
+import { changeState } from "../state/change-state";
 import { hashUnitSecret } from "../units/registry";
-import { newWatch } from "../watch/watch-state";
 import { readVehiclesByIds } from "./read-vehicles";
 
-export async function linkUnit(
+export async function claimUnit(
   context: Context,
   userId: string,
   request: NewVehicle,
@@ -17,7 +18,7 @@ export async function linkUnit(
   const { clock } = context;
   const { unitSerial, pin, name, plate } = request;
 
-  const vehicle = await limitGuess(context, pinGuess(unitSerial, userId), async (tx) => {
+  const vehicle = await limitAttempt(context, pinAttempt(unitSerial, userId), async (tx) => {
     found(await tx.query("SELECT FROM users WHERE id = $1 FOR KEY SHARE", [userId]));
     const [unit] = await tx.query<{ epoch: number; secondHand: boolean }>(
       `SELECT epoch, ever_linked AS "secondHand" FROM units
@@ -27,26 +28,18 @@ export async function linkUnit(
     if (!unit) return null;
 
     const [added] = await tx.query<{ id: string }>(
-      `INSERT INTO vehicles (user_id, unit_serial, name, plate, created_at, second_hand)
+      `INSERT INTO vehicles (owner_id, unit_serial, name, plate, created_at, second_hand)
        VALUES ($1, $2, $3, $4, $5, $6) ON CONFLICT (unit_serial) DO NOTHING RETURNING id`,
       [userId, unitSerial, name, plate, toInstant(clock.now()), unit.secondHand],
     );
     if (!added) throw new Refusal("already_linked", "This unit already belongs to an account.");
 
     const { id } = added;
-    const inherited = unit.secondHand
-      ? { epoch: unit.epoch, quietSinceMs: clock.now() }
-      : undefined;
-    await tx.query(
-      "UPDATE units SET ever_linked = true, revision = revision + 1, watch = $2 WHERE serial = $1",
-      [unitSerial, { ...newWatch(), inherited }],
-    );
+    await tx.query("UPDATE units SET ever_linked = true WHERE serial = $1", [unitSerial]);
     await tx.query("INSERT INTO readings (vehicle_id) VALUES ($1)", [id]);
     await createSettings(tx, { id, unitSerial }, clock.now());
-    await announce(tx, [
-      ["vehicle", userId, id],
-      ["linked", unitSerial],
-    ]);
+    await changeState(tx, [unitSerial], { kind: "claimed", epoch: unit.epoch }, clock.now());
+    await publish(tx, [toPhones.message(["vehicle", id]), toUnit.message(["claimed", unitSerial])]);
     return only(await readVehiclesByIds({ db: tx, clock }, [id]));
   });
 

@@ -1,45 +1,45 @@
-import { lockOwnVehicle, requireOwnVehicle } from "../access/vehicle-access";
-import { eraseNow, unlinkUnit } from "../erasure/remove-vehicles";
-import { announce } from "../platform/bus/publish";
+import type { Handlers } from "../access/handlers";
+import { toPhones } from "../access/topics";
+import { eraseNow } from "../erasure/erase-history";
+import { removeVehiclesOfUnits } from "../erasure/remove-vehicles";
+import { publish } from "../platform/bus/publish";
 import type { Context } from "../platform/context";
-import type { Handlers } from "../platform/http/handlers";
 import { found } from "../platform/http/refusal";
-import { linkUnit } from "./claim-unit";
-import { readStatesByIds, readVehiclesByIds, readVehiclesOfUser } from "./read-vehicles";
+import { readStatesByIds } from "../state/read-state";
+import { lockVehicle } from "../state/unit-records";
+import { claimUnit } from "./claim-unit";
+import { readVehiclesByIds } from "./read-vehicles";
 
 type VehicleRoute = "listVehicles" | "addVehicle" | "changeVehicle" | "removeVehicle" | "readState";
 
-export function vehicleRoutes(context: Context, guessing: Context): Handlers<VehicleRoute> {
+export function vehicleRoutes(context: Context, attempts: Context): Handlers<VehicleRoute> {
   const { db, clock } = context;
   return {
-    listVehicles: ({ userId }) => readVehiclesOfUser(context, userId),
+    listVehicles: ({ vehicleIds }) => readVehiclesByIds(context, vehicleIds),
 
-    addVehicle: ({ userId, body }) => linkUnit(guessing, userId, body),
+    addVehicle: ({ userId, body }) => claimUnit(attempts, userId, body),
 
-    changeVehicle: ({ userId, id, body: { name, plate } }) =>
+    changeVehicle: ({ vehicle: { id }, body: { name, plate } }) =>
       db.transaction(async (tx) => {
-        await tx
-          .query(
-            `UPDATE vehicles SET name = coalesce($3, name), plate = CASE WHEN $4 THEN $5 ELSE plate END
-             WHERE id = $1 AND user_id = $2 RETURNING id`,
-            [id, userId, name, plate !== undefined, plate],
-          )
-          .then(found);
-        await announce(tx, [["vehicle", userId, id]]);
+        await tx.query(
+          `UPDATE vehicles SET name = coalesce($2, name), plate = CASE WHEN $3 THEN $4 ELSE plate END
+           WHERE id = $1 AND NOT removed`,
+          [id, name, plate !== undefined, plate],
+        );
+        await publish(tx, [toPhones.message(["vehicle", id])]);
         return found(await readVehiclesByIds({ db: tx, clock }, [id]));
       }),
 
-    async removeVehicle({ userId, id }) {
+    async removeVehicle({ vehicle }) {
       const removed = await db.transaction(async (tx) => {
-        const { unitSerial } = await lockOwnVehicle(tx, userId, id);
-        return unlinkUnit(tx, unitSerial);
+        await lockVehicle(tx, vehicle);
+        return removeVehiclesOfUnits(tx, [vehicle.unitSerial], clock.now());
       });
       await eraseNow(db, removed);
     },
 
-    async readState({ userId, id }) {
-      await requireOwnVehicle(db, userId, id);
-      const [state = null] = await readStatesByIds(db, [id]);
+    async readState({ vehicle }) {
+      const [state = null] = await readStatesByIds(db, [vehicle.id]);
       return state;
     },
   };

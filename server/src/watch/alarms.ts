@@ -5,16 +5,16 @@ import {
   type Reading,
   WATCH_CODES,
 } from "@vanwarden/contract";
-import type { AlarmKind, Watch } from "./watch-state";
+import type { AlarmKind, WatchMemory } from "./watch-state";
 
 /** What makes `alarm` true, the most dangerous first. */
-export function activeAlarms(reading: Reading, watch: Watch): AlarmKind[] {
+export function activeAlarms(reading: Reading, memory: WatchMemory): AlarmKind[] {
   const kinds: AlarmKind[] = [];
   if (reading.gasAlarm) kinds.push("gas");
   if (reading.panic) kinds.push("panic");
-  if (watch.guard?.moved) kinds.push("moved");
+  if (memory.guard?.moved) kinds.push("moved");
   if (reading.alarm) kinds.push("intrusion");
-  if (watch.contactLost && reading.armMode === "active_security") kinds.push("contact");
+  if (memory.contactLost && reading.armMode === "active_security") kinds.push("contact");
   return kinds;
 }
 
@@ -30,12 +30,12 @@ function kindCausedBy(code: number, reading: Reading): AlarmKind | null {
 }
 
 /** Keeps the latest event behind each alarm that is still on, so that the app can link to it. */
-export function updateCauses(watch: Watch, reading: Reading, events: AlarmCause[]): void {
-  const before = watch.causes;
-  watch.causes = {};
-  for (const kind of activeAlarms(reading, watch)) {
-    watch.causes[kind] = events
+export function updateCauses(memory: WatchMemory, reading: Reading, events: AlarmCause[]): void {
+  const causes: Partial<Record<AlarmKind, AlarmCause>> = {};
+  for (const kind of activeAlarms(reading, memory)) {
+    causes[kind] = events
       .filter((event) => kindCausedBy(event.code, reading) === kind)
-      .reduce((a, b) => (a && a.occurredAt > b.occurredAt ? a : b), before[kind]);
+      .reduce((a, b) => (a && a.occurredAt > b.occurredAt ? a : b), memory.causes[kind]);
   }
+  memory.causes = causes;
 }

@@ -1,47 +1,28 @@
 import { type Reading, toInstant, type VehicleState } from "@vanwarden/contract";
 import { activeAlarms } from "./alarms";
-import type { Watch } from "./watch-state";
+import type { WatchMemory } from "./watch-state";
 
-export type StoredState = {
-  vehicleId: string;
-  revision: number;
-  reading: Reading | null;
-  watch: Watch;
-  reportedMs: number | null;
-};
+export type StateDescription = Omit<VehicleState, "vehicleId" | "revision">;
 
-export const STATE_COLUMNS = `v.id AS "vehicleId", u.revision, r.reading, u.watch,
-  u.reported_ms AS "reportedMs"`;
-
-export const STATE_TABLES =
-  "vehicles v JOIN units u ON u.serial = v.unit_serial JOIN readings r ON r.vehicle_id = v.id";
-
+/** The state as phones get it: what the unit measured, with what the watch has concluded. */
 export function describeState(
-  stored: Omit<StoredState, "reading" | "reportedMs">,
+  memory: WatchMemory,
   reading: Reading,
   atMs: number,
-): VehicleState {
-  const { vehicleId, revision, watch } = stored;
-  const { pin, causes } = watch;
-  const alarms = activeAlarms(reading, watch);
+): StateDescription {
+  const { lastFix: fix, causes } = memory;
+  const alarms = activeAlarms(reading, memory);
   return {
-    vehicleId,
-    revision,
     ...reading,
     alarm: alarms.length > 0,
     alarmCause: alarms.map((kind) => causes[kind]).find(Boolean) ?? null,
     moved: alarms.includes("moved"),
-    contactLost: watch.contactLost,
-    lat: pin?.lat ?? null,
-    lon: pin?.lon ?? null,
-    accuracyM: pin?.accuracyM ?? null,
-    kmh: pin?.kmh ?? null,
-    fixAt: pin && toInstant(pin.t),
+    contactLost: memory.contactLost,
+    lat: fix?.lat ?? null,
+    lon: fix?.lon ?? null,
+    accuracyM: fix?.accuracyM ?? null,
+    kmh: fix?.kmh ?? null,
+    fixAt: fix && toInstant(fix.t),
     reportedAt: toInstant(atMs),
   };
-}
-
-export function toVehicleState(stored: StoredState): VehicleState | null {
-  const { reading, reportedMs } = stored;
-  return reading && reportedMs !== null ? describeState(stored, reading, reportedMs) : null;
 }

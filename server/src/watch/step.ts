@@ -1,65 +1,56 @@
-import { GUARD_LIMITS, MINUTE_MS, WATCH_CODES } from "@vanwarden/contract";
-import { isReachable } from "../geo/fix";
-import { type Findings, type LiveVehicle, recordEvents } from "../state/effects";
 import { type Arrival, admit, type Measurement } from "./admission";
-import { detectLowBattery } from "./battery";
-import { beginGuard, detectMove, movePin, redateGuard } from "./movement";
-import { toReading, UNKNOWN_READING } from "./reading";
+import { applyReport } from "./apply-report";
+import { type EventBatch, type Occurrence, recordEvents } from "./event-batch";
+import { judgeSilence } from "./silence";
+import { newWatchState, type WatchState } from "./watch-state";
 
-const VOLTAGE_STANDS_FOR_MS = 5 * MINUTE_MS;
+/** The unit was added to an account while its connection was number `epoch`, or removed from it. */
+export type WatchChange = { kind: "claimed"; epoch: number } | { kind: "removed" };
 
-function setLiveState(vehicle: LiveVehicle, { atMs, state }: Measurement, now: number) {
-  if (state) {
-    const reading = toReading(state, vehicle.reading);
-    const { watch, reportedMs } = vehicle;
-    if (reading.armMode === "disarmed") watch.guard = null;
-    else if (reading.armMode !== vehicle.reading?.armMode)
-      beginGuard(watch, atMs, reportedMs ?? atMs);
+export type WatchInput = ({ kind: "report" } & Arrival) | { kind: "deadline" } | WatchChange;
 
-    if (state.batteryV !== undefined) watch.batteryReadMs = atMs;
-    if (atMs - watch.batteryReadMs > VOLTAGE_STANDS_FOR_MS) reading.batteryV = null;
-    vehicle.reading = reading;
-  }
-  const { armMode } = vehicle.reading ?? UNKNOWN_READING;
-  vehicle.reportedMs = atMs;
-  vehicle.watch.contactLost = false;
-  vehicle.contactDueMs = armMode === "disarmed" ? null : now + GUARD_LIMITS[armMode].silenceMs;
+type WatchConfig = {
+  now: number;
+  /** When the unit changed hands. Null for its first owner. */
+  handoverMs: number | null;
+  newId(): string;
+};
+
+export type StepResult = {
+  /** With `dueMs`, the time of the next deadline. */
+  state: WatchState;
+  events: EventBatch | null;
+  /** What of a report belongs in the vehicle's history. */
+  measurement: Measurement | null;
+};
+
+function applyChange(change: WatchChange, { now, handoverMs }: WatchConfig): WatchState {
+  const state = newWatchState();
+  if (change.kind === "claimed" && handoverMs !== null)
+    state.memory.inherited = { epoch: change.epoch, quietSinceMs: now };
+  return state;
 }
 
-/** Folds one report into its vehicle, and adds what it brings to `findings`. */
-export function applyReport(findings: Findings, arrival: Arrival, now: number): void {
-  const { vehicle } = findings;
-  const measurement = admit(vehicle, arrival);
-  if (!measurement) return;
-  const { atMs, state, fix } = measurement;
-  const { vehicleId, watch } = vehicle;
-  const { backlog } = arrival.report;
+/**
+ * All that the server concludes about a vehicle. It is pure: the rules set fields of a shallow copy,
+ * and replace whatever lies deeper.
+ */
+export function step(before: WatchState, input: WatchInput, config: WatchConfig): StepResult {
+  const { now, handoverMs, newId } = config;
+  const state = { ...before, memory: { ...before.memory } };
+  const record = (occurrence: Occurrence) => recordEvents(state, occurrence, newId);
 
-  if (fix) findings.fixes.push({ vehicleId, t: atMs, lat: fix.lat, lon: fix.lon, kmh: fix.kmh });
-  if (state) findings.samples.push({ vehicleId, atMs, state });
-
-  const travelled = fix ? movePin(watch, fix) : [];
-  const goodFix = fix && watch.pin && isReachable(watch.pin, fix) ? fix : null;
-  if (!backlog) setLiveState(vehicle, measurement, now);
-  if (!backlog && state) findings.hasNewReading = true;
-
-  const { armMode, batteryV } = vehicle.reading ?? UNKNOWN_READING;
-  if (backlog && state?.armMode && !measurement.isUndated) {
-    redateGuard(
-      watch,
-      { atMs, fix: goodFix, isSameMode: state.armMode === armMode },
-      vehicle.reportedMs ?? atMs,
-    );
+  switch (input.kind) {
+    case "report": {
+      const measurement = admit(state.memory, input, handoverMs);
+      const events = measurement && record(applyReport(state, measurement, now));
+      return { state, events, measurement };
+    }
+    case "deadline": {
+      const occurrence = { events: judgeSilence(state, now), atMs: now, fix: state.memory.lastFix };
+      return { state, events: record(occurrence), measurement: null };
+    }
+    default:
+      return { state: applyChange(input, config), events: null, measurement: null };
   }
-
-  const events = [...measurement.events];
-  if (detectMove(watch, armMode, travelled)) events.push({ code: WATCH_CODES.moved });
-  if (!backlog && detectLowBattery(watch, batteryV, atMs))
-    events.push({ code: WATCH_CODES.batteryLow });
-
-  recordEvents(findings, events, {
-    atMs,
-    fix: goodFix,
-    pastReading: backlog && state ? toReading(state, vehicle.reading) : undefined,
-  });
 }

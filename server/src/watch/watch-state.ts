@@ -1,44 +1,73 @@
-import type { AlarmCause } from "@vanwarden/contract";
+import type { AlarmCause, Reading } from "@vanwarden/contract";
 import type { Fix } from "../geo/fix";
 
-export type PinFix = Fix & { accuracyM: number };
+export type AccurateFix = Fix & { accuracyM: number };
 
 export type AlarmKind = "gas" | "panic" | "moved" | "intrusion" | "contact";
 
 /** One spell in an arm mode. */
-export type Guard = {
+type Guard = {
   /** The earliest time known in this mode, and the latest known in another. Backlog narrows them. */
   sinceMs: number;
   otherModeMs: number;
-  anchor: PinFix | null;
+  anchor: AccurateFix | null;
   fixesBeyond: number;
   moved: boolean;
 };
 
-/** What the server remembers of a vehicle from one report to the next. */
-export type Watch = {
+/** What the rules remember of a vehicle. A change to its shape needs a step in `upgradeMemory`. */
+export type WatchMemory = {
+  version: 2;
   /** The good fix with the latest time. */
-  pin: PinFix | null;
-  doubted: PinFix[];
-  guard: Guard | null;
+  lastFix: AccurateFix | null;
+  doubted: AccurateFix[];
+  guard: Readonly<Guard> | null;
   contactLost: boolean;
   batteryReadMs: number;
   batteryLowSinceMs: number | null;
   batteryWarned: boolean;
-  causes: Partial<Record<AlarmKind, AlarmCause>>;
+  causes: Readonly<Partial<Record<AlarmKind, AlarmCause>>>;
   /** While the last owner's backlog may still come: since when this connection has sent none. */
-  inherited?: { epoch: number; quietSinceMs: number };
+  inherited?: Readonly<{ epoch: number; quietSinceMs: number }>;
 };
 
-export function newWatch(): Watch {
+export type WatchState = {
+  /** The unit's latest live state, and the time of its latest live report. */
+  reading: Readonly<Reading> | null;
+  reportedMs: number | null;
+  /** When the watch must be stepped again if nothing else happens. */
+  dueMs: number | null;
+  memory: WatchMemory;
+};
+
+export function newWatchState(): WatchState {
   return {
-    pin: null,
-    doubted: [],
-    guard: null,
-    contactLost: false,
-    batteryReadMs: 0,
-    batteryLowSinceMs: null,
-    batteryWarned: false,
-    causes: {},
+    reading: null,
+    reportedMs: null,
+    dueMs: null,
+    memory: {
+      version: 2,
+      lastFix: null,
+      doubted: [],
+      guard: null,
+      contactLost: false,
+      batteryReadMs: 0,
+      batteryLowSinceMs: null,
+      batteryWarned: false,
+      causes: {},
+    },
   };
+}
+
+type Version1 = Omit<WatchMemory, "version" | "lastFix"> & {
+  version?: never;
+  pin: AccurateFix | null;
+};
+
+export type StoredMemory = WatchMemory | Version1;
+
+export function upgradeMemory(stored: StoredMemory): WatchMemory {
+  if (stored.version === 2) return stored;
+  const { pin, ...unchanged } = stored;
+  return { ...unchanged, version: 2, lastFix: pin };
 }

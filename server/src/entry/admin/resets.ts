@@ -1,9 +1,10 @@
 import { randomBytes } from "node:crypto";
 import { emailSchema, unitSerialSchema } from "@vanwarden/contract";
-import { forgiveGuessersOf, forgiveGuesses } from "../../access/attempts";
+import { clearAttempts, clearAttemptsAround } from "../../access/attempts";
 import { endSessionsOfUser } from "../../access/sessions";
 import { setPassword } from "../../accounts/users";
-import { eraseNow, unlinkUnit } from "../../erasure/remove-vehicles";
+import { eraseNow } from "../../erasure/erase-history";
+import { removeVehiclesOfUnits } from "../../erasure/remove-vehicles";
 import type { Database } from "../../platform/database/database";
 import { OperatorError } from "../../platform/process/operator-error";
 import { replacePin } from "../../units/registry";
@@ -14,8 +15,8 @@ export async function resetUnit(db: Database, typedSerial: string): Promise<stri
   const { pin, removed } = await db.transaction(async (tx) => {
     const pin = await replacePin(tx, serial);
     if (!pin) throw new OperatorError(`No unit has the serial ${typedSerial}.`);
-    await forgiveGuessersOf(tx, serial);
-    return { pin, removed: await unlinkUnit(tx, serial) };
+    await clearAttemptsAround(tx, serial);
+    return { pin, removed: await removeVehiclesOfUnits(tx, [serial], Date.now()) };
   });
   await eraseNow(db, removed);
   return pin;
@@ -29,7 +30,7 @@ export function resetPassword(db: Database, typedEmail: string): Promise<string>
     const user = await setPassword(tx, { email, password });
     if (!user) throw new OperatorError(`No account has the email ${typedEmail}.`);
     await endSessionsOfUser(tx, user.id);
-    await forgiveGuesses(tx, email, user.id);
+    await clearAttempts(tx, email, user.id);
     return password;
   });
 }

@@ -4,7 +4,7 @@ import { loadGazetteer } from "../../geo/gazetteer";
 import { openDatabase } from "../../platform/database/database";
 import { createLog } from "../../platform/process/log";
 import { createSilenceWatch } from "../../state/deadlines";
-import { createReportCommitter } from "../../state/store-reports";
+import { createReportStore } from "../../state/store-reports";
 import { REPORT_LANES } from "../../state/unit-report";
 import { updateTrips } from "../../trips/update-trips";
 
@@ -15,12 +15,12 @@ export type Tasks = Awaited<ReturnType<typeof createTasks>>;
 /** The work that computes a lot, which would otherwise hold up every socket and request. */
 export async function createTasks({ databaseUrl, logLevel }: WorkerSettings) {
   const findPlace = createFindPlace(await loadGazetteer(), createLog(logLevel));
-  const [reports, chores] = [openDatabase(databaseUrl, REPORT_LANES), openDatabase(databaseUrl, 3)];
+  const [reports, jobs] = [openDatabase(databaseUrl, REPORT_LANES), openDatabase(databaseUrl, 3)];
   return {
-    commitReports: createReportCommitter(reports, findPlace),
-    watchSilence: createSilenceWatch(chores, findPlace),
-    updateTrips: () => updateTrips(chores, findPlace),
+    storeReports: createReportStore(reports, findPlace),
+    watchSilence: createSilenceWatch(jobs, findPlace),
+    updateTrips: () => updateTrips(jobs, findPlace),
     findPlace: async (point: Coordinates) => findPlace(point),
-    close: () => Promise.all([reports.close(), chores.close()]),
+    close: () => Promise.all([reports.close(), jobs.close()]),
   };
 }

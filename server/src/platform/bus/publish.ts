@@ -1,32 +1,17 @@
-import type { Command, Settings } from "@vanwarden/contract";
 import type { Queryable } from "../database/database";
-
-export const NOTICE_CHANNEL = "vanwarden";
+import { BUS_CHANNEL, type BusMessage } from "./topic";
 
 // PostgreSQL refuses a payload of 8,000 bytes.
 const MAX_PAYLOAD_BYTES = 7900;
 
-/** Commands and settings travel whole, so that phones see every step. The rest is read by its id. */
-export type PhoneNotice =
-  | [kind: "state" | "event" | "vehicle" | "removed", userId: string, id: string]
-  | [kind: "command", userId: string, command: Command]
-  | [kind: "settings", userId: string, settings: Settings];
-
-export type UnitNotice =
-  | [kind: "linked" | "outgoing", serial: string]
-  | [kind: "connected", serial: string, epoch: number];
-
-export type Notice =
-  PhoneNotice | UnitNotice | [kind: "signed_out", sessionId: string] | [kind: "pushes"];
-
 /** Tells every server process, this one included, once the transaction has committed. */
-export async function announce(tx: Queryable, notices: Notice[]): Promise<void> {
-  if (notices.length === 0) return;
+export async function publish(tx: Queryable, messages: BusMessage[]): Promise<void> {
+  if (messages.length === 0) return;
 
   let payloads = "";
   let bytes = 0;
-  for (const notice of notices) {
-    const text = JSON.stringify(notice);
+  for (const message of messages) {
+    const text = JSON.stringify(message);
     const size = Buffer.byteLength(text) + 1;
     const isFull = bytes + size > MAX_PAYLOAD_BYTES;
     if (payloads) payloads += isFull ? "]\n[" : ",";
@@ -35,6 +20,6 @@ export async function announce(tx: Queryable, notices: Notice[]): Promise<void> 
   }
   await tx.query(
     "SELECT pg_notify($1, payload) FROM unnest(string_to_array($2, E'\\n')) AS payload",
-    [NOTICE_CHANNEL, `[${payloads}]`],
+    [BUS_CHANNEL, `[${payloads}]`],
   );
 }

@@ -1,20 +1,21 @@
 import pg from "pg";
 import type { Logger } from "pino";
 import { connectionSettings } from "../database/database";
-import { startChore } from "../jobs";
-import { NOTICE_CHANNEL, type Notice } from "./publish";
+import { startJob } from "../jobs";
+import { BUS_CHANNEL, type BusMessage, type Subscription } from "./topic";
 
 type Subscriber = {
-  onNotice(notice: Notice): void;
-  /** Notices are lost from here on. */
+  subscriptions: Subscription[];
+  /** Messages are lost from here on. */
   onLost(): void;
-  /** Notices arrive again. If catching up fails, the listener starts over. */
+  /** Messages arrive again. If catching up fails, the subscription starts over. */
   onListening(): Promise<void>;
 };
 
 const HEARTBEAT_MS = 1000;
 
-export async function listenForNotices(url: string, log: Logger, subscriber: Subscriber) {
+export async function subscribe(url: string, log: Logger, subscriber: Subscriber) {
+  const receivers = new Map(subscriber.subscriptions);
   let current: pg.Client | null = null;
 
   function drop(client: pg.Client) {
@@ -26,9 +27,9 @@ export async function listenForNotices(url: string, log: Logger, subscriber: Sub
 
   function deliver({ payload = "[]" }: pg.Notification) {
     try {
-      for (const notice of JSON.parse(payload) as Notice[]) subscriber.onNotice(notice);
+      for (const [topic, body] of JSON.parse(payload) as BusMessage[]) receivers.get(topic)?.(body);
     } catch (err) {
-      log.error({ err }, "Could not pass on a notice.");
+      log.error({ err }, "Could not pass on a message.");
     }
   }
 
@@ -38,7 +39,7 @@ export async function listenForNotices(url: string, log: Logger, subscriber: Sub
       if (client === current) return void (await client.query("SELECT"));
       client.on("error", () => drop(client)).on("notification", deliver);
       await client.connect();
-      await client.query(`LISTEN ${NOTICE_CHANNEL}`);
+      await client.query(`LISTEN ${BUS_CHANNEL}`);
       current = client;
       await subscriber.onListening();
     } catch (error) {
@@ -48,7 +49,7 @@ export async function listenForNotices(url: string, log: Logger, subscriber: Sub
   }
 
   await keepListening();
-  const heartbeat = startChore(log, "listen to the database", HEARTBEAT_MS, keepListening);
+  const heartbeat = startJob(log, "listen to the database", HEARTBEAT_MS, keepListening);
 
   return {
     async stop() {

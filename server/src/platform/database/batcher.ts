@@ -82,3 +82,9 @@ export function createBatcher<Item, Result>({
       setImmediate(runLane);
     });
 }
+
+/** A batcher with one lane, for callers that each bring one item. */
+export function batchEach<Item, Result>(commit: (items: Item[]) => Promise<Result[]>) {
+  const submit = createBatcher({ commit, maxWeight: 200, lanes: 1 });
+  return async (item: Item) => (await submit([item]))[0];
+}

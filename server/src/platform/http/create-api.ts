@@ -6,12 +6,16 @@ import helmet from "helmet";
 import { z } from "zod";
 import type { Context } from "../context";
 import { answerFailure, MAX_BODY_KIB } from "./answer-failure";
-import type { Caller, Download, Handlers } from "./handlers";
 import { notFound, parseInput, Refusal } from "./refusal";
 
-type ApiOptions = Pick<Context, "clock" | "log"> & {
-  handlers: Handlers;
+export type Download = { filename: string; chunks: AsyncIterable<string> | Iterable<string> };
+
+export type Input = ReturnType<typeof readInput>;
+
+type ApiOptions<Caller> = Pick<Context, "clock" | "log"> & {
   identify(token: string): Promise<Caller | null>;
+  /** The caller is null on an open route. */
+  handle(route: RouteName, input: Input, caller: Caller | null): Promise<unknown>;
   browserOrigins: string[];
   trustProxy: number | string;
 };
@@ -32,8 +36,8 @@ function readInput(spec: RouteSpec, request: Request) {
   };
 }
 
-export function createApi(options: ApiOptions): Express {
-  const { clock, log, handlers, identify, browserOrigins, trustProxy } = options;
+export function createApi<Caller>(options: ApiOptions<Caller>): Express {
+  const { clock, log, handle, identify, browserOrigins, trustProxy } = options;
   const api = express().set("trust proxy", trustProxy).set("etag", false);
 
   async function requireCaller(request: Request): Promise<Caller> {
@@ -58,11 +62,9 @@ export function createApi(options: ApiOptions): Express {
 
   for (const name of Object.keys(ROUTES) as RouteName[]) {
     const spec: RouteSpec = ROUTES[name];
-    const handle = handlers[name] as (call: object) => Promise<unknown>;
-
     api[spec.method](spec.path, async (request, response) => {
       const caller = spec.open ? null : await requireCaller(request);
-      const answer = await handle({ ...readInput(spec, request), ...caller });
+      const answer = await handle(name, readInput(spec, request), caller);
       response.status(successStatus(spec));
       if (spec.answer) return void response.json(answer);
       if (!spec.download) return void response.end();

@@ -1,20 +1,11 @@
-import {
-  type Report,
-  type ServerFrame,
-  type UnitFrame,
-  unitFrameSchema,
-} from "@vanwarden/contract";
+import { type ServerFrame, type UnitFrame, unitFrameSchema } from "@vanwarden/contract";
 import { describeIssues } from "../../platform/http/refusal";
 
-/** A report stays text here: the worker thread checks it. */
-type UncheckedReport = { type: "report"; seq: number; text: string; weight: number };
-
-export type InboundFrame =
-  Exclude<UnitFrame, Report> | UncheckedReport | Extract<ServerFrame, { type: "refused" }>;
+export type InboundFrame = UnitFrame | Extract<ServerFrame, { type: "refused" }>;
 
 /** The frame, or the refusal to answer it with. */
 export function readFrame(text: string): InboundFrame {
-  let sent: { type?: unknown; seq?: unknown; events?: unknown } | null;
+  let sent: { seq?: unknown; state?: unknown; events?: { length?: number } } | null;
   try {
     sent = JSON.parse(text);
   } catch {
@@ -22,15 +13,11 @@ export function readFrame(text: string): InboundFrame {
   }
 
   const seq = typeof sent?.seq === "number" ? sent.seq : null;
-  if (sent?.type === "report" && seq !== null) {
-    return {
-      type: "report",
-      seq,
-      text,
-      weight: 1 + (Array.isArray(sent.events) ? sent.events.length : 0),
-    };
-  }
   const { data: frame, error } = unitFrameSchema.safeParse(sent);
   if (error) return { type: "refused", seq, reason: describeIssues(error).message };
-  return frame as Exclude<UnitFrame, Report>;
+  if (frame.type !== "report" || frame.fix || frame.state || frame.events?.length) return frame;
+
+  // A report with only a time is a sign of life, unless it meant to say more.
+  if (frame.at && !sent?.state && !sent?.events?.length) return frame;
+  return { type: "refused", seq, reason: "The report has no usable fix, state or event." };
 }

@@ -1,51 +1,65 @@
 import { setTimeout as sleep } from "node:timers/promises";
-import { type Fittings, toInstant } from "@vanwarden/contract";
+import { type Command, type Fittings, toInstant, type UnitSettings } from "@vanwarden/contract";
 import type { WebSocket } from "ws";
-import {
-  dispatchCommand,
-  recordCommandAnswer,
-  releaseQueuedCommand,
-} from "../../commands/dispatch";
-import { DatabaseUnavailable } from "../../platform/database/errors";
-import type { SentReport } from "../../state/unit-report";
-import type { LinkServices } from "../../units/unit-services";
-import { type Received, UnitSocket } from "./unit-socket";
+import type { Clock } from "../../platform/context";
+import type { UnitChannel, UnitPort, UnitSession } from "../../units/unit-port";
+import type { InboundFrame } from "./read-frame";
+import { type ArrivedReport, type Cursor, FIRST_CURSOR, storeReports } from "./report-intake";
+import { UnitSocket } from "./unit-socket";
 
 // A unit's share of one batch, so that its backlog holds up nobody else.
 const WEIGHT_PER_TURN = 100;
-const FIRST_RETRY_MS = 100;
-const LONGEST_RETRY_MS = 2000;
+const HELLO_WITHIN_MS = 30_000;
 
 /** The conversation with one unit. One step runs at a time, so frames take effect in their order. */
-export class UnitLink {
+export class UnitConnection implements UnitChannel {
   readonly socket: UnitSocket;
-  /** Which of the unit's connections this is. 0 until it has been welcomed. */
-  epoch = 0;
+  private readonly session: UnitSession;
+  private readonly helloTimer: NodeJS.Timeout;
+  /** Null until the unit has been welcomed. */
+  private cursor: Cursor | null = null;
   private working: Promise<void> | null = null;
   private stopping = false;
-  private outgoingIsDue = false;
-  private sentCommandId: string | undefined;
-  private sentSettingsVersion: number | undefined;
 
   constructor(
-    private readonly services: LinkServices,
-    private readonly serial: string,
+    port: UnitPort,
+    private readonly clock: Clock,
+    serial: string,
     socket: WebSocket,
   ) {
-    this.socket = new UnitSocket(socket, services.context.clock, () => this.wake());
+    this.socket = new UnitSocket(socket, clock, () => this.wake());
+    this.session = port.connect(serial, this);
+    this.helloTimer = setTimeout(() => this.close("noHello"), HELLO_WITHIN_MS).unref();
+    socket.on("close", () => this.session.end());
   }
 
-  /** A command or new settings may be waiting for this unit. */
-  checkOutgoing(): void {
-    this.outgoingIsDue = true;
-    this.wake();
+  poll(): void {
+    this.socket.send({ type: "poll" });
+  }
+
+  sendCommand({ id, type, params, expiresAt }: Command): void {
+    this.socket.send({ type: "command", id, command: type, params, expiresAt });
+  }
+
+  sendSettings(settings: UnitSettings & { version: number }): void {
+    this.socket.send({ type: "settings", ...settings });
+  }
+
+  onReplaced(): void {
+    this.close("replaced");
   }
 
   /** Finishes the step under way, and leaves the rest for the unit to send again. */
   async stop(): Promise<void> {
     this.stopping = true;
+    this.session.end();
     await this.working;
     this.socket.close("stopping");
+  }
+
+  private close(why: "noHello" | "replaced") {
+    this.session.end();
+    this.socket.close(why);
   }
 
   private wake() {
@@ -54,37 +68,18 @@ export class UnitLink {
 
   private async work() {
     try {
-      while (!this.stopping) {
-        const next = this.socket.peek();
-        if (this.outgoingIsDue && this.epoch > 0) await this.sendOutgoing();
-        else if (next) await this.handle(next);
-        else break;
-      }
+      for (let next = this.socket.peek(); next && !this.stopping; next = this.socket.peek())
+        await this.handle(next.frame);
     } catch {
-      // Only a link that is ending gives up, and nothing may be stored past the gap that leaves.
+      // Only a connection that has ended gives up, and nothing may be stored past the gap that leaves.
       this.stopping = true;
     }
     this.working = null;
   }
 
-  /** Every step can be repeated safely, so the link waits out a database outage. */
-  private async persist<Result>(step: () => Promise<Result>): Promise<Result> {
-    for (let waitMs = FIRST_RETRY_MS; ; waitMs = Math.min(2 * waitMs, LONGEST_RETRY_MS)) {
-      try {
-        return await step();
-      } catch (err) {
-        if (!(err instanceof DatabaseUnavailable)) {
-          this.services.context.log.error({ err, serial: this.serial }, "Could not serve a unit.");
-        }
-        if (this.stopping || !this.socket.isOpen) throw err;
-        await sleep(waitMs * (0.5 + Math.random()));
-      }
-    }
-  }
-
-  private async handle({ frame }: Received) {
-    const { services, serial, socket } = this;
-    if (frame.type === "report" && this.epoch > 0) return this.storeReports();
+  private async handle(frame: InboundFrame) {
+    const { session, socket, cursor } = this;
+    if (frame.type === "report" && cursor) return this.takeReports(cursor);
     socket.advance();
 
     if (frame.type === "refused") {
@@ -93,87 +88,41 @@ export class UnitLink {
     }
     if (frame.type === "hello") {
       const { type, ...fittings } = frame;
-      return this.epoch === 0 ? this.welcome(fittings) : sleep(1);
+      return cursor ? sleep(1) : this.welcome(fittings);
     }
-    if (frame.type === "report" || this.epoch === 0) return socket.close("noHello");
-    await this.persist<unknown>(() =>
-      frame.type === "settings_result"
-        ? services.recordSettingsAnswer({ ...frame, serial })
-        : recordCommandAnswer(services.context, serial, frame),
-    );
+    if (frame.type === "report" || !cursor) return this.close("noHello");
+    if (frame.type === "settings_result") return session.answerSettings(frame);
+
+    const { id } = frame;
+    if (frame.type === "receipt") return session.answerCommand({ id, status: "delivered" });
+    if (frame.ok) return session.answerCommand({ id, status: "done" });
+    return session.answerCommand({ id, status: "failed", error: frame.error || "rejected" });
   }
 
   private async welcome(fittings: Fittings) {
-    const { context, greet } = this.services;
-    const greeting = await this.persist(() => greet({ serial: this.serial, fittings }));
-    if (!greeting) return this.socket.close("replaced");
-
-    this.epoch = greeting.epoch;
-    this.outgoingIsDue = true;
-    this.socket.send({
-      type: "welcome",
-      lastSeq: greeting.lastSeq,
-      time: toInstant(context.clock.now()),
-    });
+    clearTimeout(this.helloTimer);
+    this.cursor = ((await this.session.begin(fittings)) as Cursor | null) ?? FIRST_CURSOR;
+    const time = toInstant(this.clock.now());
+    this.socket.send({ type: "welcome", lastSeq: this.cursor.seq, time });
   }
 
-  private async storeReports() {
-    const { serial, epoch, socket } = this;
-    const reports: SentReport[] = [];
-    const numbers: number[] = [];
+  private async takeReports(from: Cursor) {
+    const { socket } = this;
+    const reports: ArrivedReport[] = [];
     let weight = 0;
     for (let next = socket.peek(); next && weight < WEIGHT_PER_TURN; next = socket.peek()) {
       const { frame, arrivedMs } = next;
       if (frame.type !== "report") break;
-      reports.push({ serial, epoch, arrivedMs, text: frame.text, weight: frame.weight });
-      numbers.push(frame.seq);
-      weight += frame.weight;
+      reports.push({ report: frame, arrivedMs });
+      weight += 1 + (frame.events?.length ?? 0);
       socket.advance();
     }
 
     const startedAt = performance.now();
-    const outcomes = await this.persist(() => this.services.storeReports(reports));
-    if (outcomes.includes("superseded")) return socket.close("replaced");
-
-    let highestStored = -1;
-    for (const [index, seq] of numbers.entries()) {
-      const outcome = outcomes[index];
-      if (typeof outcome === "object")
-        socket.send({ type: "refused", seq, reason: outcome.refused });
-      else highestStored = Math.max(highestStored, seq);
-    }
-    if (highestStored >= 0) socket.send({ type: "ack", seq: highestStored });
-
-    if (outcomes.includes("releases_command") && socket.isOpen) {
-      await this.persist(() => releaseQueuedCommand(this.services.context, serial));
-      this.outgoingIsDue = true;
-    }
+    const { answers, cursor } = await storeReports(this.session, from, reports);
+    this.cursor = cursor;
+    for (const answer of answers) socket.send(answer);
     // A unit that fills its share rests for as long as that took, and so can't keep a lane to itself.
     if (weight >= WEIGHT_PER_TURN) await sleep(Math.min(500, performance.now() - startedAt));
-  }
-
-  private async sendOutgoing() {
-    const {
-      serial,
-      socket,
-      services: { context, readOutgoing },
-    } = this;
-    this.outgoingIsDue = false;
-    if (!socket.isOpen) return;
-
-    // Settings first: a heater start must meet the cut-off that the server checked it against.
-    const { settings, hasCommand } = (await this.persist(() => readOutgoing(serial))) ?? {};
-    if (settings && settings.version !== this.sentSettingsVersion) {
-      this.sentSettingsVersion = settings.version;
-      socket.send({ type: "settings", ...settings });
-    }
-
-    if (!hasCommand) return;
-    const command = await this.persist(() => dispatchCommand(context, serial));
-    if (command && command.id !== this.sentCommandId) {
-      const { id, type, params, expiresAt } = command;
-      this.sentCommandId = id;
-      socket.send({ type: "command", id, command: type, params, expiresAt });
-    }
   }
 }

@@ -1,0 +1,29 @@
+import type {
+  DownloadRoute,
+  Permission,
+  RouteAnswer,
+  RouteInput,
+  RouteName,
+  RouteWith,
+} from "@vanwarden/contract";
+import type { Download } from "../platform/http/create-api";
+import type { Caller } from "./sessions";
+import type { VisibleVehicle } from "./vehicle-access";
+
+/** What the access check has found that the caller may see. */
+type Visible<Name extends RouteName> =
+  Name extends RouteWith<{ needs: Permission }>
+    ? RouteInput<Name> extends { id: string }
+      ? { vehicle: VisibleVehicle }
+      : { vehicleIds: string[] }
+    : unknown;
+
+export type Call<Name extends RouteName> = RouteInput<Name> & {
+  address: string;
+} & (Name extends RouteWith<{ open: true }> ? unknown : Caller & Visible<Name>);
+
+type Answer<Name extends RouteName> = Name extends DownloadRoute ? Download : RouteAnswer<Name>;
+
+export type Handlers<Names extends RouteName = RouteName> = {
+  [Name in Names]: (call: Call<Name>) => Promise<Answer<Name>>;
+};

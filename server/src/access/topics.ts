@@ -1,0 +1,23 @@
+import type { Command, Settings } from "@vanwarden/contract";
+import { topic } from "../platform/bus/topic";
+
+/** Commands and settings travel whole, so that phones see every step. The rest is read by its id. */
+export type VehicleMessage =
+  | [kind: "state" | "vehicle", vehicleId: string]
+  | [kind: "event", vehicleId: string, eventId: string]
+  | [kind: "command", vehicleId: string, command: Command]
+  | [kind: "settings", vehicleId: string, settings: Settings]
+  // It names its user, who is by then no longer in the vehicle's audience.
+  | [kind: "access_ended", vehicleId: string, userId: string];
+
+/** For the phones of whoever may see the vehicle when the message is delivered. */
+export const toPhones = topic<VehicleMessage>("phones");
+
+export type UnitMessage =
+  | [kind: "claimed" | "outgoing", serial: string]
+  | [kind: "connected", serial: string, epoch: number];
+
+/** For the process that holds a unit's connection. */
+export const toUnit = topic<UnitMessage>("unit");
+
+export const signedOut = topic<{ sessionId: string }>("signed_out");

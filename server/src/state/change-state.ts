@@ -1,0 +1,26 @@
+import type { Queryable } from "../platform/database/database";
+import type { WatchChange } from "../watch/step";
+import { applyInput, noEffects } from "./effects";
+import { lockUnitRecords, type UnitRecord } from "./unit-records";
+import { writeState } from "./write-state";
+
+/** Tells the watch of a change that this transaction has made to these units' vehicles. */
+export async function changeState(
+  tx: Queryable,
+  serials: string[],
+  change: WatchChange,
+  now: number,
+): Promise<void> {
+  const records = await lockUnitRecords(tx, serials);
+  await writeState(
+    tx,
+    records.map((record) => applyInput(noEffects(record), change, now)),
+  );
+}
+
+/** Counts a new connection of each unit, from which on no older one can store anything. */
+export async function beginConnections(tx: Queryable, serials: string[]): Promise<UnitRecord[]> {
+  const effects = (await lockUnitRecords(tx, serials)).map(noEffects);
+  for (const { after } of effects) Object.assign(after, { epoch: after.epoch + 1, storedCount: 0 });
+  return (await writeState(tx, effects)).map(({ after }) => after);
+}

@@ -1,0 +1,31 @@
+import type { VehicleState } from "@vanwarden/contract";
+import type { Queryable } from "../platform/database/database";
+import { describeState } from "../watch/describe-state";
+import { type StoredMemory, upgradeMemory, type WatchState } from "../watch/watch-state";
+
+export type StoredState = Pick<WatchState, "reading" | "reportedMs"> & {
+  vehicleId: string;
+  revision: number;
+  memory: StoredMemory;
+};
+
+export const STATE_COLUMNS = `v.id AS "vehicleId", u.revision, r.reading, u.watch AS memory,
+  u.reported_ms AS "reportedMs"`;
+
+export const STATE_TABLES =
+  "vehicles v JOIN units u ON u.serial = v.unit_serial JOIN readings r ON r.vehicle_id = v.id";
+
+export function toVehicleState(stored: StoredState): VehicleState | null {
+  const { vehicleId, revision, memory, reading, reportedMs } = stored;
+  if (!reading || reportedMs === null) return null;
+  const description = describeState(upgradeMemory(memory), reading, reportedMs);
+  return Object.assign(description, { vehicleId, revision });
+}
+
+export async function readStatesByIds(db: Queryable, ids: string[]): Promise<VehicleState[]> {
+  const rows = await db.query<StoredState>(
+    `SELECT ${STATE_COLUMNS} FROM ${STATE_TABLES} WHERE v.id = ANY($1)`,
+    [ids],
+  );
+  return rows.flatMap((row) => toVehicleState(row) ?? []);
+}

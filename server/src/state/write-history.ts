@@ -1,0 +1,32 @@
+import { toPhones } from "../access/topics";
+import { type EventContext, storeEvents, type VehicleEvents } from "../events/store-events";
+import { publish } from "../platform/bus/publish";
+import type { BusMessage } from "../platform/bus/topic";
+import type { Queryable } from "../platform/database/database";
+import { addTrendSamples, type TrendSample } from "../trends/trend-store";
+import { postFixes, type VehicleFix } from "../trips/fix-inbox";
+import type { Effects } from "./effects";
+
+/** Stores what came with the new state of many vehicles, a statement for each kind, and tells phones. */
+export async function writeHistory(tx: Queryable, context: EventContext, written: Effects[]) {
+  const fixes: VehicleFix[] = [];
+  const samples: TrendSample[] = [];
+  const batches: VehicleEvents[] = [];
+  const messages: BusMessage[] = [];
+
+  for (const { after, measurements, events } of written) {
+    const { vehicleId, revision } = after;
+    if (vehicleId === null) continue;
+    for (const { atMs, fix, state } of measurements) {
+      if (fix) fixes.push({ vehicleId, t: fix.t, lat: fix.lat, lon: fix.lon, kmh: fix.kmh });
+      if (state) samples.push({ vehicleId, atMs, state });
+    }
+    for (const batch of events)
+      batches.push({ ...batch, snapshot: { vehicleId, revision, ...batch.snapshot } });
+    messages.push(toPhones.message(["state", vehicleId]));
+  }
+
+  await postFixes(tx, fixes);
+  await addTrendSamples(tx, samples);
+  await publish(tx, messages.concat(await storeEvents(tx, context, batches)));
+}
