@@ -7,8 +7,8 @@ export type VehicleMessage =
   | [kind: "event", vehicleId: string, eventId: string]
   | [kind: "command", vehicleId: string, command: Command]
   | [kind: "settings", vehicleId: string, settings: Settings]
-  // It names its user, who is by then no longer in the vehicle's audience.
-  | [kind: "access_ended", vehicleId: string, userId: string];
+  // Its user is no longer in the vehicle's audience, so it names them and the command that it ended.
+  | [kind: "access_ended", vehicleId: string, last: { userId: string; command?: Command }];
 
 /** For the phones of whoever may see the vehicle when the message is delivered. */
 export const toPhones = topic<VehicleMessage>("phones");

@@ -14,11 +14,12 @@ export async function removeVehiclesOfUnits(tx: Queryable, serials: string[], no
     [serials],
   );
   const ids = vehicles.map(({ id }) => id);
-  const messages = [...(await readAudiences(tx, ids))].flatMap(([id, userIds]) =>
-    userIds.map((userId) => toPhones.message(["access_ended", id, userId])),
-  );
+  const ended = await failCommandsOfVehicles(tx, ids, "vehicle_removed");
+  const messages = [...(await readAudiences(tx, ids))].flatMap(([id, userIds]) => {
+    const command = ended.find(({ vehicleId }) => vehicleId === id);
+    return userIds.map((userId) => toPhones.message(["access_ended", id, { userId, command }]));
+  });
 
-  await failCommandsOfVehicles(tx, ids, "vehicle_removed");
   await tx.query(
     `WITH unsent AS (DELETE FROM pushes WHERE vehicle_id = ANY($1)),
           unsorted AS (DELETE FROM new_spans WHERE vehicle_id = ANY($1))

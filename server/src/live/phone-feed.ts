@@ -36,7 +36,8 @@ export function createPhoneFeed(context: Context, phones: PhoneSockets) {
     );
     return messages.flatMap((message) => {
       const [kind, vehicleId, subject] = message;
-      const audience = kind === "access_ended" ? [subject] : (audiences.get(vehicleId) ?? []);
+      const audience =
+        kind === "access_ended" ? [subject.userId] : (audiences.get(vehicleId) ?? []);
       const userIds = audience.filter(phones.isConnected);
       // socket.io would take no room for all rooms.
       return userIds.length > 0 ? { message, userIds } : [];
@@ -61,6 +62,7 @@ export function createPhoneFeed(context: Context, phones: PhoneSockets) {
     for (const { message, userIds } of deliveries) {
       const [kind, vehicleId, subject] = message;
       const to = phones.of(userIds);
+      if (kind === "access_ended" && subject.command) to.emit("command:update", subject.command);
       if (kind === "command") to.emit("command:update", subject);
       else if (kind === "settings") to.emit("settings:update", subject);
       else if (kind === "access_ended") to.emit("vehicle:removed", { vehicleId });
