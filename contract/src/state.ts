@@ -53,6 +53,12 @@ export const vehicleStateSchema = readingSchema.extend({
   alarmCause: alarmCauseSchema.nullable().describe("The event behind `alarm`, once it is known."),
   moved: z.boolean().describe("The vehicle left the place where it was armed."),
   contactLost: z.boolean().describe("The unit has been silent for longer than its mode allows."),
+  faults: z
+    .array(z.int())
+    .optional()
+    .describe(
+      "The event codes of the gas and heater faults that have not cleared. Absent if none.",
+    ),
   lat: z.number().nullable(),
   lon: z.number().nullable(),
   accuracyM: z.number().nullable(),

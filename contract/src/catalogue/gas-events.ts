@@ -51,4 +51,10 @@ export const GAS_EVENTS = {
     de: "Gassensor muss ersetzt werden",
     calm: true,
   },
+  635: {
+    icon: "check-circle",
+    en: "Gas sensor works again",
+    de: "Gassensor wieder bereit",
+    calm: true,
+  },
 } as const satisfies EventTypes;

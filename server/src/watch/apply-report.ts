@@ -3,6 +3,7 @@ import { isReachable } from "../geo/fix";
 import type { Measurement } from "./admission";
 import { currentVoltage, detectLowBattery } from "./battery";
 import type { Occurrence } from "./event-batch";
+import { followFaults } from "./faults";
 import { beginGuard, detectMove, redateGuard } from "./movement";
 import { followFix } from "./position";
 import { toReading, UNKNOWN_READING } from "./reading";
@@ -22,7 +23,7 @@ function setReading(watch: WatchState, state: ReportedState, atMs: number) {
 
 /** Runs every rule over one report, in their order. */
 export function applyReport(watch: WatchState, measurement: Measurement, now: number): Occurrence {
-  const { memory } = watch;
+  const { memory, reading: before } = watch;
   const { atMs, state, fix, isBacklog, isUndated } = measurement;
 
   const travelled = fix ? followFix(memory, fix) : [];
@@ -40,6 +41,7 @@ export function applyReport(watch: WatchState, measurement: Measurement, now: nu
   }
 
   const events = [...measurement.events];
+  followFaults(memory, { events, before, after: watch.reading }, atMs);
   if (detectMove(memory, armMode, travelled)) events.push({ code: WATCH_CODES.moved });
   if (!isBacklog && detectLowBattery(memory, batteryV, atMs))
     events.push({ code: WATCH_CODES.batteryLow });

@@ -1,5 +1,6 @@
 import { type Reading, toInstant, type VehicleState } from "@vanwarden/contract";
 import { activeAlarms } from "./alarms";
+import { openFaults } from "./faults";
 import type { WatchMemory } from "./watch-state";
 
 export type StateDescription = Omit<VehicleState, "vehicleId" | "revision">;
@@ -18,6 +19,7 @@ export function describeState(
     alarmCause: alarms.map((kind) => causes[kind]).find(Boolean) ?? null,
     moved: alarms.includes("moved"),
     contactLost: memory.contactLost,
+    faults: openFaults(memory),
     lat: fix?.lat ?? null,
     lon: fix?.lon ?? null,
     accuracyM: fix?.accuracyM ?? null,

@@ -27,6 +27,8 @@ export type WatchMemory = {
   batteryLowSinceMs: number | null;
   batteryWarned: boolean;
   causes: Readonly<Partial<Record<AlarmKind, AlarmCause>>>;
+  /** When each part that can fail was last known to work, or to have this fault. */
+  parts?: Readonly<Record<string, { atMs: number; fault?: number }>>;
   /** While the last owner's backlog may still come: since when this connection has sent none. */
   inherited?: Readonly<{ epoch: number; quietSinceMs: number }>;
 };
