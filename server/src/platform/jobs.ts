@@ -1,4 +1,5 @@
 import type { Logger } from "pino";
+import { createFailureLog } from "./process/failure-log";
 
 export type Job = {
   /** Runs it now, or once more if it is running. */
@@ -13,6 +14,7 @@ export function startJob(
   everyMs: number,
   work: () => Promise<unknown>,
 ): Job {
+  const failures = createFailureLog(log, name);
   let running: Promise<void> | null = null;
   let wanted = false;
   let stopped = false;
@@ -22,8 +24,9 @@ export function startJob(
       wanted = false;
       try {
         if ((await work()) === true) wanted = true;
+        failures.succeeded();
       } catch (err) {
-        log.warn({ err }, `Could not ${name}; will try again.`);
+        failures.failed(err);
       }
     }
     running = null;
