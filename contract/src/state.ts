@@ -15,6 +15,11 @@ export const GUARD_LIMITS = {
 export const OFFLINE_AFTER_MS = 10 * MINUTE_MS;
 export const BATTERY_LOW_V = 11.9;
 
+/** Thresholds are given for 12 V. Above 18 V the vehicle has 24 V, and each counts double. */
+export function voltageScale(volts: number): 1 | 2 {
+  return volts > 18 ? 2 : 1;
+}
+
 /** What a unit measures. The server adds the position and its own findings. */
 export const readingSchema = z.object({
   armMode: armModeSchema,

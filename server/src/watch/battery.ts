@@ -1,4 +1,4 @@
-import { BATTERY_LOW_V, MINUTE_MS } from "@vanwarden/contract";
+import { BATTERY_LOW_V, MINUTE_MS, voltageScale } from "@vanwarden/contract";
 import type { WatchMemory } from "./watch-state";
 
 const LOW_FOR_MS = 10 * MINUTE_MS;
@@ -17,8 +17,13 @@ export function currentVoltage(
 }
 
 /** True when this voltage starts a low-battery episode. */
-export function detectLowBattery(memory: WatchMemory, volts: number | null, atMs: number): boolean {
-  if (volts === null) return false;
+export function detectLowBattery(
+  memory: WatchMemory,
+  batteryV: number | null,
+  atMs: number,
+): boolean {
+  if (batteryV === null) return false;
+  const volts = batteryV / voltageScale(batteryV);
   if (volts > RECOVERED_ABOVE_V) memory.batteryWarned = false;
   memory.batteryLowSinceMs = volts < BATTERY_LOW_V ? (memory.batteryLowSinceMs ?? atMs) : null;
 
