@@ -33,6 +33,7 @@ export type Adapters = {
   shareSheet: ShareSheet;
   haptics: Haptics;
   reportCrash: CrashReporter;
+  hideSplash?(): void;
   CacheInspector?: ComponentType<{ client: QueryClient }>;
 };
 

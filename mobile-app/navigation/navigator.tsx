@@ -5,6 +5,7 @@ import {
 } from "@react-navigation/native";
 import type { PushPayload } from "@vanwarden/contract";
 import { useEffect, useMemo, useState } from "react";
+import { useAdapters } from "@/composition/adapters";
 import { SCHEMES, useScheme } from "@/design-system";
 import { useCopy } from "@/i18n/use-copy";
 import type { RootRoutes } from "@/screens/routes";
@@ -24,6 +25,7 @@ type Props = {
 
 export function Navigator({ isSignedIn, followsLaunchLink, tappedPush, onPushOpened }: Props) {
   const { t } = useCopy();
+  const { hideSplash } = useAdapters();
   const scheme = useScheme();
   const navigation = useNavigationContainerRef<RootRoutes>();
   const [isReady, setReady] = useState(false);
@@ -57,7 +59,10 @@ export function Navigator({ isSignedIn, followsLaunchLink, tappedPush, onPushOpe
       linking={isSignedIn ? DEEP_LINKS : undefined}
       initialState={isSignedIn && !followsLaunchLink ? AT_HOME : undefined}
       documentTitle={{ formatter: () => t("signIn.brand") }}
-      onReady={() => setReady(true)}
+      onReady={() => {
+        setReady(true);
+        hideSplash?.();
+      }}
     >
       <MapProvider>{isSignedIn ? <SignedInStack /> : <SignedOutStack />}</MapProvider>
     </NavigationContainer>

@@ -10,7 +10,7 @@ import { Navigator } from "./navigator";
 
 export function Root() {
   const { t } = useCopy();
-  const { push, reportCrash } = useAdapters();
+  const { push, reportCrash, hideSplash } = useAdapters();
   const { account } = useSession();
   // Held here, above sign-in, so that a tap is not lost while there is nowhere to go yet.
   const [tappedPush, setTappedPush] = useState<PushPayload | null>(null);
@@ -38,6 +38,7 @@ export function Root() {
 
   function recover(error: unknown) {
     reportCrash(error);
+    hideSplash?.();
     // Cached data may be what crashed it, and would again.
     account?.cache.queryClient.clear();
   }
