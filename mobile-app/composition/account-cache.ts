@@ -8,8 +8,9 @@ import { AppState } from "react-native";
 import type { TextStore } from "@/domain/ports/text-store";
 import { failureCodeOf } from "@/domain/request-error";
 import { KEYS } from "./query-keys";
+import { isSavedKind, parseAnswers, serializeAnswers } from "./saved-answers";
 
-// Raise it when the shape of cached data changes: the cache is then fetched anew.
+// Raise it only when saved data changes its meaning but not its shape: all is then fetched anew.
 const CACHE_FORMAT = 1;
 const VEHICLE_QUERIES_KEPT = 30;
 const SHORTEST_SAVE_DELAY_MS = 500;
@@ -40,7 +41,10 @@ function queriesToSave(client: QueryClient): Query[] {
   const having = (queryKey: readonly string[]) =>
     client
       .getQueryCache()
-      .findAll({ queryKey, predicate: ({ state }) => state.data !== undefined });
+      .findAll({
+        queryKey,
+        predicate: (query) => query.state.data !== undefined && isSavedKind(query.queryKey),
+      });
   const recent = having(KEYS.vehicles).sort(
     (a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt,
   );
@@ -69,7 +73,13 @@ export async function openAccountCache(store: TextStore, userId: string) {
       if (!erased) await store.setItem(key, text);
     },
   };
-  const persister = createAsyncStoragePersister({ storage, key: "server-data", throttleTime: 0 });
+  const persister = createAsyncStoragePersister({
+    storage,
+    key: "server-data",
+    throttleTime: 0,
+    serialize: serializeAnswers,
+    deserialize: parseAnswers,
+  });
   const options = { queryClient, persister, buster: `${CACHE_FORMAT}/${userId}` };
   // A cache that can't be read has been discarded by the time this fails.
   await persistQueryClientRestore({ ...options, maxAge: Number.POSITIVE_INFINITY }).catch(() => {});

@@ -1,0 +1,36 @@
+import { expect, test } from "vitest";
+import { z } from "zod";
+import released from "../../../test/release/formats/phone-1.json";
+import { withMissingFields } from "../missing-fields";
+import { parseAnswers, serializeAnswers } from "../saved-answers";
+
+const keysOf = ({ clientState }) => clientState.queries.map(({ queryKey }) => queryKey);
+const savedByRelease = () => JSON.parse(released["server-data"]);
+
+test("every answer that 1.0.0 saved is kept", () => {
+  expect(parseAnswers(released["server-data"])).toMatchObject(savedByRelease());
+});
+
+test("an answer that no longer fits, or is of an unknown kind, is dropped without the others", () => {
+  const saved = savedByRelease();
+  const [fleet, profile, ...others] = saved.clientState.queries;
+  Object.values(fleet.state.data.vehicles)[0].state.armMode = "valet";
+  profile.queryKey = ["weather"];
+  expect(keysOf(parseAnswers(JSON.stringify(saved)))).toEqual(
+    others.map(({ queryKey }) => queryKey),
+  );
+});
+
+test("what this very app saved is read back without a check", () => {
+  const saved = savedByRelease();
+  saved.clientState.queries[0].state.data.fromANewerServer = true;
+  expect(parseAnswers(serializeAnswers(saved))).toEqual(saved);
+});
+
+test("new fields read as null or empty at any depth, and no other value is made up", () => {
+  const part = z.object({ faults: z.array(z.int()), note: z.string().nullable(), on: z.boolean() });
+  const schema = z.record(z.string(), z.object({ parts: z.array(part.nullable()) }));
+  expect(withMissingFields(schema, { van: { parts: [{}, null] } })).toEqual({
+    van: { parts: [{ faults: [], note: null }, null] },
+  });
+});

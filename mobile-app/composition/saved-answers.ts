@@ -1,0 +1,60 @@
+import type { QueryKey } from "@tanstack/react-query";
+import type { PersistedClient } from "@tanstack/react-query-persist-client";
+import { commandSchema, ROUTES, vehicleSchema } from "@vanwarden/contract";
+import { z } from "zod";
+import type { Fleet } from "@/domain/fleet";
+import { withMissingFields } from "./missing-fields";
+import { KEYS } from "./query-keys";
+
+const knownVehicleSchema = vehicleSchema.omit({ openCommand: true }).extend({
+  command: commandSchema.extend({ dismissed: z.literal(true).optional() }).nullable(),
+});
+
+const paged = (page: z.ZodType) =>
+  z.object({ pages: z.array(page), pageParams: z.array(z.string()) });
+
+/** The kinds of query that are kept on the phone, and the shape that this app needs each in. */
+const SCHEMAS: Partial<Record<string, z.ZodType>> = {
+  fleet: z.object({
+    vehicles: z.record(z.string(), knownVehicleSchema),
+    heardAt: z.number(),
+  }) satisfies z.ZodType<Fleet>,
+  profile: ROUTES.readProfile.answer,
+  settings: ROUTES.readSettings.answer,
+  events: paged(ROUTES.listEvents.answer),
+  event: ROUTES.readEvent.answer,
+  trips: paged(ROUTES.listTrips.answer),
+  trip: ROUTES.readTrip.answer,
+  position: ROUTES.readPastPosition.answer,
+  trends: z.object({ fromMs: z.number(), toMs: z.number(), hours: ROUTES.readTrends.answer }),
+};
+
+/** Saved with the answers, so that they are checked only on the first start after an update. */
+const SHAPES = JSON.stringify(
+  z.toJSONSchema(z.object(SCHEMAS), { reused: "ref", unrepresentable: "any" }),
+);
+
+function schemaOf([kind, , kindWithinVehicle]: QueryKey) {
+  return SCHEMAS[String(kind === KEYS.vehicles[0] ? kindWithinVehicle : kind)];
+}
+
+export function isSavedKind(queryKey: QueryKey): boolean {
+  return schemaOf(queryKey) !== undefined;
+}
+
+export function serializeAnswers(saved: PersistedClient): string {
+  return JSON.stringify({ ...saved, shapes: SHAPES });
+}
+
+/** What another version of the app saved is brought into shape, or else left to be fetched anew. */
+export function parseAnswers(text: string): PersistedClient {
+  const { shapes, ...saved }: PersistedClient & { shapes?: string } = JSON.parse(text);
+  if (shapes === SHAPES) return saved;
+
+  const queries = saved.clientState.queries.flatMap((query) => {
+    const schema = schemaOf(query.queryKey);
+    const data = schema?.safeParse(withMissingFields(schema, query.state.data)).data;
+    return data ? { ...query, state: { ...query.state, data } } : [];
+  });
+  return { ...saved, clientState: { queries, mutations: [] } };
+}
