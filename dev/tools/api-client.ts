@@ -32,8 +32,8 @@ export function apiClient(serverUrl: string, token?: string) {
     return { status: response.status, headers: response.headers, body: answer };
   }
 
-  async function call<Name extends RouteName>(name: Name, input?: RouteInput<Name>) {
-    const { status, body } = await attempt(name, input as AnyRouteInput);
+  async function call<Name extends RouteName>(name: Name, input?: RouteInput<Name>, headers = {}) {
+    const { status, body } = await attempt(name, input as AnyRouteInput, headers);
     if (status >= 300) throw new Error(`${name} answered ${status}: ${JSON.stringify(body)}`);
     return body as RouteAnswer<Name>;
   }
@@ -41,7 +41,11 @@ export function apiClient(serverUrl: string, token?: string) {
   return { attempt, call };
 }
 
-export async function registerAccount(serverUrl: string, body: RouteInput<"register">["body"]) {
-  const session = await apiClient(serverUrl).call("register", { body });
+export async function registerAccount(
+  serverUrl: string,
+  body: RouteInput<"register">["body"],
+  headers = {},
+) {
+  const session = await apiClient(serverUrl).call("register", { body }, headers);
   return { ...session, ...apiClient(serverUrl, session.token) };
 }

@@ -8,7 +8,7 @@ export async function startLocalServer(options: Partial<ServerOptions> & { datab
   const server = await startServer({
     host: "127.0.0.1",
     port: 0,
-    trustProxy: 0,
+    trustProxy: 1,
     clock: Date,
     log: createLog("error"),
     pushSender: null,

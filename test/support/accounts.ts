@@ -1,15 +1,20 @@
-import { randomUUID } from "node:crypto";
+import { randomInt, randomUUID } from "node:crypto";
 import { registerAccount } from "../../dev/tools/api-client";
 import { issueCards } from "../../dev/tools/local-server";
 
 export const PASSWORD = "correct horse battery";
 
+/** Each comes from some other address, since one address may only register 100 in an hour. */
 export const newAccount = (url) =>
-  registerAccount(url, {
-    email: `${randomUUID().slice(0, 8)}@example.com`,
-    password: PASSWORD,
-    displayName: "Test account",
-  });
+  registerAccount(
+    url,
+    {
+      email: `${randomUUID().slice(0, 8)}@example.com`,
+      password: PASSWORD,
+      displayName: "Test account",
+    },
+    { "X-Forwarded-For": `203.0.113.${randomInt(256)}` },
+  );
 
 export const linkCard = (account, { serial, pin }, names = {}) =>
   account.call("addVehicle", { body: { unitSerial: serial, pin, name: "Big Blue", ...names } });

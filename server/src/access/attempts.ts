@@ -5,21 +5,47 @@ import type { Queryable } from "../platform/database/database";
 import { Refusal } from "../platform/http/refusal";
 
 type Party = "subject" | "source";
-type Limit = { per: readonly Party[]; failures: number; withinMs: number };
+type Limit = { per: readonly Party[]; attempts: number; withinMs: number };
 
-/** `subject` is what is guessed at, and `source` who guesses. */
-type Attempt = Record<Party, string> & { limits: readonly Limit[]; queueBy: readonly Party[] };
+/** `subject` is what is tried, and `source` who tries. */
+export type Attempt = Record<Party, string> & {
+  limits: readonly Limit[];
+  queueBy: readonly Party[];
+  /** Otherwise only a failure counts. */
+  countsSuccess?: true;
+};
 
-export function passwordAttempt(email: string, address: string): Attempt {
+// Attempts dated further ahead were counted while a clock was wrong.
+const CLOCKS_DIFFER_MS = MINUTE_MS;
+
+const OWN_PASSWORD_LIMIT: Limit = {
+  per: ["subject", "source"],
+  attempts: 10,
+  withinMs: 15 * MINUTE_MS,
+};
+
+export function signInAttempt(email: string, address: string): Attempt {
   return {
     subject: email,
     source: address,
     queueBy: ["subject"],
     // The tight limit is per address, so that a stranger can't easily lock the owner out.
-    limits: [
-      { per: ["subject", "source"], failures: 10, withinMs: 15 * MINUTE_MS },
-      { per: ["subject"], failures: 200, withinMs: 15 * MINUTE_MS },
-    ],
+    limits: [OWN_PASSWORD_LIMIT, { ...OWN_PASSWORD_LIMIT, per: ["subject"], attempts: 200 }],
+  };
+}
+
+/** A signed-in phone has its own count, which nobody else can use up. */
+export function passwordAttempt(email: string, sessionId: string): Attempt {
+  return { subject: email, source: sessionId, queueBy: ["subject"], limits: [OWN_PASSWORD_LIMIT] };
+}
+
+export function registrationAttempt(address: string): Attempt {
+  return {
+    subject: "registration",
+    source: address,
+    queueBy: ["source"],
+    limits: [{ per: ["subject", "source"], attempts: 100, withinMs: HOUR_MS }],
+    countsSuccess: true,
   };
 }
 
@@ -29,26 +55,30 @@ export function pinAttempt(serial: string, userId: string): Attempt {
     source: userId,
     queueBy: ["source", "subject"],
     limits: [
-      { per: ["subject"], failures: 10, withinMs: DAY_MS },
-      { per: ["source"], failures: 10, withinMs: HOUR_MS },
+      { per: ["subject"], attempts: 10, withinMs: DAY_MS },
+      { per: ["source"], attempts: 10, withinMs: HOUR_MS },
     ],
   };
 }
 
-async function refuseWhenSpent(tx: Queryable, attempt: Attempt, limit: Limit, now: number) {
-  const [oldest] = await tx.query<{ failedAt: string }>(
-    `SELECT failed_at AS "failedAt" FROM failed_attempts
-     WHERE failed_at > $1 AND ${limit.per.map((party, n) => `${party} = $${n + 3}`).join(" AND ")}
-     ORDER BY failed_at DESC OFFSET $2 LIMIT 1`,
-    [
-      toInstant(now - limit.withinMs),
-      limit.failures - 1,
-      ...limit.per.map((party) => fingerprint(attempt[party])),
-    ],
-  );
-  if (!oldest) return;
-  const retryAfterS = Math.ceil((Date.parse(oldest.failedAt) + limit.withinMs - now) / 1000);
-  throw new Refusal("rate_limited", "Too many failed attempts. Try again later.", { retryAfterS });
+export async function refuseWhenSpent(db: Queryable, attempt: Attempt, now: number) {
+  for (const { per, attempts, withinMs } of attempt.limits) {
+    const [oldest] = await db.query<{ failedAt: string }>(
+      `SELECT failed_at AS "failedAt" FROM failed_attempts
+       WHERE failed_at > $1 AND failed_at < $2
+         AND ${per.map((party, n) => `${party} = $${n + 4}`).join(" AND ")}
+       ORDER BY failed_at DESC OFFSET $3 LIMIT 1`,
+      [
+        toInstant(now - withinMs),
+        toInstant(now + CLOCKS_DIFFER_MS),
+        attempts - 1,
+        ...per.map((party) => fingerprint(attempt[party])),
+      ],
+    );
+    if (!oldest) continue;
+    const retryAfterS = Math.ceil((Date.parse(oldest.failedAt) + withinMs - now) / 1000);
+    throw new Refusal("rate_limited", "Too many attempts. Try again later.", { retryAfterS });
+  }
 }
 
 /**
@@ -58,8 +88,8 @@ async function refuseWhenSpent(tx: Queryable, attempt: Attempt, limit: Limit, no
 export function limitAttempt<Result>(
   { db, clock }: Context,
   attempt: Attempt,
-  check: (tx: Queryable) => Promise<Result | null>,
-): Promise<Result | null> {
+  check: (tx: Queryable) => Promise<Result>,
+): Promise<Result> {
   return db.transaction(async (tx) => {
     for (const party of attempt.queueBy) {
       await tx.query("SELECT pg_advisory_xact_lock($1)", [
@@ -67,10 +97,10 @@ export function limitAttempt<Result>(
       ]);
     }
     const now = clock.now();
-    for (const limit of attempt.limits) await refuseWhenSpent(tx, attempt, limit, now);
+    await refuseWhenSpent(tx, attempt, now);
 
     const result = await check(tx);
-    if (result === null) {
+    if (result === null || attempt.countsSuccess) {
       await tx.query("INSERT INTO failed_attempts VALUES ($1, $2, $3)", [
         fingerprint(attempt.subject),
         fingerprint(attempt.source),

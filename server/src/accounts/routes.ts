@@ -1,13 +1,21 @@
-import type { User } from "@vanwarden/contract";
-import { clearAttempts, limitAttempt, passwordAttempt } from "../access/attempts";
+import type { Credentials, User } from "@vanwarden/contract";
+import {
+  type Attempt,
+  clearAttempts,
+  limitAttempt,
+  passwordAttempt,
+  registrationAttempt,
+  signInAttempt,
+} from "../access/attempts";
 import type { Handlers } from "../access/handlers";
-import { endSession, endSessionsOfUser, openSession } from "../access/sessions";
+import { type Caller, endSession, endSessionsOfUser, openSession } from "../access/sessions";
 import { eraseNow } from "../erasure/erase-history";
 import { removeVehiclesOfOwner } from "../erasure/remove-vehicles";
 import type { Context } from "../platform/context";
 import type { Queryable } from "../platform/database/database";
 import { Refusal } from "../platform/http/refusal";
-import { checkCredentials, createUser, readUser, setPassword, updateProfile } from "./users";
+import { createHashingQueue, hashPassword, storePassword, verifyPassword } from "./passwords";
+import { createUser, lockUser, readUser, updateProfile } from "./users";
 
 type AccountRoute =
   | "register"
@@ -18,41 +26,57 @@ type AccountRoute =
   | "changePassword"
   | "deleteAccount";
 
+/** Not a 401, which would sign the phone out. */
+function refuseWrongPassword(): never {
+  throw new Refusal("wrong_password", "The password is wrong.");
+}
+
 export function accountRoutes(context: Context): Handlers<AccountRoute> {
   const { db, clock } = context;
+  const hashing = createHashingQueue(context);
 
-  async function withPassword<Result>(
-    { userId, address, body }: { userId: string; address: string; body: { password?: string } },
+  /** Null when the password is wrong. */
+  async function withCredentials<Result>(
+    attempt: Attempt,
+    { email, password }: Credentials,
     work: (tx: Queryable, user: User) => Promise<Result>,
-  ): Promise<Result> {
-    const { password } = body;
-    if (!password) throw new Refusal("invalid", "password: is needed for this change");
-    const { email } = await readUser(db, userId);
-    const outcome = await limitAttempt(context, passwordAttempt(email, address), async (tx) => {
-      const user = await checkCredentials(tx, { email, password });
-      return user?.id === userId ? { result: await work(tx, user) } : null;
+  ): Promise<Result | null> {
+    const verified = await hashing(attempt, () => verifyPassword(db, email, password));
+    return limitAttempt(context, attempt, async (tx) => {
+      const user = verified && (await lockUser(tx, verified));
+      return user && work(tx, user);
     });
-    // Not a 401, which would sign the phone out.
-    if (!outcome) throw new Refusal("wrong_password", "The password is wrong.");
-    return outcome.result;
   }
 
+  async function withOwnPassword<Result>(
+    { userId, sessionId, body: { password } }: Caller & { body: { password?: string } },
+    work: (tx: Queryable, user: User) => Promise<Result>,
+  ): Promise<Result | null> {
+    if (!password) throw new Refusal("invalid", "password: is needed for this change");
+    const { email } = await readUser(db, userId);
+    return withCredentials(
+      passwordAttempt(email, sessionId),
+      { email, password },
+      async (tx, user) => (user.id === userId ? work(tx, user) : null),
+    );
+  }
+
+  const signedIn = async (tx: Queryable, user: User) => ({
+    token: await openSession(tx, user.id, clock.now()),
+    user,
+  });
+
   return {
-    register: ({ body }) =>
-      db.transaction(async (tx) => {
-        const user = await createUser(tx, body, clock.now());
-        return { token: await openSession(tx, user.id, clock.now()), user };
-      }),
+    async register({ body, address }) {
+      const attempt = registrationAttempt(address);
+      const passwordHash = await hashing(attempt, () => hashPassword(body.password));
+      return limitAttempt(context, attempt, async (tx) =>
+        signedIn(tx, await createUser(tx, { ...body, passwordHash }, clock.now())),
+      );
+    },
 
     async signIn({ body, address }) {
-      const session = await limitAttempt(
-        context,
-        passwordAttempt(body.email, address),
-        async (tx) => {
-          const user = await checkCredentials(tx, body);
-          return user && { token: await openSession(tx, user.id, clock.now()), user };
-        },
-      );
+      const session = await withCredentials(signInAttempt(body.email, address), body, signedIn);
       if (!session) throw new Refusal("unauthorized", "The email or password is wrong.");
       return session;
     },
@@ -67,18 +91,28 @@ export function accountRoutes(context: Context): Handlers<AccountRoute> {
       const { userId, body } = call;
       const { email } = await readUser(db, userId);
       if ((body.email ?? email) === email) return updateProfile(db, userId, body);
-      return withPassword(call, (tx) => updateProfile(tx, userId, body));
+      const user = await withOwnPassword(call, (tx) => updateProfile(tx, userId, body));
+      return user ?? refuseWrongPassword();
     },
 
     async changePassword(call) {
-      await withPassword(call, async (tx, { id, email }) => {
-        await setPassword(tx, { email, password: call.body.newPassword });
-        await endSessionsOfUser(tx, id, call.sessionId);
+      const { userId, sessionId, body } = call;
+      const { email } = await readUser(db, userId);
+      const attempt = passwordAttempt(email, sessionId);
+      const hash = await hashing(attempt, () => hashPassword(body.newPassword));
+      const isChanged = await withOwnPassword(call, async (tx) => {
+        await storePassword(tx, { userId, hash, changedBy: sessionId });
+        await endSessionsOfUser(tx, userId, sessionId);
+        return true;
       });
+      if (isChanged) return;
+      // A phone that missed the answer asks again, with the password that it has just replaced.
+      const current = await hashing(attempt, () => verifyPassword(db, email, body.newPassword));
+      if (current?.changedBy !== sessionId) refuseWrongPassword();
     },
 
     async deleteAccount(call) {
-      const vehicleIds = await withPassword(call, async (tx, { id, email }) => {
+      const vehicleIds = await withOwnPassword(call, async (tx, { id, email }) => {
         // No vehicle can be added past this lock.
         await tx.query("SELECT FROM users WHERE id = $1 FOR UPDATE", [id]);
         const removed = await removeVehiclesOfOwner(tx, id, clock.now());
@@ -87,7 +121,7 @@ export function accountRoutes(context: Context): Handlers<AccountRoute> {
         await tx.query("DELETE FROM users WHERE id = $1", [id]);
         return removed;
       });
-      await eraseNow(db, vehicleIds);
+      await eraseNow(db, vehicleIds ?? refuseWrongPassword());
     },
   };
 }

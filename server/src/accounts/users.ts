@@ -1,14 +1,10 @@
-import { hash, verify } from "@node-rs/argon2";
-import {
-  type Credentials,
-  type ProfileChange,
-  type Registration,
-  toInstant,
-  type User,
-} from "@vanwarden/contract";
+import { type ProfileChange, toInstant, type User } from "@vanwarden/contract";
 import { only, type Queryable } from "../platform/database/database";
 import { isDuplicate } from "../platform/database/errors";
 import { found, Refusal } from "../platform/http/refusal";
+import type { StoredPassword } from "./passwords";
+
+type NewUser = { email: string; displayName: string; passwordHash: string };
 
 const USER_COLUMNS = `id, email, display_name AS "displayName", created_at AS "createdAt"`;
 
@@ -18,13 +14,16 @@ function refuseTakenEmail(error: unknown): never {
     : error;
 }
 
-export async function createUser(tx: Queryable, registration: Registration, now: number) {
-  const { email, displayName, password } = registration;
+export function createUser(
+  tx: Queryable,
+  { email, displayName, passwordHash }: NewUser,
+  now: number,
+) {
   return tx
     .query<User>(
       `INSERT INTO users (email, display_name, password_hash, created_at) VALUES ($1, $2, $3, $4)
        RETURNING ${USER_COLUMNS}`,
-      [email, displayName, await hash(password), toInstant(now)],
+      [email, displayName, passwordHash, toInstant(now)],
     )
     .then(only, refuseTakenEmail);
 }
@@ -33,17 +32,20 @@ export function readUser(db: Queryable, id: string): Promise<User> {
   return db.query<User>(`SELECT ${USER_COLUMNS} FROM users WHERE id = $1`, [id]).then(found);
 }
 
-/** Locks the user, so that no sign-in slips past a change of password. */
-export async function checkCredentials(tx: Queryable, { email, password }: Credentials) {
-  const [row] = await tx.query<User & { passwordHash: string }>(
-    `SELECT ${USER_COLUMNS}, password_hash AS "passwordHash" FROM users WHERE email = $1
-     FOR NO KEY UPDATE`,
-    [email],
+/** Null when the password is no longer the one verified, so that nothing slips past its change. */
+export async function lockUser(tx: Queryable, verified: StoredPassword): Promise<User | null> {
+  const [user] = await tx.query<User>(
+    `SELECT ${USER_COLUMNS} FROM users WHERE id = $1 AND password_hash = $2 FOR NO KEY UPDATE`,
+    [verified.userId, verified.hash],
   );
-  // An unknown email takes as long as a wrong password.
-  if (!row) return hash(password).then(() => null);
-  const { passwordHash, ...user } = row;
-  return (await verify(passwordHash, password)) ? user : null;
+  return user ?? null;
+}
+
+export async function findUser(db: Queryable, email: string): Promise<User | undefined> {
+  const [user] = await db.query<User>(`SELECT ${USER_COLUMNS} FROM users WHERE email = $1`, [
+    email,
+  ]);
+  return user;
 }
 
 export function updateProfile(db: Queryable, id: string, change: ProfileChange): Promise<User> {
@@ -54,12 +56,4 @@ export function updateProfile(db: Queryable, id: string, change: ProfileChange):
       [id, change.email, change.displayName],
     )
     .then(found, refuseTakenEmail);
-}
-
-export async function setPassword(tx: Queryable, { email, password }: Credentials) {
-  const [user] = await tx.query<User>(
-    `UPDATE users SET password_hash = $2 WHERE email = $1 RETURNING ${USER_COLUMNS}`,
-    [email, await hash(password)],
-  );
-  return user;
 }

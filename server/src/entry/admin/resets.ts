@@ -2,7 +2,8 @@ import { randomBytes } from "node:crypto";
 import { emailSchema, unitSerialSchema } from "@vanwarden/contract";
 import { clearAttempts, clearAttemptsAround } from "../../access/attempts";
 import { endSessionsOfUser } from "../../access/sessions";
-import { setPassword } from "../../accounts/users";
+import { hashPassword, storePassword } from "../../accounts/passwords";
+import { findUser } from "../../accounts/users";
 import { eraseNow } from "../../erasure/erase-history";
 import { removeVehiclesOfUnits } from "../../erasure/remove-vehicles";
 import type { Database } from "../../platform/database/database";
@@ -23,12 +24,14 @@ export async function resetUnit(db: Database, typedSerial: string): Promise<stri
 }
 
 /** Returns the account's new password. */
-export function resetPassword(db: Database, typedEmail: string): Promise<string> {
+export async function resetPassword(db: Database, typedEmail: string): Promise<string> {
   const email = emailSchema.catch("").parse(typedEmail);
   const password = randomBytes(10).toString("hex");
+  const hash = await hashPassword(password);
   return db.transaction(async (tx) => {
-    const user = await setPassword(tx, { email, password });
+    const user = await findUser(tx, email);
     if (!user) throw new OperatorError(`No account has the email ${typedEmail}.`);
+    await storePassword(tx, { userId: user.id, hash, changedBy: null });
     await endSessionsOfUser(tx, user.id);
     await clearAttempts(tx, email, user.id);
     return password;

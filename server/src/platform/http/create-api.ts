@@ -6,6 +6,7 @@ import helmet from "helmet";
 import { z } from "zod";
 import type { Context } from "../context";
 import { answerFailure, MAX_BODY_KIB } from "./answer-failure";
+import { networkOf } from "./network";
 import { notFound, parseInput, Refusal } from "./refusal";
 
 export type Download = { filename: string; chunks: AsyncIterable<string> | Iterable<string> };
@@ -28,7 +29,7 @@ function readInput(spec: RouteSpec, request: Request) {
   if (!id.success) throw notFound();
   return {
     id: id.data,
-    address: request.ip ?? "",
+    address: networkOf(request.ip),
     body: spec.body && parseInput(spec.body, request.body),
     query: spec.query && parseInput(spec.query, request.query),
     idempotencyKey:

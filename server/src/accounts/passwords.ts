@@ -1,0 +1,42 @@
+import { hash, verify } from "@node-rs/argon2";
+import { type Attempt, refuseWhenSpent } from "../access/attempts";
+import type { Context } from "../platform/context";
+import type { Queryable } from "../platform/database/database";
+import { createFairQueue } from "../platform/fair-queue";
+
+// Half of Node's helper threads, which name look-ups for new connections need too.
+const HASHES_AT_ONCE = 2;
+
+export type StoredPassword = { userId: string; hash: string; changedBy: string | null };
+
+export const hashPassword = (password: string) => hash(password);
+
+/** The stored password of this email, if `password` is it. */
+export async function verifyPassword(db: Queryable, email: string, password: string) {
+  const [stored] = await db.query<StoredPassword>(
+    `SELECT id AS "userId", password_hash AS hash, password_changed_by AS "changedBy"
+     FROM users WHERE email = $1`,
+    [email],
+  );
+  // An unknown email takes as long as a wrong password.
+  if (!stored) return hash(password).then(() => null);
+  return (await verify(stored.hash, password)) ? stored : null;
+}
+
+export async function storePassword(tx: Queryable, stored: StoredPassword): Promise<void> {
+  await tx.query("UPDATE users SET password_hash = $2, password_changed_by = $3 WHERE id = $1", [
+    stored.userId,
+    stored.hash,
+    stored.changedBy,
+  ]);
+}
+
+/**
+ * Hashing is slow, so it takes turns and holds no connection or lock. Its result may only be acted
+ * on within `limitAttempt`, which checks the limits again: past them, right and wrong look the same.
+ */
+export function createHashingQueue({ db, clock }: Context) {
+  const inTurn = createFairQueue(HASHES_AT_ONCE);
+  return <Result>(attempt: Attempt, hashing: () => Promise<Result>) =>
+    inTurn(attempt.source, () => refuseWhenSpent(db, attempt, clock.now()).then(hashing));
+}
