@@ -55,7 +55,7 @@ export const ROUTES = {
   health: {
     method: "get",
     path: "/health",
-    summary: "Answers while the database does",
+    summary: "Answers while reports can be stored",
     open: true,
   },
   register: {

@@ -48,8 +48,8 @@ export function setUpWorld({ beforeStart, ...options } = {}) {
     /** Resolves once the silence watch has run at the present time, and every push has gone. */
     async jobsDone() {
       const now = clock.now();
-      const done =
-        "SELECT FROM service_pulse WHERE beat_ms > $1 AND NOT EXISTS (SELECT FROM pushes)";
+      const done = `SELECT FROM service_pulse WHERE beat_ms > $1 AND NOT EXISTS (SELECT FROM pushes)
+        AND NOT EXISTS (SELECT FROM units WHERE due_ms <= $1)`;
       while ((await world.db.query(done, [now])).length === 0) await sleep(20);
     },
 

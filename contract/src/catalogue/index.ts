@@ -23,7 +23,12 @@ export type EventCode = `${keyof Catalogue}` extends `${infer Code extends numbe
 type KnownEventType = EventType & { icon: Catalogue[keyof Catalogue]["icon"] };
 
 /** Raised by the server, because a jammed or unplugged unit can't. */
-export const WATCH_CODES = { moved: 150, contactLost: 151, batteryLow: 301 } as const;
+export const WATCH_CODES = {
+  moved: 150,
+  contactLost: 151,
+  batteryLow: 301,
+  notWatched: 370,
+} as const;
 
 const UNKNOWN_TITLE = { en: "Service event", de: "Service-Ereignis" };
 

@@ -41,4 +41,9 @@ export const SERVICE_EVENTS = {
   },
   363: { icon: "vibrate-off", en: "Shock sensor fault", de: "Erschütterungssensor gestört" },
   364: { icon: "electric-switch", en: "Zone contact fault", de: "Zonenkontakt gestört" },
+  370: {
+    icon: "server-off",
+    en: "Not watched: server problem",
+    de: "Nicht überwacht: Serverstörung",
+  },
 } as const satisfies EventTypes;

@@ -6,15 +6,18 @@ import { timeOutAllCommands } from "../commands/command-store";
 import { eraseRemovedVehicles } from "../erasure/erase-history";
 import type { Context } from "../platform/context";
 import { type Job, startJob } from "../platform/jobs";
-import type { Worker } from "./worker/start-worker";
+import type { Pulse } from "../state/pulse";
+import type { Workers } from "./worker/start-worker";
 
 /** Every process runs these. What is due stands in the database, so any one of them can do it. */
-export function startJobs(context: Context, worker: Worker): Job[] {
-  const { db, log, clock } = context;
+export function startJobs(context: Context, workers: Workers, pulse: Pulse): Job[] {
+  const { db, log } = context;
   return [
     startJob(log, "time out commands", 500, () => timeOutAllCommands(context)),
-    startJob(log, "watch for silence", 500, () => worker.run("watchSilence", clock.now())),
-    startJob(log, "update trips", 2000, () => worker.run("updateTrips")),
+    startJob(log, "watch for silence", 500, async () =>
+      workers.reports.run("runDeadlines", await pulse.beat()),
+    ),
+    startJob(log, "update trips", 2000, () => workers.trips.run("updateTrips")),
     startJob(log, "erase removed vehicles", 5000, () => eraseRemovedVehicles(db)),
     startJob(log, "drop what has expired", HOUR_MS, async () => {
       await endDisusedSessions(context);

@@ -4,17 +4,26 @@ import { deviceRoutes } from "../alerts/routes";
 import { commandRoutes } from "../commands/routes";
 import { eventRoutes } from "../events/routes";
 import type { Context } from "../platform/context";
+import { Refusal } from "../platform/http/refusal";
 import { settingsRoutes } from "../settings/routes";
 import { trendRoutes } from "../trends/routes";
 import { tripRoutes } from "../trips/routes";
 import { vehicleRoutes } from "../vehicles/routes";
-import type { Worker } from "./worker/start-worker";
+import type { Workers } from "./worker/start-worker";
 
-type RouteNeeds = { context: Context; attempts: Context; worker: Worker; deliversPushes: boolean };
+type RouteNeeds = {
+  context: Context;
+  attempts: Context;
+  workers: Workers;
+  deliversPushes: boolean;
+  storesReports(): boolean;
+};
 
-export function allRoutes({ context, attempts, worker, deliversPushes }: RouteNeeds): Handlers {
+export function allRoutes(needs: RouteNeeds): Handlers {
+  const { context, attempts, workers, deliversPushes, storesReports } = needs;
   return {
     async health() {
+      if (!storesReports()) throw new Refusal("unavailable", "Reports can't be stored just now.");
       await context.db.query("SELECT");
     },
     ...accountRoutes(attempts),
@@ -22,7 +31,7 @@ export function allRoutes({ context, attempts, worker, deliversPushes }: RouteNe
     ...vehicleRoutes(context, attempts),
     ...commandRoutes(context),
     ...eventRoutes(context),
-    ...tripRoutes(context, (point) => worker.run("findPlace", point)),
+    ...tripRoutes(context, (point) => workers.trips.run("findPlace", point)),
     ...trendRoutes(context),
     ...settingsRoutes(context),
   };

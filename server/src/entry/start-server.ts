@@ -15,16 +15,19 @@ import { migrate } from "../platform/database/migrate";
 import { createApi } from "../platform/http/create-api";
 import { finishRequests, listen } from "../platform/http/listen";
 import { openNativeGateway, refuseUpgrade } from "../protocols/native/gateway";
+import { createPulse } from "../state/pulse";
 import { createConnectedUnits } from "../units/connected-units";
 import { createUnitServices } from "../units/unit-services";
 import { startJobs } from "./jobs";
+import { createMetrics } from "./metrics";
 import { allRoutes } from "./routes";
-import { startWorker } from "./worker/start-worker";
+import { startWorkers } from "./worker/start-worker";
 
 export type ServerOptions = Pick<Context, "clock" | "log"> & {
   databaseUrl: string;
   host: string;
   port: number;
+  metricsPort?: number;
   trustProxy: number | string;
   pushSender: PushSender | null;
   browserOrigins: string[];
@@ -35,9 +38,10 @@ export type RunningServer = { port: number; stop(): Promise<void> };
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
   const { databaseUrl, clock, log, pushSender, browserOrigins } = options;
   await migrate(databaseUrl);
-  const worker = startWorker(databaseUrl, log);
-  // Before any unit can connect, so that the time without a server is excused first.
-  await worker.run("watchSilence", clock.now());
+  const workers = startWorkers(databaseUrl, log);
+  const pulse = createPulse(clock, (beat) => workers.reports.run("recordBeat", beat));
+  // Before any unit can connect, so that the time without a server is on record first.
+  await pulse.beat();
 
   // Each kind of work has its own connections, so a rush of one kind can't delay a disarm or an alarm.
   const withPool = (size: number): Context => ({
@@ -51,11 +55,13 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     units: withPool(3),
     jobs: withPool(2),
   };
+  for (const { db } of [contexts.phones, contexts.units]) await db.query("SELECT");
 
   const handlers = allRoutes({
     context: contexts.phones,
     attempts: contexts.attempts,
-    worker,
+    workers,
+    storesReports: () => pulse.isRegular() && !units.isFailingToStore(),
     deliversPushes: pushSender !== null,
   });
   const http = createServer(
@@ -68,13 +74,16 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const phones = openPhoneSockets(contexts.phones, http, browserOrigins);
   const feedPhones = createPhoneFeed(contexts.phones, phones);
   const units = createConnectedUnits(
-    createUnitServices(contexts.units, (reports) =>
-      worker.run("storeReports", reports, clock.now()),
-    ),
+    createUnitServices(contexts.units, async (reports) => {
+      const outcomes = await workers.reports.run("storeReports", reports, pulse.listening());
+      metrics.storedReports.inc(reports.length);
+      return outcomes;
+    }),
   );
+  const metrics = createMetrics(contexts.jobs, units);
   const gateway = openNativeGateway(contexts.units, units);
   const pushes = pushSender && startPushDelivery(contexts.jobs, pushSender);
-  const jobs = startJobs(contexts.jobs, worker);
+  const jobs = startJobs(contexts.jobs, workers, pulse);
 
   http.on("upgrade", (request, socket, head) => {
     const path = request.url?.split("?")[0];
@@ -100,6 +109,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
 
   async function stop() {
     const requests = finishRequests(http);
+    metrics.server.close().closeAllConnections();
     await gateway.close();
     phones.close();
     await Promise.all([
@@ -108,10 +118,14 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       pushes?.stop(),
       ...jobs.map((job) => job.stop()),
     ]);
-    await Promise.all([worker.stop(), ...Object.values(contexts).map(({ db }) => db.close())]);
+    await Promise.all([
+      ...Object.values(workers).map((worker) => worker.stop()),
+      ...Object.values(contexts).map(({ db }) => db.close()),
+    ]);
   }
 
   try {
+    if (options.metricsPort) await listen(metrics.server, "127.0.0.1", options.metricsPort);
     return { port: await listen(http, options.host, options.port), stop };
   } catch (error) {
     await stop();

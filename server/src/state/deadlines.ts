@@ -1,62 +1,64 @@
+import { GUARD_LIMITS, MINUTE_MS } from "@vanwarden/contract";
 import type { FindPlace } from "../geo/find-place";
-import { type Database, only, type Queryable } from "../platform/database/database";
+import type { Database, Queryable } from "../platform/database/database";
+import { type FleetUnit, sharesSilence, TOGETHER_WITHIN_MS } from "../watch/shared-silence";
+import type { Listening } from "../watch/silence";
 import { applyInput, noEffects } from "./effects";
+import { STATE_TABLES } from "./read-state";
 import { lockUnitRecords } from "./unit-records";
 import { writeHistory } from "./write-history";
 import { writeState } from "./write-state";
 
-const VEHICLES_PER_STEP = 200;
+const UNITS_PER_STEP = 200;
+// Serials are random, so the first ones are a fair sample of a larger fleet.
+const FLEET_SAMPLE = 2000;
+const FURTHEST_DEADLINE_MS = GUARD_LIMITS.armed.silenceMs + MINUTE_MS;
 
-/** Moves every deadline on by the time during which no server could have heard the unit. */
-async function excuseDowntime(tx: Queryable, now: number) {
-  const { beatMs } = only(
-    await tx.query<{ beatMs: number | null }>(
-      `SELECT beat_ms AS "beatMs" FROM service_pulse FOR UPDATE`,
-    ),
+/** Also takes deadlines further off than any can be: on hold, or set while our clock ran ahead. */
+async function lockDueUnits(tx: Queryable, now: number) {
+  const rows = await tx.query<{ serial: string }>(
+    `WITH due AS (
+       SELECT serial FROM units WHERE due_ms <= $1 LIMIT $3 FOR NO KEY UPDATE SKIP LOCKED
+     ), far AS (
+       SELECT serial FROM units WHERE due_ms > $2
+       ORDER BY due_ms DESC LIMIT $3 FOR NO KEY UPDATE SKIP LOCKED
+     ) TABLE due UNION ALL TABLE far`,
+    [now, now + FURTHEST_DEADLINE_MS, UNITS_PER_STEP],
   );
-  if (beatMs === null || beatMs >= now) return;
-  await tx.query(
-    `UPDATE units
-     SET due_ms = due_ms + $2 - greatest($1, reported_ms), revision = revision + 1
-     WHERE due_ms IS NOT NULL AND reported_ms < $2`,
-    [beatMs, now],
-  );
-}
-
-async function raiseLostContacts(
-  tx: Queryable,
-  findPlace: FindPlace,
-  now: number,
-): Promise<boolean> {
-  const units = await tx.query<{ serial: string }>(
-    "SELECT serial FROM units WHERE due_ms <= $1 LIMIT $2 FOR NO KEY UPDATE SKIP LOCKED",
-    [now, VEHICLES_PER_STEP],
-  );
-  if (units.length === 0) return false;
-
-  const records = await lockUnitRecords(
+  return lockUnitRecords(
     tx,
-    units.map(({ serial }) => serial),
+    rows.map(({ serial }) => serial),
   );
-  const effects = records.map((record) => applyInput(noEffects(record), { kind: "deadline" }, now));
-  await writeHistory(tx, { findPlace, now }, await writeState(tx, effects));
-  return units.length === VEHICLES_PER_STEP;
 }
 
-/** The check for armed vehicles that have gone silent. It answers true when more are waiting. */
-export function createSilenceWatch(db: Database, findPlace: FindPlace) {
-  // A server that has just started, or had lost the database, was not listening.
-  let wasListening = false;
+function readFleet(tx: Queryable, heardSinceMs: number): Promise<FleetUnit[]> {
+  return tx.query(
+    `SELECT u.serial, u.connected, r.reading ->> 'armMode' AS "armMode",
+       coalesce((u.watch ->> 'heardMs')::bigint, u.reported_ms) AS "heardMs",
+       u.watch -> 'lastFix' AS position
+     FROM ${STATE_TABLES} WHERE u.reported_ms >= $1 ORDER BY u.serial LIMIT ${FLEET_SAMPLE}`,
+    [heardSinceMs],
+  );
+}
 
-  return async (now: number): Promise<boolean> => {
-    const resumes = !wasListening;
-    wasListening = false;
-    const more = await db.transaction(async (tx) => {
-      if (resumes) await excuseDowntime(tx, now);
-      await tx.query("UPDATE service_pulse SET beat_ms = greatest(beat_ms, $1)", [now]);
-      return raiseLostContacts(tx, findPlace, now);
-    });
-    wasListening = true;
-    return more;
-  };
+/** Steps the watch of the vehicles whose deadline has come. True when more may be waiting. */
+export function runDeadlines(db: Database, findPlace: FindPlace, listening: Listening) {
+  const { now } = listening;
+  return db.transaction(async (tx): Promise<boolean> => {
+    const records = await lockDueUnits(tx, now);
+    if (records.length === 0) return false;
+
+    const earliestMs = Math.min(...records.map(({ watch }) => watch.memory.heardMs));
+    const fleet = await readFleet(tx, earliestMs - TOGETHER_WITHIN_MS);
+    const changed = records
+      .map((record) => {
+        const { heardMs, lastFix } = record.watch.memory;
+        const unit = { serial: record.serial, heardMs, position: lastFix };
+        const isSilenceShared = sharesSilence(unit, fleet, now);
+        return applyInput(noEffects(record), { kind: "deadline", isSilenceShared }, listening);
+      })
+      .filter(({ before, after }) => after.watch.dueMs !== before.watch.dueMs);
+    await writeHistory(tx, { findPlace, now }, await writeState(tx, changed));
+    return changed.length >= UNITS_PER_STEP;
+  });
 }

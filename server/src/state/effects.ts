@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { Measurement } from "../watch/admission";
 import type { EventBatch } from "../watch/event-batch";
+import type { Listening } from "../watch/silence";
 import { step, type WatchInput } from "../watch/step";
 import type { UnitRecord } from "./unit-records";
 
@@ -17,9 +18,14 @@ export function noEffects(record: UnitRecord): Effects {
 }
 
 /** Steps the watch, and gathers what there is to write. */
-export function applyInput(effects: Effects, input: WatchInput, now: number): Effects {
+export function applyInput(
+  effects: Effects,
+  input: WatchInput,
+  { now, outage }: Listening,
+): Effects {
   const { watch, handoverMs } = effects.after;
-  const { state, events, measurement } = step(watch, input, { now, handoverMs, newId: randomUUID });
+  const config = { now, outage, handoverMs, newId: randomUUID };
+  const { state, events, measurement } = step(watch, input, config);
   effects.after.watch = state;
   if (events) effects.events.push(events);
   if (measurement) effects.measurements.push(measurement);

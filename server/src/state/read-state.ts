@@ -18,7 +18,7 @@ export const STATE_TABLES =
 export function toVehicleState(stored: StoredState): VehicleState | null {
   const { vehicleId, revision, memory, reading, reportedMs } = stored;
   if (!reading || reportedMs === null) return null;
-  const description = describeState(upgradeMemory(memory), reading, reportedMs);
+  const description = describeState(upgradeMemory(memory, reportedMs), reading, reportedMs);
   return Object.assign(description, { vehicleId, revision });
 }
 

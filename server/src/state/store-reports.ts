@@ -1,5 +1,6 @@
 import type { FindPlace } from "../geo/find-place";
 import type { Database, Queryable } from "../platform/database/database";
+import type { Listening } from "../watch/silence";
 import { applyInput, type Effects, noEffects } from "./effects";
 import { createRecordCopies } from "./record-copies";
 import { lockUnitRecords, type UnitRecord } from "./unit-records";
@@ -7,14 +8,14 @@ import type { ReportOutcome, UnitReport } from "./unit-report";
 import { writeHistory } from "./write-history";
 import { writeState } from "./write-state";
 
-function applyReports(record: UnitRecord, reports: UnitReport[], now: number): Effects {
+function applyReports(record: UnitRecord, reports: UnitReport[], listening: Listening): Effects {
   const effects = noEffects(record);
   const { after } = effects;
   for (const { epoch, count, observation, cursor } of reports) {
     if (epoch !== after.epoch || count <= after.storedCount) continue;
     after.storedCount = count;
     after.cursor = cursor;
-    if (after.vehicleId) applyInput(effects, { kind: "report", epoch, observation }, now);
+    if (after.vehicleId) applyInput(effects, { kind: "report", epoch, observation }, listening);
   }
   return effects;
 }
@@ -23,7 +24,8 @@ function applyReports(record: UnitRecord, reports: UnitReport[], now: number): E
 export function createReportStore(db: Database, findPlace: FindPlace) {
   const copies = createRecordCopies();
 
-  return async (reports: UnitReport[], now: number): Promise<ReportOutcome[]> => {
+  return async (reports: UnitReport[], listening: Listening): Promise<ReportOutcome[]> => {
+    const { now } = listening;
     const bySerial = new Map<string, UnitReport[]>();
     for (const report of reports) {
       const earlier = bySerial.get(report.serial);
@@ -34,7 +36,7 @@ export function createReportStore(db: Database, findPlace: FindPlace) {
     const write = (tx: Queryable, records: UnitRecord[]) =>
       writeState(
         tx,
-        records.map((record) => applyReports(record, bySerial.get(record.serial) ?? [], now)),
+        records.map((record) => applyReports(record, bySerial.get(record.serial) ?? [], listening)),
       );
 
     const committed = await db.transaction(async (tx) => {

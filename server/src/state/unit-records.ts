@@ -48,6 +48,8 @@ export async function lockUnitRecords(tx: Queryable, serials: string[]): Promise
   );
   return rows.map(({ reading, reportedMs, dueMs, memory, ...unit }) => ({
     ...unit,
-    watch: memory ? { reading, reportedMs, dueMs, memory: upgradeMemory(memory) } : newWatchState(),
+    watch: memory
+      ? { reading, reportedMs, dueMs, memory: upgradeMemory(memory, reportedMs) }
+      : newWatchState(),
   }));
 }

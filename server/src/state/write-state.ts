@@ -29,7 +29,8 @@ export async function writeState(tx: Queryable, effects: Effects[]): Promise<Eff
      ),
      saved AS (
        UPDATE units u SET revision = given.revision, epoch = given.epoch, stored_count = count,
-         cursor = given.cursor, reported_ms = at, due_ms = due, watch = memory
+         cursor = given.cursor, reported_ms = at, due_ms = due, watch = memory,
+         connected = u.connected OR u.epoch < given.epoch
        FROM given WHERE u.serial = given.serial AND u.revision = given.revision - 1
        RETURNING given.serial
      )

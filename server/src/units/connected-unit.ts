@@ -2,7 +2,6 @@ import { setTimeout as sleep } from "node:timers/promises";
 import type { Fittings } from "@vanwarden/contract";
 import type { UnitMessage } from "../access/topics";
 import { type CommandAnswer, dispatchCommand, recordCommandAnswer } from "../commands/dispatch";
-import { DatabaseUnavailable } from "../platform/database/errors";
 import type { SettingsAnswer } from "../settings/settings-store";
 import type { UnitChannel, UnitSession } from "./unit-port";
 import type { UnitServices } from "./unit-services";
@@ -12,6 +11,8 @@ const LONGEST_RETRY_MS = 2000;
 
 /** The server's side of one unit's connection, the same for every protocol. */
 export class ConnectedUnit implements UnitSession {
+  /** When the oldest report arrived that is being stored. */
+  waitingSinceMs: number | undefined;
   /** Which of the unit's connections this is. 0 until it has begun. */
   private epoch = 0;
   private reportCount = 0;
@@ -45,7 +46,10 @@ export class ConnectedUnit implements UnitSession {
     const reports = given.map(({ observation, cursor }) => {
       return { serial, epoch, count: ++this.reportCount, observation, cursor };
     });
+    this.waitingSinceMs = given[0]?.observation.arrivedMs;
     const outcomes = await this.persist(() => services.storeReports(reports));
+    this.waitingSinceMs = undefined;
+    services.failures.succeeded();
     if (outcomes.includes("superseded")) this.channel.onReplaced();
 
     const fresh = reports.findLast(
@@ -68,8 +72,11 @@ export class ConnectedUnit implements UnitSession {
   }
 
   end(): void {
+    if (this.hasEnded) return;
     this.hasEnded = true;
     this.onEnd();
+    // Without this note, the unit's silence tells the same a little later.
+    this.services.endConnection({ serial: this.serial, epoch: this.epoch }).catch(() => {});
   }
 
   onMessage([kind, , epoch]: UnitMessage): void {
@@ -85,9 +92,7 @@ export class ConnectedUnit implements UnitSession {
       try {
         return await step();
       } catch (err) {
-        if (!(err instanceof DatabaseUnavailable)) {
-          this.services.context.log.error({ err, serial: this.serial }, "Could not serve a unit.");
-        }
+        if (waitMs === FIRST_RETRY_MS) this.services.failures.failed(err);
         if (this.hasEnded) throw err;
         await sleep(waitMs * (0.5 + Math.random()));
       }

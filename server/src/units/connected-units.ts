@@ -27,6 +27,17 @@ export function createConnectedUnits(services: UnitServices) {
   return {
     connect,
     onMessage,
+    count: () => bySerial.size,
+    /** The age of the oldest report that is being stored, in milliseconds. */
+    oldestReportAgeMs() {
+      const now = services.context.clock.now();
+      return [...bySerial.values()]
+        .flat()
+        .reduce((oldest, { waitingSinceMs = now }) => Math.max(oldest, now - waitingSinceMs), 0);
+    },
+    isFailingToStore() {
+      return services.failures.isFailing() && this.oldestReportAgeMs() > 0;
+    },
     /** For when messages may have been missed. */
     async catchUp() {
       if (bySerial.size === 0) return;

@@ -1,7 +1,9 @@
 import type { Context } from "../platform/context";
 import { batchEach, createBatcher } from "../platform/database/batcher";
 import { BadData } from "../platform/database/errors";
+import { createFailureLog } from "../platform/process/failure-log";
 import { recordSettingsAnswers } from "../settings/settings-store";
+import { endConnections } from "../state/change-state";
 import { REPORT_LANES, type ReportOutcome, type UnitReport } from "../state/unit-report";
 import { handshake } from "./handshake";
 import { readOutgoing } from "./outgoing";
@@ -15,6 +17,8 @@ export function createUnitServices(
 ) {
   return {
     context,
+    failures: createFailureLog(context.log, "serve a unit"),
+    endConnection: batchEach(endConnections.bind(null, context.db)),
     handshake: batchEach(handshake.bind(null, context)),
     readOutgoing: batchEach(readOutgoing.bind(null, context)),
     recordSettingsAnswer: batchEach(recordSettingsAnswers.bind(null, context)),

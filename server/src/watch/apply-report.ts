@@ -7,7 +7,7 @@ import { followFaults } from "./faults";
 import { beginGuard, detectMove, redateGuard } from "./movement";
 import { followFix } from "./position";
 import { toReading, UNKNOWN_READING } from "./reading";
-import { renewContact } from "./silence";
+import { type Listening, renewContact } from "./silence";
 import type { WatchState } from "./watch-state";
 
 function setReading(watch: WatchState, state: ReportedState, atMs: number) {
@@ -22,7 +22,11 @@ function setReading(watch: WatchState, state: ReportedState, atMs: number) {
 }
 
 /** Runs every rule over one report, in their order. */
-export function applyReport(watch: WatchState, measurement: Measurement, now: number): Occurrence {
+export function applyReport(
+  watch: WatchState,
+  measurement: Measurement,
+  listening: Listening,
+): Occurrence {
   const { memory, reading: before } = watch;
   const { atMs, state, fix, isBacklog, isUndated } = measurement;
 
@@ -31,7 +35,7 @@ export function applyReport(watch: WatchState, measurement: Measurement, now: nu
   if (!isBacklog) {
     if (state) setReading(watch, state, atMs);
     watch.reportedMs = atMs;
-    renewContact(watch, now);
+    memory.contactLost = false;
   }
 
   const { armMode, batteryV } = watch.reading ?? UNKNOWN_READING;
@@ -40,7 +44,7 @@ export function applyReport(watch: WatchState, measurement: Measurement, now: nu
     redateGuard(memory, past, watch.reportedMs ?? atMs);
   }
 
-  const events = [...measurement.events];
+  const events = [...renewContact(watch, listening), ...measurement.events];
   followFaults(memory, { events, before, after: watch.reading }, atMs);
   if (detectMove(memory, armMode, travelled)) events.push({ code: WATCH_CODES.moved });
   if (!isBacklog && detectLowBattery(memory, batteryV, atMs))

@@ -1,16 +1,17 @@
 import { type Arrival, admit, type Measurement } from "./admission";
 import { applyReport } from "./apply-report";
 import { type EventBatch, type Occurrence, recordEvents } from "./event-batch";
-import { judgeSilence } from "./silence";
+import { redateFuture } from "./future";
+import { judgeSilence, type Listening } from "./silence";
 import { newWatchState, type WatchState } from "./watch-state";
 
 /** The unit was added to an account while its connection was number `epoch`, or removed from it. */
 export type WatchChange = { kind: "claimed"; epoch: number } | { kind: "removed" };
 
-export type WatchInput = ({ kind: "report" } & Arrival) | { kind: "deadline" } | WatchChange;
+export type WatchInput =
+  ({ kind: "report" } & Arrival) | { kind: "deadline"; isSilenceShared: boolean } | WatchChange;
 
-type WatchConfig = {
-  now: number;
+type WatchConfig = Listening & {
   /** When the unit changed hands. Null for its first owner. */
   handoverMs: number | null;
   newId(): string;
@@ -39,15 +40,17 @@ export function step(before: WatchState, input: WatchInput, config: WatchConfig)
   const { now, handoverMs, newId } = config;
   const state = { ...before, memory: { ...before.memory } };
   const record = (occurrence: Occurrence) => recordEvents(state, occurrence, newId);
+  redateFuture(state, now);
 
   switch (input.kind) {
     case "report": {
       const measurement = admit(state.memory, input, handoverMs);
-      const events = measurement && record(applyReport(state, measurement, now));
+      const events = measurement && record(applyReport(state, measurement, config));
       return { state, events, measurement };
     }
     case "deadline": {
-      const occurrence = { events: judgeSilence(state, now), atMs: now, fix: state.memory.lastFix };
+      const events = judgeSilence(state, input.isSilenceShared, config);
+      const occurrence = { events, atMs: now, fix: state.memory.lastFix };
       return { state, events: record(occurrence), measurement: null };
     }
     default:

@@ -22,7 +22,11 @@ export type WatchMemory = {
   lastFix: AccurateFix | null;
   doubted: AccurateFix[];
   guard: Readonly<Guard> | null;
+  /** When the latest report was stored, be it backlog. */
+  heardMs: number;
   contactLost: boolean;
+  /** The present silence is put down to us: for as long as other units share it, or until `dueMs`. */
+  excused?: "while_shared" | "until_due";
   batteryReadMs: number;
   batteryLowSinceMs: number | null;
   batteryWarned: boolean;
@@ -52,6 +56,7 @@ export function newWatchState(): WatchState {
       lastFix: null,
       doubted: [],
       guard: null,
+      heardMs: 0,
       contactLost: false,
       batteryReadMs: 0,
       batteryLowSinceMs: null,
@@ -61,15 +66,15 @@ export function newWatchState(): WatchState {
   };
 }
 
-type Version1 = Omit<WatchMemory, "version" | "lastFix"> & {
+type Version1 = Omit<WatchMemory, "version" | "lastFix" | "heardMs"> & {
   version?: never;
   pin: AccurateFix | null;
 };
 
 export type StoredMemory = WatchMemory | Version1;
 
-export function upgradeMemory(stored: StoredMemory): WatchMemory {
+export function upgradeMemory(stored: StoredMemory, reportedMs: number | null): WatchMemory {
   if (stored.version === 2) return stored;
   const { pin, ...unchanged } = stored;
-  return { ...unchanged, version: 2, lastFix: pin };
+  return { ...unchanged, version: 2, lastFix: pin, heardMs: reportedMs ?? 0 };
 }

@@ -1,14 +1,17 @@
 import { workerData } from "piscina";
+import { createFindPlace } from "../../geo/find-place";
+import { loadGazetteer } from "../../geo/gazetteer";
 import { DatabaseUnavailable, isBadData } from "../../platform/database/errors";
-import { describeError } from "../../platform/process/log";
-import type { TaskAnswer, TaskCall } from "./start-worker";
-import { createTasks } from "./tasks";
+import { createLog, describeError } from "../../platform/process/log";
+import { type Task, type TaskAnswer, type TaskCall, THREADS, type ThreadSettings } from "./threads";
 
-const tasks = await createTasks(workerData);
+const { thread, databaseUrl, logLevel }: ThreadSettings = workerData;
+const findPlace = createFindPlace(await loadGazetteer(), createLog(logLevel));
+const tasks: Record<PropertyKey, Task> = THREADS[thread](databaseUrl, findPlace);
 
 export default async function runTask({ name, input }: TaskCall): Promise<TaskAnswer> {
   try {
-    return { result: await (tasks[name] as (...input: unknown[]) => unknown)(...input) };
+    return { result: await tasks[name]?.(...input) };
   } catch (error) {
     // An error loses its class on the way between threads.
     if (error instanceof DatabaseUnavailable) return { unavailable: error.reason };

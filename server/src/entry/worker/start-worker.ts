@@ -2,25 +2,17 @@ import type { Logger } from "pino";
 import { Piscina } from "piscina";
 import { WORKER_FILE } from "../../paths";
 import { BadData, DatabaseUnavailable } from "../../platform/database/errors";
-import type { Tasks, WorkerSettings } from "./tasks";
+import type { Task, TaskAnswer, TaskCall, THREADS, ThreadName, ThreadSettings } from "./threads";
 
-export type TaskCall = { name: keyof Tasks; input: unknown[] };
-export type TaskAnswer = {
-  result?: unknown;
-  unavailable?: string;
-  failure?: string;
-  isBadData?: boolean;
-};
+type TasksOf<Name extends ThreadName> = ReturnType<(typeof THREADS)[Name]>;
 
-type Result<Name extends keyof Tasks> = Awaited<ReturnType<Tasks[Name]>>;
+export type Workers = ReturnType<typeof startWorkers>;
 
-export type Worker = ReturnType<typeof startWorker>;
-
-/** One more thread for the tasks. It is replaced if it dies. */
-export function startWorker(databaseUrl: string, log: Logger) {
+/** One more thread, which is replaced if it dies. */
+function startWorker<Tasks extends Record<string, Task>>(settings: ThreadSettings, log: Logger) {
   const thread = new Piscina<TaskCall, TaskAnswer>({
     filename: WORKER_FILE,
-    workerData: { databaseUrl, logLevel: log.level } satisfies WorkerSettings,
+    workerData: settings,
     execArgv: [],
     minThreads: 1,
     maxThreads: 1,
@@ -28,17 +20,26 @@ export function startWorker(databaseUrl: string, log: Logger) {
     // Its database connections need its event loop between tasks too.
     atomics: "disabled",
     resourceLimits: { maxOldGenerationSizeMb: 512, maxYoungGenerationSizeMb: 48 },
-  }).on("error", (err) => log.error({ err }, "The worker thread failed."));
+  }).on("error", (err) => log.error({ err }, "A worker thread failed."));
 
   async function run<Name extends keyof Tasks>(
     name: Name,
     ...input: Parameters<Tasks[Name]>
-  ): Promise<Result<Name>> {
+  ): Promise<Awaited<ReturnType<Tasks[Name]>>> {
     const { result, unavailable, failure, isBadData } = await thread.run({ name, input });
     if (unavailable !== undefined) throw new DatabaseUnavailable(unavailable);
     if (failure !== undefined) throw isBadData ? new BadData(failure) : new Error(failure);
-    return result as Result<Name>;
+    return result as Awaited<ReturnType<Tasks[Name]>>;
   }
 
-  return { run, stop: () => run("close").finally(() => thread.destroy()) };
+  const stop = () => thread.run({ name: "close", input: [] }).finally(() => thread.destroy());
+  return { run, stop };
+}
+
+export function startWorkers(databaseUrl: string, log: Logger) {
+  const settings = { databaseUrl, logLevel: log.level };
+  return {
+    reports: startWorker<TasksOf<"reports">>({ ...settings, thread: "reports" }, log),
+    trips: startWorker<TasksOf<"trips">>({ ...settings, thread: "trips" }, log),
+  };
 }

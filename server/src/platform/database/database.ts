@@ -1,5 +1,6 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import pg from "pg";
-import { DatabaseUnavailable, isDeadlock, isOutage, reasonOf } from "./errors";
+import { DatabaseUnavailable, isDeadlock, isOutage, isOutOfConnections, reasonOf } from "./errors";
 
 export type Queryable = {
   query<Row = unknown>(text: string, values?: unknown[]): Promise<Row[]>;
@@ -12,6 +13,7 @@ export type Database = Queryable & {
 };
 
 const ANSWER_WITHIN_MS = 5000;
+const CONNECTION_RETRY_MS = 25;
 const DEADLOCK_RETRIES = 3;
 
 const SESSION_SETTINGS = [
@@ -49,28 +51,41 @@ function rethrow(error: unknown): never {
 // Users' values never get into a statement's text, so there are only as many as the code holds.
 const statementNames = new Map<string, string>();
 
-function queryable(target: pg.Pool | pg.PoolClient): Queryable {
+function queryable(send: (statement: pg.QueryConfig) => Promise<pg.QueryResult>): Queryable {
   return {
     query(text, values) {
       const name = statementNames.get(text) ?? `statement_${statementNames.size}`;
       statementNames.set(text, name);
-      return target.query({ name, text, values }).then(({ rows }) => rows, rethrow);
+      return send({ name, text, values }).then(({ rows }) => rows, rethrow);
     },
   };
 }
 
 export function openDatabase(url: string, connections: number): Database {
-  const pool = new pg.Pool({ ...connectionSettings(url), max: connections });
+  // One stays open, so that work goes on when the database has no free connection.
+  const pool = new pg.Pool({ ...connectionSettings(url), min: 1, max: connections });
   // A broken connection fails its next query, which is where it gets handled.
   pool.on("error", () => {});
   pool.on("connect", (client) => client.on("error", () => {}));
+
+  /** When the database refuses a further connection, waits for one that the pool already has. */
+  async function patiently<Result>(use: () => Promise<Result>, waitedMs = 0): Promise<Result> {
+    try {
+      return await use();
+    } catch (error) {
+      const canWait = pool.totalCount > 0 && waitedMs < ANSWER_WITHIN_MS;
+      if (!canWait || !isOutOfConnections(error)) throw error;
+      await sleep(CONNECTION_RETRY_MS);
+      return patiently(use, waitedMs + CONNECTION_RETRY_MS);
+    }
+  }
 
   async function transaction<Result>(
     work: (tx: Queryable) => Promise<Result>,
     retries = DEADLOCK_RETRIES,
   ): Promise<Result> {
-    const client = await pool.connect().catch(rethrow);
-    const tx = queryable(client);
+    const client = await patiently(() => pool.connect()).catch(rethrow);
+    const tx = queryable((statement) => client.query(statement));
     try {
       await tx.query("BEGIN");
       const result = await work(tx);
@@ -85,7 +100,8 @@ export function openDatabase(url: string, connections: number): Database {
     }
   }
 
-  return { ...queryable(pool), transaction, close: () => pool.end() };
+  const { query } = queryable((statement) => patiently(() => pool.query(statement)));
+  return { query, transaction, close: () => pool.end() };
 }
 
 /** The row of a statement that always returns one. */

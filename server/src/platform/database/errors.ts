@@ -24,6 +24,10 @@ export function isOutage(error: unknown): boolean {
   return !(error instanceof pg.DatabaseError) || hasSqlState(error, /^(08|25|28|3D|53|55|57|58)/);
 }
 
+export function isOutOfConnections(error: unknown): boolean {
+  return hasSqlState(error, /^53300/);
+}
+
 export function isBadData(error: unknown): boolean {
   return hasSqlState(error, /^(22|23502|23514|54)/);
 }

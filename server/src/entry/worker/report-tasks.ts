@@ -1,0 +1,17 @@
+import type { FindPlace } from "../../geo/find-place";
+import { openDatabase } from "../../platform/database/database";
+import { runDeadlines } from "../../state/deadlines";
+import { recordBeat } from "../../state/pulse";
+import { createReportStore } from "../../state/store-reports";
+import { REPORT_LANES } from "../../state/unit-report";
+
+/** The alarm's path. The pulse shares its connections, and so stops whenever they fail. */
+export function createReportTasks(databaseUrl: string, findPlace: FindPlace) {
+  const db = openDatabase(databaseUrl, REPORT_LANES + 1);
+  return {
+    storeReports: createReportStore(db, findPlace),
+    recordBeat: recordBeat.bind(null, db),
+    runDeadlines: runDeadlines.bind(null, db, findPlace),
+    close: db.close,
+  };
+}
