@@ -20,7 +20,7 @@ export class ConnectedUnit implements UnitSession {
   private stateMs = 0;
   private hasEnded = false;
   private outgoingIsDue = false;
-  private isSending = false;
+  private sending: Promise<void> | null = null;
   private hasQueuedCommand = false;
   private sentCommandId: string | undefined;
   private sentSettingsVersion: number | undefined;
@@ -47,6 +47,8 @@ export class ConnectedUnit implements UnitSession {
       return { serial, epoch, count: ++this.reportCount, observation, cursor };
     });
     this.waitingSinceMs = given[0]?.observation.arrivedMs;
+    // A queued command is judged by the state that released it, not by the next one.
+    await this.sending;
     const outcomes = await this.persist(() => services.storeReports(reports));
     this.waitingSinceMs = undefined;
     services.failures.succeeded();
@@ -57,7 +59,7 @@ export class ConnectedUnit implements UnitSession {
         observation.state && !observation.isBacklog && outcomes[n] === "stored",
     );
     if (fresh) this.stateMs = services.context.clock.now();
-    if (fresh && (this.hasQueuedCommand || this.isSending)) this.checkOutgoing();
+    if (fresh && (this.hasQueuedCommand || this.sending)) this.checkOutgoing();
     return outcomes;
   }
 
@@ -100,16 +102,18 @@ export class ConnectedUnit implements UnitSession {
   }
 
   /** A command or new settings may be waiting for this unit. */
-  private async checkOutgoing() {
+  private checkOutgoing() {
     this.outgoingIsDue = true;
-    if (this.isSending) return;
-    this.isSending = true;
+    this.sending ??= this.keepSending();
+  }
+
+  private async keepSending() {
     while (this.outgoingIsDue && !this.hasEnded) {
       this.outgoingIsDue = false;
       // It fails only once the connection has ended, and the next one sends the same.
       await this.persist(() => this.sendOutgoing()).catch(() => {});
     }
-    this.isSending = false;
+    this.sending = null;
   }
 
   private async sendOutgoing() {
