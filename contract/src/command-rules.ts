@@ -1,5 +1,5 @@
 import type { Command, CommandRequest, CommandType } from "./command";
-import type { Reading } from "./state";
+import { type ArmMode, type Reading, voltageScale } from "./state";
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from "./time";
 import type { Fittings } from "./vehicle";
 import { additionalZonesOf, type Zone, zonesBlockingArming } from "./zone";
@@ -23,6 +23,13 @@ export function isOpenCommand({ status }: Pick<Command, "status">): boolean {
   return status === "pending" || status === "delivered";
 }
 
+/** The mode that each arming command selects. */
+export const ARMS_INTO: Partial<Record<CommandType, Exclude<ArmMode, "disarmed">>> = {
+  arm: "armed",
+  active_security: "active_security",
+  stay_home: "stay_home",
+};
+
 export type CommandRefusal =
   | { code: "not_fitted" }
   | { code: "gas_alarm" }
@@ -45,13 +52,15 @@ export function findRefusal(
 
   const { gasAlarm, batteryV } = reading;
   if (gasAlarm && (type === "heater_start" || type === "gas_open")) return { code: "gas_alarm" };
-  if (type === "heater_start" && batteryV !== null && batteryV < heaterCutoffV) {
-    return { code: "battery_low", batteryV, cutoffV: heaterCutoffV };
+  if (type === "heater_start" && batteryV !== null) {
+    const cutoffV = heaterCutoffV * voltageScale(batteryV);
+    if (batteryV < cutoffV) return { code: "battery_low", batteryV, cutoffV };
   }
 
-  const arms = type === "arm" || type === "active_security" || type === "stay_home";
-  const zones = arms && !params.force ? zonesBlockingArming(reading.zones) : [];
-  return zones.length > 0 ? { code: "zones_open", zones } : null;
+  const zones = ARMS_INTO[type] ? zonesBlockingArming(reading.zones) : [];
+  const isAccepted = ({ id }: Zone) =>
+    params.force && (params.acceptedZoneIds?.includes(id) ?? true);
+  return zones.every(isAccepted) ? null : { code: "zones_open", zones };
 }
 
 function isFitted({ type, params }: CommandRequest, fittings: Fittings, reading: Reading | null) {

@@ -24,7 +24,12 @@ export const commandTypeSchema = z.enum([
 export type CommandType = z.infer<typeof commandTypeSchema>;
 
 export const commandParamsSchema = z
-  .object({ force: z.boolean(), minutes: z.number(), zoneId: z.string() })
+  .object({
+    force: z.boolean(),
+    acceptedZoneIds: z.array(z.string()),
+    minutes: z.number(),
+    zoneId: z.string(),
+  })
   .partial();
 export type CommandParams = z.infer<typeof commandParamsSchema>;
 
@@ -33,7 +38,16 @@ export const commandRequestSchema: z.ZodType<CommandRequest> = z.discriminatedUn
   [
     z.object({
       type: commandTypeSchema.extract(["arm", "active_security", "stay_home"]),
-      params: z.object({ force: z.boolean().optional() }).default({}),
+      params: z
+        .object({
+          force: z.boolean().optional(),
+          acceptedZoneIds: z
+            .array(zoneIdSchema)
+            .max(128)
+            .optional()
+            .describe("With `force`: only these zones may be open. Without it, any may."),
+        })
+        .default({}),
     }),
     z.object({
       type: commandTypeSchema.extract(["heater_start"]),
@@ -65,6 +79,12 @@ export const commandQuerySchema = z.object({
   ),
 });
 
+export const cancelQuerySchema = z.object({
+  evenIfSent: optionalParam(z.enum(["true", "false"])).describe(
+    "Also end a command that has gone to the unit, which may still act on it. An ended one is returned as it is.",
+  ),
+});
+
 const commandStatusSchema = z.enum(["pending", "delivered", "done", "failed", "timeout"]);
 
 export const commandSchema = z.object({
@@ -76,12 +96,16 @@ export const commandSchema = z.object({
   error: z
     .string()
     .nullable()
-    .describe("Why it failed: a refusal's code, `cancelled`, `rejected`, or the unit's own word."),
+    .describe(
+      "Why it failed: a refusal's code, `cancelled`, `rejected`, or the unit's own word. A timeout has `abandoned` if a user stopped waiting.",
+    ),
   queued: z.boolean().describe("It was sent while the vehicle was offline."),
   sentAt: instantSchema,
   dispatchedAt: instantSchema
     .nullable()
-    .describe("When it first went to the unit. It can be withdrawn until then."),
+    .describe(
+      "When it first went to the unit. Until then it can be withdrawn, and has had no effect.",
+    ),
   expiresAt: instantSchema,
 });
 export type Command = z.infer<typeof commandSchema>;

@@ -9,7 +9,12 @@ import {
   sessionSchema,
   userSchema,
 } from "./account";
-import { commandQuerySchema, commandRequestSchema, commandSchema } from "./command";
+import {
+  cancelQuerySchema,
+  commandQuerySchema,
+  commandRequestSchema,
+  commandSchema,
+} from "./command";
 import { eventPageSchema, eventQuerySchema, vehicleEventSchema } from "./event";
 import type { FailureCode } from "./failure";
 import { deviceReceiptSchema, deviceSchema } from "./push";
@@ -183,8 +188,9 @@ export const ROUTES = {
   cancelCommand: {
     method: "delete",
     path: "/commands/:id",
-    summary: "Withdraw a command that has not gone to the unit",
+    summary: "Withdraw a command, or stop waiting for one that has gone to the unit",
     needs: "command",
+    query: cancelQuerySchema,
     answer: commandSchema,
     failures: ["not_cancellable"],
   },

@@ -1,5 +1,5 @@
 import { type DemoUnit, setOff } from "../demo/demo-unit";
-import { setGasLeak, stopHeater } from "../unit/appliances";
+import { setGasLeak, setGasSensorFault, stopHeater } from "../unit/appliances";
 import type { Board } from "../unit/board";
 import { disturb, moveZone, pressFob } from "../unit/security";
 
@@ -26,6 +26,11 @@ export function controlsOf(demo: DemoUnit): Control[] {
       label: "Leak gas",
       isOn: reading.gasAlarm,
       press: act((board) => setGasLeak(board, !reading.gasAlarm)),
+    },
+    fittings.hasGasSensor && {
+      label: "Break the gas sensor",
+      isOn: reading.gasPpm === null,
+      press: act((board) => setGasSensorFault(board, reading.gasPpm !== null)),
     },
     {
       label: "Flatten the battery",

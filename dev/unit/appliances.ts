@@ -1,4 +1,4 @@
-import { type EventCode, MINUTE_MS, toInstant } from "@vanwarden/contract";
+import { type EventCode, MINUTE_MS, toInstant, voltageScale } from "@vanwarden/contract";
 import type { Board } from "./board";
 
 export function startHeater(board: Board, minutes: number, code: EventCode = 501): void {
@@ -17,12 +17,18 @@ export function superviseHeater(board: Board): void {
   const { heaterEndsAt, batteryV } = board.reading;
   if (heaterEndsAt === null) return;
   if (Date.parse(heaterEndsAt) <= board.now()) stopHeater(board, 503);
-  else if (Number(batteryV) < board.settings.heaterCutoffV) stopHeater(board, 523);
+  else if (batteryV !== null && batteryV < board.settings.heaterCutoffV * voltageScale(batteryV))
+    stopHeater(board, 523);
 }
 
 export function setValve(board: Board, open: boolean, code: EventCode): void {
   board.reading.gasValveOpen = open;
   board.note(code);
+}
+
+export function setGasSensorFault(board: Board, isFaulty: boolean): void {
+  board.reading.gasPpm = isFaulty ? null : 0;
+  board.note(isFaulty ? 632 : 635);
 }
 
 export function setGasLeak(board: Board, leaks: boolean): void {

@@ -41,7 +41,8 @@ export function useCommandPost(id: string) {
 export function useCancelCommand() {
   const call = useServer();
   const changeFleet = useChangeFleet();
-  return async (id: string) => changeFleet(commandReceived(await call("cancelCommand", { id })));
+  return async (id: string) =>
+    changeFleet(commandReceived(await call("cancelCommand", { id, query: {} })));
 }
 
 /** Polls whether or not the socket looks connected, since a dead one can look so for a while. */

@@ -86,6 +86,56 @@ describe("for an online vehicle", () => {
     expect(await (await world.link(vehicle.card)).next("command")).toEqual(sent);
   });
 
+  const stopWaiting = ({ account }, { id }) =>
+    account.call("cancelCommand", { id, query: { evenIfSent: "true" } });
+
+  test("stopping the wait ends a sent command at once, for good, and makes room for the next", async () => {
+    const vehicle = await world.vehicle();
+    const phone = await world.phone(vehicle.account);
+    const { body } = await vehicle.command("arm");
+    await vehicle.link.next("command");
+    const ended = await stopWaiting(vehicle, body);
+    expect(ended).toMatchObject({ status: "timeout", error: "abandoned" });
+    await expect.poll(() => phone.all("command:update").at(-1)).toEqual(ended);
+
+    const link = await world.link(vehicle.card);
+    link.send({ type: "result", id: body.id, ok: true });
+    await link.report();
+    await vehicle.command("gas_close");
+    expect((await link.next("command")).command).toBe("gas_close");
+    expect(await stopWaiting(vehicle, body)).toEqual(ended);
+  });
+
+  test("a command that never went to the unit shows that, when stopped and when timed out", async () => {
+    const vehicle = await world.vehicle();
+    await vehicle.link.drop();
+    await world.restart();
+    const stopped = await stopWaiting(vehicle, (await vehicle.command("arm")).body);
+    expect(stopped).toMatchObject({ status: "failed", error: "cancelled", dispatchedAt: null });
+
+    const { id } = (await vehicle.command("arm")).body;
+    world.clock.advance(MINUTE_MS);
+    expect(await vehicle.account.call("readCommand", { id })).toMatchObject({
+      status: "timeout",
+      dispatchedAt: null,
+    });
+  });
+
+  test("a command from when the clock ran two hours ahead neither blocks nor runs late", async () => {
+    world.clock.advance(2 * HOUR_MS);
+    const vehicle = await world.vehicle();
+    const { body } = await vehicle.command("disarm");
+    await vehicle.link.drop();
+    world.clock.advance(-2 * HOUR_MS);
+
+    const link = await world.link(vehicle.card);
+    await link.report({ state: reading() });
+    expect(await vehicle.statusOf(body)).toBe("timeout");
+    await vehicle.command("arm");
+    expect((await link.next("command")).command).toBe("arm");
+  });
+
+  const trunkOpen = { state: { zones: zonesWith("trunk", { state: "open" }) } };
   const heat = ["heater_start", { minutes: 30 }];
   test.each([
     [400, "invalid", ["fly"], {}],
@@ -100,6 +150,10 @@ describe("for an online vehicle", () => {
     [422, "gas_alarm", ["gas_open"], { state: { gasAlarm: true } }],
     [422, "battery_low", heat, { state: { batteryV: 11.79 } }],
     [201, undefined, heat, { state: { batteryV: 11.8 } }],
+    [422, "battery_low", heat, { state: { batteryV: 23.59 } }],
+    [201, undefined, heat, { state: { batteryV: 23.6 } }],
+    [422, "zones_open", ["arm", { force: true, acceptedZoneIds: ["hood"] }], trunkOpen],
+    [201, undefined, ["arm", { force: true, acceptedZoneIds: ["hood", "trunk"] }], trunkOpen],
     [
       422,
       "zones_open",
@@ -181,6 +235,14 @@ describe("for an offline vehicle", () => {
       status: "failed",
       error: "gas_alarm",
     });
+  });
+
+  test("a queued 'Arm anyway' fails unsent when the unit returns with another zone open", async () => {
+    const vehicle = await offlineVehicle();
+    const { body } = await vehicle.command("arm", { force: true, acceptedZoneIds: ["hood"] });
+    const link = await comeBack(vehicle, { zones: zonesWith("trunk", { state: "open" }) });
+    await expect.poll(() => vehicle.statusOf(body)).toBe("failed");
+    expect(link.received("command")).toEqual([]);
   });
 
   test("a queued disarm is never sent five hours and a restart later", async () => {

@@ -1,4 +1,4 @@
-import { type Command, toInstant } from "@vanwarden/contract";
+import { type Command, isOpenCommand, toInstant } from "@vanwarden/contract";
 import { toPhones } from "../access/topics";
 import { publish } from "../platform/bus/publish";
 import type { Context } from "../platform/context";
@@ -7,6 +7,15 @@ import { found } from "../platform/http/refusal";
 
 export const COMMAND_COLUMNS = `c.id, c.vehicle_id AS "vehicleId", c.type, c.params, c.status, c.error,
   c.queued, c.sent_at AS "sentAt", c.dispatched_at AS "dispatchedAt", c.expires_at AS "expiresAt"`;
+
+/**
+ * SQL for whether command `c` may still run at the parameter `now`. One from a clock that ran ahead
+ * may not: its age is unknown. The minute allows for servers whose clocks differ a little.
+ */
+export function isInTime(now: string): string {
+  return `(c.expires_at > ${now}
+    AND greatest(c.sent_at, c.dispatched_at) <= ${now}::timestamptz + interval '1 minute')`;
+}
 
 /** The only way that a command changes: an ended one never does, and phones hear of every step. */
 export async function advanceCommands(
@@ -29,7 +38,10 @@ export async function advanceCommands(
 export function timeOutCommands(tx: Queryable, now: number, vehicleId: string | null = null) {
   return advanceCommands(
     tx,
-    { set: "status = 'timeout'", where: "c.expires_at <= $1 AND ($2::uuid IS NULL OR v.id = $2)" },
+    {
+      set: "status = 'timeout'",
+      where: `NOT ${isInTime("$1")} AND ($2::uuid IS NULL OR v.id = $2)`,
+    },
     [toInstant(now), vehicleId],
   );
 }
@@ -54,20 +66,20 @@ export function readOpenCommands(
 ) {
   return db.query<Command>(
     `SELECT ${COMMAND_COLUMNS} FROM commands c
-     WHERE c.open AND c.expires_at > $2 AND c.vehicle_id IN (${vehicleIdsSql})`,
+     WHERE c.open AND ${isInTime("$2")} AND c.vehicle_id IN (${vehicleIdsSql})`,
     [value, toInstant(now)],
   );
 }
 
 /** Never answers "pending" for a command whose time has run out. */
-export async function readCommand(tx: Queryable, id: string, now: number) {
-  const read = () =>
-    tx
-      .query<Command>(`SELECT ${COMMAND_COLUMNS} FROM commands c WHERE c.id = $1`, [id])
-      .then(found);
-
-  const command = await read();
-  if (Date.parse(command.expiresAt) > now) return command;
+export async function readCommand(tx: Queryable, id: string, now: number): Promise<Command> {
+  const { inTime, ...command } = found(
+    await tx.query<Command & { inTime: boolean }>(
+      `SELECT ${COMMAND_COLUMNS}, ${isInTime("$2")} AS "inTime" FROM commands c WHERE c.id = $1`,
+      [id, toInstant(now)],
+    ),
+  );
+  if (inTime || !isOpenCommand(command)) return command;
   await timeOutCommands(tx, now, command.vehicleId);
-  return read();
+  return readCommand(tx, id, now);
 }

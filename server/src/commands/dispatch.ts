@@ -2,7 +2,12 @@ import { COMMAND_TIMEOUT_MS, type Command, findRefusal, toInstant } from "@vanwa
 import type { Context } from "../platform/context";
 import type { Queryable } from "../platform/database/database";
 import { lockUnits } from "../state/unit-records";
-import { advanceCommands, failCommandsOfVehicles, readOpenCommands } from "./command-store";
+import {
+  advanceCommands,
+  failCommandsOfVehicles,
+  isInTime,
+  readOpenCommands,
+} from "./command-store";
 import { readSituation } from "./situation";
 
 const VEHICLE_OF_UNIT = "SELECT id FROM vehicles WHERE unit_serial = $1";
@@ -29,7 +34,7 @@ async function releaseQueuedCommand(tx: Queryable, serial: string, stateMs: numb
 export function dispatchCommand({ db, clock }: Context, serial: string, stateMs: number) {
   const sql = {
     set: "dispatched_at = coalesce(dispatched_at, $2)",
-    where: "v.unit_serial = $1 AND expires_at > $2 AND (NOT queued OR dispatched_at IS NOT NULL)",
+    where: `v.unit_serial = $1 AND ${isInTime("$2")} AND (NOT queued OR dispatched_at IS NOT NULL)`,
   };
   return db.transaction(async (tx): Promise<Command | undefined> => {
     const now = clock.now();
@@ -51,7 +56,7 @@ export async function recordCommandAnswer(
       {
         set: "status = $3, error = $4",
         where: `c.id = $1 AND v.unit_serial = $2 AND c.status <> $3
-          AND c.dispatched_at IS NOT NULL AND c.expires_at > $5`,
+          AND c.dispatched_at IS NOT NULL AND ${isInTime("$5")}`,
       },
       [id, serial, status, error, toInstant(clock.now())],
     ),

@@ -1,0 +1,23 @@
+import type { Call } from "../access/handlers";
+import type { Context } from "../platform/context";
+import { Refusal } from "../platform/http/refusal";
+import { advanceCommands, readCommand } from "./command-store";
+
+// One that has gone to the unit may still run, so it ends as unconfirmed rather than as failed.
+const CANCEL = {
+  set: `status = CASE WHEN dispatched_at IS NULL THEN 'failed' ELSE 'timeout' END,
+    error = CASE WHEN dispatched_at IS NULL THEN 'cancelled' ELSE 'abandoned' END`,
+  where: "c.id = $1 AND (c.dispatched_at IS NULL OR $2)",
+};
+
+export function cancelCommand({ db, clock }: Context, { id, query }: Call<"cancelCommand">) {
+  const evenIfSent = query.evenIfSent === "true";
+  return db.transaction(async (tx) => {
+    // One whose time has run out keeps that as its end.
+    await readCommand(tx, id, clock.now());
+    const [cancelled] = await advanceCommands(tx, CANCEL, [id, evenIfSent]);
+    if (cancelled) return cancelled;
+    if (evenIfSent) return readCommand(tx, id, clock.now());
+    throw new Refusal("not_cancellable", "The command has gone to the unit, or has ended.");
+  });
+}
