@@ -22,14 +22,16 @@ function toFailure(error: unknown): Failure {
   return { code: "internal", message: "The server failed. Try again." };
 }
 
-export function answerFailure(log: Logger): ErrorRequestHandler {
+/** An outage fails every request alike, so it goes to `onOutage` rather than into the log each time. */
+export function answerFailure(log: Logger, onOutage: (err: unknown) => void): ErrorRequestHandler {
   return (err, request, response, _next) => {
     // A download that breaks off must not look complete.
     if (response.headersSent) return void response.destroy();
 
     const failure = toFailure(err);
     const status = FAILURE_STATUS[failure.code];
-    if (status >= 500) log.error({ err, route: request.route?.path }, "A request failed.");
+    if (err instanceof DatabaseUnavailable) onOutage(err);
+    else if (status >= 500) log.error({ err, route: request.route?.path }, "A request failed.");
     if (failure.retryAfterS) response.set("Retry-After", String(failure.retryAfterS));
     response.status(status).json(failure);
   };

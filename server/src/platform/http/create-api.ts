@@ -5,6 +5,7 @@ import express, { type Express, type Request } from "express";
 import helmet from "helmet";
 import { z } from "zod";
 import type { Context } from "../context";
+import { createFailureLog } from "../process/failure-log";
 import { answerFailure, MAX_BODY_KIB } from "./answer-failure";
 import { networkOf } from "./network";
 import { notFound, parseInput, Refusal } from "./refusal";
@@ -40,6 +41,7 @@ function readInput(spec: RouteSpec, request: Request) {
 export function createApi<Caller>(options: ApiOptions<Caller>): Express {
   const { clock, log, handle, identify, browserOrigins, trustProxy } = options;
   const api = express().set("trust proxy", trustProxy).set("etag", false);
+  const outage = createFailureLog(log, "answer requests");
 
   async function requireCaller(request: Request): Promise<Caller> {
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? "")?.[1];
@@ -66,6 +68,7 @@ export function createApi<Caller>(options: ApiOptions<Caller>): Express {
     api[spec.method](spec.path, async (request, response) => {
       const caller = spec.open ? null : await requireCaller(request);
       const answer = await handle(name, readInput(spec, request), caller);
+      outage.succeeded();
       response.status(successStatus(spec));
       if (spec.answer) return void response.json(answer);
       if (!spec.download) return void response.end();
@@ -76,5 +79,5 @@ export function createApi<Caller>(options: ApiOptions<Caller>): Express {
   }
 
   api.use((_request, _response, next) => next(notFound()));
-  return api.use(answerFailure(log));
+  return api.use(answerFailure(log, outage.failed));
 }
