@@ -13,6 +13,7 @@ export async function spawnServer(settings: Record<string, string>, main = BUILT
       ...process.env,
       HOST: "127.0.0.1",
       PORT: "0",
+      METRICS_PORT: "",
       PUSH_RELAY_URL: "",
       TRUST_PROXY: "",
       LOG_LEVEL: "info",

@@ -11,6 +11,9 @@ function isProxyList(value: string): boolean {
   }
 }
 
+const port = z.coerce.number().int().min(0).max(65535);
+const PORT_RULE = "a port from 0 to 65535";
+
 const environmentSchema = z.object({
   DATABASE_URL: z
     .string()
@@ -19,7 +22,8 @@ const environmentSchema = z.object({
     .refine((url) => URL.canParse(url.replace("@/", "@localhost/")))
     .transform(toDriverAddress)
     .describe("PostgreSQL's address, such as postgres://user:password@localhost/vanwarden"),
-  PORT: z.coerce.number().int().min(0).max(65535).default(3000).describe("a port from 0 to 65535"),
+  PORT: port.default(3000).describe(PORT_RULE),
+  METRICS_PORT: port.optional().describe(PORT_RULE),
   HOST: z.string().default("127.0.0.1"),
   TRUST_PROXY: z
     .union([
