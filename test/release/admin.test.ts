@@ -1,7 +1,9 @@
 import { execFile } from "node:child_process";
 import { promisify } from "node:util";
+import { HOUR_MS } from "@vanwarden/contract";
 import { parse } from "csv-parse/sync";
 import { expect, test } from "vitest";
+import { apiClient } from "../../dev/tools/api-client";
 import { linkCard, PASSWORD } from "../support/accounts";
 import { range } from "../support/reports";
 import { setUpWorld } from "../support/world";
@@ -47,6 +49,31 @@ test("reset-password signs every phone out, clears failed attempts and prints a 
   const password = await admin("reset-password", account.user.email.toUpperCase());
   await expect.poll(() => phone.socket.connected).toBe(false);
   expect([await signIn(PASSWORD), await signIn(password)]).toEqual([401, 200]);
+});
+
+test("after-restore ends sign-ins, pushes and open commands, resends settings, and says what is left", async () => {
+  const { account, card, id, link, command } = await world.vehicle();
+  await account.call("registerDevice", { body: { token: "lost-phone", platform: "ios" } });
+  const { type, version, ...values } = await link.next("settings");
+  link.send({ type: "settings_result", version, ok: true });
+  await expect.poll(() => account.call("readSettings", { id })).toMatchObject({ status: "synced" });
+  await link.drop();
+  world.clock.advance(HOUR_MS);
+  const queued = (await command("heater_start", { minutes: 30 })).body;
+
+  expect(await admin("after-restore")).toMatch(/Open commands ended: 1\n.*sales and removals/s);
+  expect((await account.attempt("readProfile")).status).toBe(401);
+  expect(await world.db.query("SELECT FROM devices")).toEqual([]);
+
+  const { token } = await account.call("signIn", { body: { ...account.user, password: PASSWORD } });
+  const again = apiClient(world.url, token);
+  expect(await again.call("readCommand", queued)).toMatchObject({ status: "failed" });
+  expect(await again.call("readSettings", { id })).toMatchObject({ status: "pending" });
+  const back = await world.link(card);
+  const resent = await back.next("settings");
+  expect(resent).toMatchObject(values);
+  expect(resent.version).toBeGreaterThan(version + 1000);
+  expect(back.received("command")).toEqual([]);
 });
 
 test("a mistake gets a sentence and a failing exit code", async () => {

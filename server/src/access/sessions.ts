@@ -48,6 +48,7 @@ async function endSessions(tx: Queryable, condition: string, values: unknown[]) 
     tx,
     ended.map(({ id }) => signedOut.message({ sessionId: id })),
   );
+  return ended.length;
 }
 
 export function endSession(tx: Queryable, sessionId: string) {
@@ -56,6 +57,11 @@ export function endSession(tx: Queryable, sessionId: string) {
 
 export function endSessionsOfUser(tx: Queryable, userId: string, keptId: string | null = null) {
   return endSessions(tx, "user_id = $1 AND id IS DISTINCT FROM $2", [userId, keptId]);
+}
+
+/** Whoever's they are. Returns how many there were, up to `limit`. */
+export function endSomeSessions(db: Queryable, limit: number) {
+  return endSessions(db, "id = ANY(ARRAY(SELECT id FROM sessions ORDER BY id LIMIT $1))", [limit]);
 }
 
 export function endDisusedSessions({ db, clock }: Context) {

@@ -5,6 +5,7 @@ import { migrate } from "../../platform/database/migrate";
 import { readEnvironment } from "../../platform/process/environment";
 import { exitWithError } from "../../platform/process/operator-error";
 import { registerUnits } from "../../units/registry";
+import { afterRestore } from "./after-restore";
 import { resetPassword, resetUnit } from "./resets";
 
 const MAX_UNITS = 100_000;
@@ -44,5 +45,10 @@ program
   .command("reset-password <email>")
   .description("print a new password and sign every phone out")
   .action((email: string) => print((db) => resetPassword(db, email)));
+
+program
+  .command("after-restore")
+  .description("end the sign-ins and open commands of a restored dump, and resend all settings")
+  .action(() => print((db) => afterRestore(db, Date.now())));
 
 program.parseAsync().catch(exitWithError);
