@@ -64,6 +64,10 @@ export const vehicleStateSchema = readingSchema.extend({
     .describe(
       "The event codes of the gas and heater faults that have not cleared. Absent if none.",
     ),
+  positionOnly: z
+    .literal(true)
+    .optional()
+    .describe("The unit has sent a position but never a state, so nothing else here is known."),
   lat: z.number().nullable(),
   lon: z.number().nullable(),
   accuracyM: z.number().nullable(),
@@ -73,6 +77,7 @@ export const vehicleStateSchema = readingSchema.extend({
 });
 export type VehicleState = z.infer<typeof vehicleStateSchema>;
 
+/** A report that is dated in the future says nothing of the present either. */
 export function isOffline(state: Pick<VehicleState, "reportedAt"> | null, now: number): boolean {
-  return state === null || now - Date.parse(state.reportedAt) > OFFLINE_AFTER_MS;
+  return state === null || Math.abs(now - Date.parse(state.reportedAt)) > OFFLINE_AFTER_MS;
 }

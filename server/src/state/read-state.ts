@@ -16,10 +16,10 @@ export const STATE_TABLES =
   "vehicles v JOIN units u ON u.serial = v.unit_serial JOIN readings r ON r.vehicle_id = v.id";
 
 export function toVehicleState(stored: StoredState): VehicleState | null {
-  const { vehicleId, revision, memory, reading, reportedMs } = stored;
-  if (!reading || reportedMs === null) return null;
-  const description = describeState(upgradeMemory(memory, reportedMs), reading, reportedMs);
-  return Object.assign(description, { vehicleId, revision });
+  const { vehicleId, revision, reading, reportedMs } = stored;
+  if (reportedMs === null) return null;
+  const description = describeState(upgradeMemory(stored.memory, reportedMs), reading, reportedMs);
+  return reading || description.fixAt ? Object.assign(description, { vehicleId, revision }) : null;
 }
 
 export async function readStatesByIds(db: Queryable, ids: string[]): Promise<VehicleState[]> {

@@ -1,4 +1,11 @@
-import { DAY_MS, MINUTE_MS, type ReportedEvent } from "@vanwarden/contract";
+import {
+  DAY_MS,
+  instantSchema,
+  MINUTE_MS,
+  type ReportedEvent,
+  type ReportedState,
+  toInstant,
+} from "@vanwarden/contract";
 import { isUsable } from "../geo/fix";
 import type { Observation } from "./observation";
 import type { AccurateFix, WatchMemory } from "./watch-state";
@@ -17,6 +24,8 @@ export type Measurement = Pick<Observation, "state" | "isBacklog"> & {
   /** It is backlog whose own time can't be right. */
   isUndated: boolean;
   fix: AccurateFix | null;
+  /** A fix too inaccurate for any rule. */
+  roughFix?: AccurateFix;
   events: ReportedEvent[];
 };
 
@@ -30,18 +39,39 @@ function followInheritedBacklog(memory: WatchMemory, { epoch, observation }: Arr
     memory.inherited = undefined;
 }
 
+/** The heater's end is on the unit's clock, so it is as far off as that. */
+function onOurClock(state: ReportedState | undefined, behindMs: number) {
+  if (!state?.heaterEndsAt || !behindMs) return state;
+  const endsMs = Date.parse(state.heaterEndsAt) + behindMs;
+  return { ...state, heaterEndsAt: instantSchema.safeParse(toInstant(endsMs)).data ?? null };
+}
+
+/**
+ * A clock that agreed with ours and has run on since is still believed for its fixes: then the link
+ * has stalled, or it is our clock that has jumped.
+ */
+function followUnitClock(memory: WatchMemory, { epoch, observation }: Arrival, isTrusted: boolean) {
+  const { claimedMs, arrivedMs, isBacklog } = observation;
+  if (isBacklog || claimedMs === null) return isTrusted;
+  const [lastEpoch, lastMs = 0] = memory.unitClock ?? [];
+  const runsOn = epoch === lastEpoch && claimedMs > lastMs && claimedMs <= arrivedMs;
+  if (isTrusted || runsOn) memory.unitClock = [epoch, claimedMs];
+  return isTrusted || runsOn;
+}
+
 /** The part of a report that this vehicle's owner may see, under a time that can be right. */
 export function admit(
   memory: WatchMemory,
   arrival: Arrival,
   handoverMs: number | null,
 ): Measurement | null {
-  const { arrivedMs, isBacklog, fix, state, events = [] } = arrival.observation;
+  const { arrivedMs, isBacklog, fix, events = [] } = arrival.observation;
   const claimedMs = arrival.observation.claimedMs ?? Number.NaN;
   const ageMs = arrivedMs - claimedMs;
   // Units' clocks go wrong.
   const isTrusted = ageMs >= 0 && ageMs <= (isBacklog ? OLDEST_BACKLOG_MS : OLDEST_LIVE_MS);
   const [atMs, isUndated] = [isTrusted ? claimedMs : arrivedMs, isBacklog && !isTrusted];
+  const state = onOurClock(arrival.observation.state, atMs - claimedMs);
 
   followInheritedBacklog(memory, arrival);
   if (isUndated && memory.inherited) return null;
@@ -50,6 +80,9 @@ export function admit(
     return { atMs: arrivedMs, isBacklog, isUndated, state, fix: null, events: [] };
   }
 
-  const dated = fix && !isUndated && isUsable(fix) ? { t: atMs, ...fix } : null;
-  return { atMs, isBacklog, isUndated, state, fix: dated, events };
+  const t = followUnitClock(memory, arrival, isTrusted) ? claimedMs : atMs;
+  const measurement: Measurement = { atMs, isBacklog, isUndated, state, fix: null, events };
+  if (!fix || isUndated || !isUsable({ ...fix, accuracyM: 0 })) return measurement;
+  measurement[isUsable(fix) ? "fix" : "roughFix"] = { t, ...fix };
+  return measurement;
 }

@@ -1,24 +1,49 @@
-import { type ReportedState, WATCH_CODES } from "@vanwarden/contract";
+import { type Reading, WATCH_CODES } from "@vanwarden/contract";
 import { isReachable } from "../geo/fix";
 import type { Measurement } from "./admission";
 import { currentVoltage, detectLowBattery } from "./battery";
 import type { Occurrence } from "./event-batch";
 import { followFaults } from "./faults";
 import { beginGuard, detectMove, redateGuard } from "./movement";
-import { followFix } from "./position";
+import { followFix, lastKnownFix, noteRoughFix, shownFix } from "./position";
 import { toReading, UNKNOWN_READING } from "./reading";
 import { type Listening, renewContact } from "./silence";
-import type { WatchState } from "./watch-state";
+import { filterTemperatures } from "./temperatures";
+import type { AccurateFix, WatchState } from "./watch-state";
 
-function setReading(watch: WatchState, state: ReportedState, atMs: number) {
+/** What a report shows once its fix and temperatures have been judged. */
+type Judged = { reading: Reading | undefined; goodFix: AccurateFix | null };
+
+type Setting = Pick<Occurrence, "fix" | "pastReading">;
+
+function applyLive(watch: WatchState, { atMs, state }: Measurement, judged: Judged): Setting {
   const { memory, reading: before, reportedMs } = watch;
-  const reading = toReading(state, before);
-  if (reading.armMode === "disarmed") memory.guard = null;
-  else if (reading.armMode !== before?.armMode) beginGuard(memory, atMs, reportedMs ?? atMs);
+  const { reading, goodFix } = judged;
+  if (reading) {
+    if (reading.armMode === "disarmed") memory.guard = null;
+    else if (reading.armMode !== before?.armMode) beginGuard(memory, atMs, reportedMs ?? atMs);
+    const voltages = { reported: state?.batteryV, before: reading.batteryV };
+    reading.batteryV = currentVoltage(memory, voltages, atMs);
+    watch.reading = reading;
+  }
+  watch.reportedMs = atMs;
+  memory.contactLost = false;
+  memory.backlogFix = undefined;
+  return { fix: goodFix ?? shownFix(memory) };
+}
 
-  const voltages = { reported: state.batteryV, before: reading.batteryV };
-  reading.batteryV = currentVoltage(memory, voltages, atMs);
-  watch.reading = reading;
+function applyBacklog(watch: WatchState, measurement: Measurement, judged: Judged): Setting {
+  const { memory, reportedMs } = watch;
+  const { atMs, state, isUndated } = measurement;
+  const { reading, goodFix } = judged;
+  if (isUndated) return { fix: null, pastReading: reading };
+
+  if (state?.armMode) {
+    const isSameMode = state.armMode === watch.reading?.armMode;
+    redateGuard(memory, { atMs, fix: goodFix, isSameMode }, reportedMs ?? atMs);
+  }
+  memory.backlogFix = goodFix ?? memory.backlogFix;
+  return { fix: goodFix ?? lastKnownFix(memory, atMs), pastReading: reading };
 }
 
 /** Runs every rule over one report, in their order. */
@@ -28,28 +53,20 @@ export function applyReport(
   listening: Listening,
 ): Occurrence {
   const { memory, reading: before } = watch;
-  const { atMs, state, fix, isBacklog, isUndated } = measurement;
+  const { atMs, state, fix, roughFix, isBacklog } = measurement;
 
+  if (roughFix) noteRoughFix(memory, roughFix);
   const travelled = fix ? followFix(memory, fix) : [];
   const goodFix = fix && memory.lastFix && isReachable(memory.lastFix, fix) ? fix : null;
-  if (!isBacklog) {
-    if (state) setReading(watch, state, atMs);
-    watch.reportedMs = atMs;
-    memory.contactLost = false;
-  }
+  const reading =
+    state && Object.assign(toReading(state, before), filterTemperatures(watch, measurement));
+  const setting = (isBacklog ? applyBacklog : applyLive)(watch, measurement, { reading, goodFix });
 
   const { armMode, batteryV } = watch.reading ?? UNKNOWN_READING;
-  if (isBacklog && state?.armMode && !isUndated) {
-    const past = { atMs, fix: goodFix, isSameMode: state.armMode === armMode };
-    redateGuard(memory, past, watch.reportedMs ?? atMs);
-  }
-
   const events = [...renewContact(watch, listening), ...measurement.events];
   followFaults(memory, { events, before, after: watch.reading }, atMs);
   if (detectMove(memory, armMode, travelled)) events.push({ code: WATCH_CODES.moved });
   if (!isBacklog && detectLowBattery(memory, batteryV, atMs))
     events.push({ code: WATCH_CODES.batteryLow });
-
-  const pastReading = isBacklog && state ? toReading(state, watch.reading) : undefined;
-  return { events, atMs, fix: goodFix, pastReading };
+  return { events, atMs, ...setting };
 }

@@ -1,6 +1,8 @@
 import { type Reading, toInstant, type VehicleState } from "@vanwarden/contract";
 import { activeAlarms } from "./alarms";
 import { openFaults } from "./faults";
+import { shownFix } from "./position";
+import { UNKNOWN_READING } from "./reading";
 import type { WatchMemory } from "./watch-state";
 
 export type StateDescription = Omit<VehicleState, "vehicleId" | "revision">;
@@ -8,18 +10,20 @@ export type StateDescription = Omit<VehicleState, "vehicleId" | "revision">;
 /** The state as phones get it: what the unit measured, with what the watch has concluded. */
 export function describeState(
   memory: WatchMemory,
-  reading: Reading,
+  reported: Reading | null,
   atMs: number,
+  fix = shownFix(memory),
 ): StateDescription {
-  const { lastFix: fix, causes } = memory;
+  const reading = reported ?? UNKNOWN_READING;
   const alarms = activeAlarms(reading, memory);
   return {
     ...reading,
     alarm: alarms.length > 0,
-    alarmCause: alarms.map((kind) => causes[kind]).find(Boolean) ?? null,
+    alarmCause: alarms.map((kind) => memory.causes[kind]).find(Boolean) ?? null,
     moved: alarms.includes("moved"),
     contactLost: memory.contactLost,
     faults: openFaults(memory),
+    positionOnly: reported ? undefined : true,
     lat: fix?.lat ?? null,
     lon: fix?.lon ?? null,
     accuracyM: fix?.accuracyM ?? null,

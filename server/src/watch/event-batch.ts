@@ -43,7 +43,7 @@ export function recordEvents(
   if (events.length === 0) return null;
 
   const snapshot = pastReading
-    ? describeState({ ...newWatchState().memory, lastFix: fix }, pastReading, atMs)
-    : describeState(watch.memory, reading, watch.reportedMs ?? atMs);
+    ? describeState(newWatchState().memory, pastReading, atMs, fix)
+    : describeState(watch.memory, reading, watch.reportedMs ?? atMs, fix);
   return { position: fix, snapshot, events };
 }

@@ -22,6 +22,7 @@ export function redateFuture(watch: WatchState, now: number): void {
     ...memory,
     lastFix: pastFix(memory.lastFix),
     doubted: [],
+    roughFix: pastFix(memory.roughFix ?? null),
     guard: guard && {
       ...guard,
       sinceMs: past(guard.sinceMs),

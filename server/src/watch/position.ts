@@ -1,5 +1,24 @@
+import { MINUTE_MS } from "@vanwarden/contract";
 import { judgeFix } from "../geo/fix";
 import type { AccurateFix, WatchMemory } from "./watch-state";
+
+const GOOD_FIX_STANDS_FOR_MS = 10 * MINUTE_MS;
+
+/** A wide circle is better than no position, or than one from long ago. */
+export function shownFix({ lastFix, roughFix }: WatchMemory): AccurateFix | null {
+  const isOutdated = roughFix && (!lastFix || roughFix.t - lastFix.t > GOOD_FIX_STANDS_FOR_MS);
+  return isOutdated ? roughFix : lastFix;
+}
+
+export function noteRoughFix(memory: WatchMemory, fix: AccurateFix): void {
+  if (fix.t >= Math.max(memory.roughFix?.t ?? 0, memory.lastFix?.t ?? 0)) memory.roughFix = fix;
+}
+
+/** For an event that came without a fix. */
+export function lastKnownFix(memory: WatchMemory, atMs: number): AccurateFix | null {
+  const candidates = [shownFix(memory), memory.lastFix, memory.backlogFix];
+  return candidates.find((fix) => fix && fix.t <= atMs) ?? null;
+}
 
 /** Returns the fixes that the vehicle has moved along: none, this one, or three that overruled the last. */
 export function followFix(memory: WatchMemory, fix: AccurateFix): AccurateFix[] {
@@ -15,5 +34,6 @@ export function followFix(memory: WatchMemory, fix: AccurateFix): AccurateFix[] 
   accepted.sort((a, b) => a.t - b.t);
   memory.doubted = doubted;
   memory.lastFix = accepted.at(-1) ?? lastFix;
+  if (accepted.length > 0 && fix.t >= Number(memory.roughFix?.t)) memory.roughFix = undefined;
   return accepted;
 }

@@ -2,6 +2,7 @@ import { type Arrival, admit, type Measurement } from "./admission";
 import { applyReport } from "./apply-report";
 import { type EventBatch, type Occurrence, recordEvents } from "./event-batch";
 import { redateFuture } from "./future";
+import { shownFix } from "./position";
 import { judgeSilence, type Listening } from "./silence";
 import { newWatchState, type WatchState } from "./watch-state";
 
@@ -50,7 +51,7 @@ export function step(before: WatchState, input: WatchInput, config: WatchConfig)
     }
     case "deadline": {
       const events = judgeSilence(state, input.isSilenceShared, config);
-      const occurrence = { events, atMs: now, fix: state.memory.lastFix };
+      const occurrence = { events, atMs: now, fix: shownFix(state.memory) };
       return { state, events: record(occurrence), measurement: null };
     }
     default:

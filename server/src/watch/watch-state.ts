@@ -5,6 +5,8 @@ export type AccurateFix = Fix & { accuracyM: number };
 
 export type AlarmKind = "gas" | "panic" | "moved" | "intrusion" | "contact";
 
+export type Temperatures = Partial<Pick<Reading, "engineTempC" | "interiorTempC" | "outsideTempC">>;
+
 /** One spell in an arm mode. */
 type Guard = {
   /** The earliest time known in this mode, and the latest known in another. Backlog narrows them. */
@@ -21,6 +23,15 @@ export type WatchMemory = {
   /** The good fix with the latest time. */
   lastFix: AccurateFix | null;
   doubted: AccurateFix[];
+  /** A fix too inaccurate for any rule, which is shown for want of a recent good one. */
+  roughFix?: AccurateFix | null;
+  /** The latest time on this connection that the unit's clock was believed for. */
+  unitClock?: readonly [epoch: number, atMs: number];
+  /** Temperatures that only the next reading can bear out. */
+  doubtedC?: Readonly<Temperatures>;
+  /** While backlog comes in: what its reports so far have said, to judge the next one by. */
+  backlogFix?: AccurateFix;
+  backlogC?: Readonly<{ atMs: number; believed: Temperatures; doubted?: Temperatures }>;
   guard: Readonly<Guard> | null;
   /** When the latest report was stored, be it backlog. */
   heardMs: number;
