@@ -24,6 +24,10 @@ export const tripSummarySchema = z.object({
   maxKmh: z.number(),
   avgKmh: z.number(),
   inProgress: z.boolean(),
+  carried: z
+    .boolean()
+    .default(false)
+    .describe("It moved with the ignition off: on a ferry, a train or a tow truck."),
 });
 export type TripSummary = z.infer<typeof tripSummarySchema>;
 
@@ -33,8 +37,8 @@ export type Trip = z.infer<typeof tripSchema>;
 const amountParam = optionalParam(z.coerce.number({ error: "must be a number" }).min(0).max(1e6));
 
 export const tripFilterSchema = timeRangeSchema.safeExtend({
-  minKm: amountParam.describe("At least this distance."),
-  overKmh: amountParam.describe("A top speed of more than this."),
+  minKm: amountParam.describe("At least this distance, also when rounded to 0.1 km."),
+  overKmh: amountParam.describe("A top speed of more than this, when rounded to whole km/h."),
 });
 export type TripFilter = z.infer<typeof tripFilterSchema>;
 
@@ -59,7 +63,12 @@ export const tripExportSchema = tripFilterSchema.safeExtend({
 export type TripExport = z.infer<typeof tripExportSchema>;
 
 export const tripPageSchema = pageOf(tripSummarySchema).extend({
-  totals: z.object({ trips: z.int(), distanceKm: z.number(), durationMin: z.number() }),
+  totals: z.object({
+    trips: z.int().describe("All that match, carried ones too."),
+    distanceKm: z.number().describe("Driven."),
+    durationMin: z.number().describe("Driven."),
+    carriedKm: z.number().default(0),
+  }),
 });
 export type TripPage = z.infer<typeof tripPageSchema>;
 
@@ -74,8 +83,16 @@ export const pastPositionSchema = z.object({
   lat: z.number().nullable(),
   lon: z.number().nullable(),
   kmh: z.number().nullable(),
+  minuteKmh: z
+    .object({ min: z.number(), max: z.number() })
+    .nullable()
+    .describe("The lowest and highest speed within that minute of the clock."),
+  carried: z.boolean().describe("The trip is a carried one, so nobody was driving."),
   address: z.string().nullable(),
   place: placeSchema.nullable(),
   fixAt: instantSchema.nullable().describe("The time of the nearest fix behind the answer."),
-  tripId: z.uuid().nullable(),
+  tripId: z
+    .uuid()
+    .nullable()
+    .describe("The trip under way at that time, or else within that minute."),
 });

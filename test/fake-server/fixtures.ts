@@ -79,6 +79,7 @@ export function createFixtures(now = Date.now()) {
     maxKmh: 90,
     avgKmh: 42,
     inProgress: false,
+    carried: false,
   };
   const settings = { ...DEFAULT_SETTINGS, vehicleId, version: 1, status: "synced", updatedAt: at };
   const session = { token: "fixture-token-0123456789", user };
@@ -102,7 +103,7 @@ export function createFixtures(now = Date.now()) {
     listTrips: {
       items: [trip],
       nextCursor: null,
-      totals: { trips: 1, distanceKm: 42, durationMin: 60 },
+      totals: { trips: 1, distanceKm: 42, durationMin: 60, carriedKm: 0 },
     },
     readTrip: { ...trip, points: [earlier, at].map((t) => ({ ...position, kmh: 90, t })) },
     exportTrips: "Vehicle\r\nBig Blue\r\n",
@@ -114,6 +115,8 @@ export function createFixtures(now = Date.now()) {
       address: place.en,
       place,
       fixAt: at,
+      minuteKmh: null,
+      carried: false,
       tripId: null,
     },
     readTrends: [

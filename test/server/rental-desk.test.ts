@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, pastPositionSchema, toInstant } from "@vanwarden/contract";
 import { parse } from "csv-parse/sync";
 import { expect, test } from "vitest";
+import { drivesInARow } from "../support/itinerary";
 import { driveAt, fixAt, range, reading, stepsFrom } from "../support/reports";
 import { setUpWorld } from "../support/world";
 
@@ -50,7 +51,9 @@ test("a moment is answered with driving, parked, or plainly no data", async () =
 });
 
 test("the CSV holds every filtered trip, and a name like a formula stays text", async () => {
-  const drives = range(0, 299).flatMap((n) => driveAt(n === 0 ? 120 : 60, start + n * HOUR_MS, 5));
+  const drives = drivesInARow(
+    range(0, 299).map((n) => [n === 0 ? 120 : 60, start + n * HOUR_MS, 5]),
+  );
   const { account, id } = await withHistory(drives, { name: "=1+1", plate: '@"A",B' });
   const rows = async (query, delimiter) =>
     parse(await account.call("exportTrips", { id, query }), { columns: true, delimiter });

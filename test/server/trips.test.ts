@@ -8,7 +8,8 @@ import {
 } from "@vanwarden/contract";
 import { expect, test } from "vitest";
 import { geodesicM } from "../../server/src/geo/distance";
-import { driveAt, fixAt, range, reading, stepsFrom } from "../support/reports";
+import { drivesInARow } from "../support/itinerary";
+import { fixAt, range, reading, stepsFrom } from "../support/reports";
 import { setUpWorld } from "../support/world";
 
 const world = setUpWorld();
@@ -92,14 +93,15 @@ test("late fixes that bridge a gap join two trips under the earlier one's id", a
 test("distance is the geodesic sum of the points, and the average is distance over hours", async () => {
   const vehicle = await world.vehicle();
   const start = world.clock.now() - DAY_MS;
-  const winding = range(0, 2999).map((n) => ({
-    at: toInstant(start + n * 1000),
-    fix: fixAt(
-      48 + n * 0.0002,
-      11 + Math.sin(n / 200) * 0.02,
-      85 + Math.max(0, 20 - Math.abs(n - 1234)),
-    ),
-  }));
+  let along = 0;
+  const winding = range(0, 2999).map((n) => {
+    const kmh = 85 + Math.max(0, 20 - Math.abs(n - 1234));
+    along += kmh / 85;
+    return {
+      at: toInstant(start + n * 1000),
+      fix: fixAt(48 + along * 0.0002, 11 + Math.sin(along / 200) * 0.02, kmh),
+    };
+  });
   const [{ id }] = await tripsAfter(vehicle, winding);
   const trip = tripSchema.parse(await vehicle.account.call("readTrip", { id }));
   const lengthKm = ({ points }) =>
@@ -123,7 +125,7 @@ test("filters and totals cover every page", async () => {
   const start = world.clock.now() - 10 * DAY_MS;
   await tripsAfter(
     vehicle,
-    range(0, 59).flatMap((n) => driveAt([60, 100, 120][n % 3], start + n * 2 * HOUR_MS, 10)),
+    drivesInARow(range(0, 59).map((n) => [[60, 100, 120][n % 3], start + n * 2 * HOUR_MS, 10])),
   );
   const list = async (query) =>
     tripPageSchema.parse(await vehicle.account.call("listTrips", { id: vehicle.id, query }));

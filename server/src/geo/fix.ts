@@ -7,20 +7,12 @@ export type Fix = Coordinates & { t: number; kmh: number | null };
 /** A fix whose speed has been checked or derived. */
 export type Point = Fix & { kmh: number };
 
-/** The track could not have reached this fix from the one before it. */
-export type MaybeJump = { jump?: true };
-
-export const ROLLING_KMH = 4;
 export const MAX_KMH = 250;
 const MAX_ACCURACY_M = 100;
 const FIXES_TO_OVERRULE = 3;
 
 export function isUsable({ lat, lon, accuracyM }: ReportedFix): boolean {
   return accuracyM <= MAX_ACCURACY_M && !(lat === 0 && lon === 0);
-}
-
-export function reportsRest({ kmh }: Fix): boolean {
-  return kmh !== null && kmh < ROLLING_KMH;
 }
 
 export function impliedKmh(from: Fix, to: Fix): number {

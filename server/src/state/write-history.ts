@@ -4,12 +4,12 @@ import { publish } from "../platform/bus/publish";
 import type { BusMessage } from "../platform/bus/topic";
 import type { Queryable } from "../platform/database/database";
 import { addTrendSamples, type TrendSample } from "../trends/trend-store";
-import { postFixes, type VehicleFix } from "../trips/fix-inbox";
+import { postFixes, type VehicleSample } from "../trips/fix-inbox";
 import type { Effects } from "./effects";
 
 /** Stores what came with the new state of many vehicles, a statement for each kind, and tells phones. */
 export async function writeHistory(tx: Queryable, context: EventContext, written: Effects[]) {
-  const fixes: VehicleFix[] = [];
+  const fixes: VehicleSample[] = [];
   const samples: TrendSample[] = [];
   const batches: VehicleEvents[] = [];
   const messages: BusMessage[] = [];
@@ -17,8 +17,11 @@ export async function writeHistory(tx: Queryable, context: EventContext, written
   for (const { after, measurements, events } of written) {
     const { vehicleId, revision } = after;
     if (vehicleId === null) continue;
-    for (const { atMs, fix, state } of measurements) {
-      if (fix) fixes.push({ vehicleId, t: fix.t, lat: fix.lat, lon: fix.lon, kmh: fix.kmh });
+    for (const { atMs, isUndated, fix, state } of measurements) {
+      const ignition = isUndated ? undefined : state?.ignition;
+      if (fix)
+        fixes.push({ vehicleId, t: fix.t, lat: fix.lat, lon: fix.lon, kmh: fix.kmh, ignition });
+      else if (ignition !== undefined) fixes.push({ vehicleId, t: atMs, ignition });
       if (state) samples.push({ vehicleId, atMs, state });
     }
     for (const batch of events)

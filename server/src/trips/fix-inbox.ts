@@ -1,23 +1,21 @@
-import type { Fix } from "../geo/fix";
+import { HOUR_MS } from "@vanwarden/contract";
 import type { Queryable } from "../platform/database/database";
+import type { Sample } from "./rules/fix-cleaner";
 
-export type VehicleFix = Fix & { vehicleId: string };
-
-/** The times between which a vehicle got new fixes. */
-export type NewSpan = { vehicleId: string; fromMs: number; toMs: number };
+export type VehicleSample = Sample & { vehicleId: string };
 
 // About 40,000 fixes, which one statement files well within its time limit.
 const MAX_BYTES_AT_ONCE = 5_000_000;
 
 /** One row for a whole batch keeps the units' wait for their acknowledgement short. */
-export async function postFixes(tx: Queryable, fixes: VehicleFix[]): Promise<void> {
+export async function postFixes(tx: Queryable, fixes: VehicleSample[]): Promise<void> {
   if (fixes.length === 0) return;
   await tx.query("INSERT INTO fix_inbox (fixes) VALUES ($1)", [JSON.stringify(fixes)]);
 }
 
 /**
  * Moves fixes from the inbox to their vehicles, and notes the spans to rework. Of two fixes for one
- * moment, the same one always wins. True when more are waiting.
+ * moment, the same one always wins, and so does an ignition that is on. True when more are waiting.
  */
 export async function fileFixes(tx: Queryable): Promise<boolean> {
   const waiting = await tx.query<{ id: number; fits: boolean }>(
@@ -31,8 +29,10 @@ export async function fileFixes(tx: Queryable): Promise<boolean> {
   await tx.query(
     `WITH taken AS (DELETE FROM fix_inbox WHERE id = ANY($1) RETURNING fixes),
      posted AS (
-       SELECT DISTINCT ON ("vehicleId", t) fix.* FROM taken, json_to_recordset(fixes::json)
-         AS fix("vehicleId" uuid, t bigint, lat float8, lon float8, kmh float8)
+       SELECT DISTINCT ON ("vehicleId", t) "vehicleId", t, lat, lon, kmh,
+              bool_or(ignition) OVER (PARTITION BY "vehicleId", t)
+       FROM taken, json_to_recordset(fixes::json)
+         AS fix("vehicleId" uuid, t bigint, lat float8, lon float8, kmh float8, ignition boolean)
        ORDER BY "vehicleId", t, lat, lon, kmh
      ),
      owned AS (
@@ -41,34 +41,25 @@ export async function fileFixes(tx: Queryable): Promise<boolean> {
        FOR KEY SHARE
      ),
      filed AS (
-       INSERT INTO fixes SELECT * FROM posted WHERE ("vehicleId" IN (SELECT id FROM owned)) IS TRUE
-       ON CONFLICT (vehicle_id, at_ms) DO UPDATE
-         SET lat = excluded.lat, lon = excluded.lon, kmh = excluded.kmh
-         WHERE (excluded.lat, excluded.lon, coalesce(excluded.kmh, 'infinity'))
-             < (fixes.lat, fixes.lon, coalesce(fixes.kmh, 'infinity'))
+       INSERT INTO fixes AS old
+       SELECT * FROM posted WHERE ("vehicleId" IN (SELECT id FROM owned)) IS TRUE
+       ON CONFLICT (vehicle_id, at_ms) DO UPDATE SET
+         (lat, lon, kmh) = (
+           VALUES (old.lat, old.lon, old.kmh), (excluded.lat, excluded.lon, excluded.kmh)
+           ORDER BY 1, 2, 3 LIMIT 1),
+         ignition = greatest(old.ignition, excluded.ignition), predates_ignition = false
+       WHERE ARRAY[excluded.lat, excluded.lon, excluded.kmh] < ARRAY[old.lat, old.lon, old.kmh]
+         OR NOT old.predates_ignition
+           AND greatest(old.ignition, excluded.ignition) IS DISTINCT FROM old.ignition
        RETURNING vehicle_id, at_ms
      )
-     INSERT INTO new_spans AS old (vehicle_id, from_ms, to_ms)
-     SELECT vehicle_id, min(at_ms), max(at_ms) FROM filed GROUP BY vehicle_id
-     ON CONFLICT (vehicle_id) DO UPDATE
-       SET from_ms = least(old.from_ms, excluded.from_ms), to_ms = greatest(old.to_ms, excluded.to_ms)`,
+     INSERT INTO new_spans AS old (vehicle_id, from_ms, to_ms, hours)
+     SELECT vehicle_id, min(at_ms), max(at_ms), array_agg(DISTINCT at_ms / ${HOUR_MS})
+     FROM filed GROUP BY vehicle_id
+     ON CONFLICT (vehicle_id) DO UPDATE SET
+       from_ms = least(old.from_ms, excluded.from_ms), to_ms = greatest(old.to_ms, excluded.to_ms),
+       hours = ARRAY(SELECT DISTINCT unnest(old.hours || excluded.hours))`,
     [ids],
   );
   return ids.length < waiting.length;
-}
-
-/** Until the commit, no other process reworks these vehicles, and no further fixes appear for them. */
-export function takeNewSpans(tx: Queryable, limit: number): Promise<NewSpan[]> {
-  return tx.query(
-    `DELETE FROM new_spans WHERE vehicle_id = ANY(ARRAY(
-       SELECT vehicle_id FROM new_spans ORDER BY turn LIMIT $1 FOR UPDATE SKIP LOCKED
-     )) RETURNING vehicle_id AS "vehicleId", from_ms AS "fromMs", to_ms AS "toMs"`,
-    [limit],
-  );
-}
-
-export async function sendFirstSpanToTheBack(db: Queryable): Promise<void> {
-  await db.query(
-    "UPDATE new_spans SET turn = DEFAULT WHERE turn = (SELECT min(turn) FROM new_spans)",
-  );
 }

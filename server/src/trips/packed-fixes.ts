@@ -1,33 +1,54 @@
-import type { Fix } from "../geo/fix";
+import type { Point } from "../geo/fix";
+import type { Sample } from "./rules/fix-cleaner";
 
 // Four big-endian doubles a fix: time, latitude, longitude, and speed or -1.
 const FIX_BYTES = 32;
+// A sample is a fix, whose latitude may be NaN, and a 16-bit index into this.
+const IGNITION = [false, true, undefined, null];
+const SAMPLE_BYTES = FIX_BYTES + 2;
 
-/** Has PostgreSQL pack rows of `fixes` the same way, which spares printing and parsing each number. */
-export const PACKED_FIXES_SQL = `coalesce(string_agg(
-  float8send(at_ms) || float8send(lat) || float8send(lon) || float8send(coalesce(kmh, -1)),
+/** Has PostgreSQL pack rows of `fixes`, which spares printing and parsing each number. */
+export const PACKED_SAMPLES_SQL = `coalesce(string_agg(
+  float8send(at_ms) || float8send(coalesce(lat, 'NaN')) || float8send(coalesce(lon, 'NaN'))
+    || float8send(coalesce(kmh, -1))
+    || int2send(coalesce(ignition::int, 2 + predates_ignition::int)::int2),
   '' ORDER BY at_ms), '')`;
 
-export function packFixes(fixes: Fix[]): Buffer {
-  const packed = Buffer.allocUnsafe(fixes.length * FIX_BYTES);
+export function packPoints(points: Point[]): Buffer {
+  const packed = Buffer.allocUnsafe(points.length * FIX_BYTES);
   let offset = 0;
-  for (const { t, lat, lon, kmh } of fixes) {
-    for (const value of [t, lat, lon, kmh ?? -1]) offset = packed.writeDoubleBE(value, offset);
+  for (const { t, lat, lon, kmh } of points) {
+    for (const value of [t, lat, lon, kmh]) offset = packed.writeDoubleBE(value, offset);
   }
   return packed;
 }
 
-export function unpackFixes(packed: Buffer): Fix[] {
+function unpack<Item>(packed: Buffer, size: number, read: (view: DataView, at: number) => Item) {
   const view = new DataView(packed.buffer, packed.byteOffset, packed.length);
-  const fixes: Fix[] = [];
-  for (let offset = 0; offset < packed.length; offset += FIX_BYTES) {
-    const kmh = view.getFloat64(offset + 24);
-    fixes.push({
-      t: view.getFloat64(offset),
-      lat: view.getFloat64(offset + 8),
-      lon: view.getFloat64(offset + 16),
-      kmh: kmh < 0 ? null : kmh,
-    });
-  }
-  return fixes;
+  const items: Item[] = [];
+  for (let at = 0; at < packed.length; at += size) items.push(read(view, at));
+  return items;
+}
+
+function readPoint(view: DataView, at: number): Point {
+  return {
+    t: view.getFloat64(at),
+    lat: view.getFloat64(at + 8),
+    lon: view.getFloat64(at + 16),
+    kmh: view.getFloat64(at + 24),
+  };
+}
+
+export function unpackPoints(packed: Buffer): Point[] {
+  return unpack(packed, FIX_BYTES, readPoint);
+}
+
+export function unpackSamples(packed: Buffer): Sample[] {
+  return unpack(packed, SAMPLE_BYTES, (view, at) => {
+    const { t, lat, lon, kmh } = readPoint(view, at);
+    const ignition = IGNITION[view.getInt16(at + FIX_BYTES)];
+    return Number.isNaN(lat)
+      ? { t, ignition }
+      : { t, lat, lon, kmh: kmh < 0 ? null : kmh, ignition };
+  });
 }

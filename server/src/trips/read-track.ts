@@ -1,8 +1,8 @@
-import type { Fix, Point } from "../geo/fix";
+import type { Point } from "../geo/fix";
 import { only, type Queryable } from "../platform/database/database";
-import { PACKED_FIXES_SQL, unpackFixes } from "./packed-fixes";
+import { resumeFinder } from "./checkpoint";
+import { unpackPoints } from "./packed-fixes";
 import type { TripRow } from "./read-trips";
-import { resumeFinder } from "./rework";
 import { conclude, feed, UNSETTLED } from "./rules/trip-finder";
 import { readCheckpointsBefore, readPagesAfter } from "./track-store";
 
@@ -10,8 +10,17 @@ import { readCheckpointsBefore, readPagesAfter } from "./track-store";
 async function readTail(tx: Queryable, vehicleId: string): Promise<Point[]> {
   const checkpoints = await readCheckpointsBefore(tx, [{ vehicleId, atMs: UNSETTLED }]);
   const { finder, atMs } = resumeFinder(checkpoints.get(vehicleId));
-  const { fixes } = only(await readPagesAfter(tx, [{ vehicleId, atMs }], UNSETTLED));
-  return [...feed(finder, fixes).points, ...conclude(finder).points];
+  const { samples } = only(await readPagesAfter(tx, [{ vehicleId, atMs }], UNSETTLED));
+  return [...feed(finder, samples).points, ...conclude(finder).points];
+}
+
+/** For a trip that earlier rules found where today's find none. */
+function readRawTrack(tx: Queryable, { vehicleId, startMs, endMs }: TripRow): Promise<Point[]> {
+  return tx.query(
+    `SELECT at_ms AS t, lat, lon, coalesce(kmh, 0) AS kmh FROM fixes
+     WHERE vehicle_id = $1 AND at_ms BETWEEN $2 AND $3 AND lat IS NOT NULL ORDER BY at_ms`,
+    [vehicleId, startMs, endMs],
+  );
 }
 
 /** Needs the snapshot that `trip` was read in, or a growing trip would not match its points. */
@@ -26,23 +35,8 @@ export async function readTrack(tx: Queryable, trip: TripRow): Promise<Point[]> 
     ),
   );
   const tail = lastMs < trip.settledMs ? await readTail(tx, trip.vehicleId) : [];
-  return (unpackFixes(packed) as Point[])
+  const track = unpackPoints(packed)
     .concat(tail)
     .filter(({ t }) => t >= trip.startMs && t <= trip.endMs);
-}
-
-export async function readFixesAround(
-  tx: Queryable,
-  vehicleId: string,
-  at: number,
-): Promise<Fix[]> {
-  const rows = await tx.query<{ packed: Buffer }>(
-    `SELECT ${PACKED_FIXES_SQL} AS packed FROM (
-       (SELECT * FROM fixes WHERE vehicle_id = $1 AND at_ms <= $2 ORDER BY at_ms DESC LIMIT 8)
-       UNION ALL
-       (SELECT * FROM fixes WHERE vehicle_id = $1 AND at_ms > $2 ORDER BY at_ms LIMIT 8)
-     ) AS nearby`,
-    [vehicleId, at],
-  );
-  return unpackFixes(only(rows).packed);
+  return track.length > 1 ? track : readRawTrack(tx, trip);
 }

@@ -1,23 +1,31 @@
-import type { Fix, Point } from "../geo/fix";
-import type { NewSpan } from "./fix-inbox";
+import type { Point } from "../geo/fix";
+import {
+  type Checkpoint,
+  isFirstFormat,
+  type NewCheckpoint,
+  parseFinder,
+  resumeFinder,
+} from "./checkpoint";
+import type { Sample } from "./rules/fix-cleaner";
+import type { TimeSpan } from "./rules/ignition";
 import {
   conclude,
+  earliestStartMs,
   type FoundTrip,
   feed,
-  newTripFinder,
   rememberedFixes,
   type TripFinder,
   UNSETTLED,
 } from "./rules/trip-finder";
 
-const MIN_CHECKPOINT_FIXES = 32;
-const MAX_CHECKPOINT_FIXES = 200;
+const MIN_CHECKPOINT_SAMPLES = 32;
+const MAX_CHECKPOINT_SAMPLES = 200;
 
-export type Checkpoint = { atMs: number; finder: string };
-export type NewCheckpoint = Checkpoint & { vehicleId: string; points: Point[] };
+/** Times between which a vehicle got new samples. */
+export type NewSpan = TimeSpan & { vehicleId: string };
 
 /**
- * One vehicle's trips being found again, from the last checkpoint before its new fixes. It stops at
+ * One vehicle's trips being found again, from the last checkpoint before its new samples. It stops at
  * the first checkpoint behind them that comes out as it was, so the work never spans the history.
  */
 export type Rework = {
@@ -26,58 +34,75 @@ export type Rework = {
   resumedAtMs: number;
   /** No trip that it finds can begin before this. */
   earliestStartMs: number;
-  /** The time of the last fix fed, or UNSETTLED once all are. */
+  /** The time of the last sample fed, or UNSETTLED once all are. */
   reachedMs: number;
   done: boolean;
   trips: FoundTrip[];
+  /** The times of the fixes fed, but for those that version 1.0.0 stored. */
+  newFixMs: number[];
 };
-
-export function resumeFinder(checkpoint: Checkpoint | null | undefined) {
-  const finder: TripFinder = checkpoint ? JSON.parse(checkpoint.finder) : newTripFinder();
-  return { finder, atMs: checkpoint?.atMs ?? -1 };
-}
 
 export function beginRework(span: NewSpan, checkpoint: Checkpoint | undefined): Rework {
   const { finder, atMs } = resumeFinder(checkpoint);
-  const { movement, stop, recent } = finder.splitter;
-  const earliestStartMs = (movement?.start ?? stop?.anchor ?? recent[0])?.t ?? 0;
   return {
     span,
     finder,
-    earliestStartMs,
+    earliestStartMs: earliestStartMs(finder),
     resumedAtMs: atMs,
     reachedMs: atMs,
     done: false,
     trips: [],
+    newFixMs: [],
   };
 }
 
-export type ReworkPage = { fixes: Fix[]; checkpoints: Checkpoint[]; isLast: boolean };
+/**
+ * A checkpoint of the first format never comes out as it was. It can stand once neither it nor the
+ * rework is in a trip that began before the last new sample. Returns the track up to it if so.
+ */
+function joinFirstFormat({ finder, span }: Rework, stored: string, points: Point[]) {
+  const [ours, theirs] = [finder, parseFinder(stored)].map(({ splitter }) => {
+    const { movement, stop, recent } = splitter;
+    const openSinceMs = (movement?.start ?? stop?.leaving[0] ?? recent[0])?.t ?? 0;
+    return { isPast: openSinceMs > span.toMs, trackEndMs: movement?.end.t ?? openSinceMs - 1 };
+  });
+  if (!ours?.isPast || !theirs?.isPast) return null;
+  return [...points, ...conclude(finder).points].filter(({ t }) => t <= theirs.trackEndMs);
+}
 
-/** Feeds the next fixes, and returns the checkpoints to write: the old ones among them, and new ones. */
+export type ReworkPage = { samples: Sample[]; checkpoints: Checkpoint[]; isLast: boolean };
+
+/** Feeds the next samples, and returns the checkpoints to write: the old ones among them, and new ones. */
 export function advanceRework(rework: Rework, page: ReworkPage): NewCheckpoint[] {
   const { finder, span } = rework;
-  const stored = new Map(page.checkpoints.map((each) => [each.atMs, each.finder]));
+  const storedAt = new Map(page.checkpoints.map((each) => [each.atMs, each.finder]));
   const written: NewCheckpoint[] = [];
-  const unfed: Fix[] = [];
+  const unfed: Sample[] = [];
 
-  for (const fix of page.fixes) {
-    unfed.push(fix);
-    const endsPage = fix === page.fixes.at(-1);
-    const isDue = stored.has(fix.t) || unfed.length >= MAX_CHECKPOINT_FIXES;
-    if (!isDue && !endsPage) continue;
+  for (const sample of page.samples) {
+    unfed.push(sample);
+    if ("lat" in sample && sample.ignition !== null) rework.newFixMs.push(sample.t);
+    const stored = storedAt.get(sample.t);
+    const isDue = stored !== undefined || unfed.length >= MAX_CHECKPOINT_SAMPLES;
+    if (!isDue && sample !== page.samples.at(-1)) continue;
 
     const fed = unfed.splice(0);
     const { points, trips } = feed(finder, fed);
     rework.trips.push(...trips);
-    rework.reachedMs = fix.t;
+    rework.reachedMs = sample.t;
     // A short tail is cheaper to feed again next time than to store.
-    const isShort = fed.length < Math.max(MIN_CHECKPOINT_FIXES, rememberedFixes(finder) / 4);
+    const isShort = fed.length < Math.max(MIN_CHECKPOINT_SAMPLES, rememberedFixes(finder) / 4);
     if (!isDue && page.isLast && isShort) break;
 
-    const state = JSON.stringify(finder);
-    written.push({ vehicleId: span.vehicleId, atMs: fix.t, finder: state, points });
-    rework.done = fix.t >= span.toMs && stored.get(fix.t) === state;
+    const joined = stored && isFirstFormat(stored) && joinFirstFormat(rework, stored, points);
+    const state = joined ? stored : JSON.stringify(finder);
+    written.push({
+      vehicleId: span.vehicleId,
+      atMs: sample.t,
+      finder: state,
+      points: joined || points,
+    });
+    rework.done = sample.t >= span.toMs && stored === state;
     if (rework.done) return written;
   }
 

@@ -2,9 +2,8 @@ import { type Coordinates, type Place, toInstant } from "@vanwarden/contract";
 import type { Handlers } from "../access/handlers";
 import type { Context } from "../platform/context";
 import { PAGE_LIMIT, readCursor, toPage } from "../platform/http/paging";
-import { readFixesAround, readTrack } from "./read-track";
-import { readTripAt, readTrips, readTripTotals, toTripSummary } from "./read-trips";
-import { whereOnTrack, whereParked } from "./rules/past-position";
+import { estimatePosition } from "./read-past-position";
+import { readTrips, readTripTotals, toTripSummary } from "./read-trips";
 import { inOneSnapshot } from "./snapshot";
 import { trackRoutes } from "./track-routes";
 import { tripsCsv } from "./trips-csv";
@@ -39,25 +38,23 @@ export function tripRoutes(
       return { filename: "trips.csv", chunks: tripsCsv(context, vehicle, query) };
     },
 
-    readPastPosition: ({ vehicle: { id }, query }) =>
-      inOneSnapshot(db, async (tx) => {
-        const at = Date.parse(query.at);
-        const trip = await readTripAt(tx, id, at);
-        const estimate = trip
-          ? whereOnTrack(await readTrack(tx, trip), at)
-          : whereParked(await readFixesAround(tx, id, at), at);
-        const where = at <= clock.now() ? estimate : null;
-        const place = where && (await findPlace(where));
-        return {
-          status: where?.status ?? "unknown",
-          lat: where?.lat ?? null,
-          lon: where?.lon ?? null,
-          kmh: where?.kmh ?? null,
-          address: place?.en ?? null,
-          place,
-          fixAt: where && toInstant(where.fixMs),
-          tripId: trip?.id ?? null,
-        };
-      }),
+    async readPastPosition({ vehicle: { id }, query }) {
+      const at = Date.parse(query.at);
+      const estimate = await inOneSnapshot(db, (tx) => estimatePosition(tx, id, at));
+      const where = at <= clock.now() ? estimate.where : null;
+      const place = where && (await findPlace(where));
+      return {
+        status: where?.status ?? "unknown",
+        lat: where?.lat ?? null,
+        lon: where?.lon ?? null,
+        kmh: where?.kmh ?? null,
+        minuteKmh: where && estimate.minuteKmh,
+        carried: estimate.trip?.carried ?? false,
+        address: place?.en ?? null,
+        place,
+        fixAt: where && toInstant(where.fixMs),
+        tripId: estimate.trip?.id ?? null,
+      };
+    },
   };
 }

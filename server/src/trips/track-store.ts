@@ -1,6 +1,7 @@
 import { columnsOf, type Queryable } from "../platform/database/database";
-import { PACKED_FIXES_SQL, packFixes, unpackFixes } from "./packed-fixes";
-import type { Checkpoint, NewCheckpoint, ReworkPage } from "./rework";
+import type { Checkpoint, NewCheckpoint } from "./checkpoint";
+import { PACKED_SAMPLES_SQL, packPoints, unpackSamples } from "./packed-fixes";
+import type { ReworkPage } from "./rework";
 
 type Position = { vehicleId: string; atMs: number };
 
@@ -17,7 +18,7 @@ export async function readCheckpointsBefore(tx: Queryable, positions: Position[]
   return new Map(rows.map((row) => [row.vehicleId, row]));
 }
 
-/** For each position in turn: the fixes that follow it, and the checkpoints among them. */
+/** For each position in turn: the samples that follow it, and the checkpoints among them. */
 export async function readPagesAfter(
   tx: Queryable,
   positions: Position[],
@@ -29,7 +30,7 @@ export async function readPagesAfter(
        WHERE vehicle_id = wanted.id AND at_ms > wanted.at_ms AND at_ms <= page.last_ms
      ) AS checkpoints
      FROM unnest($1::uuid[], $2::bigint[]) WITH ORDINALITY AS wanted(id, at_ms, turn), LATERAL (
-       SELECT ${PACKED_FIXES_SQL} AS packed, max(at_ms) AS last_ms FROM (
+       SELECT ${PACKED_SAMPLES_SQL} AS packed, max(at_ms) AS last_ms FROM (
          SELECT * FROM fixes WHERE vehicle_id = wanted.id AND at_ms > wanted.at_ms
          ORDER BY at_ms LIMIT $3
        ) AS following
@@ -38,8 +39,8 @@ export async function readPagesAfter(
     [...columnsOf(positions, "vehicleId", "atMs"), size],
   );
   return rows.map(({ packed, checkpoints }) => {
-    const fixes = unpackFixes(packed);
-    return { fixes, checkpoints: checkpoints ?? [], isLast: fixes.length < size };
+    const samples = unpackSamples(packed);
+    return { samples, checkpoints: checkpoints ?? [], isLast: samples.length < size };
   });
 }
 
@@ -47,7 +48,7 @@ export async function writeCheckpoints(tx: Queryable, checkpoints: NewCheckpoint
   if (checkpoints.length === 0) return;
   const rows = checkpoints.map((each) => ({
     ...each,
-    points: packFixes(each.points).toString("base64"),
+    points: packPoints(each.points).toString("base64"),
   }));
   await tx.query(
     `INSERT INTO track_checkpoints

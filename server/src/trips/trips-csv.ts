@@ -20,6 +20,7 @@ const HEADINGS = {
     "Average (km/h)",
     "Top speed (km/h)",
     "In progress",
+    "Carried",
   ],
   de: [
     "Fahrzeug",
@@ -34,6 +35,7 @@ const HEADINGS = {
     "Schnitt (km/h)",
     "Spitze (km/h)",
     "Unterwegs",
+    "Transportiert",
   ],
 };
 const YES = { en: "yes", de: "ja" };
@@ -73,6 +75,7 @@ export async function* tripsCsv(
       figure(trip.avgKmh, 1),
       figure(trip.maxKmh, 1),
       trip.inProgress ? YES[language] : "",
+      trip.carried ? YES[language] : "",
     ];
   }
 

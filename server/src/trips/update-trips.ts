@@ -1,8 +1,10 @@
 import { setImmediate } from "node:timers/promises";
 import type { FindPlace } from "../geo/find-place";
 import { type Database, only, type Queryable } from "../platform/database/database";
-import { fileFixes, type NewSpan, sendFirstSpanToTheBack, takeNewSpans } from "./fix-inbox";
-import { advanceRework, beginRework, type NewCheckpoint, type Rework } from "./rework";
+import type { NewCheckpoint } from "./checkpoint";
+import { fileFixes } from "./fix-inbox";
+import { sendFirstSpanToTheBack, takeNewSpans } from "./new-spans";
+import { advanceRework, beginRework, type NewSpan, type Rework } from "./rework";
 import { readCheckpointsBefore, readPagesAfter, writeCheckpoints } from "./track-store";
 import { writeTrips } from "./write-trips";
 
@@ -35,6 +37,20 @@ async function reworkSpans(tx: Queryable, spans: NewSpan[]): Promise<Rework[]> {
   return reworks;
 }
 
+/** Each vehicle's spans one after another, leaving out what an earlier one's rework has covered. */
+async function reworkVehicles(tx: Queryable, findPlace: FindPlace, vehicles: NewSpan[][]) {
+  for (let left = vehicles; left.length > 0;) {
+    const reworks = await reworkSpans(
+      tx,
+      left.flatMap((spans) => spans.slice(0, 1)),
+    );
+    await writeTrips(tx, findPlace, reworks);
+    left = reworks
+      .map(({ reachedMs }, index) => left[index]?.filter(({ toMs }) => toMs > reachedMs) ?? [])
+      .filter((spans) => spans.length > 0);
+  }
+}
+
 /** Brings trips up to date with the inbox. True when more is waiting. */
 export async function updateTrips(db: Database, findPlace: FindPlace): Promise<boolean> {
   const more = await db.transaction(fileFixes);
@@ -42,9 +58,9 @@ export async function updateTrips(db: Database, findPlace: FindPlace): Promise<b
   // A short transaction for each step: a long one would keep PostgreSQL from tidying the busy tables.
   const step = (size: number) =>
     db.transaction(async (tx) => {
-      const spans = await takeNewSpans(tx, size);
-      if (spans.length > 0) await writeTrips(tx, findPlace, await reworkSpans(tx, spans));
-      return spans.length === size;
+      const vehicles = await takeNewSpans(tx, size);
+      await reworkVehicles(tx, findPlace, vehicles);
+      return vehicles.length === size;
     });
   const drain = async (size: number) => {
     while (await step(size));

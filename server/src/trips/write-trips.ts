@@ -2,50 +2,83 @@ import { randomUUID } from "node:crypto";
 import type { FindPlace } from "../geo/find-place";
 import { columnsOf, type Queryable } from "../platform/database/database";
 import type { Rework } from "./rework";
-import { type KnownTrip, keepIds } from "./rules/keep-ids";
+import { type KnownTrip, keepFigures, keepIds } from "./rules/keep-ids";
 
-/** Replaces the trips that had ended within each reworked stretch by those found there now. */
-export async function writeTrips(tx: Queryable, findPlace: FindPlace, reworks: Rework[]) {
-  const known = await tx.query<KnownTrip & { vehicleId: string }>(
+type StoredTrip = KnownTrip & { vehicleId: string; isRedone: boolean; predatesIgnition: boolean };
+
+/** The trips that had ended within each reworked stretch, and any of earlier rules that reach into it. */
+function readReworkedTrips(tx: Queryable, reworks: Rework[]): Promise<StoredTrip[]> {
+  return tx.query(
     `SELECT trip.* FROM unnest($1::uuid[], $2::bigint[], $3::bigint[], $4::bigint[])
        AS redone(id, earliest_ms, from_ms, to_ms), LATERAL (
-         SELECT id, vehicle_id AS "vehicleId", start_ms AS "startMs", end_ms AS "endMs" FROM trips
-         WHERE vehicle_id = redone.id AND start_ms BETWEEN earliest_ms AND to_ms
-           AND settled_ms > from_ms AND settled_ms <= to_ms
+         SELECT id, vehicle_id AS "vehicleId", start_ms AS "startMs", end_ms AS "endMs",
+                predates_ignition AS "predatesIgnition",
+                start_ms >= earliest_ms AND settled_ms > from_ms AND settled_ms <= to_ms AS "isRedone"
+         FROM trips WHERE vehicle_id = redone.id AND start_ms <= to_ms AND start_ms >= coalesce(
+           (SELECT max(start_ms) FROM trips WHERE vehicle_id = redone.id AND start_ms < earliest_ms), 0)
          ORDER BY start_ms
-       ) AS trip`,
+       ) AS trip
+     WHERE "isRedone" OR "predatesIgnition" AND "endMs" > earliest_ms`,
     [
       reworks.map(({ span }) => span.vehicleId),
       ...columnsOf(reworks, "earliestStartMs", "resumedAtMs", "reachedMs"),
     ],
   );
+}
 
-  const gone: string[] = [];
-  const rows = reworks.flatMap(({ span: { vehicleId }, trips: found }) => {
-    const own = known.filter((trip) => trip.vehicleId === vehicleId);
-    const { trips, goneIds } = keepIds(own, found, randomUUID);
-    gone.push(...goneIds);
-    return trips.map((trip) => ({
+function changesOf(rework: Rework, stored: StoredTrip[]) {
+  const { vehicleId } = rework.span;
+  const own = stored.filter((trip) => trip.vehicleId === vehicleId);
+  const earlier = own.filter((trip) => trip.predatesIgnition);
+  const { kept, found } = keepFigures(earlier, rework.trips, rework.newFixMs);
+  const replaced = own.filter((trip) => !kept.some(({ id }) => id === trip.id));
+  const { trips, goneIds } = keepIds(replaced, found, randomUUID);
+  return {
+    goneIds,
+    trips: trips.map((trip) => ({ ...trip, vehicleId })),
+    resettled: kept
+      .filter((trip) => trip.isRedone)
+      .map(({ id, settledMs = rework.finder.heardMs }) => ({ id, settledMs })),
+  };
+}
+
+/** Replaces the trips that had ended within each reworked stretch by those found there now. */
+export async function writeTrips(tx: Queryable, findPlace: FindPlace, reworks: Rework[]) {
+  const stored = await readReworkedTrips(tx, reworks);
+  const changes = reworks.map((rework) => changesOf(rework, stored));
+  const goneIds = changes.flatMap((each) => each.goneIds);
+  const resettled = changes.flatMap((each) => each.resettled);
+  const rows = changes
+    .flatMap((each) => each.trips)
+    .map((trip) => ({
       id: trip.id,
-      vehicle_id: vehicleId,
+      vehicle_id: trip.vehicleId,
       start_ms: trip.start.t,
       end_ms: trip.end.t,
       distance_km: trip.distanceM / 1000,
       max_kmh: trip.maxKmh,
+      carried: trip.carried,
       settled_ms: trip.settledMs,
+      open_until_ms: trip.openUntilMs,
+      predates_ignition: false,
       start_place: findPlace(trip.start),
       end_place: findPlace(trip.end),
     }));
-  });
-  if (rows.length + gone.length === 0) return;
+  if (rows.length + goneIds.length + resettled.length === 0) return;
 
   await tx.query(
-    `WITH gone AS (DELETE FROM trips WHERE id = ANY($2))
+    `WITH gone AS (DELETE FROM trips WHERE id = ANY($2)),
+     resettled AS (
+       UPDATE trips SET settled_ms = kept.settled_ms
+       FROM unnest($3::uuid[], $4::bigint[]) AS kept(id, settled_ms)
+       WHERE trips.id = ANY($3) AND trips.id = kept.id
+     )
      INSERT INTO trips SELECT * FROM json_populate_recordset(NULL::trips, $1)
      ON CONFLICT (id) DO UPDATE SET
        start_ms = excluded.start_ms, end_ms = excluded.end_ms, settled_ms = excluded.settled_ms,
-       distance_km = excluded.distance_km, max_kmh = excluded.max_kmh,
+       distance_km = excluded.distance_km, max_kmh = excluded.max_kmh, carried = excluded.carried,
+       open_until_ms = excluded.open_until_ms, predates_ignition = false,
        start_place = excluded.start_place, end_place = excluded.end_place`,
-    [JSON.stringify(rows), gone],
+    [JSON.stringify(rows), goneIds, ...columnsOf(resettled, "id", "settledMs")],
   );
 }

@@ -1,30 +1,136 @@
-import { MINUTE_MS } from "@vanwarden/contract";
-import { type Fix, isReachable, type MaybeJump } from "../../geo/fix";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@vanwarden/contract";
+import { apartM } from "../../geo/distance";
+import { type Fix, impliedKmh, isReachable } from "../../geo/fix";
+import {
+  BRISK_KMH,
+  engineExplains,
+  isNear,
+  isRepeat,
+  type MaybeJump,
+  outruns,
+  reportsRest,
+  reportsRolling,
+  reportsTravel,
+} from "./evidence";
+import { type IgnitionLog, stayedOff } from "./ignition";
 
-const JUMP_BACK_WITHIN_MS = MINUTE_MS;
+const MAX_HELD_FIXES = 600;
+/** Fixes that follow the road at a distance do so for less than this, and a longer gap can hide a drive. */
+const A_WHILE_MS = 15 * MINUTE_MS;
 
-/** Holds back the fixes after a jump. If the track soon jumps back, they were never driven. */
-export type Detour = { from: Fix | null; fixes: (Fix & MaybeJump)[] };
+type HeldFix = Fix & MaybeJump;
 
-type Emit = (fix: Fix & MaybeJump) => void;
+/** Holds back the fixes after a step that nothing bears out. If the track steps back, they were strays. */
+export type Detour = {
+  before: Fix | null;
+  from: Fix | null;
+  fixes: HeldFix[];
+  /** It left a standstill, and has shown no sign of travel since. */
+  isFromRest: boolean;
+};
 
-export function emptyDetour(): Detour {
-  return { from: null, fixes: [] };
+type Emit = (fix: HeldFix) => void;
+type Ends = { from: Fix; first: HeldFix; last: HeldFix };
+
+export function newDetour(): Detour {
+  return { before: null, from: null, fixes: [], isFromRest: false };
+}
+
+function endsOf({ from, fixes }: Detour): Ends | null {
+  const [first, last] = [fixes[0], fixes.at(-1)];
+  return from && first && last ? { from, first, last } : null;
+}
+
+function isAbrupt(from: Fix, to: HeldFix): boolean {
+  if (to.jump) return true;
+  if (!reportsTravel(from) && !reportsTravel(to)) return false;
+  const kmh = impliedKmh(from, to);
+  return kmh > BRISK_KMH && outruns(kmh, Math.max(from.kmh ?? 0, to.kmh ?? 0));
+}
+
+function leavesRestUnseen({ before, from }: Detour, fix: Fix, ignition: IgnitionLog): boolean {
+  if (!from || (reportsTravel(from) && reportsTravel(fix)) || isNear(from, fix)) return false;
+  const wasAtRest =
+    !before || isNear(before, from) || (reportsRolling(before) && reportsRest(from));
+  if (stayedOff(ignition, from.t, fix.t))
+    return wasAtRest || !stayedOff(ignition, before.t, from.t);
+  const deniesTravel = fix.kmh === null ? impliedKmh(from, fix) > BRISK_KMH : !reportsTravel(fix);
+  return wasAtRest && deniesTravel && !engineExplains(ignition, from, fix);
+}
+
+function showsNoTravel({ from, first, last }: Ends, fix: Fix, ignition: IgnitionLog) {
+  if (isNear(first, fix)) return true;
+  if (reportsTravel(last) && reportsTravel(fix)) return false;
+  if (apartM(first, fix) < apartM(from, first) / 4) return true;
+  return fix.t - first.t <= HOUR_MS && stayedOff(ignition, from.t, fix.t);
+}
+
+function returnsToRest({ from, first, last }: Ends, fix: HeldFix, ignition: IgnitionLog): boolean {
+  if (engineExplains(ignition, last, fix)) return false;
+  // The vehicle may have set off before its receiver recovered.
+  const isSudden = impliedKmh(last, fix) > BRISK_KMH;
+  if (!isNear(from, fix)) return isSudden && apartM(from, fix) < apartM(last, fix);
+  if (isNear(last, fix)) return false;
+  if (isSudden || impliedKmh(from, first) > BRISK_KMH) return true;
+  if (stayedOff(ignition, from.t, last.t)) return true;
+
+  // With no ignition to go by, a long stay or two long gaps were an errand.
+  const shorterGapMs = Math.min(first.t - from.t, fix.t - last.t);
+  return shorterGapMs <= A_WHILE_MS && last.t - first.t <= HOUR_MS;
+}
+
+function returnsToRoad({ from, first, last }: Ends, fix: HeldFix): boolean {
+  if (!isAbrupt(from, first) || !isAbrupt(last, fix) || !isReachable(from, fix)) return false;
+  if (first.jump && fix.jump && last.t - first.t <= MINUTE_MS) return true;
+  const bothSteps = { lat: fix.lat + first.lat - from.lat, lon: fix.lon + first.lon - from.lon };
+  return apartM(last, bothSteps) < Math.min(apartM(from, first), apartM(last, fix));
+}
+
+function mayReturnToRoad({ before }: Detour, { from, first }: Ends, fix: Fix): boolean {
+  // A frozen position that catches up has left no road, and nor has a track that was as fast before.
+  const isExplained =
+    before &&
+    (isRepeat(before, from) || !outruns(impliedKmh(from, first), impliedKmh(before, from)));
+  return isAbrupt(from, first) && fix.t - first.t <= (isExplained ? MINUTE_MS : A_WHILE_MS);
 }
 
 export function releaseDetour(detour: Detour, emit: Emit): void {
   for (const fix of detour.fixes.splice(0)) {
-    detour.from = fix;
+    [detour.before, detour.from] = [detour.from, fix];
     emit(fix);
   }
 }
 
-export function skipDetours(detour: Detour, fix: Fix & MaybeJump, emit: Emit): void {
-  if (fix.jump && detour.from && isReachable(detour.from, fix)) {
-    detour.fixes = [{ ...fix, jump: undefined }];
-  } else {
-    detour.fixes.push(fix);
+export function skipDetours(detour: Detour, next: HeldFix, ignition: IgnitionLog, emit: Emit) {
+  let fix = next;
+  const ends = endsOf(detour);
+  if (
+    ends &&
+    ((detour.isFromRest && returnsToRest(ends, fix, ignition)) || returnsToRoad(ends, fix))
+  ) {
+    detour.fixes = [];
+    fix = { ...fix, jump: isReachable(ends.from, fix) ? undefined : true };
+  } else if (ends) {
+    const held = detour.fixes.length;
+    detour.isFromRest &&= fix.t - ends.first.t <= DAY_MS && showsNoTravel(ends, fix, ignition);
+    if (held < MAX_HELD_FIXES && (detour.isFromRest || mayReturnToRoad(detour, ends, fix))) {
+      detour.fixes.push(fix);
+      return;
+    }
+    releaseDetour(detour, emit);
   }
-  const [first = fix] = detour.fixes;
-  if (!first.jump || fix.t - first.t > JUMP_BACK_WITHIN_MS) releaseDetour(detour, emit);
+
+  detour.fixes = [fix];
+  detour.isFromRest = leavesRestUnseen(detour, fix, ignition);
+  if (!detour.isFromRest && !(detour.from && isAbrupt(detour.from, fix)))
+    releaseDetour(detour, emit);
+}
+
+/** The vehicle has only just appeared somewhere else, and may well be back in a moment. */
+export function mayBeStrays(detour: Detour): boolean {
+  const ends = endsOf(detour);
+  if (!ends || !detour.isFromRest) return false;
+  const { from, first, last } = ends;
+  const isRecent = first.t - from.t <= A_WHILE_MS && last.t - first.t < A_WHILE_MS;
+  return isRecent && isNear(first, last);
 }

@@ -1,53 +1,85 @@
+import { SECOND_MS } from "@vanwarden/contract";
 import { apartM } from "../../geo/distance";
+import { type Fix, impliedKmh, isReachable, judgeFix } from "../../geo/fix";
 import {
-  type Fix,
-  impliedKmh,
-  isReachable,
-  judgeFix,
+  BRISK_KMH,
+  engineExplains,
+  isNear,
+  isRepeat,
   type MaybeJump,
+  ORDINARY_GAP_MS,
+  outruns,
   reportsRest,
-} from "../../geo/fix";
+  reportsRolling,
+  reportsTravel,
+} from "./evidence";
+import { type IgnitionLog, stayedOff } from "./ignition";
 
-const OUTLIER_BEYOND_M = 100;
+const QUICKEST_TURN_MS = 30 * SECOND_MS;
 
 /** Lets good fixes through, in time order. One is held back until the next shows that it is no stray. */
-export type OutlierFilter = { passed: Fix | null; held: Fix | null; doubted: Fix[] };
+export type OutlierFilter = {
+  passed: Fix | null;
+  /** How fast the track came to `passed`. */
+  paceKmh: number;
+  held: Fix | null;
+  doubted: Fix[];
+  lastFixMs: number;
+};
 
 type Emit = (fix: Fix & MaybeJump) => void;
+type Corner = [before: Fix, fix: Fix, after: Fix];
 
 export function newOutlierFilter(): OutlierFilter {
-  return { passed: null, held: null, doubted: [] };
+  return { passed: null, paceKmh: 0, held: null, doubted: [], lastFixMs: 0 };
 }
 
-/** Far from two neighbours that agree: in place, in being at rest, or on a speed that rules the detour out. */
-function isOutlier(before: Fix, fix: Fix, after: Fix): boolean {
-  const outM = apartM(before, fix);
-  if (outM <= OUTLIER_BEYOND_M) return false;
-  const [backM, directM] = [apartM(fix, after), apartM(before, after)];
-  if (backM <= OUTLIER_BEYOND_M) return false;
-  if (Math.min(outM, backM) > 2 * directM) return true;
-  if (reportsRest(before) && reportsRest(fix) && outM + backM > 2 * directM) return true;
+/** By its shape alone, a real turn between sparse fixes looks just like a stray. */
+function isOutlier([before, fix, after]: Corner, paceKmh: number, ignition: IgnitionLog): boolean {
+  if (isNear(before, fix) || isNear(fix, after)) return false;
+  const [outM, backM, directM] = [apartM(before, fix), apartM(fix, after), apartM(before, after)];
+  const legKmh = Math.min(impliedKmh(before, fix), impliedKmh(fix, after));
+  const aroundKmh = Math.max(impliedKmh(before, after), before.kmh ?? 0, after.kmh ?? 0);
+  const turnsBack =
+    Math.min(outM, backM) > 2 * directM ||
+    (reportsRest(before) && reportsRest(fix) && outM + backM > 2 * directM);
+  if (!turnsBack && !outruns(legKmh, aroundKmh)) return false;
 
-  const paceKmh = Math.max(impliedKmh(before, after), before.kmh ?? 0, after.kmh ?? 0);
-  return Math.min(impliedKmh(before, fix), impliedKmh(fix, after)) > 1.5 * paceKmh + 30;
+  if (after.t - before.t < QUICKEST_TURN_MS) return true;
+  if (reportsTravel(before) && reportsTravel(after) && !outruns(legKmh, aroundKmh)) return false;
+  if (engineExplains(ignition, before, fix) && engineExplains(ignition, fix, after)) return false;
+  if (stayedOff(ignition, before.t, fix.t)) return true;
+  if (reportsTravel(fix)) return legKmh > BRISK_KMH || outruns(legKmh, fix.kmh ?? 0);
+  const keepsPace = Math.abs(legKmh - paceKmh) < paceKmh / 4;
+  return !keepsPace;
 }
 
-export function releaseHeld(outliers: OutlierFilter, emit: Emit): void {
-  const { passed, held } = outliers;
+export function releaseHeld(filter: OutlierFilter, emit: Emit): void {
+  const { passed, held } = filter;
   if (!held) return;
   emit(passed && !isReachable(passed, held) ? { ...held, jump: true } : held);
-  outliers.passed = held;
-  outliers.held = null;
+  // A unit that has just reported speed is believed when it reports rest.
+  const hasStopped = !passed || (reportsRolling(passed) && reportsRest(held));
+  filter.paceKmh = hasStopped ? 0 : impliedKmh(passed, held);
+  filter.passed = held;
+  filter.held = null;
 }
 
-export function filterOutliers(outliers: OutlierFilter, fix: Fix, emit: Emit): void {
-  const { accepted, doubted, overruled } = judgeFix(outliers.held, outliers.doubted, fix);
-  outliers.doubted = doubted;
-  if (overruled) outliers.held = null;
+export function filterOutliers(filter: OutlierFilter, fix: Fix, ignition: IgnitionLog, emit: Emit) {
+  // A receiver that has lost the sky repeats its last fix, speed and all.
+  const latest = filter.doubted.at(-1) ?? filter.held;
+  const followsGap = fix.t - filter.lastFixMs > ORDINARY_GAP_MS;
+  filter.lastFixMs = fix.t;
+  if (latest && !followsGap && isRepeat(latest, fix) && [latest, fix].every(reportsRolling)) return;
+
+  const { accepted, doubted, overruled } = judgeFix(filter.held, filter.doubted, fix);
+  filter.doubted = doubted;
+  if (overruled) filter.held = null;
 
   for (const next of accepted) {
-    const { passed, held } = outliers;
-    if (!(passed && held && isOutlier(passed, held, next))) releaseHeld(outliers, emit);
-    outliers.held = next;
+    const { passed, held, paceKmh } = filter;
+    const isStray = passed && held && isOutlier([passed, held, next], paceKmh, ignition);
+    if (!isStray) releaseHeld(filter, emit);
+    filter.held = next;
   }
 }

@@ -1,76 +1,110 @@
-import { type Fix, impliedKmh, MAX_KMH, type MaybeJump, type Point } from "../../geo/fix";
+import { type Fix, impliedKmh, MAX_KMH, type Point } from "../../geo/fix";
+import type { MaybeJump } from "./evidence";
 
+// Over less time, a few metres of noise would read as speed.
 const STRETCH_MS = 5000;
 const STRETCHES = 3;
-const TRACK_TOLERANCE_KMH = 10;
-const BRAKING_KMH_PER_S = 10;
+const DERIVE_WITHIN_S = 20;
+const STEADY_WITHIN_KMH = 4;
+const ABOVE_TRACK_KMH = 5;
+const BELOW_TRACK_KMH = 10;
+const SHORTEST_BURST_S = 10;
+const BURST_KMH_PER_S = 1;
+const HIGHEST_BURST_KMH = 50;
 
 /** Gives each good fix a speed that can be billed on. `fixes[next]` is the first still without one. */
 export type SpeedCheck = { fixes: (Fix & MaybeJump)[]; next: number };
 
 type Emit = (point: Point & MaybeJump) => void;
 
-export function emptySpeedCheck(): SpeedCheck {
+/** The track's speed up to `end`, which lies `seconds` away from the fix being checked. */
+type Stretch = { end: Fix; kmh: number; seconds: number };
+type Sides = [behind: Stretch[], ahead: Stretch[]];
+
+export function newSpeedCheck(): SpeedCheck {
   return { fixes: [], next: 0 };
 }
 
-/** The ends of up to three stretches of at least 5 s, leading away from `fixes[index]`. */
-function stretchEnds(fixes: Fix[], index: number, step: 1 | -1): Fix[] {
-  const ends: Fix[] = [];
-  let fromMs = Number(fixes[index]?.t);
-  for (let at = index + step; at >= 0 && at < fixes.length && ends.length < STRETCHES; at += step) {
-    const to = fixes[at] as Fix;
-    if (Math.abs(to.t - fromMs) < STRETCH_MS) continue;
-    ends.push(to);
-    fromMs = to.t;
+/** Up to `count` stretches of at least 5 s, leading away from `fixes[index]`. */
+function stretchesFrom(fixes: Fix[], index: number, step: 1 | -1, count: number): Stretch[] {
+  const stretches: Stretch[] = [];
+  const origin = fixes[index] as Fix;
+  for (
+    let at = index + step;
+    at >= 0 && at < fixes.length && stretches.length < count;
+    at += step
+  ) {
+    const [start, end] = [stretches.at(-1)?.end ?? origin, fixes[at] as Fix];
+    if (Math.abs(end.t - start.t) < STRETCH_MS) continue;
+    stretches.push({
+      end,
+      kmh: impliedKmh(start, end),
+      seconds: Math.abs(end.t - origin.t) / 1000,
+    });
   }
-  return ends;
+  return stretches;
 }
 
-function speedsAlong(start: Fix, ends: Fix[]): number[] {
-  return ends.map((end, index) => impliedKmh(ends[index - 1] ?? start, end));
+const speedsOf = (stretches: Stretch[]) =>
+  stretches.map(({ kmh }) => kmh).filter((kmh) => kmh <= MAX_KMH);
+
+/** The stretch on each side that is this many away. */
+const ring = ([behind, ahead]: Sides, index: number) =>
+  [behind[index], ahead[index]].filter((stretch) => stretch !== undefined);
+
+/** The lower median of the stretches close by, so that neither noise nor a jump can raise it. */
+function deriveKmh(fix: Fix, sides: Sides): number {
+  const close = sides.flatMap((side) =>
+    side.filter(({ seconds }, index) => index === 0 || seconds <= DERIVE_WITHIN_S),
+  );
+  const speeds = speedsOf(close).sort((a, b) => a - b);
+  const median = speeds[Math.floor((speeds.length - 1) / 2)] ?? 0;
+
+  // At a steady speed, the noise of one stretch cancels that of the next.
+  const mean = speeds.reduce((sum, kmh) => sum + kmh, 0) / speeds.length;
+  const smoothed = median - mean < STEADY_WITHIN_KMH ? mean : median;
+
+  // A fix beside the road lengthens both of its own stretches, so one without it must agree.
+  const [before = fix, after = fix] = ring(sides, 0).map(({ end }) => end);
+  const withoutFix = Math.max(impliedKmh(before, after), ...speedsOf(ring(sides, 1)));
+  return Math.round(Math.min(median, smoothed, withoutFix) * 10) / 10;
 }
 
-/** The median of three stretches that share no fix, so that one stray or jump can't move it. */
-function deriveKmh(behind: number[], ahead: number[]): number {
-  const nearest = [behind[0], ahead[1], behind[2], ahead[0], ahead[2], behind[1]]
-    .filter((kmh) => kmh !== undefined)
-    .slice(0, STRETCHES)
-    .sort((a, b) => a - b);
-  const lowerHalf = nearest.slice(0, Math.ceil(nearest.length / 2));
-  return Math.round((lowerHalf.findLast((kmh) => kmh <= MAX_KMH) ?? 0) * 10) / 10;
+/** How far a brief change of speed can lie from a stretch's average, going by the mark that it left there. */
+function burstKmh(sides: Sides, extreme: typeof Math.max): number {
+  const seconds = Math.min(...ring(sides, 0).map((stretch) => stretch.seconds));
+  const mark = extreme(...speedsOf(ring(sides, 0))) - extreme(...speedsOf(ring(sides, 1)));
+  return seconds * Math.min(BURST_KMH_PER_S, Math.abs(mark) / SHORTEST_BURST_S);
 }
 
-const secondsApart = (a: Fix, b: Fix) => Math.abs(a.t - b.t) / 1000;
-
-function agrees(fix: Fix, other: Fix | undefined): boolean {
-  if (fix.kmh === null || fix.kmh > MAX_KMH || !other || other.kmh === null) return false;
-  return Math.abs(fix.kmh - other.kmh) <= Math.min(20, 5 + 5 * secondsApart(fix, other));
+function liesBetween(kmh: number, speeds: number[], below = 0, above = 0): boolean {
+  return (
+    kmh >= Math.min(...speeds) - BELOW_TRACK_KMH - below &&
+    kmh <= Math.max(...speeds) + ABOVE_TRACK_KMH + above
+  );
 }
 
-function checkAgainstTrack(fix: Fix, neighbours: Fix[], behind: number[], ahead: number[]): number {
-  const { kmh } = fix;
-  const beside = [...behind.slice(0, 1), ...ahead.slice(0, 1)].filter((each) => each <= MAX_KMH);
-  if (kmh === null || kmh > MAX_KMH || beside.length === 0) return deriveKmh(behind, ahead);
+function checkAgainstTrack(fix: Fix, sides: Sides): number {
+  const [derived, beside] = [deriveKmh(fix, sides), speedsOf(ring(sides, 0))];
+  if (fix.kmh === null || fix.kmh > MAX_KMH || beside.length === 0) return derived;
 
-  // One agreeing neighbour may share the glitch, so the track must at least come near.
-  const leeway = neighbours.some((other) => agrees(fix, other)) ? 2 : 1;
-  const ceiling = (Math.max(...beside) + TRACK_TOLERANCE_KMH) * leeway;
-  const brakingS = Math.min(...neighbours.map((other) => secondsApart(fix, other)));
-  const floor = Math.min(...beside) - TRACK_TOLERANCE_KMH - BRAKING_KMH_PER_S * brakingS;
-  return kmh <= ceiling && kmh >= floor ? kmh : deriveKmh(behind, ahead);
+  // No road is shorter than the straight line, so a unit that is always below that reads low.
+  const readsLow = ring(sides, 0).every(({ end, kmh }) => (end.kmh ?? 0) < kmh - BELOW_TRACK_KMH);
+  const dip = readsLow ? 0 : burstKmh(sides, Math.min);
+  const peak = Math.min(HIGHEST_BURST_KMH, burstKmh(sides, Math.max));
+  return liesBetween(fix.kmh, [derived, ...beside], dip, peak) ? fix.kmh : derived;
 }
 
 /** Null while later fixes could still change the answer. */
 function speedOf(fix: Fix, { fixes, next }: SpeedCheck, atEnd: boolean): number | null {
-  const neighbours = fixes.slice(Math.max(0, next - 1), next + 2).filter((other) => other !== fix);
-  if (agrees(fix, neighbours[0]) && agrees(fix, neighbours[1])) return fix.kmh;
+  const sidesOf = (count: number): Sides => [
+    stretchesFrom(fixes, next, -1, count),
+    stretchesFrom(fixes, next, 1, count),
+  ];
+  if (fix.kmh !== null && liesBetween(fix.kmh, speedsOf(ring(sidesOf(1), 0)))) return fix.kmh;
 
-  const ahead = stretchEnds(fixes, next, 1);
-  if (!atEnd && ahead.length < 2) return null;
-  const behind = stretchEnds(fixes, next, -1);
-  if (!atEnd && behind.length + ahead.length < STRETCHES) return null;
-  return checkAgainstTrack(fix, neighbours, speedsAlong(fix, behind), speedsAlong(fix, ahead));
+  const sides = sidesOf(STRETCHES);
+  return atEnd || sides[1].length === STRETCHES ? checkAgainstTrack(fix, sides) : null;
 }
 
 /** Emits the fixes whose speed is settled, or all of them when `atEnd`. */
@@ -86,6 +120,6 @@ export function releaseSpeeds(check: SpeedCheck, emit: Emit, atEnd: boolean): vo
 
 /** Drops the fixes that no stretch can reach back to any more. */
 export function forgetSpentFixes(check: SpeedCheck): void {
-  const oldestNeeded = stretchEnds(check.fixes, check.next - 1, -1)[STRETCHES - 1];
-  if (oldestNeeded) check.next -= check.fixes.splice(0, check.fixes.indexOf(oldestNeeded)).length;
+  const oldest = stretchesFrom(check.fixes, check.next - 1, -1, STRETCHES)[STRETCHES - 1];
+  if (oldest) check.next -= check.fixes.splice(0, check.fixes.indexOf(oldest.end)).length;
 }

@@ -1,9 +1,12 @@
-import { MINUTE_MS } from "@vanwarden/contract";
+import { HOUR_MS, MINUTE_MS } from "@vanwarden/contract";
 import { apartM } from "../../geo/distance";
-import { type Fix, impliedKmh, type Point, ROLLING_KMH } from "../../geo/fix";
+import { impliedKmh, type Point } from "../../geo/fix";
+import { ROLLING_KMH } from "./evidence";
+import { type IgnitionLog, timeOnMs } from "./ignition";
 
-const STANDING_WITHIN_M = 100;
 export const STANDING_AFTER_MS = 2 * MINUTE_MS;
+export const TRIP_ENDS_AFTER_MS = 15 * MINUTE_MS;
+export const IDLING_ENDS_TRIP_AFTER_MS = HOUR_MS;
 
 // Inside the 100 m, this and the speed tell the last and first metres of a drive from drift.
 const AT_REST_WITHIN_M = 25;
@@ -17,8 +20,12 @@ export type Stop = {
   leaving: [Point, ...Point[]];
 };
 
-export function staysNear(start: Fix, points: Fix[]): boolean {
-  return points.findLast((point) => apartM(start, point) > STANDING_WITHIN_M) === undefined;
+/** Standing ends a trip after 15 minutes, or as soon after as the ignition is not on, or after an hour. */
+export function endsTrip(anchor: Point, untilMs: number, ignition: IgnitionLog): boolean {
+  const overdueMs = untilMs - anchor.t - TRIP_ENDS_AFTER_MS;
+  if (overdueMs < 0) return false;
+  if (untilMs - anchor.t >= IDLING_ENDS_TRIP_AFTER_MS) return true;
+  return timeOnMs(ignition, untilMs - overdueMs - 1, untilMs) <= overdueMs;
 }
 
 /** `recent` has stayed near `first` for two minutes, but may begin with rolling to a halt. */
@@ -44,5 +51,5 @@ export function keepStanding(stop: Stop, point: Point): void {
 export function haltPoints({ anchor, restingAt, leaving: [lastAtRest] }: Stop): Point[] {
   return [...new Set([restingAt, lastAtRest.t])]
     .filter((t) => t > anchor.t && t <= lastAtRest.t)
-    .map((t) => ({ ...anchor, t, kmh: 0 }));
+    .map((t) => ({ t, lat: anchor.lat, lon: anchor.lon, kmh: 0 }));
 }

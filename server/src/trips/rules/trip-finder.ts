@@ -1,106 +1,98 @@
-import { type Fix, type MaybeJump, type Point, ROLLING_KMH, reportsRest } from "../../geo/fix";
-import { type Detour, emptyDetour, releaseDetour, skipDetours } from "./detours";
+import type { Point } from "../../geo/fix";
 import {
-  filterOutliers,
-  newOutlierFilter,
-  type OutlierFilter,
-  releaseHeld,
-} from "./outlier-filter";
-import { emptySpeedCheck, forgetSpentFixes, releaseSpeeds, type SpeedCheck } from "./speeds";
-import { staysNear } from "./stops";
-import {
-  breakOff,
-  type Movement,
-  newTripSplitter,
-  splitTrips,
-  type TripOutput,
-  type TripSplitter,
-} from "./trip-splitter";
+  cleanInto,
+  type FixCleaner,
+  ignitionMattersFrom,
+  newFixCleaner,
+  type Sample,
+} from "./fix-cleaner";
+import { forgetIgnitionBefore, ignitionAt } from "./ignition";
+import type { Movement, TripContext } from "./movement";
+import { forgetSpentFixes } from "./speeds";
+import { IDLING_ENDS_TRIP_AFTER_MS, TRIP_ENDS_AFTER_MS } from "./stops";
+import { breakOff, newTripSplitter, splitTrips, type TripSplitter } from "./trip-splitter";
 
 /**
- * All that the rules remember of the fixes so far. It is small, plain JSON: the finder can resume
+ * All that the rules remember of the samples so far. It is small, plain JSON: the finder can resume
  * from a stored copy, and two equal copies give equal trips from there on.
  */
-export type TripFinder = {
-  outliers: OutlierFilter;
-  detour: Detour;
-  speeds: SpeedCheck;
+export type TripFinder = FixCleaner & {
   splitter: TripSplitter;
+  heardMs: number;
+  trackEndMs: number;
 };
 
 /** The time of the fix that ended a trip is its `settledMs`. This stands in until one does. */
 export const UNSETTLED = Number.MAX_SAFE_INTEGER;
 
-export type FoundTrip = Movement & { settledMs: number };
+export type FoundTrip = Movement & {
+  settledMs: number;
+  /** If nothing more is heard, it is in progress until then. */
+  openUntilMs: number | null;
+};
 export type FoundTrack = { points: Point[]; trips: FoundTrip[] };
 
 export function newTripFinder(): TripFinder {
-  return {
-    outliers: newOutlierFilter(),
-    detour: emptyDetour(),
-    speeds: emptySpeedCheck(),
-    splitter: newTripSplitter(),
-  };
+  return { ...newFixCleaner(), splitter: newTripSplitter(), heardMs: 0, trackEndMs: -UNSETTLED };
 }
 
-function connect({ outliers, detour, speeds, splitter }: TripFinder, settledMs: () => number) {
+/** The oldest point that the splitter has not yet given to a trip, or stands at. */
+function oldestPoint({ splitter: { movement, stop, recent, last } }: TripFinder): Point | null {
+  return movement?.end ?? stop?.anchor ?? recent[0] ?? last;
+}
+
+function connect(finder: TripFinder, settledMs: () => number) {
   const found: FoundTrack = { points: [], trips: [] };
-  const output: TripOutput = {
-    onPoint: (point) => found.points.push(point),
-    onTrip: (trip) => found.trips.push({ ...trip, settledMs: settledMs() }),
-  };
-  const toSplitter = (point: Point & MaybeJump) => splitTrips(splitter, point, output);
-  const toSpeeds = (fix: Fix & MaybeJump) => speeds.fixes.push(fix);
-  const toDetour = (fix: Fix & MaybeJump) => skipDetours(detour, fix, toSpeeds);
-  return {
-    found,
-    output,
-    take(fix: Fix) {
-      filterOutliers(outliers, fix, toDetour);
-      releaseSpeeds(speeds, toSplitter, false);
+  const context: TripContext = {
+    ignition: finder.ignition,
+    onPoint(point) {
+      // A trip can begin at the very point where the one before ended.
+      if (point.t > finder.trackEndMs) found.points.push(point);
+      finder.trackEndMs = point.t;
     },
-    flush(withLastFix: boolean) {
-      if (withLastFix) releaseHeld(outliers, toDetour);
-      releaseDetour(detour, toSpeeds);
-      releaseSpeeds(speeds, toSplitter, true);
-    },
+    onTrip: (trip) => found.trips.push({ ...trip, settledMs: settledMs(), openUntilMs: null }),
   };
+  const cleaner = cleanInto(finder, (point) => splitTrips(finder.splitter, point, context));
+  return { found, context, cleaner };
 }
 
-/** Feeds fixes in time order. What it returns is final: no later fix changes it. */
-export function feed(finder: TripFinder, fixes: Fix[]): FoundTrack {
-  let now = 0;
-  const { found, take } = connect(finder, () => now);
-  for (const fix of fixes) {
-    now = fix.t;
-    take(fix);
+/** Feeds samples in time order. What it returns is final: no later sample changes it. */
+export function feed(finder: TripFinder, samples: Sample[]): FoundTrack {
+  const { found, cleaner } = connect(finder, () => finder.heardMs);
+  for (const sample of samples) {
+    finder.heardMs = sample.t;
+    cleaner.take(sample, oldestPoint(finder));
   }
   forgetSpentFixes(finder.speeds);
+  forgetIgnitionBefore(
+    finder.ignition,
+    ignitionMattersFrom(finder, oldestPoint(finder), finder.heardMs),
+  );
   return found;
 }
 
-/** Nothing vouches for the last fix yet, and a parked vehicle's stray must not show as a trip. */
-function mayEndOnStray({
-  outliers: { passed, held },
-  speeds,
-  splitter: { stop },
-}: TripFinder): boolean {
-  if (!passed || !held || (held.kmh ?? 0) >= ROLLING_KMH) return false;
-  if (stop && staysNear(stop.anchor, [passed])) return true;
-  // A towed vehicle may report rest all the way, so that counts only after it has reported speed.
-  const hasStopped =
-    reportsRest(passed) && speeds.fixes.some(({ kmh }) => Number(kmh) >= ROLLING_KMH);
-  return hasStopped && !staysNear(passed, [held]);
+function openUntil({ end, carried }: Movement, { ignition, heardMs }: TripFinder): number {
+  const aliveMs = !carried && ignitionAt(ignition, heardMs) ? heardMs : end.t;
+  return Math.min(aliveMs + TRIP_ENDS_AFTER_MS, end.t + IDLING_ENDS_TRIP_AFTER_MS);
 }
 
-/** What the rest amounts to if no more fixes come. It uses the finder up. */
+/** What the rest amounts to if nothing more comes. It uses the finder up. */
 export function conclude(finder: TripFinder): FoundTrack {
-  const { found, output, flush } = connect(finder, () => UNSETTLED);
-  flush(!mayEndOnStray(finder));
-  breakOff(finder.splitter, output);
+  const { found, context, cleaner } = connect(finder, () => UNSETTLED);
+  cleaner.flush();
+  const ended = found.trips.length;
+  breakOff(finder.splitter, context);
+  const open = found.trips.slice(ended).at(-1);
+  if (open) open.openUntilMs = openUntil(open, finder);
   return found;
 }
 
-export function rememberedFixes({ speeds, splitter }: TripFinder): number {
-  return speeds.fixes.length + splitter.recent.length + (splitter.stop?.leaving.length ?? 0);
+/** No trip that is still to be found can begin before this. */
+export function earliestStartMs({ splitter: { movement, stop, recent } }: TripFinder): number {
+  return (movement?.start ?? stop?.anchor ?? recent[0])?.t ?? 0;
+}
+
+export function rememberedFixes({ detour, speeds, splitter }: TripFinder): number {
+  const { recent, stop } = splitter;
+  return detour.fixes.length + speeds.fixes.length + recent.length + (stop?.leaving.length ?? 0);
 }

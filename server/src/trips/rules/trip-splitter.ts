@@ -1,151 +1,172 @@
 import { MINUTE_MS } from "@vanwarden/contract";
-import { apartM, geodesicM } from "../../geo/distance";
-import { impliedKmh, isReachable, type MaybeJump, type Point, ROLLING_KMH } from "../../geo/fix";
+import { impliedKmh, isReachable, type Point } from "../../geo/fix";
+import {
+  BRISK_KMH,
+  engineExplains,
+  isNear,
+  isRepeat,
+  type MaybeJump,
+  outruns,
+  ROLLING_KMH,
+} from "./evidence";
+import { bridgeGap, wasCarried } from "./gaps";
+import { ignitionAt } from "./ignition";
+import {
+  beginMovement,
+  extendMovement,
+  finishMovement,
+  type Movement,
+  type Step,
+  type TripContext,
+} from "./movement";
 import {
   arrivalIndex,
+  endsTrip,
   haltPoints,
+  IDLING_ENDS_TRIP_AFTER_MS,
   keepStanding,
   STANDING_AFTER_MS,
   type Stop,
-  staysNear,
+  TRIP_ENDS_AFTER_MS,
 } from "./stops";
 
-export const TRIP_ENDS_AFTER_MS = 15 * MINUTE_MS;
-export const TRIP_BEYOND_M = 200;
-const GAP_CROSSING_KMH = 20;
-// A receiver in a tunnel repeats its last position for a while, and then catches up at once.
-const FROZEN_FOR_MS = 2 * MINUTE_MS;
-
-export type Movement = {
-  start: Point;
-  end: Point;
-  distanceM: number;
-  maxKmh: number;
-  /** It has got far enough from its start to count. */
-  isTrip: boolean;
-  /** Earlier fixes confirm where it began. */
-  leftAStop: boolean;
-};
+// A receiver in a tunnel lags behind for a while, and then catches up at once.
+const LAGS_FOR_MS = 2 * MINUTE_MS;
 
 /** Cuts checked points into trips. */
 export type TripSplitter = {
   last: Point | null;
+  /** Since when the position has been exactly that of `last`. */
+  repeatedSinceMs: number;
   /** While moving: the latest points, which may yet turn out to be the start of a stop. */
-  recent: Point[];
+  recent: Step[];
   stop: Stop | null;
   movement: Movement | null;
 };
 
-export type TripOutput = { onPoint(point: Point): void; onTrip(trip: Movement): void };
-
 export function newTripSplitter(): TripSplitter {
-  return { last: null, recent: [], stop: null, movement: null };
+  return { last: null, repeatedSinceMs: 0, recent: [], stop: null, movement: null };
 }
 
-function extend(splitter: TripSplitter, points: Point[], output: TripOutput) {
-  for (const point of points) {
-    splitter.movement ??= {
-      start: point,
-      end: point,
-      distanceM: 0,
-      maxKmh: 0,
-      isTrip: false,
-      leftAStop: splitter.stop !== null,
-    };
-    const { movement } = splitter;
-    movement.distanceM += geodesicM(movement.end, point);
-    movement.maxKmh = Math.max(movement.maxKmh, point.kmh);
-    movement.isTrip ||= apartM(movement.start, point) >= TRIP_BEYOND_M;
-    movement.end = point;
-    output.onPoint(point);
+function extend(splitter: TripSplitter, steps: Step[], context: TripContext) {
+  for (const step of steps) {
+    splitter.movement = splitter.movement
+      ? extendMovement(splitter.movement, step, context)
+      : beginMovement(step, { carried: false, leftAStop: splitter.stop !== null }, context);
   }
 }
 
-function endMovement(splitter: TripSplitter, output: TripOutput) {
-  if (splitter.movement?.isTrip) output.onTrip(splitter.movement);
+function endMovement(splitter: TripSplitter, context: TripContext) {
+  if (splitter.movement) finishMovement(splitter.movement, context);
   splitter.movement = null;
 }
 
 /** Ends whatever is under way at the last point, as when nothing more is heard. */
-export function breakOff(splitter: TripSplitter, output: TripOutput): void {
-  extend(splitter, splitter.recent.splice(0), output);
-  endMovement(splitter, output);
+export function breakOff(splitter: TripSplitter, context: TripContext): void {
+  extend(splitter, splitter.recent.splice(0), context);
+  endMovement(splitter, context);
   splitter.stop = null;
 }
 
-function whileStanding(splitter: TripSplitter, stop: Stop, point: Point, output: TripOutput) {
-  keepStanding(stop, point);
-  if (point.t - stop.anchor.t >= TRIP_ENDS_AFTER_MS) endMovement(splitter, output);
+function whileStanding(splitter: TripSplitter, stop: Stop, step: Step, context: TripContext) {
+  keepStanding(stop, step);
+  // A frozen position looks like standing until it catches up.
+  const mayBeFrozen =
+    splitter.repeatedSinceMs - stop.anchor.t < STANDING_AFTER_MS &&
+    step.t - stop.anchor.t < IDLING_ENDS_TRIP_AFTER_MS &&
+    ignitionAt(context.ignition, step.t) === (splitter.movement?.carried ? false : null);
+  if (!mayBeFrozen && endsTrip(stop.anchor, step.t, context.ignition))
+    endMovement(splitter, context);
 }
 
-function pullAway(splitter: TripSplitter, stop: Stop, output: TripOutput) {
+function pullAway(splitter: TripSplitter, stop: Stop, context: TripContext) {
   const [lastAtRest, ...rolling] = stop.leaving;
-  extend(splitter, [...(splitter.movement ? haltPoints(stop) : [lastAtRest]), ...rolling], output);
+  const untilMs = (rolling.at(-1) ?? lastAtRest).t;
+  if (endsTrip(stop.anchor, untilMs, context.ignition)) endMovement(splitter, context);
+  extend(splitter, [...(splitter.movement ? haltPoints(stop) : [lastAtRest]), ...rolling], context);
   splitter.stop = null;
 }
 
-function whileMoving(splitter: TripSplitter, point: Point, output: TripOutput) {
+function whileMoving(splitter: TripSplitter, step: Step, context: TripContext) {
   const { recent } = splitter;
-  recent.push(point);
-  while (recent[0] && !staysNear(recent[0], [point])) {
-    extend(splitter, recent.splice(0, 1), output);
-  }
+  recent.push(step);
+  while (recent[0] && !isNear(recent[0], step)) extend(splitter, recent.splice(0, 1), context);
 
-  for (let [first] = recent; first && point.t - first.t >= STANDING_AFTER_MS; [first] = recent) {
-    if (staysNear(first, recent)) return comeToRest(splitter, first, point, output);
-    extend(splitter, recent.splice(0, 1), output);
+  while (recent[0] && step.t - recent[0].t >= STANDING_AFTER_MS) {
+    const [first] = recent;
+    if (recent.every((each) => isNear(first, each)))
+      return comeToRest(splitter, first, step, context);
+    extend(splitter, recent.splice(0, 1), context);
   }
 }
 
 /** The very first fix has no neighbour before it to show that it is a stray. */
-function isFalseStart({ start, end, leftAStop }: Movement, anchor: Point): boolean {
+function isFalseStart(
+  { start, end, leftAStop }: Movement,
+  anchor: Point,
+  { ignition }: TripContext,
+) {
   const isOneStep = start.t === end.t && anchor.t - start.t <= TRIP_ENDS_AFTER_MS;
-  return isOneStep && !leftAStop && start.kmh < ROLLING_KMH;
+  return isOneStep && !leftAStop && !engineExplains(ignition, start, anchor);
 }
 
-function comeToRest(splitter: TripSplitter, first: Point, point: Point, output: TripOutput) {
-  const approach = splitter.recent.splice(0, arrivalIndex(splitter.recent, first, point) + 1);
+function comeToRest(splitter: TripSplitter, first: Step, step: Step, context: TripContext) {
+  const approach = splitter.recent.splice(0, arrivalIndex(splitter.recent, first, step) + 1);
   const resting = splitter.recent.splice(0);
   const anchor = approach.at(-1) ?? first;
-  if (splitter.movement && isFalseStart(splitter.movement, anchor)) splitter.movement = null;
+  if (splitter.movement && isFalseStart(splitter.movement, anchor, context))
+    splitter.movement = null;
   // A vehicle that was standing from the first fix on has not moved yet.
-  if (splitter.movement) extend(splitter, approach, output);
+  if (splitter.movement) extend(splitter, approach, context);
 
   const stop: Stop = { anchor, restingAt: (resting[0] ?? anchor).t, leaving: [anchor] };
   splitter.stop = stop;
-  for (const each of resting) whileStanding(splitter, stop, each, output);
+  for (const each of resting) whileStanding(splitter, stop, each, context);
 }
 
-/** Within a trip, a jump that the time since the freeze can explain was really driven. */
-function catchesUp({ movement, stop }: TripSplitter, last: Point, point: Point): boolean {
-  const frozenAt = Math.min(last.t - FROZEN_FOR_MS, stop?.anchor.t ?? last.t);
-  return Boolean(movement?.isTrip) && isReachable({ ...last, t: frozenAt }, point);
+function advance(splitter: TripSplitter, step: Step, context: TripContext) {
+  const { stop } = splitter;
+  if (stop && isNear(stop.anchor, step)) return whileStanding(splitter, stop, step, context);
+  if (stop) pullAway(splitter, stop, context);
+  whileMoving(splitter, step, context);
 }
 
-function isSlowGap(last: Point, point: Point): boolean {
-  return point.t - last.t > TRIP_ENDS_AFTER_MS && impliedKmh(last, point) < GAP_CROSSING_KMH;
+/** If the stop was a frozen position that now catches up: the last point that was true. */
+function frozenAt(splitter: TripSplitter, last: Point, next: Point & MaybeJump, carried: boolean) {
+  const { stop, movement, repeatedSinceMs } = splitter;
+  if (!stop || isNear(last, next)) return null;
+  const kmh = impliedKmh(last, next);
+  if (!next.jump && !(kmh > BRISK_KMH && outruns(kmh, next.kmh))) return null;
+  // With no sign of travel on either side, a receiver has corrected itself.
+  if (!movement?.isTrip && next.kmh < ROLLING_KMH && !carried) return null;
+
+  const since = { ...last, t: Math.max(repeatedSinceMs, stop.anchor.t) };
+  const from = movement?.isTrip ? stop.anchor : since;
+  return isReachable(from, next) ? from : null;
 }
 
-export function splitTrips(
-  splitter: TripSplitter,
-  next: Point & MaybeJump,
-  output: TripOutput,
-): void {
+export function splitTrips(splitter: TripSplitter, next: Point & MaybeJump, context: TripContext) {
   const point = { t: next.t, lat: next.lat, lon: next.lon, kmh: next.kmh };
-  const { last } = splitter;
-  if (last && (next.jump ? !catchesUp(splitter, last, point) : isSlowGap(last, point))) {
-    breakOff(splitter, output);
-    // A gap that ends where it began was a stop.
-    if (staysNear(last, [point]))
-      splitter.stop = { anchor: last, restingAt: point.t, leaving: [last] };
-  }
+  const { ignition } = context;
+  const last = splitter.last ?? point;
+  const frozen = frozenAt(splitter, last, next, wasCarried(last, point, ignition));
+  if (!isRepeat(last, point) || last === point) splitter.repeatedSinceMs = point.t;
   splitter.last = point;
 
-  const { stop } = splitter;
-  if (stop && staysNear(stop.anchor, [point])) {
-    whileStanding(splitter, stop, point, output);
-    return;
+  if (frozen && splitter.stop) splitter.stop.leaving = [frozen];
+  const lagged = { ...last, t: last.t - LAGS_FOR_MS };
+  if (next.jump && !frozen && !(splitter.movement?.isTrip && isReachable(lagged, point))) {
+    breakOff(splitter, context);
+    return advance(splitter, point, context);
   }
-  if (stop) pullAway(splitter, stop, output);
-  whileMoving(splitter, point, output);
+
+  const from = frozen ?? last;
+  const carried = wasCarried(from, point, ignition);
+  const { departure, arrival = point } = bridgeGap(from, point, carried, ignition);
+  if (departure) {
+    advance(splitter, departure, context);
+    if (splitter.stop && endsTrip(from, arrival.t, ignition)) endMovement(splitter, context);
+  }
+  advance(splitter, carried ? { ...arrival, carried } : arrival, context);
+  if (arrival !== point) advance(splitter, point, context);
 }

@@ -102,10 +102,10 @@ describe("gaps", () => {
     ]);
   });
 
-  test("a long gap crossed slowly ends it", () => {
+  test("a long gap crossed slowly ends it, and goes to the next trip", () => {
     expect(tripsOf(withGap(16, 2))).toMatchObject([
       { to: 10, km: about(11.1) },
-      { from: 26, km: about(11.1) },
+      { from: about(24), km: about(13.34) },
     ]);
   });
 });

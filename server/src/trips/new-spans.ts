@@ -1,0 +1,40 @@
+import { HOUR_MS } from "@vanwarden/contract";
+import type { Queryable } from "../platform/database/database";
+import type { NewSpan } from "./rework";
+
+type Row = NewSpan & { hours: number[] };
+
+/** One span for each run of hours that follow one another. */
+function toSpans({ vehicleId, fromMs, toMs, hours }: Row): NewSpan[] {
+  const spans: NewSpan[] = [];
+  hours.sort((a, b) => a - b);
+  for (const [index, hour] of hours.entries()) {
+    const begun = hours[index - 1] === hour - 1 ? spans.pop() : undefined;
+    spans.push({
+      vehicleId,
+      fromMs: begun?.fromMs ?? Math.max(fromMs, hour * HOUR_MS),
+      toMs: Math.min(toMs, (hour + 1) * HOUR_MS - 1),
+    });
+  }
+  return spans;
+}
+
+/**
+ * The new spans of each of the next vehicles, in time order. Until the commit, no other process
+ * reworks these vehicles, and no further fixes appear for them.
+ */
+export async function takeNewSpans(tx: Queryable, limit: number): Promise<NewSpan[][]> {
+  const rows = await tx.query<Row>(
+    `DELETE FROM new_spans WHERE vehicle_id = ANY(ARRAY(
+       SELECT vehicle_id FROM new_spans ORDER BY turn LIMIT $1 FOR UPDATE SKIP LOCKED
+     )) RETURNING vehicle_id AS "vehicleId", from_ms AS "fromMs", to_ms AS "toMs", hours`,
+    [limit],
+  );
+  return rows.map(toSpans);
+}
+
+export async function sendFirstSpanToTheBack(db: Queryable): Promise<void> {
+  await db.query(
+    "UPDATE new_spans SET turn = DEFAULT WHERE turn = (SELECT min(turn) FROM new_spans)",
+  );
+}

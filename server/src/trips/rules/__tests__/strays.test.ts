@@ -1,0 +1,96 @@
+import { describe, expect, test } from "vitest";
+import { about, itinerary, UNITS } from "../../../../../test/support/itinerary";
+import { carried, driven, tripsOn } from "./found-trips";
+
+describe.each(Object.entries(UNITS))("a unit that reports %s", (_, unit) => {
+  const arrived = (changes) =>
+    itinerary({ ...unit, ...changes })
+      .park(10)
+      .drive(20, 80)
+      .park(30);
+
+  test.each([
+    [2, { asideM: 5000 }],
+    [10, { asideM: 5000 }],
+    [25, { asideM: 5000 }],
+    [300, { asideM: 5000 }],
+    [25, { asideM: 400 }],
+    [25, { asideM: 80_000 }],
+    [25, { asideM: 3000, reports: 40 }],
+  ])("%i minutes of strays at %j with the ignition off are no trip", (minutes, strays) => {
+    expect(tripsOn(arrived().park(minutes, strays).park(30))).toMatchObject([driven(20)]);
+  });
+
+  test("nor are strays that scatter", () => {
+    const plan = arrived();
+    for (const asideM of [5000, 3000, -2000, 4000, 900]) plan.park(5, { asideM });
+    expect(tripsOn(plan.park(30))).toMatchObject([driven(20)]);
+  });
+
+  test("nor are they while they last", () => {
+    expect(tripsOn(arrived().park(10, { asideM: 5000 }))).toMatchObject([driven(20)]);
+  });
+
+  test("strays that last until the next drive are not billed", () => {
+    const plan = arrived().park(25, { asideM: 5000 }).drive(20, 80).park(20);
+    expect(tripsOn(plan)).toMatchObject([driven(20), driven(20)]);
+  });
+
+  test("a tow to a yard and back is two carried trips", () => {
+    const plan = arrived().carry(30, 40).park(120).carry(30, -40).park(30);
+    expect(tripsOn(plan)).toMatchObject([driven(20), carried(30), carried(30)]);
+  });
+
+  test("a tow that no fix saw counts once the vehicle stays there", () => {
+    const plan = arrived().carry(5, 40, { fixes: false }).park(40);
+    expect(tripsOn(plan)).toMatchObject([driven(20), carried(5)]);
+  });
+
+  test("an errand that no fix saw under way counts, because the engine ran", () => {
+    const blind = { fixes: false };
+    const plan = arrived().drive(4, 60, blind).park(25).drive(4, -60, blind).park(30);
+    expect(tripsOn(plan)).toMatchObject([driven(20), driven(4), driven(4)]);
+  });
+
+  test("there and straight back counts in full", () => {
+    const plan = arrived().drive(5, 60).drive(5, -60).park(30);
+    expect(tripsOn(plan)).toMatchObject([driven(20), driven(10)]);
+  });
+
+  test.each([{}, { reports: 0 }])("so does a turn with no ignition to go by, at %j", (leg) => {
+    const plan = arrived({ ignition: false }).drive(20, 60, leg).drive(20, -60, leg).park(30);
+    expect(tripsOn(plan)).toMatchObject([driven(20), driven(40)]);
+  });
+});
+
+test.each([5, 120, 300])(
+  "five strays at rest %i s apart are no trip without an ignition",
+  (everyS) => {
+    const plan = itinerary({ everyS, ignition: false }).idle(30);
+    expect(tripsOn(plan.idle(everyS / 12, { asideM: 5000 }).idle(30))).toEqual([]);
+  },
+);
+
+test("one fix under way between two at home is a trip, even without an ignition", () => {
+  const plan = itinerary({ everyS: 300, ignition: false }).idle(30);
+  const trips = tripsOn(plan.drive(4, 48, { reports: 0 }).drive(4, -48).idle(30));
+  expect(trips).toMatchObject([driven(8)]);
+});
+
+test("an ignition that is left on vouches for no stray", () => {
+  const plan = itinerary({ everyS: 120 }).idle(60).idle(2, { asideM: 800 }).idle(30);
+  expect(tripsOn(plan.idle(10, { asideM: 800 }).idle(30))).toEqual([]);
+});
+
+test.each([
+  [1, true],
+  [5, true],
+  [5, false],
+  [30, true],
+])(
+  "three minutes of fixes beside the road add nothing, every %i s with speeds: %s",
+  (everyS, speeds) => {
+    const plan = itinerary({ everyS, speeds }).drive(10, 80).drive(4, 80, { asideM: 1500 });
+    expect(tripsOn(plan.drive(10, 80))).toMatchObject([{ ...driven(24), top: about(80) }]);
+  },
+);
