@@ -10,6 +10,8 @@ export const FAILURE_STATUS = {
   already_linked: 409,
   command_pending: 409,
   not_cancellable: 409,
+  no_push_relay: 409,
+  no_push_token: 409,
   too_large: 413,
   not_fitted: 422,
   gas_alarm: 422,
