@@ -3,18 +3,16 @@ const project = (platform) => ({
   rootDir: `${__dirname}/../..`,
   roots: ["<rootDir>/test/phone", "<rootDir>/mobile-app"],
   testMatch: ["<rootDir>/test/phone/*.test.tsx"],
+  testEnvironment: "<rootDir>/test/phone/environment.mjs",
   transform: {
-    "/node_modules/(react-native-|@react-navigation/|@shopify/).*\\.[jt]sx?$": [
-      "<rootDir>/test/phone/quick-transform.cjs",
-      { platform },
-    ],
-    "\\.[jt]sx?$": [
+    "/node_modules/(react-native|@react-native)/.*\\.js$": [
       "babel-jest",
       {
         presets: [require.resolve("expo/internal/babel-preset")],
         caller: { name: "metro", bundler: "metro", platform },
       },
     ],
+    "\\.[jt]sx?$": ["<rootDir>/test/phone/quick-transform.cjs", { platform }],
   },
   transformIgnorePatterns: [
     "/node_modules/(?!.*(react-native|expo|navigation|flash-list|sentry))",

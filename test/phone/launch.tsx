@@ -1,19 +1,15 @@
-import { ROUTES } from "@vanwarden/contract";
-import { createFixtures } from "../fake-server/fixtures";
+const { world } = globalThis;
+const PATIENCE_MS = 10_000;
 
-export const fixtures = createFixtures();
-
-async function answer({ method, url, data }) {
-  const [name, spec] = Object.entries(ROUTES).find(
-    ([, route]) =>
-      route.method === method && new RegExp(`^${route.path.replace(":id", "[^/]+")}$`).test(url),
-  );
-  globalThis.device.requests.push({ name, body: data && JSON.parse(data) });
-  return {
-    status: 200,
-    headers: {},
-    data: spec.download ? [...Buffer.from(fixtures[name])] : JSON.stringify(fixtures[name]),
-  };
+export async function eventually(check) {
+  for (let waitedMs = 0; waitedMs < PATIENCE_MS; waitedMs += 20) {
+    try {
+      return await check();
+    } catch {
+      await world.sleep(20);
+    }
+  }
+  return check();
 }
 
 /** Text outside a Text crashes a phone, and passes in a browser. */
@@ -22,38 +18,63 @@ function bareTexts(node) {
   return node.type === "Text" ? [] : (node.children ?? []).flatMap(bareTexts);
 }
 
-/** Starts the real entry on a fresh phone. */
+/** Starts the real entry on that phone, as a new process. */
 export function launch(device) {
+  globalThis.device = device;
   jest.resetModules();
-  globalThis.device.reset(device);
-  require("axios").defaults.adapter = answer;
-  require("../../mobile-app/index");
-  const testing = require("@testing-library/react-native/pure");
-  const [[Root]] = require("expo").registerRootComponent.mock.calls;
-  const screen = testing.render(require("react").createElement(Root));
-  const patiently = { timeout: 20_000 };
+  const { fireEvent, render } = require("@testing-library/react-native/pure");
+  // After that import, which would take these spies for fake timers.
+  const timers = ["setTimeout", "setInterval"].map((name) => jest.spyOn(globalThis, name));
 
-  const phone = {
+  const { File, Paths } = require("expo-file-system");
+  for (const { uri, text } of device.cacheFiles) new File(uri).write(text);
+  const fetch = (...request) =>
+    device.isOnline ? world.network.fetch(...request) : Promise.reject(new Error("No network"));
+  Object.assign(require("axios").defaults, { adapter: "fetch", env: { ...world.network, fetch } });
+
+  require("../../mobile-app/index");
+  const [[Root]] = require("expo").registerRootComponent.mock.calls;
+  // Answers come when the server gives them, not inside act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  const screen = render(require("react").createElement(Root));
+
+  const find = (name) =>
+    eventually(() => {
+      const found = [...screen.queryAllByText(name), ...screen.queryAllByLabelText(name)].at(-1);
+      if (found) return found;
+      const texts = screen.queryAllByText(/./).map(({ props }) => props.children);
+      throw new Error(`No ${name} among: ${texts.join(" | ")}`);
+    });
+
+  const app = {
     screen,
+    fire: fireEvent,
     async sees(text) {
-      await screen.findAllByText(text, {}, patiently);
+      await find(text);
       expect([screen.toJSON()].flat().flatMap(bareTexts)).toEqual([]);
     },
-    async tap(name) {
-      const find = () =>
-        [...screen.queryAllByText(name), ...screen.queryAllByLabelText(name)].at(-1) ??
-        screen.getByText(name);
-      const target = await testing.waitFor(find, patiently);
-      await testing.act(async () => testing.fireEvent.press(target));
+    tap: async (name) => void fireEvent.press(await find(name)),
+    type: async (label, text) => void fireEvent.changeText(await find(label), text),
+    async signIn({ user, password }) {
+      await app.type("Email", user.email);
+      await app.type("Password", password);
+      await app.tap("Sign in");
     },
-    type: async (label, text) =>
-      testing.fireEvent.changeText(await screen.findByLabelText(label, {}, patiently), text),
-    fire: (element, ...event) => testing.act(async () => testing.fireEvent(element, ...event)),
-    async signIn() {
-      await phone.type("Email", "fixture@example.com");
-      await phone.type("Password", "a password");
-      await phone.tap("Sign in");
+    /** The app goes to the background, and the system ends its process. */
+    async kill() {
+      device.emit("change", "background");
+      await world.sleep(50);
+      device.cacheFiles = Paths.cache
+        .list()
+        .filter((entry) => entry instanceof File)
+        .map((file) => ({ uri: file.uri, text: file.textSync() }));
+      screen.unmount();
+      for (const spy of timers) {
+        for (const { value } of spy.mock.results) clearTimeout(value);
+        spy.mockRestore();
+      }
+      expect(require("@sentry/react-native").captureException).not.toHaveBeenCalled();
     },
   };
-  return phone;
+  return app;
 }

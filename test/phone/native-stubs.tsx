@@ -1,29 +1,11 @@
 // What only a phone has. Everything above these is the code that ships.
 
-globalThis.device = {
-  reset(changes) {
-    Object.assign(this, {
-      build: {
-        serverUrl: "https://vanwarden.example",
-        sentryDsn: "https://key@sentry.example/1",
-        hasAndroidMapKey: true,
-      },
-      keychain: new Map(),
-      permission: "granted",
-      hasPushKeys: true,
-      launchTap: null,
-      requests: [],
-      ...changes,
-    });
-  },
-};
-
 jest.mock("expo", () => ({ ...jest.requireActual("expo"), registerRootComponent: jest.fn() }));
 jest.mock("expo-constants", () => ({
   __esModule: true,
   default: {
     get expoConfig() {
-      return { extra: globalThis.device.build };
+      return { extra: globalThis.device.build, android: { package: "com.vanwarden.app" } };
     },
   },
 }));
@@ -31,7 +13,9 @@ jest.mock("@sentry/react-native", () => ({ init: jest.fn(), captureException: je
 jest.mock("expo-linking", () => ({
   openURL: jest.fn(async () => true),
   openSettings: jest.fn(async () => {}),
+  sendIntent: jest.fn(async () => {}),
 }));
+jest.mock("expo-splash-screen", () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-localization", () => {
   const locales = [{ languageTag: "en-GB" }];
@@ -42,37 +26,74 @@ jest.mock("expo-localization", () => {
   };
 });
 
-jest.mock("expo-secure-store", () => ({
-  getItemAsync: async (key) => globalThis.device.keychain.get(key) ?? null,
-  setItemAsync: async (key, text) => globalThis.device.keychain.set(key, text),
-  deleteItemAsync: async (key) => globalThis.device.keychain.delete(key),
+jest.mock("react-native/Libraries/AppState/AppState", () => ({
+  __esModule: true,
+  default: {
+    currentState: "active",
+    addEventListener: (name, listener) => globalThis.device.subscribe(name, listener),
+  },
+}));
+
+jest.mock("expo-secure-store", () => {
+  const { keychain } = globalThis.device;
+  return {
+    getItemAsync: async (key) => keychain.get(key) ?? null,
+    setItemAsync: async (key, text) => keychain.set(key, text),
+    deleteItemAsync: async (key) => keychain.delete(key),
+  };
+});
+
+jest.mock("@react-native-async-storage/async-storage", () => {
+  const { storage } = globalThis.device;
+  return {
+    getItem: async (key) => storage.get(key) ?? null,
+    setItem: async (key, text) => storage.set(key, text),
+    removeItem: async (key) => storage.delete(key),
+  };
+});
+
+jest.mock("@react-native-community/netinfo", () => ({
+  configure() {},
+  addEventListener(listener) {
+    const { device } = globalThis;
+    const report = () => listener({ isConnected: device.isOnline });
+    report();
+    return device.subscribe("network", report).remove;
+  },
 }));
 
 jest.mock("expo-notifications", () => {
   const { device } = globalThis;
-  const subscribe = () => ({ remove() {} });
   return {
-    AndroidImportance: { NONE: 2, LOW: 4, DEFAULT: 5, MAX: 7 },
-    setNotificationHandler() {},
-    setNotificationChannelAsync: jest.fn(),
-    getNotificationChannelAsync: async () => null,
+    ...jest.requireActual("expo-notifications/src/NotificationChannelManager.types"),
+    setNotificationHandler: jest.fn(),
+    async setNotificationChannelAsync(id, channel) {
+      // Android keeps a channel as it was first made, and lets only the user exempt it.
+      device.channels[id] ??= { sound: "default", ...channel, bypassDnd: false };
+    },
+    getNotificationChannelAsync: async (id) => device.channels[id] ?? null,
     getPermissionsAsync: async () => ({
       status: device.permission,
       granted: device.permission === "granted",
       canAskAgain: true,
+      ...(process.env.EXPO_OS === "ios"
+        ? { ios: { allowsSound: device.allowsSound } }
+        : { android: { interruptionFilter: device.interruptionFilter } }),
     }),
     requestPermissionsAsync: jest.fn(),
-    getDevicePushTokenAsync: async () =>
-      device.hasPushKeys
-        ? { data: "native-token" }
-        : Promise.reject(new Error("E_REGISTRATION_FAILED")),
-    getLastNotificationResponse: () =>
-      device.launchTap && { notification: { request: { content: { data: device.launchTap } } } },
-    clearLastNotificationResponse() {},
+    async getDevicePushTokenAsync() {
+      if (!device.pushToken) throw new Error("E_REGISTRATION_FAILED");
+      device.emit("token", { data: device.pushToken });
+      return { data: device.pushToken };
+    },
+    getLastNotificationResponse: () => device.launchTap,
+    clearLastNotificationResponse() {
+      device.launchTap = null;
+    },
     dismissAllNotificationsAsync: jest.fn(),
-    addPushTokenListener: subscribe,
-    addNotificationReceivedListener: subscribe,
-    addNotificationResponseReceivedListener: subscribe,
+    addPushTokenListener: (listener) => device.subscribe("token", listener),
+    addNotificationReceivedListener: (listener) => device.subscribe("push", listener),
+    addNotificationResponseReceivedListener: (listener) => device.subscribe("tap", listener),
   };
 });
 
@@ -94,12 +115,6 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   };
 });
 
-jest.mock("@react-native-async-storage/async-storage", () =>
-  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
-);
-jest.mock("@react-native-community/netinfo", () =>
-  require("@react-native-community/netinfo/jest/netinfo-mock"),
-);
 jest.mock("react-native-keyboard-controller", () =>
   require("react-native-keyboard-controller/jest"),
 );
@@ -109,8 +124,3 @@ jest.mock(
 );
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
 jest.mock("react-native-reanimated", () => require("react-native-reanimated/mock"));
-
-jest.mock("socket.io-client", () => {
-  const socket = { on: () => socket, off: () => socket, disconnect() {} };
-  return { io: () => socket };
-});

@@ -1,0 +1,67 @@
+import { setTimeout as sleep } from "node:timers/promises";
+import { HOUR_MS } from "@vanwarden/contract";
+import { throwAwayDatabase } from "../../dev/tools/databases";
+import { issueCards, startLocalServer } from "../../dev/tools/local-server";
+import { tripsSettled } from "../../dev/tools/trips-settled";
+import { toRelayEntry } from "../../server/src/alerts/relay-entry";
+import { linkCard, newAccount, PASSWORD } from "../support/accounts";
+import { openLink } from "../support/raw-link";
+import { driveAt, fixAt, reading } from "../support/reports";
+
+const APPLE_APP = { topic: "com.vanwarden.app", sandbox: false };
+
+/** The real server on its own database, with what it would post to the push relay. */
+export async function startWorld() {
+  const database = await throwAwayDatabase();
+  const relayEntries = [];
+  const server = await startLocalServer({
+    databaseUrl: database.url,
+    async pushSender(pushes) {
+      relayEntries.push(...pushes.map((push) => toRelayEntry(push, APPLE_APP, Date.now())));
+      return pushes.map(() => "sent");
+    },
+  });
+
+  async function addVehicle(account, card, names) {
+    const { id } = await linkCard(account, card, names);
+    return { id, link: await openLink(server.url, card) };
+  }
+
+  return {
+    url: server.url,
+    network: { fetch, Request, Response },
+    sleep,
+    relayEntries,
+
+    /** An account whose one van drove into Annecy an hour ago, and was armed there. */
+    async owner() {
+      const account = { ...(await newAccount(server.url)), password: PASSWORD };
+      const [card] = await issueCards(database.url, 1);
+      const van = await addVehicle(account, card, { plate: "FR-HB 207" });
+      await van.link.backlog(driveAt(33.36, Date.now() - HOUR_MS, 4, 45.88).map(inAnnecy));
+      await van.link.report({
+        state: reading({ armMode: "armed" }),
+        fix: fixAt(45.9, 6.13),
+        events: [{ code: 203 }],
+      });
+      await tripsSettled(database.url);
+      return { account, van };
+    },
+
+    async addParkedVehicles(account, count) {
+      const vehicles = [];
+      for (const [n, card] of (await issueCards(database.url, count)).entries())
+        vehicles.push(await addVehicle(account, card, { name: `Rental ${n}` }));
+      await Promise.all(
+        vehicles.map(({ link }, n) => link.report({ state: reading(), fix: fixAt(46 + n / 50) })),
+      );
+    },
+
+    async stop() {
+      await server.stop();
+      await database.drop();
+    },
+  };
+}
+
+const inAnnecy = (report) => ({ ...report, fix: { ...report.fix, lon: 6.13 } });
