@@ -1,33 +1,64 @@
-import { cp, readdir, readFile, symlink } from "node:fs/promises";
+import { execFile } from "node:child_process";
+import { cp, mkdtemp, readdir, readFile, rm, symlink } from "node:fs/promises";
+import { tmpdir } from "node:os";
 import { join, resolve } from "node:path";
-import { expect, onTestFinished, test, vi } from "vitest";
+import { promisify } from "node:util";
+import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from "vitest";
 import { exportWithExpo, runExpo } from "../../dev/tools/expo";
 import appConfig from "../../mobile-app/app.config";
 import { scratchFolder } from "../support/scratch";
 
 const RELEASE = { VANWARDEN_SERVER_URL: "https://vanwarden.example" };
+const HERMES_MAGIC = "c61fbc03c103191f";
 
-test("the phone's entry exports for iOS and Android with nothing of dev, test or the server inside", async () => {
-  const folder = await scratchFolder();
-  await exportWithExpo(
-    "mobile-app",
-    ["--source-maps", "--no-bytecode", "--no-minify", "--output-dir", folder],
-    RELEASE,
-  );
+/** Unoptimised, which finds the same faults in a seventh of the time. */
+function compileForHermes(bundle: string) {
+  const system = { linux: "linux64", darwin: "osx", win32: "win64" }[process.platform];
+  const hermesc = resolve(`node_modules/hermes-compiler/hermesc/${system}-bin/hermesc`);
+  return promisify(execFile)(hermesc, ["-emit-binary", "-O0", "-w", `-out=${bundle}.hbc`, bundle]);
+}
 
-  for (const platform of ["ios", "android"]) {
-    const bundles = join(folder, "_expo/static/js", platform);
-    const map = (await readdir(bundles)).find((name) => name.endsWith(".map"));
-    const { sources } = JSON.parse(await readFile(join(bundles, map), "utf8"));
-    const ours = sources.filter((path) => !path.includes("node_modules"));
+describe("the export for iOS and Android", () => {
+  let folder: string;
+  let bundles: string[];
 
-    expect(ours).toContainEqual(expect.stringContaining("infrastructure/push-channel.ts"));
-    expect(ours.filter((path) => /(^|\/)(dev|test|bench|server|__tests__)\//.test(path))).toEqual(
-      [],
+  beforeAll(async () => {
+    folder = await mkdtemp(join(tmpdir(), "vanwarden-"));
+    await exportWithExpo(
+      "mobile-app",
+      ["--source-maps", "--no-bytecode", "--no-minify", "--output-dir", folder],
+      RELEASE,
     );
-    expect(sources.filter((path) => /react-native-web\/|@dev-plugins/.test(path))).toEqual([]);
-  }
-}, 480_000);
+    const files = await readdir(folder, { recursive: true });
+    bundles = files.filter((name) => name.endsWith(".js")).map((name) => join(folder, name));
+  }, 480_000);
+  afterAll(() => rm(folder, { recursive: true }));
+
+  test("holds nothing of dev, test or the server", async () => {
+    expect(bundles).toHaveLength(2);
+    for (const bundle of bundles) {
+      const { sources } = JSON.parse(await readFile(`${bundle}.map`, "utf8"));
+      const ours = sources.filter((path) => !path.includes("node_modules"));
+
+      expect(ours).toContainEqual(expect.stringContaining("infrastructure/push-channel.ts"));
+      expect(ours.filter((path) => /(^|\/)(dev|test|bench|server|__tests__)\//.test(path))).toEqual(
+        [],
+      );
+      expect(sources.filter((path) => /react-native-web\/|@dev-plugins/.test(path))).toEqual([]);
+    }
+  });
+
+  // React Native ships no hermesc for Linux on Arm.
+  test.skipIf(process.platform === "linux" && process.arch !== "x64")(
+    "compiles to Hermes bytecode",
+    async () => {
+      await Promise.all(bundles.map(compileForHermes));
+      for (const bundle of bundles)
+        expect((await readFile(`${bundle}.hbc`)).toString("hex", 0, 8)).toBe(HERMES_MAGIC);
+    },
+    120_000,
+  );
+});
 
 test("a release build refuses a server address that isn't HTTPS", async () => {
   await expect(
