@@ -3,6 +3,7 @@ import { languageOfTag } from "@vanwarden/contract";
 import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
 import { getLocales } from "expo-localization";
+import * as SplashScreen from "expo-splash-screen";
 import { Platform } from "react-native";
 import { App } from "@/app";
 import type { Adapters } from "@/composition/adapters";
@@ -23,6 +24,9 @@ import { secureStore } from "@/infrastructure/secure-store";
 import { shareSheet } from "@/infrastructure/share-sheet";
 import { createSocketFeed } from "@/infrastructure/socket-feed";
 import { systemLinks } from "@/infrastructure/system-links";
+
+// Otherwise a blank frame shows while the fonts and the saved data load.
+void SplashScreen.preventAutoHideAsync();
 
 const build: { serverUrl?: string; sentryDsn?: string; hasAndroidMapKey?: boolean } =
   Constants.expoConfig?.extra ?? {};
@@ -48,6 +52,7 @@ const adapters: Adapters = {
   shareSheet,
   haptics,
   reportCrash,
+  hideSplash: SplashScreen.hide,
 };
 
 registerRootComponent(() => <App adapters={adapters} />);
