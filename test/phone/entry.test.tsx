@@ -63,6 +63,7 @@ test("every screen renders, exports reach the share sheet, and signing out leave
   await visit("Create account", "Your name or company");
   expect(splash.hide).toHaveBeenCalled();
   await app.signIn((await world.owner()).account);
+  const parked = new Date();
   await app.sees("FR-HB 207");
   await visit("Add vehicle", "Unit serial");
 
@@ -100,7 +101,6 @@ test("every screen renders, exports reach the share sheet, and signing out leave
   expect(csv.name).toBe("Big-Blue-Trips.csv");
   expect(csv.textSync()).toMatch(/Big Blue.*Annecy/);
   await visit("Where was it?", "Date", async () => {
-    const parked = new Date(Date.now() - 20 * 60_000);
     await app.type("Date", parked.toLocaleDateString("sv"));
     await app.type("Time", parked.toLocaleTimeString("sv"));
     await app.tap("Look up");

@@ -25,6 +25,7 @@ const project = (platform) => ({
 
 module.exports = {
   projects: [project("ios"), project("android")],
+  globalSetup: `${__dirname}/build-once.mjs`,
   testTimeout: 180_000,
   maxWorkers: 2,
 };
