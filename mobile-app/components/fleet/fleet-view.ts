@@ -1,5 +1,6 @@
 import { isOffline } from "@vanwarden/contract";
 import type { VehiclesById } from "@/domain/fleet";
+import { fold, searchFor } from "@/domain/name-search";
 import { isDriving, type VehicleStatus } from "@/domain/vehicle-status";
 import type { Copy } from "@/i18n/copy";
 import { describeAge, joinParts } from "@/i18n/phrases";
@@ -26,37 +27,15 @@ export function toEntries(vehicles: VehiclesById, now: number): FleetEntry[] {
   }));
 }
 
-// Letters that Unicode does not take apart into a base and an accent.
-const PLAIN_LETTERS: Record<string, string> = {
-  ß: "ss",
-  ø: "o",
-  æ: "ae",
-  œ: "oe",
-  ł: "l",
-  đ: "d",
-  ı: "i",
-};
-
-function fold(text: string): string {
-  return text
-    .normalize("NFKD")
-    .toLowerCase()
-    .replace(/[ßøæœłđı]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
-    .replace(/[\p{M}\p{P}\s]/gu, "");
-}
-
 /** Puts "Adria 9" before "Adria 10". A collator would cross into native code for each comparison. */
 function sortKey({ alarm, name, id }: FleetEntry): string {
   return `${alarm ? 0 : 1}${fold(name.replace(/\d+/g, (digits) => digits.padStart(12, "0")))} ${id}`;
 }
 
 export function arrangeFleet(entries: FleetEntry[], search: string): Record<FleetFilter, string[]> {
-  const wanted = fold(search);
+  const matches = searchFor(search);
   const found = entries
-    .filter(
-      ({ name, plate }) =>
-        !wanted || fold(name).includes(wanted) || fold(plate ?? "").includes(wanted),
-    )
+    .filter(({ name, plate }) => matches(name) || matches(plate ?? ""))
     .map((entry) => ({ ...entry, key: sortKey(entry) }))
     .sort((a, b) => (a.key < b.key ? -1 : 1));
   const idsOf = (some: FleetEntry[]) => some.map(({ id }) => id);
