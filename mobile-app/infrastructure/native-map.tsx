@@ -1,5 +1,5 @@
 import type { Coordinates } from "@vanwarden/contract";
-import { type RefObject, useEffect, useMemo, useRef, useState } from "react";
+import { useEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 import MapView, { Circle, Marker, Polyline, type Region } from "react-native-maps";
 import { frameOf } from "@/domain/map-frame";
@@ -7,17 +7,24 @@ import type { MapScene } from "@/domain/ports/map-scene";
 
 const toLatLng = ({ lat, lon }: Coordinates) => ({ latitude: lat, longitude: lon });
 
-function regionOf(scene: MapScene): Region {
-  const frame = frameOf(scene);
-  return { ...toLatLng(frame), latitudeDelta: frame.latSpan, longitudeDelta: frame.lonSpan };
-}
-
-function FramedMap({ lastRegion, ...scene }: MapScene & { lastRegion: RefObject<Region | null> }) {
-  const { label, scheme, pins, track, follow, still, onPinPress } = scene;
+function FramedMap(scene: MapScene) {
+  const { label, scheme, pins, track, follow, still, chosenFrame, onPinPress } = scene;
   const map = useRef<MapView>(null);
   // fitToCoordinates is ignored, or throws, until the map is ready.
-  const [initialRegion] = useState(() => lastRegion.current ?? regionOf(scene));
+  const [frame] = useState(() => ({ ...(chosenFrame.current ?? frameOf(scene)), ...follow }));
   const line = useMemo(() => track?.points.map(toLatLng), [track?.points]);
+
+  // Apple's map doesn't say whether it was the user who moved it.
+  const wasTouched = useRef(false);
+  function keepFrame({ latitude, longitude, latitudeDelta, longitudeDelta }: Region) {
+    if (wasTouched.current && !still)
+      chosenFrame.current = {
+        lat: latitude,
+        lon: longitude,
+        latSpan: latitudeDelta,
+        lonSpan: longitudeDelta,
+      };
+  }
 
   const { lat, lon } = follow ?? {};
   useEffect(() => {
@@ -31,10 +38,15 @@ function FramedMap({ lastRegion, ...scene }: MapScene & { lastRegion: RefObject<
       accessibilityLabel={label}
       style={StyleSheet.absoluteFill}
       userInterfaceStyle={scheme}
-      initialRegion={initialRegion}
-      onRegionChangeComplete={(region) => {
-        lastRegion.current = region;
+      initialRegion={{
+        ...toLatLng(frame),
+        latitudeDelta: frame.latSpan,
+        longitudeDelta: frame.lonSpan,
       }}
+      onTouchStart={() => {
+        wasTouched.current = true;
+      }}
+      onRegionChangeComplete={keepFrame}
       scrollEnabled={!still}
       rotateEnabled={false}
       pitchEnabled={false}
@@ -71,11 +83,10 @@ function FramedMap({ lastRegion, ...scene }: MapScene & { lastRegion: RefObject<
 
 /**
  * Android reads the scheme and a pin's zIndex only once, and mislays children that come, go or
- * change order, as a new zIndex makes them. So each of these makes a new map, where the last one was.
+ * change order, as a new zIndex makes them. So each of these makes a new map.
  */
 export function NativeMap(scene: MapScene) {
-  const lastRegion = useRef<Region>(null);
   const pins = [...scene.pins].sort((a, b) => (a.id < b.id ? -1 : 1));
   const key = [scene.scheme, ...pins.map(({ id, urgent }) => (urgent ? `${id}!` : id))].join();
-  return <FramedMap key={key} {...scene} pins={pins} lastRegion={lastRegion} />;
+  return <FramedMap key={key} {...scene} pins={pins} />;
 }

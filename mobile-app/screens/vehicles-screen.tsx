@@ -1,24 +1,20 @@
 import { useNavigation } from "@react-navigation/native";
-import { useCallback, useState } from "react";
+import { useState } from "react";
 import { FleetBrowser } from "@/components/fleet/fleet-browser";
-import { toEntries } from "@/components/fleet/fleet-view";
-import { useNow } from "@/composition/use-clock";
-import { useFleetSelector } from "@/composition/use-fleet";
 import { ActionButton, EmptyState } from "@/design-system";
 import { useCopy } from "@/i18n/use-copy";
+import { useFleetEntries } from "./hooks/use-fleet-entries";
 import { ConnectionNotice } from "./parts/connection-notice";
-import { LiveFleetList, LiveFleetMap } from "./parts/live-fleet";
+import { LiveFleet } from "./parts/live-fleet";
 import { NotLoaded } from "./parts/not-loaded";
 import { Screen } from "./parts/screen";
 
 export function VehiclesScreen() {
   const { t } = useCopy();
   const navigation = useNavigation();
-  const now = useNow();
-  const entries = useFleetSelector(useCallback(({ vehicles }) => toEntries(vehicles, now), [now]));
+  const entries = useFleetEntries();
   const [wantsMap, setWantsMap] = useState(false);
   const size = entries?.length ?? 0;
-  const Vehicles = wantsMap && size > 1 ? LiveFleetMap : LiveFleetList;
   const add = {
     icon: "plus",
     label: t("fleet.add"),
@@ -55,7 +51,9 @@ export function VehiclesScreen() {
         />
       )}
       {entries && size > 0 && (
-        <FleetBrowser entries={entries}>{(ids) => <Vehicles ids={ids} />}</FleetBrowser>
+        <FleetBrowser entries={entries}>
+          {(ids) => <LiveFleet ids={ids} asMap={wantsMap && size > 1} />}
+        </FleetBrowser>
       )}
     </Screen>
   );

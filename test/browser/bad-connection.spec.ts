@@ -132,6 +132,25 @@ test("with no message at all, a card turns Offline after 10 minutes", async ({ f
   await expect(app.radio("Offline 1")).toBeVisible();
 });
 
+test("a phone that is offline for 11 minutes keeps the last Offline count, also after a restart", async ({
+  fake,
+}) => {
+  const app = await fake.open("/", withClock);
+  await settled(fake, app);
+  fake.faults["*"] = { drop: true };
+  await app.page.context().setOffline(true);
+  await expect(app.text("No connection")).toBeVisible();
+  await app.page.clock.setSystemTime(Date.now() + 11 * MINUTE_MS);
+  await expect(app.button(/Not live.*11 min ago/)).toBeVisible();
+  await expect(app.radio("Offline 0")).toBeVisible();
+
+  await app.setInBackground(true);
+  await app.page.context().setOffline(false);
+  await app.page.reload();
+  await expect(app.button(/Not live.*11 min ago/)).toBeVisible();
+  await expect(app.radio("Offline 0")).toBeVisible();
+});
+
 test("a 401 clears the token and everything cached", async ({ fake }) => {
   const app = await fake.open();
   await expect.poll(app.storage).toHaveProperty("server-data");

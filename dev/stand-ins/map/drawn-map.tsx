@@ -1,29 +1,42 @@
-import type { Coordinates } from "@vanwarden/contract";
 import { type PointerEvent, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { ActionButton, Column, SPACING } from "@/design-system";
 import { frameOf } from "@/domain/map-frame";
-import type { MapScene } from "@/domain/ports/map-scene";
+import type { MapFrame, MapScene } from "@/domain/ports/map-scene";
 import { MapDrawing } from "./map-drawing";
 import { type Size, scaleToFit, viewportAt } from "./viewport";
 
 // With no streets to show, a lone pin needs a few towns around it.
 const LONE_PIN_ZOOM = 1 / 32;
 
+const zoomed = (frame: MapFrame, zoom: number) => ({
+  ...frame,
+  latSpan: frame.latSpan / zoom,
+  lonSpan: frame.lonSpan / zoom,
+});
+
 /** The browser's map: pins, accuracy and track to scale, with town names and no tiles. */
 export function DrawnMap(scene: MapScene) {
   const [size, setSize] = useState<Size | null>(null);
-  const [frame] = useState(() => frameOf(scene));
-  const [zoom, setZoom] = useState(scene.pins.length === 1 ? LONE_PIN_ZOOM : 1);
-  const [draggedTo, setDraggedTo] = useState<Coordinates | null>(null);
-  const view =
-    size && viewportAt(draggedTo ?? scene.follow ?? frame, scaleToFit(frame, size) * zoom, size);
+  const [whole] = useState(() =>
+    zoomed(frameOf(scene), scene.pins.length === 1 ? LONE_PIN_ZOOM : 1),
+  );
+  const [chosen, setChosen] = useState(scene.chosenFrame.current ?? whole);
+  const [isFollowing, setFollowing] = useState(true);
+  const frame = { ...chosen, ...(isFollowing && scene.follow) };
+  const { lat, lon } = scene.follow ?? whole;
+  const view = size && viewportAt(frame, scaleToFit(frame, size), size);
+
+  function choose(next: MapFrame, follows = isFollowing) {
+    scene.chosenFrame.current = next;
+    setChosen(next);
+    setFollowing(follows);
+  }
 
   function drag({ buttons, movementX, movementY }: PointerEvent) {
     if (!view || scene.still || buttons !== 1) return;
-    setDraggedTo(
-      view.toCoordinates({ x: view.width / 2 - movementX, y: view.height / 2 - movementY }),
-    );
+    const middle = { x: view.width / 2 - movementX, y: view.height / 2 - movementY };
+    choose({ ...frame, ...view.toCoordinates(middle) }, false);
   }
 
   return (
@@ -46,22 +59,22 @@ export function DrawnMap(scene: MapScene) {
             tone="strong"
             icon="plus"
             label="Zoom in"
-            onPress={() => setZoom(zoom * 2)}
+            onPress={() => choose(zoomed(frame, 2))}
           />
           <ActionButton
             shape="square"
             tone="strong"
             icon="minus"
             label="Zoom out"
-            onPress={() => setZoom(zoom / 2)}
+            onPress={() => choose(zoomed(frame, 1 / 2))}
           />
-          {draggedTo && (
+          {(frame.lat !== lat || frame.lon !== lon) && (
             <ActionButton
               shape="square"
               tone="strong"
               icon="crosshairs-gps"
               label="Centre"
-              onPress={() => setDraggedTo(null)}
+              onPress={() => choose({ ...frame, lat, lon }, true)}
             />
           )}
         </Column>

@@ -1,5 +1,6 @@
 import { AppText, Column, ICON_SIZE, Icon, Row, SPACING, useColors } from "@/design-system";
 import type { KnownVehicle } from "@/domain/fleet";
+import type { ChosenFrame } from "@/domain/ports/map-scene";
 import { positionOf, stalenessOf } from "@/domain/vehicle-status";
 import { joinParts } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
@@ -9,10 +10,11 @@ type Props = {
   vehicles: KnownVehicle[];
   now: number;
   phoneIsLive: boolean;
+  chosenFrame: ChosenFrame;
   onOpen(id: string): void;
 };
 
-export function FleetMap({ vehicles, now, phoneIsLive, onOpen }: Props) {
+export function FleetMap({ vehicles, now, phoneIsLive, chosenFrame, onOpen }: Props) {
   const { t } = useCopy();
   const pinColors = useColors().pins;
 
@@ -39,7 +41,7 @@ export function FleetMap({ vehicles, now, phoneIsLive, onOpen }: Props) {
 
   return (
     <Column grow style={{ paddingBottom: SPACING.md }}>
-      <MapPanel pins={pins} onPinPress={onOpen} />
+      <MapPanel pins={pins} chosenFrame={chosenFrame} onPinPress={onOpen} />
       <Row wrap style={{ rowGap: SPACING.xs }}>
         {(["alarm", "armed", "disarmed", "stale"] as const).map((kind) => (
           <Row key={kind} gap="xs">

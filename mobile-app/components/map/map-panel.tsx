@@ -1,19 +1,22 @@
-import { type ComponentType, createContext, useContext } from "react";
+import { type ComponentType, createContext, useContext, useRef } from "react";
 import { EmptyState, Panel, useScheme } from "@/design-system";
-import type { MapScene } from "@/domain/ports/map-scene";
+import type { ChosenFrame, MapFrame, MapScene } from "@/domain/ports/map-scene";
 import { useCopy } from "@/i18n/use-copy";
 
 /** What draws the maps. Null in a build that can't. */
 export const MapViewContext = createContext<ComponentType<MapScene> | null>(null);
 
+type Props = Omit<MapScene, "label" | "scheme" | "still" | "chosenFrame"> & {
+  height?: number;
+  chosenFrame?: ChosenFrame;
+};
+
 /** With a `height` it lies still in a scrolling page. Without, it fills the screen and can be moved. */
-export function MapPanel({
-  height,
-  ...scene
-}: Omit<MapScene, "label" | "scheme" | "still"> & { height?: number }) {
+export function MapPanel({ height, ...scene }: Props) {
   const { t, formats } = useCopy();
   const MapView = useContext(MapViewContext);
   const scheme = useScheme();
+  const ownFrame = useRef<MapFrame>(null);
   const [pin, ...others] = scene.pins;
 
   return (
@@ -33,7 +36,13 @@ export function MapPanel({
         />
       )}
       {pin && MapView && (
-        <MapView label={t("map.label")} scheme={scheme} still={height !== undefined} {...scene} />
+        <MapView
+          label={t("map.label")}
+          scheme={scheme}
+          still={height !== undefined}
+          chosenFrame={ownFrame}
+          {...scene}
+        />
       )}
     </Panel>
   );

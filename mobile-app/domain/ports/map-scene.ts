@@ -9,11 +9,18 @@ export type MapPin = Coordinates & {
   urgent?: boolean;
 };
 
-/** What a map shows. It frames the pins and the track when it first appears. */
+/** An area, as its middle and its spans in degrees. */
+export type MapFrame = Coordinates & { latSpan: number; lonSpan: number };
+
+/** Where the user has moved a map to. It outlives the map, which is often made anew. */
+export type ChosenFrame = { current: MapFrame | null };
+
+/** What a map shows. It opens on the chosen frame, or else around the pins and the track. */
 export type MapScene = {
   label: string;
   scheme: "light" | "dark";
   pins: MapPin[];
+  chosenFrame: ChosenFrame;
   track?: { points: Coordinates[]; color: string };
   /** Keeps this spot in the middle as it moves. */
   follow?: Coordinates;

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo, useCallback } from "react";
+import { memo, useCallback, useRef } from "react";
 import { type CardProps, FleetList } from "@/components/fleet/fleet-list";
 import { FleetMap } from "@/components/fleet/fleet-map";
 import { describeContact } from "@/components/fleet/fleet-view";
@@ -8,6 +8,7 @@ import { useConnection } from "@/composition/connection";
 import { useClockValue, useNow } from "@/composition/use-clock";
 import { useFleetSnapshot, useVehicle } from "@/composition/use-fleet";
 import { useRefresh } from "@/composition/use-refresh";
+import type { ChosenFrame, MapFrame } from "@/domain/ports/map-scene";
 import { useCopy } from "@/i18n/use-copy";
 import { useStaleness } from "../hooks/use-staleness";
 
@@ -41,17 +42,30 @@ const LiveCard = memo(function LiveCard({ id, onOpen }: CardProps) {
   );
 });
 
-export function LiveFleetList({ ids }: { ids: string[] }) {
+function LiveFleetList({ ids }: { ids: string[] }) {
   const pull = useRefresh();
   const openVehicle = useOpenVehicle();
   return <FleetList ids={ids} pull={pull} Card={LiveCard} onOpen={openVehicle} />;
 }
 
-export function LiveFleetMap({ ids }: { ids: string[] }) {
+function LiveFleetMap({ ids, chosenFrame }: { ids: string[]; chosenFrame: ChosenFrame }) {
   const now = useNow(REDRAW_EVERY_MS);
   const phoneIsLive = useConnection() === "live";
   const openVehicle = useOpenVehicle();
   const fleet = useFleetSnapshot();
   const vehicles = ids.flatMap((id) => fleet[id] ?? []);
-  return <FleetMap vehicles={vehicles} now={now} phoneIsLive={phoneIsLive} onOpen={openVehicle} />;
+  return (
+    <FleetMap
+      vehicles={vehicles}
+      now={now}
+      phoneIsLive={phoneIsLive}
+      chosenFrame={chosenFrame}
+      onOpen={openVehicle}
+    />
+  );
+}
+
+export function LiveFleet({ ids, asMap }: { ids: string[]; asMap: boolean }) {
+  const chosenFrame = useRef<MapFrame>(null);
+  return asMap ? <LiveFleetMap ids={ids} chosenFrame={chosenFrame} /> : <LiveFleetList ids={ids} />;
 }
