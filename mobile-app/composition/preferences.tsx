@@ -6,11 +6,13 @@ import { I18nextProvider } from "react-i18next";
 import { useColorScheme } from "react-native";
 import { z } from "zod";
 import { SchemeContext, useFontsReady } from "@/design-system";
+import { phoneTimeZone } from "@/domain/local-time";
 import { createFormats } from "@/i18n/formats";
 import { createTranslator } from "@/i18n/translator";
 import { LocaleContext } from "@/i18n/use-copy";
 import { useAdapters } from "./adapters";
 import { useRequiredContext } from "./required-context";
+import { useClockValue } from "./use-clock";
 
 const STORAGE_KEY = "preferences";
 
@@ -40,7 +42,9 @@ export function PreferencesProvider({ children }: { children: ReactNode }) {
   const fontsReady = useFontsReady();
   const phoneScheme = useColorScheme() === "dark" ? "dark" : "light";
   const [{ languageTag }] = useLocales();
-  const [{ uses24hourClock, timeZone }] = useCalendars();
+  const [{ uses24hourClock }] = useCalendars();
+  // On Android, the calendars don't change with the time zone.
+  const timeZone = useClockValue(phoneTimeZone);
 
   useEffect(() => {
     store
@@ -56,7 +60,7 @@ export function PreferencesProvider({ children }: { children: ReactNode }) {
   const locale = useMemo(
     () => ({
       language,
-      formats: createFormats(language, languageTag, uses24hourClock, timeZone ?? "UTC"),
+      formats: createFormats(language, languageTag, uses24hourClock, timeZone),
     }),
     [language, languageTag, uses24hourClock, timeZone],
   );

@@ -11,6 +11,10 @@ export function startOfDay(at: number, daysLater = 0): number {
   return Math.min(...[midnight, midnight + HOUR_MS].flatMap(momentsOfLocalTime));
 }
 
+export function yearOf(at: number): number {
+  return new Date(toLocalTime(at)).getUTCFullYear();
+}
+
 export function toTimeRange(days: DayRange | null): TimeRange {
   if (!days) return {};
   return {

@@ -7,36 +7,36 @@ const CHECK_ZONE_EVERY_MS = 10_000;
 // Clocks change only on the quarter hour.
 const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 
-let zone = { name: "", checkedAt: Number.NEGATIVE_INFINITY };
-
-export function phoneTimeZone(): string {
-  if (Math.abs(Date.now() - zone.checkedAt) > CHECK_ZONE_EVERY_MS) {
-    zone = { name: new Intl.DateTimeFormat().resolvedOptions().timeZone, checkedAt: Date.now() };
-  }
-  return zone.name;
-}
-
-/** Keeps something slow to make, such as a formatter, until the phone changes its time zone. */
-export function oncePerTimeZone<Value>(make: () => Value): () => Value {
-  let kept: { name: string; value: Value } | undefined;
-  return () => {
-    const name = phoneTimeZone();
-    if (kept?.name !== name) kept = { name, value: make() };
-    return kept.value;
-  };
-}
-
-const phoneClock = oncePerTimeZone(() => ({
-  offsets: new Map<number, number>(),
-  formatter: new Intl.DateTimeFormat("en-US", {
+function readPhoneClock() {
+  const formatter = new Intl.DateTimeFormat("en-US", {
     year: "numeric",
     month: "numeric",
     day: "numeric",
     hour: "numeric",
     minute: "numeric",
     hourCycle: "h23",
-  }),
-}));
+  });
+  return {
+    formatter,
+    zone: formatter.resolvedOptions().timeZone,
+    offsets: new Map<number, number>(),
+  };
+}
+
+// Intl crosses into native code, so its answers are kept for as long as the zone stays.
+let clock: ReturnType<typeof readPhoneClock> | undefined;
+let checkedAt = 0;
+
+function phoneClock() {
+  if (!clock || Math.abs(Date.now() - checkedAt) > CHECK_ZONE_EVERY_MS) {
+    const latest = readPhoneClock();
+    if (clock?.zone !== latest.zone) clock = latest;
+    checkedAt = Date.now();
+  }
+  return clock;
+}
+
+export const phoneTimeZone = () => phoneClock().zone;
 
 function offsetAt(at: number): number {
   const { offsets, formatter } = phoneClock();

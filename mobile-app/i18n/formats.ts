@@ -1,4 +1,5 @@
 import { type Coordinates, type Language, MINUTE_MS } from "@vanwarden/contract";
+import { yearOf } from "@/domain/days";
 
 type Moment = string | number;
 type Measure = { value: string; unit?: string };
@@ -39,6 +40,12 @@ export function createFormats(
     };
   }
 
+  function withYearUnlessThis(options: Intl.DateTimeFormatOptions) {
+    const [short, full] = [moment(options), moment({ ...options, year: "numeric" })];
+    return (at: Moment) =>
+      yearOf(new Date(at).getTime()) === yearOf(Date.now()) ? short(at) : full(at);
+  }
+
   const byDecimals: Intl.NumberFormat[] = [];
   function number(value: number, decimals = Number.isInteger(Math.round(value * 10) / 10) ? 0 : 1) {
     byDecimals[decimals] ??= new Intl.NumberFormat(locale, {
@@ -77,10 +84,10 @@ export function createFormats(
     coordinates: ({ lat, lon }: Coordinates) => `${lat.toFixed(5)}, ${lon.toFixed(5)}`,
     time: moment(clock),
     exactTime: moment({ ...clock, second: "2-digit" }),
-    shortDay: moment({ day: "numeric", month: "short" }),
+    shortDay: withYearUnlessThis({ day: "numeric", month: "short" }),
     day: moment({ weekday: "short", day: "numeric", month: "short", year: "numeric" }),
     typedDay: moment({ day: "2-digit", month: "2-digit", year: "numeric" }),
-    dayAndTime: moment({ day: "numeric", month: "short", ...clock }),
+    dayAndTime: withYearUnlessThis({ day: "numeric", month: "short", ...clock }),
     zonedTime: moment({ ...clock, second: "2-digit", timeZoneName: "short" }),
     month: moment({ month: "long" }),
     weekday: moment({ weekday: "short" }),

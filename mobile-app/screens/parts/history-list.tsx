@@ -3,6 +3,7 @@ import { type ReactElement, useEffect, useMemo, useState } from "react";
 import { DayList, type DayListProps } from "@/components/common/day-list";
 import { useToday } from "@/composition/use-clock";
 import { useRefresh } from "@/composition/use-refresh";
+import { useCopy } from "@/i18n/use-copy";
 import { NotLoaded } from "./not-loaded";
 
 type Props<Item> = Pick<DayListProps<Item>, "timeOf" | "renderItem"> & {
@@ -16,6 +17,7 @@ export function HistoryList<Item extends { id: string }>({
   whenEmpty,
   ...rows
 }: Props<Item>) {
+  const { formats } = useCopy();
   const today = useToday();
   const pull = useRefresh();
   const { data, error, hasNextPage, isFetchNextPageError, isFetching, fetchNextPage } = query;
@@ -33,6 +35,8 @@ export function HistoryList<Item extends { id: string }>({
   if (items.length === 0) return whenEmpty;
   return (
     <DayList
+      // In another time zone, the days start elsewhere.
+      key={formats.timeZone}
       {...rows}
       items={items}
       today={today}
