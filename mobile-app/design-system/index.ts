@@ -31,3 +31,4 @@ export * from "./molecules/titled-panel";
 export * from "./molecules/value-tile";
 export * from "./theme";
 export * from "./tokens";
+export * from "./use-announcement";

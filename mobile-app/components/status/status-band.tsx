@@ -10,6 +10,7 @@ import {
   Stripes,
   Tappable,
   type Tone,
+  useAnnouncement,
   useColors,
 } from "@/design-system";
 
@@ -33,13 +34,16 @@ export function StatusBand({
   onPress,
 }: Headline & { onPress?(): void }) {
   const { fill, on } = useColors().tones[stale ? "plain" : tone];
+  const spoken = [title, detail, advice].filter(Boolean).join(". ");
+  // A countdown or an age that ticks on is no news.
+  useAnnouncement(spoken, { trigger: spoken.replace(/[\d:]/g, "") });
   const band = (
-    <Column aria-live="polite" style={[styles.band, { backgroundColor: fill }]}>
+    <Column style={[styles.band, { backgroundColor: fill }]}>
       {stale && <Stripes />}
       <Row>
         <Icon name={icon} size={ICON_SIZE.large} color={on} />
         <Column gap="xs" grow>
-          <AppText variant="display" color={on}>
+          <AppText aria-live="polite" variant="display" color={on}>
             {title}
           </AppText>
           <AppText variant="mono" color={on}>
@@ -49,7 +53,7 @@ export function StatusBand({
         {onPress && <Icon name="chevron-right" color={on} />}
       </Row>
       {advice ? (
-        <AppText variant="strong" color={on}>
+        <AppText aria-live="polite" variant="strong" color={on}>
           {advice}
         </AppText>
       ) : null}

@@ -6,6 +6,7 @@ import { Column, Row } from "../atoms/layout";
 import { Spinner } from "../atoms/spinner";
 import { useColors } from "../theme";
 import { RADIUS, SIZE, SPACING, type Tone } from "../tokens";
+import { useAnnouncement } from "../use-announcement";
 
 export type NoticeProps = {
   title: string;
@@ -17,6 +18,7 @@ export type NoticeProps = {
 
 export function Notice({ title, detail, tone, icon, action }: NoticeProps) {
   const { fill, on } = useColors().tones[tone];
+  useAnnouncement(detail ? `${title}. ${detail}` : title, { atFirst: true });
   return (
     <Row wrap role="status" aria-live="polite" style={[styles.notice, { backgroundColor: fill }]}>
       <Row style={styles.message}>

@@ -5,6 +5,7 @@ import { Column, Row } from "../atoms/layout";
 import { type Quantity, QuantityText } from "../atoms/quantity-text";
 import { useColors } from "../theme";
 import { SIZE } from "../tokens";
+import { useAnnouncement } from "../use-announcement";
 
 export type StepSliderProps = {
   label: string;
@@ -29,6 +30,7 @@ export function StepSlider({
   const { text, outline } = useColors();
   const { min, max, step } = range;
   const change = (next: number) => onChange(Number((Math.round(next / step) * step).toFixed(3)));
+  useAnnouncement([shown.value, shown.unit].join(" "));
 
   return (
     <Column gap="sm" role="group" aria-label={label}>

@@ -5,6 +5,7 @@ import { Icon, type IconName } from "../atoms/icon";
 import { Column, Row } from "../atoms/layout";
 import { createThemedStyles, useColors, useScheme, useThemedStyles } from "../theme";
 import { RADIUS, SIZE, SPACING, TYPOGRAPHY } from "../tokens";
+import { useAnnouncement } from "../use-announcement";
 
 export type TextFieldProps = TextInputProps & {
   label: string;
@@ -21,6 +22,7 @@ export function TextField({ label, icon, hint, problem, trailing, ...input }: Te
   const { muted, tones } = useColors();
   const scheme = useScheme();
   const [focused, setFocused] = useState(false);
+  useAnnouncement(problem);
 
   return (
     <Column gap="sm">
@@ -48,7 +50,7 @@ export function TextField({ label, icon, hint, problem, trailing, ...input }: Te
         {trailing}
       </Row>
       {problem ? (
-        <AppText role="alert" variant="control" color={tones.caution.accent}>
+        <AppText role="alert" aria-live="polite" variant="control" color={tones.caution.accent}>
           {problem}
         </AppText>
       ) : null}

@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
-import { useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { type ReactNode, useContext } from "react";
-import { Page, TitleBar, type TitleBarProps } from "@/design-system";
+import { InViewContext, Page, TitleBar, type TitleBarProps } from "@/design-system";
 import { useCopy } from "@/i18n/use-copy";
 
 export type ScreenProps = Omit<TitleBarProps, "back"> & { isRoot?: boolean; children: ReactNode };
@@ -9,6 +9,7 @@ export type ScreenProps = Omit<TitleBarProps, "back"> & { isRoot?: boolean; chil
 export function Screen({ isRoot, children, ...titles }: ScreenProps) {
   const { t } = useCopy();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
   return (
     <Page aboveTabs={aboveTabs}>
@@ -16,7 +17,7 @@ export function Screen({ isRoot, children, ...titles }: ScreenProps) {
         {...titles}
         back={isRoot ? undefined : { label: t("common.back"), onPress: navigation.goBack }}
       />
-      {children}
+      <InViewContext value={isFocused}>{children}</InViewContext>
     </Page>
   );
 }
