@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { LANGUAGE_CHOICES, THEME_CHOICES, usePreferences } from "@/composition/preferences";
 import { useSession } from "@/composition/session";
 import { useProfile } from "@/composition/use-profile";
@@ -22,7 +22,7 @@ import { Screen } from "./parts/screen";
 export function AccountScreen() {
   const { t } = useCopy();
   const navigation = useNavigation();
-  const profile = useProfile();
+  const profile = useProfile(useIsFocused());
   const { end } = useSession();
   const { choices, choose } = usePreferences();
 
