@@ -1,19 +1,28 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
+import type { AlarmSound } from "@/domain/ports/push-channel";
 import { useCopy } from "@/i18n/use-copy";
 import { useAdapters } from "./adapters";
 import { KEYS } from "./query-keys";
 import { refetchFleet } from "./use-fleet";
 import { useServer } from "./use-server";
 
-/** Whether an alert gets to this phone while the app is closed, and if not, why. */
+/** Whether an alarm gets to this phone and sounds while the app is closed, and if not, why. */
 export type AlertDelivery =
-  "reaches" | "checking" | "denied" | "no_token" | "no_relay" | "unregistered";
+  | "reaches"
+  | "checking"
+  | "denied"
+  | "no_token"
+  | "no_relay"
+  | "unregistered"
+  | Exclude<AlarmSound, "audible">;
 
 export function useAlertDelivery(): AlertDelivery {
   const { push, platform } = useAdapters();
   const { language } = useCopy();
   const call = useServer();
+  const [sound, setSound] = useState<AlarmSound>();
+  useEffect(() => push.watchAlarmSound(setSound), [push]);
 
   // Both run again whenever the app resumes or reconnects.
   const phone = useQuery({
@@ -32,11 +41,13 @@ export function useAlertDelivery(): AlertDelivery {
     refetchOnMount: false,
   });
 
-  if (phone.isPending) return "checking";
+  if (phone.isPending || !sound) return "checking";
   if (phone.data && phone.data.permission !== "granted") return "denied";
   if (!token) return "no_token";
+  if (server.data?.delivers === false) return "no_relay";
+  if (sound !== "audible") return sound;
   if (!server.data) return server.errorUpdateCount > 0 ? "unregistered" : "checking";
-  return server.data.delivers ? "reaches" : "no_relay";
+  return "reaches";
 }
 
 export function usePushListeners(): void {

@@ -153,15 +153,22 @@ test("an alarm sounds in the open app, and its tap opens the event from the tray
   }
 });
 
-test("a command runs over the real link, and the next launch shows its result without a network", async () => {
+test("a command runs over the real link, VoiceOver follows it, and the next launch shows its result without a network", async () => {
   const { device, van } = await signedIn();
   await app.tap("Big Blue");
   await app.sees(/^All closed/);
   await app.tap("Disarm");
   const { id } = await van.link.next("command");
+  await app.sees("Waiting for confirmation…");
   van.link.send({ type: "result", id, ok: true });
   await van.link.report({ state: reading({ batteryV: 12.3 }) });
   await app.sees(/12\.3/);
+  const { announceForAccessibilityWithOptions } = require("react-native").AccessibilityInfo;
+  await eventually(() =>
+    expect(announceForAccessibilityWithOptions.mock.calls.map(([text]) => text).join("\n")).toMatch(
+      platform === "ios" ? /Waiting for confirmation.*\nDisarmed\. All closed/s : /^$/,
+    ),
+  );
 
   const fetch = jest.spyOn(world.network, "fetch");
   app.fire(
@@ -189,6 +196,7 @@ test("the fleet map holds 200 pins, and an alarm makes a new map where the last 
   await eventually(() => expect(pins()).toHaveLength(200));
 
   const region = { latitude: 45.9, longitude: 6.1, latitudeDelta: 0.1, longitudeDelta: 0.1 };
+  app.fire(app.screen.UNSAFE_getByType("MapView"), "touchStart");
   app.fire(app.screen.UNSAFE_getByType("MapView"), "regionChangeComplete", region);
   await van.link.report(doorAlarm());
   await eventually(() =>
@@ -208,12 +216,44 @@ test("a build without push keys or a map key still works, and says what it lacks
   expect(app.screen.UNSAFE_queryAllByType("MapView")).toHaveLength(platform === "ios" ? 1 : 0);
 });
 
-test("denied permission is asked for once, and the banner opens the system's settings", async () => {
-  await signedIn({ permission: "denied" });
+test("denied permission is asked for once, and each thing that silences an alarm leads to its setting", async () => {
+  const { device } = await signedIn({ permission: "denied" });
   await app.tap("Account");
   await app.tap("Open settings");
   expect(require("expo-notifications").requestPermissionsAsync).toHaveBeenCalledTimes(1);
-  await eventually(() => expect(require("expo-linking").openSettings).toHaveBeenCalled());
+  const { openSettings, sendIntent } = require("expo-linking");
+  await eventually(() => expect(openSettings).toHaveBeenCalled());
+
+  async function setOnPhone(changes, alarmChannel, notice) {
+    Object.assign(device, changes);
+    device.channels.alarm &&= { ...device.channels.alarm, ...alarmChannel };
+    app.leaveAndReturn();
+    await app.sees(notice);
+  }
+  async function leadsTo(...intent) {
+    await app.tap("Open settings");
+    await eventually(() => expect(sendIntent).toHaveBeenLastCalledWith(...intent));
+  }
+
+  await setOnPhone(
+    { permission: "granted", allowsSound: false },
+    { sound: null },
+    "Alarms are muted",
+  );
+  if (platform === "ios") {
+    await app.tap("Open settings");
+    await eventually(() => expect(openSettings).toHaveBeenCalledTimes(2));
+    return setOnPhone({ allowsSound: true }, {}, "Notifications are on");
+  }
+  await setOnPhone({ interruptionFilter: 2 }, { sound: "default" }, /Let alarms override it/);
+  await leadsTo("android.settings.CHANNEL_NOTIFICATION_SETTINGS", [
+    { key: "android.provider.extra.APP_PACKAGE", value: "com.vanwarden.app" },
+    { key: "android.provider.extra.CHANNEL_ID", value: "alarm" },
+  ]);
+  await setOnPhone({}, { bypassDnd: true }, "Notifications are on");
+  await setOnPhone({ interruptionFilter: 3 }, {}, /allows no exception/);
+  await leadsTo("android.settings.SOUND_SETTINGS");
+  await setOnPhone({ interruptionFilter: 1 }, { importance: 4 }, "Alarms are muted");
 });
 
 test("a token that outlived a reinstall is erased, not used", async () => {

@@ -22,7 +22,7 @@ function bareTexts(node) {
 export function launch(device) {
   globalThis.device = device;
   jest.resetModules();
-  const { fireEvent, render } = require("@testing-library/react-native/pure");
+  const { act, fireEvent, render } = require("@testing-library/react-native/pure");
   // After that import, which would take these spies for fake timers.
   const timers = ["setTimeout", "setInterval"].map((name) => jest.spyOn(globalThis, name));
 
@@ -59,6 +59,11 @@ export function launch(device) {
       await app.type("Email", user.email);
       await app.type("Password", password);
       await app.tap("Sign in");
+    },
+    leaveAndReturn() {
+      act(() => void device.emit("change", "background"));
+      device.emit("change", "active");
+      device.emit("focus");
     },
     /** The app goes to the background, and the system ends its process. */
     async kill() {

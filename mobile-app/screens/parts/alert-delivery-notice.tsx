@@ -7,18 +7,23 @@ import { useAction } from "../hooks/use-action";
 
 export function AlertDeliveryNotice({ onlyTrouble }: { onlyTrouble?: boolean }) {
   const { t } = useCopy();
-  const openSettings = useAction(useAdapters().systemLinks.openSettings);
+  const { push, systemLinks } = useAdapters();
   const delivery = useAlertDelivery();
+  const isSilenced =
+    delivery === "muted" || delivery === "do_not_disturb" || delivery === "total_silence";
+  const openSettings = useAction(() =>
+    isSilenced ? push.openSoundSettings(delivery) : systemLinks.openSettings(),
+  );
   // Out of touch, this phone can't tell: its registration from an earlier launch probably holds.
   const isUnknown = useConnection() !== "live" && delivery === "unregistered";
   const detail = t(`alerts.why.${delivery}`);
 
-  if (delivery === "denied") {
+  if (delivery === "denied" || isSilenced) {
     return (
       <Notice
         tone="caution"
-        icon="bell-off"
-        title={t("alerts.denied")}
+        icon={isSilenced ? "volume-off" : "bell-off"}
+        title={t(`alerts.${delivery}`)}
         detail={detail}
         action={{ label: t("alerts.openSettings"), ...openSettings }}
       />
