@@ -27,9 +27,8 @@ export const deviceReceiptSchema = z.object({
   delivers: z.boolean().describe("False when the server has no push relay."),
 });
 
-export const pushPayloadSchema = z.object({
-  eventId: z.uuid(),
-  vehicleId: z.uuid(),
-  category: eventCategorySchema,
-});
+export const pushPayloadSchema = z.discriminatedUnion("category", [
+  z.object({ eventId: z.uuid(), vehicleId: z.uuid(), category: eventCategorySchema }),
+  z.object({ category: z.literal("test") }),
+]);
 export type PushPayload = z.infer<typeof pushPayloadSchema>;

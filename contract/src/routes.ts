@@ -128,6 +128,13 @@ export const ROUTES = {
     body: deviceSchema,
     answer: deviceReceiptSchema,
   },
+  sendTestAlert: {
+    method: "post",
+    path: "/devices/test",
+    summary: "Send this sign-in a test alert, as loud as an alarm",
+    needs: "sign_in",
+    failures: ["no_push_relay", "no_push_token", "rate_limited"],
+  },
   listVehicles: {
     method: "get",
     path: "/vehicles",

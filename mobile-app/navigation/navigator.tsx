@@ -45,10 +45,10 @@ export function Navigator({ isSignedIn, followsLaunchLink, tappedPush, onPushOpe
 
   useEffect(() => {
     if (!isSignedIn || !isReady || !tappedPush) return;
-    navigation.navigate("EventDetail", {
-      vehicleId: tappedPush.vehicleId,
-      eventId: tappedPush.eventId,
-    });
+    if (tappedPush.category !== "test") {
+      const { vehicleId, eventId } = tappedPush;
+      navigation.navigate("EventDetail", { vehicleId, eventId });
+    }
     onPushOpened();
   }, [isSignedIn, isReady, tappedPush, navigation, onPushOpened]);
 

@@ -121,7 +121,8 @@ test("waiting pushes end with the vehicle's removal, and don't follow a token to
 });
 
 test("a server without a relay says so at start-up, and tells the app", async () => {
-  const { server, register } = await setUp({ PUSH_RELAY_URL: "" });
+  const { server, vehicle, register } = await setUp({ PUSH_RELAY_URL: "" });
   expect(server.output()).toContain("alerts won't reach a closed app");
   expect(await register("iphone", "ios")).toEqual({ delivers: false });
+  expect((await vehicle.account.attempt("sendTestAlert")).body.code).toBe("no_push_relay");
 });

@@ -74,6 +74,7 @@ test("real requests and answers of every route fit the file", async () => {
   client = apiClient(world.url, (await call("signIn", { body: login })).token);
   await call("changeProfile", { body: { email: "walker@example.com", password: PASSWORD } });
   await call("registerDevice", { body: { token: "phone", platform: "ios" } });
+  await call("sendTestAlert");
 
   // A vehicle that has never been heard, where most things are null
   const [card] = await issueCards(world.databaseUrl, 1);

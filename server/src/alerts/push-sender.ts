@@ -11,6 +11,7 @@ export type Push = {
   urgent: boolean;
   /** How long the platform may hold it for a phone that is offline. */
   holdForS: number;
+  isRetry: boolean;
 };
 
 export type PushOutcome = "sent" | "failed" | "dead_token";
@@ -18,5 +19,5 @@ export type PushOutcome = "sent" | "failed" | "dead_token";
 export const MAX_PUSHES_PER_SEND = 100;
 export const SEND_WITHIN_MS = 8000;
 
-/** Gives one outcome for each push, within SEND_WITHIN_MS. */
+/** Gives one outcome for each push, within SEND_WITHIN_MS, and never rejects. */
 export type PushSender = (pushes: Push[]) => Promise<PushOutcome[]>;

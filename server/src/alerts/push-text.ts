@@ -1,15 +1,30 @@
-import { eventTitle, type Language, MINUTE_MS, roundAge } from "@vanwarden/contract";
+import { eventTitle, type Language, type NamedZone, roundAge, zoneName } from "@vanwarden/contract";
+import { isLate } from "./priority";
 
-const LATE_AFTER_MS = 3 * MINUTE_MS;
+export const TEST_TITLE = "Vanwarden";
+export const TEST_MESSAGE: Record<Language, string> = {
+  en: "Test alert · An alarm sounds like this",
+  de: "Testalarm · So klingt ein Alarm",
+};
+
+export type PushedEvent = { code: number; zone: NamedZone | null; occurredAt: string | null };
+
+function describeAge(ageMs: number, language: Language): string {
+  const { count, unit } = roundAge(ageMs);
+  return new Intl.RelativeTimeFormat(language).format(-count, unit);
+}
 
 /** A late push says how late it is, or it would read as happening now. */
 export function pushMessage(
-  code: number,
-  zoneLabel: string | null,
-  ageMs: number,
+  { code, zone, occurredAt }: PushedEvent,
+  now: number,
   language: Language,
-): string {
-  const { count, unit } = roundAge(ageMs);
-  const age = ageMs > LATE_AFTER_MS && new Intl.RelativeTimeFormat(language).format(-count, unit);
-  return [eventTitle(code, language), zoneLabel, age].filter(Boolean).join(" · ");
+) {
+  return [
+    eventTitle(code, language),
+    zone && zoneName(zone, language),
+    occurredAt && isLate(occurredAt, now) && describeAge(now - Date.parse(occurredAt), language),
+  ]
+    .filter(Boolean)
+    .join(" · ");
 }

@@ -1,85 +1,67 @@
-import {
-  categoryOfCode,
-  DAY_MS,
-  isUrgent,
-  MINUTE_MS,
-  type NotifyMatrix,
-  toInstant,
-  type VehicleState,
-} from "@vanwarden/contract";
-import { ACCESS } from "../access/vehicle-access";
-import { topic } from "../platform/bus/topic";
+import { categoryOfCode, DAY_MS, type VehicleState } from "@vanwarden/contract";
 import type { Queryable } from "../platform/database/database";
 import type { EventBatch } from "../watch/event-batch";
+import { addPushes } from "./add-pushes";
+import { fanOut } from "./fan-out";
+import { isLate, priorityOf } from "./priority";
+import { type Recipient, readRecipients } from "./read-recipients";
+import { isThrottled } from "./throttle";
 
-export const pushesQueued = topic<null>("pushes");
-
-const NEVER_THROTTLED = ["gas", "emergency"];
-const PUSHES_PER_CODE_AND_MINUTE = 3;
 const RETRY_FOR_MS = DAY_MS;
 
-type AlertChoices = { vehicleId: string; notify: NotifyMatrix; recentCodes: number[] };
+type Batch = EventBatch<VehicleState> & { isUndated?: boolean };
+type Alert = ReturnType<typeof toAlerts>[number];
 
-function isHeldBack(code: number, { recentCodes }: AlertChoices): boolean {
-  if (NEVER_THROTTLED.includes(categoryOfCode(code))) return false;
-  return recentCodes.filter((recent) => recent === code).length >= PUSHES_PER_CODE_AND_MINUTE;
+function toAlerts({ snapshot: { vehicleId, zones }, events, isUndated }: Batch, now: number) {
+  return events.map(({ eventId, code, zoneId, occurredAt: storedAt }) => {
+    const zone = zones.find(({ id }) => id === zoneId);
+    const occurredAt = isUndated ? null : storedAt;
+    const late = isLate(occurredAt, now);
+    return {
+      vehicleId,
+      eventId,
+      code,
+      zoneKind: zone?.kind,
+      zoneLabel: zone?.label,
+      occurredAt,
+      occurredMs: Date.parse(storedAt),
+      isLate: late,
+      priority: priorityOf(code, late),
+    };
+  });
 }
 
-async function readAlertChoices(tx: Queryable, batches: EventBatch<VehicleState>[], now: number) {
-  const rows = await tx.query<AlertChoices>(
-    `SELECT t.vehicle_id AS "vehicleId", t.notify, ARRAY(
-       SELECT code FROM events
-       WHERE vehicle_id = t.vehicle_id AND pushed_at > $2 AND category NOT IN ('${NEVER_THROTTLED.join("', '")}')
-     ) AS "recentCodes"
-     FROM vehicle_settings t WHERE t.vehicle_id = ANY($1)`,
-    [batches.map(({ snapshot }) => snapshot.vehicleId), toInstant(now - MINUTE_MS)],
-  );
-  return new Map(rows.map((row) => [row.vehicleId, row]));
-}
-
-/** Writes a push for each phone of the vehicle's people, and returns the ids of the events that notify. */
-export async function queuePushes(
-  tx: Queryable,
-  batches: EventBatch<VehicleState>[],
-  now: number,
-): Promise<Set<string>> {
-  const choicesByVehicle = await readAlertChoices(tx, batches, now);
-
-  const pushes = batches.flatMap(({ snapshot: { vehicleId, zones }, events }) =>
-    events.flatMap(({ eventId, code, zoneId, occurredAt }) => {
-      const choices = choicesByVehicle.get(vehicleId);
-      const category = categoryOfCode(code);
-      if (!choices || choices.notify[category] === "off" || isHeldBack(code, choices)) return [];
-
-      choices.recentCodes.push(code);
-      const zone = zones.find(({ id }) => id === zoneId)?.label;
-      const silent = choices.notify[category] === "silent";
-      return {
-        vehicleId,
-        eventId,
-        code,
-        zone,
-        occurredAt,
-        silent,
-        urgent: isUrgent(category),
-      };
+function pushesFor(recipient: Recipient, alerts: Map<string, Alert[]>, now: number) {
+  const wanted = recipient.vehicles.flatMap(({ vehicleId, notify, pushed }) =>
+    (alerts.get(vehicleId) ?? []).flatMap((alert) => {
+      const choice = notify[categoryOfCode(alert.code)];
+      if (choice === "off" || isThrottled(alert, pushed, now)) return [];
+      pushed.push(alert);
+      return { ...alert, userId: recipient.userId, silent: choice === "silent" };
     }),
   );
-  if (pushes.length === 0) return new Set();
+  return fanOut(wanted, recipient).reverse();
+}
 
-  const queued = await tx.query<{ eventId: string }>(
-    `INSERT INTO pushes (device_id, vehicle_id, event_id, code, zone_label, occurred_at, silent,
-                         urgent, due_at, expires_at)
-     SELECT d.id, "vehicleId", "eventId", code, zone, "occurredAt", silent, urgent, $2, $3
-     FROM ROWS FROM (json_to_recordset($1) AS (
-       "vehicleId" uuid, "eventId" uuid, code int, zone text,
-       "occurredAt" timestamptz, silent boolean, urgent boolean
-     )) WITH ORDINALITY AS push
-     JOIN ${ACCESS} a ON a.vehicle_id = push."vehicleId"
-     JOIN sessions s ON s.user_id = a.user_id JOIN devices d ON d.session_id = s.id
-     ORDER BY ordinality FOR KEY SHARE OF d
-     RETURNING event_id AS "eventId"`,
-    [JSON.stringify(pushes), toInstant(now), toInstant(now + RETRY_FOR_MS)],
+/** Writes a push for each phone of the vehicles' people, and returns the events that notify, by id. */
+export async function queuePushes(
+  tx: Queryable,
+  batches: Batch[],
+  now: number,
+): Promise<Map<string, { isLate: boolean }>> {
+  // Where not all can be pushed, the newest are chosen. The chosen go in the order they happened.
+  const newestFirst = batches
+    .flatMap((batch) => toAlerts(batch, now))
+    .sort((a, b) => a.occurredMs - b.occurredMs)
+    .reverse();
+  const byVehicle = new Map<string, Alert[]>(
+    batches.map(({ snapshot }) => [snapshot.vehicleId, []]),
   );
-  return new Set(queued.map(({ eventId }) => eventId));
+  for (const alert of newestFirst) byVehicle.get(alert.vehicleId)?.push(alert);
+
+  const pushes = (await readRecipients(tx, [...byVehicle.keys()], now))
+    .filter(({ deviceIds }) => deviceIds.length > 0)
+    .flatMap((recipient) => pushesFor(recipient, byVehicle, now));
+  await addPushes(tx, pushes, now, RETRY_FOR_MS);
+  return new Map(pushes.map((push) => [push.eventId, push]));
 }

@@ -12,6 +12,8 @@ const INTERRUPTION_LEVELS = { urgent: "time-sensitive", routine: "active", silen
 
 const soundOf = (push: Push) => (push.silent ? undefined : "default");
 
+const tagOf = ({ payload }: Push) => (payload.category === "test" ? "test" : payload.eventId);
+
 function forIos(push: Push, { topic, sandbox }: AppleApp, now: number) {
   return {
     platform: 1,
@@ -21,7 +23,7 @@ function forIos(push: Push, { topic, sandbox }: AppleApp, now: number) {
     priority: "high",
     sound: soundOf(push),
     interruption_level: INTERRUPTION_LEVELS[loudness(push)],
-    collapse_id: push.payload.eventId,
+    collapse_id: tagOf(push),
     // Never 0 for "don't hold it": the relay's APNs client would leave the header out.
     expiration: Math.floor(now / 1000) + push.holdForS,
     // On iOS, expo-notifications reads its data from `body` alone.
@@ -31,7 +33,7 @@ function forIos(push: Push, { topic, sandbox }: AppleApp, now: number) {
 
 // No `topic` here: on Android that would broadcast.
 function forAndroid(push: Push) {
-  const tag = push.payload.eventId;
+  const tag = tagOf(push);
   return {
     platform: 2,
     android: {

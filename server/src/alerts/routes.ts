@@ -2,6 +2,7 @@ import { toInstant } from "@vanwarden/contract";
 import type { Handlers } from "../access/handlers";
 import type { Context } from "../platform/context";
 import { Refusal } from "../platform/http/refusal";
+import { queueTestAlert } from "./test-alert";
 
 // A phone's token changes now and then. The older ones die at the relay, or fall off here.
 const TOKENS_PER_SIGN_IN = 10;
@@ -9,7 +10,7 @@ const TOKENS_PER_SIGN_IN = 10;
 export function deviceRoutes(
   { db, clock }: Context,
   delivers: boolean,
-): Handlers<"registerDevice"> {
+): Handlers<"registerDevice" | "sendTestAlert"> {
   return {
     registerDevice: ({ userId, sessionId, body: { token, platform, language } }) =>
       db.transaction(async (tx) => {
@@ -39,5 +40,10 @@ export function deviceRoutes(
         );
         return { delivers };
       }),
+
+    async sendTestAlert(caller) {
+      if (!delivers) throw new Refusal("no_push_relay", "This server has no push relay.");
+      await db.transaction((tx) => queueTestAlert(tx, caller, clock.now()));
+    },
   };
 }

@@ -2,12 +2,13 @@ import { createServer } from "node:http";
 import { SECOND_MS } from "@vanwarden/contract";
 import express from "express";
 import { Counter, Gauge, Registry } from "prom-client";
+import { oldestPushAgeMs } from "../alerts/push-outbox";
 import type { Context } from "../platform/context";
 
 type Units = { count(): number; oldestReportAgeMs(): number };
 
 /** Prometheus metrics, and a server for them that is not listening yet. */
-export function createMetrics(_context: Context, units: Units) {
+export function createMetrics(context: Context, units: Units) {
   const registry = new Registry();
   const metric = (name: string, help: string) => ({
     name: `vanwarden_${name}`,
@@ -31,6 +32,7 @@ export function createMetrics(_context: Context, units: Units) {
 
   gauge("connected_units", "Units connected to this process.", units.count);
   age("report", units.oldestReportAgeMs);
+  age("push", () => oldestPushAgeMs(context));
 
   const api = express().use(async (_request, response) => {
     response.type(registry.contentType).send(await registry.metrics());

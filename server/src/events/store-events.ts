@@ -1,6 +1,7 @@
 import { categoryOfCode, toInstant, type VehicleState } from "@vanwarden/contract";
 import { toPhones } from "../access/topics";
-import { pushesQueued, queuePushes } from "../alerts/queue-pushes";
+import { pushesQueued } from "../alerts/add-pushes";
+import { queuePushes } from "../alerts/queue-pushes";
 import type { FindPlace } from "../geo/find-place";
 import type { BusMessage } from "../platform/bus/topic";
 import type { Queryable } from "../platform/database/database";
@@ -16,7 +17,7 @@ export async function storeEvents(
   batches: VehicleEvents[],
 ): Promise<BusMessage[]> {
   if (batches.length === 0) return [];
-  const pushedIds = await queuePushes(tx, batches, now);
+  const pushed = await queuePushes(tx, batches, now);
 
   const rows = batches.map(({ position, snapshot, events }) => ({
     vehicleId: snapshot.vehicleId,
@@ -27,24 +28,25 @@ export async function storeEvents(
     events: events.map((event) => ({
       ...event,
       category: categoryOfCode(event.code),
-      pushedAt: pushedIds.has(event.eventId) ? toInstant(now) : null,
+      pushedAt: pushed.has(event.eventId) ? toInstant(now) : null,
+      pushedLate: pushed.get(event.eventId)?.isLate ?? false,
     })),
   }));
   await tx.query(
     `INSERT INTO events (id, vehicle_id, occurred_at, code, category, zone_id, command_id, lat, lon,
-                         place, snapshot, pushed_at)
+                         place, snapshot, pushed_at, pushed_late)
      SELECT "eventId", "vehicleId", "occurredAt", code, category, "zoneId", "commandId", lat, lon,
-            place, snapshot, "pushedAt"
+            place, snapshot, "pushedAt", "pushedLate"
      FROM json_to_recordset($1) AS batch(
             "vehicleId" uuid, lat float8, lon float8, place json, snapshot json, events json),
           json_to_recordset(batch.events) AS event(
             "eventId" uuid, "occurredAt" timestamptz, code int, category text, "zoneId" text,
-            "commandId" uuid, "pushedAt" timestamptz)`,
+            "commandId" uuid, "pushedAt" timestamptz, "pushedLate" boolean)`,
     [JSON.stringify(rows)],
   );
 
   const messages = batches.flatMap(({ snapshot, events }) =>
     events.map(({ eventId }) => toPhones.message(["event", snapshot.vehicleId, eventId])),
   );
-  return pushedIds.size > 0 ? [...messages, pushesQueued.message(null)] : messages;
+  return pushed.size > 0 ? [...messages, pushesQueued.message(null)] : messages;
 }
