@@ -14,6 +14,9 @@ export const failures: typeof english = {
     already_linked: "Dieses Gerät gehört schon zu einem Konto. Es muss dort erst entfernt werden.",
     command_pending: "Ein anderer Befehl läuft noch.",
     not_cancellable: "Zu spät: Der Befehl ist schon beim Gerät.",
+    no_push_relay: "Dieser Server ist nicht für Push eingerichtet. Frage den Betreiber.",
+    no_push_token:
+      "Dieses Telefon ist nicht für Push angemeldet. Starte die App neu und versuche es erneut.",
     not_fitted: "Dieses Fahrzeug hat diese Ausstattung nicht.",
     gas_alarm: "Bei Gasalarm nicht möglich.",
     battery_low: "Batterie zu schwach",

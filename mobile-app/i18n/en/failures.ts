@@ -12,6 +12,8 @@ export const failures = {
     already_linked: "This unit already belongs to an account. It must be removed there first.",
     command_pending: "Another command is still pending.",
     not_cancellable: "Too late: the command has gone to the unit.",
+    no_push_relay: "This server is not set up to send alerts. Ask its operator.",
+    no_push_token: "This phone is not registered for alerts. Restart the app and try again.",
     not_fitted: "This vehicle does not have that equipment.",
     gas_alarm: "Not possible during a gas alarm.",
     battery_low: "Battery too low",
