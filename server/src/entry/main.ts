@@ -17,6 +17,7 @@ async function serve() {
     databaseUrl: environment.DATABASE_URL,
     host,
     port: environment.PORT,
+    metricsPort: environment.METRICS_PORT,
     trustProxy: environment.TRUST_PROXY,
     clock: Date,
     log,
