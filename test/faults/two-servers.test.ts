@@ -63,7 +63,7 @@ test("guess limits hold across processes, parallel guesses, forged addresses and
         apiClient(servers[n % 2].url, token).attempt(
           route,
           { body: guess(false) },
-          { "X-Forwarded-For": `192.0.2.${n}` },
+          { "X-Forwarded-For": `192.0.2.${n}, 127.0.0.1` },
         ),
       ),
     );

@@ -31,7 +31,7 @@ const environmentSchema = z.object({
       z.string().regex(/^\d+$/).transform(Number),
       z.string().refine(isProxyList),
     ])
-    .default(0)
+    .optional()
     .describe("the number of proxies in front of the server, or their addresses with commas"),
   PUSH_RELAY_URL: z
     .url({ protocol: /^https?$/, abort: true })
@@ -46,13 +46,16 @@ const environmentSchema = z.object({
     .describe("info, warn, error or silent"),
 });
 
-type Environment = z.infer<typeof environmentSchema>;
+const LOOPBACK = /^(localhost|127(\.\d+){3}|::1)$/i;
 
-export function readEnvironment(variables: NodeJS.ProcessEnv): Environment {
+export function readEnvironment(variables: NodeJS.ProcessEnv) {
   const given = Object.entries(variables).map(([name, text]) => [name, text?.trim() || undefined]);
   const parsed = environmentSchema.safeParse(Object.fromEntries(given));
-  if (parsed.success) return parsed.data;
-
-  const name = parsed.error.issues[0]?.path[0] as keyof Environment;
-  throw new OperatorError(`Set ${name} to ${environmentSchema.shape[name].description}.`);
+  if (!parsed.success) {
+    const name = parsed.error.issues[0]?.path[0] as keyof typeof environmentSchema.shape;
+    throw new OperatorError(`Set ${name} to ${environmentSchema.shape[name].description}.`);
+  }
+  // Phones reach a server on loopback only through a proxy on the same machine.
+  const { HOST, TRUST_PROXY = LOOPBACK.test(HOST) ? 1 : 0 } = parsed.data;
+  return { ...parsed.data, TRUST_PROXY };
 }
