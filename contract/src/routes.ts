@@ -71,7 +71,7 @@ export const ROUTES = {
     body: registrationSchema,
     answer: sessionSchema,
     creates: true,
-    failures: ["email_taken"],
+    failures: ["email_taken", "rate_limited"],
   },
   signIn: {
     method: "post",
@@ -231,6 +231,7 @@ export const ROUTES = {
     needs: "history",
     query: tripExportSchema,
     download: "text/csv",
+    failures: ["rate_limited"],
   },
   readTrip: {
     method: "get",
@@ -239,6 +240,7 @@ export const ROUTES = {
     needs: "history",
     query: trackQuerySchema,
     answer: tripSchema,
+    failures: ["rate_limited"],
   },
   exportTrack: {
     method: "get",
@@ -246,6 +248,7 @@ export const ROUTES = {
     summary: "Export a trip as GPX 1.1",
     needs: "history",
     download: "application/gpx+xml",
+    failures: ["rate_limited"],
   },
   readPastPosition: {
     method: "get",
@@ -254,6 +257,7 @@ export const ROUTES = {
     needs: "history",
     query: positionQuerySchema,
     answer: pastPositionSchema,
+    failures: ["rate_limited"],
   },
   readTrends: {
     method: "get",

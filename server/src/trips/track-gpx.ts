@@ -1,4 +1,4 @@
-import type { TrackPoint } from "@vanwarden/contract";
+import { printable, type TrackPoint } from "@vanwarden/contract";
 import escapeMarkup from "escape-html";
 
 const POINTS_PER_CHUNK = 2000;
@@ -10,7 +10,7 @@ function trackPoint({ lat, lon, t }: TrackPoint): string {
 export function* trackGpx(vehicleName: string, points: TrackPoint[]) {
   yield `<?xml version="1.0" encoding="UTF-8"?>
 <gpx version="1.1" creator="Vanwarden" xmlns="http://www.topografix.com/GPX/1/1">
-<trk><name>${escapeMarkup(vehicleName)}</name><trkseg>
+<trk><name>${escapeMarkup(printable(vehicleName))}</name><trkseg>
 `;
   for (let start = 0; start < points.length; start += POINTS_PER_CHUNK) {
     yield points
