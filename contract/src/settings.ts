@@ -40,18 +40,45 @@ export function allowsNotifyLevel(category: EventCategory, level: NotifyLevel): 
   return notifyMatrixSchema.shape[category].safeParse(level).success;
 }
 
-export const settingsChangeSchema = unitSettingsSchema.extend({ notify: notifyMatrixSchema });
+const settingValuesSchema = unitSettingsSchema.extend({ notify: notifyMatrixSchema });
+export type SettingValues = z.infer<typeof settingValuesSchema>;
+
+export const settingsChangeSchema = unitSettingsSchema
+  .extend({ notify: notifyMatrixSchema.partial() })
+  .partial()
+  .refine((change) => Object.keys(change).length > 0, "must name a setting")
+  .meta({
+    minProperties: 1,
+    description:
+      "What is left out stays as it is. Naming one of the unit's values asks it again, unless it has confirmed them all.",
+  });
 export type SettingsChange = z.infer<typeof settingsChangeSchema>;
 
-export const settingsSchema = settingsChangeSchema.extend({
+export const settingsSchema = settingValuesSchema.extend({
   vehicleId: z.uuid(),
   version: z.int().describe("Rises with each change that the unit must confirm."),
-  status: z.enum(["synced", "pending", "failed"]).describe("The unit's answer to `version`."),
+  status: z
+    .enum(["synced", "pending", "failed"])
+    .describe("Whether the unit has confirmed these values, has yet to answer, or refused them."),
+  confirmed: unitSettingsSchema
+    .nullable()
+    .describe("What the unit last confirmed, which is what counts. Null when that is not known."),
+  requestedAt: instantSchema.nullable().describe("While `pending`: when it was last asked for."),
   updatedAt: instantSchema,
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
-export const DEFAULT_SETTINGS: SettingsChange = {
+/**
+ * The values to show and enforce. Before the unit's first confirmation, those on their way to it stand
+ * in. Null once it has refused those too: then only the unit knows.
+ */
+export function settingsInForce(
+  settings: UnitSettings & Pick<Settings, "status" | "confirmed">,
+): UnitSettings | null {
+  return settings.confirmed ?? (settings.status === "failed" ? null : settings);
+}
+
+export const DEFAULT_SETTINGS: SettingValues = {
   shockSens: 5,
   tiltSens: 5,
   heaterDefaultMin: 30,

@@ -1,18 +1,18 @@
 import {
   type NotifyMatrix,
   notifyMatrixSchema,
-  type SettingsChange,
+  type SettingValues,
   type UnitSettings,
   unitSettingsSchema,
 } from "@vanwarden/contract";
 
 export type SettingsDraft = UnitSettings & NotifyMatrix;
 
-export function toDraft(settings: SettingsChange): SettingsDraft {
+export function toDraft(settings: SettingValues): SettingsDraft {
   return { ...unitSettingsSchema.parse(settings), ...settings.notify };
 }
 
-export function fromDraft(draft: SettingsDraft): SettingsChange {
+export function fromDraft(draft: SettingsDraft): SettingValues {
   return { ...unitSettingsSchema.parse(draft), notify: notifyMatrixSchema.parse(draft) };
 }
 

@@ -81,7 +81,17 @@ export function createFixtures(now = Date.now()) {
     inProgress: false,
     carried: false,
   };
-  const settings = { ...DEFAULT_SETTINGS, vehicleId, version: 1, status: "synced", updatedAt: at };
+  const { notify, ...confirmed } = DEFAULT_SETTINGS;
+  const settings = {
+    ...confirmed,
+    notify,
+    vehicleId,
+    version: 1,
+    status: "synced",
+    confirmed,
+    requestedAt: null,
+    updatedAt: at,
+  };
   const session = { token: "fixture-token-0123456789", user };
   const spread = { min: 12, mean: 12.5, max: 13 };
 
@@ -129,6 +139,6 @@ export function createFixtures(now = Date.now()) {
       },
     ],
     readSettings: settings,
-    saveSettings: { ...settings, version: 2, status: "pending" },
+    saveSettings: { ...settings, version: 2, status: "pending", requestedAt: at },
   };
 }

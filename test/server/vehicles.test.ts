@@ -53,6 +53,16 @@ test("an unknown serial and a wrong PIN look the same, also for a linked unit", 
   });
 });
 
+test("adding your own unit again gives that vehicle as it is, also when both arrive at once", async () => {
+  const [account, card] = [await world.account(), await newCard()];
+  const [first, twin] = await Promise.all([1, 2].map(() => add(account, card.serial, card.pin)));
+  const later = await add(account, card.serial, card.pin, "Another name");
+  for (const answer of [twin, later])
+    expect(answer).toMatchObject({ status: 201, body: { id: first.body.id, name: "Van" } });
+  expect((await add(account, card.serial, wrongPin(card))).status).toBe(404);
+  expect(await account.call("listVehicles")).toHaveLength(1);
+});
+
 test("of several accounts that add one unit at once, one gets it", async () => {
   const card = await newCard();
   const accounts = await Promise.all(range(1, 4).map(world.account));

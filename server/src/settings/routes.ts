@@ -1,6 +1,7 @@
 import type { Handlers } from "../access/handlers";
 import type { Context } from "../platform/context";
-import { readSettings, saveSettings } from "./settings-store";
+import { saveSettings } from "./change-settings";
+import { readSettings } from "./settings-store";
 
 export function settingsRoutes(context: Context): Handlers<"readSettings" | "saveSettings"> {
   return {

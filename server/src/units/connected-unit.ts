@@ -2,7 +2,8 @@ import { setTimeout as sleep } from "node:timers/promises";
 import type { Fittings } from "@vanwarden/contract";
 import type { UnitMessage } from "../access/topics";
 import { type CommandAnswer, dispatchCommand, recordCommandAnswer } from "../commands/dispatch";
-import type { SettingsAnswer } from "../settings/settings-store";
+import type { SettingsAnswer } from "../settings/unit-sync";
+import { SettingsSender } from "./settings-sender";
 import type { UnitChannel, UnitSession } from "./unit-port";
 import type { UnitServices } from "./unit-services";
 
@@ -23,14 +24,16 @@ export class ConnectedUnit implements UnitSession {
   private sending: Promise<void> | null = null;
   private hasQueuedCommand = false;
   private sentCommandId: string | undefined;
-  private sentSettingsVersion: number | undefined;
+  private readonly settings: SettingsSender;
 
   constructor(
     private readonly services: UnitServices,
     private readonly serial: string,
     private readonly channel: UnitChannel,
     private readonly onEnd: () => void,
-  ) {}
+  ) {
+    this.settings = new SettingsSender(services.context.clock, channel, () => this.checkOutgoing());
+  }
 
   async begin(fittings: Fittings): Promise<unknown> {
     const { services, serial } = this;
@@ -71,11 +74,13 @@ export class ConnectedUnit implements UnitSession {
     await this.persist(() =>
       this.services.recordSettingsAnswer({ ...answer, serial: this.serial }),
     );
+    this.settings.onAnswer(answer.version);
   }
 
   end(): void {
     if (this.hasEnded) return;
     this.hasEnded = true;
+    this.settings.stop();
     this.onEnd();
     // Without this note, the unit's silence tells the same a little later.
     this.services.endConnection({ serial: this.serial, epoch: this.epoch }).catch(() => {});
@@ -118,13 +123,10 @@ export class ConnectedUnit implements UnitSession {
 
   private async sendOutgoing() {
     const { services, serial, channel } = this;
-    // Settings first: a heater start must meet the cut-off that the server checked it against.
-    const { settings, hasCommand = false } = (await services.readOutgoing(serial)) ?? {};
+    // Settings first: a heater start must meet the cutoff that was saved before it.
+    const { settings = null, hasCommand = false } = (await services.readOutgoing(serial)) ?? {};
     if (this.hasEnded) return;
-    if (settings && settings.version !== this.sentSettingsVersion) {
-      this.sentSettingsVersion = settings.version;
-      channel.sendSettings(settings);
-    }
+    this.settings.offer(settings);
 
     const command = hasCommand && (await dispatchCommand(services.context, serial, this.stateMs));
     this.hasQueuedCommand = hasCommand && !command;

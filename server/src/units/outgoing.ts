@@ -1,10 +1,12 @@
 import type { UnitSettings } from "@vanwarden/contract";
 import type { Context } from "../platform/context";
 
+/** The version that the unit has not answered yet. Trying again changes only `requestedAt`. */
+export type PendingSettings = { version: number; values: UnitSettings; requestedAt: string };
+
 type Outgoing = {
   serial: string;
-  /** The version that the unit has not answered yet. */
-  settings: (UnitSettings & { version: number }) | null;
+  settings: PendingSettings | null;
   hasCommand: boolean;
 };
 
@@ -12,7 +14,8 @@ type Outgoing = {
 export async function readOutgoing({ db }: Context, serials: string[]) {
   const rows = await db.query<Outgoing>(
     `SELECT v.unit_serial AS serial,
-       CASE WHEN t.status = 'pending' THEN t.unit_values || jsonb_build_object('version', t.version)
+       CASE WHEN t.status = 'pending' THEN
+         json_build_object('version', t.version, 'values', t.unit_values, 'requestedAt', t.requested_at)
        END AS settings,
        EXISTS (SELECT FROM commands WHERE vehicle_id = v.id AND open) AS "hasCommand"
      FROM vehicles v JOIN vehicle_settings t ON t.vehicle_id = v.id WHERE v.unit_serial = ANY($1)`,

@@ -1,6 +1,6 @@
 import type { Command, Fittings, UnitSettings } from "@vanwarden/contract";
 import type { CommandAnswer } from "../commands/dispatch";
-import type { SettingsAnswer } from "../settings/settings-store";
+import type { SettingsAnswer } from "../settings/unit-sync";
 import type { ReportOutcome, UnitReport } from "../state/unit-report";
 
 /** What a protocol does for the server, on one unit's connection. */

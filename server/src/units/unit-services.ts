@@ -2,7 +2,7 @@ import type { Context } from "../platform/context";
 import { batchEach, createBatcher } from "../platform/database/batcher";
 import { BadData } from "../platform/database/errors";
 import { createFailureLog } from "../platform/process/failure-log";
-import { recordSettingsAnswers } from "../settings/settings-store";
+import { recordSettingsAnswers } from "../settings/change-settings";
 import { endConnections } from "../state/change-state";
 import { REPORT_LANES, type ReportOutcome, type UnitReport } from "../state/unit-report";
 import { handshake } from "./handshake";

@@ -5,7 +5,7 @@ import { publish } from "../platform/bus/publish";
 import type { Context } from "../platform/context";
 import { only } from "../platform/database/database";
 import { found, Refusal } from "../platform/http/refusal";
-import { createSettings } from "../settings/settings-store";
+import { createSettings } from "../settings/change-settings";
 import { changeState } from "../state/change-state";
 import { hashUnitSecret } from "../units/registry";
 import { readVehiclesByIds } from "./read-vehicles";
@@ -26,6 +26,13 @@ export async function claimUnit(
       [unitSerial, hashUnitSecret(unitSerial, pin)],
     );
     if (!unit) return null;
+
+    // Whoever lost the answer tries again, and gets the vehicle as it is.
+    const [own] = await tx.query<{ id: string }>(
+      "SELECT id FROM vehicles WHERE unit_serial = $1 AND owner_id = $2",
+      [unitSerial, userId],
+    );
+    if (own) return only(await readVehiclesByIds({ db: tx, clock }, [own.id]));
 
     const [added] = await tx.query<{ id: string }>(
       `INSERT INTO vehicles (owner_id, unit_serial, name, plate, created_at, second_hand)

@@ -1,0 +1,72 @@
+import { DEFAULT_SETTINGS, type SettingsChange, type UnitSettings } from "@vanwarden/contract";
+import { toUnit } from "../access/topics";
+import type { VisibleVehicle } from "../access/vehicle-access";
+import { publish } from "../platform/bus/publish";
+import type { Context } from "../platform/context";
+import { only, type Queryable } from "../platform/database/database";
+import { lockVehicle } from "../state/unit-records";
+import { lockSettings, writeSettings } from "./settings-store";
+import { type SettingsAnswer, withAnswer, withNewVersion, withSameVersion } from "./unit-sync";
+
+async function numberRequest(tx: Queryable, serial: string, values: UnitSettings) {
+  const rows = await tx.query<{ version: number }>(
+    `UPDATE units SET settings_version = settings_version + 1 WHERE serial = $1
+     RETURNING settings_version AS version`,
+    [serial],
+  );
+  return { version: only(rows).version, values };
+}
+
+export async function createSettings(
+  tx: Queryable,
+  { id, unitSerial }: Pick<VisibleVehicle, "id" | "unitSerial">,
+  now: number,
+) {
+  const { notify, ...values } = DEFAULT_SETTINGS;
+  const request = await numberRequest(tx, unitSerial, values);
+  const sync = withNewVersion({ confirmed: null, unanswered: [] }, request, now);
+  await writeSettings(tx, [{ ...sync, vehicleId: id, notify }], now);
+}
+
+export function saveSettings(
+  { db, clock }: Context,
+  vehicle: VisibleVehicle,
+  { notify, ...unitChange }: SettingsChange,
+) {
+  const { unitSerial } = vehicle;
+  return db.transaction(async (tx) => {
+    await lockVehicle(tx, vehicle);
+    const before = only(await lockSettings(tx, [unitSerial]));
+    const now = clock.now();
+
+    async function askUnit(values: UnitSettings) {
+      await publish(tx, [toUnit.message(["outgoing", unitSerial])]);
+      return (
+        withSameVersion(before, values, now) ??
+        withNewVersion(before, await numberRequest(tx, unitSerial, values), now)
+      );
+    }
+
+    const concernsUnit = Object.keys(unitChange).length > 0;
+    const sync = concernsUnit ? await askUnit({ ...before.requested, ...unitChange }) : before;
+    const after = { ...before, ...sync, notify: { ...before.notify, ...notify } };
+    return only(await writeSettings(tx, [after], now));
+  });
+}
+
+export function recordSettingsAnswers(
+  { db, clock }: Context,
+  answers: (SettingsAnswer & { serial: string })[],
+) {
+  const serials = answers.map(({ serial }) => serial);
+  return db.transaction(async (tx) => {
+    const changed = (await lockSettings(tx, serials)).flatMap((before) => {
+      const after = answers
+        .filter(({ serial }) => serial === before.serial)
+        .reduce(withAnswer, before);
+      return after === before ? [] : { ...before, ...after };
+    });
+    await writeSettings(tx, changed, clock.now());
+    return answers;
+  });
+}
