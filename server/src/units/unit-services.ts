@@ -26,6 +26,7 @@ export function createUnitServices(
       commit,
       resultOfFailure: (error) => (error instanceof BadData ? "unstorable" : undefined),
       weigh: ({ observation }) => 1 + (observation.events?.length ?? 0),
+      isUrgent: ({ observation }) => !observation.isBacklog && Boolean(observation.events?.length),
       maxWeight: 200,
       lanes: REPORT_LANES,
     }),

@@ -68,5 +68,5 @@ export function applyReport(
   if (detectMove(memory, armMode, travelled)) events.push({ code: WATCH_CODES.moved });
   if (!isBacklog && detectLowBattery(memory, batteryV, atMs))
     events.push({ code: WATCH_CODES.batteryLow });
-  return { events, atMs, ...setting };
+  return { events, atMs, isUndated: measurement.isUndated, ...setting };
 }

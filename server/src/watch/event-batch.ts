@@ -16,10 +16,13 @@ export type Occurrence = {
   atMs: number;
   fix: AccurateFix | null;
   pastReading?: Reading;
+  /** It is backlog whose own time can't be right, so it is older than `atMs` says. */
+  isUndated?: boolean;
 };
 
 /** The events of one step, which share its position and snapshot. */
 export type EventBatch<Snapshot = StateDescription> = {
+  isUndated: boolean;
   position: Coordinates | null;
   snapshot: Snapshot;
   events: (AlarmCause & { commandId: string | null })[];
@@ -27,7 +30,7 @@ export type EventBatch<Snapshot = StateDescription> = {
 
 export function recordEvents(
   watch: WatchState,
-  { events: reported, atMs, fix, pastReading }: Occurrence,
+  { events: reported, atMs, fix, pastReading, isUndated = false }: Occurrence,
   newId: () => string,
 ): EventBatch | null {
   const events = reported.map(({ code, zoneId = null, commandId = null }) => ({
@@ -45,5 +48,5 @@ export function recordEvents(
   const snapshot = pastReading
     ? describeState(newWatchState().memory, pastReading, atMs, fix)
     : describeState(watch.memory, reading, watch.reportedMs ?? atMs, fix);
-  return { position: fix, snapshot, events };
+  return { isUndated, position: fix, snapshot, events };
 }

@@ -8,6 +8,8 @@ type BatcherOptions<Item, Result> = {
   /** The result for an item that fails even alone. Without one, its group fails. */
   resultOfFailure?(error: unknown): Result | undefined;
   weigh?(item: Item): number;
+  /** A group with such an item goes ahead of those without. */
+  isUrgent?(item: Item): boolean;
   maxWeight: number;
   /** How many batches may be on their way at once. */
   lanes: number;
@@ -16,6 +18,7 @@ type BatcherOptions<Item, Result> = {
 type Group<Item, Result> = {
   items: Item[];
   weight: number;
+  urgent: boolean;
   resolve(results: Result[]): void;
   reject(error: unknown): void;
 };
@@ -27,6 +30,7 @@ export function createBatcher<Item, Result>({
   commit,
   resultOfFailure,
   weigh = () => 1,
+  isUrgent = () => false,
   maxWeight,
   lanes,
 }: BatcherOptions<Item, Result>): Batcher<Item, Result> {
@@ -75,7 +79,10 @@ export function createBatcher<Item, Result>({
   return (items) =>
     new Promise((resolve, reject) => {
       const weight = items.reduce((sum, item) => sum + weigh(item), 0);
-      waiting.push({ items, weight, resolve, reject });
+      const group = { items, weight, urgent: items.some(isUrgent), resolve, reject };
+      const place = group.urgent ? waiting.findIndex(({ urgent }) => !urgent) : -1;
+      if (place < 0) waiting.push(group);
+      else waiting.splice(place, 0, group);
       // A second lane gets past a slow batch. Further ones pay only when there is a queue.
       if (busyLanes >= Math.min(lanes, 2 + Math.floor(waiting.length / QUEUE_PER_LANE))) return;
       busyLanes += 1;

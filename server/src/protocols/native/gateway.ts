@@ -6,7 +6,8 @@ import type { Context } from "../../platform/context";
 import { batchEach } from "../../platform/database/batcher";
 import { checkLogins, type Login } from "../../units/registry";
 import type { UnitPort } from "../../units/unit-port";
-import { UnitConnection } from "./unit-connection";
+import { createBacklogTurns } from "./backlog-turns";
+import { type Gateway, UnitConnection } from "./unit-connection";
 
 const PING_EVERY_MS = 60_000;
 const CLOSE_WITHIN_MS = 1000;
@@ -27,13 +28,24 @@ export function openNativeGateway(context: Context, port: UnitPort) {
   const server = new WebSocketServer({ noServer: true, maxPayload: MAX_FRAME_BYTES });
   const checkLogin = batchEach(checkLogins.bind(null, context));
   const connections = new Set<UnitConnection>();
+  const suspected = new Set<string>();
+  const gateway: Gateway = {
+    port,
+    clock: context.clock,
+    turns: createBacklogTurns(),
+    suspectSharedKey(serial, sign) {
+      if (suspected.has(serial + sign)) return;
+      suspected.add(serial + sign);
+      context.log.warn({ serial }, `A unit ${sign}. Two units may share one key.`);
+    },
+  };
 
   const pinger = setInterval(() => {
     for (const { socket } of connections) socket.ping();
   }, PING_EVERY_MS);
 
   function admit(serial: string, socket: WebSocket) {
-    const connection = new UnitConnection(port, context.clock, serial, socket);
+    const connection = new UnitConnection(gateway, serial, socket);
     connections.add(connection);
     socket.on("close", () => connections.delete(connection));
   }

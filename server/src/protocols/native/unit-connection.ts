@@ -1,15 +1,26 @@
+import { randomUUID } from "node:crypto";
 import { setTimeout as sleep } from "node:timers/promises";
 import { type Command, type Fittings, toInstant, type UnitSettings } from "@vanwarden/contract";
 import type { WebSocket } from "ws";
 import type { Clock } from "../../platform/context";
 import type { UnitChannel, UnitPort, UnitSession } from "../../units/unit-port";
-import type { InboundFrame } from "./read-frame";
-import { type ArrivedReport, type Cursor, FIRST_CURSOR, storeReports } from "./report-intake";
-import { UnitSocket } from "./unit-socket";
+import type { BacklogTurns } from "./backlog-turns";
+import { type InboundFrame, readFrame } from "./read-frame";
+import { type ArrivedReport, ReportIntake } from "./report-intake";
+import { type Cursor, FIRST_CURSOR } from "./report-numbers";
+import { CLOSING, UnitSocket } from "./unit-socket";
 
-// A unit's share of one batch, so that its backlog holds up nobody else.
+// A unit's share of one batch, so that it holds up nobody else.
 const WEIGHT_PER_TURN = 100;
 const HELLO_WITHIN_MS = 30_000;
+
+export type Gateway = {
+  port: UnitPort;
+  clock: Clock;
+  turns: BacklogTurns;
+  /** Logs a sign that two units use this serial's key. */
+  suspectSharedKey(serial: string, sign: string): void;
+};
 
 /** The conversation with one unit. One step runs at a time, so frames take effect in their order. */
 export class UnitConnection implements UnitChannel {
@@ -17,20 +28,26 @@ export class UnitConnection implements UnitChannel {
   private readonly session: UnitSession;
   private readonly helloTimer: NodeJS.Timeout;
   /** Null until the unit has been welcomed. */
-  private cursor: Cursor | null = null;
+  private intake: ReportIntake | null = null;
+  /** While its backlog waits for a turn. */
+  private turn: { id: string; priority: number } | null = null;
   private working: Promise<void> | null = null;
   private stopping = false;
 
   constructor(
-    port: UnitPort,
-    private readonly clock: Clock,
-    serial: string,
+    private readonly gateway: Gateway,
+    private readonly serial: string,
     socket: WebSocket,
   ) {
-    this.socket = new UnitSocket(socket, clock, () => this.wake());
-    this.session = port.connect(serial, this);
+    this.socket = new UnitSocket(socket, gateway.turns, gateway.clock, () => this.wake());
+    this.session = gateway.port.connect(serial, this);
     this.helloTimer = setTimeout(() => this.close("noHello"), HELLO_WITHIN_MS).unref();
-    socket.on("close", () => this.session.end());
+    socket.on("close", (code) => {
+      this.session.end();
+      // A unit that has dialled again no longer answers on its old connection.
+      if (code === CLOSING.replaced[0])
+        gateway.suspectSharedKey(serial, "had two live connections");
+    });
   }
 
   poll(): void {
@@ -58,18 +75,25 @@ export class UnitConnection implements UnitChannel {
   }
 
   private close(why: "noHello" | "replaced") {
+    this.stopping = true;
     this.session.end();
     this.socket.close(why);
   }
 
   private wake() {
+    const { turn, socket } = this;
+    if (turn && socket.waiting.priority > turn.priority) {
+      turn.priority = socket.waiting.priority;
+      this.gateway.turns.storing.setPriority(turn.id, turn.priority);
+    }
     this.working ??= Promise.resolve().then(() => this.work());
   }
 
   private async work() {
+    const { waiting } = this.socket;
     try {
-      for (let next = this.socket.peek(); next && !this.stopping; next = this.socket.peek())
-        await this.handle(next.frame);
+      while (!waiting.isEmpty && !this.stopping)
+        await (waiting.startsWithBacklog ? this.takeBlockInTurn() : this.takeBlock());
     } catch {
       // Only a connection that has ended gives up, and nothing may be stored past the gap that leaves.
       this.stopping = true;
@@ -77,20 +101,48 @@ export class UnitConnection implements UnitChannel {
     this.working = null;
   }
 
-  private async handle(frame: InboundFrame) {
-    const { session, socket, cursor } = this;
-    if (frame.type === "report" && cursor) return this.takeReports(cursor);
-    socket.advance();
+  private takeBlockInTurn() {
+    this.turn = { id: randomUUID(), priority: this.socket.waiting.priority };
+    return this.gateway.turns.storing.add(async () => {
+      this.turn = null;
+      if (!this.stopping) await this.takeBlock();
+    }, this.turn);
+  }
 
+  private async takeBlock() {
+    const reports: ArrivedReport[] = [];
+    let weight = 0;
+    const flush = async () => {
+      if (reports.length > 0) await this.store(reports.splice(0), weight);
+      weight = 0;
+    };
+
+    for (const { text, arrivedMs } of this.socket.takeBlock()) {
+      if (this.stopping) return;
+      const frame = readFrame(text);
+      if (frame.type === "report" && this.intake) {
+        reports.push({ report: frame, arrivedMs });
+        weight += 1 + (frame.events?.length ?? 0);
+        if (weight >= WEIGHT_PER_TURN) await flush();
+      } else {
+        await flush();
+        await this.handle(frame);
+      }
+    }
+    await flush();
+  }
+
+  private async handle(frame: InboundFrame) {
+    const { session, socket, intake } = this;
     if (frame.type === "refused") {
       socket.send(frame);
       return sleep(1);
     }
     if (frame.type === "hello") {
       const { type, ...fittings } = frame;
-      return cursor ? sleep(1) : this.welcome(fittings);
+      return intake ? sleep(1) : this.welcome(fittings);
     }
-    if (frame.type === "report" || !cursor) return this.close("noHello");
+    if (frame.type === "report" || !intake) return this.close("noHello");
     if (frame.type === "settings_result") return session.answerSettings(frame);
 
     const { id } = frame;
@@ -101,27 +153,19 @@ export class UnitConnection implements UnitChannel {
 
   private async welcome(fittings: Fittings) {
     clearTimeout(this.helloTimer);
-    this.cursor = ((await this.session.begin(fittings)) as Cursor | null) ?? FIRST_CURSOR;
-    const time = toInstant(this.clock.now());
-    this.socket.send({ type: "welcome", lastSeq: this.cursor.seq, time });
+    const { gateway, serial, session } = this;
+    await gateway.turns.toWelcome();
+    const cursor = ((await session.begin(fittings)) as Cursor | null) ?? FIRST_CURSOR;
+    this.intake = new ReportIntake(session, cursor, () =>
+      gateway.suspectSharedKey(serial, "began to count its reports again"),
+    );
+    const time = toInstant(gateway.clock.now());
+    this.socket.send({ type: "welcome", lastSeq: cursor.seq, time });
   }
 
-  private async takeReports(from: Cursor) {
-    const { socket } = this;
-    const reports: ArrivedReport[] = [];
-    let weight = 0;
-    for (let next = socket.peek(); next && weight < WEIGHT_PER_TURN; next = socket.peek()) {
-      const { frame, arrivedMs } = next;
-      if (frame.type !== "report") break;
-      reports.push({ report: frame, arrivedMs });
-      weight += 1 + (frame.events?.length ?? 0);
-      socket.advance();
-    }
-
+  private async store(reports: ArrivedReport[], weight: number) {
     const startedAt = performance.now();
-    const { answers, cursor } = await storeReports(this.session, from, reports);
-    this.cursor = cursor;
-    for (const answer of answers) socket.send(answer);
+    for (const answer of (await this.intake?.store(reports)) ?? []) this.socket.send(answer);
     // A unit that fills its share rests for as long as that took, and so can't keep a lane to itself.
     if (weight >= WEIGHT_PER_TURN) await sleep(Math.min(500, performance.now() - startedAt));
   }

@@ -1,29 +1,28 @@
 import type { ServerFrame } from "@vanwarden/contract";
 import type { WebSocket } from "ws";
 import type { Clock } from "../../platform/context";
-import { type InboundFrame, readFrame } from "./read-frame";
+import type { BacklogTurns } from "./backlog-turns";
+import { FrameQueue, type Received } from "./frame-queue";
 
-// Past these we stop reading, which slows the unit down and drops nothing.
-const MAX_WAITING_FRAMES = 500;
-const MAX_WAITING_BYTES = 256 * 1024;
+const QUIET_MS = 100;
 const MAX_UNSENT_BYTES = 256 * 1024;
 
-const CLOSING = {
+export const CLOSING = {
   stopping: [1001, "The server is stopping."],
   noHello: [1008, "The first frame must be hello."],
   replaced: [4000, "A newer connection replaced this one."],
 } as const;
 
-export type Received = { frame: InboundFrame; arrivedMs: number; bytes: number };
-
 /** A unit's WebSocket, with bounded memory in both directions. */
 export class UnitSocket {
-  private readonly waiting: Received[] = [];
-  private waitingBytes = 0;
+  readonly waiting = new FrameQueue();
+  private awaitsTurn = false;
+  private quietTimer: NodeJS.Timeout | undefined;
   private heardSincePing = true;
 
   constructor(
     private readonly socket: WebSocket,
+    private readonly turns: BacklogTurns,
     clock: Clock,
     onFrame: () => void,
   ) {
@@ -35,11 +34,11 @@ export class UnitSocket {
     });
     socket.on("message", (data) => {
       if (!this.isOpen) return;
-      const text = data.toString();
-      this.waiting.push({ frame: readFrame(text), arrivedMs: clock.now(), bytes: text.length });
-      this.waitingBytes += text.length;
       this.heardSincePing = true;
-      if (this.isFull) socket.pause();
+      const frame = { text: data.toString(), arrivedMs: clock.now() };
+      if (this.waiting.add(frame)) void this.letOthersRead();
+      if (this.waiting.startsWithBacklog || this.awaitsTurn) this.packWhenQuiet();
+      this.throttle();
       onFrame();
     });
   }
@@ -48,17 +47,10 @@ export class UnitSocket {
     return this.socket.readyState === this.socket.OPEN;
   }
 
-  private get isFull(): boolean {
-    return this.waiting.length >= MAX_WAITING_FRAMES || this.waitingBytes >= MAX_WAITING_BYTES;
-  }
-
-  peek(): Received | undefined {
-    return this.waiting[0];
-  }
-
-  advance(): void {
-    this.waitingBytes -= this.waiting.shift()?.bytes ?? 0;
-    if (this.socket.isPaused && !this.isFull) this.socket.resume();
+  takeBlock(): Received[] {
+    const frames = this.waiting.takeBlock();
+    this.throttle();
+    return frames;
   }
 
   send(frame: ServerFrame): void {
@@ -75,9 +67,31 @@ export class UnitSocket {
 
   close(why: keyof typeof CLOSING): void {
     const [code, reason] = CLOSING[why];
-    this.waiting.length = 0;
+    this.waiting.clear();
     this.socket.resume();
     this.socket.close(code, reason);
+  }
+
+  /** Not reading slows the unit down, and drops nothing. */
+  private throttle() {
+    if (this.awaitsTurn || this.waiting.isFull) this.socket.pause();
+    else if (this.socket.isPaused) this.socket.resume();
+  }
+
+  private packWhenQuiet() {
+    this.quietTimer ??= setTimeout(() => {
+      this.quietTimer = undefined;
+      this.waiting.packAll();
+    }, QUIET_MS);
+    this.quietTimer.refresh();
+  }
+
+  private async letOthersRead() {
+    if (this.awaitsTurn) return;
+    this.awaitsTurn = true;
+    await this.turns.toRead();
+    this.awaitsTurn = false;
+    this.throttle();
   }
 
   private dropWhenNotReading() {
