@@ -14,11 +14,13 @@ import type { Board } from "../unit/board";
 import { parkedFix, planDrive } from "../unit/drive";
 import { Firmware, type Measurement } from "../unit/firmware";
 import { disturb, moveZone, setIgnition, setMode } from "../unit/security";
-import { nextLeg } from "./roads";
+import { nextLeg, outingByFerry } from "./roads";
 
 // Sparser than a real unit, so that weeks load in seconds.
 const PARKED_EVERY_MS = 30 * MINUTE_MS;
 const DRIVING_EVERY_S = 20;
+const FERRY_IS_SLOWER_BY = 4;
+const FERRY_DAYS_AGO = 2;
 
 const PASSING_TROUBLES: [begins: EventCode, ends: EventCode][] = [
   [305, 306],
@@ -59,22 +61,30 @@ export function liveThrough({ fittings, road, days, untilMs, random }: HistoryPl
   const command = (request: CommandRequest) => firmware.run(randomUUID(), request);
   const chance = (share: number) => random(0, 1) < share;
 
-  function drive(from: Coordinates) {
+  function move(towns: Coordinates[], slowerBy = 1) {
+    const startedAt = now;
+    for (const { afterMs, fix } of planDrive(towns, random(75, 122), DRIVING_EVERY_S, random)) {
+      now = startedAt + afterMs * slowerBy;
+      firmware.fix = { ...fix, kmh: Number(fix.kmh) / slowerBy };
+      if (fix.kmh) firmware.tick();
+    }
+  }
+
+  function drive(towns: Coordinates[]) {
     then(1, (board) => moveZone(board, "door_fl", true));
     then(0.3, (board) => moveZone(board, "door_fl", false));
     then(1, (board) => setIgnition(board, true));
-    const startedAt = now;
-    for (const { afterMs, fix } of planDrive(
-      nextLeg(road, from, random),
-      random(75, 122),
-      DRIVING_EVERY_S,
-      random,
-    )) {
-      now = startedAt + afterMs;
-      firmware.fix = fix;
-      if (fix.kmh) firmware.tick();
-    }
+    move(towns);
     then(0, (board) => setIgnition(board, false));
+  }
+
+  function takeFerry(from: Coordinates) {
+    for (const { towns, isFerry } of outingByFerry(road, from)) {
+      if (isFerry) move(towns, FERRY_IS_SLOWER_BY);
+      else drive(towns);
+      firmware.report(false);
+      wait(isFerry ? 2 : random(20, 50));
+    }
   }
 
   function haveMishap() {
@@ -101,7 +111,9 @@ export function liveThrough({ fittings, road, days, untilMs, random }: HistoryPl
       wait(35);
     }
     then(random(5, 60), (board) => setMode(board, "disarmed", 204));
-    if (firmware.fix && chance(0.75)) drive(firmware.fix);
+    const daysAgo = Math.floor((untilMs - midnight) / DAY_MS);
+    if (firmware.fix && daysAgo === FERRY_DAYS_AGO) takeFerry(firmware.fix);
+    else if (firmware.fix && chance(0.75)) drive(nextLeg(road, firmware.fix, random));
     then(random(5, 40), (board) => moveZone(board, "side_door", true));
     then(random(1, 9), (board) => moveZone(board, "side_door", false));
     then(1, (board) => setMode(board, "armed", 203));

@@ -60,14 +60,65 @@ export const ROADS = {
   },
 } satisfies Record<string, Road>;
 
+/** Each leads from one end of a road to a quay, across to the other, and on to a town. */
+const CROSSINGS: Road[] = [
+  {
+    Konstanz: ROADS.blackForest.Konstanz,
+    Staad: [47.682, 9.212],
+    Meersburg: [47.695, 9.265],
+    Friedrichshafen: [47.654, 9.479],
+  },
+  {
+    Oslo: ROADS.norway.Oslo,
+    Moss: [59.432, 10.655],
+    Horten: [59.414, 10.492],
+    Tønsberg: [59.267, 10.408],
+  },
+  {
+    Pula: ROADS.adriatic.Pula,
+    Brestova: [45.146, 14.224],
+    Porozina: [45.132, 14.286],
+    Cres: [44.96, 14.408],
+  },
+  // A car train.
+  {
+    Martigny: ROADS.savoy.Martigny,
+    Goppenstein: [46.368, 7.755],
+    Kandersteg: [46.495, 7.672],
+    Frutigen: [46.588, 7.648],
+  },
+];
+
 export function townsOf(road: Road): Coordinates[] {
   return Object.values(road).map(([lat, lon]) => ({ lat, lon }));
 }
 
+function nearestTown(road: Coordinates[], here: Coordinates): number {
+  const distances = road.map((town) => apartM(town, here));
+  return distances.indexOf(Math.min(...distances));
+}
+
+/** From here to the road's ferry, over, into town, and back to the road. Empty if it has none. */
+export function outingByFerry(road: Coordinates[], here: Coordinates) {
+  const indexOnRoad = ([start]: Coordinates[]) => road.findIndex(({ lat }) => lat === start?.lat);
+  const way = CROSSINGS.map(townsOf).find((each) => indexOnRoad(each) >= 0);
+  if (!way) return [];
+  const nearest = nearestTown(road, here);
+  const toEnd = indexOnRoad(way) === 0 ? road.slice(0, nearest).reverse() : road.slice(nearest + 1);
+  const back = [...way].reverse();
+  return [
+    { towns: [here, ...toEnd, ...way.slice(1, 2)], isFerry: false },
+    { towns: way.slice(1, 3), isFerry: true },
+    { towns: way.slice(2), isFerry: false },
+    { towns: back.slice(0, 2), isFerry: false },
+    { towns: back.slice(1, 3), isFerry: true },
+    { towns: back.slice(2), isFerry: false },
+  ];
+}
+
 /** From here through the next few towns, in a direction that has some left. */
 export function nextLeg(road: Coordinates[], here: Coordinates, random: Random): Coordinates[] {
-  const distances = road.map((town) => apartM(town, here));
-  const nearest = distances.indexOf(Math.min(...distances));
+  const nearest = nearestTown(road, here);
   const onward =
     random(0, road.length - 1) >= nearest
       ? road.slice(nearest + 1)
