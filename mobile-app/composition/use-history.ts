@@ -1,5 +1,6 @@
 import {
   type InfiniteData,
+  skipToken,
   useInfiniteQuery,
   useQuery,
   useQueryClient,
@@ -15,9 +16,6 @@ import { RETRY_EVERY_MS } from "./account-cache";
 import { useAdapters } from "./adapters";
 import { KEYS } from "./query-keys";
 import { useServer } from "./use-server";
-
-// Native maps slow down, and then crash, on much longer lines.
-const TRACK_POINTS = 1000;
 
 const PAGED = {
   initialPageParam: "",
@@ -63,21 +61,14 @@ export function useTrips(id: string, filter: TripFilter, isWatched: boolean) {
   });
 }
 
-export function useTrip(vehicleId: string, id: string) {
-  const call = useServer();
-  return useQuery({
-    queryKey: [...KEYS.vehicle(vehicleId), "trip", id],
-    queryFn: () => call("readTrip", { id, query: { maxPoints: TRACK_POINTS } }),
-    refetchInterval: ({ state }) =>
-      Boolean(state.error || state.data?.inProgress) && 2 * RETRY_EVERY_MS,
-  });
-}
-
-export function usePastPosition(id: string, atMs: number) {
+export function usePastPosition(id: string, atMs: number | null) {
   const call = useServer();
   return useQuery({
     queryKey: [...KEYS.vehicle(id), "position", atMs],
-    queryFn: () => call("readPastPosition", { id, query: { at: toInstant(atMs) } }),
+    queryFn:
+      atMs === null
+        ? skipToken
+        : () => call("readPastPosition", { id, query: { at: toInstant(atMs) } }),
   });
 }
 

@@ -51,7 +51,7 @@ export function EventsScreen({ vehicleId }: OfVehicle) {
       {() => (
         <>
           <SegmentedButtons
-            scrolls
+            wraps
             label={t("events.category")}
             value={category}
             onChange={(chosen) => setFilter({ category: chosen, days })}

@@ -1,7 +1,11 @@
+import { useMemo } from "react";
 import { TripDetail } from "@/components/trips/trip-detail";
 import { tripTimes, tripTitle } from "@/components/trips/trip-view";
 import { useExport } from "@/composition/use-export";
-import { useTrip } from "@/composition/use-history";
+import { usePastPosition } from "@/composition/use-history";
+import { useTrip } from "@/composition/use-trip";
+import { EmptyState } from "@/design-system";
+import { failureCodeOf } from "@/domain/request-error";
 import { joinParts } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
 import { ExportButton } from "./parts/export-button";
@@ -14,27 +18,40 @@ export function TripDetailScreen({ route }: RouteProps<"TripDetail">) {
   const { t, formats } = copy;
   const { vehicleId, tripId, at } = route.params;
   const query = useTrip(vehicleId, tripId);
-  const { data: trip, error } = query;
+  const isGone = query.error !== null && failureCodeOf(query.error) === "not_found";
+  const trip = isGone ? undefined : query.data;
+  const { data: found } = usePastPosition(vehicleId, at ? Date.parse(at) : null);
+  const lookup = useMemo(() => (at && found ? { at, found } : undefined), [at, found]);
   const share = useExport();
+
+  async function exportTrack(vehicleName: string) {
+    // Backlog may just have merged it into another trip.
+    const { data } = await query.refetch({ throwOnError: true });
+    if (data)
+      await share(
+        "exportTrack",
+        { id: data.id },
+        `${vehicleName} ${formats.dayAndTime(data.startAt)}`,
+      );
+  }
+
+  const withoutTrip = isGone ? (
+    <EmptyState icon="road-variant" title={t("trips.gone")} detail={t("trips.goneDetail")} />
+  ) : (
+    <NotLoaded error={query.error} />
+  );
 
   return (
     <VehicleScreen
       vehicleId={vehicleId}
-      source={query}
+      source={isGone ? undefined : query}
       title={trip ? tripTitle(copy, trip) : t("trips.trip")}
       subtitle={trip && joinParts(formats.shortDay(trip.startAt), tripTimes(copy, trip))}
       trailing={({ name }) =>
-        trip && (
-          <ExportButton
-            label={t("trips.exportGpx")}
-            onExport={() =>
-              share("exportTrack", { id: tripId }, `${name} ${formats.dayAndTime(trip.startAt)}`)
-            }
-          />
-        )
+        trip && <ExportButton label={t("trips.exportGpx")} onExport={() => exportTrack(name)} />
       }
     >
-      {() => (trip ? <TripDetail key={tripId} trip={trip} at={at} /> : <NotLoaded error={error} />)}
+      {() => (trip ? <TripDetail key={trip.id} trip={trip} lookup={lookup} /> : withoutTrip)}
     </VehicleScreen>
   );
 }

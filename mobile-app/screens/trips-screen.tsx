@@ -19,26 +19,23 @@ const timeOf = (trip: TripSummary) => trip.startAt;
 export function TripsScreen({ vehicleId }: OfVehicle) {
   const { t, formats } = useCopy();
   const navigation = useNavigation();
-  const { entries, filter, isSet, enter, clear } = useTripFilter();
-  const trips = useTrips(vehicleId, filter, useIsFocused());
+  const { entries, filter, isValid, isSet, enter, clear } = useTripFilter();
+  const trips = useTrips(vehicleId, filter, useIsFocused() && isValid);
   const share = useExport();
   const today = useToday();
   const openTrip = useCallback(
     (tripId: string) => navigation.navigate("TripDetail", { vehicleId, tripId }),
     [navigation, vehicleId],
   );
-  const totals = trips.data?.pages[0]?.totals;
+  const totals = isValid ? trips.data?.pages[0]?.totals : undefined;
   const csv = {
     id: vehicleId,
     query: { ...filter, locale: formats.locale, timeZone: formats.timeZone },
   };
 
+  const clearFilters = { label: t("common.clearFilters"), tone: "plain", onPress: clear } as const;
   const whenEmpty = isSet ? (
-    <EmptyState
-      icon="filter-variant"
-      title={t("trips.noMatch")}
-      action={{ label: t("common.clearFilters"), tone: "plain", onPress: clear }}
-    />
+    <EmptyState icon="filter-variant" title={t("trips.noMatch")} action={clearFilters} />
   ) : (
     <EmptyState icon="road-variant" title={t("trips.empty")} detail={t("trips.emptyDetail")} />
   );
@@ -65,13 +62,21 @@ export function TripsScreen({ vehicleId }: OfVehicle) {
             totals={totals}
             onLookUp={() => navigation.navigate("PositionLookup", { vehicleId })}
           />
-          <HistoryList
-            key={JSON.stringify(filter)}
-            query={trips}
-            timeOf={timeOf}
-            renderItem={(trip) => <TripRow trip={trip} onOpen={openTrip} />}
-            whenEmpty={whenEmpty}
-          />
+          {isValid ? (
+            <HistoryList
+              key={JSON.stringify(filter)}
+              query={trips}
+              timeOf={timeOf}
+              renderItem={(trip) => <TripRow trip={trip} onOpen={openTrip} />}
+              whenEmpty={whenEmpty}
+            />
+          ) : (
+            <EmptyState
+              icon="filter-variant"
+              title={t("trips.checkFilter")}
+              action={clearFilters}
+            />
+          )}
         </>
       )}
     </VehicleScreen>

@@ -85,14 +85,15 @@ test("a 30,000-point trip shows its true top speed, and dragging its chart moves
   open,
 }) => {
   const start = Date.now() - DAY_MS;
-  const history = range(0, 29_999).map((n) => ({
-    at: toInstant(start + n * 1000),
-    fix: fixAt(
-      46 + n * 0.0002,
-      11 + Math.sin(n / 3000) * 0.2,
-      80 + Math.max(0, 39 - 3 * Math.abs(n - 17_777)),
-    ),
-  }));
+  let along = 0;
+  const history = range(0, 29_999).map((n) => {
+    const kmh = 80 + Math.max(0, 39 - Math.abs(n - 17_777));
+    along += kmh / 80;
+    return {
+      at: toInstant(start + n * 1000),
+      fix: fixAt(46 + along * 0.0002, 11 + Math.sin(along / 3000) * 0.2, kmh),
+    };
+  });
   const app = await open(`${(await world.vehicle({ history, fix: null })).path}/trips`);
   await app.tap(/→/);
   await expect(app.text("119 km/h")).toBeVisible();
@@ -106,4 +107,11 @@ test("a 30,000-point trip shows its true top speed, and dragging its chart moves
   await app.page.mouse.move(x + width * 0.9, y + 40, { steps: 5 });
   await expect.poll(async () => (await marker.boundingBox()).y).toBeLessThan(before.y - 80);
   await expect(app.text(/^\d\d:\d\d:\d\d · 80\skm\/h$/)).toBeVisible();
+});
+
+test("an event that has only an older position says from when that is", async ({ fake }) => {
+  const event = fake.fixtures.readEvent;
+  event.snapshot = { ...event.snapshot, fixAt: toInstant(Date.now() - DAY_MS) };
+  const app = await fake.open(`${fake.path}/events/${event.id}`);
+  await expect(app.text(/^Position from .*\d:\d\d/)).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import { readFile } from "node:fs/promises";
-import { DAY_MS, HOUR_MS, toInstant } from "@vanwarden/contract";
+import { DAY_MS, HOUR_MS, MINUTE_MS, toInstant } from "@vanwarden/contract";
 import { parse } from "csv-parse/sync";
 import { disturb, pressFob } from "../../dev/unit/security";
 import { newVehicle } from "../support/accounts";
@@ -46,7 +46,11 @@ async function download(app, button) {
 const morning = Math.floor(Date.now() / DAY_MS - 3) * DAY_MS + 8 * HOUR_MS;
 const twoTrips = {
   fix: null,
-  history: [...driveAt(120, morning, 20), ...driveAt(60, morning + 5 * HOUR_MS, 10)],
+  history: [
+    ...driveAt(120, morning, 20),
+    ...driveAt(0, morning + 21 * MINUTE_MS, 2, 48 + 40 / 111.2),
+    ...driveAt(60, morning + 5 * HOUR_MS, 10, 48 + 40 / 111.2),
+  ],
 };
 
 test("job 1: find one vehicle, whatever the case, accents, spaces and dashes", async ({
@@ -125,7 +129,7 @@ test("job 3: answer a speeding fine", async ({ world, desk }) => {
     await expect(app.text(answer)).toBeVisible();
   }
   await app.tap("Show the trip");
-  await expect(app.text(/^\d\d:10:00 · 120\skm\/h$/)).toBeVisible();
+  await expect(app.text(/^\d\d:10:30 · 120\skm\/h$/)).toBeVisible();
 });
 
 test("job 4: bill a rental from the filtered trips as CSV", async ({ world, desk }) => {

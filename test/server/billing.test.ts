@@ -1,7 +1,8 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, pastPositionSchema, toInstant } from "@vanwarden/contract";
 import { parse } from "csv-parse/sync";
 import { expect, test } from "vitest";
-import { about, drivesInARow, itinerary } from "../support/itinerary";
+import { about } from "../support/about";
+import { drivesInARow, itinerary } from "../support/itinerary";
 import { range, reading } from "../support/reports";
 import { setUpWorld } from "../support/world";
 

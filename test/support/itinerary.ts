@@ -1,6 +1,5 @@
 import { MINUTE_MS, toInstant } from "@vanwarden/contract";
 import geographiclib from "geographiclib-geodesic";
-import { expect } from "vitest";
 import { seededRandom } from "../../dev/tools/random";
 import { driveAt, reading } from "./reports";
 
@@ -83,9 +82,6 @@ export function drivesInARow(drives) {
   }
   return reports;
 }
-
-/** Within 2 %. */
-export const about = (value) => expect.closeTo(value, -Math.log10(value * 0.04));
 
 /** Kinds of unit that every rule must hold for. */
 export const UNITS = {

@@ -9,6 +9,8 @@ export type Size = { width: number; height: number };
 
 const mercator = (lat: number) => Math.asinh(Math.tan(lat * RADIANS)) / RADIANS;
 
+const wrap = (lon: number) => lon - 360 * Math.round(lon / 360);
+
 /** Pixels for each degree of longitude at which the frame just fits. */
 export function scaleToFit(
   { lat, latSpan, lonSpan }: ReturnType<typeof frameOf>,
@@ -28,11 +30,11 @@ export function viewportAt(centre: Coordinates, scale: number, size: Size) {
     metresPerPixel,
     bar: { pixels: barM / metresPerPixel, label: barM < 1000 ? `${barM} m` : `${barM / 1000} km` },
     toPixel: ({ lat, lon }: Coordinates): Pixel => ({
-      x: size.width / 2 + (lon - centre.lon) * scale,
+      x: size.width / 2 + wrap(lon - centre.lon) * scale,
       y: size.height / 2 - (mercator(lat) - mercator(centre.lat)) * scale,
     }),
     toCoordinates: ({ x, y }: Pixel): Coordinates => ({
-      lon: centre.lon + (x - size.width / 2) / scale,
+      lon: wrap(centre.lon + (x - size.width / 2) / scale),
       lat:
         Math.atan(Math.sinh((mercator(centre.lat) - (y - size.height / 2) / scale) * RADIANS)) /
         RADIANS,

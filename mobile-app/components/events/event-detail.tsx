@@ -1,4 +1,4 @@
-import { type Coordinates, eventTitle, type VehicleEvent } from "@vanwarden/contract";
+import { type Coordinates, eventTitle, MINUTE_MS, type VehicleEvent } from "@vanwarden/contract";
 import {
   ActionButton,
   AppText,
@@ -13,7 +13,7 @@ import {
 } from "@/design-system";
 import type { KnownVehicle } from "@/domain/fleet";
 import { positionOf } from "@/domain/vehicle-status";
-import { joinParts } from "@/i18n/phrases";
+import { describeMoment, joinParts } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
 import { DirectionsButton } from "../map/directions-button";
 import { MapPanel } from "../map/map-panel";
@@ -36,6 +36,8 @@ export function EventDetail({ event, vehicle, onDashboard, onDirections }: Props
   const title = eventTitle(event.code, language);
   const zone = nameOfZoneId(copy, event.snapshot.zones, event.zoneId);
   const position = positionOf(event);
+  const { fixAt } = event.snapshot;
+  const occurredMs = Date.parse(event.occurredAt);
 
   return (
     <PageScroll>
@@ -82,6 +84,16 @@ export function EventDetail({ event, vehicle, onDashboard, onDirections }: Props
             : []
         }
       />
+      {position && fixAt && Date.parse(fixAt) < occurredMs && (
+        <AppText muted centered>
+          {t("map.from", {
+            time:
+              occurredMs - Date.parse(fixAt) < MINUTE_MS
+                ? formats.exactTime(fixAt)
+                : describeMoment(copy, fixAt, occurredMs),
+          })}
+        </AppText>
+      )}
       {position && <DirectionsButton tone="plain" onPress={() => onDirections(position)} />}
       <EventSnapshot snapshot={event.snapshot} fittings={vehicle} />
     </PageScroll>

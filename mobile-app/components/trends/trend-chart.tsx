@@ -13,9 +13,14 @@ export function TrendChart({ measure, hours, fromMs, toMs }: Props) {
   const [index, setIndex] = useState<number | null>(null);
   const points = useMemo(
     () =>
-      hours.flatMap(({ hour, [measure]: spread }) =>
-        spread ? { x: Date.parse(hour), y: spread.mean, low: spread.min, high: spread.max } : [],
-      ),
+      hours
+        .flatMap(({ hour, [measure]: spread }) =>
+          spread ? { x: Date.parse(hour), y: spread.mean, low: spread.min, high: spread.max } : [],
+        )
+        .map((point, at, all) => ({
+          ...point,
+          followsGap: point.x - Number(all[at - 1]?.x) > HOUR_MS,
+        })),
     [hours, measure],
   );
   const [first] = points;
@@ -36,7 +41,6 @@ export function TrendChart({ measure, hours, fromMs, toMs }: Props) {
         points={points}
         fromX={Math.min(fromMs, first.x)}
         toX={toMs}
-        maxGap={HOUR_MS}
         describeX={toMs - fromMs > DAY_MS ? formats.shortDay : formats.time}
         describeY={formats.number}
         chosen={index}

@@ -1,25 +1,27 @@
-import type { RouteAnswer } from "@vanwarden/contract";
+import type { Coordinates, RouteAnswer } from "@vanwarden/contract";
 import { ActionButton, AppText, DetailRow, Panel, SIZE, useColors } from "@/design-system";
 import { positionOf } from "@/domain/vehicle-status";
-import { withUnit } from "@/i18n/formats";
 import { describeMoment, joinParts } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
+import { DirectionsButton } from "../map/directions-button";
 import { MapPanel } from "../map/map-panel";
+import { describePastPosition } from "./trip-view";
 
 type Props = {
   at: number;
   found: RouteAnswer<"readPastPosition">;
   onOpenTrip(tripId: string): void;
+  onDirections(to: Coordinates): void;
 };
 
-export function PastPosition({ at, found, onOpenTrip }: Props) {
+export function PastPosition({ at, found, onOpenTrip, onDirections }: Props) {
   const copy = useCopy();
-  const { t, formats, language } = copy;
+  const { t, formats } = copy;
   const { pins } = useColors();
 
   const { status, tripId, fixAt } = found;
   const position = positionOf(found);
-  const place = found.place?.[language] ?? (position ? formats.coordinates(position) : "");
+  const { headline, detail, place, speedRange } = describePastPosition(copy, found);
   return (
     <>
       <Panel>
@@ -27,10 +29,16 @@ export function PastPosition({ at, found, onOpenTrip }: Props) {
           {joinParts(formats.day(at), formats.zonedTime(at))}
         </AppText>
         <AppText role="status" variant="figure">
-          {t(`lookup.${status}`, { place, speed: withUnit(formats.kmh(found.kmh)) })}
+          {headline}
         </AppText>
-        {status === "unknown" && <AppText muted>{t("lookup.unknownDetail")}</AppText>}
-        {status === "driving" && <DetailRow label={t("events.place")} value={place} />}
+        {detail !== null && <AppText muted>{detail}</AppText>}
+        {speedRange !== null && <DetailRow label={t("lookup.minute")} value={speedRange} />}
+        {status === "driving" && found.place && (
+          <DetailRow label={t("events.place")} value={place} />
+        )}
+        {position && (
+          <DetailRow label={t("lookup.coordinates")} value={formats.coordinates(position)} />
+        )}
         {fixAt !== null && (
           <DetailRow
             label={t("lookup.nearestFix")}
@@ -49,10 +57,13 @@ export function PastPosition({ at, found, onOpenTrip }: Props) {
         )}
       </Panel>
       {position && (
-        <MapPanel
-          height={SIZE.smallMap}
-          pins={[{ id: "then", label: place, color: pins.vehicle, ...position }]}
-        />
+        <>
+          <MapPanel
+            height={SIZE.smallMap}
+            pins={[{ id: "then", label: place, color: pins.vehicle, ...position }]}
+          />
+          <DirectionsButton tone="plain" onPress={() => onDirections(position)} />
+        </>
       )}
     </>
   );

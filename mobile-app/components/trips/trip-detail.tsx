@@ -1,4 +1,4 @@
-import { MINUTE_MS, type Trip } from "@vanwarden/contract";
+import type { Trip } from "@vanwarden/contract";
 import { useMemo, useState } from "react";
 import {
   DetailRow,
@@ -16,20 +16,21 @@ import { joinParts } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
 import { ChartPanel } from "../common/chart-panel";
 import { MapPanel } from "../map/map-panel";
+import { type Lookup, toSpeedChart, withLookup } from "./speed-chart";
 import { tripDurationMs } from "./trip-view";
 
-export function TripDetail({ trip, at }: { trip: Trip; at?: string }) {
+export function TripDetail({ trip, lookup }: { trip: Trip; lookup?: Lookup }) {
   const { t, formats, language } = useCopy();
   const pinColors = useColors().pins;
-  const { points } = trip;
-  const speeds = useMemo(
-    () => points.map(({ t, kmh }) => ({ x: Date.parse(t), y: kmh, low: 0, high: kmh })),
-    [points],
-  );
+  const points = useMemo(() => withLookup(trip.points, lookup), [trip.points, lookup]);
+  const speeds = useMemo(() => toSpeedChart(points), [points]);
+
   // A time, not an index: the points of a trip under way are thinned anew as it grows.
-  const [chosenAt, setChosenAt] = useState(at ? Date.parse(at) : undefined);
-  const index = chosenAt ? nearestIndex(speeds, chosenAt) : null;
-  const chosen = index === null ? undefined : points[index];
+  const [draggedTo, setDraggedTo] = useState<number>();
+  const index = draggedTo
+    ? nearestIndex(speeds, draggedTo)
+    : points.findIndex(({ t }) => t === lookup?.at);
+  const chosen = points[index];
   const readout =
     chosen && joinParts(formats.exactTime(chosen.t), withUnit(formats.kmh(chosen.kmh)));
 
@@ -50,6 +51,14 @@ export function TripDetail({ trip, at }: { trip: Trip; at?: string }) {
       {trip.inProgress && (
         <Notice tone="safe" icon="navigation-variant" title={t("trips.inProgress")} />
       )}
+      {trip.carried && (
+        <Notice
+          tone="quiet"
+          icon="ferry"
+          title={t("trips.carried")}
+          detail={t("trips.carriedDetail")}
+        />
+      )}
       <MapPanel height={SIZE.map} pins={pins} track={{ points, color: pinColors.armed }} />
       <ChartPanel
         label={t("trips.speed")}
@@ -59,11 +68,10 @@ export function TripDetail({ trip, at }: { trip: Trip; at?: string }) {
         points={speeds}
         fromX={Date.parse(trip.startAt)}
         toX={Date.parse(trip.endAt)}
-        maxGap={Math.max(15 * MINUTE_MS, tripDurationMs(trip) / 50)}
         describeX={formats.time}
         describeY={formats.number}
-        chosen={index}
-        onChoose={(next) => setChosenAt(speeds[next]?.x)}
+        chosen={chosen ? index : null}
+        onChoose={(next) => setDraggedTo(speeds[next]?.x)}
       />
       <Row stretch>
         <ValueTile label={t("trips.distance")} {...formats.km(trip.distanceKm)} />

@@ -19,6 +19,7 @@ type Props = {
 
 export function TripFilters({ entries, today, totals, onEnter, onLookUp }: Props) {
   const { t, formats } = useCopy();
+  const distance = withUnit(formats.km(totals?.distanceKm ?? 0));
   return (
     <>
       <Row wrap gap="sm">
@@ -47,13 +48,22 @@ export function TripFilters({ entries, today, totals, onEnter, onLookUp }: Props
         ))}
       </Row>
       {totals && totals.trips > 0 && (
-        <AppText variant="strong" centered>
-          {joinParts(
-            t(totals.trips === 1 ? "trips.one" : "trips.many", { n: formats.number(totals.trips) }),
-            withUnit(formats.km(totals.distanceKm)),
-            withUnit(formats.duration(totals.durationMin * MINUTE_MS)),
+        <Column gap="xs">
+          <AppText variant="strong" centered>
+            {joinParts(
+              t(totals.trips === 1 ? "trips.one" : "trips.many", {
+                n: formats.number(totals.trips),
+              }),
+              totals.carriedKm > 0 ? t("trips.drivenTotal", { distance }) : distance,
+              withUnit(formats.duration(totals.durationMin * MINUTE_MS)),
+            )}
+          </AppText>
+          {totals.carriedKm > 0 && (
+            <AppText muted centered>
+              {t("trips.carriedTotal", { distance: withUnit(formats.km(totals.carriedKm)) })}
+            </AppText>
           )}
-        </AppText>
+        </Column>
       )}
     </>
   );

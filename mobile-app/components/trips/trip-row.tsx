@@ -18,6 +18,7 @@ export const TripRow = memo(function TripRow({ trip, onOpen }: Props) {
           <AppText variant="mono" muted>
             {tripTimes(copy, trip)}
           </AppText>
+          {trip.carried && <Pill icon="ferry" tone="quiet" label={t("trips.carried")} />}
           {trip.inProgress && (
             <Pill icon="navigation-variant" tone="safe" label={t("trips.inProgress")} />
           )}

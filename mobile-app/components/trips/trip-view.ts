@@ -1,5 +1,7 @@
-import type { TripSummary } from "@vanwarden/contract";
+import type { RouteAnswer, TripSummary } from "@vanwarden/contract";
+import { positionOf } from "@/domain/vehicle-status";
 import type { Copy } from "@/i18n/copy";
+import { withUnit } from "@/i18n/formats";
 import { describeMoment } from "@/i18n/phrases";
 
 export function tripTitle({ t }: Copy, { startPlace, endPlace }: TripSummary): string {
@@ -12,4 +14,30 @@ export function tripTimes(copy: Copy, { startAt, endAt }: TripSummary): string {
 
 export function tripDurationMs({ startAt, endAt }: TripSummary): number {
   return Date.parse(endAt) - Date.parse(startAt);
+}
+
+export function describePastPosition(
+  { t, formats, language }: Copy,
+  found: RouteAnswer<"readPastPosition">,
+) {
+  const kind = found.status === "driving" && found.carried ? "carried" : found.status;
+  const position = positionOf(found);
+  const place = found.place?.[language] ?? (position ? formats.coordinates(position) : "");
+  const [min, max] = [
+    formats.kmh(found.minuteKmh?.min ?? null),
+    formats.kmh(found.minuteKmh?.max ?? null),
+  ];
+  const details = {
+    unknown: t("lookup.unknownDetail"),
+    carried: t("trips.carriedDetail"),
+    driving: null,
+    parked: null,
+  };
+  return {
+    place,
+    headline: t(`lookup.${kind}`, { place, speed: withUnit(formats.kmh(found.kmh)) }),
+    detail: details[kind],
+    speedRange:
+      min.value === max.value ? null : t("lookup.range", { min: min.value, max: withUnit(max) }),
+  };
 }

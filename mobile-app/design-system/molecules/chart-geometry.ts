@@ -1,5 +1,5 @@
 /** `low` and `high` give the band around the line. */
-export type ChartPoint = { x: number; y: number; low: number; high: number };
+export type ChartPoint = { x: number; y: number; low: number; high: number; followsGap: boolean };
 
 type Scale = (value: number) => number;
 
@@ -18,12 +18,12 @@ export function roundTicks(min: number, max: number): number[] {
   return Array.from({ length }, (_, index) => Number(((first + index) * step).toFixed(3)));
 }
 
-/** The line and its band as SVG paths, broken wherever data is missing for more than `maxGap`. */
-export function chartPaths(points: ChartPoint[], maxGap: number, toX: Scale, toY: Scale) {
+/** The line and its band as SVG paths, broken wherever data is missing. */
+export function chartPaths(points: ChartPoint[], toX: Scale, toY: Scale) {
   const runs: ChartPoint[][] = [];
   for (const point of points) {
     const run = runs.at(-1);
-    if (run && point.x - Number(run.at(-1)?.x) <= maxGap) run.push(point);
+    if (run && !point.followsGap) run.push(point);
     else runs.push([point]);
   }
   const trace = (run: ChartPoint[], value: "y" | "low" | "high") =>

@@ -27,10 +27,11 @@ type Props = {
   points: ChartPoint[];
   fromX: number;
   toX: number;
-  maxGap: number;
   describeX(x: number): string;
   describeY(y: number): string;
   chosen: number | null;
+  /** The chosen point in words. */
+  readout?: string;
   onChoose(index: number): void;
 };
 
@@ -41,10 +42,10 @@ export function LineChart({
   points,
   fromX,
   toX,
-  maxGap,
   describeX,
   describeY,
   chosen,
+  readout,
   onChoose,
 }: Props) {
   const { divider, muted, text, panel, tones } = useColors();
@@ -58,8 +59,8 @@ export function LineChart({
     );
     const x = linearScale([fromX, toX], [left, right]);
     const y = linearScale([Math.min(...ticks), Math.max(...ticks)], [bottom, MARGIN.top]);
-    return { ticks, x, y, ...chartPaths(points, maxGap, x, y) };
-  }, [points, fromX, toX, maxGap, left, right, bottom]);
+    return { ticks, x, y, ...chartPaths(points, x, y) };
+  }, [points, fromX, toX, left, right, bottom]);
 
   const choose = (touch: { x: number }) =>
     onChoose(nearestIndex(points, linearScale([left, right], [fromX, toX])(touch.x)));
@@ -80,11 +81,13 @@ export function LineChart({
     <GestureDetector gesture={drag} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        // iOS makes nothing of role="slider".
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuemin={0}
         aria-valuemax={points.length - 1}
         aria-valuenow={chosen ?? 0}
+        aria-valuetext={readout}
         accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
         onAccessibilityAction={({ nativeEvent }) =>
           step(nativeEvent.actionName === "increment" ? 1 : -1)

@@ -1,4 +1,4 @@
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { AppText } from "../atoms/app-text";
 import { Tappable } from "../atoms/tappable";
 import { createThemedStyles, useColors, useThemedStyles } from "../theme";
@@ -11,7 +11,7 @@ type Props<Value> = {
   onChange(value: NoInfer<Value>): void;
   /** It lies on a panel, not on the page. */
   onPanel?: boolean;
-  scrolls?: boolean;
+  wraps?: boolean;
 };
 
 export function SegmentedButtons<Value extends string>({
@@ -20,7 +20,7 @@ export function SegmentedButtons<Value extends string>({
   value,
   onChange,
   onPanel,
-  scrolls,
+  wraps,
 }: Props<Value>) {
   const styles = useThemedStyles(STYLES);
   const { tones } = useColors();
@@ -33,7 +33,7 @@ export function SegmentedButtons<Value extends string>({
         aria-checked={isChosen}
         disabled={option.disabled}
         onPress={() => onChange(option.value)}
-        style={[styles.choice, isChosen && styles.chosen]}
+        style={[styles.choice, wraps && styles.fourInARow, isChosen && styles.chosen]}
       >
         <AppText variant="control" centered color={isChosen ? tones.strong.on : undefined}>
           {option.label}
@@ -43,18 +43,12 @@ export function SegmentedButtons<Value extends string>({
   });
 
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.bar, onPanel && styles.onPanel]}>
-      {scrolls ? (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={styles.scrolled}
-        >
-          {choices}
-        </ScrollView>
-      ) : (
-        choices
-      )}
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.bar, onPanel && styles.onPanel, wraps && styles.wrapped]}
+    >
+      {choices}
     </View>
   );
 }
@@ -68,7 +62,8 @@ const STYLES = createThemedStyles((colors) => ({
     overflow: "hidden",
   },
   onPanel: { backgroundColor: colors.page },
-  scrolled: { flexGrow: 1 },
+  wrapped: { flexWrap: "wrap" },
+  fourInARow: { minWidth: "24%", paddingHorizontal: SPACING.sm },
   choice: {
     flexGrow: 1,
     justifyContent: "center",

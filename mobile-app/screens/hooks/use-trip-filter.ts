@@ -16,6 +16,7 @@ export function useTripFilter() {
   return {
     entries,
     filter,
+    isValid: [entries.minKm, entries.overKmh].every((text) => parseAmount(text) !== null),
     isSet: Object.values(filter).some((value) => value !== undefined),
     enter: (change: Partial<TripFilterEntries>) =>
       setEntries((before) => ({ ...before, ...change })),

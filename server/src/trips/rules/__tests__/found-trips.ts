@@ -1,5 +1,5 @@
 import { MINUTE_MS } from "@vanwarden/contract";
-import { about } from "../../../../../test/support/itinerary";
+import { about } from "../../../../../test/support/about";
 import { conclude, feed, newTripFinder } from "../trip-finder";
 
 export function tripsOn(plan) {

@@ -1,5 +1,6 @@
 import { describe, expect, test } from "vitest";
-import { about, itinerary, UNITS } from "../../../../../test/support/itinerary";
+import { about } from "../../../../../test/support/about";
+import { itinerary, UNITS } from "../../../../../test/support/itinerary";
 import { findParking, whereOnTrack } from "../past-position";
 import { conclude, feed, newTripFinder } from "../trip-finder";
 
