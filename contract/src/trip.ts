@@ -87,7 +87,7 @@ export const pastPositionSchema = z.object({
     .object({ min: z.number(), max: z.number() })
     .nullable()
     .describe("The lowest and highest speed within that minute of the clock."),
-  carried: z.boolean().describe("The trip is a carried one, so nobody was driving."),
+  carried: z.boolean().default(false).describe("The trip is a carried one, so nobody was driving."),
   address: z.string().nullable(),
   place: placeSchema.nullable(),
   fixAt: instantSchema.nullable().describe("The time of the nearest fix behind the answer."),

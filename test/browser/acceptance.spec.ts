@@ -1,7 +1,8 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, toInstant } from "@vanwarden/contract";
 import { issueCards } from "../../dev/tools/local-server";
 import { moveZone } from "../../dev/unit/security";
-import { driveAt, withCodes } from "../support/reports";
+import { drivesInARow } from "../support/itinerary";
+import { withCodes } from "../support/reports";
 import { expect, test } from "./support/fixtures";
 
 test("acceptance 1: a new account shows 'No vehicles yet' with an Add button", async ({
@@ -138,8 +139,8 @@ test("acceptance 9: a speed threshold of 100 km/h lists only faster trips", asyn
   world,
   open,
 }) => {
-  const history = [80, 120, 100, 101].flatMap((kmh, n) =>
-    driveAt(kmh, Date.now() - DAY_MS + n * 3 * HOUR_MS, 15),
+  const history = drivesInARow(
+    [80, 120, 100, 101].map((kmh, n) => [kmh, Date.now() - DAY_MS + n * 3 * HOUR_MS, 15]),
   );
   const app = await open(`${(await world.vehicle({ history, fix: null })).path}/trips`);
   await expect(app.button(/→/)).toHaveCount(4);

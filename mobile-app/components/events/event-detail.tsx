@@ -95,7 +95,9 @@ export function EventDetail({ event, vehicle, onDashboard, onDirections }: Props
         </AppText>
       )}
       {position && <DirectionsButton tone="plain" onPress={() => onDirections(position)} />}
-      <EventSnapshot snapshot={event.snapshot} fittings={vehicle} />
+      {!event.snapshot.positionOnly && (
+        <EventSnapshot snapshot={event.snapshot} fittings={vehicle} />
+      )}
     </PageScroll>
   );
 }
