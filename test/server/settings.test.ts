@@ -184,9 +184,12 @@ test("after a restore every unit is asked again, for nothing that it has refused
   }
 });
 
-test("the saved cutoff decides whether the heater starts", async () => {
-  const { save, command } = await configured({ state: { batteryV: 12.1 } });
+test("the confirmed cutoff decides whether the heater starts, and a refused one does not", async () => {
+  const { save, command, link, answer } = await configured({ state: { batteryV: 12.1 } });
   expect((await save({ heaterCutoffV: 12.299999 })).body.heaterCutoffV).toBe(12.3);
+  await answer(await link.next("settings"), true);
+  await save({ heaterCutoffV: 11 });
+  await answer(await link.next("settings"), false);
   expect((await command("heater_start", { minutes: 10 })).body).toEqual({
     code: "battery_low",
     message: "Battery too low",
