@@ -2,47 +2,71 @@ import { useMutation, useMutationState, useQueries, useQueryClient } from "@tans
 import { type Command, type CommandRequest, isOpenCommand, toInstant } from "@vanwarden/contract";
 import { commandReceived, stateReceived } from "@/domain/fleet";
 import { ANSWER_WITHIN_MS } from "@/domain/ports/backend";
+import { failureCodeOf } from "@/domain/request-error";
 import { useAdapters } from "./adapters";
 import { KEYS } from "./query-keys";
-import { useChangeFleet } from "./use-fleet";
+import { knownVehicles, refetchFleet, useChangeFleet } from "./use-fleet";
 import { useServer } from "./use-server";
 
 const POLL_EVERY_MS = { sent: 2000, queued: 30_000 };
+
+/** Ends a command at once, also one that has gone to the unit. */
+export function useStopWaiting() {
+  const call = useServer();
+  const changeFleet = useChangeFleet();
+  return async (id: string) =>
+    changeFleet(
+      commandReceived(await call("cancelCommand", { id, query: { evenIfSent: "true" } })),
+    );
+}
+
+/** An `urgent` one ends the vehicle's open command to take its place. */
+type Post = CommandRequest & { urgent: boolean };
 
 /** Sends once and never again: `sending` is the request that is on its way to the server. */
 export function useCommandPost(id: string) {
   const call = useServer();
   const client = useQueryClient();
   const changeFleet = useChangeFleet();
+  const stopWaiting = useStopWaiting();
   const { backend } = useAdapters();
   const mutationKey = ["send", id];
 
+  const send = (body: CommandRequest) =>
+    call("sendCommand", {
+      id,
+      body,
+      // Android may resend a request by itself, and a stalled network may deliver it long after.
+      idempotencyKey: `${Date.now()}-${Math.random()}`,
+      query: { notAfter: toInstant(backend.now() + ANSWER_WITHIN_MS) },
+    });
+
+  async function replaceOpenCommand(body: CommandRequest) {
+    const known = knownVehicles(client)[id]?.command;
+    if (known && isOpenCommand(known)) await stopWaiting(known.id);
+    return send(body);
+  }
+
+  const sendUrgently = (body: CommandRequest) =>
+    replaceOpenCommand(body).catch(async (error) => {
+      if (failureCodeOf(error) !== "command_pending") throw error;
+      // Another phone's command, which this one has not heard of.
+      await refetchFleet(client);
+      return replaceOpenCommand(body);
+    });
+
   const { mutateAsync } = useMutation({
     mutationKey,
-    mutationFn: (body: CommandRequest) =>
-      call("sendCommand", {
-        id,
-        body,
-        // Android may resend a request by itself, and a stalled network may deliver it long after.
-        idempotencyKey: `${Date.now()}-${Math.random()}`,
-        query: { notAfter: toInstant(backend.now() + ANSWER_WITHIN_MS) },
-      }),
+    mutationFn: ({ urgent, ...body }: Post) => (urgent ? sendUrgently(body) : send(body)),
     onSuccess: (command) => changeFleet(commandReceived(command)),
     // It may have arrived all the same, or been refused for something that this phone has missed.
     onError: () => void client.invalidateQueries({ queryKey: KEYS.fleet }),
   });
-  const [sending] = useMutationState({
+  const sending = useMutationState({
     filters: { mutationKey, status: "pending" },
     select: ({ state }) => state.variables as CommandRequest,
-  });
+  }).at(-1);
   return { post: mutateAsync, sending };
-}
-
-export function useCancelCommand() {
-  const call = useServer();
-  const changeFleet = useChangeFleet();
-  return async (id: string) =>
-    changeFleet(commandReceived(await call("cancelCommand", { id, query: {} })));
 }
 
 /** Polls whether or not the socket looks connected, since a dead one can look so for a while. */

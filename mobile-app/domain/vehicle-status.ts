@@ -35,3 +35,8 @@ export function isDriving({ kmh, fixAt }: VehicleState, now: number): boolean {
 export function positionOf({ lat, lon }: { lat: number | null; lon: number | null }) {
   return lat === null || lon === null ? null : { lat, lon };
 }
+
+/** Null for a unit that has sent only positions: the rest of its state is placeholders. */
+export function sensedState(state: VehicleState | null): VehicleState | null {
+  return state?.positionOnly ? null : state;
+}

@@ -10,6 +10,7 @@ import { isUnderWay, phaseOf } from "@/domain/command-phase";
 import type { Fleet } from "@/domain/fleet";
 import { joinParts } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
+import { useOutcomeExpiry } from "./use-outcome-expiry";
 
 const JUST_NOW_MS = 15_000;
 
@@ -24,6 +25,7 @@ export function CommandMonitor() {
   const latest = useFleetSelector(selectCommands) ?? [];
   const phases = useRef<Map<string, string> | null>(null);
 
+  useOutcomeExpiry();
   useCommandPolling(latest.map(({ command }) => command));
   // Renders again at an expiry, which no message announces to a phone that is cut off.
   useClockValue((now) => latest.filter(({ command }) => isUnderWay(phaseOf(command, now))).length);

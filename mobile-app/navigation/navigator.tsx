@@ -6,7 +6,7 @@ import {
 import type { PushPayload } from "@vanwarden/contract";
 import { useEffect, useMemo, useState } from "react";
 import { useAdapters } from "@/composition/adapters";
-import { SCHEMES, useScheme } from "@/design-system";
+import { closeDialogs, SCHEMES, useScheme } from "@/design-system";
 import { useCopy } from "@/i18n/use-copy";
 import type { RootRoutes } from "@/screens/routes";
 import { DEEP_LINKS } from "./deep-links";
@@ -21,9 +21,11 @@ type Props = {
   followsLaunchLink: boolean;
   tappedPush: PushPayload | null;
   onPushOpened(): void;
+  onBackChange(hasBack: boolean): void;
 };
 
-export function Navigator({ isSignedIn, followsLaunchLink, tappedPush, onPushOpened }: Props) {
+export function Navigator(props: Props) {
+  const { isSignedIn, followsLaunchLink, tappedPush, onPushOpened, onBackChange } = props;
   const { t } = useCopy();
   const { hideSplash } = useAdapters();
   const scheme = useScheme();
@@ -45,12 +47,18 @@ export function Navigator({ isSignedIn, followsLaunchLink, tappedPush, onPushOpe
 
   useEffect(() => {
     if (!isSignedIn || !isReady || !tappedPush) return;
+    closeDialogs();
     if (tappedPush.category !== "test") {
       const { vehicleId, eventId } = tappedPush;
       navigation.navigate("EventDetail", { vehicleId, eventId });
     }
     onPushOpened();
   }, [isSignedIn, isReady, tappedPush, navigation, onPushOpened]);
+
+  function onScreenShown() {
+    closeDialogs();
+    onBackChange(Number(navigation.getRootState()?.index) > 0);
+  }
 
   return (
     <NavigationContainer
@@ -62,7 +70,9 @@ export function Navigator({ isSignedIn, followsLaunchLink, tappedPush, onPushOpe
       onReady={() => {
         setReady(true);
         hideSplash?.();
+        onScreenShown();
       }}
+      onStateChange={onScreenShown}
     >
       <MapProvider>{isSignedIn ? <SignedInStack /> : <SignedOutStack />}</MapProvider>
     </NavigationContainer>

@@ -15,6 +15,7 @@ export function Root() {
   // Held here, above sign-in, so that a tap is not lost while there is nowhere to go yet.
   const [tappedPush, setTappedPush] = useState<PushPayload | null>(null);
   useEffect(() => push.onOpen(setTappedPush), [push]);
+  const [hasBack, setHasBack] = useState(false);
 
   function renderScreens(hasCrashed: boolean) {
     const screens = (
@@ -23,6 +24,7 @@ export function Root() {
           isSignedIn={account !== null}
           followsLaunchLink={Boolean(account?.restored) && !hasCrashed}
           tappedPush={tappedPush}
+          onBackChange={setHasBack}
           onPushOpened={() => setTappedPush(null)}
         />
       </ConfirmProvider>
@@ -44,7 +46,7 @@ export function Root() {
   }
 
   return (
-    <SnackbarProvider>
+    <SnackbarProvider besideBack={hasBack}>
       <ErrorBoundary report={recover}>{renderScreens}</ErrorBoundary>
     </SnackbarProvider>
   );

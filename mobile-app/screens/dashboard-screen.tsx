@@ -1,20 +1,22 @@
 import { useNavigation } from "@react-navigation/native";
 import type { VehicleState } from "@vanwarden/contract";
 import { useEffect, useRef } from "react";
-import type { ScrollView } from "react-native";
+import { type ScrollView, View } from "react-native";
 import { EquipmentButtons } from "@/components/dashboard/equipment-buttons";
 import { ModeButtons } from "@/components/dashboard/mode-buttons";
 import { ModeGuide } from "@/components/dashboard/mode-guide";
 import { MotorHomePlan } from "@/components/dashboard/motor-home-plan";
 import { PanicButton } from "@/components/dashboard/panic-button";
 import { SignalReadout } from "@/components/dashboard/signal-readout";
+import { GasFaultNotices } from "@/components/gas/gas-fault-notices";
 import { securityHeadline } from "@/components/status/headlines";
 import { SensorTiles } from "@/components/status/sensor-tiles";
 import { StatusBand } from "@/components/status/status-band";
 import { useAdapters } from "@/composition/adapters";
 import { useRefresh } from "@/composition/use-refresh";
-import { PageScroll, Panel } from "@/design-system";
+import { PageScroll, Panel, SPACING } from "@/design-system";
 import type { KnownVehicle } from "@/domain/fleet";
+import { sensedState } from "@/domain/vehicle-status";
 import { useCopy } from "@/i18n/use-copy";
 import { useCommandSender } from "./hooks/use-command-sender";
 import { useStaleness } from "./hooks/use-staleness";
@@ -25,7 +27,8 @@ import { VehicleScreen } from "./parts/vehicle-screen";
 import type { OfVehicle } from "./routes";
 
 function Signal({ state }: { state: VehicleState | null }) {
-  return !useStaleness(state) && state && <SignalReadout state={state} />;
+  const sensed = sensedState(state);
+  return !useStaleness(state) && sensed && <SignalReadout state={sensed} />;
 }
 
 function Dashboard({ vehicle }: { vehicle: KnownVehicle }) {
@@ -42,12 +45,13 @@ function Dashboard({ vehicle }: { vehicle: KnownVehicle }) {
   const alarm = state?.alarmCause?.eventId ?? state?.alarm;
   // On a small phone the status may have been scrolled away.
   useEffect(() => {
-    if (alarm && !state?.panic) scrollView.current?.scrollTo({ y: 0 });
-  }, [alarm, state?.panic]);
+    if (alarm) scrollView.current?.scrollTo({ y: 0 });
+  }, [alarm]);
 
   function openAlarm() {
     const eventId = state?.alarmCause?.eventId;
-    if (eventId) navigation.navigate("EventDetail", { vehicleId, eventId });
+    if (state?.gasAlarm && state.gasValveOpen) navigation.navigate("Gas", { vehicleId });
+    else if (eventId) navigation.navigate("EventDetail", { vehicleId, eventId });
     else navigation.navigate("Vehicle", { vehicleId, screen: "Events" });
   }
 
@@ -65,6 +69,7 @@ function Dashboard({ vehicle }: { vehicle: KnownVehicle }) {
             onPress={() => navigation.navigate("Zones", { vehicleId })}
           />
         </Panel>
+        <GasFaultNotices state={state} />
         <AlertDeliveryNotice onlyTrouble />
         <SensorTiles
           reading={state}
@@ -76,17 +81,19 @@ function Dashboard({ vehicle }: { vehicle: KnownVehicle }) {
         <EquipmentButtons
           fittings={vehicle}
           status={status}
-          disabled={sender.blocked}
+          sender={sender}
           onOpen={(screen) => navigation.navigate(screen, { vehicleId })}
         />
+        <ModeGuide />
+      </PageScroll>
+      <View style={{ paddingBottom: SPACING.md }}>
+        <LatestCommand vehicle={vehicle} refusal={sender.refusal} />
         <PanicButton
           isOn={state?.panic ?? false}
           sender={sender}
           onTouch={() => haptics("touch")}
         />
-        <ModeGuide />
-      </PageScroll>
-      <LatestCommand vehicle={vehicle} />
+      </View>
     </>
   );
 }

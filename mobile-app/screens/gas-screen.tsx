@@ -14,7 +14,7 @@ function Gas({ vehicle }: { vehicle: KnownVehicle }) {
   return (
     <>
       <GasControls status={status} sender={sender} />
-      <LatestCommand vehicle={vehicle} />
+      <LatestCommand vehicle={vehicle} refusal={sender.refusal} />
     </>
   );
 }

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { type Failure, SECOND_MS } from "@vanwarden/contract";
-import { useState } from "react";
+import { SECOND_MS, settingsInForce } from "@vanwarden/contract";
 import { HeaterControls } from "@/components/heater/heater-controls";
 import { useEvents } from "@/composition/use-history";
 import { useSettings } from "@/composition/use-settings";
@@ -15,11 +14,11 @@ import type { RouteProps } from "./routes";
 
 function Heating({ vehicle }: { vehicle: KnownVehicle }) {
   const navigation = useNavigation();
-  const settings = useSettings(vehicle.id).data;
+  const { data: saved, isFetched } = useSettings(vehicle.id);
+  const settings = saved && settingsInForce(saved);
   const events = useEvents(vehicle.id, { category: "heater" }).data?.pages[0]?.items ?? [];
   const status = useVehicleStatus(vehicle, SECOND_MS);
-  const [lowBattery, setLowBattery] = useState<Failure | null>(null);
-  const sender = useCommandSender(vehicle, setLowBattery);
+  const sender = useCommandSender(vehicle, settings?.heaterCutoffV);
   const openSettings = () =>
     navigation.navigate(
       "Vehicle",
@@ -34,12 +33,11 @@ function Heating({ vehicle }: { vehicle: KnownVehicle }) {
         status={status}
         settings={settings}
         events={events}
-        lowBattery={lowBattery}
+        awaitsSettings={!isFetched}
         sender={sender}
-        onStart={() => setLowBattery(null)}
         onSettings={openSettings}
       />
-      <LatestCommand vehicle={vehicle} />
+      <LatestCommand vehicle={vehicle} refusal={sender.refusal} />
     </>
   );
 }

@@ -11,7 +11,7 @@ import type { RouteProps } from "./routes";
 
 function Zones({ vehicle }: { vehicle: KnownVehicle }) {
   const status = useVehicleStatus(vehicle);
-  const { send, underWay, blocked } = useCommandSender(vehicle);
+  const { send, underWay, blocked, refusal } = useCommandSender(vehicle);
   return (
     <>
       <PageScroll>
@@ -24,7 +24,7 @@ function Zones({ vehicle }: { vehicle: KnownVehicle }) {
           onToggle={({ id, guarded }) => send(guarded ? "zone_off" : "zone_on", { zoneId: id })}
         />
       </PageScroll>
-      <LatestCommand vehicle={vehicle} />
+      <LatestCommand vehicle={vehicle} refusal={refusal} />
     </>
   );
 }

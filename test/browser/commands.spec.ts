@@ -68,7 +68,7 @@ test("an offline vehicle asks before it queues a command, which can be cancelled
   await expect(app.dialog).toContainText("up to 10 minutes");
   await app.tap("Queue command");
   await expect(app.text("Waiting for the unit")).toBeVisible();
-  await app.tap("Cancel");
+  await app.tap("Stop waiting");
   await expect(app.toast).toContainText("Stay Home cancelled");
 
   await app.tap("Arm");

@@ -1,20 +1,15 @@
 import { MINUTE_MS } from "@vanwarden/contract";
 import { expect, test } from "vitest";
 import { stalenessOf } from "@/domain/vehicle-status";
-import { createFormats } from "@/i18n/formats";
-import { createTranslator } from "@/i18n/translator";
 import { closedZone } from "../../../dev/unit/motor-home";
 import { createFixtures } from "../../../test/fake-server/fixtures";
 import { describeVoltages } from "../commands/command-view";
 import { PLAN, placeZones } from "../dashboard/zone-places";
 import { gasHeadline } from "../gas/gas-view";
+import { heaterHeadline } from "../heater/heater-view";
 import { securityHeadline } from "../status/headlines";
-
-const copy = {
-  t: createTranslator("en").t,
-  language: "en",
-  formats: createFormats("en", "en-GB", true, "UTC"),
-};
+import { batteryLook } from "../status/vehicle-view";
+import { copy } from "./english";
 
 function statusOf(changes, ageMs = 0, phoneIsLive = true) {
   const state = { ...createFixtures(0).readState, ...changes };
@@ -37,6 +32,30 @@ test("a gas sensor without a reading is no all-clear", () => {
     title: "No reading",
     tone: "caution",
   });
+});
+
+test("a faulty gas valve is no all-clear, live or not, and a heater's fault is none of its own", () => {
+  expect(gasHeadline(copy, statusOf({ faults: [630] })).title).toBe("Fault");
+  expect(gasHeadline(copy, statusOf({ faults: [630] }, 0, false)).detail).toMatch(/^had a fault/);
+  expect(gasHeadline(copy, statusOf({ faults: [521] })).title).toBe("No gas alarm");
+});
+
+test("of a unit that sends only positions, nothing else is claimed", () => {
+  for (const headline of [securityHeadline, gasHeadline, heaterHeadline]) {
+    expect(headline(copy, statusOf({ positionOnly: true }))).toMatchObject({
+      title: "Position only",
+      detail: "seen just now",
+    });
+    expect(headline(copy, statusOf({ positionOnly: true }, 11 * MINUTE_MS))).toMatchObject({
+      title: "Offline",
+      detail: "seen 11 min ago",
+    });
+  }
+});
+
+test("a 24 V battery is judged by doubled limits", () => {
+  expect(batteryLook(23)).toEqual({ ...batteryLook(11.5), isLow: true });
+  expect(batteryLook(25.4)).toEqual({ ...batteryLook(12.7), isLow: false });
 });
 
 test("a voltage just under the cutoff is not rounded up to it", () => {

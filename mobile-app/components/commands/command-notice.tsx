@@ -1,36 +1,31 @@
-import type { Command } from "@vanwarden/contract";
-import { View } from "react-native";
-import { type ActionState, Notice, SPACING } from "@/design-system";
-import type { CommandPhase } from "@/domain/command-phase";
+import { type ActionState, Notice, type NoticeProps, usePressGuard } from "@/design-system";
 import { useCopy } from "@/i18n/use-copy";
-import { describeCommand } from "./command-view";
 
-type Props = {
-  command: Command;
-  phase: CommandPhase;
-  cancel: ActionState;
-  onDismiss(): void;
-};
+type Text = Pick<NoticeProps, "title" | "detail">;
+type OpenProps = Text & { id: string; isQueued: boolean; stop: ActionState };
 
-export function CommandNotice({ command, phase, cancel, onDismiss }: Props) {
-  const copy = useCopy();
-
-  const text = describeCommand(copy, command, phase, Date.now());
-  const dismiss = { label: copy.t("common.ok"), onPress: onDismiss };
+export function OpenCommandNotice({ id, isQueued, stop, ...text }: OpenProps) {
+  const { t } = useCopy();
+  // On a small phone it can appear just where the command's own button was.
+  const guard = usePressGuard(id, stop, "");
   return (
-    <View style={{ paddingBottom: SPACING.md }}>
-      {phase === "pending" && <Notice {...text} tone="quiet" icon="busy" />}
-      {phase === "waiting" && (
-        <Notice
-          {...text}
-          tone="quiet"
-          icon="timer-sand"
-          action={{ label: copy.t("common.cancel"), ...cancel }}
-        />
-      )}
-      {(phase === "failed" || phase === "timeout") && (
-        <Notice {...text} tone="caution" icon="alert-circle-outline" action={dismiss} />
-      )}
-    </View>
+    <Notice
+      {...text}
+      tone="quiet"
+      icon={isQueued ? "timer-sand" : "busy"}
+      action={{ label: t("commands.stopWaiting"), ...stop, ...guard }}
+    />
+  );
+}
+
+export function FailedCommandNotice({ onDismiss, ...text }: Text & { onDismiss(): void }) {
+  const { t } = useCopy();
+  return (
+    <Notice
+      {...text}
+      tone="caution"
+      icon="alert-circle-outline"
+      action={{ label: t("common.ok"), onPress: onDismiss }}
+    />
   );
 }

@@ -7,9 +7,10 @@ import {
   queueWaitMs,
 } from "@vanwarden/contract";
 import type { CommandPhase } from "@/domain/command-phase";
+import { failureCodeOf } from "@/domain/request-error";
 import type { Copy, CopyKey } from "@/i18n/copy";
 import { withUnit } from "@/i18n/formats";
-import { describeMoment } from "@/i18n/phrases";
+import { describeFailure, describeMoment } from "@/i18n/phrases";
 
 const REASONS = new Map<string | null, CopyKey>([
   ["not_fitted", "failures.not_fitted"],
@@ -22,7 +23,7 @@ const REASONS = new Map<string | null, CopyKey>([
 
 export function describeCommand(
   copy: Copy,
-  { type, error, expiresAt }: Command,
+  { type, status, error, dispatchedAt, expiresAt }: Command,
   phase: CommandPhase,
   now: number,
 ) {
@@ -40,7 +41,13 @@ export function describeCommand(
     case "pending":
       return { title: t("commands.pending"), detail: command };
     case "timeout":
-      return { title: t("commands.timeout", { command }), detail: t("commands.timeoutDetail") };
+      // Only the server knows that it never left: a phone that is cut off may have missed that.
+      if (status === "timeout" && !dispatchedAt)
+        return { title: t("commands.unsent", { command }), detail: t("commands.unsentDetail") };
+      return {
+        title: t(error === "abandoned" ? "commands.abandoned" : "commands.timeout", { command }),
+        detail: t("commands.timeoutDetail"),
+      };
     case "done":
       return { title: t("commands.done", { command }) };
     case "failed":
@@ -50,6 +57,12 @@ export function describeCommand(
         detail: t(REASONS.get(error) ?? "commands.rejected"),
       };
   }
+}
+
+export function describeSendFailure(copy: Copy, type: CommandType, error: unknown): string {
+  return failureCodeOf(error) === "unreachable"
+    ? copy.t("commands.unanswered", { command: copy.t(`commands.names.${type}`) })
+    : describeFailure(copy, error);
 }
 
 export function describeQueueWait({ t }: Copy, type: CommandType): string {

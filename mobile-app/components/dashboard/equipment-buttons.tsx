@@ -4,6 +4,8 @@ import type { VehicleStatus } from "@/domain/vehicle-status";
 import { withUnit } from "@/i18n/formats";
 import { joinParts } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
+import type { CommandSender } from "../commands/command-sender";
+import { gasFaults } from "../gas/gas-view";
 import { heatingLeftMs } from "../heater/heater-view";
 
 type Equipment = "Heater" | "Zones" | "Gas";
@@ -11,15 +13,15 @@ type Equipment = "Heater" | "Zones" | "Gas";
 type Props = {
   fittings: Fittings;
   status: VehicleStatus;
-  disabled: boolean;
+  sender: CommandSender;
   onOpen(equipment: Equipment): void;
 };
 
-export function EquipmentButtons({ fittings, status, disabled, onOpen }: Props) {
+export function EquipmentButtons({ fittings, status, sender, onOpen }: Props) {
   const { t, formats } = useCopy();
   const { state, staleness, now } = status;
   const tileTo = (equipment: Equipment) =>
-    ({ shape: "tile", disabled, onPress: () => onOpen(equipment) }) as const;
+    ({ shape: "tile", disabled: sender.blocked, onPress: () => onOpen(equipment) }) as const;
 
   const isHeating = !staleness && state?.heaterOn;
   const leftMs = isHeating ? heatingLeftMs(state, now) : null;
@@ -32,6 +34,7 @@ export function EquipmentButtons({ fittings, status, disabled, onOpen }: Props) 
           tone={isHeating ? "caution" : "plain"}
           label={joinParts(
             t("heater.title"),
+            staleness && state?.heaterOn && t("heater.wasOn"),
             leftMs !== null && withUnit(formats.minutes(Math.ceil(leftMs / MINUTE_MS))),
           )}
         />
@@ -46,7 +49,8 @@ export function EquipmentButtons({ fittings, status, disabled, onOpen }: Props) 
         <ActionButton
           {...tileTo("Gas")}
           icon="propane-tank"
-          tone={state?.gasAlarm ? "alarm" : "plain"}
+          disabled={sender.buttonFor("gas_close").disabled}
+          tone={state?.gasAlarm ? "alarm" : gasFaults(state).length > 0 ? "caution" : "plain"}
           label={t("gas.title")}
         />
       )}

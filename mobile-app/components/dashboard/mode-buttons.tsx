@@ -1,4 +1,4 @@
-import { ActionButton, Row } from "@/design-system";
+import { GuardedButton, Row } from "@/design-system";
 import type { VehicleStatus } from "@/domain/vehicle-status";
 import { useCopy } from "@/i18n/use-copy";
 import type { CommandSender } from "../commands/command-sender";
@@ -14,7 +14,7 @@ export function ModeButtons({ status: { state, staleness }, sender }: Props) {
 
   return (
     <Row stretch>
-      <ActionButton
+      <GuardedButton
         shape="tile"
         icon={MODE_LOOKS[mode === "disarmed" ? "armed" : "disarmed"].icon}
         {...buttonFor(mode === "disarmed" ? "arm" : "disarm")}
@@ -33,8 +33,9 @@ export function ModeButtons({ status: { state, staleness }, sender }: Props) {
             },
           );
         return (
-          <ActionButton
+          <GuardedButton
             key={each}
+            meaning={mode === each ? "arm" : each}
             shape="tile"
             icon={MODE_LOOKS[each].icon}
             {...button}

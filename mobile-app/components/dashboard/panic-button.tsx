@@ -1,4 +1,4 @@
-import { ActionButton, HoldButton } from "@/design-system";
+import { HoldButton, type Question } from "@/design-system";
 import { useCopy } from "@/i18n/use-copy";
 import type { CommandSender } from "../commands/command-sender";
 
@@ -8,31 +8,27 @@ type Props = { isOn: boolean; sender: CommandSender; onTouch(): void };
 
 export function PanicButton({ isOn, sender: { buttonFor, send }, onTouch }: Props) {
   const { t } = useCopy();
-  if (isOn) return <ActionButton tone="alarm" icon="volume-off" {...buttonFor("panic_off")} />;
+  const { label, busy, disabled } = buttonFor(isOn ? "panic_off" : "panic_on");
+  const question: Question = {
+    title: t("panic.question"),
+    body: t("panic.questionDetail"),
+    confirmLabel: label,
+    tone: "alarm",
+  };
 
-  const { label, busy, disabled, onPress } = buttonFor("panic_on");
   return (
     <HoldButton
-      icon="bullhorn"
-      label={t("panic.hold")}
+      icon={isOn ? "volume-off" : "bullhorn"}
+      label={isOn ? label : t("panic.hold")}
       holdingLabel={t("panic.holding")}
       holdMs={HOLD_MS}
+      isOn={isOn}
       busy={busy}
       disabled={disabled}
       onTouch={onTouch}
-      onHeld={onPress}
-      onActivate={() =>
-        send(
-          "panic_on",
-          {},
-          {
-            title: t("panic.question"),
-            body: t("panic.questionDetail"),
-            confirmLabel: label,
-            tone: "alarm",
-          },
-        )
-      }
+      onHeld={() => send("panic_on")}
+      onActivate={() => send("panic_on", {}, question)}
+      onStop={() => send("panic_off")}
     />
   );
 }

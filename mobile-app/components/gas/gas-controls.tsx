@@ -1,52 +1,67 @@
-import { ActionButton, AppText, PageScroll, Panel, Row, ValueTile } from "@/design-system";
-import type { VehicleStatus } from "@/domain/vehicle-status";
+import type { VehicleState } from "@vanwarden/contract";
+import { AppText, GuardedButton, PageScroll, Panel, Row, ValueTile } from "@/design-system";
+import { sensedState, type VehicleStatus } from "@/domain/vehicle-status";
 import { useCopy } from "@/i18n/use-copy";
 import type { CommandSender } from "../commands/command-sender";
 import { StatusBand } from "../status/status-band";
+import { GasFaultNotices } from "./gas-fault-notices";
 import { describeValve, gasHeadline } from "./gas-view";
 
 type Props = { status: VehicleStatus; sender: CommandSender };
 
-export function GasControls({ status, sender: { buttonFor, blocked } }: Props) {
-  const copy = useCopy();
-  const { t, formats } = copy;
-  const stale = status.staleness !== null;
-  const { gasPpm = null, gasValveOpen, gasAlarm } = status.state ?? {};
+function ValveButton({
+  state,
+  sender: { buttonFor },
+}: {
+  state: VehicleState;
+  sender: CommandSender;
+}) {
+  const { t } = useCopy();
   const question = {
     title: t("gas.question"),
     body: t("gas.questionDetail"),
     confirmLabel: t("commands.names.gas_open"),
   };
+  const button = state.gasValveOpen ? buttonFor("gas_close") : buttonFor("gas_open", {}, question);
+  const staysClosed = state.gasAlarm && !state.gasValveOpen;
+  return (
+    <>
+      <GuardedButton icon="pipe-valve" {...button} disabled={button.disabled || staysClosed} />
+      {staysClosed && (
+        <AppText variant="small" muted centered>
+          {t("failures.gas_alarm")}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+export function GasControls({ status, sender }: Props) {
+  const copy = useCopy();
+  const { t, formats } = copy;
+  const stale = status.staleness !== null;
+  const state = sensedState(status.state);
+  const valveIsOpen = state?.gasValveOpen ?? null;
 
   return (
     <PageScroll>
       <Panel flush>
         <StatusBand {...gasHeadline(copy, status)} />
       </Panel>
+      {/* Right under the band, so that an alarm needs no scrolling. */}
+      {state && valveIsOpen !== null && <ValveButton state={state} sender={sender} />}
+      <GasFaultNotices state={state} />
       <Row stretch>
-        <ValueTile label={t("gas.reading")} stale={stale} {...formats.ppm(gasPpm)} />
-        {typeof gasValveOpen === "boolean" && (
+        <ValueTile label={t("gas.reading")} stale={stale} {...formats.ppm(state?.gasPpm ?? null)} />
+        {valveIsOpen !== null && (
           <ValueTile
             label={t("gas.valve")}
             stale={stale}
-            value={describeValve(copy, gasValveOpen)}
+            value={describeValve(copy, valveIsOpen)}
           />
         )}
       </Row>
-      {gasValveOpen === true && <ActionButton icon="pipe-valve" {...buttonFor("gas_close")} />}
-      {gasValveOpen === false && (
-        <ActionButton
-          icon="pipe-valve"
-          {...buttonFor("gas_open", {}, question)}
-          disabled={blocked || gasAlarm}
-        />
-      )}
-      {gasValveOpen === false && gasAlarm && (
-        <AppText variant="small" muted centered>
-          {t("failures.gas_alarm")}
-        </AppText>
-      )}
-      {gasValveOpen === null && (
+      {state && valveIsOpen === null && (
         <AppText variant="small" muted centered>
           {t("gas.noValve")}
         </AppText>

@@ -1,27 +1,17 @@
 import {
   DEFAULT_SETTINGS,
-  type Failure,
   type Fittings,
   HEATER_MINUTES,
   type UnitSettings,
   type VehicleEvent,
 } from "@vanwarden/contract";
 import { useState } from "react";
-import {
-  ActionButton,
-  AppText,
-  LevelTile,
-  LinkRow,
-  Notice,
-  PageScroll,
-  Panel,
-} from "@/design-system";
+import { AppText, GuardedButton, LevelTile, LinkRow, PageScroll, Panel } from "@/design-system";
 import type { VehicleStatus } from "@/domain/vehicle-status";
 import { withUnit } from "@/i18n/formats";
 import { joinParts } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
 import type { CommandSender } from "../commands/command-sender";
-import { describeVoltages } from "../commands/command-view";
 import { NumberField } from "../forms/number-field";
 import { StatusBand } from "../status/status-band";
 import { HeaterFault } from "./heater-fault";
@@ -30,17 +20,17 @@ import { heaterHeadline } from "./heater-view";
 type Props = {
   heaterType: Fittings["heaterType"];
   status: VehicleStatus;
-  settings?: UnitSettings;
+  settings?: UnitSettings | null;
   /** The heater's own, newest first. */
   events: VehicleEvent[];
-  lowBattery: Failure | null;
+  /** Its cutoff and its default duration are still on their way. */
+  awaitsSettings: boolean;
   sender: CommandSender;
-  onStart(): void;
   onSettings(): void;
 };
 
 export function HeaterControls(props: Props) {
-  const { heaterType, status, settings, events, lowBattery, sender, onStart, onSettings } = props;
+  const { heaterType, status, settings, events, awaitsSettings, sender, onSettings } = props;
   const copy = useCopy();
   const { t, formats } = copy;
   const [chosenMinutes, setMinutes] = useState<number>();
@@ -49,7 +39,8 @@ export function HeaterControls(props: Props) {
   const minutes = chosenMinutes ?? (settings ?? DEFAULT_SETTINGS).heaterDefaultMin;
   const interiorC = status.state?.interiorTempC ?? null;
   const targetC = settings?.heaterTargetC ?? null;
-  const start = buttonFor("heater_start", { minutes });
+  const isOn = status.state?.heaterOn;
+  const button = isOn ? buttonFor("heater_stop") : buttonFor("heater_start", { minutes });
 
   return (
     <PageScroll>
@@ -69,35 +60,20 @@ export function HeaterControls(props: Props) {
       />
       <HeaterFault events={events} />
       <Panel>
-        {status.state?.heaterOn ? (
-          <ActionButton icon="fire-off" {...buttonFor("heater_stop")} />
-        ) : (
-          <>
-            <NumberField
-              label={t("heater.duration")}
-              range={HEATER_MINUTES}
-              value={minutes}
-              shown={formats.minutes(minutes)}
-              onChange={setMinutes}
-            />
-            <ActionButton
-              icon="fire"
-              {...start}
-              onPress={() => {
-                onStart();
-                start.onPress();
-              }}
-            />
-            {lowBattery && (
-              <Notice
-                tone="caution"
-                icon="battery-alert"
-                title={t("failures.battery_low")}
-                detail={describeVoltages(copy, lowBattery)}
-              />
-            )}
-          </>
+        {!isOn && (
+          <NumberField
+            label={t("heater.duration")}
+            range={HEATER_MINUTES}
+            value={minutes}
+            shown={formats.minutes(minutes)}
+            onChange={setMinutes}
+          />
         )}
+        <GuardedButton
+          icon={isOn ? "fire-off" : "fire"}
+          {...button}
+          disabled={button.disabled || (!isOn && awaitsSettings)}
+        />
         <AppText variant="small" muted>
           {t("heater.garage")}
         </AppText>

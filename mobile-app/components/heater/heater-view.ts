@@ -46,7 +46,7 @@ function countdown(ms: number): string {
 export function heaterHeadline(copy: Copy, status: VehicleStatus, heaterName: string): Headline {
   const { t, formats } = copy;
   const { state, staleness, now } = status;
-  if (!state || staleness)
+  if (!state || state.positionOnly || staleness)
     return staleHeadline(copy, status, t(state?.heaterOn ? "heater.wasOn" : "heater.wasOff"));
   if (!state.heaterOn)
     return { tone: "plain", icon: "fire-off", title: t("common.off"), detail: heaterName };

@@ -1,23 +1,31 @@
 import { eventTitle, type VehicleState } from "@vanwarden/contract";
-import type { VehicleStatus } from "@/domain/vehicle-status";
+import { sensedState, type VehicleStatus } from "@/domain/vehicle-status";
 import type { Copy } from "@/i18n/copy";
 import { describeAge, describeMoment, joinParts } from "@/i18n/phrases";
 import { nameOfZoneId, zoneName } from "../zones/zone-view";
 import type { Headline } from "./status-band";
-import { MODE_LOOKS, STALE_ICON } from "./vehicle-view";
+import { MODE_LOOKS, modeLook, STALE_ICON } from "./vehicle-view";
 
 export function describeSeen(copy: Copy, { state, now }: VehicleStatus): string {
   return copy.t("status.seen", { age: describeAge(copy, state?.reportedAt, now) });
 }
 
-/** The headline for a state that is not the present. `was` says what it last showed. */
+/** The headline while the present readings are unknown. `was` says what they last showed. */
 export function staleHeadline(copy: Copy, status: VehicleStatus, was?: string): Headline {
+  const { state, staleness } = status;
+  const detail = state
+    ? joinParts(sensedState(state) && was, describeSeen(copy, status))
+    : copy.t("status.newDetail");
+  if (state?.positionOnly && !staleness) {
+    const { label, ...look } = modeLook(copy, state);
+    return { ...look, title: label, detail };
+  }
   return {
     tone: "quiet",
     stale: true,
     icon: STALE_ICON,
-    title: copy.t(`status.${status.staleness ?? "new"}`),
-    detail: status.state ? joinParts(was, describeSeen(copy, status)) : copy.t("status.newDetail"),
+    title: copy.t(`status.${staleness ?? "new"}`),
+    detail,
   };
 }
 
@@ -55,7 +63,8 @@ export function securityHeadline(copy: Copy, status: VehicleStatus): Headline {
   const { state, staleness } = status;
   if (!state) return staleHeadline(copy, status);
   if (state.alarm) return alarmHeadline(copy, state, status);
-  if (staleness) return staleHeadline(copy, status, copy.t(`modes.was.${state.armMode}`));
+  if (staleness || state.positionOnly)
+    return staleHeadline(copy, status, copy.t(`modes.was.${state.armMode}`));
   return {
     ...MODE_LOOKS[state.armMode],
     title: copy.t(`modes.names.${state.armMode}`),

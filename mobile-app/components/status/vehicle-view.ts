@@ -1,5 +1,6 @@
-import { type ArmMode, BATTERY_LOW_V } from "@vanwarden/contract";
+import { type ArmMode, BATTERY_LOW_V, type VehicleState, voltageScale } from "@vanwarden/contract";
 import type { IconName, Tone } from "@/design-system";
+import type { Copy } from "@/i18n/copy";
 
 const BATTERY_SCALE_V = { empty: 11, full: 13.2 };
 
@@ -12,9 +13,19 @@ export const MODE_LOOKS: Record<ArmMode, { icon: IconName; tone: Tone }> = {
   stay_home: { icon: "bed", tone: "safe" },
 };
 
+/** A live state's arm mode, where the unit has told it. */
+export function modeLook(
+  { t }: Copy,
+  { armMode, positionOnly }: VehicleState,
+): { icon: IconName; tone: Tone; label: string } {
+  if (positionOnly) return { icon: "map-marker", tone: "quiet", label: t("status.positionOnly") };
+  return { ...MODE_LOOKS[armMode], label: t(`modes.names.${armMode}`) };
+}
+
 export function batteryLook(volts: number | null): { share: number; isLow: boolean; tone: Tone } {
   const { empty, full } = BATTERY_SCALE_V;
-  const isLow = volts !== null && volts < BATTERY_LOW_V;
-  const share = volts === null ? 0 : Math.max(0.06, (volts - empty) / (full - empty));
+  const as12V = volts === null ? null : volts / voltageScale(volts);
+  const isLow = as12V !== null && as12V < BATTERY_LOW_V;
+  const share = as12V === null ? 0 : Math.max(0.06, (as12V - empty) / (full - empty));
   return { share, isLow, tone: isLow ? "caution" : "safe" };
 }

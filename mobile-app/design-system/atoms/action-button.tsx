@@ -15,11 +15,13 @@ export type ActionProps = ActionState & {
   tone?: Tone;
   /** A `square` shows only its icon, and a `tile` shares a row with others. */
   shape?: "bar" | "chip" | "square" | "tile";
+  onPressIn?(): void;
 };
 
 export function ActionButton({
   label,
   onPress,
+  onPressIn,
   icon,
   tone = "strong",
   shape = "bar",
@@ -33,6 +35,7 @@ export function ActionButton({
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
+      onPressIn={onPressIn}
       style={[styles.base, styles[shape], { backgroundColor: fill }]}
     >
       {busy ? <Spinner color={on} /> : icon && <Icon name={icon} color={on} />}

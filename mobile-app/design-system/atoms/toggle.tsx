@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { createThemedStyles, useColors, useThemedStyles } from "../theme";
 import { ICON_SIZE, RADIUS, SIZE, SPACING } from "../tokens";
+import { usePressGuard } from "../use-press-guard";
 import { Icon } from "./icon";
 import { Spinner } from "./spinner";
 import { Tappable } from "./tappable";
@@ -11,14 +12,14 @@ type Props = { label: string; isOn: boolean; onPress(): void; busy: boolean; dis
 export function Toggle({ label, isOn, onPress, busy, disabled }: Props) {
   const styles = useThemedStyles(STYLES);
   const { text } = useColors();
+  const guard = usePressGuard(isOn, { onPress, disabled: disabled || busy });
   return (
     <Tappable
       role="switch"
       aria-label={label}
       aria-checked={isOn}
       aria-busy={busy}
-      disabled={disabled || busy}
-      onPress={onPress}
+      {...guard}
       style={styles.target}
     >
       <View style={[styles.track, isOn && styles.trackOn]}>

@@ -1,15 +1,19 @@
-import { createContext, type ReactNode, useCallback, useContext, useState } from "react";
+import { createContext, type ReactNode, useCallback, useContext, useRef, useState } from "react";
 import { AppText } from "../atoms/app-text";
 import type { Tone } from "../tokens";
-import { Dialog } from "./dialog";
+import { usePressGuard } from "../use-press-guard";
+import { closeDialogs, Dialog } from "./dialog";
 
 export type Question = {
   title: string;
+  subtitle?: string;
   body: string;
   extra?: ReactNode;
   confirmLabel: string;
   tone?: Tone;
 };
+
+type OpenQuestion = Question & { id: number; answer(agreed: boolean): void };
 
 const ConfirmContext = createContext(async (_question: Question) => false);
 
@@ -18,37 +22,49 @@ export function useConfirm() {
   return useContext(ConfirmContext);
 }
 
-export function ConfirmProvider({
-  children,
+function QuestionDialog({
+  question,
   cancelLabel,
 }: {
-  children: ReactNode;
+  question: OpenQuestion;
   cancelLabel: string;
 }) {
-  const [open, setOpen] = useState<(Question & { resolve(agreed: boolean): void }) | null>(null);
-  const confirm = useCallback(
-    (question: Question) => new Promise<boolean>((resolve) => setOpen({ ...question, resolve })),
-    [],
+  const { id, title, subtitle, body, extra, confirmLabel, tone, answer } = question;
+  // The second tap of a double tap must not agree to a question that nobody has read.
+  const agree = usePressGuard(id, { onPress: () => answer(true) }, 0);
+  return (
+    <Dialog
+      title={title}
+      subtitle={subtitle}
+      actions={[{ label: confirmLabel, tone, ...agree }]}
+      cancel={{ label: cancelLabel, onPress: () => answer(false) }}
+    >
+      {extra}
+      <AppText>{body}</AppText>
+    </Dialog>
   );
+}
 
-  function answer(agreed: boolean) {
-    setOpen(null);
-    open?.resolve(agreed);
-  }
+type Props = { children: ReactNode; cancelLabel: string };
+
+export function ConfirmProvider({ children, cancelLabel }: Props) {
+  const [open, setOpen] = useState<OpenQuestion | null>(null);
+  const count = useRef(0);
+  const confirm = useCallback((question: Question) => {
+    closeDialogs();
+    return new Promise<boolean>((resolve) => {
+      function answer(agreed: boolean) {
+        setOpen(null);
+        resolve(agreed);
+      }
+      setOpen({ ...question, id: ++count.current, answer });
+    });
+  }, []);
 
   return (
     <ConfirmContext value={confirm}>
       {children}
-      {open && (
-        <Dialog
-          title={open.title}
-          actions={[{ label: open.confirmLabel, tone: open.tone, onPress: () => answer(true) }]}
-          cancel={{ label: cancelLabel, onPress: () => answer(false) }}
-        >
-          {open.extra}
-          <AppText>{open.body}</AppText>
-        </Dialog>
-      )}
+      {open && <QuestionDialog question={open} cancelLabel={cancelLabel} />}
     </ConfirmContext>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect, useEffectEvent } from "react";
 import { Modal, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ActionButton, type ActionProps } from "../atoms/action-button";
@@ -7,11 +7,30 @@ import { Column } from "../atoms/layout";
 import { createThemedStyles, useThemedStyles } from "../theme";
 import { RADIUS, SIZE, SPACING } from "../tokens";
 
-type Props = { title: string; children: ReactNode; actions: ActionProps[]; cancel: ActionProps };
+type Props = {
+  title: string;
+  subtitle?: string;
+  children: ReactNode;
+  actions: ActionProps[];
+  cancel: ActionProps;
+};
 
-export function Dialog({ title, children, actions, cancel }: Props) {
+const cancelers = new Set<() => void>();
+
+/** Cancels every open dialog. They lie above all screens, so they would outlast their own. */
+export function closeDialogs(): void {
+  for (const cancel of cancelers) cancel();
+}
+
+export function Dialog({ title, subtitle, children, actions, cancel }: Props) {
   const styles = useThemedStyles(STYLES);
   const { top, bottom } = useSafeAreaInsets();
+  const onCancel = useEffectEvent(cancel.onPress);
+  useEffect(() => {
+    const canceler = () => onCancel();
+    cancelers.add(canceler);
+    return () => void cancelers.delete(canceler);
+  }, []);
   return (
     <Modal
       transparent
@@ -24,9 +43,16 @@ export function Dialog({ title, children, actions, cancel }: Props) {
         style={[styles.scrim, { paddingTop: top + SPACING.md, paddingBottom: bottom + SPACING.md }]}
       >
         <Column gap="lg" style={styles.card}>
-          <AppText role="heading" variant="figure">
-            {title}
-          </AppText>
+          <Column gap="xs">
+            <AppText role="heading" variant="figure">
+              {title}
+            </AppText>
+            {subtitle ? (
+              <AppText variant="strong" muted>
+                {subtitle}
+              </AppText>
+            ) : null}
+          </Column>
           <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
             {children}
           </ScrollView>

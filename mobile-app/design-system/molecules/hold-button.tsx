@@ -14,6 +14,7 @@ import { Spinner } from "../atoms/spinner";
 import { Tappable } from "../atoms/tappable";
 import { createThemedStyles, useColors, useThemedStyles } from "../theme";
 import { OPACITY, RADIUS, SIZE, SPACING } from "../tokens";
+import { usePressGuard } from "../use-press-guard";
 
 // A frightened thumb drifts.
 const DRIFT_PX = 80;
@@ -30,29 +31,33 @@ type Props = {
   onHeld(): void;
   /** Pressed by a screen reader or a keyboard, which can't hold. */
   onActivate(): void;
+  /** What the hold started is running, and a plain tap calls `onStop`. */
+  isOn: boolean;
+  onStop(): void;
 };
 
-export function HoldButton({
-  icon,
-  label,
-  holdingLabel,
-  holdMs,
-  busy,
-  disabled,
-  onTouch,
-  onHeld,
-  onActivate,
-}: Props) {
+/**
+ * It stays one control while it is on, so that lifting the finger that held it is no tap.
+ * Keep it out of scroll views, which take a touch away as soon as it drifts.
+ */
+export function HoldButton(props: Props) {
+  const { icon, label, holdingLabel, holdMs, isOn, busy, onTouch, onHeld, onActivate, onStop } =
+    props;
   const styles = useThemedStyles(STYLES);
-  const { accent } = useColors().tones.alarm;
+  const { accent, on } = useColors().tones.alarm;
+  const color = isOn ? on : accent;
   const [holding, setHolding] = useState(false);
+  const { disabled, onPress: activate } = usePressGuard(isOn && !holding, {
+    disabled: props.disabled || (isOn && holding),
+    onPress: isOn ? onStop : onActivate,
+  });
   const releasedAt = useRef(0);
   const progress = useSharedValue(0);
   const filling = useAnimatedStyle(() => ({ width: `${progress.get() * 100}%` }));
 
   const hold = Gesture.LongPress()
     .runOnJS(true)
-    .enabled(!disabled)
+    .enabled(holding || !(disabled || isOn))
     .minDuration(holdMs)
     .maxDistance(DRIFT_PX)
     .shouldCancelWhenOutside(false)
@@ -75,11 +80,11 @@ export function HoldButton({
     });
 
   function press() {
-    if (!holding && Date.now() - releasedAt.current > PRESS_FOLLOWS_TOUCH_MS) onActivate();
+    if (!holding && Date.now() - releasedAt.current > PRESS_FOLLOWS_TOUCH_MS) activate();
   }
 
   return (
-    <GestureDetector gesture={hold} touchAction="pan-y">
+    <GestureDetector gesture={hold}>
       <View collapsable={false}>
         <Tappable
           aria-label={label}
@@ -87,15 +92,17 @@ export function HoldButton({
           disabled={disabled}
           onPress={press}
           accessibilityActions={[{ name: "activate" }]}
-          onAccessibilityAction={disabled ? undefined : onActivate}
-          onAccessibilityTap={disabled ? undefined : onActivate}
-          style={styles.button}
+          onAccessibilityAction={disabled ? undefined : activate}
+          onAccessibilityTap={disabled ? undefined : activate}
+          style={[styles.button, isOn && styles.buttonOn]}
         >
-          <Animated.View style={[styles.progress, filling]} />
-          {busy ? <Spinner color={accent} /> : <Icon name={icon} color={accent} />}
-          <AppText variant="strong" color={accent}>
-            {holding ? holdingLabel : label}
-          </AppText>
+          <View style={styles.face}>
+            {!isOn && <Animated.View style={[styles.progress, filling]} />}
+            {busy ? <Spinner color={color} /> : <Icon name={icon} color={color} />}
+            <AppText variant="strong" color={color}>
+              {holding && !isOn ? holdingLabel : label}
+            </AppText>
+          </View>
         </Tappable>
       </View>
     </GestureDetector>
@@ -103,18 +110,23 @@ export function HoldButton({
 }
 
 const STYLES = createThemedStyles(({ panel, tones }) => ({
-  button: {
+  face: {
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
     gap: SPACING.md,
-    minHeight: SIZE.button + SPACING.xs,
+    minHeight: SIZE.button,
+    // Its parts come and go, and a touch must not go with them.
+    pointerEvents: "none",
+  },
+  button: {
     borderRadius: RADIUS.panel,
     borderWidth: 1,
     borderColor: tones.alarm.accent,
     backgroundColor: panel,
     overflow: "hidden",
   },
+  buttonOn: { backgroundColor: tones.alarm.fill, borderColor: tones.alarm.fill },
   progress: {
     position: "absolute",
     top: 0,

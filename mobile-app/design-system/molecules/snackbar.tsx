@@ -15,7 +15,13 @@ export function useSnackbar() {
   return useContext(SnackbarContext);
 }
 
-export function SnackbarProvider({ children }: { children: ReactNode }) {
+type Props = {
+  children: ReactNode;
+  /** The screen has a Back button in its corner, which must stay free. */
+  besideBack: boolean;
+};
+
+export function SnackbarProvider({ children, besideBack }: Props) {
   const [snackbar, setSnackbar] = useState<Snackbar | null>(null);
   const { fill, on } = useColors().tones[snackbar?.tone ?? "strong"];
   // At the top, because the foot of a screen holds its open command and its Save button.
@@ -33,10 +39,12 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
       {children}
       {snackbar && (
         <View style={[styles.container, { top: top + SPACING.md }]}>
-          <View role="alert" style={[styles.snackbar, { backgroundColor: fill }]}>
-            <AppText variant="control" color={on} centered>
-              {snackbar.text}
-            </AppText>
+          <View style={[styles.column, besideBack && styles.besideBack]}>
+            <View role="alert" style={[styles.snackbar, { backgroundColor: fill }]}>
+              <AppText variant="control" color={on} centered>
+                {snackbar.text}
+              </AppText>
+            </View>
           </View>
         </View>
       )}
@@ -52,9 +60,9 @@ const styles = StyleSheet.create({
     alignItems: "center",
     pointerEvents: "none",
   },
+  column: { width: "100%", maxWidth: SIZE.column },
+  besideBack: { paddingLeft: SIZE.target + SPACING.sm },
   snackbar: {
-    width: "100%",
-    maxWidth: SIZE.column,
     minHeight: SIZE.button,
     justifyContent: "center",
     padding: SPACING.lg,

@@ -24,12 +24,17 @@ export const commands: typeof english = {
     cancelled: "{{command}}: abgebrochen",
     timeout: "Zeit abgelaufen: „{{command}}“ nicht bestätigt",
     timeoutDetail: "Das Gerät kann es trotzdem ausgeführt haben. Es gilt der angezeigte Zustand.",
+    unsent: "Zeit abgelaufen: „{{command}}“ nicht gesendet",
+    unsentDetail: "Der Befehl hat das Gerät nie erreicht. Es wurde nichts ausgeführt.",
+    stopWaiting: "Nicht mehr warten",
+    abandoned: "Warten beendet: „{{command}}“ nicht bestätigt",
     unanswered:
       "„{{command}}“ nicht bestätigt: Der Server antwortet nicht. Der Befehl wird nicht wiederholt.",
     rejected: "Das Gerät hat es abgelehnt.",
     ignitionOn: "Schalte zuerst die Zündung aus.",
     openZones: "Nicht alles ist geschlossen",
     openZonesDetail: "Was jetzt offen ist, wird überwacht, sobald es geschlossen wurde.",
+    switchMode: "Von „{{from}}“ zu „{{to}}“ wechseln?",
     armAnyway: "Trotzdem scharf schalten",
     offline: "Das Fahrzeug ist offline",
     waitsHours:

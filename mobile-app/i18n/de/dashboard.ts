@@ -18,7 +18,8 @@ export const dashboard: typeof english = {
     lines: {
       armed:
         "Überwacht Öffnungen, Erschütterung und Neigung. Meldet 10 Minuten Funkstille oder 500 m Bewegung.",
-      active_security: "Ebenso, aber wachsamer: meldet 90 Sekunden Funkstille oder 150 m Bewegung.",
+      active_security:
+        "Wie „Scharf“, meldet aber schon 90 Sekunden Funkstille oder 150 m Bewegung.",
       stay_home:
         "Zum Schlafen im Fahrzeug: überwacht die Öffnungen, ohne Erschütterung und Neigung.",
     },
@@ -36,6 +37,7 @@ export const dashboard: typeof english = {
     unconfirmed: "Nicht aktuell",
     "new": "Noch keine Meldung",
     newDetail: "Das Gerät meldet sich, sobald es Strom und Empfang hat.",
+    positionOnly: "Nur Position",
     allClosed: "Alles zu",
     zoneOpen: "{{zone}} offen",
     zoneUnknown: "{{zone}} unbekannt",

@@ -33,6 +33,13 @@ export const equipment: typeof english = {
     none: "Dieses Fahrzeug hat keinen Gassensor",
     clear: "Kein Gasalarm",
     wasClear: "hatte keinen Gasalarm",
+    fault: "Störung",
+    hadFault: "hatte eine Störung",
+    advice: {
+      sensor: "Ein Leck kann unbemerkt bleiben. Dreh die Gasflasche zu und lass den Sensor prüfen.",
+      stuckOpen: "Dreh die Gasflasche von Hand zu und lass das Ventil prüfen.",
+      stuckClosed: "Es kann kein Gas strömen. Lass das Ventil prüfen.",
+    },
     noReading: "Kein Messwert",
     reading: "Messwert",
     valve: "Ventil",

@@ -16,8 +16,7 @@ export const dashboard = {
     lines: {
       armed:
         "Guards openings, shock and tilt. Alerts after 10 minutes of silence or a move of 500 m.",
-      active_security:
-        "The same, watched more closely: alerts after 90 seconds of silence or a move of 150 m.",
+      active_security: "Like Armed, but alerts after 90 seconds of silence or a move of 150 m.",
       stay_home: "For sleeping inside: guards the openings, with shock and tilt off.",
     },
     isOn: "{{mode}} is on",
@@ -34,6 +33,7 @@ export const dashboard = {
     unconfirmed: "Not live",
     "new": "No report yet",
     newDetail: "The unit reports as soon as it has power and signal.",
+    positionOnly: "Position only",
     allClosed: "All closed",
     zoneOpen: "{{zone}} open",
     zoneUnknown: "{{zone}} unknown",

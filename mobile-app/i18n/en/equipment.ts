@@ -31,6 +31,13 @@ export const equipment = {
     none: "This vehicle has no gas sensor",
     clear: "No gas alarm",
     wasClear: "had no gas alarm",
+    fault: "Fault",
+    hadFault: "had a fault",
+    advice: {
+      sensor: "A leak may go unnoticed. Close the gas bottle and have the sensor checked.",
+      stuckOpen: "Close the gas bottle by hand, and have the valve checked.",
+      stuckClosed: "No gas can flow. Have the valve checked.",
+    },
     noReading: "No reading",
     reading: "Reading",
     valve: "Valve",

@@ -1,86 +1,101 @@
+import { useNavigation } from "@react-navigation/native";
+import { useQueryClient } from "@tanstack/react-query";
 import {
   type CommandParams,
+  type CommandRequest,
   type CommandType,
-  type Failure,
   findRefusal,
-  isOffline,
-  type Zone,
 } from "@vanwarden/contract";
-import { questionBefore } from "@/components/commands/command-question";
+import { useState } from "react";
 import type { CommandSender } from "@/components/commands/command-sender";
+import { describeSendFailure } from "@/components/commands/command-view";
 import { useAdapters } from "@/composition/adapters";
 import { useConnection } from "@/composition/connection";
 import { useClockValue } from "@/composition/use-clock";
 import { useCommandPost } from "@/composition/use-commands";
-import { type Question, useConfirm, useSnackbar } from "@/design-system";
+import { refetchFleet } from "@/composition/use-fleet";
+import { type Question, useSnackbar } from "@/design-system";
 import { isUnderWay, phaseOf } from "@/domain/command-phase";
 import type { KnownVehicle } from "@/domain/fleet";
-import { failureCodeOf, RequestError } from "@/domain/request-error";
-import { describeFailure } from "@/i18n/phrases";
+import { failureCodeOf } from "@/domain/request-error";
+import { sensedState } from "@/domain/vehicle-status";
+import { joinParts } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
+import { useCommandConsent } from "./use-command-consent";
 
-/** Sends a vehicle's commands, with the questions before and the refusals after. */
-export function useCommandSender(
-  vehicle: KnownVehicle,
-  onLowBattery?: (failure: Failure) => void,
-): CommandSender {
+/**
+ * Sends a vehicle's commands: refusals come first, then the questions. Without `heaterCutoffV`,
+ * the server alone checks the battery.
+ */
+export function useCommandSender(vehicle: KnownVehicle, heaterCutoffV = 0): CommandSender {
   const copy = useCopy();
-  const confirm = useConfirm();
+  const navigation = useNavigation();
+  const client = useQueryClient();
   const showSnackbar = useSnackbar();
-  const { backend, haptics } = useAdapters();
+  const { haptics } = useAdapters();
+  const askConsent = useCommandConsent(vehicle.id);
   const { post, sending } = useCommandPost(vehicle.id);
   const { command, state } = vehicle;
   const phase = useClockValue((now) => command && phaseOf(command, now));
+  const isLive = useConnection() === "live";
   const underWay = sending ?? (isUnderWay(phase) ? command : null);
-  const blocked = useConnection() !== "live" || underWay !== null;
+  const blocked = !isLive || underWay !== null;
+  const isUrgent = (type: CommandType) => type === "gas_close" && state?.gasAlarm === true;
+
+  // Open zones lead to a question instead.
+  const refusalOf = ({ type, params }: CommandRequest) =>
+    findRefusal(
+      { type, params: { ...params, force: true } },
+      { fittings: vehicle, reading: sensedState(state), heaterCutoffV },
+    );
+  const [refused, setRefused] = useState<CommandRequest | null>(null);
+  const refusal = refused && refusalOf(refused);
+  if (refused && !refusal) setRefused(null);
+
+  function tellFailure(type: CommandType, error: unknown) {
+    haptics("failure");
+    const text = describeSendFailure(copy, type, error);
+    showSnackbar({ text: joinParts(!navigation.isFocused() && vehicle.name, text) });
+  }
 
   async function askAndPost(
-    type: CommandType,
-    params: CommandParams,
-    openZones: Zone[],
-    own?: Question,
+    request: CommandRequest,
+    question?: Question,
+    mayRetry = true,
   ): Promise<void> {
-    const question = questionBefore(copy, type, {
-      openZones,
-      own,
-      isOffline: isOffline(state, backend.now()),
-    });
-    if (question && !(await confirm(question))) return;
+    const { type } = request;
+    const accepted = await askConsent(type, question);
+    if (!accepted) return;
     haptics("touch");
+    const acceptedZoneIds = accepted.map(({ id }) => id);
+    const params = accepted.length > 0 ? { force: true, acceptedZoneIds } : request.params;
     try {
-      await post({ type, params: openZones.length > 0 ? { force: true } : params });
+      await post({ type, params, urgent: isUrgent(type) });
     } catch (error) {
-      const failure = error instanceof RequestError ? error.failure : undefined;
-      if (failure?.zones?.length) return askAndPost(type, params, failure.zones);
-      haptics("failure");
-      if (failure?.code === "battery_low" && onLowBattery) return onLowBattery(failure);
-      const unanswered = copy.t("commands.unanswered", {
-        command: copy.t(`commands.names.${type}`),
-      });
-      showSnackbar({
-        text: failureCodeOf(error) === "unreachable" ? unanswered : describeFailure(copy, error),
-      });
+      // The server knows of an open zone that this phone has not heard of yet.
+      const asksAgain = mayRetry && failureCodeOf(error) === "zones_open";
+      if (asksAgain) await refetchFleet(client);
+      if (asksAgain && navigation.isFocused()) return askAndPost(request, question, false);
+      tellFailure(type, error);
     }
   }
 
   function send(type: CommandType, params: CommandParams = {}, question?: Question) {
-    // Only open zones are asked about here. The server has the last word on the rest.
-    const refusal = findRefusal(
-      { type, params },
-      { fittings: vehicle, reading: state, heaterCutoffV: 0 },
-    );
-    return askAndPost(type, params, refusal?.code === "zones_open" ? refusal.zones : [], question);
+    if (!refusalOf({ type, params })) return void askAndPost({ type, params }, question);
+    haptics("failure");
+    setRefused({ type, params });
   }
 
   return {
     send,
     underWay,
     blocked,
-    buttonFor: (...request) => ({
-      label: copy.t(`commands.names.${request[0]}`),
-      busy: underWay?.type === request[0],
-      disabled: blocked,
-      onPress: () => send(...request),
+    refusal: refusal && { ...refusal, dismiss: () => setRefused(null) },
+    buttonFor: (type, ...details) => ({
+      label: copy.t(`commands.names.${type}`),
+      busy: underWay?.type === type,
+      disabled: isUrgent(type) ? !isLive : blocked,
+      onPress: () => send(type, ...details),
     }),
   };
 }

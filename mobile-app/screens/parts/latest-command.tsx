@@ -1,28 +1,61 @@
-import { CommandNotice } from "@/components/commands/command-notice";
+import { View } from "react-native";
+import { FailedCommandNotice, OpenCommandNotice } from "@/components/commands/command-notice";
+import type { CommandSender } from "@/components/commands/command-sender";
+import { describeCommand, describeVoltages } from "@/components/commands/command-view";
 import { useConnection } from "@/composition/connection";
-import { useClockValue } from "@/composition/use-clock";
-import { useCancelCommand } from "@/composition/use-commands";
+import { useClockValue, useToday } from "@/composition/use-clock";
+import { useStopWaiting } from "@/composition/use-commands";
 import { useChangeFleet } from "@/composition/use-fleet";
-import { phaseOf } from "@/domain/command-phase";
+import { SPACING } from "@/design-system";
+import { isUnderWay, phaseOf } from "@/domain/command-phase";
 import { type KnownVehicle, outcomeDismissed } from "@/domain/fleet";
+import { useCopy } from "@/i18n/use-copy";
 import { useAction } from "../hooks/use-action";
 
+type Props = { vehicle: KnownVehicle; refusal: CommandSender["refusal"] };
+
 /** The open command, or how the last one went wrong. It sits at the foot, so no button moves for it. */
-export function LatestCommand({ vehicle: { id, command } }: { vehicle: KnownVehicle }) {
+export function LatestCommand({ vehicle, refusal }: Props) {
+  const { command } = vehicle;
+  const copy = useCopy();
+  const today = useToday();
   const changeFleet = useChangeFleet();
-  const cancelCommand = useCancelCommand();
-  const cancel = useAction(async () => command && cancelCommand(command.id));
+  const stopWaiting = useStopWaiting();
+  const stop = useAction(async () => command && stopWaiting(command.id));
   const isLive = useConnection() === "live";
   const phase = useClockValue((now) => command && phaseOf(command, now));
-  if (!command || !phase || phase === "done" || command.dismissed || command.error === "cancelled")
-    return null;
 
-  return (
-    <CommandNotice
-      command={command}
-      phase={phase}
-      cancel={{ ...cancel, disabled: !isLive }}
-      onDismiss={() => changeFleet(outcomeDismissed(id))}
-    />
-  );
+  function chooseNotice() {
+    if (refusal && !isUnderWay(phase))
+      return (
+        <FailedCommandNotice
+          title={copy.t(`failures.${refusal.code}`)}
+          detail={describeVoltages(copy, refusal)}
+          onDismiss={refusal.dismiss}
+        />
+      );
+    if (
+      !command ||
+      !phase ||
+      phase === "done" ||
+      command.dismissed ||
+      command.error === "cancelled"
+    )
+      return null;
+
+    const text = describeCommand(copy, command, phase, today);
+    return isUnderWay(phase) ? (
+      <OpenCommandNotice
+        {...text}
+        id={command.id}
+        isQueued={phase === "waiting"}
+        stop={{ ...stop, disabled: !isLive }}
+      />
+    ) : (
+      <FailedCommandNotice {...text} onDismiss={() => changeFleet(outcomeDismissed(vehicle.id))} />
+    );
+  }
+
+  const notice = chooseNotice();
+  return notice && <View style={{ paddingBottom: SPACING.md }}>{notice}</View>;
 }

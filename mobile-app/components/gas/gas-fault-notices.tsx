@@ -1,0 +1,17 @@
+import { eventTitle, eventTypeOf, type VehicleState } from "@vanwarden/contract";
+import { Notice } from "@/design-system";
+import { useCopy } from "@/i18n/use-copy";
+import { gasFaults } from "./gas-view";
+
+export function GasFaultNotices({ state }: { state: VehicleState | null }) {
+  const { t, language } = useCopy();
+  return gasFaults(state).map(({ code, advice }) => (
+    <Notice
+      key={code}
+      tone="caution"
+      icon={eventTypeOf(code)?.icon ?? "wrench"}
+      title={eventTitle(code, language)}
+      detail={t(advice)}
+    />
+  ));
+}
