@@ -37,11 +37,10 @@ function progressOf(command: Command): number {
 
 function newerCommand(known: KnownVehicle["command"] | undefined, received: Command | null) {
   if (!known || !received) return known ?? received;
-  const isNewer =
-    known.id === received.id
-      ? progressOf(received) > progressOf(known)
-      : received.sentAt >= known.sentAt;
-  return isNewer ? received : known;
+  if (known.id === received.id) return progressOf(received) > progressOf(known) ? received : known;
+  // The ended one may be dated by a clock that ran ahead. If the open one is stale, a poll ends it.
+  const followsEnded = isOpenCommand(received) && !isOpenCommand(known);
+  return followsEnded || received.sentAt >= known.sentAt ? received : known;
 }
 
 function merge(
@@ -89,8 +88,8 @@ export function commandReceived(received: Command): FleetChange {
   return amend(received.vehicleId, (known) => ({ command: newerCommand(known.command, received) }));
 }
 
-export function outcomeDismissed(vehicleId: string): FleetChange {
-  return amend(vehicleId, ({ command }) => ({
-    command: command && { ...command, dismissed: true },
-  }));
+export function outcomeDismissed({ id, command: seen }: KnownVehicle): FleetChange {
+  return amend(id, ({ command }) =>
+    command && command.id === seen?.id ? { command: { ...command, dismissed: true } } : {},
+  );
 }

@@ -23,7 +23,7 @@ export function useOutcomeExpiry(): void {
       const saved = client.getQueryData<Settings>(KEYS.settings(vehicle.id));
       const settings = saved && settingsInForce(saved);
       const cutoffV = settings?.heaterCutoffV ?? SETTING_RANGES.heaterCutoffV.max;
-      if (isOutcomeOutdated(vehicle, cutoffV)) changeFleet(outcomeDismissed(vehicle.id));
+      if (isOutcomeOutdated(vehicle, cutoffV)) changeFleet(outcomeDismissed(vehicle));
     }
   }, [vehicles, client, changeFleet]);
 }

@@ -33,7 +33,10 @@ export function FleetMap({ vehicles, now, phoneIsLive, chosenFrame, onOpen }: Pr
     return {
       id,
       ...position,
-      label: joinParts(name, kinds[kind]),
+      label: joinParts(
+        name,
+        kind === "disarmed" && state.positionOnly ? t("status.positionOnly") : kinds[kind],
+      ),
       color: pinColors[kind],
       urgent: state.alarm,
     };

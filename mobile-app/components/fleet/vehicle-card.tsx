@@ -16,7 +16,7 @@ import type { Staleness } from "@/domain/vehicle-status";
 import { withUnit } from "@/i18n/formats";
 import { joinParts } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
-import { batteryLook, MODE_LOOKS, STALE_ICON } from "../status/vehicle-view";
+import { batteryLook, modeLook, STALE_ICON } from "../status/vehicle-view";
 
 type Props = {
   vehicle: KnownVehicle;
@@ -26,11 +26,13 @@ type Props = {
 };
 
 export function VehicleCard({ vehicle, staleness, contact, onPress }: Props) {
-  const { t, formats } = useCopy();
+  const copy = useCopy();
+  const { t, formats } = copy;
   const styles = useThemedStyles(STYLES);
   const { tones } = useColors();
   const { state } = vehicle;
 
+  const mode = state && modeLook(copy, state);
   const volts = state?.batteryV ?? null;
   const battery = batteryLook(volts);
   return (
@@ -54,16 +56,13 @@ export function VehicleCard({ vehicle, staleness, contact, onPress }: Props) {
             <Pill
               icon={STALE_ICON}
               tone="quiet"
-              label={joinParts(t(`status.${staleness}`), state && t(`modes.was.${state.armMode}`))}
+              label={joinParts(
+                t(`status.${staleness}`),
+                state && !state.positionOnly && t(`modes.was.${state.armMode}`),
+              )}
             />
           )}
-          {state && !staleness && (
-            <Pill
-              icon={MODE_LOOKS[state.armMode].icon}
-              tone={state.alarm ? "quiet" : MODE_LOOKS[state.armMode].tone}
-              label={t(`modes.names.${state.armMode}`)}
-            />
-          )}
+          {mode && !staleness && <Pill {...mode} tone={state.alarm ? "quiet" : mode.tone} />}
         </Row>
       </Row>
       <Row wrap style={styles.foot}>

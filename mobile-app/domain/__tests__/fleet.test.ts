@@ -30,6 +30,11 @@ test("a command that has ended is not reopened by the answer to sending it, nor 
   ).toBe("done");
 });
 
+test("a command from when the server's clock ran ahead does not hide the next one", () => {
+  const ahead = { ...command, id: "ahead", status: "done", sentAt: command.expiresAt };
+  expect(after(commandReceived(ahead), commandReceived(command))[vehicle.id].command).toBe(command);
+});
+
 test("an update leaves every other vehicle as the same object, so that its card does not render", () => {
   const vehicles = mergeListing({}, [vehicle, { ...vehicle, id: "other" }]);
   const { other } = vehicles;

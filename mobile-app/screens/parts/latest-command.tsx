@@ -52,7 +52,7 @@ export function LatestCommand({ vehicle, refusal }: Props) {
         stop={{ ...stop, disabled: !isLive }}
       />
     ) : (
-      <FailedCommandNotice {...text} onDismiss={() => changeFleet(outcomeDismissed(vehicle.id))} />
+      <FailedCommandNotice {...text} onDismiss={() => changeFleet(outcomeDismissed(vehicle))} />
     );
   }
 
