@@ -59,9 +59,8 @@ export function endSessionsOfUser(tx: Queryable, userId: string, keptId: string 
   return endSessions(tx, "user_id = $1 AND id IS DISTINCT FROM $2", [userId, keptId]);
 }
 
-/** Whoever's they are. Returns how many there were, up to `limit`. */
-export function endSomeSessions(db: Queryable, limit: number) {
-  return endSessions(db, "id = ANY(ARRAY(SELECT id FROM sessions ORDER BY id LIMIT $1))", [limit]);
+export function endAllSessions(tx: Queryable) {
+  return endSessions(tx, "true", []);
 }
 
 export function endDisusedSessions({ db, clock }: Context) {

@@ -1,5 +1,6 @@
 import { InvalidArgumentError, program } from "commander";
 import { stringify } from "csv-stringify/sync";
+import { withLongTimeLimits } from "../../platform/database/address";
 import { type Database, openDatabase } from "../../platform/database/database";
 import { migrate } from "../../platform/database/migrate";
 import { readEnvironment } from "../../platform/process/environment";
@@ -16,10 +17,10 @@ function parseCount(text: string): number {
   throw new InvalidArgumentError(`Give a number from 1 to ${MAX_UNITS}, in digits only.`);
 }
 
-async function print(work: (db: Database) => Promise<string>) {
+async function print(work: (db: Database) => Promise<string>, toAddress = (url: string) => url) {
   const { DATABASE_URL } = readEnvironment({ DATABASE_URL: process.env.DATABASE_URL });
   await migrate(DATABASE_URL);
-  const db = openDatabase(DATABASE_URL, 1);
+  const db = openDatabase(toAddress(DATABASE_URL), 1);
   console.log(await work(db).finally(db.close));
 }
 
@@ -49,6 +50,6 @@ program
 program
   .command("after-restore")
   .description("end the sign-ins and open commands of a restored dump, and resend all settings")
-  .action(() => print((db) => afterRestore(db, Date.now())));
+  .action(() => print((db) => afterRestore(db, Date.now()), withLongTimeLimits));
 
 program.parseAsync().catch(exitWithError);

@@ -1,4 +1,5 @@
 import { userInfo } from "node:os";
+import { HOUR_MS } from "@vanwarden/contract";
 import pg from "pg";
 import { OperatorError } from "../process/operator-error";
 import { reasonOf } from "./errors";
@@ -31,4 +32,10 @@ export function toDriverAddress(url: string): string {
       `DATABASE_URL can't be used (${reasonOf(error)}): check its user, and the files that sslrootcert, sslcert and sslkey name.`,
     );
   }
+}
+
+/** For a one-off job on a whole fleet. The address's own limits win over the server's short ones. */
+export function withLongTimeLimits(url: string): string {
+  const limits = ["statement_timeout", "query_timeout", "idle_in_transaction_session_timeout"];
+  return limits.reduce((longer, name) => withParameter(longer, name, String(HOUR_MS)), url);
 }
