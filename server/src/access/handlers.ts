@@ -7,6 +7,7 @@ import type {
   RouteWith,
 } from "@vanwarden/contract";
 import type { Download } from "../platform/http/create-api";
+import type { TextStream } from "../platform/http/streams";
 import type { Caller } from "./sessions";
 import type { VisibleVehicle } from "./vehicle-access";
 
@@ -22,7 +23,9 @@ export type Call<Name extends RouteName> = RouteInput<Name> & {
   address: string;
 } & (Name extends RouteWith<{ open: true }> ? unknown : Caller & Visible<Name>);
 
-type Answer<Name extends RouteName> = Name extends DownloadRoute ? Download : RouteAnswer<Name>;
+type Answer<Name extends RouteName> = Name extends DownloadRoute
+  ? Download
+  : RouteAnswer<Name> | TextStream;
 
 export type Handlers<Names extends RouteName = RouteName> = {
   [Name in Names]: (call: Call<Name>) => Promise<Answer<Name>>;

@@ -7,6 +7,7 @@ import type { Context } from "../platform/context";
 import { Refusal } from "../platform/http/refusal";
 import { settingsRoutes } from "../settings/routes";
 import { trendRoutes } from "../trends/routes";
+import { downloadRoutes } from "../trips/download-routes";
 import { tripRoutes } from "../trips/routes";
 import { vehicleRoutes } from "../vehicles/routes";
 import type { Workers } from "./worker/start-worker";
@@ -31,7 +32,15 @@ export function allRoutes(needs: RouteNeeds): Handlers {
     ...vehicleRoutes(context, attempts),
     ...commandRoutes(context),
     ...eventRoutes(context),
-    ...tripRoutes(context, (point) => workers.trips.run("findPlace", point)),
+    ...tripRoutes(context, {
+      estimatePosition: (id, at) => workers.trips.run("estimatePosition", id, at),
+      findPlace: (point) => workers.trips.run("findPlace", point),
+    }),
+    ...downloadRoutes(context.clock, {
+      openDownload: (request, now) => workers.trips.run("openDownload", request, now),
+      readChunk: (id) => workers.trips.run("readChunk", id),
+      closeDownload: (id) => workers.trips.run("closeDownload", id),
+    }),
     ...trendRoutes(context),
     ...settingsRoutes(context),
   };

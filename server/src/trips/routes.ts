@@ -1,24 +1,24 @@
 import { type Coordinates, type Place, toInstant } from "@vanwarden/contract";
 import type { Handlers } from "../access/handlers";
 import type { Context } from "../platform/context";
+import { createFairQueue } from "../platform/fair-queue";
 import { PAGE_LIMIT, readCursor, toPage } from "../platform/http/paging";
-import { estimatePosition } from "./read-past-position";
+import type { estimatePosition } from "./read-past-position";
 import { readTrips, readTripTotals, toTripSummary } from "./read-trips";
-import { inOneSnapshot } from "./snapshot";
-import { trackRoutes } from "./track-routes";
-import { tripsCsv } from "./trips-csv";
 
-type TripRoute = "listTrips" | "exportTrips" | "readTrip" | "exportTrack" | "readPastPosition";
+type TripRoute = "listTrips" | "readPastPosition";
 
-export function tripRoutes(
-  context: Context,
-  findPlace: (point: Coordinates) => Promise<Place | null>,
-): Handlers<TripRoute> {
+/** Done on the trips thread. */
+type PositionTasks = {
+  estimatePosition(vehicleId: string, at: number): ReturnType<typeof estimatePosition>;
+  findPlace(point: Coordinates): Promise<Place | null>;
+};
+
+export function tripRoutes(context: Context, tasks: PositionTasks): Handlers<TripRoute> {
   const { db, clock } = context;
+  const inTurn = createFairQueue(1);
 
   return {
-    ...trackRoutes(context),
-
     async listTrips({ vehicle: { id }, query }) {
       const [beforeMs] = readCursor(query.cursor, 1);
       const [totals, page] = await Promise.all([
@@ -34,15 +34,11 @@ export function tripRoutes(
       return { ...page, totals };
     },
 
-    async exportTrips({ vehicle, query }) {
-      return { filename: "trips.csv", chunks: tripsCsv(context, vehicle, query) };
-    },
-
-    async readPastPosition({ vehicle: { id }, query }) {
+    async readPastPosition({ userId, vehicle: { id }, query }) {
       const at = Date.parse(query.at);
-      const estimate = await inOneSnapshot(db, (tx) => estimatePosition(tx, id, at));
+      const estimate = await inTurn(userId, () => tasks.estimatePosition(id, at));
       const where = at <= clock.now() ? estimate.where : null;
-      const place = where && (await findPlace(where));
+      const place = where && (await tasks.findPlace(where));
       return {
         status: where?.status ?? "unknown",
         lat: where?.lat ?? null,

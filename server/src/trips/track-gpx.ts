@@ -1,22 +1,15 @@
 import { printable, type TrackPoint } from "@vanwarden/contract";
 import escapeMarkup from "escape-html";
 
-const POINTS_PER_CHUNK = 2000;
-
 function trackPoint({ lat, lon, t }: TrackPoint): string {
   return `<trkpt lat="${lat.toFixed(7)}" lon="${lon.toFixed(7)}"><time>${t}</time></trkpt>\n`;
 }
 
-export function* trackGpx(vehicleName: string, points: TrackPoint[]) {
+export function* trackGpx(vehicleName: string, pages: Iterable<TrackPoint[]>) {
   yield `<?xml version="1.0" encoding="UTF-8"?>
 <gpx version="1.1" creator="Vanwarden" xmlns="http://www.topografix.com/GPX/1/1">
 <trk><name>${escapeMarkup(printable(vehicleName))}</name><trkseg>
 `;
-  for (let start = 0; start < points.length; start += POINTS_PER_CHUNK) {
-    yield points
-      .slice(start, start + POINTS_PER_CHUNK)
-      .map(trackPoint)
-      .join("");
-  }
+  for (const points of pages) yield points.map(trackPoint).join("");
   yield "</trkseg></trk>\n</gpx>\n";
 }

@@ -41,7 +41,7 @@ const HEADINGS = {
 const YES = { en: "yes", de: "ja" };
 
 export async function* tripsCsv(
-  { db, clock }: Context,
+  { db, clock }: Pick<Context, "db" | "clock">,
   vehicle: VisibleVehicle,
   query: TripExport,
 ) {

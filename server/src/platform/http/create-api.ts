@@ -1,4 +1,3 @@
-import { pipeline } from "node:stream/promises";
 import { ROUTES, type RouteName, type RouteSpec, successStatus } from "@vanwarden/contract";
 import cors from "cors";
 import express, { type Express, type Request } from "express";
@@ -9,8 +8,9 @@ import { createFailureLog } from "../process/failure-log";
 import { answerFailure, MAX_BODY_KIB } from "./answer-failure";
 import { networkOf } from "./network";
 import { notFound, parseInput, Refusal } from "./refusal";
+import { createStreamSender, TextStream } from "./streams";
 
-export type Download = { filename: string; chunks: AsyncIterable<string> | Iterable<string> };
+export type Download = { filename: string; text: TextStream };
 
 export type Input = ReturnType<typeof readInput>;
 
@@ -41,6 +41,7 @@ function readInput(spec: RouteSpec, request: Request) {
 export function createApi<Caller>(options: ApiOptions<Caller>): Express {
   const { clock, log, handle, identify, browserOrigins, trustProxy } = options;
   const api = express().set("trust proxy", trustProxy).set("etag", false);
+  const sendStream = createStreamSender(clock);
   const outage = createFailureLog(log, "answer requests");
 
   async function requireCaller(request: Request): Promise<Caller> {
@@ -70,11 +71,12 @@ export function createApi<Caller>(options: ApiOptions<Caller>): Express {
       const answer = await handle(name, readInput(spec, request), caller);
       outage.succeeded();
       response.status(successStatus(spec));
+      if (answer instanceof TextStream) return sendStream(response.type("json"), answer);
       if (spec.answer) return void response.json(answer);
       if (!spec.download) return void response.end();
 
-      const { filename, chunks } = answer as Download;
-      await pipeline(chunks, response.attachment(filename).type(`${spec.download}; charset=utf-8`));
+      const { filename, text } = answer as Download;
+      await sendStream(response.attachment(filename).type(`${spec.download}; charset=utf-8`), text);
     });
   }
 

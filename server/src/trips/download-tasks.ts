@@ -1,0 +1,84 @@
+import { randomUUID } from "node:crypto";
+import type { TripExport } from "@vanwarden/contract";
+import type { VisibleVehicle } from "../access/vehicle-access";
+import type { Point } from "../geo/fix";
+import type { Database } from "../platform/database/database";
+import { Refusal } from "../platform/http/refusal";
+import { packPoints, unpackPoints } from "./packed-fixes";
+import { readTrack } from "./read-track";
+import { readTrip, toTripSummary } from "./read-trips";
+import { thinTrack } from "./rules/thin-track";
+import { inOneSnapshot } from "./snapshot";
+import { trackGpx } from "./track-gpx";
+import { toTrackPoints, tripJson } from "./track-json";
+import { tripsCsv } from "./trips-csv";
+
+const POINTS_PER_CHUNK = 2000;
+
+export type DownloadRequest =
+  | { format: "json"; tripId: string; maxPoints?: number }
+  | { format: "gpx"; tripId: string; vehicleName: string }
+  | { format: "csv"; vehicle: VisibleVehicle; query: TripExport };
+
+export type DownloadTasks = ReturnType<typeof createDownloadTasks>;
+
+/** Packed, a track waits for a slow reader in far less memory. */
+function packPages(track: Point[]): Buffer[] {
+  return Array.from({ length: Math.ceil(track.length / POINTS_PER_CHUNK) }, (_, n) =>
+    packPoints(track.slice(n * POINTS_PER_CHUNK, (n + 1) * POINTS_PER_CHUNK)),
+  );
+}
+
+function* takePages(pages: Buffer[]) {
+  for (let page = pages.shift(); page; page = pages.shift())
+    yield toTrackPoints(unpackPoints(page));
+}
+
+/** Runs on the trips thread, which makes the text of big answers one chunk at a time. */
+export function createDownloadTasks(db: Database) {
+  const open = new Map<string, Iterator<string> | AsyncIterator<string>>();
+
+  async function prepare(request: DownloadRequest, now: number) {
+    if (request.format === "csv") {
+      const clock = { now: () => now };
+      return { chunks: tripsCsv({ db, clock }, request.vehicle, request.query), heldBytes: 0 };
+    }
+    const maxPoints = request.format === "json" ? request.maxPoints : undefined;
+    const { trip, track } = await inOneSnapshot(db, async (tx) => {
+      const trip = await readTrip(tx, request.tripId);
+      return { trip, track: await readTrack(tx, trip) };
+    });
+    const pages = packPages(thinTrack(track, maxPoints ?? track.length));
+    return {
+      chunks:
+        request.format === "json"
+          ? tripJson(toTripSummary(trip, now), takePages(pages))
+          : trackGpx(request.vehicleName, takePages(pages)),
+      heldBytes: pages.reduce((bytes, page) => bytes + page.length, 0),
+    };
+  }
+
+  return {
+    /** Null when the trip is gone, as after backlog has merged it into another. */
+    async openDownload(request: DownloadRequest, now: number) {
+      try {
+        const { chunks, heldBytes } = await prepare(request, now);
+        const id: string = randomUUID();
+        open.set(id, chunks);
+        return { id, heldBytes };
+      } catch (error) {
+        if (error instanceof Refusal) return null;
+        throw error;
+      }
+    },
+
+    /** Null at the end. */
+    async readChunk(id: string): Promise<string | null> {
+      const next = await open.get(id)?.next();
+      if (!next) throw new Error("The download was lost with its thread.");
+      return next.done ? null : next.value;
+    },
+
+    closeDownload: async (id: string) => void open.delete(id),
+  };
+}
