@@ -15,6 +15,7 @@ import {
 import { type IgnitionLog, stayedOff } from "./ignition";
 
 const MAX_HELD_FIXES = 600;
+const SHORTEST_ERRAND_MS = 3 * MINUTE_MS;
 /** Fixes that follow the road at a distance do so for less than this, and a longer gap can hide a drive. */
 const A_WHILE_MS = 15 * MINUTE_MS;
 
@@ -54,7 +55,8 @@ function leavesRestUnseen({ before, from }: Detour, fix: Fix, ignition: Ignition
     !before || isNear(before, from) || (reportsRolling(before) && reportsRest(from));
   if (stayedOff(ignition, from.t, fix.t))
     return wasAtRest || !stayedOff(ignition, before.t, from.t);
-  const deniesTravel = fix.kmh === null ? impliedKmh(from, fix) > BRISK_KMH : !reportsTravel(fix);
+  const isTooQuick = fix.t - from.t < SHORTEST_ERRAND_MS || impliedKmh(from, fix) > BRISK_KMH;
+  const deniesTravel = fix.kmh === null ? isTooQuick : !reportsTravel(fix);
   return wasAtRest && deniesTravel && !engineExplains(ignition, from, fix);
 }
 

@@ -58,7 +58,9 @@ function deriveKmh(fix: Fix, sides: Sides): number {
     side.filter(({ seconds }, index) => index === 0 || seconds <= DERIVE_WITHIN_S),
   );
   const speeds = speedsOf(close).sort((a, b) => a - b);
-  const median = speeds[Math.floor((speeds.length - 1) / 2)] ?? 0;
+  // At either end of the track there are too few for a median.
+  const isAtEnd = sides.some((side) => side.length < STRETCHES);
+  const median = speeds[isAtEnd ? 0 : Math.floor((speeds.length - 1) / 2)] ?? 0;
 
   // At a steady speed, the noise of one stretch cancels that of the next.
   const mean = speeds.reduce((sum, kmh) => sum + kmh, 0) / speeds.length;
@@ -97,14 +99,12 @@ function checkAgainstTrack(fix: Fix, sides: Sides): number {
 
 /** Null while later fixes could still change the answer. */
 function speedOf(fix: Fix, { fixes, next }: SpeedCheck, atEnd: boolean): number | null {
-  const sidesOf = (count: number): Sides => [
-    stretchesFrom(fixes, next, -1, count),
-    stretchesFrom(fixes, next, 1, count),
-  ];
-  if (fix.kmh !== null && liesBetween(fix.kmh, speedsOf(ring(sidesOf(1), 0)))) return fix.kmh;
+  const { kmh } = fix;
+  if (kmh !== null && liesBetween(kmh, speedsOf(stretchesFrom(fixes, next, -1, 1)))) return kmh;
 
-  const sides = sidesOf(STRETCHES);
-  return atEnd || sides[1].length === STRETCHES ? checkAgainstTrack(fix, sides) : null;
+  const ahead = stretchesFrom(fixes, next, 1, STRETCHES);
+  if (!atEnd && ahead.length < STRETCHES) return null;
+  return checkAgainstTrack(fix, [stretchesFrom(fixes, next, -1, STRETCHES), ahead]);
 }
 
 /** Emits the fixes whose speed is settled, or all of them when `atEnd`. */

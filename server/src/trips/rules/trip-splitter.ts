@@ -10,7 +10,7 @@ import {
   ROLLING_KMH,
 } from "./evidence";
 import { bridgeGap, wasCarried } from "./gaps";
-import { ignitionAt } from "./ignition";
+import { type IgnitionLog, ignitionAt } from "./ignition";
 import {
   beginMovement,
   extendMovement,
@@ -132,13 +132,18 @@ function advance(splitter: TripSplitter, step: Step, context: TripContext) {
 }
 
 /** If the stop was a frozen position that now catches up: the last point that was true. */
-function frozenAt(splitter: TripSplitter, last: Point, next: Point & MaybeJump, carried: boolean) {
+function frozenAt(
+  splitter: TripSplitter,
+  last: Point,
+  next: Point & MaybeJump,
+  ignition: IgnitionLog,
+) {
   const { stop, movement, repeatedSinceMs } = splitter;
   if (!stop || isNear(last, next)) return null;
   const kmh = impliedKmh(last, next);
   if (!next.jump && !(kmh > BRISK_KMH && outruns(kmh, next.kmh))) return null;
   // With no sign of travel on either side, a receiver has corrected itself.
-  if (!movement?.isTrip && next.kmh < ROLLING_KMH && !carried) return null;
+  if (!movement?.isTrip && next.kmh < ROLLING_KMH && !wasCarried(last, next, ignition)) return null;
 
   const since = { ...last, t: Math.max(repeatedSinceMs, stop.anchor.t) };
   const from = movement?.isTrip ? stop.anchor : since;
@@ -149,7 +154,7 @@ export function splitTrips(splitter: TripSplitter, next: Point & MaybeJump, cont
   const point = { t: next.t, lat: next.lat, lon: next.lon, kmh: next.kmh };
   const { ignition } = context;
   const last = splitter.last ?? point;
-  const frozen = frozenAt(splitter, last, next, wasCarried(last, point, ignition));
+  const frozen = frozenAt(splitter, last, next, ignition);
   if (!isRepeat(last, point) || last === point) splitter.repeatedSinceMs = point.t;
   splitter.last = point;
 

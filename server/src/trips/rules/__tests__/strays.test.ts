@@ -72,6 +72,11 @@ test.each([5, 120, 300])(
   },
 );
 
+test("nor are they without speeds, where the fixes are too close together to hide a drive", () => {
+  const plan = itinerary({ ignition: false, speeds: false }).park(30);
+  expect(tripsOn(plan.park(10, { asideM: 1500 }).park(30))).toEqual([]);
+});
+
 test("one fix under way between two at home is a trip, even without an ignition", () => {
   const plan = itinerary({ everyS: 300, ignition: false }).idle(30);
   const trips = tripsOn(plan.drive(4, 48, { reports: 0 }).drive(4, -48).idle(30));
