@@ -1,4 +1,4 @@
-import type { Zone } from "@vanwarden/contract";
+import { type Zone, zoneName } from "@vanwarden/contract";
 import { useWindowDimensions, View } from "react-native";
 import {
   createThemedStyles,
@@ -12,7 +12,7 @@ import {
   useThemedStyles,
 } from "@/design-system";
 import { useCopy } from "@/i18n/use-copy";
-import { zoneCondition, zoneLook, zoneName } from "../zones/zone-view";
+import { zoneCondition, zoneLook } from "../zones/zone-view";
 import { MotorHomeOutline } from "./motor-home-outline";
 import { PLAN, placeZones } from "./zone-places";
 
@@ -28,7 +28,7 @@ export function MotorHomePlan({ zones, stale, onPress }: Props) {
   const scale = width / PLAN.width;
   const unclosed = zones
     .filter(({ state }) => state !== "closed")
-    .map((zone) => `${zoneName(copy, zone)}: ${zoneCondition(copy, zone)}`);
+    .map((zone) => `${zoneName(zone, copy.language)}: ${zoneCondition(copy, zone)}`);
 
   return (
     <Tappable

@@ -1,8 +1,8 @@
-import { eventTitle, type VehicleState } from "@vanwarden/contract";
+import { eventTitle, type VehicleState, zoneName } from "@vanwarden/contract";
 import { sensedState, type VehicleStatus } from "@/domain/vehicle-status";
 import type { Copy } from "@/i18n/copy";
 import { describeAge, describeMoment, joinParts } from "@/i18n/phrases";
-import { nameOfZoneId, zoneName } from "../zones/zone-view";
+import { nameOfZoneId } from "../zones/zone-view";
 import type { Headline } from "./status-band";
 import { MODE_LOOKS, modeLook, STALE_ICON } from "./vehicle-view";
 
@@ -54,7 +54,7 @@ function describeOpenings(copy: Copy, { zones }: VehicleState) {
   if (!first) return zones.length > 0 && copy.t("status.allClosed");
   if (others.length > 0) return copy.t("status.zonesOpen", { n: others.length + 1 });
   return copy.t(first.state === "unknown" ? "status.zoneUnknown" : "status.zoneOpen", {
-    zone: zoneName(copy, first),
+    zone: zoneName(first, copy.language),
   });
 }
 

@@ -1,8 +1,7 @@
-import { additionalZonesOf, type Zone } from "@vanwarden/contract";
+import { additionalZonesOf, type Zone, zoneName } from "@vanwarden/contract";
 import { AppText, Panel, TitledPanel, Toggle } from "@/design-system";
 import { useCopy } from "@/i18n/use-copy";
 import { ZoneRow } from "./zone-row";
-import { zoneName } from "./zone-view";
 
 type Props = {
   zones: Zone[];
@@ -24,7 +23,7 @@ export function ZoneGroups({ zones, stale, disabled, busyZoneId, onToggle }: Pro
         {additional.map((zone) => (
           <ZoneRow key={zone.id} zone={zone} stale={stale}>
             <Toggle
-              label={t("zones.guard", { zone: zoneName(copy, zone) })}
+              label={t("zones.guard", { zone: zoneName(zone, copy.language) })}
               isOn={zone.guarded}
               busy={busyZoneId === zone.id}
               disabled={disabled}

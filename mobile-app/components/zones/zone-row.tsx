@@ -1,8 +1,8 @@
-import type { Zone } from "@vanwarden/contract";
+import { type Zone, zoneName } from "@vanwarden/contract";
 import type { ReactNode } from "react";
 import { AppText, Column, IconBadge, Row } from "@/design-system";
 import { useCopy } from "@/i18n/use-copy";
-import { zoneCondition, zoneLook, zoneName } from "./zone-view";
+import { zoneCondition, zoneLook } from "./zone-view";
 
 export function ZoneRow({
   zone,
@@ -19,7 +19,7 @@ export function ZoneRow({
     <Row>
       <IconBadge icon={icon} tone={tone} />
       <Column accessible gap="xs" grow>
-        <AppText variant="strong">{zoneName(copy, zone)}</AppText>
+        <AppText variant="strong">{zoneName(zone, copy.language)}</AppText>
         <AppText variant="mono" muted>
           {zoneCondition(copy, zone)}
         </AppText>

@@ -1,7 +1,6 @@
-import type { Zone, ZoneKind, ZoneState } from "@vanwarden/contract";
+import { type Zone, type ZoneKind, type ZoneState, zoneName } from "@vanwarden/contract";
 import type { IconName, Tone } from "@/design-system";
 import type { Copy } from "@/i18n/copy";
-import { en } from "@/i18n/en";
 import { joinParts } from "@/i18n/phrases";
 
 const ICONS: Record<ZoneKind, IconName> = {
@@ -36,16 +35,11 @@ export function zoneLook({ kind, state, guarded }: Zone, stale = false) {
   return { icon: ICONS[kind], tone: isMuted ? "quiet" : TONES[state], mark: MARKS[state] };
 }
 
-/** The installer's label, unless it only names the kind, which we can say in the user's language. */
-export function zoneName({ t }: Copy, { kind, label }: Zone): string {
-  return label.trim() && label !== en.zones.kinds[kind] ? label : t(`zones.kinds.${kind}`);
-}
-
 export function zoneCondition({ t }: Copy, { state, guarded }: Zone): string {
   return joinParts(t(`zones.states.${state}`), !guarded && t("zones.unguarded"));
 }
 
 export function nameOfZoneId(copy: Copy, zones: Zone[], id: string | null): string | undefined {
   const zone = zones.find((each) => each.id === id);
-  return zone && zoneName(copy, zone);
+  return zone && zoneName(zone, copy.language);
 }

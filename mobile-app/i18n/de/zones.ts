@@ -15,17 +15,5 @@ export const zones: typeof english = {
       triggered: "Ausgelöst",
       unknown: "Unbekannt",
     },
-    kinds: {
-      door_fl: "Tür vorn links",
-      door_fr: "Tür vorn rechts",
-      door_rl: "Tür hinten links",
-      door_rr: "Tür hinten rechts",
-      side_door: "Aufbautür",
-      trunk: "Heckgarage",
-      hood: "Motorhaube",
-      window: "Fenster",
-      sunroof: "Dachluke",
-      additional: "Zusatzzone",
-    },
   },
 };

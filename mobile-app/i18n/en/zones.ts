@@ -13,17 +13,5 @@ export const zones = {
       triggered: "Triggered",
       unknown: "Unknown",
     },
-    kinds: {
-      door_fl: "Front left door",
-      door_fr: "Front right door",
-      door_rl: "Rear left door",
-      door_rr: "Rear right door",
-      side_door: "Side door",
-      trunk: "Trunk",
-      hood: "Hood",
-      window: "Window",
-      sunroof: "Sunroof",
-      additional: "Additional zone",
-    },
   },
 };
