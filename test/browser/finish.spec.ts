@@ -1,5 +1,5 @@
-import AxeBuilder from "@axe-core/playwright";
 import { MINUTE_MS } from "@vanwarden/contract";
+import axeCore from "axe-core";
 import { liveThrough } from "../../dev/demo/history";
 import { ROADS, townsOf } from "../../dev/demo/roads";
 import { seededRandom } from "../../dev/tools/random";
@@ -38,6 +38,14 @@ const clippedTexts = (page) =>
         )
         .map((text) => text.textContent),
     );
+
+/** Loads axe once for each page: compiling it takes longer than running it. */
+async function accessibilityFaults(page) {
+  if (await page.evaluate(() => !window.axe)) await page.evaluate(axeCore.source);
+  return page.evaluate(
+    async () => (await window.axe.run({ resultTypes: ["violations"] })).violations,
+  );
+}
 
 for (const [colorScheme, locale, width] of [
   ["light", "de-DE", 320],
@@ -78,10 +86,7 @@ for (const [colorScheme, locale, width] of [
       let shots = 10;
       async function inspect(name, ready) {
         await expect(ready.first()).toBeVisible();
-        const { violations } = await new AxeBuilder({ page: app.page })
-          .setLegacyMode()
-          .options({ resultTypes: ["violations"] })
-          .analyze();
+        const violations = await accessibilityFaults(app.page);
         await app.page.screenshot({ path: info.outputPath(`${shots++}-${name}.png`) });
         const serious = violations.filter(
           ({ impact }) => impact === "serious" || impact === "critical",
@@ -113,7 +118,7 @@ for (const [colorScheme, locale, width] of [
 
       await app.tap(/^Großglockner/);
       vehicle.act((board) => moveZone(board, "trunk", true));
-      await inspect("dashboard", app.button(new RegExp(words.zones.kinds.trunk)));
+      await inspect("dashboard", app.button(/Trunk|Heckgarage/));
       await visit(
         "arm-anyway",
         words.commands.names.arm,

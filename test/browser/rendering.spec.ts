@@ -1,0 +1,21 @@
+import { randomUUID } from "node:crypto";
+import { fileURLToPath } from "node:url";
+import { expect, test } from "./support/fixtures";
+
+const PROBE = fileURLToPath(new URL("../../bench/page-probe.js", import.meta.url));
+
+test("one update renders one card", async ({ fake }) => {
+  const { listVehicles, addVehicle: vehicle, readState: state } = fake.fixtures;
+  for (const name of ["Adria", "Tromsø"]) listVehicles.push({ ...vehicle, id: randomUUID(), name });
+  // Such a page is not used again, so the probe goes with it.
+  const app = await fake.open("/blank", { ownClock: true });
+  await app.page.addInitScript({ path: PROBE });
+  await app.page.goto(new URL(app.page.url()).origin);
+  await expect(app.text("Armed")).toHaveCount(3);
+  await expect.poll(() => fake.io.sockets.sockets.size).toBe(1);
+
+  await app.page.evaluate("probe.countsRenders = true");
+  fake.io.emit("state:update", { ...state, revision: 2, armMode: "disarmed" });
+  await expect(app.text("Disarmed")).toBeVisible();
+  expect(await app.page.evaluate("[...new Set(probe.renderedCards)]")).toEqual([vehicle.id]);
+});
