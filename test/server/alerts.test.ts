@@ -27,8 +27,8 @@ test("a push names the vehicle and what happened, in the phone's language", asyn
   };
   expect((await vehicle.pushes()).sort((a, b) => a.message.localeCompare(b.message))).toMatchObject(
     [
-      { title: "Big Blue", message: "Door opened while armed · Driver door", payload },
-      { title: "Big Blue", message: "Tür im scharfen Zustand geöffnet · Driver door", payload },
+      { title: "Big Blue", message: "Door opened while armed · Front left door", payload },
+      { title: "Big Blue", message: "Tür im scharfen Zustand geöffnet · Tür vorn links", payload },
     ],
   );
 });
@@ -136,7 +136,7 @@ test("a live door alarm dated 1,024 weeks ago is pushed, and listed first", asyn
     101, 201,
   ]);
   expect(await vehicle.pushes()).toMatchObject([
-    { message: "Door opened while armed · Driver door" },
+    { message: "Door opened while armed · Front left door" },
   ]);
 });
 
