@@ -3,9 +3,9 @@
 ALTER TABLE pushes
   -- The account of the device, which never changes: a token that changes hands gets a new row.
   ADD user_id uuid,
-  -- The lowest goes first.
+  -- 0 is a fresh alarm, and from 3 on it is not urgent.
   ADD priority smallint,
-  -- The same news of the same vehicle was already waiting for this device.
+  -- The same news of the same vehicle was queued for this device just before, and still waited.
   ADD is_repeat boolean NOT NULL DEFAULT false,
   -- Its place among its own account's pushes, so that every account's first goes before any second.
   ADD turn bigint NOT NULL DEFAULT 1,
@@ -42,8 +42,8 @@ ALTER TABLE pushes
   ALTER priority SET NOT NULL,
   ALTER queued_at SET NOT NULL;
 
-CREATE INDEX pushes_in_order ON pushes (priority, (attempts > 0), is_repeat, turn, id);
-CREATE INDEX ON pushes (user_id, priority, is_repeat, turn);
+CREATE INDEX pushes_in_order ON pushes ((priority >= 3), turn, id);
+CREATE INDEX ON pushes (user_id, priority, is_repeat);
 DROP INDEX pushes_device_id_idx;
 CREATE INDEX ON pushes (device_id, vehicle_id, code);
 

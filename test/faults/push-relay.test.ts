@@ -64,6 +64,18 @@ test("each platform gets its own payload, and only an alarm is held for an offli
   });
 });
 
+test("a test alert takes an alarm's channel, but is not held and replaces no notification", async () => {
+  const { relay, vehicle, register } = await setUp();
+  await register("iphone", "ios");
+  await vehicle.account.call("sendTestAlert");
+  await expect
+    .poll(() => relay.delivered.toSorted((a, b) => a.platform - b.platform))
+    .toMatchObject([
+      { sound: "default", interruption_level: "time-sensitive", collapse_id: "test" },
+      { android: { ttl: "0s", notification: { channel_id: "alarm", tag: "test" } } },
+    ]);
+});
+
 test("a push still arrives when the server is killed between the commit and the push", async () => {
   const { site, relay, server, vehicle } = await setUp();
   relay.mode = "hanging";
@@ -76,12 +88,13 @@ test("a push still arrives when the server is killed between the commit and the 
   await expect.poll(() => relay.delivered, { timeout: 20_000 }).toHaveLength(1);
 });
 
-test("a push outlasts a relay outage and a restart", async () => {
+test("a push outlasts a restart and a relay outage, which is logged once", async () => {
   const { site, relay, server, vehicle } = await setUp();
   relay.mode = "down";
   await vehicle.link.report(doorAlarm());
   await expect.poll(() => relay.seen.length).toBeGreaterThan(1);
   await server.stop();
+  expect(server.output().match(/Could not hand android pushes/g)).toHaveLength(1);
 
   relay.mode = "up";
   await site.server();
@@ -89,7 +102,7 @@ test("a push outlasts a relay outage and a restart", async () => {
 });
 
 test("failures inside a 200 are retried, a dead token is dropped, and neither holds up another", async () => {
-  const { site, relay, vehicle, register, tokens } = await setUp();
+  const { site, relay, server, vehicle, register, tokens } = await setUp();
   await Promise.all([
     register("dead", "android"),
     register("flaky", "android"),
@@ -104,6 +117,24 @@ test("failures inside a 200 are retried, a dead token is dropped, and neither ho
   Object.assign(relay, { errors: {}, platformsOff: [] });
   await expect.poll(() => tokens(relay.delivered)).toEqual(["flaky", "iphone", "phone"]);
   expect(await site.db.query("SELECT FROM devices WHERE token = 'dead'")).toEqual([]);
+  expect(server.output().match(/Could not deliver android pushes/g)).toHaveLength(1);
+});
+
+test("two servers give a slow relay only a little at a time, so another's alarm overtakes a flood", async () => {
+  const { site, relay, vehicle } = await setUp();
+  const other = await site.vehicle(await site.server());
+  relay.msPerPush = 100;
+  await vehicle.link.report(withCodes(...Array(600).fill(601)));
+  await expect.poll(() => relay.delivered.length).toBeGreaterThan(60);
+
+  await other.link.report(doorAlarm());
+  await expect.poll(() => relay.seen.some(({ data }) => data.vehicleId === other.id)).toBe(true);
+  // At 40 a second, that is four seconds' work.
+  expect(relay.longestQueue).toBeLessThan(160);
+
+  relay.msPerPush = 0;
+  await expect.poll(() => site.db.query("SELECT FROM pushes")).toEqual([]);
+  expect(relay.seen).toHaveLength(601);
 });
 
 test("waiting pushes end with the vehicle's removal, and don't follow a token to another account", async () => {

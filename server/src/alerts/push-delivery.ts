@@ -11,6 +11,7 @@ const WINDOWS_WITH_ALARMS = 1.5;
 
 export function startPushDelivery(context: Context, send: PushSender): Job {
   const { log } = context;
+  const sending = createFailureLog(log, "send pushes");
   const recording = createFailureLog(log, "record which pushes were sent");
   const window = createSendWindow();
   const underWay = new Map<Promise<void>, Push[]>();
@@ -21,7 +22,8 @@ export function startPushDelivery(context: Context, send: PushSender): Job {
   async function deliver(pushes: Push[], inFlight: number) {
     // A duration, which a clock that is set meanwhile must not change.
     const startedMs = performance.now();
-    const outcomes = await send(pushes);
+    const outcomes = (await send(pushes).catch(sending.failed)) ?? [];
+    if (outcomes.length > 0) sending.succeeded();
     const tookMs = performance.now() - startedMs;
     window.adjust({ inFlight, tookMs, sentAny: outcomes.includes("sent") });
     await settlePushes(context, pushes, outcomes);

@@ -1,7 +1,7 @@
 import { DAY_MS, toInstant } from "@vanwarden/contract";
 import type { Context } from "../platform/context";
 import { composePush, type OutboxRow } from "./compose-push";
-import { LATE_AFTER_MS, PRIORITY } from "./priority";
+import { LATE_AFTER_MS, PRIORITY, TURNS_PER_STEP } from "./priority";
 import { type Push, type PushOutcome, SEND_WITHIN_MS } from "./push-sender";
 
 /** A time further ahead than this was written while a clock was wrong, and holds nothing up. */
@@ -10,6 +10,7 @@ export const CLOCK_SLACK_MS = 10_000;
 // If this process dies with a push in hand, another sends it this much later.
 const LEASE_MS = SEND_WITHIN_MS + 2000;
 const LONGEST_PAUSE_MS = 30_000;
+const MOST_STEPS_FOR_RETRIES = 5;
 
 const ALARM_PRIORITIES = `(${PRIORITY.alarm}, ${PRIORITY.lateAlarm})`;
 
@@ -30,13 +31,13 @@ export async function claimPushes({ db, clock }: Context, room: Room, inHand: nu
   const rows = await db.query<OutboxRow>(
     `WITH next AS (
        SELECT *, row_number() OVER () AS place FROM (
-         SELECT id, priority = ${PRIORITY.alarm} AND attempts = 0 AND NOT is_repeat AS is_new_alarm
-         FROM pushes
+         SELECT id, turn <= ${TURNS_PER_STEP} AS is_new_alarm FROM pushes
          WHERE (attempts = 0 OR due_at <= $1 OR due_at > $2) AND expires_at > $1 AND id <> ALL($3)
-         ORDER BY priority, attempts > 0, is_repeat, turn, id LIMIT $4 FOR UPDATE SKIP LOCKED
+         ORDER BY priority >= ${PRIORITY.routine}, turn, id LIMIT $4 FOR UPDATE SKIP LOCKED
        ) due
      ), leased AS (
-       UPDATE pushes SET due_at = $6, attempts = attempts + 1
+       UPDATE pushes SET due_at = $6, attempts = attempts + 1,
+         turn = turn + CASE WHEN attempts < ${MOST_STEPS_FOR_RETRIES} THEN ${TURNS_PER_STEP} ELSE 0 END
        WHERE id = ANY(ARRAY(SELECT id FROM next WHERE is_new_alarm OR place <= $5)) RETURNING *
      )
      SELECT p.id, d.token, d.platform, d.language, p.silent, p.attempts > 1 AS "isRetry",

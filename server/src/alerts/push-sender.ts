@@ -19,5 +19,5 @@ export type PushOutcome = "sent" | "failed" | "dead_token";
 export const MAX_PUSHES_PER_SEND = 100;
 export const SEND_WITHIN_MS = 8000;
 
-/** Gives one outcome for each push, within SEND_WITHIN_MS, and never rejects. */
+/** Gives one outcome for each push, within SEND_WITHIN_MS. */
 export type PushSender = (pushes: Push[]) => Promise<PushOutcome[]>;

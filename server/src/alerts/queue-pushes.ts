@@ -9,7 +9,7 @@ import { isThrottled } from "./throttle";
 
 const RETRY_FOR_MS = DAY_MS;
 
-type Batch = EventBatch<VehicleState> & { isUndated?: boolean };
+type Batch = EventBatch<VehicleState>;
 type Alert = ReturnType<typeof toAlerts>[number];
 
 function toAlerts({ snapshot: { vehicleId, zones }, events, isUndated }: Batch, now: number) {
