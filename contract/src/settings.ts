@@ -54,6 +54,10 @@ export const settingsChangeSchema = unitSettingsSchema
   });
 export type SettingsChange = z.infer<typeof settingsChangeSchema>;
 
+export function concernsUnit(change: SettingsChange): boolean {
+  return Object.keys(change).some((name) => name in SETTING_RANGES);
+}
+
 export const settingsSchema = settingValuesSchema.extend({
   vehicleId: z.uuid(),
   version: z.int().describe("Rises with each change that the unit must confirm."),

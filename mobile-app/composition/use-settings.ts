@@ -1,4 +1,4 @@
-import { type QueryClient, useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { type QueryClient, useQuery, useQueryClient } from "@tanstack/react-query";
 import type { Settings, SettingsChange } from "@vanwarden/contract";
 import { KEYS } from "./query-keys";
 import { useServer } from "./use-server";
@@ -28,8 +28,9 @@ export function useSettings(id: string) {
 export function useSaveSettings(id: string) {
   const call = useServer();
   const client = useQueryClient();
-  return useMutation({
-    mutationFn: (body: SettingsChange) => call("saveSettings", { id, body }),
-    onSuccess: (saved) => storeSettings(client, saved),
-  });
+  return async (body: SettingsChange) => {
+    const saved = await call("saveSettings", { id, body });
+    storeSettings(client, saved);
+    return saved;
+  };
 }

@@ -1,6 +1,7 @@
 import {
   type NotifyMatrix,
   notifyMatrixSchema,
+  type SettingsChange,
   type SettingValues,
   type UnitSettings,
   unitSettingsSchema,
@@ -12,10 +13,9 @@ export function toDraft(settings: SettingValues): SettingsDraft {
   return { ...unitSettingsSchema.parse(settings), ...settings.notify };
 }
 
-export function fromDraft(draft: SettingsDraft): SettingValues {
-  return { ...unitSettingsSchema.parse(draft), notify: notifyMatrixSchema.parse(draft) };
-}
-
-export function differences(a: SettingsDraft, b: SettingsDraft) {
-  return (Object.keys(a) as (keyof SettingsDraft)[]).filter((name) => a[name] !== b[name]);
+export function toChange(edits: Partial<SettingsDraft>): SettingsChange {
+  return {
+    ...unitSettingsSchema.partial().parse(edits),
+    notify: notifyMatrixSchema.partial().parse(edits),
+  };
 }

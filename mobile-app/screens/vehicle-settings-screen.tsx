@@ -9,11 +9,10 @@ import { VehicleGroup } from "@/components/settings/vehicle-group";
 import { useSettings } from "@/composition/use-settings";
 import { PageScroll } from "@/design-system";
 import type { KnownVehicle } from "@/domain/fleet";
-import { isUnitSilent } from "@/domain/vehicle-status";
 import { useLeaveGuard } from "./hooks/use-leave-guard";
 import { useSettingsDraft } from "./hooks/use-settings-draft";
+import { useSettingsPhase } from "./hooks/use-settings-phase";
 import { useSettingsSave } from "./hooks/use-settings-save";
-import { useStaleness } from "./hooks/use-staleness";
 import { useVehicleRemoval } from "./hooks/use-vehicle-removal";
 import { NotLoaded } from "./parts/not-loaded";
 import { VehicleScreen } from "./parts/vehicle-screen";
@@ -23,9 +22,9 @@ type Props = { vehicle: KnownVehicle; settings: Settings; jumpTo: VehicleTabRout
 
 function SettingsEditor({ vehicle, settings, jumpTo }: Props) {
   const navigation = useNavigation();
-  const staleness = useStaleness(vehicle.state);
-  const { values, change, hasChanges, discard } = useSettingsDraft(settings);
-  const saving = useSettingsSave(settings, values, hasChanges);
+  const phase = useSettingsPhase(vehicle, settings);
+  const { values, change, hasChanges, takeChange, discard } = useSettingsDraft(settings);
+  const saving = useSettingsSave(settings, { hasChanges, takeChange });
   const allowLeave = useLeaveGuard(hasChanges, discard);
   const removal = useVehicleRemoval(vehicle, () => {
     allowLeave();
@@ -43,7 +42,9 @@ function SettingsEditor({ vehicle, settings, jumpTo }: Props) {
       <PageScroll ref={scrollView}>
         <UnitSettingsGroups
           values={values}
+          confirmed={phase === "confirmed" ? null : settings.confirmed}
           hasHeater={vehicle.heaterType !== "none"}
+          batteryV={vehicle.state?.batteryV ?? null}
           onChange={change}
           onHeaterLayout={({ nativeEvent }) => setHeaterY(nativeEvent.layout.y)}
         />
@@ -54,12 +55,7 @@ function SettingsEditor({ vehicle, settings, jumpTo }: Props) {
           onRename={() => navigation.navigate("RenameVehicle", { vehicleId: vehicle.id })}
         />
       </PageScroll>
-      <SaveBar
-        status={settings.status}
-        hasChanges={hasChanges}
-        unitIsOffline={isUnitSilent(staleness)}
-        {...saving}
-      />
+      <SaveBar phase={phase} hasChanges={hasChanges} {...saving} />
     </>
   );
 }

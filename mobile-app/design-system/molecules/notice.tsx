@@ -14,9 +14,10 @@ export type NoticeProps = {
   tone: Tone;
   icon: IconName | "busy";
   action?: ActionProps;
+  secondAction?: ActionProps;
 };
 
-export function Notice({ title, detail, tone, icon, action }: NoticeProps) {
+export function Notice({ title, detail, tone, icon, action, secondAction }: NoticeProps) {
   const { fill, on } = useColors().tones[tone];
   useAnnouncement(detail ? `${title}. ${detail}` : title, { atFirst: true });
   return (
@@ -34,7 +35,12 @@ export function Notice({ title, detail, tone, icon, action }: NoticeProps) {
           ) : null}
         </Column>
       </Row>
-      {action && <ActionButton shape="chip" tone="plain" {...action} />}
+      {action && (
+        <Row wrap gap="sm" style={styles.actions}>
+          {secondAction && <ActionButton shape="chip" tone="plain" {...secondAction} />}
+          <ActionButton shape="chip" tone="plain" {...action} />
+        </Row>
+      )}
     </Row>
   );
 }
@@ -48,5 +54,6 @@ const styles = StyleSheet.create({
     padding: SPACING.md,
     paddingLeft: SPACING.lg,
   },
+  actions: { flexShrink: 1, justifyContent: "flex-end" },
   message: { flexGrow: 1, flexShrink: 1, flexBasis: "50%" },
 });

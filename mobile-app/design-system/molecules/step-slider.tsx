@@ -14,6 +14,7 @@ export type StepSliderProps = {
   range: { min: number; max: number; step: number };
   value: number;
   shown: Quantity;
+  note?: string;
   onChange(value: number): void;
 };
 
@@ -25,6 +26,7 @@ export function StepSlider({
   range,
   value,
   shown,
+  note,
   onChange,
 }: StepSliderProps) {
   const { text, outline } = useColors();
@@ -35,9 +37,10 @@ export function StepSlider({
   return (
     <Column gap="sm" role="group" aria-label={label}>
       <Row accessible aria-live="polite">
-        <AppText variant="strong" grow>
-          {label}
-        </AppText>
+        <Column gap="xs" grow>
+          <AppText variant="strong">{label}</AppText>
+          {note ? <AppText variant="small">{note}</AppText> : null}
+        </Column>
         <QuantityText {...shown} />
       </Row>
       <Row>

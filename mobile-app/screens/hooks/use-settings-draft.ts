@@ -1,31 +1,40 @@
 import { useForm, useStore } from "@tanstack/react-form";
 import type { Settings } from "@vanwarden/contract";
 import { useLayoutEffect, useMemo, useRef, useState } from "react";
-import { differences, toDraft } from "@/domain/settings-draft";
+import { differences, pick } from "@/domain/edits";
+import { type SettingsDraft, toChange, toDraft } from "@/domain/settings-draft";
+import { useFollowSaved } from "./use-follow-saved";
 
-/** The settings being edited. A live update moves only the fields that the user has left alone. */
+/** The settings being edited. */
 export function useSettingsDraft(settings: Settings) {
   const saved = useMemo(() => toDraft(settings), [settings]);
   const [defaultValues] = useState(saved);
   const form = useForm({ defaultValues });
   const values = useStore(form.store, (state) => state.values);
-  const basis = useRef(saved);
+  const showSaved = (name: keyof SettingsDraft) => form.setFieldValue(name, saved[name]);
 
+  // A field that is turned back while its save is under way only looks left alone.
+  const underWay = useRef<Partial<SettingsDraft>>({});
+  useFollowSaved(values, saved, (name) => {
+    if (underWay.current[name] !== saved[name]) showSaved(name);
+  });
   useLayoutEffect(() => {
-    const edited = differences(form.state.values, basis.current);
-    for (const name of differences(saved, basis.current)) {
-      if (!edited.includes(name)) form.setFieldValue(name, saved[name]);
-    }
-    basis.current = saved;
-  }, [form, saved]);
+    underWay.current = pick(underWay.current, differences(underWay.current, saved));
+  }, [saved]);
 
   const unsaved = differences(values, saved);
   return {
     values,
     change: form.setFieldValue,
     hasChanges: unsaved.length > 0,
+    /** Only what was edited, so that saving keeps what another phone has changed meanwhile. */
+    takeChange() {
+      underWay.current = pick(values, unsaved);
+      return toChange(underWay.current);
+    },
     discard() {
-      for (const name of unsaved) form.setFieldValue(name, saved[name]);
+      underWay.current = {};
+      for (const name of unsaved) showSaved(name);
     },
   };
 }

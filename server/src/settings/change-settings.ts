@@ -1,4 +1,9 @@
-import { DEFAULT_SETTINGS, type SettingsChange, type UnitSettings } from "@vanwarden/contract";
+import {
+  concernsUnit,
+  DEFAULT_SETTINGS,
+  type SettingsChange,
+  type UnitSettings,
+} from "@vanwarden/contract";
 import { toUnit } from "../access/topics";
 import type { VisibleVehicle } from "../access/vehicle-access";
 import { publish } from "../platform/bus/publish";
@@ -47,8 +52,9 @@ export function saveSettings(
       );
     }
 
-    const concernsUnit = Object.keys(unitChange).length > 0;
-    const sync = concernsUnit ? await askUnit({ ...before.requested, ...unitChange }) : before;
+    const sync = concernsUnit(unitChange)
+      ? await askUnit({ ...before.requested, ...unitChange })
+      : before;
     const after = { ...before, ...sync, notify: { ...before.notify, ...notify } };
     return only(await writeSettings(tx, [after], now));
   });
