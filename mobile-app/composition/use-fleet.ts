@@ -7,6 +7,7 @@ import {
   mergeListing,
   vehicleRemoved,
 } from "@/domain/fleet";
+import { failureCodeOf } from "@/domain/request-error";
 import { KEYS } from "./query-keys";
 import { useServer } from "./use-server";
 
@@ -64,7 +65,10 @@ export function useRemoveVehicle() {
   const client = useQueryClient();
   const call = useServer();
   return async (id: string) => {
-    await call("removeVehicle", { id });
+    await call("removeVehicle", { id }).catch((error) => {
+      // It is gone already, as after a try whose answer was lost.
+      if (failureCodeOf(error) !== "not_found") throw error;
+    });
     changeFleet(client, [vehicleRemoved(id)]);
     client.removeQueries({ queryKey: KEYS.vehicle(id) });
   };

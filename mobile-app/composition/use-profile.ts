@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient } from "@tanstack/react-query";
+import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import type { ProfileChange } from "@vanwarden/contract";
 import { RETRY_EVERY_MS } from "./account-cache";
 import { KEYS } from "./query-keys";
@@ -17,6 +17,10 @@ export function useProfile(isWatched = false) {
 export function useChangeProfile() {
   const call = useServer();
   const client = useQueryClient();
-  return async (body: ProfileChange) =>
-    client.setQueryData(KEYS.profile, await call("changeProfile", { body }));
+  return useMutation({
+    mutationFn: (body: ProfileChange) => call("changeProfile", { body }),
+    onSuccess: (profile) => client.setQueryData(KEYS.profile, profile),
+    // It may be only the answer that was lost.
+    onError: () => void client.invalidateQueries({ queryKey: KEYS.profile }),
+  }).mutateAsync;
 }

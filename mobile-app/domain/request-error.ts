@@ -13,3 +13,8 @@ export class RequestError extends Error {
 export function failureCodeOf(error: unknown): RequestError["code"] {
   return error instanceof RequestError ? error.code : "internal";
 }
+
+/** The request may or may not have been carried out. */
+export function isAnswerLost(error: unknown): boolean {
+  return ["unreachable", "unavailable"].includes(failureCodeOf(error));
+}

@@ -1,8 +1,7 @@
-import { MINUTE_MS, roundAge } from "@vanwarden/contract";
+import { roundAge } from "@vanwarden/contract";
 import { startOfDay } from "@/domain/days";
 import { failureCodeOf, RequestError } from "@/domain/request-error";
 import type { Copy } from "./copy";
-import { withUnit } from "./formats";
 
 export function joinParts(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(" · ");
@@ -26,9 +25,16 @@ export function describeDay({ t, formats }: Copy, at: number, now: number): stri
   return startOfDay(at) === startOfDay(now, -1) ? t("common.yesterday") : formats.day(at);
 }
 
-export function describeFailure({ t, formats }: Copy, error: unknown): string {
+/** Rounded up, so that whoever waits that long is not refused again. */
+function describeWait({ t }: Copy, seconds: number): string {
+  const minutes = Math.ceil(seconds / 60);
+  if (minutes < 60) return minutes > 1 ? t("wait.minutes", { n: minutes }) : t("wait.minute");
+  return minutes > 60 ? t("wait.hours", { n: Math.ceil(minutes / 60) }) : t("wait.hour");
+}
+
+export function describeFailure(copy: Copy, error: unknown): string {
   const waitS = (error instanceof RequestError && error.failure?.retryAfterS) || 0;
-  return t(`failures.${failureCodeOf(error)}`, {
-    wait: withUnit(formats.duration(Math.ceil(waitS / 60) * MINUTE_MS)),
+  return copy.t(`failures.${failureCodeOf(error)}`, {
+    wait: describeWait(copy, waitS),
   });
 }

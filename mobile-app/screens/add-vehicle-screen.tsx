@@ -1,8 +1,10 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
-import { newVehicleSchema } from "@vanwarden/contract";
+import { type NewVehicle, newVehicleSchema } from "@vanwarden/contract";
+import { LOST_ANSWER_ADVICE } from "@/components/forms/advice";
 import { FIELDS } from "@/components/forms/fields";
 import { useChangeFleet } from "@/composition/use-fleet";
 import { useServer } from "@/composition/use-server";
+import { useSnackbar } from "@/design-system";
 import { vehicleReceived } from "@/domain/fleet";
 import { useCopy } from "@/i18n/use-copy";
 import { FormScreen } from "./parts/form-screen";
@@ -13,7 +15,17 @@ export function AddVehicleScreen() {
   const navigation = useNavigation();
   const call = useServer();
   const changeFleet = useChangeFleet();
+  const showSnackbar = useSnackbar();
   const { unitSerial, pin, name, plate } = FIELDS;
+
+  async function add(body: NewVehicle) {
+    const vehicle = await call("addVehicle", { body });
+    // A unit that the account has already comes back as it is, without what was typed here.
+    if (vehicle.name !== body.name || vehicle.plate !== body.plate)
+      showSnackbar({ text: t("fleet.alreadyAdded", { name: vehicle.name }) });
+    return vehicle;
+  }
+
   return (
     <FormScreen title={t("fleet.add")} intro={t("fleet.addIntro")}>
       <TextForm
@@ -21,7 +33,12 @@ export function AddVehicleScreen() {
         fields={{ unitSerial, pin, name, plate }}
         submit={{ label: t("fleet.add") }}
         refusals={{ not_found: "fleet.unitNotFound" }}
-        onSubmit={(body) => call("addVehicle", { body })}
+        advice={{
+          ...LOST_ANSWER_ADVICE,
+          rate_limited: "advice.newPin",
+          already_linked: "advice.formerOwner",
+        }}
+        onSubmit={add}
         onDone={(vehicle) => {
           changeFleet(vehicleReceived(vehicle));
           navigation.dispatch(

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { passwordChangeSchema } from "@vanwarden/contract";
+import { PASSWORD_ADVICE } from "@/components/forms/advice";
 import { FIELDS } from "@/components/forms/fields";
 import { useServer } from "@/composition/use-server";
 import { useSnackbar } from "@/design-system";
@@ -21,6 +22,7 @@ export function ChangePasswordScreen() {
           newPassword: FIELDS.newPassword,
         }}
         submit={{ label: t("account.changePassword") }}
+        advice={PASSWORD_ADVICE}
         onSubmit={(body) => call("changePassword", { body })}
         onDone={() => {
           showSnackbar({ text: t("account.passwordChanged") });

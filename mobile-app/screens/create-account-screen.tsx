@@ -1,7 +1,9 @@
 import { registrationSchema } from "@vanwarden/contract";
+import { LOST_ANSWER_ADVICE } from "@/components/forms/advice";
 import { FIELDS } from "@/components/forms/fields";
 import { useAdapters } from "@/composition/adapters";
 import { useSession } from "@/composition/session";
+import { createAccount } from "@/domain/create-account";
 import { useCopy } from "@/i18n/use-copy";
 import { FormScreen } from "./parts/form-screen";
 import { TextForm } from "./parts/text-form";
@@ -20,7 +22,8 @@ export function CreateAccountScreen() {
           password: { ...FIELDS.newPassword, label: "fields.password" },
         }}
         submit={{ label: t("signIn.create") }}
-        onSubmit={async (body) => begin(await backend.call("register", { body }))}
+        advice={LOST_ANSWER_ADVICE}
+        onSubmit={async (body) => begin(await createAccount(backend, body))}
       />
     </FormScreen>
   );

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { profileChangeSchema } from "@vanwarden/contract";
 import { z } from "zod";
+import { PASSWORD_ADVICE } from "@/components/forms/advice";
 import { FIELDS } from "@/components/forms/fields";
 import { useChangeProfile, useProfile } from "@/composition/use-profile";
 import { useCopy } from "@/i18n/use-copy";
@@ -25,9 +26,10 @@ export function EditProfileScreen() {
           email: FIELDS.email,
           password: { ...FIELDS.password, hint: "fields.passwordForEmail" },
         }}
-        initial={profile}
+        stored={profile}
         submit={{ label: t("common.save") }}
-        onSubmit={changeProfile}
+        advice={PASSWORD_ADVICE}
+        onSubmit={(_values, edits) => changeProfile(edits)}
         onDone={() => navigation.goBack()}
       />
     </FormScreen>

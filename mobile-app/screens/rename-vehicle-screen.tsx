@@ -21,9 +21,9 @@ export function RenameVehicleScreen({ route }: RouteProps<"RenameVehicle">) {
       <TextForm
         schema={vehicleChangeSchema}
         fields={{ name: FIELDS.name, plate: FIELDS.plate }}
-        initial={{ name, plate }}
+        stored={{ name, plate }}
         submit={{ label: t("common.save") }}
-        onSubmit={async (body) =>
+        onSubmit={async (_values, body) =>
           changeFleet(vehicleReceived(await call("changeVehicle", { id, body })))
         }
         onDone={() => navigation.goBack()}

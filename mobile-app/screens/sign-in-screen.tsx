@@ -32,6 +32,7 @@ export function SignInScreen() {
           fields={{ email: FIELDS.email, password: FIELDS.password }}
           submit={{ label: t("signIn.submit") }}
           refusals={{ unauthorized: "signIn.wrong" }}
+          advice={{ rate_limited: "advice.newPassword" }}
           onSubmit={async (body) => begin(await backend.call("signIn", { body }))}
         />
         <ActionButton

@@ -1,4 +1,11 @@
-import type { ReactNode, Ref } from "react";
+import {
+  type ComponentRef,
+  createContext,
+  type ReactNode,
+  type Ref,
+  useContext,
+  useRef,
+} from "react";
 import { RefreshControl, ScrollView, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -49,15 +56,34 @@ export function PageScroll({ children, pull, ref }: PageScrollProps) {
   );
 }
 
+const ScrollToEndContext = createContext(() => {});
+
+/** What appears at the foot of a form is scrolled into view, since a small screen ends above it. */
+export function FormOutcome({ children }: { children: ReactNode }) {
+  const scrollToEnd = useContext(ScrollToEndContext);
+  const isShown = useRef(false);
+
+  function showOnce() {
+    if (!isShown.current) scrollToEnd();
+    isShown.current = true;
+  }
+
+  return <View onLayout={showOnce}>{children}</View>;
+}
+
 export function FormScroll({ children }: { children: ReactNode }) {
+  const scrollView = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
   return (
     <KeyboardAwareScrollView
+      ref={scrollView}
       bottomOffset={SIZE.tile}
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
       contentContainerStyle={[CONTENT, { gap: SPACING.lg }]}
     >
-      {children}
+      <ScrollToEndContext value={() => scrollView.current?.scrollToEnd()}>
+        {children}
+      </ScrollToEndContext>
     </KeyboardAwareScrollView>
   );
 }

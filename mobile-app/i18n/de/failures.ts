@@ -23,4 +23,19 @@ export const failures: typeof english = {
     zones_open: "Eine Zone ist offen.",
     rate_limited: "Zu viele Fehlversuche. Versuche es in {{wait}} wieder.",
   },
+  wait: {
+    minute: "1 Minute",
+    minutes: "{{n}} Minuten",
+    hour: "1 Stunde",
+    hours: "{{n}} Stunden",
+  },
+  advice: {
+    lostAnswer: "Vielleicht hat es trotzdem geklappt. Ein zweiter Versuch schadet nicht.",
+    newPassword:
+      "Oder bitte die Firma, die deinen Vanwarden-Dienst betreibt, um ein neues Passwort. Es gilt sofort.",
+    newPin:
+      "Oder bitte die Firma, die deinen Vanwarden-Dienst betreibt, um eine neue PIN. Sie gilt sofort.",
+    formerOwner:
+      "Erreichst du dort niemanden, kann die Firma, die deinen Vanwarden-Dienst betreibt, es freigeben.",
+  },
 };

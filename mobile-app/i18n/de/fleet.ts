@@ -5,6 +5,7 @@ export const fleet: typeof english = {
     add: "Fahrzeug hinzufügen",
     addIntro: "Seriennummer und PIN stehen auf der Karte, die dem Gerät beilag.",
     unitNotFound: "Gerät nicht gefunden oder PIN falsch",
+    alreadyAdded: "Dieses Gerät ist schon in deinem Konto, als {{name}}",
     empty: "Noch keine Fahrzeuge",
     emptyDetail: "Halte die Karte deines Geräts bereit.",
     noMatch: "Keine passenden Fahrzeuge",

@@ -20,4 +20,19 @@ export const failures = {
     zones_open: "A zone is open.",
     rate_limited: "Too many failed attempts. Try again in {{wait}}.",
   },
+  wait: {
+    minute: "1 minute",
+    minutes: "{{n}} minutes",
+    hour: "1 hour",
+    hours: "{{n}} hours",
+  },
+  advice: {
+    lostAnswer: "It may have gone through all the same. Trying again is safe.",
+    newPassword:
+      "Or ask the company that runs your Vanwarden service for a new password, which works at once.",
+    newPin:
+      "Or ask the company that runs your Vanwarden service for a new PIN, which works at once.",
+    formerOwner:
+      "If you can't reach that owner, the company that runs your Vanwarden service can release it.",
+  },
 };

@@ -3,6 +3,7 @@ export const fleet = {
     add: "Add vehicle",
     addIntro: "The serial and the PIN are on the card that came with the unit.",
     unitNotFound: "Unit not found or PIN wrong",
+    alreadyAdded: "This unit is already in your account, as {{name}}",
     empty: "No vehicles yet",
     emptyDetail: "Have the card from your unit ready.",
     noMatch: "No vehicles match",

@@ -4,40 +4,51 @@ import { Keyboard, type TextInput } from "react-native";
 import type { z } from "zod";
 import type { FieldSpec } from "@/components/forms/fields";
 import { FormInput } from "@/components/forms/form-input";
-import { ActionButton, Notice, type Tone } from "@/design-system";
+import { ActionButton, FormOutcome, Notice, type Tone } from "@/design-system";
+import { differences, pick } from "@/domain/edits";
 import { failureCodeOf, type RequestError } from "@/domain/request-error";
 import type { CopyKey } from "@/i18n/copy";
 import { describeFailure } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
+import { useFollowSaved } from "../hooks/use-follow-saved";
 import { useLeaveGuard } from "../hooks/use-leave-guard";
+
+type WordsByFailure = Partial<Record<RequestError["code"], CopyKey>>;
 
 type Props<Values, Result> = {
   schema: z.ZodType<Values>;
   fields: Record<keyof Values & string, FieldSpec>;
-  initial?: Partial<Record<string, string | null>>;
+  /** What is stored now. Fields that the user has left alone follow it. */
+  stored?: Partial<Record<string, string | null>>;
   submit: { label: string; tone?: Tone };
   /** This form's own words for some of the server's refusals. */
-  refusals?: Partial<Record<RequestError["code"], CopyKey>>;
-  onSubmit(values: Values): Promise<Result>;
+  refusals?: WordsByFailure;
+  /** What else the user can do about some of them. */
+  advice?: WordsByFailure;
+  /** `edits` holds only the values that the user has changed. */
+  onSubmit(values: Values, edits: Partial<Values>): Promise<Result>;
   onDone?(result: Result): void;
 };
 
 export function TextForm<Values, Result>({
   schema,
   fields,
-  initial,
+  stored,
   submit,
   refusals,
+  advice,
   onSubmit,
   onDone,
 }: Props<Values, Result>) {
   const copy = useCopy();
   const specs = Object.entries<FieldSpec>(fields);
   const inputs = useRef<(TextInput | null)[]>([]);
-  const [failure, setFailure] = useState<string | null>(null);
+  const [failure, setFailure] = useState<{ title: string; detail?: string } | null>(null);
+  const saved = Object.fromEntries(specs.map(([name]) => [name, stored?.[name] ?? ""]));
+  const [defaultValues] = useState(saved);
 
   const form = useForm({
-    defaultValues: Object.fromEntries(specs.map(([name]) => [name, initial?.[name] ?? ""])),
+    defaultValues,
     validationLogic: revalidateLogic(),
     validators: {
       onDynamic({ value }) {
@@ -53,19 +64,25 @@ export function TextForm<Values, Result>({
       setFailure(null);
       Keyboard.dismiss();
       try {
-        const result = await onSubmit(schema.parse(value));
+        const values = schema.parse(value);
+        const edited = differences(value, saved) as (keyof Values)[];
+        const result = await onSubmit(values, pick(values, edited));
         allowLeave();
         onDone?.(result);
       } catch (error) {
-        const ownKey = refusals?.[failureCodeOf(error)];
-        setFailure(ownKey ? copy.t(ownKey) : describeFailure(copy, error));
+        const code = failureCodeOf(error);
+        const [title, detail] = [refusals?.[code], advice?.[code]];
+        setFailure({
+          title: title ? copy.t(title) : describeFailure(copy, error),
+          detail: detail && copy.t(detail),
+        });
       }
     },
   });
   const isSubmitting = useStore(form.store, (state) => state.isSubmitting);
-  const allowLeave: () => void = useLeaveGuard(
-    useStore(form.store, (state) => !state.isDefaultValue),
-  );
+  const typed = useStore(form.store, (state) => state.values);
+  useFollowSaved(typed, saved, (name) => form.setFieldValue(name, saved[name] ?? ""));
+  const allowLeave: () => void = useLeaveGuard(differences(typed, saved).length > 0);
   const send = () => isSubmitting || form.handleSubmit();
 
   return (
@@ -90,7 +107,11 @@ export function TextForm<Values, Result>({
           )}
         </form.Field>
       ))}
-      {failure !== null && <Notice tone="caution" icon="alert-circle-outline" title={failure} />}
+      {failure !== null && (
+        <FormOutcome>
+          <Notice tone="caution" icon="alert-circle-outline" {...failure} />
+        </FormOutcome>
+      )}
       <ActionButton {...submit} busy={isSubmitting} onPress={send} />
     </>
   );

@@ -1,0 +1,16 @@
+import type { Registration, Session } from "@vanwarden/contract";
+import type { Backend } from "./ports/backend";
+import { failureCodeOf, isAnswerLost } from "./request-error";
+
+/** After a lost answer the email is taken by the user's own account, which the same password opens. */
+export async function createAccount(backend: Backend, body: Registration): Promise<Session> {
+  try {
+    return await backend.call("register", { body });
+  } catch (refusal) {
+    if (failureCodeOf(refusal) !== "email_taken") throw refusal;
+    const { email, password } = body;
+    return backend
+      .call("signIn", { body: { email, password } })
+      .catch((error) => Promise.reject(isAnswerLost(error) ? error : refusal));
+  }
+}
