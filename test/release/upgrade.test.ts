@@ -52,6 +52,12 @@ test("the unsent push goes, once", async () => {
   ]);
 });
 
+test("synced settings count as confirmed, and pending ones don't", async () => {
+  expect(await call("readSettings", alarmed)).toMatchObject({ confirmed: { heaterCutoffV: 11.8 } });
+  const pending = await call("readSettings", offline);
+  expect(pending).toMatchObject({ confirmed: null, requestedAt: pending.updatedAt });
+});
+
 test("the pending settings and the queued command reach their unit", async () => {
   const link = await world.link(offline.card);
   const settings = await link.next("settings");
