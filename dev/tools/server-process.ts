@@ -4,8 +4,6 @@ import { fileURLToPath } from "node:url";
 
 const BUILT_SERVER = fileURLToPath(new URL("../../server/dist/main.js", import.meta.url));
 
-export type ServerProcess = Awaited<ReturnType<typeof spawnServer>>;
-
 /** The built server as its own process, on loopback. Resolves once it is listening. */
 export async function spawnServer(settings: Record<string, string>, main = BUILT_SERVER) {
   const child = spawn(process.execPath, [main], {
