@@ -32,7 +32,7 @@ function startWorker<Tasks extends Record<string, Task>>(settings: ThreadSetting
     return result as Awaited<ReturnType<Tasks[Name]>>;
   }
 
-  const stop = () => thread.run({ name: "close", input: [] }).finally(() => thread.destroy());
+  const stop = () => thread.run({ name: "close", input: [] }).finally(() => thread.close());
   return { run, stop };
 }
 
