@@ -6,6 +6,7 @@ export * from "./command";
 export * from "./command-rules";
 export * from "./event";
 export * from "./failure";
+export * from "./language";
 export * from "./live";
 export * from "./place";
 export * from "./push";

@@ -1,14 +1,6 @@
 import { z } from "zod";
 import { eventCategorySchema } from "./event";
-
-export const LANGUAGES = ["en", "de"] as const;
-export type Language = (typeof LANGUAGES)[number];
-
-/** "de-AT" reads German, and a language that we don't speak reads English. */
-export function languageOfTag(tag: string): Language {
-  const primary = tag.trim().toLowerCase().split(/[-_]/)[0];
-  return LANGUAGES.find((language) => language === primary) ?? "en";
-}
+import { languageOfTag } from "./language";
 
 /** Android's notification channels: the app creates them, and the server names one in each push. */
 export const PUSH_CHANNELS = { urgent: "alarm", routine: "updates", silent: "silent" } as const;

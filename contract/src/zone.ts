@@ -1,5 +1,5 @@
 import { z } from "zod";
-import type { Language } from "./push";
+import type { Language } from "./language";
 import { firmwareText } from "./text";
 
 export const zoneIdSchema = firmwareText(64).min(1);

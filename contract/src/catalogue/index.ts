@@ -1,4 +1,4 @@
-import type { Language } from "../push";
+import type { Language } from "../language";
 import { ALARM_EVENTS } from "./alarm-events";
 import { EMERGENCY_EVENTS } from "./emergency-events";
 import { ENGINE_EVENTS } from "./engine-events";
