@@ -36,7 +36,7 @@ export function parkedReading({ hasGasSensor, hasOutsideTemp }: Fittings = FULLY
       closedZone("window_1", "window", "Window 1"),
       closedZone("window_2", "window", "Window 2"),
       closedZone("sunroof", "sunroof", "Sunroof"),
-      closedZone("bike_rack", "additional", "Bike rack"),
+      closedZone("bike_rack", "additional", "E-Bikes"),
     ],
   };
 }

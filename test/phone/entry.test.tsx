@@ -71,7 +71,7 @@ test("every screen renders, exports reach the share sheet, and signing out leave
   await app.sees(/^All closed/);
   await visit("Heater", "Factory-fitted heater");
   await visit("Gas", "No gas alarm");
-  await visit("Additional zones", "Bike rack");
+  await visit("Additional zones", "E-Bikes");
   await visit("Battery", "Lowest", layOutChart);
 
   await app.tap("Map");
