@@ -9,6 +9,36 @@ const rule = (name, comment, from, to) => ({
   to,
 });
 
+/** A folder imports only from the lines above its own. */
+const SERVER_LAYERS = [
+  ["platform"],
+  ["geo"],
+  ["watch"],
+  ["access"],
+  ["alerts"],
+  ["events", "trips", "trends"],
+  ["state"],
+  ["commands", "settings"],
+  ["erasure", "units"],
+  ["vehicles", "accounts", "live", "protocols/native"],
+  ["entry"],
+];
+const server = (...folders) => `^server/src/((${folders.join("|")})/|paths.ts)`;
+
+const serverLayerRules = SERVER_LAYERS.flatMap((folders, line) =>
+  folders.map((folder) =>
+    rule(
+      "server-layers",
+      "A lower layer is read and tested without those on top.",
+      `^server/src/${folder}/`,
+      {
+        path: "^server/",
+        pathNot: server(folder, ...SERVER_LAYERS.slice(0, line).flat()),
+      },
+    ),
+  ),
+);
+
 module.exports = {
   forbidden: [
     rule("no-cycles", "Modules in a cycle can't be read or tested apart.", ".", { circular: true }),
@@ -39,6 +69,28 @@ module.exports = {
     rule("app-knows-no-server", "They meet in the contract only.", "^mobile-app/", {
       path: "^server/",
     }),
+    ...serverLayerRules,
+    rule("server-folders-have-a-layer", "Add a new folder to SERVER_LAYERS.", "^server/", {
+      path: "^server/src/",
+      pathNot: server(...SERVER_LAYERS.flat()),
+    }),
+    rule(
+      "watch-is-pure",
+      "The same input must give the same step anywhere.",
+      "^server/src/watch/",
+      {
+        pathNot: "^server/src/(watch/|geo/(distance|fix))|^contract/",
+      },
+    ),
+    rule(
+      "protocols-use-the-port",
+      "They store and send through `units/` alone.",
+      "^server/src/protocols/",
+      {
+        path: "^server/src/",
+        pathNot: "^server/src/(protocols/|platform/|units/(unit-port|registry)|watch/observation)",
+      },
+    ),
     rule(
       "trip-rules-are-pure",
       "The same fixes must give the same trips anywhere.",

@@ -18,6 +18,7 @@ import { openNativeGateway, refuseUpgrade } from "../protocols/native/gateway";
 import { createPulse } from "../state/pulse";
 import { createConnectedUnits } from "../units/connected-units";
 import { createUnitServices } from "../units/unit-services";
+import { readVehiclesByIds } from "../vehicles/read-vehicles";
 import { startJobs } from "./jobs";
 import { createMetrics } from "./metrics";
 import { allRoutes } from "./routes";
@@ -72,7 +73,9 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     }),
   );
   const phones = openPhoneSockets(contexts.phones, http, browserOrigins);
-  const feedPhones = createPhoneFeed(contexts.phones, phones);
+  const feedPhones = createPhoneFeed(contexts.phones, phones, (ids) =>
+    readVehiclesByIds(contexts.phones, ids),
+  );
   const units = createConnectedUnits(
     createUnitServices(contexts.units, async (reports) => {
       const outcomes = await workers.reports.run("storeReports", reports, pulse.listening());

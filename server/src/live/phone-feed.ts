@@ -1,9 +1,9 @@
+import type { Vehicle } from "@vanwarden/contract";
 import type { VehicleMessage } from "../access/topics";
 import { readAudiences } from "../access/vehicle-access";
 import { readEventsByIds } from "../events/read-events";
 import type { Context } from "../platform/context";
 import { readStatesByIds } from "../state/read-state";
-import { readVehiclesByIds } from "../vehicles/read-vehicles";
 import type { PhoneSockets } from "./phone-sockets";
 
 const MESSAGES_PER_ROUND = 500;
@@ -24,8 +24,11 @@ async function load<Item>(
 }
 
 /** Passes vehicles' messages on to the phones that are connected to this process, in their order. */
-export function createPhoneFeed(context: Context, phones: PhoneSockets) {
-  const { db, log } = context;
+export function createPhoneFeed(
+  { db, log }: Context,
+  phones: PhoneSockets,
+  readVehicles: (ids: string[]) => Promise<Vehicle[]>,
+) {
   const waiting: VehicleMessage[] = [];
   let sending = false;
 
@@ -56,7 +59,7 @@ export function createPhoneFeed(context: Context, phones: PhoneSockets) {
     const [withState, withEvent, withVehicle] = await Promise.all([
       load(idsOf("state"), readStatesByIds.bind(null, db), ({ vehicleId }) => vehicleId),
       load(idsOf("event"), readEventsByIds.bind(null, db), ({ id }) => id),
-      load(idsOf("vehicle"), readVehiclesByIds.bind(null, context), ({ id }) => id),
+      load(idsOf("vehicle"), readVehicles, ({ id }) => id),
     ]);
 
     for (const { message, userIds } of deliveries) {
