@@ -3,7 +3,12 @@ import pg from "pg";
 import { onTestFinished } from "vitest";
 import { listen } from "../../server/src/platform/http/listen";
 
-/** Stands between a server and PostgreSQL, and can cut the connections or silently swallow their bytes. */
+const NO_FREE_CONNECTION = Buffer.from("E\0\0\0\x25SFATAL\0C53300\0Mtoo many clients\0\0");
+
+/**
+ * Stands between a server and PostgreSQL. It can cut the connections, silently swallow their bytes, or
+ * refuse new ones as a full database does.
+ */
 export async function startDatabaseProxy(databaseUrl) {
   const { host, port, user, password, database } = new pg.Client(databaseUrl);
   const sockets = new Set();
@@ -11,6 +16,8 @@ export async function startDatabaseProxy(databaseUrl) {
 
   const faults = { cut: (socket) => socket.destroy(), stall: (socket) => socket.unpipe().resume() };
   const proxy = createServer((client) => {
+    if (fault === "full")
+      return client.on("error", () => {}).once("data", () => client.end(NO_FREE_CONNECTION));
     const upstream = host.startsWith("/")
       ? connect(`${host}/.s.PGSQL.${port}`)
       : connect(port, host);
@@ -25,7 +32,7 @@ export async function startDatabaseProxy(databaseUrl) {
 
   function inject(kind) {
     fault = kind;
-    for (const socket of sockets) faults[kind](socket);
+    for (const socket of sockets) faults[kind]?.(socket);
   }
   onTestFinished(() => {
     inject("cut");

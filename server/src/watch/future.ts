@@ -1,5 +1,4 @@
 import { MINUTE_MS, toInstant } from "@vanwarden/contract";
-import { renewContact } from "./silence";
 import type { AccurateFix, WatchState } from "./watch-state";
 
 // The clocks of several processes may differ by this much.
@@ -21,6 +20,7 @@ export function redateFuture(watch: WatchState, now: number): void {
   watch.memory = {
     ...memory,
     lastFix: pastFix(memory.lastFix),
+    heardMs: now,
     doubted: [],
     roughFix: pastFix(memory.roughFix ?? null),
     guard: guard && {
@@ -38,5 +38,4 @@ export function redateFuture(watch: WatchState, now: number): void {
     parts: parts && mapValues(parts, (part) => ({ ...part, atMs: past(part.atMs) })),
     inherited: inherited && { ...inherited, quietSinceMs: now },
   };
-  renewContact(watch, { now, outage: null });
 }

@@ -58,6 +58,8 @@ export function judgeSilence(
   }
 
   if (memory.excused === "while_shared" && !isShared) return postpone("until_due", now + limitMs);
+  // Only a clock that has gone back leaves a deadline further off than the limit.
+  if (memory.excused !== "while_shared") watch.dueMs = Math.min(dueMs, now + limitMs);
   if (dueMs > now) return [];
   const excuse = excuseOutage(watch, limitMs, outage);
   if (excuse && excuse.dueMs > now)

@@ -1,0 +1,70 @@
+import { DAY_MS, HOUR_MS, toInstant } from "@vanwarden/contract";
+import { pino } from "pino";
+import { expect, test } from "vitest";
+import { withCodes } from "../support/reports";
+import { setUpWorld } from "../support/world";
+
+const logged = [];
+const log = pino({ level: "warn" }, { write: (line) => logged.push(JSON.parse(line)) });
+const world = setUpWorld({ log });
+const inMs = (ms) => toInstant(world.clock.now() + ms);
+const logOf = ({ card }) =>
+  logged.filter(({ serial }) => serial === card.serial).map(({ msg }) => msg);
+
+async function reconnect({ link, card }) {
+  await link.drop();
+  world.clock.advance(1000);
+  return world.link(card);
+}
+
+test.each([1, 5000])(
+  "a counter that restarts after %s loses no alarm, and counts on",
+  async (last) => {
+    const vehicle = await world.vehicle();
+    await vehicle.link.report({ seq: last });
+    const link = await reconnect(vehicle);
+    const alarm = { ...withCodes(101), seq: 1, at: inMs(0) };
+    await link.report(alarm);
+    await link.backlog([{ ...withCodes(102), at: inMs(-HOUR_MS) }]);
+    await link.report(alarm);
+
+    expect(await vehicle.codes()).toEqual([101, 102]);
+    expect((await reconnect({ ...vehicle, link })).welcome.lastSeq).toBe(2);
+  },
+);
+
+test("a counter that wraps loses nothing, not even backlog, and each side of the wrap is acknowledged", async () => {
+  const vehicle = await world.vehicle();
+  const { link } = vehicle;
+  link.post({ ...withCodes(101), seq: 2 ** 32 - 1 });
+  link.post({ ...withCodes(102), seq: 0, backlog: true, at: inMs(-HOUR_MS) });
+  await expect.poll(() => link.received("ack").map(({ seq }) => seq)).toEqual([2 ** 32 - 1, 0]);
+  expect(await vehicle.codes()).toEqual([101, 102]);
+});
+
+test("reports that come again after a reconnect are stored once, also from a clock that is ahead", async () => {
+  const vehicle = await world.vehicle();
+  const reports = [2, 3].map((seq) => ({ ...withCodes(99 + seq), seq, at: inMs(HOUR_MS + seq) }));
+  for (const report of reports) await vehicle.link.report(report);
+  const link = await reconnect(vehicle);
+  for (const report of reports) await link.report(report);
+  expect(await vehicle.codes()).toEqual([102, 101]);
+  expect(logOf(vehicle)).toEqual([]);
+});
+
+test("one report from the future doesn't hide a later restart", async () => {
+  const vehicle = await world.vehicle();
+  await vehicle.link.report({ seq: 50, at: inMs(400 * DAY_MS) });
+  await vehicle.link.report({ ...withCodes(601), seq: 1 });
+  expect(await vehicle.codes()).toEqual([601]);
+});
+
+test("two units on one key are logged, once", async () => {
+  const vehicle = await world.vehicle();
+  const second = await world.link(vehicle.card);
+  await world.link(vehicle.card);
+  await second.closed;
+  await expect
+    .poll(() => logOf(vehicle))
+    .toEqual(["A unit had two live connections. Two units may share one key."]);
+});
