@@ -5,15 +5,8 @@ import {
   useQuery,
   useQueryClient,
 } from "@tanstack/react-query";
-import {
-  DAY_MS,
-  type EventPage,
-  type EventQuery,
-  type TripFilter,
-  toInstant,
-} from "@vanwarden/contract";
+import { type EventPage, type EventQuery, type TripFilter, toInstant } from "@vanwarden/contract";
 import { RETRY_EVERY_MS } from "./account-cache";
-import { useAdapters } from "./adapters";
 import { KEYS } from "./query-keys";
 import { useServer } from "./use-server";
 
@@ -69,22 +62,5 @@ export function usePastPosition(id: string, atMs: number | null) {
       atMs === null
         ? skipToken
         : () => call("readPastPosition", { id, query: { at: toInstant(atMs) } }),
-  });
-}
-
-export function useTrends(id: string, days: number) {
-  const call = useServer();
-  const { backend } = useAdapters();
-  return useQuery({
-    queryKey: [...KEYS.vehicle(id), "trends", days],
-    async queryFn() {
-      const toMs = backend.now();
-      const fromMs = toMs - days * DAY_MS;
-      return {
-        fromMs,
-        toMs,
-        hours: await call("readTrends", { id, query: { from: toInstant(fromMs) } }),
-      };
-    },
   });
 }

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { TrendChart } from "@/components/trends/trend-chart";
-import { useTrends } from "@/composition/use-history";
+import { useTrends } from "@/composition/use-trends";
 import { SegmentedButtons } from "@/design-system";
 import { useCopy } from "@/i18n/use-copy";
 import { NotLoaded } from "./parts/not-loaded";

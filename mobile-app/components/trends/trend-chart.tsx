@@ -10,7 +10,8 @@ type Props = { measure: TrendMeasure; hours: TrendHour[]; fromMs: number; toMs: 
 
 export function TrendChart({ measure, hours, fromMs, toMs }: Props) {
   const { t, formats } = useCopy();
-  const [index, setIndex] = useState<number | null>(null);
+  // By its time, because the hours move on under it.
+  const [chosenX, setChosenX] = useState<number>();
   const points = useMemo(
     () =>
       hours
@@ -30,7 +31,7 @@ export function TrendChart({ measure, hours, fromMs, toMs }: Props) {
     );
 
   const measured = measure === "batteryV" ? formats.volts : formats.celsius;
-  const chosen = index === null ? undefined : points[index];
+  const chosen = points.find(({ x }) => x === chosenX);
   return (
     <PageScroll>
       <ChartPanel
@@ -43,8 +44,8 @@ export function TrendChart({ measure, hours, fromMs, toMs }: Props) {
         toX={toMs}
         describeX={toMs - fromMs > DAY_MS ? formats.shortDay : formats.time}
         describeY={formats.number}
-        chosen={index}
-        onChoose={setIndex}
+        chosen={chosen ? points.indexOf(chosen) : null}
+        onChoose={(index) => setChosenX(points[index]?.x)}
       />
       <Row stretch>
         <ValueTile

@@ -18,6 +18,19 @@ export function roundTicks(min: number, max: number): number[] {
   return Array.from({ length }, (_, index) => Number(((first + index) * step).toFixed(3)));
 }
 
+const X_LABELS = [
+  { share: 0, anchor: "start" },
+  { share: 0.5, anchor: "middle" },
+  { share: 1, anchor: "end" },
+] as const;
+
+/** Both ends of an axis that is `columns` characters wide, and its middle where that fits too. */
+export function axisLabels(describe: (share: number) => string, columns: number) {
+  const labels = X_LABELS.map((label) => ({ ...label, text: describe(label.share) }));
+  const longest = Math.max(...labels.map(({ text }) => text.length));
+  return labels.filter(({ anchor }) => anchor !== "middle" || 3 * longest + 2 <= columns);
+}
+
 /** The line and its band as SVG paths, broken wherever data is missing. */
 export function chartPaths(points: ChartPoint[], toX: Scale, toY: Scale) {
   const runs: ChartPoint[][] = [];

@@ -5,6 +5,7 @@ import Svg, { Circle, G, Line, Path, Text } from "react-native-svg";
 import { useColors } from "../theme";
 import { OPACITY, type Tone, TYPOGRAPHY } from "../tokens";
 import {
+  axisLabels,
   type ChartPoint,
   chartPaths,
   linearScale,
@@ -13,11 +14,8 @@ import {
 } from "./chart-geometry";
 
 const MARGIN = { left: 38, right: 6, top: 8, bottom: 24 };
-const X_LABELS = [
-  { share: 0, anchor: "start" },
-  { share: 0.5, anchor: "middle" },
-  { share: 1, anchor: "end" },
-] as const;
+// Space Mono's characters are all this wide.
+const COLUMN_WIDTH = 0.612 * TYPOGRAPHY.label.fontSize;
 const SCREEN_READER_STEPS = 20;
 
 type Props = {
@@ -72,6 +70,10 @@ export function LineChart({
   }
 
   const marked = chosen === null ? undefined : points[chosen];
+  const xLabels = axisLabels(
+    (share) => describeX(fromX + (toX - fromX) * share),
+    (right - left) / COLUMN_WIDTH,
+  );
   const axisText = {
     fill: muted,
     fontFamily: TYPOGRAPHY.mono.fontFamily,
@@ -105,7 +107,7 @@ export function LineChart({
                 </Text>
               </G>
             ))}
-            {X_LABELS.map(({ share, anchor }) => (
+            {xLabels.map(({ share, anchor, text }) => (
               <Text
                 key={anchor}
                 x={left + (right - left) * share}
@@ -113,7 +115,7 @@ export function LineChart({
                 textAnchor={anchor}
                 {...axisText}
               >
-                {describeX(fromX + (toX - fromX) * share)}
+                {text}
               </Text>
             ))}
             <Path d={band} fill={tones[tone].accent} opacity={OPACITY.wash} />
