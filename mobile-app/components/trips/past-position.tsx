@@ -1,5 +1,13 @@
 import type { Coordinates, RouteAnswer } from "@vanwarden/contract";
-import { ActionButton, AppText, DetailRow, Panel, SIZE, useColors } from "@/design-system";
+import {
+  ActionButton,
+  AppText,
+  DetailRow,
+  Panel,
+  SIZE,
+  useAnnouncement,
+  useColors,
+} from "@/design-system";
 import { positionOf } from "@/domain/vehicle-status";
 import { describeMoment, joinParts } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
@@ -22,13 +30,14 @@ export function PastPosition({ at, found, onOpenTrip, onDirections }: Props) {
   const { status, tripId, fixAt } = found;
   const position = positionOf(found);
   const { headline, detail, place, speedRange } = describePastPosition(copy, found);
+  useAnnouncement(headline, { atFirst: true });
   return (
     <>
       <Panel>
         <AppText variant="mono" muted>
           {joinParts(formats.day(at), formats.zonedTime(at))}
         </AppText>
-        <AppText role="status" variant="figure">
+        <AppText role="status" aria-live="polite" variant="figure">
           {headline}
         </AppText>
         {detail !== null && <AppText muted>{detail}</AppText>}
