@@ -1,6 +1,7 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import type { AlarmSound } from "@/domain/ports/push-channel";
+import { failureCodeOf } from "@/domain/request-error";
 import { useCopy } from "@/i18n/use-copy";
 import { useAdapters } from "./adapters";
 import { KEYS } from "./query-keys";
@@ -48,6 +49,22 @@ export function useAlertDelivery(): AlertDelivery {
   if (sound !== "audible") return sound;
   if (!server.data) return server.errorUpdateCount > 0 ? "unregistered" : "checking";
   return "reaches";
+}
+
+export function useSendTestAlert() {
+  const call = useServer();
+  const client = useQueryClient();
+  return async (): Promise<"sent" | "tooSoon"> => {
+    try {
+      await call("sendTestAlert", {});
+      return "sent";
+    } catch (error) {
+      if (failureCodeOf(error) === "rate_limited") return "tooSoon";
+      // The server may have dropped this phone's token or its relay, so the phone registers again.
+      void client.invalidateQueries({ queryKey: KEYS.alerts });
+      throw error;
+    }
+  };
 }
 
 export function usePushListeners(): void {

@@ -3,6 +3,7 @@ import { LANGUAGE_CHOICES, THEME_CHOICES, usePreferences } from "@/composition/p
 import { useSession } from "@/composition/session";
 import { useProfile } from "@/composition/use-profile";
 import {
+  ActionButton,
   AppText,
   Column,
   GroupHeading,
@@ -15,6 +16,7 @@ import {
   SIZE,
 } from "@/design-system";
 import { useCopy } from "@/i18n/use-copy";
+import { useTestAlert } from "./hooks/use-test-alert";
 import { AlertDeliveryNotice } from "./parts/alert-delivery-notice";
 import { ConnectionNotice } from "./parts/connection-notice";
 import { Screen } from "./parts/screen";
@@ -25,6 +27,7 @@ export function AccountScreen() {
   const profile = useProfile(useIsFocused());
   const { end } = useSession();
   const { choices, choose } = usePreferences();
+  const testAlert = useTestAlert();
 
   return (
     <Screen isRoot title={t("tabs.Account")}>
@@ -42,6 +45,17 @@ export function AccountScreen() {
           </Row>
         </Panel>
         <AlertDeliveryNotice />
+        <Panel>
+          <ActionButton
+            tone="quiet"
+            icon="bell-ring"
+            label={t("alerts.test.send")}
+            {...testAlert}
+          />
+          <AppText variant="small" muted>
+            {t("alerts.test.hint")}
+          </AppText>
+        </Panel>
         <Panel rows>
           <LinkRow
             icon="pencil"

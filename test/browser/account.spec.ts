@@ -1,4 +1,5 @@
 import { PASSWORD } from "../support/accounts";
+import { fixAt } from "../support/reports";
 import { expect, test } from "./support/fixtures";
 
 test("sign-in errors show inline, beside what to do about a forgotten password", async ({
@@ -69,4 +70,55 @@ test("the theme and the language can be chosen, and outlast a restart", async ({
   await app.tap(app.radio("Deutsch"));
   await app.page.reload();
   await expect(app.heading("Konto")).toHaveCSS("color", "rgb(255, 255, 255)");
+});
+
+test("Do Not Disturb shows on Dashboard and Account, and a test alert then arrives and opens nothing", async ({
+  world,
+  open,
+}) => {
+  const app = await open(`${(await world.vehicle()).path}?push=do_not_disturb`);
+  await expect(app.text("Do Not Disturb is on")).toBeVisible();
+  await app.tap("Back");
+  await app.tab("Account");
+  await app.tap("Open settings");
+  await app.tap(/System settings/);
+  await expect(app.text("Notifications are on")).toBeVisible();
+
+  await app.tap("Send a test alert");
+  await app.tap(/An alarm sounds like this/);
+  await expect(app.heading("Account")).toBeVisible();
+});
+
+test("an open Account and an open trend follow changes made elsewhere", async ({ world, open }) => {
+  const vehicle = await world.vehicle();
+  const [account, trend] = [await open("/account"), await open(`${vehicle.path}/trends/batteryV`)];
+  await expect(account.text("Test account")).toBeVisible();
+  await expect(trend.text("Lowest")).toBeVisible();
+
+  await world.account.call("changeProfile", { body: { displayName: "Alpine Rentals" } });
+  vehicle.unit.firmware.board.reading.batteryV = 12.1;
+  vehicle.unit.firmware.report(true);
+  await expect(account.text("Alpine Rentals")).toBeVisible();
+  await expect(trend.page.getByText("Lowest").locator("..")).toContainText("12.1");
+});
+
+test("the fleet map keeps its zoom behind a vehicle and the list", async ({ world, open }) => {
+  await world.vehicle();
+  await world.vehicle({ names: { name: "Adria" }, fix: fixAt(45.95, 6.2) });
+  const app = await open("/");
+  await app.tap("Show on a map");
+  const pin = app.button("Adria · Disarmed");
+  const framed = await pin.boundingBox();
+  await app.tap("Zoom out");
+  await expect.poll(() => pin.boundingBox()).not.toEqual(framed);
+  const zoomed = await pin.boundingBox();
+
+  for (const [away, back] of [
+    [pin, "Back"],
+    ["Show as a list", "Show on a map"],
+  ]) {
+    await app.tap(away);
+    await app.tap(back);
+    await expect.poll(() => pin.boundingBox()).toEqual(zoomed);
+  }
 });

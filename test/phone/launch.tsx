@@ -1,5 +1,16 @@
-const { world } = globalThis;
+import { newDevice } from "./device";
+
+export const { world } = globalThis;
+export const platform = process.env.EXPO_OS;
 const PATIENCE_MS = 10_000;
+
+let running;
+
+beforeEach(() => void jest.spyOn(console, "error").mockClear());
+afterEach(async () => {
+  await running?.kill();
+  expect(console.error).not.toHaveBeenCalled();
+});
 
 export async function eventually(check) {
   for (let waitedMs = 0; waitedMs < PATIENCE_MS; waitedMs += 20) {
@@ -18,9 +29,12 @@ function bareTexts(node) {
   return node.type === "Text" ? [] : (node.children ?? []).flatMap(bareTexts);
 }
 
+const isDisabled = (node) => node && (node.props.disabled || isDisabled(node.parent));
+
 /** Starts the real entry on that phone, as a new process. */
-export function launch(device) {
-  globalThis.device = device;
+export async function launch(device, changes = {}) {
+  await running?.kill();
+  globalThis.device = Object.assign(device, changes);
   jest.resetModules();
   const { act, fireEvent, render } = require("@testing-library/react-native/pure");
   // After that import, which would take these spies for fake timers.
@@ -38,10 +52,10 @@ export function launch(device) {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   const screen = render(require("react").createElement(Root));
 
-  const find = (name) =>
+  const find = (name, isReady = (_node) => true) =>
     eventually(() => {
       const found = [...screen.queryAllByText(name), ...screen.queryAllByLabelText(name)].at(-1);
-      if (found) return found;
+      if (found && isReady(found)) return found;
       const texts = screen.queryAllByText(/./).map(({ props }) => props.children);
       throw new Error(`No ${name} among: ${texts.join(" | ")}`);
     });
@@ -53,8 +67,14 @@ export function launch(device) {
       await find(text);
       expect([screen.toJSON()].flat().flatMap(bareTexts)).toEqual([]);
     },
-    tap: async (name) => void fireEvent.press(await find(name)),
+    tap: async (name) => void fireEvent.press(await find(name, (node) => !isDisabled(node))),
     type: async (label, text) => void fireEvent.changeText(await find(label), text),
+    async visit(link, text, inside = () => {}) {
+      await app.tap(link);
+      await app.sees(text);
+      await inside();
+      await app.tap("Back");
+    },
     async signIn({ user, password }) {
       await app.type("Email", user.email);
       await app.type("Password", password);
@@ -67,6 +87,7 @@ export function launch(device) {
     },
     /** The app goes to the background, and the system ends its process. */
     async kill() {
+      running = undefined;
       device.emit("change", "background");
       await world.sleep(50);
       device.cacheFiles = Paths.cache
@@ -81,5 +102,14 @@ export function launch(device) {
       expect(require("@sentry/react-native").captureException).not.toHaveBeenCalled();
     },
   };
+  running = app;
   return app;
+}
+
+export async function signedIn(changes = {}) {
+  const device = newDevice(changes);
+  const app = await launch(device);
+  const { account, van } = await world.owner();
+  await app.signIn(account);
+  return { app, device, account, van };
 }

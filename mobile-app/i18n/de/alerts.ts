@@ -21,6 +21,12 @@ export const alerts: typeof english = {
       unregistered: "Der Server hat dieses Telefon noch nicht bestätigt.",
     },
     openSettings: "Einstellungen",
+    test: {
+      send: "Testalarm senden",
+      hint: "Er klingt wie ein echter Alarm. Stell das Telefon dafür so ein wie nachts.",
+      sent: "Testalarm gesendet. Er sollte gleich ertönen.",
+      tooSoon: "Gerade wurde einer gesendet. Versuche es gleich noch einmal.",
+    },
     channels: {
       urgent: "Alarme, Gas und Notfälle",
       routine: "Andere Ereignisse",

@@ -19,6 +19,12 @@ export const alerts = {
       unregistered: "The server has not confirmed this phone yet.",
     },
     openSettings: "Open settings",
+    test: {
+      send: "Send a test alert",
+      hint: "It sounds like an alarm. Try it with the phone set as it is at night.",
+      sent: "Test alert sent. It should sound in a few seconds.",
+      tooSoon: "One was just sent. Try again in a few seconds.",
+    },
     channels: {
       urgent: "Alarms, gas and emergencies",
       routine: "Other events",
