@@ -67,7 +67,12 @@ export async function launch(device, changes = {}) {
       await find(text);
       expect([screen.toJSON()].flat().flatMap(bareTexts)).toEqual([]);
     },
-    tap: async (name) => void fireEvent.press(await find(name, (node) => !isDisabled(node))),
+    async tap(name) {
+      const target = await find(name, (node) => !isDisabled(node));
+      // No finger is quicker than the effects of the render that drew its target.
+      await new Promise(setImmediate);
+      fireEvent.press(target);
+    },
     type: async (label, text) => void fireEvent.changeText(await find(label), text),
     async visit(link, text, inside = () => {}) {
       await app.tap(link);

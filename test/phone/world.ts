@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from "node:timers/promises";
-import { HOUR_MS } from "@vanwarden/contract";
+import { HOUR_MS, MINUTE_MS, toInstant } from "@vanwarden/contract";
 import { throwAwayDatabase } from "../../dev/tools/databases";
 import { issueCards, startLocalServer } from "../../dev/tools/local-server";
 import { tripsSettled } from "../../dev/tools/trips-settled";
@@ -9,6 +9,8 @@ import { openLink } from "../support/raw-link";
 import { driveAt, fixAt, reading } from "../support/reports";
 
 const APPLE_APP = { topic: "com.vanwarden.app", sandbox: false };
+
+const inAnnecy = (report) => ({ ...report, fix: { ...report.fix, lon: 6.13 } });
 
 /** The real server on its own database, with what it would post to the push relay. */
 export async function startWorld() {
@@ -39,13 +41,17 @@ export async function startWorld() {
       const [card] = await issueCards(database.url, 1);
       const van = await addVehicle(account, card, { plate: "FR-HB 207" });
       await van.link.backlog(driveAt(33.36, Date.now() - HOUR_MS, 4, 45.88).map(inAnnecy));
+      const parkedAt = Date.now() - 30 * MINUTE_MS;
+      await van.link.backlog(
+        [-1, 1].map((n) => ({ at: toInstant(parkedAt + n * MINUTE_MS), fix: fixAt(45.9, 6.13) })),
+      );
       await van.link.report({
         state: reading({ armMode: "armed" }),
         fix: fixAt(45.9, 6.13),
         events: [{ code: 203 }],
       });
       await tripsSettled(database.url);
-      return { account, van };
+      return { account, van, parkedAt };
     },
 
     async addParkedVehicles(account, count) {
@@ -63,5 +69,3 @@ export async function startWorld() {
     },
   };
 }
-
-const inAnnecy = (report) => ({ ...report, fix: { ...report.fix, lon: 6.13 } });

@@ -13,7 +13,7 @@ async function sharedFile(mimeType) {
 test("every screen renders, exports reach the share sheet, and signing out leaves no file", async () => {
   const app = await launch(newDevice());
   const layOutChart = () =>
-    app.fire(app.screen.getByRole(/slider|adjustable/), "layout", {
+    app.fire(app.screen.getByRole("adjustable"), "layout", {
       nativeEvent: { layout: { width: 320 } },
     });
   const splash = require("expo-splash-screen");
@@ -21,8 +21,8 @@ test("every screen renders, exports reach the share sheet, and signing out leave
   expect(splash.hide).not.toHaveBeenCalled();
   await app.visit("Create account", "Your name or company");
   expect(splash.hide).toHaveBeenCalled();
-  await app.signIn((await world.owner()).account);
-  const parked = new Date();
+  const { account, parkedAt } = await world.owner();
+  await app.signIn(account);
   await app.sees("FR-HB 207");
   await app.visit("Add vehicle", "Unit serial");
 
@@ -60,6 +60,7 @@ test("every screen renders, exports reach the share sheet, and signing out leave
   expect(csv.name).toBe("Big-Blue-Trips.csv");
   expect(csv.textSync()).toMatch(/Big Blue.*Annecy/);
   await app.visit("Where was it?", "Date", async () => {
+    const parked = new Date(parkedAt);
     await app.type("Date", parked.toLocaleDateString("sv"));
     await app.type("Time", parked.toLocaleTimeString("sv"));
     await app.tap("Look up");
