@@ -4,7 +4,7 @@ import { MAX_UNACKNOWLEDGED } from "@vanwarden/contract";
 // Room for every report that a unit may have outstanding, and for its answers behind them.
 const MAX_FRAMES = MAX_UNACKNOWLEDGED + 100;
 const MAX_BYTES = 256 * 1024;
-const BLOCK = { frames: 50, bytes: 32 * 1024 };
+const BLOCK = { frames: 50, bytes: 64 * 1024 };
 
 // These only decide who goes first, so a glance at the text will do. Parsing waits for its turn.
 const BACKLOG = /"backlog"\s*:\s*(true|1)/;

@@ -31,6 +31,7 @@ export class UnitConnection implements UnitChannel {
   private intake: ReportIntake | null = null;
   /** While its backlog waits for a turn. */
   private turn: { id: string; priority: number } | null = null;
+  private endWelcomeTurn: (() => void) | undefined;
   private working: Promise<void> | null = null;
   private stopping = false;
 
@@ -82,6 +83,8 @@ export class UnitConnection implements UnitChannel {
 
   private wake() {
     const { turn, socket } = this;
+    this.endWelcomeTurn?.();
+    this.endWelcomeTurn = undefined;
     if (turn && socket.waiting.priority > turn.priority) {
       turn.priority = socket.waiting.priority;
       this.gateway.turns.storing.setPriority(turn.id, turn.priority);
@@ -154,7 +157,9 @@ export class UnitConnection implements UnitChannel {
   private async welcome(fittings: Fittings) {
     clearTimeout(this.helloTimer);
     const { gateway, serial, session } = this;
-    await gateway.turns.toWelcome();
+    this.endWelcomeTurn = await gateway.turns.toWelcome();
+    // It may have given up meanwhile, and must not replace the connection that it made next.
+    if (this.stopping || !this.socket.isOpen) return this.endWelcomeTurn();
     const cursor = ((await session.begin(fittings)) as Cursor | null) ?? FIRST_CURSOR;
     this.intake = new ReportIntake(session, cursor, () =>
       gateway.suspectSharedKey(serial, "began to count its reports again"),
