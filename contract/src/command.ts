@@ -23,7 +23,7 @@ export const commandTypeSchema = z.enum([
 ]);
 export type CommandType = z.infer<typeof commandTypeSchema>;
 
-export const commandParamsSchema = z
+const commandParamsSchema = z
   .object({
     force: z.boolean(),
     acceptedZoneIds: z.array(z.string()),

@@ -21,7 +21,7 @@ export function voltageScale(volts: number): 1 | 2 {
 }
 
 /** What a unit measures. The server adds the position and its own findings. */
-export const readingSchema = z.object({
+const readingSchema = z.object({
   armMode: armModeSchema,
   alarm: z.boolean(),
   panic: z.boolean(),
@@ -41,7 +41,7 @@ export const readingSchema = z.object({
 });
 export type Reading = z.infer<typeof readingSchema>;
 
-export const alarmCauseSchema = z.object({
+const alarmCauseSchema = z.object({
   eventId: z.uuid(),
   code: z.int(),
   zoneId: z.string().nullable(),

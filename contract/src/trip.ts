@@ -3,7 +3,7 @@ import { placeSchema } from "./place";
 import { cursorParam, instantParam, optionalParam, pageOf, timeRangeSchema } from "./query";
 import { instantSchema } from "./time";
 
-export const trackPointSchema = z.object({
+const trackPointSchema = z.object({
   lat: z.number(),
   lon: z.number(),
   kmh: z.number(),
@@ -11,7 +11,7 @@ export const trackPointSchema = z.object({
 });
 export type TrackPoint = z.infer<typeof trackPointSchema>;
 
-export const tripSummarySchema = z.object({
+const tripSummarySchema = z.object({
   id: z.uuid(),
   vehicleId: z.uuid(),
   startAt: instantSchema,
@@ -36,7 +36,7 @@ export type Trip = z.infer<typeof tripSchema>;
 
 const amountParam = optionalParam(z.coerce.number({ error: "must be a number" }).min(0).max(1e6));
 
-export const tripFilterSchema = timeRangeSchema.safeExtend({
+const tripFilterSchema = timeRangeSchema.safeExtend({
   minKm: amountParam.describe("At least this distance, also when rounded to 0.1 km."),
   overKmh: amountParam.describe("A top speed of more than this, when rounded to whole km/h."),
 });

@@ -10,7 +10,7 @@ const PLATE_MAX = 20;
 
 export const heaterTypeSchema = z.enum(["original", "aftermarket", "none"]);
 
-export const fittingsSchema = z.object({
+const fittingsSchema = z.object({
   hasGasSensor: z.boolean(),
   hasOutsideTemp: z.boolean(),
   heaterType: heaterTypeSchema,

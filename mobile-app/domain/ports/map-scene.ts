@@ -1,6 +1,6 @@
 import type { Coordinates } from "@vanwarden/contract";
 
-export type MapPin = Coordinates & {
+type MapPin = Coordinates & {
   id: string;
   label: string;
   color: string;

@@ -1,6 +1,6 @@
 import type { PushPayload } from "@vanwarden/contract";
 
-export type PushPermission = "granted" | "denied" | "undetermined";
+type PushPermission = "granted" | "denied" | "undetermined";
 
 /** Alarms can be exempted from `do_not_disturb`, but not from its stricter form, `total_silence`. */
 export type AlarmSound = "audible" | "muted" | "do_not_disturb" | "total_silence";
