@@ -3,5 +3,9 @@
 -- The latest time during which no server could listen.
 ALTER TABLE service_pulse ADD outage json;
 
--- False once the latest connection has closed.
-ALTER TABLE units ADD connected boolean NOT NULL DEFAULT true;
+-- Whether the latest connection is open, and when it began if there was one before it.
+ALTER TABLE units ADD connected boolean NOT NULL DEFAULT true, ADD reconnected_ms bigint;
+
+-- Since when fixes have waited for the trip finder.
+ALTER TABLE fix_inbox ADD posted_ms bigint;
+ALTER TABLE new_spans ADD posted_ms bigint;

@@ -159,7 +159,11 @@ test("logs hold no token, password, PIN, key or position, even when things fail"
   await account.attempt("signIn", { body: { email: account.user.email, password: PASSWORD } });
   await fetch(`${server.url}/auth/login`, { method: "POST", body: `{"password":"${PASSWORD}",` });
 
-  for (const line of ["Could not serve a unit", "A request failed", "A push was not delivered"])
+  for (const line of [
+    "Could not serve a unit",
+    "A request failed",
+    "Could not deliver android pushes",
+  ])
     await expect.poll(server.output).toContain(line);
   for (const secret of [
     account.token,

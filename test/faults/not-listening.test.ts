@@ -30,6 +30,15 @@ test("a process that was frozen, or whose clock jumps, raises no lost contact", 
   expect(await vehicle.codes()).toEqual([370]);
 });
 
+test("a second process that starts delays nobody's lost contact", async () => {
+  const site = await openSite();
+  const vehicle = await site.vehicle(await site.server());
+  await vehicle.link.report({ state: reading({ armMode: "armed" }) });
+  await site.server();
+  await site.db.query("UPDATE units SET due_ms = reported_ms, revision = revision + 1");
+  await expect.poll(() => vehicle.codes()).toEqual([151]);
+});
+
 test("a database without a free connection delays no alarm and fails no request", async () => {
   const site = await openSite();
   const proxy = await startDatabaseProxy(site.databaseUrl);
@@ -75,5 +84,6 @@ test("while reports can't be stored, /health fails, the metrics show it, and it 
     reports_total: 2,
     oldest_waiting_report_seconds: 0,
     oldest_waiting_push_seconds: 0,
+    oldest_waiting_trip_seconds: expect.toSatisfy((seconds) => seconds >= 0 && seconds < 30),
   });
 });

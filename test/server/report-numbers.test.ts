@@ -59,6 +59,26 @@ test("one report from the future doesn't hide a later restart", async () => {
   expect(await vehicle.codes()).toEqual([601]);
 });
 
+test("a power cut that resets the clock with the counter loses no alarm", async () => {
+  const vehicle = await world.vehicle();
+  await vehicle.link.report({ seq: 5000 });
+  const link = await reconnect(vehicle);
+  await link.report({ ...withCodes(101), seq: 1, at: "2000-01-01T00:00:00Z" });
+  expect(await vehicle.codes()).toEqual([101]);
+});
+
+test.each([
+  ["beside one from the future", [2, 1], [3, HOUR_MS]],
+  ["from both sides of a wrap", [2 ** 32 - 1, 1], [0, 2]],
+])("reports that come again %s are stored once", async (_, ...sent) => {
+  const vehicle = await world.vehicle();
+  const reports = sent.map(([seq, ms], n) => ({ ...withCodes(101 + n), seq, at: inMs(ms) }));
+  for (const report of reports) await vehicle.link.report(report);
+  const link = await reconnect(vehicle);
+  for (const report of reports) await link.report(report);
+  expect(await vehicle.codes()).toEqual([102, 101]);
+});
+
 test("two units on one key are logged, once", async () => {
   const vehicle = await world.vehicle();
   const second = await world.link(vehicle.card);

@@ -4,6 +4,7 @@ import express from "express";
 import { Counter, Gauge, Registry } from "prom-client";
 import { oldestPushAgeMs } from "../alerts/push-outbox";
 import type { Context } from "../platform/context";
+import { oldestTripWorkAgeMs } from "../trips/new-spans";
 
 type Units = { count(): number; oldestReportAgeMs(): number };
 
@@ -33,6 +34,7 @@ export function createMetrics(context: Context, units: Units) {
   gauge("connected_units", "Units connected to this process.", units.count);
   age("report", units.oldestReportAgeMs);
   age("push", () => oldestPushAgeMs(context));
+  age("trip", () => oldestTripWorkAgeMs(context));
 
   const api = express().use(async (_request, response) => {
     response.type(registry.contentType).send(await registry.metrics());

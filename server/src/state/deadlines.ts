@@ -1,7 +1,12 @@
 import { GUARD_LIMITS, MINUTE_MS } from "@vanwarden/contract";
 import type { FindPlace } from "../geo/find-place";
 import type { Database, Queryable } from "../platform/database/database";
-import { type FleetUnit, sharesSilence, TOGETHER_WITHIN_MS } from "../watch/shared-silence";
+import {
+  type FleetUnit,
+  findSharedOutage,
+  sharesSilence,
+  TOGETHER_WITHIN_MS,
+} from "../watch/shared-silence";
 import type { Listening } from "../watch/silence";
 import { applyInput, noEffects } from "./effects";
 import { STATE_TABLES } from "./read-state";
@@ -33,7 +38,8 @@ async function lockDueUnits(tx: Queryable, now: number) {
 
 function readFleet(tx: Queryable, heardSinceMs: number): Promise<FleetUnit[]> {
   return tx.query(
-    `SELECT u.serial, u.connected, r.reading ->> 'armMode' AS "armMode",
+    `SELECT u.serial, u.connected, u.reconnected_ms AS "reconnectedMs",
+       r.reading ->> 'armMode' AS "armMode",
        coalesce((u.watch ->> 'heardMs')::bigint, u.reported_ms) AS "heardMs",
        u.watch -> 'lastFix' AS position
      FROM ${STATE_TABLES} WHERE u.reported_ms >= $1 ORDER BY u.serial LIMIT ${FLEET_SAMPLE}`,
@@ -55,7 +61,14 @@ export function runDeadlines(db: Database, findPlace: FindPlace, listening: List
         const { heardMs, lastFix } = record.watch.memory;
         const unit = { serial: record.serial, heardMs, position: lastFix };
         const isSilenceShared = sharesSilence(unit, fleet, now);
-        return applyInput(noEffects(record), { kind: "deadline", isSilenceShared }, listening);
+        const shared = findSharedOutage(unit, fleet);
+        const outage =
+          shared && shared.toMs > (listening.outage?.toMs ?? 0) ? shared : listening.outage;
+        return applyInput(
+          noEffects(record),
+          { kind: "deadline", isSilenceShared },
+          { now, outage },
+        );
       })
       .filter(({ before, after }) => after.watch.dueMs !== before.watch.dueMs);
     await writeHistory(tx, { findPlace, now }, await writeState(tx, changed));

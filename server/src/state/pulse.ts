@@ -17,7 +17,8 @@ export function recordBeat(db: Database, { now, deafSinceMs }: Beat): Promise<Ou
     );
     let { outage } = stored;
     const fromMs = deafSinceMs === null ? stored.beatMs : deafSinceMs;
-    if (typeof fromMs === "number") {
+    // A process that starts beside one that is listening has missed nothing.
+    if (typeof fromMs === "number" && Math.abs(now - fromMs) > LONGEST_GAP_MS) {
       // One that follows before the units could return is the same outage.
       const earlierMs = outage && fromMs - outage.toMs < RECONNECT_MS ? outage.fromMs : fromMs;
       outage = { fromMs: Math.min(earlierMs, fromMs), toMs: now };

@@ -29,7 +29,7 @@ export async function writeHistory(tx: Queryable, context: EventContext, written
     messages.push(toPhones.message(["state", vehicleId]));
   }
 
-  await postFixes(tx, fixes);
+  await postFixes(tx, fixes, context.now);
   await addTrendSamples(tx, samples);
   await publish(tx, messages.concat(await storeEvents(tx, context, batches)));
 }

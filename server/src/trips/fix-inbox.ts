@@ -8,9 +8,12 @@ export type VehicleSample = Sample & { vehicleId: string };
 const MAX_BYTES_AT_ONCE = 5_000_000;
 
 /** One row for a whole batch keeps the units' wait for their acknowledgement short. */
-export async function postFixes(tx: Queryable, fixes: VehicleSample[]): Promise<void> {
+export async function postFixes(tx: Queryable, fixes: VehicleSample[], now: number): Promise<void> {
   if (fixes.length === 0) return;
-  await tx.query("INSERT INTO fix_inbox (fixes) VALUES ($1)", [JSON.stringify(fixes)]);
+  await tx.query("INSERT INTO fix_inbox (fixes, posted_ms) VALUES ($1, $2)", [
+    JSON.stringify(fixes),
+    now,
+  ]);
 }
 
 /**
@@ -27,7 +30,7 @@ export async function fileFixes(tx: Queryable): Promise<boolean> {
 
   const ids = waiting.filter(({ fits }) => fits).map(({ id }) => id);
   await tx.query(
-    `WITH taken AS (DELETE FROM fix_inbox WHERE id = ANY($1) RETURNING fixes),
+    `WITH taken AS (DELETE FROM fix_inbox WHERE id = ANY($1) RETURNING fixes, posted_ms),
      posted AS (
        SELECT DISTINCT ON ("vehicleId", t) "vehicleId", t, lat, lon, kmh,
               bool_or(ignition) OVER (PARTITION BY "vehicleId", t)
@@ -53,8 +56,9 @@ export async function fileFixes(tx: Queryable): Promise<boolean> {
            AND greatest(old.ignition, excluded.ignition) IS DISTINCT FROM old.ignition
        RETURNING vehicle_id, at_ms
      )
-     INSERT INTO new_spans AS old (vehicle_id, from_ms, to_ms, hours)
-     SELECT vehicle_id, min(at_ms), max(at_ms), array_agg(DISTINCT at_ms / ${HOUR_MS})
+     INSERT INTO new_spans AS old (vehicle_id, from_ms, to_ms, hours, posted_ms)
+     SELECT vehicle_id, min(at_ms), max(at_ms), array_agg(DISTINCT at_ms / ${HOUR_MS}),
+            (SELECT min(posted_ms) FROM taken)
      FROM filed GROUP BY vehicle_id
      ON CONFLICT (vehicle_id) DO UPDATE SET
        from_ms = least(old.from_ms, excluded.from_ms), to_ms = greatest(old.to_ms, excluded.to_ms),

@@ -1,4 +1,5 @@
 import { HOUR_MS } from "@vanwarden/contract";
+import type { Context } from "../platform/context";
 import type { Queryable } from "../platform/database/database";
 import type { NewSpan } from "./rework";
 
@@ -31,6 +32,14 @@ export async function takeNewSpans(tx: Queryable, limit: number): Promise<NewSpa
     [limit],
   );
   return rows.map(toSpans);
+}
+
+/** How long the oldest fix has waited to be worked into trips. */
+export async function oldestTripWorkAgeMs({ db, clock }: Context): Promise<number> {
+  const [oldest] = await db.query<{ ms: number | null }>(
+    "SELECT least(min(posted_ms), (SELECT min(posted_ms) FROM fix_inbox)) AS ms FROM new_spans",
+  );
+  return oldest?.ms ? Math.max(0, clock.now() - oldest.ms) : 0;
 }
 
 export async function sendFirstSpanToTheBack(db: Queryable): Promise<void> {

@@ -7,6 +7,7 @@ import { SettingsSender } from "./settings-sender";
 import type { UnitChannel, UnitSession } from "./unit-port";
 import type { UnitServices } from "./unit-services";
 
+const LONGEST_HOLD_MS = 500;
 const FIRST_RETRY_MS = 100;
 const LONGEST_RETRY_MS = 2000;
 
@@ -51,7 +52,7 @@ export class ConnectedUnit implements UnitSession {
     });
     this.waitingSinceMs = given[0]?.observation.arrivedMs;
     // A queued command is judged by the state that released it, not by the next one.
-    await this.sending;
+    if (this.sending) await Promise.race([this.sending, sleep(LONGEST_HOLD_MS)]);
     const outcomes = await this.persist(() => services.storeReports(reports));
     this.waitingSinceMs = undefined;
     services.failures.succeeded();

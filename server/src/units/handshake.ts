@@ -7,10 +7,14 @@ import { beginConnections } from "../state/change-state";
 type Hello = { serial: string; fittings: Fittings };
 
 /** Makes each connection its unit's only one. Of two in one batch, the older gets no record. */
-export function handshake({ db }: Context, hellos: Hello[]) {
+export function handshake({ db, clock }: Context, hellos: Hello[]) {
   const newest = new Map(hellos.map((hello) => [hello.serial, hello]));
   return db.transaction(async (tx) => {
     const units = await beginConnections(tx, [...newest.keys()]);
+    await tx.query("UPDATE units SET reconnected_ms = $2 WHERE serial = ANY($1) AND epoch > 1", [
+      [...newest.keys()],
+      clock.now(),
+    ]);
     const refitted = await tx.query<{ id: string }>(
       `WITH refitted AS (
          UPDATE units u SET fittings = said.fittings

@@ -21,6 +21,8 @@ export type Arrival = { epoch: number; observation: Observation };
 
 export type Measurement = Pick<Observation, "state" | "isBacklog"> & {
   atMs: number;
+  /** The time that its fix has, or would have. It is earlier than `atMs` after a stalled link. */
+  fixMs?: number;
   /** It is backlog whose own time can't be right. */
   isUndated: boolean;
   fix: AccurateFix | null;
@@ -81,7 +83,15 @@ export function admit(
   }
 
   const t = followUnitClock(memory, arrival, isTrusted) ? claimedMs : atMs;
-  const measurement: Measurement = { atMs, isBacklog, isUndated, state, fix: null, events };
+  const measurement: Measurement = {
+    atMs,
+    fixMs: t,
+    isBacklog,
+    isUndated,
+    state,
+    fix: null,
+    events,
+  };
   if (!fix || isUndated || !isUsable({ ...fix, accuracyM: 0 })) return measurement;
   measurement[isUsable(fix) ? "fix" : "roughFix"] = { t, ...fix };
   return measurement;

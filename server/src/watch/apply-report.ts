@@ -16,12 +16,13 @@ type Judged = { reading: Reading | undefined; goodFix: AccurateFix | null };
 
 type Setting = Pick<Occurrence, "fix" | "pastReading">;
 
-function applyLive(watch: WatchState, { atMs, state }: Measurement, judged: Judged): Setting {
+function applyLive(watch: WatchState, measurement: Measurement, judged: Judged): Setting {
+  const { atMs, fixMs = atMs, state } = measurement;
   const { memory, reading: before, reportedMs } = watch;
   const { reading, goodFix } = judged;
   if (reading) {
     if (reading.armMode === "disarmed") memory.guard = null;
-    else if (reading.armMode !== before?.armMode) beginGuard(memory, atMs, reportedMs ?? atMs);
+    else if (reading.armMode !== before?.armMode) beginGuard(memory, fixMs, reportedMs ?? atMs);
     const voltages = { reported: state?.batteryV, before: reading.batteryV };
     reading.batteryV = currentVoltage(memory, voltages, atMs);
     watch.reading = reading;

@@ -1,5 +1,6 @@
 import { type ArmMode, type Coordinates, SECOND_MS } from "@vanwarden/contract";
 import { apartM } from "../geo/distance";
+import type { Outage } from "./silence";
 
 const MIN_FLEET = 20;
 const JAMMER_REACH_M = 2000;
@@ -15,11 +16,31 @@ export type HeardUnit = {
   position: Coordinates | null;
 };
 
-export type FleetUnit = HeardUnit & { armMode: ArmMode | null; connected: boolean };
+export type FleetUnit = HeardUnit & {
+  armMode: ArmMode | null;
+  connected: boolean;
+  reconnectedMs: number | null;
+};
 
 function isSilent({ armMode, connected, heardMs }: FleetUnit, now: number): boolean {
   const pace = armMode === "active_security" ? "activeSecurity" : "otherwise";
   return !connected || now - heardMs > LATE_AFTER_MS[pace];
+}
+
+/** The units that were reporting when this one fell silent, if they are enough to judge by. */
+function peersOf({ heardMs }: HeardUnit, fleet: FleetUnit[]): FleetUnit[] {
+  const alive = fleet.filter((other) => other.heardMs >= heardMs - TOGETHER_WITHIN_MS);
+  return alive.length >= MIN_FLEET ? alive : [];
+}
+
+/** If most units have had to connect again since this one was heard, they were all cut off until then. */
+export function findSharedOutage(unit: HeardUnit, fleet: FleetUnit[]): Outage | null {
+  const peers = peersOf(unit, fleet);
+  const returns = peers
+    .map(({ reconnectedMs }) => reconnectedMs ?? 0)
+    .filter((ms) => ms > unit.heardMs);
+  const toMs = returns.sort((a, b) => a - b)[Math.floor(peers.length / 2)];
+  return toMs ? { fromMs: unit.heardMs, toMs } : null;
 }
 
 /**
@@ -28,11 +49,13 @@ function isSilent({ armMode, connected, heardMs }: FleetUnit, now: number): bool
  */
 export function sharesSilence(unit: HeardUnit, fleet: FleetUnit[], now: number): boolean {
   const { serial, heardMs, position } = unit;
-  const alive = fleet.filter((other) => other.heardMs >= heardMs - TOGETHER_WITHIN_MS);
-  const silent = alive.filter(
+  const peers = peersOf(unit, fleet);
+  const silent = peers.filter(
     (other) => other.heardMs <= heardMs + TOGETHER_WITHIN_MS && isSilent(other, now),
   );
-  if (alive.length < MIN_FLEET || silent.length <= alive.length / 2) return false;
+  // Many parked units are not due yet, so fewer will do when nobody at all is heard.
+  const isAnyHeard = peers.some((other) => now - other.heardMs <= LATE_AFTER_MS.activeSecurity);
+  if (silent.length <= peers.length / (isAnyHeard ? 2 : 4)) return false;
 
   const isNeighbour = (other: FleetUnit) =>
     other.serial !== serial &&

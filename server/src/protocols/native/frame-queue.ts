@@ -1,10 +1,14 @@
-import { constants, deflateRawSync, inflateRawSync } from "node:zlib";
+import { brotliCompressSync, brotliDecompressSync, constants } from "node:zlib";
 import { MAX_UNACKNOWLEDGED } from "@vanwarden/contract";
 
 // Room for every report that a unit may have outstanding, and for its answers behind them.
 const MAX_FRAMES = MAX_UNACKNOWLEDGED + 100;
 const MAX_BYTES = 256 * 1024;
 const BLOCK = { frames: 50, bytes: 64 * 1024 };
+const QUICKLY = {
+  chunkSize: 2048,
+  params: { [constants.BROTLI_PARAM_QUALITY]: 1, [constants.BROTLI_PARAM_LGWIN]: 16 },
+};
 
 // These only decide who goes first, so a glance at the text will do. Parsing waits for its turn.
 const BACKLOG = /"backlog"\s*:\s*(true|1)/;
@@ -27,20 +31,25 @@ type Block = {
 /** Packed, a block is a line with each frame's time and length, and then their texts. */
 function pack(block: Block) {
   if (block.packed || !block.isBacklog) return;
-  const index = JSON.stringify(block.frames.map(({ arrivedMs, text }) => [arrivedMs, text.length]));
+  // Times count from the frame before, which compresses better.
+  const index = JSON.stringify(
+    block.frames.map(({ arrivedMs, text }, n, all) => [
+      arrivedMs - (all[n - 1]?.arrivedMs ?? 0),
+      text.length,
+    ]),
+  );
   const texts = block.frames.map(({ text }) => text).join("");
-  const deflated = deflateRawSync(`${index}\n${texts}`, {
-    level: constants.Z_BEST_SPEED,
-    chunkSize: 2048,
-  });
-  Object.assign(block, { frames: [], packed: deflated.toString("latin1"), bytes: deflated.length });
+  const packed = brotliCompressSync(`${index}\n${texts}`, QUICKLY).toString("latin1");
+  Object.assign(block, { frames: [], packed, bytes: packed.length });
 }
 
 function unpack(packed: string): Received[] {
-  const all = inflateRawSync(Buffer.from(packed, "latin1")).toString();
+  const all = brotliDecompressSync(Buffer.from(packed, "latin1")).toString();
   let end = all.indexOf("\n") + 1;
   const index: [number, number][] = JSON.parse(all.slice(0, end));
-  return index.map(([arrivedMs, length]) => {
+  let arrivedMs = 0;
+  return index.map(([afterMs, length]) => {
+    arrivedMs += afterMs;
     end += length;
     return { arrivedMs, text: all.slice(end - length, end) };
   });

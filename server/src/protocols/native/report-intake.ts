@@ -38,15 +38,13 @@ export class ReportIntake {
   private observe({ report, arrivedMs }: ArrivedReport) {
     const { seq, at, backlog = false, fix, state, events } = report;
     const claimedMs = at ? Date.parse(at) : null;
-    const cursor = countOn(this.cursor, { seq, claimedMs, arrivedMs }, !this.hasStored);
+    const observation = { claimedMs, arrivedMs, isBacklog: backlog, fix, state, events };
+    const cursor = countOn(this.cursor, seq, observation, !this.hasStored);
     if (!cursor) return null;
 
     if (seq < this.cursor.seq) this.onCounterRestart();
     this.cursor = cursor;
     this.hasStored = true;
-    return {
-      cursor,
-      observation: { claimedMs, arrivedMs, isBacklog: backlog, fix, state, events },
-    };
+    return { cursor, observation };
   }
 }

@@ -1,11 +1,16 @@
-import { MINUTE_MS } from "@vanwarden/contract";
+import { MAX_UNACKNOWLEDGED, MINUTE_MS } from "@vanwarden/contract";
 import type { Observation } from "../../watch/observation";
 
 const HALF_OF_32_BITS = 2 ** 31;
 const CLOCK_TOLERANCE_MS = 2 * MINUTE_MS;
 
-/** The number of the last stored report, and the latest time that any has claimed. */
-export type Cursor = { seq: number; atMs: number };
+export type Cursor = {
+  /** The number of the last stored report, and the latest time that any has claimed. */
+  seq: number;
+  atMs: number;
+  /** The same among reports that were dated in the future, which must not make later ones look old. */
+  futureMs?: number;
+};
 
 export const FIRST_CURSOR: Cursor = { seq: 0, atMs: 0 };
 
@@ -15,16 +20,20 @@ export const FIRST_CURSOR: Cursor = { seq: 0, atMs: 0 };
  */
 export function countOn(
   cursor: Cursor,
-  { seq, claimedMs, arrivedMs }: Pick<Observation, "claimedMs" | "arrivedMs"> & { seq: number },
+  seq: number,
+  { claimedMs, arrivedMs, isBacklog }: Observation,
   isFirstOfConnection: boolean,
 ): Cursor | null {
   const atMs = claimedMs ?? 0;
-  // One report that was dated in the future must not make every later one look old.
-  const isPresent = Math.abs(atMs - arrivedMs) <= CLOCK_TOLERANCE_MS;
-  const latestMs = isPresent && cursor.atMs > arrivedMs + CLOCK_TOLERANCE_MS ? 0 : cursor.atMs;
+  const latest = atMs > arrivedMs + CLOCK_TOLERANCE_MS ? "futureMs" : "atMs";
+  const isLatest = atMs > (cursor[latest] ?? 0);
+  const fall = cursor.seq - seq;
 
-  const hasWrapped = cursor.seq - seq > HALF_OF_32_BITS;
-  const hasRestarted = atMs > latestMs && (seq < cursor.seq || isFirstOfConnection);
-  const isNew = seq > cursor.seq || hasWrapped || hasRestarted;
-  return isNew ? { seq, atMs: Math.max(latestMs, atMs) } : null;
+  const isFromBeforeWrap = -fall > HALF_OF_32_BITS && !isLatest && isFirstOfConnection;
+  // A power cut resets the clock with the counter, but no repeat lies this far back.
+  const lostItsPlace = isFirstOfConnection && !isBacklog && fall > MAX_UNACKNOWLEDGED;
+  const hasRestarted = lostItsPlace || (isLatest && (fall > 0 || isFirstOfConnection));
+  const isNew = fall < 0 ? !isFromBeforeWrap || !atMs : hasRestarted || fall > HALF_OF_32_BITS;
+  if (!isNew) return null;
+  return isLatest ? { ...cursor, seq, [latest]: atMs } : { ...cursor, seq };
 }

@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from "@vanwarden/contract";
 import { describe, expect, test } from "vitest";
-import { sharesSilence } from "../shared-silence";
+import { findSharedOutage, sharesSilence } from "../shared-silence";
 import { armedVan, north } from "./watched-van";
 
 function afterOutage(ms) {
@@ -58,7 +58,22 @@ describe("a silence is shared", () => {
     }));
   const parked = { armMode: "disarmed" };
 
+  test("until the time at which most units had connected again", () => {
+    const back = (count, s) => units(count, 1, { reconnectedMs: -s * 1000 });
+    const outageWith = (...groups) => {
+      const fleet = [units(1, 90), ...groups].flat();
+      return findSharedOutage(fleet[0], fleet);
+    };
+    expect(outageWith(back(9, 20), back(10, 11))).toEqual({ fromMs: -90_000, toMs: -11_000 });
+    expect(outageWith(back(9, 20), back(10, 500))).toBeNull();
+  });
+
   test.each([
+    [
+      "by all that are due, while nobody is heard",
+      true,
+      [units(1, 90), units(10, 160, parked), units(14, 100, parked)],
+    ],
     ["by most of 20", true, [units(11, 90), units(9, 5)]],
     [
       "by parked units whose connections closed",

@@ -14,6 +14,13 @@ test("a tow raises one alarm, which names its event and ends with the mode", () 
   expect(van.shown()).toMatchObject({ alarm: false, alarmCause: null });
 });
 
+test("a tow is seen when a stalled link delivers it late, together with the arming", () => {
+  const van = armedVan("disarmed");
+  van.report({ agoMs: 8 * MINUTE_MS, state: { armMode: "armed" } }, 9 * MINUTE_MS);
+  for (const n of [1, 2, 3]) van.report({ agoMs: (8 - n) * MINUTE_MS, fix: north(n * 700) }, 0);
+  expect(van.codes).toEqual([150]);
+});
+
 test.each([
   ["active_security", 90_000],
   ["stay_home", 10 * MINUTE_MS],
