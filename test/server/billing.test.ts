@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, pastPositionSchema, toInstant } from "@vanwarden/contract";
 import { parse } from "csv-parse/sync";
 import { expect, test } from "vitest";
+import { updateTrips } from "../../server/src/trips/update-trips";
 import { about } from "../support/about";
 import { drivesInARow, itinerary } from "../support/itinerary";
 import { range, reading } from "../support/reports";
@@ -9,6 +10,12 @@ import { setUpWorld } from "../support/world";
 const world = setUpWorld();
 const startMs = Math.floor(Date.now() / DAY_MS - 60) * DAY_MS;
 const plan = (unit) => itinerary({ startMs, ...unit });
+
+/** Does the work itself, rather than wait up to two seconds for the server's next round. */
+async function settle() {
+  await updateTrips(world.db, () => null);
+  await world.tripsSettled();
+}
 
 async function withHistory(reports) {
   const { account, id, link } = await world.vehicle();
@@ -22,7 +29,7 @@ async function withHistory(reports) {
       ),
     async send(backlog) {
       await link.backlog(backlog);
-      await world.tripsSettled();
+      await settle();
     },
   };
   await vehicle.send(reports);
@@ -110,7 +117,7 @@ test("a present state and a fix from long ago leave the history between them alo
     await vehicle.link.report({ state: reading(), fix: history.at(-1).fix });
     await vehicle.link.backlog([{ at: toInstant(startMs + 1000), fix: history[0].fix }]);
   });
-  await world.tripsSettled();
+  await settle();
 
   const rewritten = (await versions()).filter((version) => !before.includes(version));
   expect(before.length).toBeGreaterThan(310);

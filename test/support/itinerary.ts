@@ -4,6 +4,7 @@ import { seededRandom } from "../../dev/tools/random";
 import { driveAt, reading } from "./reports";
 
 function offset({ lat, lon }, bearing, metres) {
+  if (metres === 0) return { lat, lon };
   const { lat2, lon2 } = geographiclib.Geodesic.WGS84.Direct(lat, lon, bearing, metres);
   return { lat: lat2, lon: lon2 };
 }
@@ -18,6 +19,7 @@ export function itinerary(unit = {}) {
   const { everyS = 5, noiseM = 0, speeds = true, ignition = true, bearing = 0 } = unit;
   const { origin = { lat: 48, lon: 11 }, startMs = Date.UTC(2026, 5) } = unit;
   const random = seededRandom(JSON.stringify(unit));
+  const road = geographiclib.Geodesic.WGS84.Line(origin.lat, origin.lon, bearing);
   const samples = [];
   let [now, metres, isOn, reportedMs, stateMs] = [startMs, 0, null, -Infinity, -Infinity];
   let lastFix;
@@ -25,9 +27,10 @@ export function itinerary(unit = {}) {
 
   function fixOf({ kmh, reports = Math.abs(kmh), asideM = 0, frozen }) {
     if (frozen) return lastFix;
-    const beside = offset(offset(origin, bearing, metres), bearing + 90, asideM);
+    const { lat2: lat, lon2: lon } = road.Position(metres);
+    const beside = offset({ lat, lon }, bearing + 90, asideM);
     const position = noiseM ? offset(beside, random(0, 360), random(0, noiseM)) : beside;
-    lastFix = { ...position, kmh: speeds ? reports : null };
+    lastFix = { lat: position.lat, lon: position.lon, kmh: speeds ? reports : null };
     return lastFix;
   }
 
@@ -35,8 +38,9 @@ export function itinerary(unit = {}) {
     const hasState = leg.on !== isOn || now - stateMs >= 2 * MINUTE_MS;
     if (hasState) stateMs = now;
     [isOn, reportedMs] = [leg.on, now];
-    const said = { ...(leg.fixes && fixOf(leg)), ...(ignition && hasState && { ignition: isOn }) };
-    if (!leg.silent && Object.keys(said).length > 0) samples.push({ t: now, ...said });
+    const sample = Object.assign({ t: now }, leg.fixes && fixOf(leg));
+    if (ignition && hasState) sample.ignition = isOn;
+    if (!leg.silent && (leg.fixes || "ignition" in sample)) samples.push(sample);
   }
 
   function go(minutes, options) {
