@@ -2,7 +2,8 @@ import { only, type Queryable } from "../platform/database/database";
 import { resumeFinder } from "./checkpoint";
 import { readTrack } from "./read-track";
 import { readTrips } from "./read-trips";
-import { findParking, minuteOf, speedsInMinute, whereOnTrack } from "./rules/past-position";
+import { findParking } from "./rules/parking";
+import { minuteOf, speedsInMinute, whereOnTrack } from "./rules/past-position";
 import { readCheckpointsBefore, readPagesAfter } from "./track-store";
 
 // A fix nearly always follows at once. The second page reaches across weeks of states without one.

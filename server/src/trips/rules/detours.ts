@@ -11,11 +11,14 @@ import {
   reportsRest,
   reportsRolling,
   reportsTravel,
+  wasCarried,
 } from "./evidence";
-import { type IgnitionLog, stayedOff } from "./ignition";
+import { type IgnitionLog, ignitionAt, stayedOff } from "./ignition";
 
 const MAX_HELD_FIXES = 600;
 const SHORTEST_ERRAND_MS = 3 * MINUTE_MS;
+// A receiver that has just woken can be wrong for this long.
+const SETTLING_MS = 3 * MINUTE_MS;
 /** Fixes that follow the road at a distance do so for less than this, and a longer gap can hide a drive. */
 const A_WHILE_MS = 15 * MINUTE_MS;
 
@@ -49,12 +52,19 @@ function isAbrupt(from: Fix, to: HeldFix): boolean {
   return kmh > BRISK_KMH && outruns(kmh, Math.max(from.kmh ?? 0, to.kmh ?? 0));
 }
 
+/** The ignition went on or off within this step, which is longer than the engine can account for. */
+function isLeapAtSwitch(from: Fix, to: Fix, ignition: IgnitionLog): boolean {
+  const wasSwitched = ignitionAt(ignition, from.t) !== ignitionAt(ignition, to.t);
+  return wasSwitched && !isNear(from, to) && wasCarried(from, to, ignition);
+}
+
 function leavesRestUnseen({ before, from }: Detour, fix: Fix, ignition: IgnitionLog): boolean {
   if (!from || (reportsTravel(from) && reportsTravel(fix)) || isNear(from, fix)) return false;
   const wasAtRest =
     !before || isNear(before, from) || (reportsRolling(before) && reportsRest(from));
   if (stayedOff(ignition, from.t, fix.t))
     return wasAtRest || !stayedOff(ignition, before.t, from.t);
+  if (!reportsTravel(fix) && isLeapAtSwitch(from, fix, ignition)) return true;
   const isTooQuick = fix.t - from.t < SHORTEST_ERRAND_MS || impliedKmh(from, fix) > BRISK_KMH;
   const deniesTravel = fix.kmh === null ? isTooQuick : !reportsTravel(fix);
   return wasAtRest && deniesTravel && !engineExplains(ignition, from, fix);
@@ -69,6 +79,9 @@ function showsNoTravel({ from, first, last }: Ends, fix: Fix, ignition: Ignition
 
 function returnsToRest({ from, first, last }: Ends, fix: HeldFix, ignition: IgnitionLog): boolean {
   if (engineExplains(ignition, last, fix)) return false;
+  // The drive may have gone on for a little after its last good fix.
+  const endsTheDrive = stayedOff(ignition, first.t, fix.t) && !wasCarried(from, fix, ignition);
+  if (endsTheDrive && !isNear(last, fix) && isLeapAtSwitch(from, first, ignition)) return true;
   // The vehicle may have set off before its receiver recovered.
   const isSudden = impliedKmh(last, fix) > BRISK_KMH;
   if (!isNear(from, fix)) return isSudden && apartM(from, fix) < apartM(last, fix);
@@ -81,19 +94,30 @@ function returnsToRest({ from, first, last }: Ends, fix: HeldFix, ignition: Igni
   return shorterGapMs <= A_WHILE_MS && last.t - first.t <= HOUR_MS;
 }
 
-function returnsToRoad({ from, first, last }: Ends, fix: HeldFix): boolean {
-  if (!isAbrupt(from, first) || !isAbrupt(last, fix) || !isReachable(from, fix)) return false;
+function returnsToRoad({ from, first, last }: Ends, fix: HeldFix, ignition: IgnitionLog): boolean {
+  // At a trip's end one of the steps is slow, as fixes are sparse there. Two slow ones were a ferry.
+  const areLeaps = isAbrupt(from, first)
+    ? isAbrupt(last, fix) || (!isNear(last, fix) && wasCarried(last, fix, ignition))
+    : isAbrupt(last, fix) && wasCarried(from, first, ignition);
+  if (!areLeaps || !isReachable(from, fix)) return false;
   if (first.jump && fix.jump && last.t - first.t <= MINUTE_MS) return true;
   const bothSteps = { lat: fix.lat + first.lat - from.lat, lon: fix.lon + first.lon - from.lon };
   return apartM(last, bothSteps) < Math.min(apartM(from, first), apartM(last, fix));
 }
 
-function mayReturnToRoad({ before }: Detour, { from, first }: Ends, fix: Fix): boolean {
+function mayReturnToRoad(
+  { before }: Detour,
+  { from, first }: Ends,
+  fix: Fix,
+  ignition: IgnitionLog,
+) {
+  if (!isAbrupt(from, first))
+    return fix.t - first.t <= SETTLING_MS && isLeapAtSwitch(from, first, ignition);
   // A frozen position that catches up has left no road, and nor has a track that was as fast before.
   const isExplained =
     before &&
     (isRepeat(before, from) || !outruns(impliedKmh(from, first), impliedKmh(before, from)));
-  return isAbrupt(from, first) && fix.t - first.t <= (isExplained ? MINUTE_MS : A_WHILE_MS);
+  return fix.t - first.t <= (isExplained ? MINUTE_MS : A_WHILE_MS);
 }
 
 export function releaseDetour(detour: Detour, emit: Emit): void {
@@ -108,14 +132,18 @@ export function skipDetours(detour: Detour, next: HeldFix, ignition: IgnitionLog
   const ends = endsOf(detour);
   if (
     ends &&
-    ((detour.isFromRest && returnsToRest(ends, fix, ignition)) || returnsToRoad(ends, fix))
+    ((detour.isFromRest && returnsToRest(ends, fix, ignition)) ||
+      returnsToRoad(ends, fix, ignition))
   ) {
     detour.fixes = [];
     fix = { ...fix, jump: isReachable(ends.from, fix) ? undefined : true };
   } else if (ends) {
     const held = detour.fixes.length;
     detour.isFromRest &&= fix.t - ends.first.t <= DAY_MS && showsNoTravel(ends, fix, ignition);
-    if (held < MAX_HELD_FIXES && (detour.isFromRest || mayReturnToRoad(detour, ends, fix))) {
+    if (
+      held < MAX_HELD_FIXES &&
+      (detour.isFromRest || mayReturnToRoad(detour, ends, fix, ignition))
+    ) {
       detour.fixes.push(fix);
       return;
     }
@@ -124,8 +152,9 @@ export function skipDetours(detour: Detour, next: HeldFix, ignition: IgnitionLog
 
   detour.fixes = [fix];
   detour.isFromRest = leavesRestUnseen(detour, fix, ignition);
-  if (!detour.isFromRest && !(detour.from && isAbrupt(detour.from, fix)))
-    releaseDetour(detour, emit);
+  const { from } = detour;
+  const isLeap = from && (isAbrupt(from, fix) || isLeapAtSwitch(from, fix, ignition));
+  if (!detour.isFromRest && !isLeap) releaseDetour(detour, emit);
 }
 
 /** The vehicle has only just appeared somewhere else, and may well be back in a moment. */

@@ -1,7 +1,14 @@
 import { type Coordinates, MINUTE_MS, SECOND_MS } from "@vanwarden/contract";
 import { apartM } from "../../geo/distance";
 import type { Fix } from "../../geo/fix";
-import { type IgnitionLog, timeOnMs, wasSwitchedOn } from "./ignition";
+import {
+  drivableSpans,
+  type IgnitionLog,
+  timeOnMs,
+  totalMs,
+  wasEverOff,
+  wasSwitchedOn,
+} from "./ignition";
 
 /** The track could not have reached this fix from the one before it. */
 export type MaybeJump = { jump?: true };
@@ -23,6 +30,14 @@ export const isNear = (a: Coordinates, b: Coordinates) => apartM(a, b) <= NEAR_M
 
 export const isRepeat = (a: Coordinates, b: Coordinates) => a.lat === b.lat && a.lon === b.lon;
 
+export function between(from: Coordinates, to: Coordinates, share: number): Coordinates {
+  const wrap = (degrees: number) => degrees - 360 * Math.round(degrees / 360);
+  return {
+    lat: from.lat + (to.lat - from.lat) * share,
+    lon: wrap(from.lon + wrap(to.lon - from.lon) * share),
+  };
+}
+
 export const reportsRest = ({ kmh }: Fix) => kmh !== null && kmh < ROLLING_KMH;
 
 export const reportsRolling = ({ kmh }: Fix) => kmh !== null && kmh >= ROLLING_KMH;
@@ -31,6 +46,15 @@ export const reportsTravel = ({ kmh }: Fix) => kmh !== null && kmh >= DRIFT_KMH;
 
 /** Far faster than a vehicle going at about `paceKmh` gets between two fixes. */
 export const outruns = (kmh: number, paceKmh: number) => kmh > 1.5 * paceKmh + 30;
+
+export const keepsPace = (kmh: number, paceKmh: number) => Math.abs(kmh - paceKmh) < paceKmh / 4;
+
+/** The ignition was not on for long enough to drive this step, even at `topKmh`. */
+export function wasCarried(from: Fix, to: Fix, ignition: IgnitionLog, topKmh = 0): boolean {
+  if (!wasEverOff(ignition, from.t, to.t)) return false;
+  const fastestKmh = Math.max(BRISK_KMH, 1.1 * Math.max(from.kmh ?? 0, to.kmh ?? 0, topKmh));
+  return totalMs(drivableSpans(ignition, from.t, to.t)) < travelMs(apartM(from, to), fastestKmh);
+}
 
 /** It was started, and ran long enough for this step. An ignition that is simply left on shows nothing. */
 export function engineExplains(ignition: IgnitionLog, from: Fix, to: Fix): boolean {

@@ -1,22 +1,15 @@
 import { HOUR_MS, MINUTE_MS } from "@vanwarden/contract";
 import { apartM } from "../../geo/distance";
-import type { Point } from "../../geo/fix";
-import { BRISK_KMH, isNear, travelMs } from "./evidence";
+import { isReachable, type Point } from "../../geo/fix";
+import { BRISK_KMH, between, isNear, ORDINARY_GAP_MS, reportsRolling, travelMs } from "./evidence";
 import { drivableSpans, type IgnitionLog, spansOn, type TimeSpan, totalMs } from "./ignition";
+import { TRIP_BEYOND_M } from "./movement";
 import { STANDING_AFTER_MS, TRIP_ENDS_AFTER_MS } from "./stops";
 
 const SLOWEST_DRIVE_KMH = 20;
 const SLOWEST_FERRY_KMH = 8;
 const ASSUMED_KMH = 40;
 const LONGEST_BREAK_MS = 3 * HOUR_MS;
-
-/** The ignition was not on for long enough to drive this step. */
-export function wasCarried(from: Point, to: Point, ignition: IgnitionLog): boolean {
-  const drivableMs = totalMs(drivableSpans(ignition, from.t, to.t));
-  if (drivableMs === to.t - from.t) return false;
-  const fastestKmh = Math.max(BRISK_KMH, 1.1 * from.kmh, 1.1 * to.kmh);
-  return drivableMs < travelMs(apartM(from, to), fastestKmh);
-}
 
 /** The ignition's longest run, lengthened by the others if it can't have covered the gap alone. */
 function timeDriven(from: Point, to: Point, ignition: IgnitionLog): TimeSpan {
@@ -51,4 +44,17 @@ export function bridgeGap(from: Point, to: Point, carried: boolean, ignition: Ig
     departure: fromMs - from.t >= MINUTE_MS ? { ...from, t: fromMs, kmh: 0 } : undefined,
     arrival: to.t - toMs >= MINUTE_MS ? { ...to, t: toMs, kmh: 0 } : undefined,
   };
+}
+
+/** Where a vehicle that was still being carried at `from` began to drive, had it kept its speed until then. */
+export function droveOffAt(from: Point, to: Point, ignition: IgnitionLog): Point | null {
+  const [drive] = drivableSpans(ignition, from.t, to.t);
+  const startedBetween = drive && drive.fromMs > from.t && drive.toMs === to.t;
+  if (!startedBetween || to.t - from.t > ORDINARY_GAP_MS || isNear(from, to)) return null;
+  if (!reportsRolling(from) || !isReachable(from, to)) return null;
+
+  const metres = apartM(from, to);
+  const share = (drive.fromMs - from.t) / travelMs(metres, from.kmh);
+  if (metres * (1 - share) < TRIP_BEYOND_M) return null;
+  return { t: drive.fromMs, ...between(from, to, share), kmh: Math.min(from.kmh, to.kmh) };
 }

@@ -72,6 +72,10 @@ export function totalMs(spans: TimeSpan[]): number {
   return spans.reduce((sum, { fromMs, toMs }) => sum + toMs - fromMs, 0);
 }
 
+export function wasEverOff(log: IgnitionLog, fromMs: number, toMs: number): boolean {
+  return spansWhere(log, fromMs, toMs, (on) => on === false).length > 0;
+}
+
 export function spansOn(log: IgnitionLog, fromMs: number, toMs: number): TimeSpan[] {
   return spansWhere(log, fromMs, toMs, (on) => on === true);
 }

@@ -1,10 +1,12 @@
+import { MINUTE_MS } from "@vanwarden/contract";
 import { apartM, geodesicM } from "../../geo/distance";
-import type { Point } from "../../geo/fix";
-import { isRepeat } from "./evidence";
+import { impliedKmh, type Point } from "../../geo/fix";
+import { isRepeat, keepsPace } from "./evidence";
 import { type IgnitionLog, ignitionAt } from "./ignition";
 
 export const TRIP_BEYOND_M = 200;
-const MAX_UNDECIDED_STEPS = 300;
+const MAX_UNDECIDED_STEPS = 600;
+const LONGEST_RUN_ABOARD_MS = 15 * MINUTE_MS;
 
 /** A point, and whether the vehicle got there without its engine. */
 export type Step = Point & { carried?: true };
@@ -58,7 +60,22 @@ function addSteps(movement: Movement, steps: Step[], { ignition, onPoint }: Trip
   }
 }
 
+function hasLeft({ end, undecided }: Movement): boolean {
+  return apartM(end, undecided.at(-1) ?? end) >= TRIP_BEYOND_M;
+}
+
+/** The ignition has come on, but the vehicle goes on just as the ferry or train did. */
+function mayBeAboard({ carried, end, undecided }: Movement, step: Step): boolean {
+  const isBrief =
+    step.t - end.t <= LONGEST_RUN_ABOARD_MS && undecided.length <= MAX_UNDECIDED_STEPS;
+  return carried && isBrief && keepsPace(impliedKmh(end, step), end.kmh);
+}
+
 export function finishMovement(movement: Movement, context: TripContext): void {
+  emitTrip(hasLeft(movement) ? changeKind(movement, context) : movement, context);
+}
+
+function emitTrip(movement: Movement, context: TripContext) {
   addSteps(movement, movement.undecided.splice(0), context);
   if (!movement.isTrip) return;
   // Where no fix saw it under way, it went at least as fast as its average.
@@ -73,7 +90,7 @@ function changeKind(movement: Movement, context: TripContext): Movement {
   const carried = !movement.carried;
   let next = { ...movement, carried, maxKmh: ownKmh(movement.end, carried, context.ignition) };
   if (movement.isTrip) {
-    finishMovement(movement, context);
+    emitTrip(movement, context);
     const standing = steps.splice(
       0,
       steps.findIndex((step) => !isRepeat(movement.end, step)),
@@ -89,7 +106,8 @@ export function extendMovement(movement: Movement, step: Step, context: TripCont
   const { undecided, end, carried } = movement;
   const carriesOn = Boolean(step.carried) === carried && !isRepeat(undecided.at(-1) ?? end, step);
   undecided.push(step);
-  if (!carriesOn && apartM(end, step) >= TRIP_BEYOND_M) return changeKind(movement, context);
+  if (!carriesOn && hasLeft(movement) && !mayBeAboard(movement, step))
+    return changeKind(movement, context);
   if (carriesOn || undecided.length > MAX_UNDECIDED_STEPS) {
     addSteps(movement, undecided.splice(0), context);
   }

@@ -6,12 +6,14 @@ import {
   engineExplains,
   isNear,
   isRepeat,
+  keepsPace,
   type MaybeJump,
   ORDINARY_GAP_MS,
   outruns,
   reportsRest,
   reportsRolling,
   reportsTravel,
+  wasCarried,
 } from "./evidence";
 import { type IgnitionLog, stayedOff } from "./ignition";
 
@@ -40,9 +42,15 @@ function isOutlier([before, fix, after]: Corner, paceKmh: number, ignition: Igni
   const [outM, backM, directM] = [apartM(before, fix), apartM(fix, after), apartM(before, after)];
   const legKmh = Math.min(impliedKmh(before, fix), impliedKmh(fix, after));
   const aroundKmh = Math.max(impliedKmh(before, after), before.kmh ?? 0, after.kmh ?? 0);
+  const isSharp = outM + backM > 2 * directM;
+  // At a trip's end, it alone would need a tow truck.
+  const needsCarrying =
+    isSharp && (wasCarried(before, fix, ignition) || wasCarried(fix, after, ignition));
+  const isBrief = after.t - before.t <= ORDINARY_GAP_MS;
+  if (needsCarrying && isBrief && !wasCarried(before, after, ignition)) return true;
+
   const turnsBack =
-    Math.min(outM, backM) > 2 * directM ||
-    (reportsRest(before) && reportsRest(fix) && outM + backM > 2 * directM);
+    Math.min(outM, backM) > 2 * directM || (reportsRest(before) && reportsRest(fix) && isSharp);
   if (!turnsBack && !outruns(legKmh, aroundKmh)) return false;
 
   if (after.t - before.t < QUICKEST_TURN_MS) return true;
@@ -50,8 +58,7 @@ function isOutlier([before, fix, after]: Corner, paceKmh: number, ignition: Igni
   if (engineExplains(ignition, before, fix) && engineExplains(ignition, fix, after)) return false;
   if (stayedOff(ignition, before.t, fix.t)) return true;
   if (reportsTravel(fix)) return legKmh > BRISK_KMH || outruns(legKmh, fix.kmh ?? 0);
-  const keepsPace = Math.abs(legKmh - paceKmh) < paceKmh / 4;
-  return !keepsPace;
+  return !keepsPace(legKmh, paceKmh);
 }
 
 export function releaseHeld(filter: OutlierFilter, emit: Emit): void {

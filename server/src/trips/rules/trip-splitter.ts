@@ -8,8 +8,9 @@ import {
   type MaybeJump,
   outruns,
   ROLLING_KMH,
+  wasCarried,
 } from "./evidence";
-import { bridgeGap, wasCarried } from "./gaps";
+import { bridgeGap, droveOffAt } from "./gaps";
 import { type IgnitionLog, ignitionAt } from "./ignition";
 import {
   beginMovement,
@@ -131,6 +132,20 @@ function advance(splitter: TripSplitter, step: Step, context: TripContext) {
   whileMoving(splitter, step, context);
 }
 
+/** Takes the step as driven or carried, with its departure and arrival if they lie within it. */
+function cover(splitter: TripSplitter, from: Point, to: Point, context: TripContext) {
+  const { ignition } = context;
+  const { movement } = splitter;
+  const carried = wasCarried(from, to, ignition, movement?.carried ? 0 : movement?.maxKmh);
+  const { departure, arrival = to } = bridgeGap(from, to, carried, ignition);
+  if (departure) {
+    advance(splitter, departure, context);
+    if (splitter.stop && endsTrip(from, arrival.t, ignition)) endMovement(splitter, context);
+  }
+  advance(splitter, carried ? { ...arrival, carried } : arrival, context);
+  if (arrival !== to) advance(splitter, to, context);
+}
+
 /** If the stop was a frozen position that now catches up: the last point that was true. */
 function frozenAt(
   splitter: TripSplitter,
@@ -165,13 +180,7 @@ export function splitTrips(splitter: TripSplitter, next: Point & MaybeJump, cont
     return advance(splitter, point, context);
   }
 
-  const from = frozen ?? last;
-  const carried = wasCarried(from, point, ignition);
-  const { departure, arrival = point } = bridgeGap(from, point, carried, ignition);
-  if (departure) {
-    advance(splitter, departure, context);
-    if (splitter.stop && endsTrip(from, arrival.t, ignition)) endMovement(splitter, context);
-  }
-  advance(splitter, carried ? { ...arrival, carried } : arrival, context);
-  if (arrival !== point) advance(splitter, point, context);
+  const droveOff = splitter.recent.at(-1)?.carried && droveOffAt(last, point, ignition);
+  if (droveOff) cover(splitter, last, droveOff, context);
+  cover(splitter, droveOff ?? frozen ?? last, point, context);
 }

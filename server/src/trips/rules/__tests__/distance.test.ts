@@ -32,6 +32,28 @@ describe.each(Object.entries(UNITS))("a unit that reports %s", (_, unit) => {
     ]);
   });
 
+  test.each([
+    [1, 35],
+    [5, 35],
+    [1, 120],
+  ])("%i minutes of ignition aboard at %i km/h are carried too", (minutes, kmh) => {
+    const km = (minutes * kmh) / 60;
+    const plan = parked().drive(10, 80).park(20).carry(40, kmh).drive(km, kmh).carry(40, kmh);
+    expect(tripsOn(plan.park(20))).toMatchObject([driven(10), carried(80 + km)]);
+  });
+
+  test.each([6, 15])("%i km from the ferry at its own speed are driven", (km) => {
+    const plan = parked().drive(10, 80).park(20).carry(36, 36).drive(km, 36);
+    expect(tripsOn(plan)).toMatchObject([driven(10), carried(36), driven(km)]);
+    expect(tripsOn(plan.park(20))).toMatchObject([driven(10), carried(36), driven(km)]);
+  });
+
+  test("a drive that begins between two fixes is told from the crossing", () => {
+    const plan = parked().drive(10, 80).park(20).carry(35.5, 35).drive(5, 80, { fixes: false });
+    const trips = tripsOn(plan.drive(15, 80).park(20));
+    expect(trips).toMatchObject([driven(10), carried(35.5), driven(20)]);
+  });
+
   test("a tow truck's speed is not the driver's", () => {
     const trips = tripsOn(parked().drive(15, 50).carry(30, 90).drive(15, 50).park(20));
     expect(trips).toMatchObject([driven(15), carried(30), driven(15)]);
@@ -111,4 +133,9 @@ describe.each(Object.entries(UNITS))("a unit that reports %s", (_, unit) => {
     const plan = stand(parked().drive(15, 90)).drive(15, 90).park(20);
     expect(tripsOn(plan)).toMatchObject(kilometres.map(driven));
   });
+});
+
+test("a fast driver's short stop is not carried, also without speeds", () => {
+  const plan = itinerary({ everyS: 120, speeds: false }).drive(27, 140).park(1, { fixes: false });
+  expect(tripsOn(plan.park(3).drive(20, 140))).toMatchObject([driven(47)]);
 });

@@ -1,7 +1,8 @@
 import { describe, expect, test } from "vitest";
 import { about } from "../../../../../test/support/about";
 import { itinerary, UNITS } from "../../../../../test/support/itinerary";
-import { findParking, whereOnTrack } from "../past-position";
+import { findParking } from "../parking";
+import { whereOnTrack } from "../past-position";
 import { conclude, feed, newTripFinder } from "../trip-finder";
 
 function lookUp(plan, minutes) {
@@ -80,6 +81,15 @@ describe.each(Object.entries(UNITS))("a unit that reports %s", (_, unit) => {
 test("a position that is still frozen at speed is not parked", () => {
   expect(lookUp(itinerary().drive(10, 80).drive(24, 80, { frozen: true }), 20)).toBeNull();
 });
+
+test.each([5, 300])(
+  "nor is one without speeds, every %i s, before or after it catches up",
+  (everyS) => {
+    const plan = itinerary({ everyS, speeds: false }).drive(21, 60).drive(7, 60, { frozen: true });
+    expect(lookUp(plan, 24)).toBeNull();
+    expect(lookUp(plan.drive(20, 60), 24)).toBeNull();
+  },
+);
 
 test("between sparse fixes, only a minute that has one is answered", () => {
   const plan = itinerary({ everyS: 290 }).drive(40, 80);

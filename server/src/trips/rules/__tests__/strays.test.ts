@@ -100,3 +100,16 @@ test.each([
     expect(tripsOn(plan.drive(10, 80))).toMatchObject([{ ...driven(24), top: about(80) }]);
   },
 );
+
+describe.each([5, 30])("with a fix every %i s, but none as the ignition goes off", (everyS) => {
+  const parked = () => itinerary({ everyS }).idle(1).park(20);
+  const switchOff = (plan) => plan.park(2, { fixes: false });
+
+  test.each([
+    ["first fixes", () => switchOff(parked().drive(0.25, 60, { asideM: 800 }).drive(29.75, 60))],
+    ["last fixes", () => switchOff(parked().drive(29.9, 60).drive(0.25, 60, { asideM: 800 }))],
+    ["first minutes at rest", () => switchOff(parked().drive(30, 60)).park(6, { asideM: 3000 })],
+  ])("strays in a trip's %s are neither driven nor carried", (_, plan) => {
+    expect(tripsOn(plan().park(30))).toMatchObject([driven(30)]);
+  });
+});
