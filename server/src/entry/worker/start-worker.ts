@@ -19,7 +19,7 @@ function startWorker<Tasks extends Record<string, Task>>(settings: ThreadSetting
     concurrentTasksPerWorker: 64,
     // Its database connections need its event loop between tasks too.
     atomics: "disabled",
-    resourceLimits: { maxOldGenerationSizeMb: 512, maxYoungGenerationSizeMb: 24 },
+    resourceLimits: { maxOldGenerationSizeMb: 512, maxYoungGenerationSizeMb: 48 },
   }).on("error", (err) => log.error({ err }, "A worker thread failed."));
 
   async function run<Name extends keyof Tasks>(
