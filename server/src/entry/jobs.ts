@@ -17,7 +17,7 @@ export function startJobs(context: Context, workers: Workers, pulse: Pulse): Job
     startJob(log, "watch for silence", 500, async () =>
       workers.reports.run("runDeadlines", await pulse.beat()),
     ),
-    startJob(log, "update trips", 2000, () => workers.trips.run("updateTrips")),
+    startJob(log, "update trips", 500, () => workers.trips.run("updateTrips")),
     startJob(log, "erase removed vehicles", 5000, () => eraseRemovedVehicles(db)),
     startJob(log, "drop what has expired", HOUR_MS, async () => {
       await endDisusedSessions(context);

@@ -1,5 +1,9 @@
 import { type ServerFrame, type UnitFrame, unitFrameSchema } from "@vanwarden/contract";
+import { z } from "zod";
 import { describeIssues } from "../../platform/http/refusal";
+
+// This runs for every report, on the thread that serves all sockets.
+const frameSchema = z.compile(unitFrameSchema);
 
 export type InboundFrame = UnitFrame | Extract<ServerFrame, { type: "refused" }>;
 
@@ -13,7 +17,7 @@ export function readFrame(text: string): InboundFrame {
   }
 
   const seq = typeof sent?.seq === "number" ? sent.seq : null;
-  const { data: frame, error } = unitFrameSchema.safeParse(sent);
+  const { data: frame, error } = frameSchema.safeParse(sent);
   if (error) return { type: "refused", seq, reason: describeIssues(error).message };
   if (frame.type !== "report" || frame.fix || frame.state || frame.events?.length) return frame;
 

@@ -15,24 +15,23 @@ export class ReportIntake {
   ) {}
 
   async store(arrived: ArrivedReport[]): Promise<ServerFrame[]> {
-    const fresh = arrived.flatMap((each) => this.observe(each) ?? []);
+    const fresh = arrived.map((each) => this.observe(each)).filter((each) => each !== null);
     const outcomes = await this.session.store(fresh);
     if (outcomes.includes("superseded")) return [];
 
-    const refused = fresh
-      .filter((_, n) => outcomes[n] !== "stored")
-      .map(({ cursor }) => cursor.seq);
-    // An acknowledgement covers the lower numbers, so each rising run needs one.
-    const acknowledged = arrived
-      .map(({ report }) => report.seq)
-      .filter((seq) => !refused.includes(seq))
-      .filter((seq, n, all) => seq > (all[n + 1] ?? -1));
-    return [
-      ...refused.map(
-        (seq) => ({ type: "refused", seq, reason: "The report can't be stored." }) as const,
-      ),
-      ...acknowledged.map((seq) => ({ type: "ack", seq }) as const),
-    ];
+    const answers: Extract<ServerFrame, { seq: unknown }>[] = [];
+    for (const [n, { cursor }] of fresh.entries()) {
+      if (outcomes[n] !== "stored")
+        answers.push({ type: "refused", seq: cursor.seq, reason: "The report can't be stored." });
+    }
+    for (const { report } of arrived) {
+      if (answers.some(({ seq }) => seq === report.seq)) continue;
+      // An acknowledgement covers the lower numbers, so each rising run needs one.
+      const last = answers.at(-1);
+      if (last?.type === "ack" && last.seq < report.seq) last.seq = report.seq;
+      else answers.push({ type: "ack", seq: report.seq });
+    }
+    return answers;
   }
 
   private observe({ report, arrivedMs }: ArrivedReport) {

@@ -25,8 +25,8 @@ export function countOn(
   isFirstOfConnection: boolean,
 ): Cursor | null {
   const atMs = claimedMs ?? 0;
-  const latest = atMs > arrivedMs + CLOCK_TOLERANCE_MS ? "futureMs" : "atMs";
-  const isLatest = atMs > (cursor[latest] ?? 0);
+  const isFuture = atMs > arrivedMs + CLOCK_TOLERANCE_MS;
+  const isLatest = atMs > (isFuture ? (cursor.futureMs ?? 0) : cursor.atMs);
   const fall = cursor.seq - seq;
 
   const isFromBeforeWrap = -fall > HALF_OF_32_BITS && !isLatest && isFirstOfConnection;
@@ -35,5 +35,9 @@ export function countOn(
   const hasRestarted = lostItsPlace || (isLatest && (fall > 0 || isFirstOfConnection));
   const isNew = fall < 0 ? !isFromBeforeWrap || !atMs : hasRestarted || fall > HALF_OF_32_BITS;
   if (!isNew) return null;
-  return isLatest ? { ...cursor, seq, [latest]: atMs } : { ...cursor, seq };
+  return {
+    seq,
+    atMs: isLatest && !isFuture ? atMs : cursor.atMs,
+    futureMs: isLatest && isFuture ? atMs : cursor.futureMs,
+  };
 }
