@@ -1,3 +1,4 @@
+import { type Capabilities, NATIVE_CAPABILITIES } from "./capabilities";
 import type { Command, CommandRequest, CommandType } from "./command";
 import { type ArmMode, type Reading, voltageScale } from "./state";
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from "./time";
@@ -36,8 +37,11 @@ export type CommandRefusal =
   | { code: "battery_low"; batteryV: number; cutoffV: number }
   | { code: "zones_open"; zones: Zone[] };
 
+/** Without capabilities, it is a native unit. */
+type Equipped = Fittings & { capabilities?: Capabilities };
+
 export type CommandSituation = {
-  fittings: Fittings;
+  fittings: Equipped;
   reading: Reading | null;
   heaterCutoffV: number;
 };
@@ -63,18 +67,38 @@ export function findRefusal(
   return zones.every(isAccepted) ? null : { code: "zones_open", zones };
 }
 
-function isFitted({ type, params }: CommandRequest, fittings: Fittings, reading: Reading | null) {
+function isFitted({ type, params }: CommandRequest, vehicle: Equipped, reading: Reading | null) {
+  if (!takesCommand(vehicle, type)) return false;
+  if (type === "gas_open" || type === "gas_close") return reading?.gasValveOpen !== null;
+  if (type !== "zone_on" && type !== "zone_off") return true;
+  return additionalZonesOf(reading?.zones ?? []).some((zone) => zone.id === params.zoneId);
+}
+
+/** False when the vehicle lacks the equipment, whatever its state. */
+export function takesCommand(vehicle: Equipped, type: CommandType): boolean {
+  const { guardedBy, hasSiren, hasZones } = vehicle.capabilities ?? NATIVE_CAPABILITIES;
   switch (type) {
     case "heater_start":
     case "heater_stop":
-      return fittings.heaterType !== "none";
+      return vehicle.heaterType !== "none";
     case "gas_open":
     case "gas_close":
-      return fittings.hasGasSensor && reading?.gasValveOpen !== null;
+      return vehicle.hasGasSensor && guardedBy === "unit";
+    case "panic_on":
+    case "panic_off":
+      return hasSiren;
     case "zone_on":
     case "zone_off":
-      return additionalZonesOf(reading?.zones ?? []).some((zone) => zone.id === params.zoneId);
+      return hasZones;
     default:
       return true;
   }
+}
+
+/** True when the server carries the command out by itself, even while the vehicle is offline. */
+export function isDoneAtOnce(vehicle: Pick<Equipped, "capabilities">, type: CommandType): boolean {
+  const { guardedBy, staysConnected } = vehicle.capabilities ?? NATIVE_CAPABILITIES;
+  if (guardedBy === "unit") return false;
+  if (ARMS_INTO[type]) return !staysConnected;
+  return type === "disarm" || type === "zone_on" || type === "zone_off";
 }

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { capabilitiesSchema, NATIVE_CAPABILITIES } from "./capabilities";
 import { commandSchema } from "./command";
 import { vehicleStateSchema } from "./state";
 import { cardDigits, typedLine } from "./text";
@@ -24,6 +25,7 @@ export const vehicleSchema = z.object({
   name: z.string(),
   plate: z.string().nullable(),
   ...fittingsSchema.shape,
+  capabilities: capabilitiesSchema.default(NATIVE_CAPABILITIES),
   additionalZones: z.array(zoneSchema),
   createdAt: instantSchema,
   state: vehicleStateSchema.nullable(),

@@ -2,6 +2,8 @@ import type { Command, Fittings, UnitSettings } from "@vanwarden/contract";
 import type { CommandAnswer } from "../commands/dispatch";
 import type { SettingsAnswer } from "../settings/unit-sync";
 import type { ReportOutcome, UnitReport } from "../state/unit-report";
+import type { OutputSwitch } from "../watch/tracker/equipment";
+import type { TrackerRecord } from "../watch/tracker/tracker-record";
 
 /** What a protocol does for the server, on one unit's connection. */
 export type UnitChannel = {
@@ -26,3 +28,25 @@ export type UnitSession = {
 };
 
 export type UnitPort = { connect(serial: string, channel: UnitChannel): UnitSession };
+
+/** `unanswered`: no reply came in time or the link closed, so it may have been switched or not. */
+export type SwitchOutcome = "confirmed" | "refused" | "unanswered";
+
+/** What a protocol does for the server, on one tracker's connection. */
+export type TrackerChannel = Pick<UnitChannel, "onReplaced"> & {
+  /** Called for one switch at a time. It always resolves. */
+  switchOutput(change: OutputSwitch): Promise<SwitchOutcome>;
+};
+
+export type TrackerSession = Pick<UnitSession, "end"> & {
+  /** Makes this the tracker's only connection. */
+  begin(): Promise<unknown>;
+  /** Takes one frame's records, in any order. Resolves after the commit. */
+  store(records: TrackerRecord[]): Promise<void>;
+};
+
+export type TrackerPort = {
+  connectTracker(serial: string, channel: TrackerChannel): TrackerSession;
+  /** For a tracker that holds no connection. It rejects while the database is away. */
+  storeRecords(serial: string, records: TrackerRecord[]): Promise<void>;
+};

@@ -3,10 +3,12 @@ import { readOpenCommands } from "../commands/command-store";
 import type { Clock } from "../platform/context";
 import type { Queryable } from "../platform/database/database";
 import { STATE_COLUMNS, STATE_TABLES, type StoredState, toVehicleState } from "../state/read-state";
+import { capabilitiesOf } from "../watch/tracker/capabilities";
+import type { Equipment } from "../watch/tracker/equipment";
 
 type Reader = { db: Queryable; clock: Clock };
 
-type VehicleRow = StoredState & { fittings: Fittings } & Pick<
+type VehicleRow = StoredState & { fittings: Fittings; equipment: Equipment | null } & Pick<
     Vehicle,
     "userId" | "unitSerial" | "name" | "plate" | "createdAt"
   >;
@@ -17,7 +19,7 @@ export async function readVehiclesByIds({ db, clock }: Reader, ids: string[]): P
   const openCommands = new Map(commands.map((command) => [command.vehicleId, command]));
   const rows = await db.query<VehicleRow>(
     `SELECT v.owner_id AS "userId", v.unit_serial AS "unitSerial", v.name, v.plate,
-            v.created_at AS "createdAt", u.fittings, ${STATE_COLUMNS}
+            v.created_at AS "createdAt", u.fittings, u.equipment, ${STATE_COLUMNS}
      FROM ${STATE_TABLES}
      WHERE v.id = ANY($1)`,
     [ids],
@@ -31,6 +33,7 @@ export async function readVehiclesByIds({ db, clock }: Reader, ids: string[]): P
     name: row.name,
     plate: row.plate,
     ...row.fittings,
+    capabilities: capabilitiesOf(row.equipment),
     additionalZones: additionalZonesOf(row.reading?.zones ?? []),
     createdAt: row.createdAt,
     state: toVehicleState(row),

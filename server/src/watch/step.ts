@@ -7,7 +7,8 @@ import { judgeSilence, type Listening } from "./silence";
 import { newWatchState, type WatchState } from "./watch-state";
 
 /** The unit was added to an account while its connection was number `epoch`, or removed from it. */
-export type WatchChange = { kind: "claimed"; epoch: number } | { kind: "removed" };
+export type WatchChange =
+  { kind: "claimed"; epoch: number } | { kind: "removed" } | { kind: "reconfigured" };
 
 export type WatchInput =
   ({ kind: "report" } & Arrival) | { kind: "deadline"; isSilenceShared: boolean } | WatchChange;
