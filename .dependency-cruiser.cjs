@@ -20,7 +20,7 @@ const SERVER_LAYERS = [
   ["state"],
   ["commands", "settings"],
   ["erasure", "units"],
-  ["vehicles", "accounts", "live", "protocols/native"],
+  ["vehicles", "accounts", "live", "protocols/native", "protocols/teltonika", "protocols/osmand"],
   ["entry"],
 ];
 const server = (...folders) => `^server/src/((${folders.join("|")})/|paths.ts)`;
@@ -88,7 +88,10 @@ module.exports = {
       "^server/src/protocols/",
       {
         path: "^server/src/",
-        pathNot: "^server/src/(protocols/|platform/|units/(unit-port|registry)|watch/observation)",
+        pathNot: [
+          "^server/src/(protocols/|platform/|geo/accuracy|units/(unit-port|registry|tracker-registry))",
+          "^server/src/watch/(observation|tracker/(equipment|tracker-record))",
+        ],
       },
     ),
     rule(

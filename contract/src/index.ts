@@ -17,7 +17,7 @@ export * from "./routes";
 export * from "./settings";
 export * from "./state";
 export * from "./stepped-range";
-export { printable } from "./text";
+export { cardDigits, printable, typedLine } from "./text";
 export * from "./time";
 export * from "./trend";
 export * from "./trip";

@@ -1,6 +1,6 @@
 import { ROUTES, type RouteName, type RouteSpec, successStatus } from "@vanwarden/contract";
 import cors from "cors";
-import express, { type Express, type Request } from "express";
+import express, { type Express, type Request, type Router } from "express";
 import helmet from "helmet";
 import { z } from "zod";
 import type { Context } from "../context";
@@ -18,6 +18,8 @@ type ApiOptions<Caller> = Pick<Context, "clock" | "log"> & {
   identify(token: string): Promise<Caller | null>;
   /** The caller is null on an open route. */
   handle(route: RouteName, input: Input, caller: Caller | null): Promise<unknown>;
+  /** What is served beside the route table, and reads its own bodies. */
+  otherEndpoints?: Router;
   browserOrigins: string[];
   trustProxy: number | string;
 };
@@ -62,6 +64,7 @@ export function createApi<Caller>(options: ApiOptions<Caller>): Express {
     const oversized = Number(request.headers["content-length"]) > MAX_BODY_KIB * 1024;
     next(oversized ? Object.assign(new Error("Too large"), { status: 413 }) : undefined);
   });
+  if (options.otherEndpoints) api.use(options.otherEndpoints);
   api.use(express.json({ limit: MAX_BODY_KIB * 1024, type: () => true }));
 
   for (const name of Object.keys(ROUTES) as RouteName[]) {

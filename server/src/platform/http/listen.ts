@@ -10,7 +10,12 @@ const WAITING_CONNECTIONS = 4096;
 const IDLE_CONNECTION_MS = 180_000;
 
 /** Resolves with the port, which the system chooses when 0 is asked for. */
-export async function listen(server: Server, host: string, port: number): Promise<number> {
+export async function listen(
+  server: Server,
+  host: string,
+  port: number,
+  settingsPrefix = "",
+): Promise<number> {
   if (server instanceof HttpServer) {
     server.keepAliveTimeout = IDLE_CONNECTION_MS;
     // This one counts for a spare connection that has not carried a request yet.
@@ -20,7 +25,7 @@ export async function listen(server: Server, host: string, port: number): Promis
     await once(server.listen({ host, port, backlog: WAITING_CONNECTIONS }), "listening");
   } catch (error) {
     throw new OperatorError(
-      `Port ${port} on ${host} can't be used (${reasonOf(error)}): free it, or set another PORT or HOST.`,
+      `Port ${port} on ${host} can't be used (${reasonOf(error)}): free it, or set another ${settingsPrefix}PORT or ${settingsPrefix}HOST.`,
     );
   }
   return (server.address() as AddressInfo).port;

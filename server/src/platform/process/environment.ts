@@ -25,6 +25,8 @@ const environmentSchema = z.object({
   PORT: port.default(3000).describe(PORT_RULE),
   METRICS_PORT: port.optional().describe(PORT_RULE),
   HOST: z.string().default("127.0.0.1"),
+  TELTONIKA_PORT: port.optional().describe(PORT_RULE),
+  TELTONIKA_HOST: z.string().default("127.0.0.1"),
   TRUST_PROXY: z
     .union([
       z.enum(["none", "false"]).transform(() => 0),
