@@ -1,6 +1,9 @@
+import type { z } from "zod";
+import { addOsmand, addTeltonika } from "../../server/src/entry/admin/trackers";
 import { type ServerOptions, startServer } from "../../server/src/entry/start-server";
 import { openDatabase } from "../../server/src/platform/database/database";
 import { createLog } from "../../server/src/platform/process/log";
+import { wiringSchema } from "../../server/src/protocols/teltonika/wiring";
 import { registerUnits, type UnitCard } from "../../server/src/units/registry";
 
 /** The real server inside this process, on a free loopback port unless told otherwise. */
@@ -15,10 +18,31 @@ export async function startLocalServer(options: Partial<ServerOptions> & { datab
     browserOrigins: [],
     ...options,
   });
-  return { ...server, url: `http://127.0.0.1:${server.port}` };
+  return {
+    ...server,
+
+    url: `http://127.0.0.1:${server.port}`,
+  };
 }
 
 export function issueCards(databaseUrl: string, count: number): Promise<UnitCard[]> {
   const db = openDatabase(databaseUrl, 1);
   return registerUnits(db, count).finally(db.close);
+}
+
+type NewTracker =
+  | { protocol: "osmand" }
+  | {
+      protocol: "teltonika";
+      imei: string;
+      wiring?: z.input<typeof wiringSchema>;
+      allowedFrom?: string[];
+    };
+
+/** Registers a tracker as `admin add-tracker` does. */
+export function issueTracker(databaseUrl: string, tracker: NewTracker): Promise<UnitCard> {
+  const db = openDatabase(databaseUrl, 1);
+  if (tracker.protocol === "osmand") return addOsmand(db).finally(db.close);
+  const wiring = wiringSchema.parse(tracker.wiring ?? {});
+  return addTeltonika(db, tracker.imei, { ...tracker, wiring }).finally(db.close);
 }
