@@ -3,6 +3,7 @@ export * from "./account";
 export * from "./age";
 export * from "./capabilities";
 export * from "./catalogue";
+export * from "./catalogue/zone-codes";
 export * from "./command";
 export * from "./command-rules";
 export * from "./event";

@@ -1,16 +1,5 @@
-import type { ArmMode, EventCode, Zone, ZoneKind } from "@vanwarden/contract";
+import { type ArmMode, type EventCode, type Zone, zoneEventCodes } from "@vanwarden/contract";
 import type { Board } from "./board";
-
-type ZoneCodes = Record<"alarm" | "opened" | "closed", EventCode>;
-
-const DOOR_CODES: ZoneCodes = { alarm: 101, opened: 220, closed: 221 };
-const OTHER_CODES: Partial<Record<ZoneKind, ZoneCodes>> = {
-  trunk: { alarm: 102, opened: 222, closed: 223 },
-  hood: { alarm: 103, opened: 224, closed: 225 },
-  window: { alarm: 104, opened: 226, closed: 227 },
-  sunroof: { alarm: 105, opened: 228, closed: 229 },
-  additional: { alarm: 106, opened: 230, closed: 231 },
-};
 
 export function findZone({ reading }: Board, id: string | undefined): Zone | undefined {
   return reading.zones.find((zone) => zone.id === id);
@@ -21,7 +10,7 @@ export function moveZone(board: Board, zoneId: string, open: boolean): void {
   const zone = findZone(board, zoneId);
   if (!zone || open === (zone.state !== "closed")) return;
 
-  const codes = OTHER_CODES[zone.kind] ?? DOOR_CODES;
+  const codes = zoneEventCodes(zone.kind);
   if (open && zone.guarded && board.reading.armMode !== "disarmed") {
     zone.state = "triggered";
     board.reading.alarm = true;

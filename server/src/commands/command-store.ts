@@ -17,6 +17,21 @@ export function isInTime(now: string): string {
     AND greatest(c.sent_at, c.dispatched_at) <= ${now}::timestamptz + interval '1 minute')`;
 }
 
+export async function insertCommand(
+  tx: Queryable,
+  command: Command,
+  idempotencyKey?: string | null,
+) {
+  await tx.query(
+    `INSERT INTO commands (id, vehicle_id, type, params, status, error, queued, sent_at,
+       dispatched_at, expires_at, idempotency_key)
+     SELECT *, $2 FROM json_to_record($1) AS given(id uuid, "vehicleId" uuid, type text,
+       params jsonb, status text, error text, queued boolean, "sentAt" timestamptz,
+       "dispatchedAt" timestamptz, "expiresAt" timestamptz)`,
+    [JSON.stringify(command), idempotencyKey],
+  );
+}
+
 /** The only way that a command changes: an ended one never does, and phones hear of every step. */
 export async function advanceCommands(
   tx: Queryable,

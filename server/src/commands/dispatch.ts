@@ -45,20 +45,24 @@ export function dispatchCommand({ db, clock }: Context, serial: string, stateMs:
 
 export type CommandAnswer = { id: string; status: "delivered" | "done" | "failed"; error?: string };
 
+export function answerCommand(
+  tx: Queryable,
+  serial: string,
+  { id, status, error }: CommandAnswer,
+  now: number,
+) {
+  const sql = {
+    set: "status = $3, error = $4",
+    where: `c.id = $1 AND v.unit_serial = $2 AND c.status <> $3
+      AND c.dispatched_at IS NOT NULL AND ${isInTime("$5")}`,
+  };
+  return advanceCommands(tx, sql, [id, serial, status, error, toInstant(now)]);
+}
+
 export async function recordCommandAnswer(
   { db, clock }: Context,
   serial: string,
-  { id, status, error }: CommandAnswer,
+  answer: CommandAnswer,
 ): Promise<void> {
-  await db.transaction((tx) =>
-    advanceCommands(
-      tx,
-      {
-        set: "status = $3, error = $4",
-        where: `c.id = $1 AND v.unit_serial = $2 AND c.status <> $3
-          AND c.dispatched_at IS NOT NULL AND ${isInTime("$5")}`,
-      },
-      [id, serial, status, error, toInstant(clock.now())],
-    ),
-  );
+  await db.transaction((tx) => answerCommand(tx, serial, answer, clock.now()));
 }

@@ -1,11 +1,11 @@
 import type { Handlers } from "../access/handlers";
-import type { Context } from "../platform/context";
+import type { StepContext } from "../state/step-unit";
 import { cancelCommand } from "./cancel-command";
 import { readCommand } from "./command-store";
 import { createCommand } from "./create-command";
 
 export function commandRoutes(
-  context: Context,
+  context: StepContext,
 ): Handlers<"sendCommand" | "readCommand" | "cancelCommand"> {
   const { db, clock } = context;
   return {

@@ -7,6 +7,7 @@ import { eraseRemovedVehicles } from "../erasure/erase-history";
 import type { Context } from "../platform/context";
 import { type Job, startJob } from "../platform/jobs";
 import type { Pulse } from "../state/pulse";
+import { forgetOldRecords } from "../state/seen-records";
 import type { Workers } from "./worker/start-worker";
 
 /** Every process runs these. What is due stands in the database, so any one of them can do it. */
@@ -23,6 +24,7 @@ export function startJobs(context: Context, workers: Workers, pulse: Pulse): Job
       await endDisusedSessions(context);
       await dropOldAttempts(context);
       await dropExpiredPushes(context);
+      await forgetOldRecords(context);
     }),
   ];
 }

@@ -6,6 +6,7 @@ import { eventRoutes } from "../events/routes";
 import type { Context } from "../platform/context";
 import { Refusal } from "../platform/http/refusal";
 import { settingsRoutes } from "../settings/routes";
+import type { StepContext } from "../state/step-unit";
 import { trendRoutes } from "../trends/routes";
 import { downloadRoutes } from "../trips/download-routes";
 import { tripRoutes } from "../trips/routes";
@@ -13,7 +14,7 @@ import { vehicleRoutes } from "../vehicles/routes";
 import type { Workers } from "./worker/start-worker";
 
 type RouteNeeds = {
-  context: Context;
+  context: StepContext;
   attempts: Context;
   workers: Workers;
   deliversPushes: boolean;

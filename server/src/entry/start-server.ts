@@ -16,6 +16,7 @@ import { createApi } from "../platform/http/create-api";
 import { finishRequests, listen } from "../platform/http/listen";
 import { openNativeGateway, refuseUpgrade } from "../protocols/native/gateway";
 import { createPulse } from "../state/pulse";
+import type { StepContext } from "../state/step-unit";
 import { createConnectedUnits } from "../units/connected-units";
 import { createUnitServices } from "../units/unit-services";
 import { readVehiclesByIds } from "../vehicles/read-vehicles";
@@ -45,10 +46,11 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   await pulse.beat();
 
   // Each kind of work has its own connections, so a rush of one kind can't delay a disarm or an alarm.
-  const withPool = (size: number): Context => ({
+  const withPool = (size: number): StepContext => ({
     db: openDatabase(databaseUrl, size),
     clock,
     log,
+    findPlace: (point) => workers.reports.run("findPlace", point),
   });
   const contexts = {
     phones: withPool(5),

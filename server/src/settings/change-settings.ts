@@ -9,9 +9,16 @@ import type { VisibleVehicle } from "../access/vehicle-access";
 import { publish } from "../platform/bus/publish";
 import type { Context } from "../platform/context";
 import { only, type Queryable } from "../platform/database/database";
+import { changeState } from "../state/change-state";
 import { lockVehicle } from "../state/unit-records";
 import { lockSettings, writeSettings } from "./settings-store";
-import { type SettingsAnswer, withAnswer, withNewVersion, withSameVersion } from "./unit-sync";
+import {
+  type SettingsAnswer,
+  type UnitSync,
+  withAnswer,
+  withNewVersion,
+  withSameVersion,
+} from "./unit-sync";
 
 async function numberRequest(tx: Queryable, serial: string, values: UnitSettings) {
   const rows = await tx.query<{ version: number }>(
@@ -22,6 +29,16 @@ async function numberRequest(tx: Queryable, serial: string, values: UnitSettings
   return { version: only(rows).version, values };
 }
 
+async function isTracker(tx: Queryable, serial: string): Promise<boolean> {
+  const sql = "SELECT FROM units WHERE serial = $1 AND equipment IS NOT NULL";
+  return (await tx.query(sql, [serial])).length > 0;
+}
+
+/** The server itself holds a tracker's settings, so there is no answer to wait for. */
+function confirmed(sync: UnitSync): UnitSync {
+  return withAnswer(sync, { version: sync.version, ok: true });
+}
+
 export async function createSettings(
   tx: Queryable,
   { id, unitSerial }: Pick<VisibleVehicle, "id" | "unitSerial">,
@@ -29,7 +46,8 @@ export async function createSettings(
 ) {
   const { notify, ...values } = DEFAULT_SETTINGS;
   const request = await numberRequest(tx, unitSerial, values);
-  const sync = withNewVersion({ confirmed: null, unanswered: [] }, request, now);
+  const asked = withNewVersion({ confirmed: null, unanswered: [] }, request, now);
+  const sync = (await isTracker(tx, unitSerial)) ? confirmed(asked) : asked;
   await writeSettings(tx, [{ ...sync, vehicleId: id, notify }], now);
 }
 
@@ -52,11 +70,15 @@ export function saveSettings(
       );
     }
 
-    const sync = concernsUnit(unitChange)
+    const asked = concernsUnit(unitChange)
       ? await askUnit({ ...before.requested, ...unitChange })
       : before;
+    const isHeldHere = await isTracker(tx, unitSerial);
+    const sync = isHeldHere ? confirmed(asked) : asked;
     const after = { ...before, ...sync, notify: { ...before.notify, ...notify } };
-    return only(await writeSettings(tx, [after], now));
+    const settings = only(await writeSettings(tx, [after], now));
+    if (isHeldHere) await changeState(tx, [unitSerial], { kind: "reconfigured" }, now);
+    return settings;
   });
 }
 

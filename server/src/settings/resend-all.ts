@@ -11,7 +11,7 @@ const VERSIONS_SKIPPED = 10_000;
 /** After a restore, a unit may hold newer values than the database. Gives the number of vehicles. */
 export async function resendAllSettings(tx: Queryable, now: number): Promise<number> {
   const owned = await tx.query<{ serial: string }>(
-    "SELECT unit_serial AS serial FROM vehicles WHERE NOT removed",
+    "SELECT serial FROM vehicles JOIN units ON serial = unit_serial WHERE equipment IS NULL",
   );
   const serials = owned.map(({ serial }) => serial);
   await lockUnits(tx, serials);

@@ -1,5 +1,5 @@
 import { columnsOf, type Queryable } from "../platform/database/database";
-import type { WatchChange } from "../watch/step";
+import type { WatchChange } from "../watch/watch-input";
 import { applyInput, noEffects } from "./effects";
 import { lockUnitRecords, type UnitRecord } from "./unit-records";
 import { writeState } from "./write-state";

@@ -35,8 +35,10 @@ function readFleet(tx: Queryable, heardSinceMs: number): Promise<FleetUnit[]> {
   return tx.query(
     `SELECT u.serial, u.connected, r.reading ->> 'armMode' AS "armMode",
        coalesce((u.watch ->> 'heardMs')::bigint, u.reported_ms) AS "heardMs",
-       u.watch -> 'lastFix' AS position
-     FROM ${STATE_TABLES} WHERE u.reported_ms >= $1 ORDER BY u.serial LIMIT ${FLEET_SAMPLE}`,
+       u.watch -> 'lastFix' AS position, u.equipment IS NOT NULL AS "isTracker"
+     FROM ${STATE_TABLES}
+     WHERE u.reported_ms >= $1 AND u.equipment ->> 'staysConnected' IS DISTINCT FROM 'false'
+     ORDER BY u.serial LIMIT ${FLEET_SAMPLE}`,
     [heardSinceMs],
   );
 }

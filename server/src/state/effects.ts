@@ -2,7 +2,8 @@ import { randomUUID } from "node:crypto";
 import type { Measurement } from "../watch/admission";
 import type { EventBatch } from "../watch/event-batch";
 import type { Listening } from "../watch/silence";
-import { step, type WatchInput } from "../watch/step";
+import { step } from "../watch/step";
+import type { WatchInput } from "../watch/watch-input";
 import type { UnitRecord } from "./unit-records";
 
 /** What one transaction does to one unit. */
@@ -11,6 +12,8 @@ export type Effects = {
   after: UnitRecord;
   events: EventBatch[];
   measurements: Measurement[];
+  /** Why a command was not carried out. */
+  failure?: string;
 };
 
 export function noEffects(record: UnitRecord): Effects {
@@ -23,11 +26,12 @@ export function applyInput(
   input: WatchInput,
   { now, outage }: Listening,
 ): Effects {
-  const { watch, handoverMs } = effects.after;
-  const config = { now, outage, handoverMs, newId: randomUUID };
-  const { state, events, measurement } = step(watch, input, config);
+  const { watch, handoverMs, tracker } = effects.after;
+  const config = { now, outage, handoverMs, tracker, newId: randomUUID };
+  const { state, events, measurements, failure } = step(watch, input, config);
   effects.after.watch = state;
-  if (events) effects.events.push(events);
-  if (measurement) effects.measurements.push(measurement);
+  effects.events.push(...events);
+  effects.measurements.push(...measurements);
+  effects.failure = failure;
   return effects;
 }

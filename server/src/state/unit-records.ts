@@ -1,6 +1,7 @@
 import type { VisibleVehicle } from "../access/vehicle-access";
 import type { Queryable } from "../platform/database/database";
 import { found } from "../platform/http/refusal";
+import type { TrackerConfig } from "../watch/tracker/tracker-step";
 import { newWatchState, upgradeMemory, type WatchState } from "../watch/watch-state";
 import { STATE_COLUMNS, type StoredState } from "./read-state";
 
@@ -15,6 +16,8 @@ export type UnitRecord = {
   vehicleId: string | null;
   /** When the unit changed hands. Null for its first owner. */
   handoverMs: number | null;
+  /** Null for a unit that guards its vehicle by itself. */
+  tracker: TrackerConfig | null;
   watch: WatchState;
 };
 
@@ -40,7 +43,11 @@ export async function lockUnitRecords(tx: Queryable, serials: string[]): Promise
   const rows = await tx.query<Row>(
     `SELECT u.serial, u.epoch, u.stored_count AS "storedCount", u.cursor, u.due_ms AS "dueMs",
        CASE WHEN v.second_hand THEN (extract(epoch FROM v.created_at) * 1000)::bigint
-       END AS "handoverMs", ${STATE_COLUMNS}
+       END AS "handoverMs", ${STATE_COLUMNS},
+       CASE WHEN u.equipment IS NOT NULL THEN u.equipment::jsonb || jsonb_build_object(
+         'heaterCutoffV',
+         (SELECT unit_values -> 'heaterCutoffV' FROM vehicle_settings WHERE vehicle_id = v.id)
+       ) END AS tracker
      FROM units u
      LEFT JOIN vehicles v ON v.unit_serial = u.serial LEFT JOIN readings r ON r.vehicle_id = v.id
      WHERE u.serial = ANY($1)`,

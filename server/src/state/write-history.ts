@@ -1,4 +1,4 @@
-import { toPhones } from "../access/topics";
+import { toPhones, toUnit } from "../access/topics";
 import { type EventContext, storeEvents, type VehicleEvents } from "../events/store-events";
 import { publish } from "../platform/bus/publish";
 import type { BusMessage } from "../platform/bus/topic";
@@ -14,7 +14,7 @@ export async function writeHistory(tx: Queryable, context: EventContext, written
   const batches: VehicleEvents[] = [];
   const messages: BusMessage[] = [];
 
-  for (const { after, measurements, events } of written) {
+  for (const { before, after, measurements, events } of written) {
     const { vehicleId, revision } = after;
     if (vehicleId === null) continue;
     for (const { atMs, isUndated, fix, state } of measurements) {
@@ -27,6 +27,8 @@ export async function writeHistory(tx: Queryable, context: EventContext, written
     for (const batch of events)
       batches.push({ ...batch, snapshot: { vehicleId, revision, ...batch.snapshot } });
     messages.push(toPhones.message(["state", vehicleId]));
+    if (after.watch.memory.tracker?.orders !== before.watch.memory.tracker?.orders)
+      messages.push(toUnit.message(["outgoing", after.serial]));
   }
 
   await postFixes(tx, fixes);

@@ -1,23 +1,33 @@
 import type { UnitMessage } from "../access/topics";
+import { ConnectedTracker } from "./connected-tracker";
 import { ConnectedUnit } from "./connected-unit";
+import type { Connection } from "./connection";
 import { readUnitsWithOutgoing } from "./outgoing";
-import type { UnitPort } from "./unit-port";
+import type { TrackerPort, UnitPort } from "./unit-port";
 import type { UnitServices } from "./unit-services";
 
 /** The units that are connected to this process, by whichever protocol. */
 export function createConnectedUnits(services: UnitServices) {
   // For a moment a unit can have two: a dead connection, and the one that replaces it.
-  const bySerial = new Map<string, ConnectedUnit[]>();
+  const bySerial = new Map<string, Connection[]>();
   const connectionsOf = (serial: string) => bySerial.get(serial) ?? [];
 
-  const connect: UnitPort["connect"] = (serial, channel) => {
-    const unit: ConnectedUnit = new ConnectedUnit(services, serial, channel, () => {
+  function add<Kind extends Connection>(serial: string, create: (onEnd: () => void) => Kind): Kind {
+    const unit = create(() => {
       const others = connectionsOf(serial).filter((other) => other !== unit);
       if (others.length > 0) bySerial.set(serial, others);
       else bySerial.delete(serial);
     });
     bySerial.set(serial, [...connectionsOf(serial), unit]);
     return unit;
+  }
+
+  const port: UnitPort & TrackerPort = {
+    connect: (serial, channel) =>
+      add(serial, (onEnd) => new ConnectedUnit(services, serial, channel, onEnd)),
+    connectTracker: (serial, channel) =>
+      add(serial, (onEnd) => new ConnectedTracker(services, serial, channel, onEnd)),
+    storeRecords: services.storeRecords,
   };
 
   function onMessage(message: UnitMessage) {
@@ -25,7 +35,7 @@ export function createConnectedUnits(services: UnitServices) {
   }
 
   return {
-    connect,
+    ...port,
     onMessage,
     count: () => bySerial.size,
     /** The age of the oldest report that is being stored, in milliseconds. */

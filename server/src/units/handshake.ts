@@ -4,7 +4,8 @@ import { publish } from "../platform/bus/publish";
 import type { Context } from "../platform/context";
 import { beginConnections } from "../state/change-state";
 
-type Hello = { serial: string; fittings: Fittings };
+/** A tracker names no fittings, which follow from its wiring. */
+type Hello = { serial: string; fittings?: Fittings };
 
 /** Makes each connection its unit's only one. Of two in one batch, the older gets no record. */
 export function handshake({ db }: Context, hellos: Hello[]) {

@@ -1,7 +1,7 @@
 import type { Command, Fittings, UnitSettings } from "@vanwarden/contract";
 import type { CommandAnswer } from "../commands/dispatch";
 import type { SettingsAnswer } from "../settings/unit-sync";
-import type { ReportOutcome, UnitReport } from "../state/unit-report";
+import type { NumberedReport, ReportOutcome } from "../state/unit-report";
 import type { OutputSwitch } from "../watch/tracker/equipment";
 import type { TrackerRecord } from "../watch/tracker/tracker-record";
 
@@ -20,7 +20,7 @@ export type UnitSession = {
   /** Says what the unit can do, and makes this its only connection. Gives the last stored cursor. */
   begin(fittings: Fittings): Promise<unknown>;
   /** Resolves after the commit, and only then may the unit be acknowledged. */
-  store(reports: Pick<UnitReport, "observation" | "cursor">[]): Promise<ReportOutcome[]>;
+  store(reports: Pick<NumberedReport, "observation" | "cursor">[]): Promise<ReportOutcome[]>;
   answerCommand(answer: CommandAnswer): Promise<void>;
   answerSettings(answer: SettingsAnswer): Promise<void>;
   /** The connection is over: nothing more is sent, and a call that fails is not tried again. */

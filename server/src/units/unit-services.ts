@@ -1,20 +1,38 @@
-import type { Context } from "../platform/context";
 import { batchEach, createBatcher } from "../platform/database/batcher";
 import { BadData } from "../platform/database/errors";
 import { createFailureLog } from "../platform/process/failure-log";
 import { recordSettingsAnswers } from "../settings/change-settings";
 import { endConnections } from "../state/change-state";
+import type { StepContext } from "../state/step-unit";
 import { REPORT_LANES, type ReportOutcome, type UnitReport } from "../state/unit-report";
+import { isLate } from "../watch/tracker/date-records";
+import type { TrackerRecord } from "../watch/tracker/tracker-record";
 import { handshake } from "./handshake";
 import { readOutgoing } from "./outgoing";
 
 export type UnitServices = ReturnType<typeof createUnitServices>;
 
+function mayBeAlarm(report: UnitReport): boolean {
+  if ("observation" in report)
+    return !report.observation.isBacklog && Boolean(report.observation.events?.length);
+  // Not the ignition, which is on in every record of a drive.
+  const { ignition, zonesOpen, ...others } = report.record.signals;
+  return !isLate(report.record) && Object.values({ ...others, ...zonesOpen }).includes(true);
+}
+
 /** What connections ask of the database. It is batched, because after a restart thousands ask at once. */
 export function createUnitServices(
-  context: Context,
+  context: StepContext,
   commit: (reports: UnitReport[]) => Promise<ReportOutcome[]>,
 ) {
+  const storeReports = createBatcher<UnitReport, ReportOutcome>({
+    commit,
+    resultOfFailure: (error) => (error instanceof BadData ? "unstorable" : undefined),
+    weigh: (report) => ("record" in report ? 1 : 1 + (report.observation.events?.length ?? 0)),
+    isUrgent: mayBeAlarm,
+    maxWeight: 200,
+    lanes: REPORT_LANES,
+  });
   return {
     context,
     failures: createFailureLog(context.log, "serve a unit"),
@@ -22,13 +40,9 @@ export function createUnitServices(
     handshake: batchEach(handshake.bind(null, context)),
     readOutgoing: batchEach(readOutgoing.bind(null, context)),
     recordSettingsAnswer: batchEach(recordSettingsAnswers.bind(null, context)),
-    storeReports: createBatcher<UnitReport, ReportOutcome>({
-      commit,
-      resultOfFailure: (error) => (error instanceof BadData ? "unstorable" : undefined),
-      weigh: ({ observation }) => 1 + (observation.events?.length ?? 0),
-      isUrgent: ({ observation }) => !observation.isBacklog && Boolean(observation.events?.length),
-      maxWeight: 200,
-      lanes: REPORT_LANES,
-    }),
+    storeReports,
+    async storeRecords(serial: string, records: TrackerRecord[]) {
+      await storeReports(records.map((record) => ({ serial, record })));
+    },
   };
 }

@@ -10,8 +10,8 @@ import { isUsable } from "../geo/fix";
 import type { Observation } from "./observation";
 import type { AccurateFix, WatchMemory } from "./watch-state";
 
-const OLDEST_LIVE_MS = 2 * MINUTE_MS;
-const OLDEST_BACKLOG_MS = 365 * DAY_MS;
+export const OLDEST_LIVE_MS = 2 * MINUTE_MS;
+export const OLDEST_BACKLOG_MS = 365 * DAY_MS;
 // A stalled link can deliver a live report this late.
 const LONGEST_STALL_MS = 15 * MINUTE_MS;
 const BACKLOG_EMPTY_AFTER_MS = MINUTE_MS;

@@ -1,11 +1,10 @@
 import { type Reading, WATCH_CODES } from "@vanwarden/contract";
-import { isReachable } from "../geo/fix";
 import type { Measurement } from "./admission";
 import { currentVoltage, detectLowBattery } from "./battery";
 import type { Occurrence } from "./event-batch";
 import { followFaults } from "./faults";
 import { beginGuard, detectMove, redateGuard } from "./movement";
-import { followFix, lastKnownFix, noteRoughFix, shownFix } from "./position";
+import { followPosition, lastKnownFix, shownFix } from "./position";
 import { toReading, UNKNOWN_READING } from "./reading";
 import { type Listening, renewContact } from "./silence";
 import { filterTemperatures } from "./temperatures";
@@ -53,11 +52,9 @@ export function applyReport(
   listening: Listening,
 ): Occurrence {
   const { memory, reading: before } = watch;
-  const { atMs, state, fix, roughFix, isBacklog } = measurement;
+  const { atMs, state, isBacklog } = measurement;
 
-  if (roughFix) noteRoughFix(memory, roughFix);
-  const travelled = fix ? followFix(memory, fix) : [];
-  const goodFix = fix && memory.lastFix && isReachable(memory.lastFix, fix) ? fix : null;
+  const { travelled, goodFix } = followPosition(memory, measurement);
   const reading =
     state && Object.assign(toReading(state, before), filterTemperatures(watch, measurement));
   const setting = (isBacklog ? applyBacklog : applyLive)(watch, measurement, { reading, goodFix });

@@ -10,7 +10,7 @@ import { describeState, type StateDescription } from "./describe-state";
 import { UNKNOWN_READING } from "./reading";
 import { type AccurateFix, newWatchState, type WatchState } from "./watch-state";
 
-/** What happened in one step. `pastReading` is given for backlog, which keeps its own snapshot. */
+/** What happened at one moment. `pastReading` is given for backlog, which keeps its own snapshot. */
 export type Occurrence = {
   events: ReportedEvent[];
   atMs: number;
@@ -20,7 +20,7 @@ export type Occurrence = {
   isUndated?: boolean;
 };
 
-/** The events of one step, which share its position and snapshot. */
+/** The events of one moment, which share its position and snapshot. */
 export type EventBatch<Snapshot = StateDescription> = {
   isUndated: boolean;
   position: Coordinates | null;
@@ -32,7 +32,7 @@ export function recordEvents(
   watch: WatchState,
   { events: reported, atMs, fix, pastReading, isUndated = false }: Occurrence,
   newId: () => string,
-): EventBatch | null {
+): EventBatch[] {
   const events = reported.map(({ code, zoneId = null, commandId = null }) => ({
     eventId: newId(),
     code,
@@ -43,10 +43,10 @@ export function recordEvents(
   const reading = watch.reading ?? UNKNOWN_READING;
   const causes = events.map(({ commandId, ...cause }) => cause);
   updateCauses(watch.memory, reading, causes);
-  if (events.length === 0) return null;
+  if (events.length === 0) return [];
 
   const snapshot = pastReading
     ? describeState(newWatchState().memory, pastReading, atMs, fix)
     : describeState(watch.memory, reading, watch.reportedMs ?? atMs, fix);
-  return { isUndated, position: fix, snapshot, events };
+  return [{ isUndated, position: fix, snapshot, events }];
 }

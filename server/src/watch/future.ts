@@ -1,4 +1,5 @@
 import { MINUTE_MS, toInstant } from "@vanwarden/contract";
+import type { TrackerMemory } from "./tracker/tracker-memory";
 import type { AccurateFix, WatchState } from "./watch-state";
 
 // The clocks of several processes may differ by this much.
@@ -8,14 +9,34 @@ function mapValues<Value>(record: Record<string, Value>, change: (value: Value) 
   return Object.fromEntries(Object.entries(record).map(([key, value]) => [key, change(value)]));
 }
 
+function redateTracker(tracker: TrackerMemory, past: (ms: number) => number): TrackerMemory {
+  const { periods, spans, orders, panicEndsMs } = tracker;
+  return {
+    ...tracker,
+    periods: periods.map((period) => {
+      return { ...period, sinceMs: past(period.sinceMs), modeSinceMs: past(period.modeSinceMs) };
+    }),
+    spans: mapValues(spans, (ofContact) =>
+      ofContact.map(({ fromMs, toMs, judgedMs, ...span }) => {
+        const times = { fromMs: past(fromMs), toMs: past(toMs) };
+        return { ...span, ...times, judgedMs: judgedMs && past(judgedMs) };
+      }),
+    ),
+    readMs: {},
+    orders: orders.siren?.change.on ? { heater: orders.heater } : orders,
+    panicEndsMs: panicEndsMs && past(panicEndsMs),
+  };
+}
+
 /** After our clock has run ahead, moves what it dated into the past, where it blocks nothing. */
 export function redateFuture(watch: WatchState, now: number): void {
   const { memory } = watch;
-  if (memory.heardMs <= now + CLOCK_TOLERANCE_MS) return;
+  const latestMs = Math.max(memory.heardMs, memory.tracker?.steppedMs ?? 0);
+  if (latestMs <= now + CLOCK_TOLERANCE_MS) return;
 
   const past = (ms: number) => Math.min(ms, now - CLOCK_TOLERANCE_MS);
   const pastFix = (fix: AccurateFix | null) => fix && { ...fix, t: past(fix.t) };
-  const { guard, causes, parts, inherited, batteryLowSinceMs } = memory;
+  const { guard, causes, parts, inherited, batteryLowSinceMs, tracker } = memory;
   watch.reportedMs &&= past(watch.reportedMs);
   watch.memory = {
     ...memory,
@@ -37,5 +58,9 @@ export function redateFuture(watch: WatchState, now: number): void {
     ),
     parts: parts && mapValues(parts, (part) => ({ ...part, atMs: past(part.atMs) })),
     inherited: inherited && { ...inherited, quietSinceMs: now },
+    tracker: tracker && redateTracker(tracker, past),
   };
+  // How long a switched heater has run is no longer known, so its time is over.
+  if (tracker && watch.reading?.heaterEndsAt)
+    watch.reading = { ...watch.reading, heaterEndsAt: toInstant(now) };
 }

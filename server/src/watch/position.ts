@@ -1,5 +1,6 @@
 import { MINUTE_MS } from "@vanwarden/contract";
-import { judgeFix } from "../geo/fix";
+import { isReachable, judgeFix } from "../geo/fix";
+import type { Measurement } from "./admission";
 import type { AccurateFix, WatchMemory } from "./watch-state";
 
 const GOOD_FIX_STANDS_FOR_MS = 10 * MINUTE_MS;
@@ -10,7 +11,7 @@ export function shownFix({ lastFix, roughFix }: WatchMemory): AccurateFix | null
   return isOutdated ? roughFix : lastFix;
 }
 
-export function noteRoughFix(memory: WatchMemory, fix: AccurateFix): void {
+function noteRoughFix(memory: WatchMemory, fix: AccurateFix): void {
   if (fix.t >= Math.max(memory.roughFix?.t ?? 0, memory.lastFix?.t ?? 0)) memory.roughFix = fix;
 }
 
@@ -21,7 +22,7 @@ export function lastKnownFix(memory: WatchMemory, atMs: number): AccurateFix | n
 }
 
 /** Returns the fixes that the vehicle has moved along: none, this one, or three that overruled the last. */
-export function followFix(memory: WatchMemory, fix: AccurateFix): AccurateFix[] {
+function followFix(memory: WatchMemory, fix: AccurateFix): AccurateFix[] {
   const { lastFix, guard } = memory;
   if (lastFix && fix.t < lastFix.t) return [];
   const isRepeat = (other: AccurateFix | null) =>
@@ -36,4 +37,12 @@ export function followFix(memory: WatchMemory, fix: AccurateFix): AccurateFix[] 
   memory.lastFix = accepted.at(-1) ?? lastFix;
   if (accepted.length > 0 && fix.t >= Number(memory.roughFix?.t)) memory.roughFix = undefined;
   return accepted;
+}
+
+/** `goodFix` is the measurement's own, unless the vehicle can't have been there. */
+export function followPosition(memory: WatchMemory, { fix, roughFix }: Measurement) {
+  if (roughFix) noteRoughFix(memory, roughFix);
+  const travelled = fix ? followFix(memory, fix) : [];
+  const goodFix = fix && memory.lastFix && isReachable(memory.lastFix, fix) ? fix : null;
+  return { travelled, goodFix };
 }

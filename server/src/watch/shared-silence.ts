@@ -15,9 +15,15 @@ export type HeardUnit = {
   position: Coordinates | null;
 };
 
-export type FleetUnit = HeardUnit & { armMode: ArmMode | null; connected: boolean };
+export type FleetUnit = HeardUnit & {
+  armMode: ArmMode | null;
+  connected: boolean;
+  isTracker: boolean;
+};
 
-function isSilent({ armMode, connected, heardMs }: FleetUnit, now: number): boolean {
+function isSilent({ armMode, connected, heardMs, isTracker }: FleetUnit, now: number): boolean {
+  // A tracker reports as often as its installer chose. Only Active Security demands a quick pace.
+  if (isTracker && armMode !== "active_security") return !connected;
   const pace = armMode === "active_security" ? "activeSecurity" : "otherwise";
   return !connected || now - heardMs > LATE_AFTER_MS[pace];
 }

@@ -28,15 +28,19 @@ function notWatched({ memory }: WatchState): ReportedEvent[] {
   return memory.excused ? [] : [{ code: WATCH_CODES.notWatched }];
 }
 
+export function restartSilence(watch: WatchState, now: number): void {
+  const limitMs = silenceLimitOf(watch);
+  watch.memory.excused = undefined;
+  watch.dueMs = limitMs === null || watch.memory.contactLost ? null : now + limitMs;
+}
+
 /** The unit has been heard, so its time starts again. */
 export function renewContact(watch: WatchState, { now, outage }: Listening): ReportedEvent[] {
   const { memory, dueMs } = watch;
   const lapsedInOutage = outage && dueMs !== null && dueMs > outage.fromMs && dueMs <= outage.toMs;
   const events = lapsedInOutage ? notWatched(watch) : [];
-  const limitMs = silenceLimitOf(watch);
   memory.heardMs = now;
-  memory.excused = undefined;
-  watch.dueMs = limitMs === null || memory.contactLost ? null : now + limitMs;
+  restartSilence(watch, now);
   return events;
 }
 

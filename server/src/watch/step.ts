@@ -1,36 +1,20 @@
-import { type Arrival, admit, type Measurement } from "./admission";
+import { admit } from "./admission";
 import { applyReport } from "./apply-report";
-import { type EventBatch, type Occurrence, recordEvents } from "./event-batch";
+import { type Occurrence, recordEvents } from "./event-batch";
 import { redateFuture } from "./future";
 import { shownFix } from "./position";
-import { judgeSilence, type Listening } from "./silence";
+import { judgeSilence } from "./silence";
+import { guardTracker } from "./tracker/guard-tracker";
+import type { StepResult, WatchConfig, WatchInput } from "./watch-input";
 import { newWatchState, type WatchState } from "./watch-state";
 
-/** The unit was added to an account while its connection was number `epoch`, or removed from it. */
-export type WatchChange =
-  { kind: "claimed"; epoch: number } | { kind: "removed" } | { kind: "reconfigured" };
-
-export type WatchInput =
-  ({ kind: "report" } & Arrival) | { kind: "deadline"; isSilenceShared: boolean } | WatchChange;
-
-type WatchConfig = Listening & {
-  /** When the unit changed hands. Null for its first owner. */
-  handoverMs: number | null;
-  newId(): string;
-};
-
-export type StepResult = {
-  /** With `dueMs`, the time of the next deadline. */
-  state: WatchState;
-  events: EventBatch | null;
-  /** What of a report belongs in the vehicle's history. */
-  measurement: Measurement | null;
-};
-
-function applyChange(change: WatchChange, { now, handoverMs }: WatchConfig): WatchState {
+/** Nothing of one owner's time is kept for the next. */
+function stateToStep(before: WatchState, input: WatchInput, { now, handoverMs }: WatchConfig) {
+  if (input.kind !== "claimed" && input.kind !== "removed")
+    return { ...before, memory: { ...before.memory } };
   const state = newWatchState();
-  if (change.kind === "claimed" && handoverMs !== null)
-    state.memory.inherited = { epoch: change.epoch, quietSinceMs: now };
+  if (input.kind === "claimed" && handoverMs !== null)
+    state.memory.inherited = { epoch: input.epoch, quietSinceMs: now };
   return state;
 }
 
@@ -39,23 +23,20 @@ function applyChange(change: WatchChange, { now, handoverMs }: WatchConfig): Wat
  * and replace whatever lies deeper.
  */
 export function step(before: WatchState, input: WatchInput, config: WatchConfig): StepResult {
-  const { now, handoverMs, newId } = config;
-  const state = { ...before, memory: { ...before.memory } };
-  const record = (occurrence: Occurrence) => recordEvents(state, occurrence, newId);
+  const { now, handoverMs, tracker, newId } = config;
+  const state = stateToStep(before, input, config);
   redateFuture(state, now);
+  if (tracker) return guardTracker(state, input, config, tracker);
 
-  switch (input.kind) {
-    case "report": {
-      const measurement = admit(state.memory, input, handoverMs);
-      const events = measurement && record(applyReport(state, measurement, config));
-      return { state, events, measurement };
-    }
-    case "deadline": {
-      const events = judgeSilence(state, input.isSilenceShared, config);
-      const occurrence = { events, atMs: now, fix: shownFix(state.memory) };
-      return { state, events: record(occurrence), measurement: null };
-    }
-    default:
-      return { state: applyChange(input, config), events: null, measurement: null };
+  const record = (occurrence: Occurrence) => recordEvents(state, occurrence, newId);
+  if (input.kind === "deadline") {
+    const events = judgeSilence(state, input.isSilenceShared, config);
+    const occurrence = { events, atMs: now, fix: shownFix(state.memory) };
+    return { state, events: record(occurrence), measurements: [] };
   }
+
+  const measurement = input.kind === "report" && admit(state.memory, input, handoverMs);
+  if (!measurement) return { state, events: [], measurements: [] };
+  const events = record(applyReport(state, measurement, config));
+  return { state, events, measurements: [measurement] };
 }

@@ -1,5 +1,6 @@
 import type { AlarmCause, Reading } from "@vanwarden/contract";
 import type { Fix } from "../geo/fix";
+import type { TrackerMemory } from "./tracker/tracker-memory";
 
 export type AccurateFix = Fix & { accuracyM: number };
 
@@ -46,6 +47,7 @@ export type WatchMemory = {
   parts?: Readonly<Record<string, { atMs: number; fault?: number }>>;
   /** While the last owner's backlog may still come: since when this connection has sent none. */
   inherited?: Readonly<{ epoch: number; quietSinceMs: number }>;
+  tracker?: Readonly<TrackerMemory>;
 };
 
 export type WatchState = {

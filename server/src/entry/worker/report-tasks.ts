@@ -1,3 +1,4 @@
+import type { Coordinates } from "@vanwarden/contract";
 import type { FindPlace } from "../../geo/find-place";
 import { openDatabase } from "../../platform/database/database";
 import { runDeadlines } from "../../state/deadlines";
@@ -12,6 +13,7 @@ export function createReportTasks(databaseUrl: string, findPlace: FindPlace) {
     storeReports: createReportStore(db, findPlace),
     recordBeat: recordBeat.bind(null, db),
     runDeadlines: runDeadlines.bind(null, db, findPlace),
+    findPlace: async (point: Coordinates) => findPlace(point),
     close: db.close,
   };
 }

@@ -1,0 +1,19 @@
+import { timeOf } from "../watch/tracker/date-records";
+import type { TrackerRecord } from "../watch/tracker/tracker-record";
+
+// More than any model has, so that nonsense can't make a unit's row grow without end.
+const MAX_INPUTS = 500;
+
+/** A tracker's cursor: what an installer may see of it, also before it has an owner. */
+type RawInputs = { heardMs: number; newestMs: number; raw: TrackerRecord["raw"] };
+
+export function withRawInputs(cursor: unknown, records: TrackerRecord[], now: number): RawInputs {
+  const before = cursor as RawInputs | null;
+  let newestMs = Math.min(before?.newestMs ?? 0, now);
+  let raw = Object.keys(before?.raw ?? {}).length > MAX_INPUTS ? {} : { ...before?.raw };
+  for (const record of records.toSorted((a, b) => timeOf(a) - timeOf(b))) {
+    raw = timeOf(record) < newestMs ? { ...record.raw, ...raw } : Object.assign(raw, record.raw);
+    newestMs = Math.max(newestMs, timeOf(record));
+  }
+  return { heardMs: now, newestMs, raw };
+}

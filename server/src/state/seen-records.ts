@@ -1,0 +1,46 @@
+import { hash } from "node:crypto";
+import { DAY_MS } from "@vanwarden/contract";
+import type { Context } from "../platform/context";
+import type { Queryable } from "../platform/database/database";
+import type { TrackerReport } from "./unit-report";
+
+// A tracker that missed an acknowledgement may then be out of signal for weeks.
+const KEPT_FOR_MS = 30 * DAY_MS;
+
+/** Leaves out the records that were stored before, and notes the others for the same commit. */
+export async function dropResent(tx: Queryable, reports: TrackerReport[]) {
+  if (reports.length === 0) return reports;
+  const byDigest = new Map<string, TrackerReport>();
+  const rows: { at: number; digest: string }[] = [];
+  for (const report of reports) {
+    const { claimedMs, arrivedMs, fix, signals, raw } = report.record;
+    const at = Math.round(Math.min(Math.abs(claimedMs ?? arrivedMs), Number.MAX_SAFE_INTEGER));
+    const digest = hash("sha256", JSON.stringify([report.serial, at, fix, raw, signals])).slice(
+      0,
+      32,
+    );
+    if (byDigest.has(digest)) continue;
+    byDigest.set(digest, report);
+    rows.push({ at, digest });
+  }
+
+  const resent = await tx.query<{ digest: string }>(
+    `WITH given AS (SELECT * FROM json_to_recordset($1) AS given(at bigint, digest uuid)),
+     noted AS (
+       INSERT INTO seen_records SELECT * FROM given ORDER BY at, digest
+       ON CONFLICT DO NOTHING RETURNING digest
+     )
+     SELECT digest FROM given EXCEPT TABLE noted`,
+    [JSON.stringify(rows)],
+  );
+  for (const { digest } of resent) byDigest.delete(digest.replaceAll("-", ""));
+  return [...byDigest.values()];
+}
+
+export async function forgetOldRecords({ db, clock }: Context): Promise<void> {
+  const now = clock.now();
+  await db.query("DELETE FROM seen_records WHERE at_ms < $1 OR at_ms > $2", [
+    now - KEPT_FOR_MS,
+    now + KEPT_FOR_MS,
+  ]);
+}

@@ -1,0 +1,85 @@
+import { type Command, MINUTE_MS, SECOND_MS } from "@vanwarden/contract";
+import { beginCommand, confirmCommand } from "../commands/tracker-commands";
+import { stepUnit } from "../state/step-unit";
+import { isLate } from "../watch/tracker/date-records";
+import { openOrders } from "../watch/tracker/orders";
+import type { Order } from "../watch/tracker/tracker-memory";
+import type { TrackerRecord } from "../watch/tracker/tracker-record";
+import { Connection } from "./connection";
+import type { TrackerChannel, TrackerSession } from "./unit-port";
+
+const FIRST_WAIT_MS = 2 * SECOND_MS;
+const LONGEST_WAIT_MS = MINUTE_MS;
+
+/** The connection of a tracker, which sends records and switches its outputs one at a time. */
+export class ConnectedTracker extends Connection<TrackerChannel> implements TrackerSession {
+  /** The ids of the orders and commands that went unconfirmed, until it is time to try again. */
+  private readonly resting = new Set<string>();
+  private retryTimer: NodeJS.Timeout | undefined;
+  private waitMs = FIRST_WAIT_MS;
+
+  async store(records: TrackerRecord[]): Promise<void> {
+    const { services, serial } = this;
+    this.waitingSinceMs = records[0]?.arrivedMs;
+    await this.persist(() => services.storeRecords(serial, records));
+    this.waitingSinceMs = undefined;
+    services.failures.succeeded();
+    if (!records.every(isLate)) this.onLiveState();
+  }
+
+  override end(): void {
+    clearTimeout(this.retryTimer);
+    super.end();
+  }
+
+  /** Sends one thing and looks again, because what is wanted may change while a switch takes its time. */
+  protected async sendOutgoing() {
+    const { services, serial, resting } = this;
+    const { orders, hasCommand = false } = (await services.readOutgoing(serial)) ?? {};
+    if (this.hasEnded) return;
+
+    const now = services.context.clock.now();
+    const order = openOrders(orders ?? {}, now).find(({ id }) => !resting.has(id));
+    if (order) {
+      await this.sendOrder(order);
+      return this.checkOutgoing();
+    }
+    const command = await this.takeCommand(hasCommand);
+    if (command && !resting.has(command.id)) await this.runCommand(command);
+  }
+
+  private async sendOrder(order: Order) {
+    const { context } = this.services;
+    if ((await this.channel.switchOutput(order.change)) !== "confirmed") return this.rest(order.id);
+    this.waitMs = FIRST_WAIT_MS;
+    await this.persist(() =>
+      context.db.transaction((tx) =>
+        stepUnit(tx, context, this.serial, { kind: "switched", order }),
+      ),
+    );
+  }
+
+  private async runCommand(command: Command) {
+    const { context } = this.services;
+    const change = await beginCommand(context, this.serial, command);
+    if (!change) return;
+
+    const outcome = await this.channel.switchOutput(change);
+    if (outcome === "unanswered") return this.rest(command.id);
+    this.waitMs = FIRST_WAIT_MS;
+    if (outcome === "refused")
+      return this.answerCommand({ id: command.id, status: "failed", error: "rejected" });
+    await this.persist(() => confirmCommand(context, this.serial, command));
+  }
+
+  private rest(id: string) {
+    if (this.hasEnded) return;
+    this.resting.add(id);
+    clearTimeout(this.retryTimer);
+    this.retryTimer = setTimeout(() => {
+      this.resting.clear();
+      this.checkOutgoing();
+    }, this.waitMs);
+    this.waitMs = Math.min(2 * this.waitMs, LONGEST_WAIT_MS);
+  }
+}

@@ -1,0 +1,97 @@
+import { HOUR_MS, MINUTE_MS } from "@vanwarden/contract";
+import { describe, expect, test } from "vitest";
+import { armedTracker, door, trackedVan } from "./tracked-van";
+
+const SIREN_ON = { output: "siren", on: true, holdS: 30 };
+const SIREN_OFF = { output: "siren", on: false };
+const HEATER_OFF = { output: "heater", on: false };
+
+describe("the siren", () => {
+  test("sounds for 30 s, and is switched off by the Disarm that follows", () => {
+    const van = armedTracker();
+    van.send(door(true));
+    expect(van.switches()).toEqual([SIREN_ON]);
+    van.command("disarm");
+    van.now += HOUR_MS;
+    expect(van.switches()).toEqual([SIREN_OFF]);
+    van.command("disarm");
+    expect(van.switches()).toEqual([]);
+  });
+
+  test("still goes off when its start is confirmed only after the Disarm", () => {
+    const van = armedTracker();
+    van.send(door(true));
+    const order = van.state.memory.tracker.orders.siren;
+    van.command("disarm");
+    van.step({ kind: "switched", order });
+    expect(van.switches()).toEqual([SIREN_OFF]);
+  });
+
+  test("never sounds long after the alarm", () => {
+    const [late, cutOff] = [armedTracker(), armedTracker()];
+    cutOff.send(door(true));
+    cutOff.now += 3 * MINUTE_MS;
+    late.now += 5 * MINUTE_MS;
+    late.send({ ...door(true), agoMs: 3 * MINUTE_MS });
+    for (const van of [late, cutOff])
+      expect([van.shown().alarm, van.switches()]).toEqual([true, []]);
+  });
+
+  test("belongs to Panic for three minutes, whatever else happens", () => {
+    const van = armedTracker();
+    van.command("panic_on");
+    van.send(door(true));
+    van.command("disarm");
+    expect([van.shown().panic, van.switches()]).toEqual([true, []]);
+    expect(van.wait(van.state.dueMs - van.now)).toEqual([701, 101, 202, 702]);
+    expect(van.shown()).toMatchObject({ panic: false, alarm: false });
+  });
+});
+
+describe("the heater", () => {
+  function heatedVan(van = trackedVan()) {
+    van.command("heater_start", { minutes: 30 });
+    expect(van.news()).toEqual([501]);
+    return van;
+  }
+
+  test("ends on time, even out of signal", () => {
+    const van = heatedVan();
+    const endsMs = van.now + 30 * MINUTE_MS;
+    expect(Date.parse(van.shown().heaterEndsAt)).toBe(endsMs);
+    while (van.state.dueMs) van.wait(van.state.dueMs - van.now);
+    expect([van.now, van.shown().heaterOn, van.switches()]).toEqual([endsMs, false, [HEATER_OFF]]);
+    expect(van.news()).toEqual([503]);
+  });
+
+  test("doesn't put off the watch for silence", () => {
+    expect(heatedVan(armedTracker("active_security")).wait(80_000)).toEqual([151]);
+  });
+
+  test.each([
+    [{ batteryV: 11.7 }, [HEATER_OFF], [523]],
+    [{ batteryV: 23.5 }, [HEATER_OFF], [523]],
+    [{ gas: true }, [HEATER_OFF, SIREN_ON], [601, 531]],
+  ])("is stopped by %j, and shows as on until that is confirmed", (signals, switches, codes) => {
+    const van = heatedVan();
+    van.send({ batteryV: 11.8 });
+    expect(van.switches()).toEqual([]);
+    van.send(signals);
+    expect(van.shown().heaterOn).toBe(true);
+    expect([van.switches(), van.news(), van.shown().heaterOn]).toEqual([switches, codes, false]);
+  });
+
+  test("follows the tracker's word on its output, unless that is older than the start", () => {
+    const van = heatedVan();
+    van.send({ outputsOn: { heater: false }, agoMs: 15_000 });
+    expect(van.shown().heaterOn).toBe(true);
+    van.send({ outputsOn: { heater: false } });
+    expect([van.shown().heaterOn, van.news()]).toEqual([false, [502]]);
+  });
+
+  test("is supervised too when someone else switched it on", () => {
+    const van = trackedVan();
+    van.send({ outputsOn: { heater: true }, batteryV: 11 });
+    expect(van.switches()).toEqual([HEATER_OFF]);
+  });
+});

@@ -1,0 +1,77 @@
+import { WATCH_CODES } from "@vanwarden/contract";
+import { detectLowBattery } from "../battery";
+import { detectMove } from "../movement";
+import { followPosition, lastKnownFix } from "../position";
+import { renewContact } from "../silence";
+import type { AccurateFix } from "../watch-state";
+import { type ContactChange, followContacts } from "./contacts";
+import type { DatedRecord } from "./date-records";
+import { followHeaterOutput } from "./heater";
+import { followLevels } from "./levels";
+import { anchorWhereItStood } from "./modes";
+import { periodAt } from "./periods";
+import { readingAt } from "./reading-at";
+import { soundSiren } from "./siren";
+import type { TrackerStep } from "./tracker-step";
+
+/** The rules that go record by record. Returns the record's fix, if that is a good one. */
+function applyRecord(step: TrackerStep, record: DatedRecord): AccurateFix | null {
+  const { watch, reading, tracker } = step;
+  const { memory } = watch;
+  const { atMs, isBacklog } = record.measurement;
+  const { heater, siren } = record.signals.outputsOn ?? {};
+  const isNewest = atMs >= (watch.reportedMs ?? 0);
+  if (isNewest) watch.reportedMs = atMs;
+  if (!isBacklog) memory.contactLost = false;
+
+  const { travelled, goodFix } = followPosition(memory, record.measurement);
+  followLevels(step, record);
+  if (heater !== undefined) followHeaterOutput(step, heater, atMs);
+  if (siren && isNewest) tracker.sirenMayBeOn = true;
+
+  if (travelled.length > 0) anchorWhereItStood(memory);
+  if (detectMove(memory, reading.armMode, travelled)) {
+    step.raise([{ code: WATCH_CODES.moved }], { atMs });
+    soundSiren(step, atMs);
+  }
+  if (isNewest && !isBacklog && detectLowBattery(memory, reading.batteryV, atMs))
+    step.raise([{ code: WATCH_CODES.batteryLow }], { atMs });
+  return goodFix;
+}
+
+/** An alarm from before the last change of mode is told, but it is over. */
+function announce(step: TrackerStep, change: ContactChange, fixes: AccurateFix[]) {
+  const { watch, reading, tracker } = step;
+  const { atMs, events, isAlarm } = change;
+  const isOfPresentMode = atMs >= periodAt(tracker).modeSinceMs;
+  if (isAlarm && isOfPresentMode) {
+    reading.alarm = true;
+    soundSiren(step, atMs);
+  }
+
+  const isPresent = isOfPresentMode && atMs === watch.reportedMs;
+  step.raise(events, {
+    atMs,
+    fix: fixes.findLast(({ t }) => t <= atMs) ?? lastKnownFix(watch.memory, atMs),
+    pastReading: isPresent ? undefined : { ...reading, ...readingAt(step, atMs), alarm: isAlarm },
+  });
+}
+
+/** Runs every rule over records that came together, which are sorted by time. */
+export function applyRecords(step: TrackerStep, records: DatedRecord[]): void {
+  const { watch, reading, tracker, config, now } = step;
+  const [fixBefore, hadGasAlarm] = [watch.memory.lastFix, reading.gasAlarm];
+  const fixes = [fixBefore, ...records.map((record) => applyRecord(step, record))].filter(
+    (fix) => fix !== null,
+  );
+  fixes.sort((a, b) => a.t - b.t);
+
+  const changes = followContacts(step, records);
+  Object.assign(reading, readingAt(step));
+  for (const change of changes) announce(step, change, fixes);
+  // Gas that is still there wakes the sleepers in any mode, however long ago it began.
+  if (reading.gasAlarm && !hadGasAlarm) soundSiren(step, tracker.spans.gas?.at(-1)?.toMs ?? now);
+
+  if (config.staysConnected) step.raise(renewContact(watch, step));
+  else watch.memory.heardMs = now;
+}

@@ -1,0 +1,85 @@
+import { GUARD_LIMITS } from "@vanwarden/contract";
+import { type EventBatch, recordEvents } from "../event-batch";
+import { followFaults } from "../faults";
+import { shownFix } from "../position";
+import { UNKNOWN_READING } from "../reading";
+import { judgeSilence } from "../silence";
+import type { StepResult, WatchConfig, WatchInput } from "../watch-input";
+import type { WatchState } from "../watch-state";
+import { applyRecords } from "./apply-records";
+import { dateRecords } from "./date-records";
+import { endHeaterOnTime, heaterEndsMs, setHeater, superviseHeater } from "./heater";
+import { obey } from "./obey";
+import { dropOrder } from "./orders";
+import { refit } from "./refit";
+import { endPanicOnTime } from "./siren";
+import { NEW_TRACKER_MEMORY, type Order } from "./tracker-memory";
+import type { TrackerConfig, TrackerStep } from "./tracker-step";
+
+// A deadline further off than this is taken for a clock's mistake, and looked at all the time.
+const LONGEST_WAIT_MS = GUARD_LIMITS.armed.silenceMs;
+
+function confirmOrder(step: TrackerStep, { id, change, cause }: Order) {
+  if (step.tracker.orders[change.output]?.id !== id) return;
+  dropOrder(step.tracker, change.output);
+  if (change.output === "heater") setHeater(step, change.on, step.now);
+  if (cause) step.raise([{ code: cause }]);
+}
+
+function nextDeadline(step: TrackerStep): number | null {
+  const { silenceDueMs, panicEndsMs } = step.tracker;
+  const timers = [heaterEndsMs(step), panicEndsMs].filter((ms) => ms !== undefined);
+  if (timers.length === 0) return silenceDueMs;
+  return Math.min(...timers, silenceDueMs ?? Number.POSITIVE_INFINITY, step.now + LONGEST_WAIT_MS);
+}
+
+function apply(step: TrackerStep, input: WatchInput, handoverMs: number | null) {
+  switch (input.kind) {
+    case "records": {
+      const records = dateRecords(step, input.records, handoverMs);
+      applyRecords(step, records);
+      return { measurements: records.map(({ measurement }) => measurement) };
+    }
+    case "command":
+      return { failure: obey(step, input.command) };
+    case "switched":
+      return void confirmOrder(step, input.order);
+    case "deadline":
+      endHeaterOnTime(step);
+      endPanicOnTime(step);
+      return void step.raise(judgeSilence(step.watch, input.isSilenceShared, step));
+    default:
+      return void refit(step);
+  }
+}
+
+/** A step for a tracker's vehicle, for which the watch also does what a native unit does itself. */
+export function guardTracker(
+  watch: WatchState,
+  input: WatchInput,
+  { now, outage, handoverMs, newId }: WatchConfig,
+  config: TrackerConfig,
+): StepResult {
+  const { memory } = watch;
+  const reading = { ...(watch.reading ?? UNKNOWN_READING) };
+  const tracker = { ...(memory.tracker ?? NEW_TRACKER_MEMORY) };
+  memory.tracker = tracker;
+  watch.reading = reading;
+  watch.dueMs = tracker.silenceDueMs;
+
+  const batches: EventBatch[] = [];
+  const raise: TrackerStep["raise"] = (events, when) => {
+    if (events.length === 0) return;
+    const occurrence = { events, atMs: now, fix: shownFix(memory), ...when };
+    followFaults(memory, { events, before: null, after: null }, occurrence.atMs);
+    batches.push(...recordEvents(watch, occurrence, newId));
+  };
+  const step = { watch, reading, tracker, config, now, outage, newId, raise };
+  const outcome = apply(step, input, handoverMs);
+  superviseHeater(step);
+
+  tracker.steppedMs = now;
+  tracker.silenceDueMs = watch.dueMs;
+  watch.dueMs = nextDeadline(step);
+  return { state: watch, events: batches, measurements: [], ...outcome };
+}

@@ -1,0 +1,19 @@
+import type { Reading, ReportedEvent } from "@vanwarden/contract";
+import type { Occurrence } from "../event-batch";
+import type { Listening } from "../silence";
+import type { WatchState } from "../watch-state";
+import type { Equipment } from "./equipment";
+import type { TrackerMemory } from "./tracker-memory";
+
+export type TrackerConfig = Equipment & { heaterCutoffV: number };
+
+/** What the rules for a tracker work on during one step. They may set fields of the first three. */
+export type TrackerStep = Listening & {
+  watch: WatchState;
+  reading: Reading;
+  tracker: TrackerMemory;
+  config: TrackerConfig;
+  newId(): string;
+  /** By default the events happen now, where the vehicle was last seen. */
+  raise(events: ReportedEvent[], when?: Partial<Occurrence>): void;
+};
