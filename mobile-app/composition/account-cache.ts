@@ -39,12 +39,10 @@ function createClient() {
 
 function queriesToSave(client: QueryClient): Query[] {
   const having = (queryKey: readonly string[]) =>
-    client
-      .getQueryCache()
-      .findAll({
-        queryKey,
-        predicate: (query) => query.state.data !== undefined && isSavedKind(query.queryKey),
-      });
+    client.getQueryCache().findAll({
+      queryKey,
+      predicate: (query) => query.state.data !== undefined && isSavedKind(query.queryKey),
+    });
   const recent = having(KEYS.vehicles).sort(
     (a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt,
   );

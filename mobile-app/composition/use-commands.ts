@@ -20,6 +20,19 @@ export function useStopWaiting() {
     );
 }
 
+/** Stores a command that the server has answered with. Its effect must show no later than its end. */
+function useStoreCommand() {
+  const call = useServer();
+  const changeFleet = useChangeFleet();
+  return async (command: Command) => {
+    const state = isOpenCommand(command)
+      ? null
+      : await call("readState", { id: command.vehicleId });
+    if (state) changeFleet(stateReceived(state));
+    changeFleet(commandReceived(command));
+  };
+}
+
 /** An `urgent` one ends the vehicle's open command to take its place. */
 type Post = CommandRequest & { urgent: boolean };
 
@@ -29,6 +42,7 @@ export function useCommandPost(id: string) {
   const client = useQueryClient();
   const changeFleet = useChangeFleet();
   const stopWaiting = useStopWaiting();
+  const store = useStoreCommand();
   const { backend } = useAdapters();
   const mutationKey = ["send", id];
 
@@ -58,7 +72,8 @@ export function useCommandPost(id: string) {
   const { mutateAsync } = useMutation({
     mutationKey,
     mutationFn: ({ urgent, ...body }: Post) => (urgent ? sendUrgently(body) : send(body)),
-    onSuccess: (command) => changeFleet(commandReceived(command)),
+    // A command that is done at once stays done, even if its effect can't be fetched.
+    onSuccess: (command) => store(command).catch(() => changeFleet(commandReceived(command))),
     // It may have arrived all the same, or been refused for something that this phone has missed.
     onError: () => void client.invalidateQueries({ queryKey: KEYS.fleet }),
   });
@@ -72,16 +87,10 @@ export function useCommandPost(id: string) {
 /** Polls whether or not the socket looks connected, since a dead one can look so for a while. */
 export function useCommandPolling(commands: Command[]): void {
   const call = useServer();
-  const changeFleet = useChangeFleet();
+  const store = useStoreCommand();
 
   async function poll(id: string) {
-    const command = await call("readCommand", { id });
-    // Its effect must show no later than its end.
-    const state = isOpenCommand(command)
-      ? null
-      : await call("readState", { id: command.vehicleId });
-    if (state) changeFleet(stateReceived(state));
-    changeFleet(commandReceived(command));
+    await store(await call("readCommand", { id }));
     return null;
   }
 

@@ -82,6 +82,7 @@ export const SIZE = {
   narrow: 360,
   map: 280,
   smallMap: 200,
+  previewMap: 160,
   chart: 240,
   smallChart: 130,
 } as const;

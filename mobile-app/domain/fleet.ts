@@ -1,6 +1,8 @@
 import {
   additionalZonesOf,
   type Command,
+  type CommandType,
+  isDoneAtOnce,
   isOpenCommand,
   type Vehicle,
   type VehicleState,
@@ -84,8 +86,19 @@ export function stateReceived(received: VehicleState): FleetChange {
   });
 }
 
+/** A tracker is disarmed even while another command is open, and that one may stay open. */
+export function passesOpenCommand(vehicle: KnownVehicle, type: CommandType): boolean {
+  return type === "disarm" && isDoneAtOnce(vehicle, type);
+}
+
 export function commandReceived(received: Command): FleetChange {
-  return amend(received.vehicleId, (known) => ({ command: newerCommand(known.command, received) }));
+  return amend(received.vehicleId, (known) => {
+    const { command } = known;
+    const isAnotherOpen = command && command.id !== received.id && isOpenCommand(command);
+    return isAnotherOpen && passesOpenCommand(known, received.type)
+      ? {}
+      : { command: newerCommand(command, received) };
+  });
 }
 
 export function outcomeDismissed({ id, command: seen }: KnownVehicle): FleetChange {

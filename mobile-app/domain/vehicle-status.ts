@@ -1,23 +1,35 @@
-import { isOffline, MINUTE_MS, type VehicleState } from "@vanwarden/contract";
+import { DAY_MS, isOffline, MINUTE_MS, type Vehicle, type VehicleState } from "@vanwarden/contract";
 
 /** Why a state can't be taken for the present. */
 export type Staleness = "new" | "unconfirmed" | "offline" | "contactLost";
 
+export type ReportingVehicle = Pick<Vehicle, "state" | "capabilities">;
+
 /** A vehicle's last state, and how far it can be trusted at `now`. */
-export type VehicleStatus = {
-  state: VehicleState | null;
+export type VehicleStatus = ReportingVehicle & {
   staleness: Staleness | null;
   now: number;
 };
 
+/** A tracker that only reports when it moves is not offline for standing still. */
+export function countsAsOffline({ state, capabilities }: ReportingVehicle, now: number): boolean {
+  return state === null || (capabilities.staysConnected && isOffline(state, now));
+}
+
+/** Its silence raises no alarm, so after a day the owner should check that it still works. */
+export function isLongQuiet({ state, staleness, now }: VehicleStatus): boolean {
+  return state !== null && !staleness && now - Date.parse(state.reportedAt) > DAY_MS;
+}
+
 export function stalenessOf(
-  state: VehicleState | null,
+  vehicle: ReportingVehicle,
   now: number,
   phoneIsLive: boolean,
 ): Staleness | null {
+  const { state } = vehicle;
   if (!state) return "new";
   if (!phoneIsLive) return "unconfirmed";
-  if (isOffline(state, now)) return "offline";
+  if (countsAsOffline(vehicle, now)) return "offline";
   return state.contactLost ? "contactLost" : null;
 }
 

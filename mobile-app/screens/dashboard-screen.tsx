@@ -1,13 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
-import type { VehicleState } from "@vanwarden/contract";
+import { takesCommand } from "@vanwarden/contract";
 import { useEffect, useRef } from "react";
 import { type ScrollView, View } from "react-native";
 import { EquipmentButtons } from "@/components/dashboard/equipment-buttons";
+import { LongQuietNotice } from "@/components/dashboard/long-quiet-notice";
 import { ModeButtons } from "@/components/dashboard/mode-buttons";
 import { ModeGuide } from "@/components/dashboard/mode-guide";
 import { MotorHomePlan } from "@/components/dashboard/motor-home-plan";
 import { PanicButton } from "@/components/dashboard/panic-button";
+import { PositionPreview } from "@/components/dashboard/position-preview";
 import { SignalReadout } from "@/components/dashboard/signal-readout";
+import { TrackerLimits } from "@/components/dashboard/tracker-limits";
 import { GasFaultNotices } from "@/components/gas/gas-fault-notices";
 import { securityHeadline } from "@/components/status/headlines";
 import { SensorTiles } from "@/components/status/sensor-tiles";
@@ -15,6 +18,7 @@ import { StatusBand } from "@/components/status/status-band";
 import { useAdapters } from "@/composition/adapters";
 import { useRefresh } from "@/composition/use-refresh";
 import { PageScroll, Panel, SPACING } from "@/design-system";
+import { isTracker, sendsOnlyPositions } from "@/domain/abilities";
 import type { KnownVehicle } from "@/domain/fleet";
 import { sensedState } from "@/domain/vehicle-status";
 import { useCopy } from "@/i18n/use-copy";
@@ -23,12 +27,13 @@ import { useStaleness } from "./hooks/use-staleness";
 import { useVehicleStatus } from "./hooks/use-vehicle-status";
 import { AlertDeliveryNotice } from "./parts/alert-delivery-notice";
 import { LatestCommand } from "./parts/latest-command";
+import { LatestTrip } from "./parts/latest-trip";
 import { VehicleScreen } from "./parts/vehicle-screen";
 import type { OfVehicle } from "./routes";
 
-function Signal({ state }: { state: VehicleState | null }) {
-  const sensed = sensedState(state);
-  return !useStaleness(state) && sensed && <SignalReadout state={sensed} />;
+function Signal({ vehicle }: { vehicle: KnownVehicle }) {
+  const sensed = vehicle.capabilities.measures.includes("gsmLevel") && sensedState(vehicle.state);
+  return !useStaleness(vehicle) && sensed && <SignalReadout state={sensed} />;
 }
 
 function Dashboard({ vehicle }: { vehicle: KnownVehicle }) {
@@ -38,7 +43,7 @@ function Dashboard({ vehicle }: { vehicle: KnownVehicle }) {
   const pull = useRefresh();
   const sender = useCommandSender(vehicle);
   const status = useVehicleStatus(vehicle);
-  const { id: vehicleId, state, hasOutsideTemp } = vehicle;
+  const { id: vehicleId, state, capabilities } = vehicle;
   const stale = status.staleness !== null;
 
   const scrollView = useRef<ScrollView>(null);
@@ -63,36 +68,50 @@ function Dashboard({ vehicle }: { vehicle: KnownVehicle }) {
             {...securityHeadline(copy, status)}
             onPress={state?.alarm ? openAlarm : undefined}
           />
-          <MotorHomePlan
-            zones={state?.zones ?? []}
-            stale={stale}
-            onPress={() => navigation.navigate("Zones", { vehicleId })}
-          />
+          {capabilities.hasZones ? (
+            <MotorHomePlan
+              zones={state?.zones ?? []}
+              stale={stale}
+              onPress={() => navigation.navigate("Zones", { vehicleId })}
+            />
+          ) : (
+            <PositionPreview
+              vehicle={vehicle}
+              status={status}
+              onPress={() => navigation.navigate("Vehicle", { vehicleId, screen: "Map" })}
+            />
+          )}
         </Panel>
+        <LongQuietNotice status={status} />
         <GasFaultNotices state={state} />
         <AlertDeliveryNotice onlyTrouble />
         <SensorTiles
           reading={state}
-          hasOutsideTemp={hasOutsideTemp}
+          vehicle={vehicle}
           stale={stale}
           onOpen={(measure) => navigation.navigate("Trend", { vehicleId, measure })}
         />
         <ModeButtons status={status} sender={sender} />
         <EquipmentButtons
-          fittings={vehicle}
+          vehicle={vehicle}
           status={status}
           sender={sender}
           onOpen={(screen) => navigation.navigate(screen, { vehicleId })}
         />
-        <ModeGuide />
+        <TrackerLimits vehicle={vehicle} />
+        {sendsOnlyPositions(capabilities) && <LatestTrip vehicleId={vehicleId} />}
+        <ModeGuide capabilities={capabilities} />
       </PageScroll>
       <View style={{ paddingBottom: SPACING.md }}>
         <LatestCommand vehicle={vehicle} refusal={sender.refusal} />
-        <PanicButton
-          isOn={state?.panic ?? false}
-          sender={sender}
-          onTouch={() => haptics("touch")}
-        />
+        {takesCommand(vehicle, "panic_on") && (
+          <PanicButton
+            isOn={state?.panic ?? false}
+            endsByItself={isTracker(capabilities)}
+            sender={sender}
+            onTouch={() => haptics("touch")}
+          />
+        )}
       </View>
     </>
   );
@@ -100,7 +119,7 @@ function Dashboard({ vehicle }: { vehicle: KnownVehicle }) {
 
 export function DashboardScreen({ vehicleId }: OfVehicle) {
   return (
-    <VehicleScreen vehicleId={vehicleId} trailing={({ state }) => <Signal state={state} />}>
+    <VehicleScreen vehicleId={vehicleId} trailing={(vehicle) => <Signal vehicle={vehicle} />}>
       {(vehicle) => <Dashboard vehicle={vehicle} />}
     </VehicleScreen>
   );

@@ -1,20 +1,19 @@
 import { useNavigation } from "@react-navigation/native";
-import { EVENT_CATEGORIES, type VehicleEvent } from "@vanwarden/contract";
+import type { EventCategory, VehicleEvent } from "@vanwarden/contract";
 import { useCallback, useState } from "react";
 import { DayRangeFilter } from "@/components/dates/day-range-filter";
 import { EventRow } from "@/components/events/event-row";
 import { useToday } from "@/composition/use-clock";
 import { useEvents } from "@/composition/use-history";
 import { EmptyState, Row, SegmentedButtons } from "@/design-system";
+import { categoriesOf } from "@/domain/abilities";
 import { type DayRange, toTimeRange } from "@/domain/days";
 import { useCopy } from "@/i18n/use-copy";
 import { HistoryList } from "./parts/history-list";
 import { VehicleScreen } from "./parts/vehicle-screen";
 import type { OfVehicle } from "./routes";
 
-const CATEGORIES = ["all", ...EVENT_CATEGORIES] as const;
-
-type Filter = { category: (typeof CATEGORIES)[number]; days: DayRange | null };
+type Filter = { category: EventCategory | "all"; days: DayRange | null };
 const EVERYTHING: Filter = { category: "all", days: null };
 
 const timeOf = (event: VehicleEvent) => event.occurredAt;
@@ -48,14 +47,17 @@ export function EventsScreen({ vehicleId }: OfVehicle) {
 
   return (
     <VehicleScreen vehicleId={vehicleId} source={events}>
-      {() => (
+      {(vehicle) => (
         <>
           <SegmentedButtons
             wraps
             label={t("events.category")}
             value={category}
             onChange={(chosen) => setFilter({ category: chosen, days })}
-            options={CATEGORIES.map((value) => ({ value, label: t(`events.categories.${value}`) }))}
+            options={(["all", ...categoriesOf(vehicle)] as const).map((value) => ({
+              value,
+              label: t(`events.categories.${value}`),
+            }))}
           />
           <Row>
             <DayRangeFilter

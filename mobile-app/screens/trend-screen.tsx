@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { TrendChart } from "@/components/trends/trend-chart";
 import { useTrends } from "@/composition/use-history";
-import { SegmentedButtons } from "@/design-system";
+import { EmptyState, SegmentedButtons } from "@/design-system";
 import { useCopy } from "@/i18n/use-copy";
 import { NotLoaded } from "./parts/not-loaded";
 import { VehicleScreen } from "./parts/vehicle-screen";
@@ -17,24 +17,28 @@ export function TrendScreen({ route }: RouteProps<"Trend">) {
   const { data, error } = trends;
   return (
     <VehicleScreen vehicleId={vehicleId} title={t(`sensors.${measure}`)} source={trends}>
-      {() => (
-        <>
-          <SegmentedButtons
-            label={t("trends.period")}
-            value={days}
-            onChange={setDays}
-            options={PERIODS_IN_DAYS.map((value) => ({
-              value,
-              label: t(`trends.periods.${value}`),
-            }))}
-          />
-          {data ? (
-            <TrendChart key={days} measure={measure} {...data} />
-          ) : (
-            <NotLoaded error={error} />
-          )}
-        </>
-      )}
+      {({ capabilities }) =>
+        capabilities.measures.includes(measure) ? (
+          <>
+            <SegmentedButtons
+              label={t("trends.period")}
+              value={days}
+              onChange={setDays}
+              options={PERIODS_IN_DAYS.map((value) => ({
+                value,
+                label: t(`trends.periods.${value}`),
+              }))}
+            />
+            {data ? (
+              <TrendChart key={days} measure={measure} {...data} />
+            ) : (
+              <NotLoaded error={error} />
+            )}
+          </>
+        ) : (
+          <EmptyState icon="chart-line" title={t("tracker.notMeasured")} />
+        )
+      }
     </VehicleScreen>
   );
 }

@@ -8,6 +8,7 @@ import { UnitSettingsGroups } from "@/components/settings/unit-settings-groups";
 import { VehicleGroup } from "@/components/settings/vehicle-group";
 import { useSettings } from "@/composition/use-settings";
 import { PageScroll } from "@/design-system";
+import { categoriesOf } from "@/domain/abilities";
 import type { KnownVehicle } from "@/domain/fleet";
 import { useLeaveGuard } from "./hooks/use-leave-guard";
 import { useSettingsDraft } from "./hooks/use-settings-draft";
@@ -43,12 +44,13 @@ function SettingsEditor({ vehicle, settings, jumpTo }: Props) {
         <UnitSettingsGroups
           values={values}
           confirmed={phase === "confirmed" ? null : settings.confirmed}
+          offered={vehicle.capabilities.settings}
           hasHeater={vehicle.heaterType !== "none"}
           batteryV={vehicle.state?.batteryV ?? null}
           onChange={change}
           onHeaterLayout={({ nativeEvent }) => setHeaterY(nativeEvent.layout.y)}
         />
-        <NotifyMatrixGroup levels={values} onChange={change} />
+        <NotifyMatrixGroup categories={categoriesOf(vehicle)} levels={values} onChange={change} />
         <VehicleGroup
           unitSerial={vehicle.unitSerial}
           removal={removal}

@@ -1,6 +1,8 @@
 import { UnitOfflineNotice } from "@/components/status/unit-offline-notice";
 import { ZoneGroups } from "@/components/zones/zone-groups";
-import { PageScroll } from "@/design-system";
+import { useVehicle } from "@/composition/use-fleet";
+import { EmptyState, PageScroll } from "@/design-system";
+import { offersAdditionalZones } from "@/domain/abilities";
 import type { KnownVehicle } from "@/domain/fleet";
 import { useCopy } from "@/i18n/use-copy";
 import { useCommandSender } from "./hooks/use-command-sender";
@@ -18,6 +20,7 @@ function Zones({ vehicle }: { vehicle: KnownVehicle }) {
         <UnitOfflineNotice status={status} />
         <ZoneGroups
           zones={vehicle.state?.zones ?? []}
+          offersAdditional={offersAdditionalZones(vehicle)}
           stale={status.staleness !== null}
           disabled={blocked}
           busyZoneId={underWay?.params.zoneId}
@@ -31,9 +34,18 @@ function Zones({ vehicle }: { vehicle: KnownVehicle }) {
 
 export function ZonesScreen({ route }: RouteProps<"Zones">) {
   const { t } = useCopy();
+  const { vehicleId } = route.params;
+  const known = useVehicle(vehicleId);
+  const title = t(known && !offersAdditionalZones(known) ? "zones.title" : "zones.additional");
   return (
-    <VehicleScreen vehicleId={route.params.vehicleId} title={t("zones.additional")}>
-      {(vehicle) => <Zones vehicle={vehicle} />}
+    <VehicleScreen vehicleId={vehicleId} title={title}>
+      {(vehicle) =>
+        vehicle.capabilities.hasZones ? (
+          <Zones vehicle={vehicle} />
+        ) : (
+          <EmptyState icon="vector-square" title={t("tracker.noZones")} />
+        )
+      }
     </VehicleScreen>
   );
 }

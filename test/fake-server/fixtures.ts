@@ -1,5 +1,11 @@
 import { randomUUID } from "node:crypto";
-import { DEFAULT_SETTINGS, HOUR_MS, MINUTE_MS, toInstant } from "@vanwarden/contract";
+import {
+  DEFAULT_SETTINGS,
+  HOUR_MS,
+  MINUTE_MS,
+  NATIVE_CAPABILITIES,
+  toInstant,
+} from "@vanwarden/contract";
 import { reading } from "../support/reports";
 
 /** The answer to each route that has one. */
@@ -36,6 +42,7 @@ export function createFixtures(now = Date.now()) {
     hasGasSensor: true,
     hasOutsideTemp: true,
     heaterType: "original",
+    capabilities: NATIVE_CAPABILITIES,
     additionalZones: state.zones.slice(-1),
     createdAt: at,
     state,

@@ -1,3 +1,4 @@
+import { NATIVE_CAPABILITIES as capabilities } from "@vanwarden/contract";
 import { expect, test } from "vitest";
 import { createFixtures } from "../../../test/fake-server/fixtures";
 import { zonesWith } from "../../../test/support/reports";
@@ -8,7 +9,7 @@ import { copy } from "./english";
 const { sendCommand: command, readState: state } = createFixtures(0);
 const trunkOpen = { ...state, armMode: "disarmed", zones: zonesWith("trunk", { state: "open" }) };
 const beforeArming = (changes, isOffline = false) =>
-  questionBefore(copy, "arm", { state: { ...trunkOpen, ...changes }, isOffline });
+  questionBefore(copy, "arm", { state: { ...trunkOpen, ...changes }, capabilities, isOffline });
 
 test.each([
   ["nothing was done", { status: "timeout", dispatchedAt: null }],

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from "@vanwarden/contract";
+import { MINUTE_MS, NATIVE_CAPABILITIES } from "@vanwarden/contract";
 import { expect, test } from "vitest";
 import { stalenessOf } from "@/domain/vehicle-status";
 import { closedZone } from "../../../dev/unit/motor-home";
@@ -13,7 +13,8 @@ import { copy } from "./english";
 
 function statusOf(changes, ageMs = 0, phoneIsLive = true) {
   const state = { ...createFixtures(0).readState, ...changes };
-  return { state, now: ageMs, staleness: stalenessOf(state, ageMs, phoneIsLive) };
+  const vehicle = { state, capabilities: NATIVE_CAPABILITIES };
+  return { ...vehicle, now: ageMs, staleness: stalenessOf(vehicle, ageMs, phoneIsLive) };
 }
 
 test.each([

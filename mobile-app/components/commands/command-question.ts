@@ -1,29 +1,39 @@
 import {
   ARMS_INTO,
   type ArmMode,
+  type Capabilities,
   type CommandType,
-  type VehicleState,
+  isDoneAtOnce,
   type Zone,
   zonesBlockingArming,
 } from "@vanwarden/contract";
 import type { Question } from "@/design-system";
+import type { GuardMode } from "@/domain/abilities";
+import type { ReportingVehicle } from "@/domain/vehicle-status";
 import type { Copy } from "@/i18n/copy";
+import { explainMode } from "../status/vehicle-view";
 import { describeQueueWait } from "./command-view";
 
-type Situation = { state: VehicleState | null; isOffline: boolean; own?: Question };
+type Situation = ReportingVehicle & { isOffline: boolean; own?: Question };
 
 /** `openZones` are listed in it, and accepted with it. */
 export type CommandQuestion = Question & { openZones: Zone[] };
 
 /** It names the mode that follows, since people may be inside. */
-function openZonesQuestion({ t }: Copy, from: ArmMode, to: Exclude<ArmMode, "disarmed">): Question {
+function openZonesQuestion(
+  copy: Copy,
+  from: ArmMode,
+  to: GuardMode,
+  capabilities: Capabilities,
+): Question {
+  const { t } = copy;
   const isSwitch = from !== "disarmed" && from !== to;
   const name = t(`modes.names.${to}`);
   return {
     title: isSwitch
       ? t("commands.switchMode", { from: t(`modes.names.${from}`), to: name })
       : t("commands.openZones"),
-    body: `${t("commands.openZonesDetail")}\n\n${name}: ${t(`modes.lines.${to}`)}`,
+    body: `${t("commands.openZonesDetail")}\n\n${name}: ${explainMode(copy, to, capabilities)}`,
     confirmLabel: t("commands.armAnyway"),
   };
 }
@@ -40,13 +50,16 @@ function withQueueWait(copy: Copy, type: CommandType, question?: Question): Ques
 export function questionBefore(
   copy: Copy,
   type: CommandType,
-  { state, isOffline, own }: Situation,
+  { state, capabilities, isOffline, own }: Situation,
 ): CommandQuestion | undefined {
   const mode = ARMS_INTO[type];
   const openZones = mode && state ? zonesBlockingArming(state.zones) : [];
   const main =
-    mode && state && openZones.length > 0 ? openZonesQuestion(copy, state.armMode, mode) : own;
-  const question = isOffline ? withQueueWait(copy, type, main) : main;
+    mode && state && openZones.length > 0
+      ? openZonesQuestion(copy, state.armMode, mode, capabilities)
+      : own;
+  const mustWait = isOffline && !isDoneAtOnce({ capabilities }, type);
+  const question = mustWait ? withQueueWait(copy, type, main) : main;
   return question && { ...question, openZones };
 }
 

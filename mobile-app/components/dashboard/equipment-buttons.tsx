@@ -1,23 +1,24 @@
-import { type Fittings, MINUTE_MS } from "@vanwarden/contract";
+import { MINUTE_MS } from "@vanwarden/contract";
 import { ActionButton, Row } from "@/design-system";
+import { type EquippedVehicle, offersAdditionalZones } from "@/domain/abilities";
 import type { VehicleStatus } from "@/domain/vehicle-status";
 import { withUnit } from "@/i18n/formats";
 import { joinParts } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
 import type { CommandSender } from "../commands/command-sender";
 import { gasFaults } from "../gas/gas-view";
-import { heatingLeftMs } from "../heater/heater-view";
+import { heaterWords, heatingLeftMs } from "../heater/heater-view";
 
 type Equipment = "Heater" | "Zones" | "Gas";
 
 type Props = {
-  fittings: Fittings;
+  vehicle: EquippedVehicle;
   status: VehicleStatus;
   sender: CommandSender;
   onOpen(equipment: Equipment): void;
 };
 
-export function EquipmentButtons({ fittings, status, sender, onOpen }: Props) {
+export function EquipmentButtons({ vehicle, status, sender, onOpen }: Props) {
   const { t, formats } = useCopy();
   const { state, staleness, now } = status;
   const tileTo = (equipment: Equipment) =>
@@ -25,27 +26,33 @@ export function EquipmentButtons({ fittings, status, sender, onOpen }: Props) {
 
   const isHeating = !staleness && state?.heaterOn;
   const leftMs = isHeating ? heatingLeftMs(state, now) : null;
+  const hasHeater = vehicle.heaterType !== "none";
+  const hasZones = offersAdditionalZones(vehicle);
+  if (!hasHeater && !hasZones && !vehicle.hasGasSensor) return null;
+
   return (
     <Row stretch>
-      {fittings.heaterType !== "none" && (
+      {hasHeater && (
         <ActionButton
           {...tileTo("Heater")}
           icon="fire"
           tone={isHeating ? "caution" : "plain"}
           label={joinParts(
             t("heater.title"),
-            staleness && state?.heaterOn && t("heater.wasOn"),
+            staleness && state?.heaterOn && t(heaterWords(vehicle.capabilities).wasOn),
             leftMs !== null && withUnit(formats.minutes(Math.ceil(leftMs / MINUTE_MS))),
           )}
         />
       )}
-      <ActionButton
-        {...tileTo("Zones")}
-        icon="vector-square-plus"
-        tone="plain"
-        label={t("zones.additional")}
-      />
-      {fittings.hasGasSensor && (
+      {hasZones && (
+        <ActionButton
+          {...tileTo("Zones")}
+          icon="vector-square-plus"
+          tone="plain"
+          label={t("zones.additional")}
+        />
+      )}
+      {vehicle.hasGasSensor && (
         <ActionButton
           {...tileTo("Gas")}
           icon="propane-tank"

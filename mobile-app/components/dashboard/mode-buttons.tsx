@@ -1,16 +1,19 @@
 import { GuardedButton, Row } from "@/design-system";
+import { modesOf } from "@/domain/abilities";
 import type { VehicleStatus } from "@/domain/vehicle-status";
 import { useCopy } from "@/i18n/use-copy";
 import type { CommandSender } from "../commands/command-sender";
-import { MODE_LOOKS } from "../status/vehicle-view";
+import { explainMode, MODE_LOOKS } from "../status/vehicle-view";
 
 type Props = { status: VehicleStatus; sender: CommandSender };
 
-export function ModeButtons({ status: { state, staleness }, sender }: Props) {
-  const { t } = useCopy();
+export function ModeButtons({ status: { state, staleness, capabilities }, sender }: Props) {
+  const copy = useCopy();
+  const { t } = copy;
   const { buttonFor, send } = sender;
   const mode = state?.armMode ?? "disarmed";
   const modeTone = staleness || state?.alarm ? "quiet" : "safe";
+  const otherModes = modesOf(capabilities, mode).filter((each) => each !== "armed");
 
   return (
     <Row stretch>
@@ -19,7 +22,7 @@ export function ModeButtons({ status: { state, staleness }, sender }: Props) {
         icon={MODE_LOOKS[mode === "disarmed" ? "armed" : "disarmed"].icon}
         {...buttonFor(mode === "disarmed" ? "arm" : "disarm")}
       />
-      {(["active_security", "stay_home"] as const).map((each) => {
+      {otherModes.map((each) => {
         const button = buttonFor(each);
         // The mode that is on offers the way back to plain Armed.
         const offerArmed = () =>
@@ -28,7 +31,7 @@ export function ModeButtons({ status: { state, staleness }, sender }: Props) {
             {},
             {
               title: t("modes.isOn", { mode: button.label }),
-              body: t(`modes.lines.${each}`),
+              body: explainMode(copy, each, capabilities),
               confirmLabel: t("modes.switchToArmed"),
             },
           );

@@ -1,20 +1,28 @@
+import type { Capabilities } from "@vanwarden/contract";
 import { AppText, Icon, Row, TitledPanel } from "@/design-system";
+import { modesOf } from "@/domain/abilities";
 import { useCopy } from "@/i18n/use-copy";
-import { MODE_LOOKS } from "../status/vehicle-view";
+import { explainMode, MODE_LOOKS } from "../status/vehicle-view";
 
-export function ModeGuide() {
-  const { t } = useCopy();
+export function ModeGuide({ capabilities }: { capabilities: Capabilities }) {
+  const copy = useCopy();
+  const { t } = copy;
   return (
     <TitledPanel title={t("modes.title")}>
-      {(["armed", "active_security", "stay_home"] as const).map((mode) => (
+      {modesOf(capabilities).map((mode) => (
         <Row key={mode}>
           <Icon name={MODE_LOOKS[mode].icon} />
           <AppText variant="small" muted grow>
             <AppText variant="control">{t(`modes.names.${mode}`)}. </AppText>
-            {t(`modes.lines.${mode}`)}
+            {explainMode(copy, mode, capabilities)}
           </AppText>
         </Row>
       ))}
+      {!capabilities.staysConnected && (
+        <AppText variant="small" muted>
+          {t("tracker.silenceIsNormal")}
+        </AppText>
+      )}
     </TitledPanel>
   );
 }

@@ -4,14 +4,20 @@ import type { CommandSender } from "../commands/command-sender";
 
 const HOLD_MS = 2000;
 
-type Props = { isOn: boolean; sender: CommandSender; onTouch(): void };
+type Props = {
+  isOn: boolean;
+  /** A tracker holds its siren for a set time. */
+  endsByItself: boolean;
+  sender: CommandSender;
+  onTouch(): void;
+};
 
-export function PanicButton({ isOn, sender: { buttonFor, send }, onTouch }: Props) {
+export function PanicButton({ isOn, endsByItself, sender: { buttonFor, send }, onTouch }: Props) {
   const { t } = useCopy();
   const { label, busy, disabled } = buttonFor(isOn ? "panic_off" : "panic_on");
   const question: Question = {
     title: t("panic.question"),
-    body: t("panic.questionDetail"),
+    body: t(endsByItself ? "tracker.panicDetail" : "panic.questionDetail"),
     confirmLabel: label,
     tone: "alarm",
   };

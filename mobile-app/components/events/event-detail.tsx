@@ -96,7 +96,7 @@ export function EventDetail({ event, vehicle, onDashboard, onDirections }: Props
       )}
       {position && <DirectionsButton tone="plain" onPress={() => onDirections(position)} />}
       {!event.snapshot.positionOnly && (
-        <EventSnapshot snapshot={event.snapshot} fittings={vehicle} />
+        <EventSnapshot snapshot={event.snapshot} vehicle={vehicle} />
       )}
     </PageScroll>
   );

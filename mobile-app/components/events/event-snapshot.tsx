@@ -1,42 +1,25 @@
-import type { Fittings, VehicleState } from "@vanwarden/contract";
+import type { VehicleState } from "@vanwarden/contract";
 import { DetailRow, GroupHeading, Panel, TitledPanel } from "@/design-system";
-import { withUnit } from "@/i18n/formats";
+import { type EquippedVehicle, sendsOnlyPositions } from "@/domain/abilities";
 import { useCopy } from "@/i18n/use-copy";
-import { describeValve } from "../gas/gas-view";
 import { SensorTiles } from "../status/sensor-tiles";
 import { ZoneRow } from "../zones/zone-row";
+import { snapshotRows } from "./snapshot-view";
 
-export function EventSnapshot({
-  snapshot,
-  fittings,
-}: {
-  snapshot: VehicleState;
-  fittings: Fittings;
-}) {
+type Props = { snapshot: VehicleState; vehicle: EquippedVehicle };
+
+export function EventSnapshot({ snapshot, vehicle }: Props) {
   const copy = useCopy();
-  const { t, formats } = copy;
-  const onOrOff = (isOn: boolean) => t(isOn ? "common.on" : "common.off");
+  const { t } = copy;
 
   return (
     <>
-      <GroupHeading title={t("sensors.title")} />
-      <SensorTiles reading={snapshot} hasOutsideTemp={fittings.hasOutsideTemp} />
+      {!sendsOnlyPositions(vehicle.capabilities) && <GroupHeading title={t("sensors.title")} />}
+      <SensorTiles reading={snapshot} vehicle={vehicle} />
       <Panel>
-        <DetailRow label={t("sensors.mode")} value={t(`modes.names.${snapshot.armMode}`)} />
-        <DetailRow label={t("status.alarm")} value={onOrOff(snapshot.alarm)} />
-        <DetailRow label={t("status.panic")} value={onOrOff(snapshot.panic)} />
-        <DetailRow label={t("sensors.ignition")} value={onOrOff(snapshot.ignition)} />
-        {fittings.heaterType !== "none" && (
-          <DetailRow label={t("heater.title")} value={onOrOff(snapshot.heaterOn)} />
-        )}
-        {fittings.hasGasSensor && (
-          <DetailRow label={t("gas.title")} value={withUnit(formats.ppm(snapshot.gasPpm))} />
-        )}
-        {snapshot.gasValveOpen !== null && (
-          <DetailRow label={t("gas.valve")} value={describeValve(copy, snapshot.gasValveOpen)} />
-        )}
-        <DetailRow label={t("sensors.gsm")} value={`${snapshot.gsmLevel}/5`} />
-        <DetailRow label={t("sensors.gps")} value={formats.number(snapshot.gpsSats)} />
+        {snapshotRows(copy, snapshot, vehicle).map((row) => (
+          <DetailRow key={row.label} {...row} />
+        ))}
       </Panel>
       {snapshot.zones.length > 0 && (
         <TitledPanel title={t("zones.title")}>

@@ -25,11 +25,12 @@ export function FleetMap({ vehicles, now, phoneIsLive, chosenFrame, onOpen }: Pr
     stale: t(phoneIsLive ? "status.offline" : "status.unconfirmed"),
   };
 
-  const pins = vehicles.flatMap(({ id, name, state }) => {
+  const pins = vehicles.flatMap((vehicle) => {
+    const { id, name, state } = vehicle;
     const position = state && positionOf(state);
     if (!position) return [];
     const mode = state.armMode === "disarmed" ? "disarmed" : "armed";
-    const kind = state.alarm ? "alarm" : stalenessOf(state, now, phoneIsLive) ? "stale" : mode;
+    const kind = state.alarm ? "alarm" : stalenessOf(vehicle, now, phoneIsLive) ? "stale" : mode;
     return {
       id,
       ...position,

@@ -1,7 +1,6 @@
-import { isOffline } from "@vanwarden/contract";
 import type { VehiclesById } from "@/domain/fleet";
 import { fold, searchFor } from "@/domain/name-search";
-import { isDriving, type VehicleStatus } from "@/domain/vehicle-status";
+import { countsAsOffline, isDriving, type VehicleStatus } from "@/domain/vehicle-status";
 import type { Copy } from "@/i18n/copy";
 import { describeAge, joinParts } from "@/i18n/phrases";
 
@@ -18,12 +17,12 @@ export type FleetEntry = {
 };
 
 export function toEntries(vehicles: VehiclesById, now: number): FleetEntry[] {
-  return Object.values(vehicles).map(({ id, name, plate, state }) => ({
+  return Object.values(vehicles).map(({ id, name, plate, state, capabilities }) => ({
     id,
     name,
     plate,
     alarm: state?.alarm ?? false,
-    offline: isOffline(state, now),
+    offline: countsAsOffline({ state, capabilities }, now),
   }));
 }
 

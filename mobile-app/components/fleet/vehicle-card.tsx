@@ -2,6 +2,8 @@ import {
   AppText,
   Column,
   createThemedStyles,
+  ICON_SIZE,
+  Icon,
   LevelBar,
   Panel,
   Pill,
@@ -11,12 +13,13 @@ import {
   useColors,
   useThemedStyles,
 } from "@/design-system";
+import { sendsOnlyPositions } from "@/domain/abilities";
 import type { KnownVehicle } from "@/domain/fleet";
 import type { Staleness } from "@/domain/vehicle-status";
 import { withUnit } from "@/i18n/formats";
 import { joinParts } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
-import { batteryLook, modeLook, STALE_ICON } from "../status/vehicle-view";
+import { batteryLook, describeLastMode, modeLook, STALE_ICON } from "../status/vehicle-view";
 
 type Props = {
   vehicle: KnownVehicle;
@@ -25,16 +28,31 @@ type Props = {
   onPress(): void;
 };
 
+function Battery({ volts, stale }: { volts: number | null; stale: boolean }) {
+  const { t, formats } = useCopy();
+  const { tones } = useColors();
+  const battery = batteryLook(volts);
+  return (
+    <>
+      <LevelBar
+        width={SIZE.tile}
+        share={battery.share}
+        tone={stale && !battery.isLow ? "quiet" : battery.tone}
+      />
+      <AppText variant="strong" color={battery.isLow ? tones.caution.accent : undefined}>
+        {joinParts(withUnit(formats.volts(volts)), battery.isLow && t("fleet.low"))}
+      </AppText>
+    </>
+  );
+}
+
 export function VehicleCard({ vehicle, staleness, contact, onPress }: Props) {
   const copy = useCopy();
-  const { t, formats } = copy;
+  const { t } = copy;
   const styles = useThemedStyles(STYLES);
-  const { tones } = useColors();
-  const { state } = vehicle;
+  const { state, capabilities } = vehicle;
 
   const mode = state && modeLook(copy, state);
-  const volts = state?.batteryV ?? null;
-  const battery = batteryLook(volts);
   return (
     <Panel
       stale={staleness !== null}
@@ -58,7 +76,9 @@ export function VehicleCard({ vehicle, staleness, contact, onPress }: Props) {
               tone="quiet"
               label={joinParts(
                 t(`status.${staleness}`),
-                state && !state.positionOnly && t(`modes.was.${state.armMode}`),
+                state &&
+                  !state.positionOnly &&
+                  describeLastMode(copy, state.armMode, { capabilities, staleness }),
               )}
             />
           )}
@@ -66,14 +86,15 @@ export function VehicleCard({ vehicle, staleness, contact, onPress }: Props) {
         </Row>
       </Row>
       <Row wrap style={styles.foot}>
-        <LevelBar
-          width={SIZE.tile}
-          share={battery.share}
-          tone={staleness && !battery.isLow ? "quiet" : battery.tone}
-        />
-        <AppText variant="strong" color={battery.isLow ? tones.caution.accent : undefined}>
-          {joinParts(withUnit(formats.volts(volts)), battery.isLow && t("fleet.low"))}
-        </AppText>
+        {capabilities.measures.includes("batteryV") && (
+          <Battery volts={state?.batteryV ?? null} stale={staleness !== null} />
+        )}
+        {sendsOnlyPositions(capabilities) && (
+          <Row gap="xs">
+            <Icon name="map-marker" size={ICON_SIZE.small} />
+            <AppText variant="strong">{t("status.positionOnly")}</AppText>
+          </Row>
+        )}
         <AppText variant="mono" muted style={styles.contact}>
           {contact}
         </AppText>

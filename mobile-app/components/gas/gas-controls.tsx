@@ -1,5 +1,5 @@
 import type { VehicleState } from "@vanwarden/contract";
-import { AppText, GuardedButton, PageScroll, Panel, Row, ValueTile } from "@/design-system";
+import { AppText, GuardedButton, Icon, PageScroll, Panel, Row, ValueTile } from "@/design-system";
 import { sensedState, type VehicleStatus } from "@/domain/vehicle-status";
 import { useCopy } from "@/i18n/use-copy";
 import type { CommandSender } from "../commands/command-sender";
@@ -51,16 +51,29 @@ export function GasControls({ status, sender }: Props) {
       {/* Right under the band, so that an alarm needs no scrolling. */}
       {state && valveIsOpen !== null && <ValveButton state={state} sender={sender} />}
       <GasFaultNotices state={state} />
-      <Row stretch>
-        <ValueTile label={t("gas.reading")} stale={stale} {...formats.ppm(state?.gasPpm ?? null)} />
-        {valveIsOpen !== null && (
+      {status.capabilities.measures.includes("gasPpm") ? (
+        <Row stretch>
           <ValueTile
-            label={t("gas.valve")}
+            label={t("gas.reading")}
             stale={stale}
-            value={describeValve(copy, valveIsOpen)}
+            {...formats.ppm(state?.gasPpm ?? null)}
           />
-        )}
-      </Row>
+          {valveIsOpen !== null && (
+            <ValueTile
+              label={t("gas.valve")}
+              stale={stale}
+              value={describeValve(copy, valveIsOpen)}
+            />
+          )}
+        </Row>
+      ) : (
+        <Panel>
+          <Row>
+            <Icon name="smoke-detector" />
+            <AppText grow>{t("tracker.gasContact")}</AppText>
+          </Row>
+        </Panel>
+      )}
       {state && valveIsOpen === null && (
         <AppText variant="small" muted centered>
           {t("gas.noValve")}

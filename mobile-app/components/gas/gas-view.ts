@@ -30,7 +30,8 @@ export function gasHeadline(copy: Copy, status: VehicleStatus): Headline {
 
   const detail = describeSeen(copy, status);
   // A sensor that gives no reading is no all-clear.
-  if (hasFault || state.gasPpm === null)
+  const lacksReading = status.capabilities.measures.includes("gasPpm") && state.gasPpm === null;
+  if (hasFault || lacksReading)
     return {
       tone: "caution",
       icon: "smoke-detector-alert",

@@ -6,16 +6,16 @@ import {
   type VehicleEvent,
 } from "@vanwarden/contract";
 import { useState } from "react";
-import { AppText, GuardedButton, LevelTile, LinkRow, PageScroll, Panel } from "@/design-system";
+import { AppText, GuardedButton, LinkRow, PageScroll, Panel } from "@/design-system";
+import { isTracker } from "@/domain/abilities";
 import type { VehicleStatus } from "@/domain/vehicle-status";
-import { withUnit } from "@/i18n/formats";
-import { joinParts } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
 import type { CommandSender } from "../commands/command-sender";
 import { NumberField } from "../forms/number-field";
 import { StatusBand } from "../status/status-band";
 import { HeaterFault } from "./heater-fault";
 import { heaterHeadline } from "./heater-view";
+import { InteriorTile } from "./interior-tile";
 
 type Props = {
   heaterType: Fittings["heaterType"];
@@ -37,27 +37,17 @@ export function HeaterControls(props: Props) {
   const { buttonFor } = sender;
 
   const minutes = chosenMinutes ?? (settings ?? DEFAULT_SETTINGS).heaterDefaultMin;
-  const interiorC = status.state?.interiorTempC ?? null;
-  const targetC = settings?.heaterTargetC ?? null;
+  const isSwitched = isTracker(status.capabilities);
+  const name = t(isSwitched ? "tracker.heater" : `heater.types.${heaterType}`);
   const isOn = status.state?.heaterOn;
   const button = isOn ? buttonFor("heater_stop") : buttonFor("heater_start", { minutes });
 
   return (
     <PageScroll>
       <Panel flush>
-        <StatusBand {...heaterHeadline(copy, status, t(`heater.types.${heaterType}`))} />
+        <StatusBand {...heaterHeadline(copy, status, name)} />
       </Panel>
-      <LevelTile
-        icon="thermometer"
-        label={joinParts(
-          t("sensors.interiorTempC"),
-          `${t("heater.target")}\u00a0${withUnit(formats.celsius(targetC))}`,
-        )}
-        share={interiorC && targetC ? interiorC / targetC : 0}
-        tone="caution"
-        stale={status.staleness !== null}
-        {...formats.celsius(interiorC)}
-      />
+      <InteriorTile status={status} targetC={settings?.heaterTargetC ?? null} />
       <HeaterFault events={events} />
       <Panel>
         {!isOn && (
@@ -74,6 +64,11 @@ export function HeaterControls(props: Props) {
           {...button}
           disabled={button.disabled || (!isOn && awaitsSettings)}
         />
+        {isSwitched && (
+          <AppText variant="small" muted>
+            {t("tracker.heaterUnproven")}
+          </AppText>
+        )}
         <AppText variant="small" muted>
           {t("heater.garage")}
         </AppText>

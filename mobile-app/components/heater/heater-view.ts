@@ -1,4 +1,5 @@
-import type { VehicleEvent, VehicleState } from "@vanwarden/contract";
+import type { Capabilities, VehicleEvent, VehicleState } from "@vanwarden/contract";
+import { isTracker } from "@/domain/abilities";
 import type { VehicleStatus } from "@/domain/vehicle-status";
 import type { Copy, CopyKey } from "@/i18n/copy";
 import { staleHeadline } from "../status/headlines";
@@ -43,11 +44,19 @@ function countdown(ms: number): string {
   return new Date(ms).toISOString().slice(12, 19).replace(/^0:/, "");
 }
 
+/** A tracker knows that its output is on, but not that the heater burns. */
+export function heaterWords(capabilities: Capabilities): Record<"isOn" | "wasOn", CopyKey> {
+  return isTracker(capabilities)
+    ? { isOn: "tracker.heaterOn", wasOn: "tracker.heaterWasOn" }
+    : { isOn: "heater.heating", wasOn: "heater.wasOn" };
+}
+
 export function heaterHeadline(copy: Copy, status: VehicleStatus, heaterName: string): Headline {
   const { t, formats } = copy;
   const { state, staleness, now } = status;
+  const { isOn, wasOn } = heaterWords(status.capabilities);
   if (!state || state.positionOnly || staleness)
-    return staleHeadline(copy, status, t(state?.heaterOn ? "heater.wasOn" : "heater.wasOff"));
+    return staleHeadline(copy, status, t(state?.heaterOn ? wasOn : "heater.wasOff"));
   if (!state.heaterOn)
     return { tone: "plain", icon: "fire-off", title: t("common.off"), detail: heaterName };
 
@@ -57,5 +66,5 @@ export function heaterHeadline(copy: Copy, status: VehicleStatus, heaterName: st
         time: formats.time(state.heaterEndsAt),
       })
     : heaterName;
-  return { tone: "caution", icon: "fire", title: t("heater.heating"), detail };
+  return { tone: "caution", icon: "fire", title: t(isOn), detail };
 }

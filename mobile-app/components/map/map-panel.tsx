@@ -8,11 +8,13 @@ export const MapViewContext = createContext<ComponentType<MapScene> | null>(null
 
 type Props = Omit<MapScene, "label" | "scheme" | "still" | "chosenFrame"> & {
   height?: number;
+  /** Without corners of its own, for the middle of another panel. */
+  square?: boolean;
   chosenFrame?: ChosenFrame;
 };
 
 /** With a `height` it lies still in a scrolling page. Without, it fills the screen and can be moved. */
-export function MapPanel({ height, ...scene }: Props) {
+export function MapPanel({ height, square, ...scene }: Props) {
   const { t, formats } = useCopy();
   const MapView = useContext(MapViewContext);
   const scheme = useScheme();
@@ -20,7 +22,11 @@ export function MapPanel({ height, ...scene }: Props) {
   const [pin, ...others] = scene.pins;
 
   return (
-    <Panel flush stale={!pin} style={height ? { minHeight: height } : { flex: 1 }}>
+    <Panel
+      flush
+      stale={!pin}
+      style={[height ? { minHeight: height } : { flex: 1 }, square && { borderRadius: 0 }]}
+    >
       {!pin && (
         <EmptyState
           icon="map-marker-off"

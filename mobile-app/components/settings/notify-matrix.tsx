@@ -1,6 +1,5 @@
 import {
   allowsNotifyLevel,
-  EVENT_CATEGORIES,
   type EventCategory,
   type NotifyLevel,
   type NotifyMatrix,
@@ -9,13 +8,18 @@ import {
 import { AppText, Column, Row, SegmentedButtons, SIZE, TitledPanel } from "@/design-system";
 import { useCopy } from "@/i18n/use-copy";
 
-type Props = { levels: NotifyMatrix; onChange(category: EventCategory, level: NotifyLevel): void };
+type Props = {
+  categories: readonly EventCategory[];
+  levels: NotifyMatrix;
+  onChange(category: EventCategory, level: NotifyLevel): void;
+};
 
-export function NotifyMatrixGroup({ levels, onChange }: Props) {
+export function NotifyMatrixGroup({ categories, levels, onChange }: Props) {
   const { t } = useCopy();
+  const locked = (["gas", "emergency"] as const).find((category) => categories.includes(category));
   return (
     <TitledPanel title={t("settings.notifications")}>
-      {EVENT_CATEGORIES.map((category) => (
+      {categories.map((category) => (
         <Row key={category} gap="xs">
           <AppText variant="strong" grow>
             {t(`events.categories.${category}`)}
@@ -37,6 +41,7 @@ export function NotifyMatrixGroup({ levels, onChange }: Props) {
       ))}
       <AppText variant="small" muted>
         {t("settings.notificationsHint")}
+        {locked && ` ${t(`settings.lockedLevels.${locked}`)}`}
       </AppText>
     </TitledPanel>
   );

@@ -9,6 +9,8 @@ type Props = {
   values: UnitSettings;
   /** Shown beside each value that differs from it. */
   confirmed: UnitSettings | null;
+  /** The settings that have an effect on this vehicle. */
+  offered: (keyof UnitSettings)[];
   hasHeater: boolean;
   batteryV: number | null;
   onChange(name: keyof UnitSettings, value: number): void;
@@ -16,34 +18,37 @@ type Props = {
 };
 
 export function UnitSettingsGroups(props: Props) {
-  const { values, confirmed, hasHeater, batteryV, onChange, onHeaterLayout } = props;
+  const { values, confirmed, offered, hasHeater, batteryV, onChange, onHeaterLayout } = props;
   const { t, formats } = useCopy();
-  const field = (name: keyof UnitSettings, show: (value: number) => Quantity) => (
-    <NumberField
-      label={t(`settings.${name}`)}
-      range={SETTING_RANGES[name]}
-      value={values[name]}
-      shown={show(values[name])}
-      note={
-        confirmed && confirmed[name] !== values[name]
-          ? t("settings.confirmedValue", { value: withUnit(show(confirmed[name])) })
-          : undefined
-      }
-      onChange={(value) => onChange(name, value)}
-    />
-  );
+  const field = (name: keyof UnitSettings, show: (value: number) => Quantity) =>
+    offered.includes(name) && (
+      <NumberField
+        label={t(`settings.${name}`)}
+        range={SETTING_RANGES[name]}
+        value={values[name]}
+        shown={show(values[name])}
+        note={
+          confirmed && confirmed[name] !== values[name]
+            ? t("settings.confirmedValue", { value: withUnit(show(confirmed[name])) })
+            : undefined
+        }
+        onChange={(value) => onChange(name, value)}
+      />
+    );
   const outOfTen = (value: number) => ({ value: formats.number(value), unit: "/ 10" });
   const scale = voltageScale(batteryV ?? 0);
 
   return (
     <>
-      <TitledPanel title={t("settings.sensors")}>
-        {field("shockSens", outOfTen)}
-        {field("tiltSens", outOfTen)}
-        <AppText variant="small" muted>
-          {t("settings.sensorsHint")}
-        </AppText>
-      </TitledPanel>
+      {(offered.includes("shockSens") || offered.includes("tiltSens")) && (
+        <TitledPanel title={t("settings.sensors")}>
+          {field("shockSens", outOfTen)}
+          {field("tiltSens", outOfTen)}
+          <AppText variant="small" muted>
+            {t("settings.sensorsHint")}
+          </AppText>
+        </TitledPanel>
+      )}
       {hasHeater && (
         <TitledPanel title={t("heater.settings")} onLayout={onHeaterLayout}>
           {field("heaterDefaultMin", formats.minutes)}

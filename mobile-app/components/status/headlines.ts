@@ -4,7 +4,7 @@ import type { Copy } from "@/i18n/copy";
 import { describeAge, describeMoment, joinParts } from "@/i18n/phrases";
 import { nameOfZoneId } from "../zones/zone-view";
 import type { Headline } from "./status-band";
-import { MODE_LOOKS, modeLook, STALE_ICON } from "./vehicle-view";
+import { describeLastMode, MODE_LOOKS, modeLook, STALE_ICON } from "./vehicle-view";
 
 export function describeSeen(copy: Copy, { state, now }: VehicleStatus): string {
   return copy.t("status.seen", { age: describeAge(copy, state?.reportedAt, now) });
@@ -64,7 +64,7 @@ export function securityHeadline(copy: Copy, status: VehicleStatus): Headline {
   if (!state) return staleHeadline(copy, status);
   if (state.alarm) return alarmHeadline(copy, state, status);
   if (staleness || state.positionOnly)
-    return staleHeadline(copy, status, copy.t(`modes.was.${state.armMode}`));
+    return staleHeadline(copy, status, describeLastMode(copy, state.armMode, status));
   return {
     ...MODE_LOOKS[state.armMode],
     title: copy.t(`modes.names.${state.armMode}`),

@@ -1,5 +1,6 @@
 import type { Reading, TrendMeasure } from "@vanwarden/contract";
 import { LevelTile, Row, ValueTile } from "@/design-system";
+import type { EquippedVehicle } from "@/domain/abilities";
 import { joinParts } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
 import { batteryLook } from "./vehicle-view";
@@ -8,39 +9,45 @@ const TEMPERATURES = ["engineTempC", "interiorTempC", "outsideTempC"] as const;
 
 type Props = {
   reading: Reading | null;
-  hasOutsideTemp: boolean;
+  vehicle: EquippedVehicle;
   stale?: boolean;
   onOpen?(measure: TrendMeasure): void;
 };
 
-export function SensorTiles({ reading, hasOutsideTemp, stale, onOpen }: Props) {
+export function SensorTiles({ reading, vehicle, stale, onOpen }: Props) {
   const { t, formats } = useCopy();
+  const { measures } = vehicle.capabilities;
+  const temperatures = TEMPERATURES.filter((measure) => measures.includes(measure));
   const measured = (measure: TrendMeasure) =>
-    measure === "outsideTempC" && !hasOutsideTemp ? null : (reading?.[measure] ?? null);
+    measure === "outsideTempC" && !vehicle.hasOutsideTemp ? null : (reading?.[measure] ?? null);
   const { share, tone, isLow } = batteryLook(measured("batteryV"));
 
   return (
     <>
-      <Row stretch>
-        {TEMPERATURES.map((measure) => (
-          <ValueTile
-            key={measure}
-            label={t(`sensors.${measure}`)}
-            stale={stale}
-            onPress={onOpen && (() => onOpen(measure))}
-            {...formats.celsius(measured(measure))}
-          />
-        ))}
-      </Row>
-      <LevelTile
-        icon="car-battery"
-        label={joinParts(t("sensors.batteryV"), isLow && t("fleet.low"))}
-        share={share}
-        tone={tone}
-        stale={stale}
-        onPress={onOpen && (() => onOpen("batteryV"))}
-        {...formats.volts(measured("batteryV"))}
-      />
+      {temperatures.length > 0 && (
+        <Row stretch>
+          {temperatures.map((measure) => (
+            <ValueTile
+              key={measure}
+              label={t(`sensors.${measure}`)}
+              stale={stale}
+              onPress={onOpen && (() => onOpen(measure))}
+              {...formats.celsius(measured(measure))}
+            />
+          ))}
+        </Row>
+      )}
+      {measures.includes("batteryV") && (
+        <LevelTile
+          icon="car-battery"
+          label={joinParts(t("sensors.batteryV"), isLow && t("fleet.low"))}
+          share={share}
+          tone={tone}
+          stale={stale}
+          onPress={onOpen && (() => onOpen("batteryV"))}
+          {...formats.volts(measured("batteryV"))}
+        />
+      )}
     </>
   );
 }

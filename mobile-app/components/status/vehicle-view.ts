@@ -1,5 +1,14 @@
-import { type ArmMode, BATTERY_LOW_V, type VehicleState, voltageScale } from "@vanwarden/contract";
+import {
+  type ArmMode,
+  BATTERY_LOW_V,
+  type Capabilities,
+  GUARD_LIMITS,
+  type VehicleState,
+  voltageScale,
+} from "@vanwarden/contract";
 import type { IconName, Tone } from "@/design-system";
+import { type GuardMode, isTracker, sendsOnlyPositions } from "@/domain/abilities";
+import type { VehicleStatus } from "@/domain/vehicle-status";
 import type { Copy } from "@/i18n/copy";
 
 const BATTERY_SCALE_V = { empty: 11, full: 13.2 };
@@ -20,6 +29,25 @@ export function modeLook(
 ): { icon: IconName; tone: Tone; label: string } {
   if (positionOnly) return { icon: "map-marker", tone: "quiet", label: t("status.positionOnly") };
   return { ...MODE_LOOKS[armMode], label: t(`modes.names.${armMode}`) };
+}
+
+/** The mode of a state that is not live. The server holds a tracker's, so silence can't age that. */
+export function describeLastMode(
+  { t }: Copy,
+  mode: ArmMode,
+  { capabilities, staleness }: Pick<VehicleStatus, "capabilities" | "staleness">,
+): string {
+  const isCurrent = isTracker(capabilities) && staleness !== "unconfirmed";
+  return t(`modes.${isCurrent ? "names" : "was"}.${mode}`);
+}
+
+/** What a mode guards on this vehicle. */
+export function explainMode({ t }: Copy, mode: GuardMode, capabilities: Capabilities): string {
+  if (sendsOnlyPositions(capabilities))
+    return t("modes.trackerLines.move", { n: GUARD_LIMITS[mode].movedM });
+  if (!isTracker(capabilities) || mode === "active_security") return t(`modes.lines.${mode}`);
+  if (mode === "stay_home") return t("modes.trackerLines.stay_home");
+  return t(`modes.trackerLines.${capabilities.hasZones ? "armed" : "armedWithoutZones"}`);
 }
 
 export function batteryLook(volts: number | null): { share: number; isLow: boolean; tone: Tone } {

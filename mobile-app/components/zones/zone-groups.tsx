@@ -5,13 +5,15 @@ import { ZoneRow } from "./zone-row";
 
 type Props = {
   zones: Zone[];
+  offersAdditional: boolean;
   stale: boolean;
   disabled: boolean;
   busyZoneId?: string;
   onToggle(zone: Zone): void;
 };
 
-export function ZoneGroups({ zones, stale, disabled, busyZoneId, onToggle }: Props) {
+export function ZoneGroups(props: Props) {
+  const { zones, offersAdditional, stale, disabled, busyZoneId, onToggle } = props;
   const copy = useCopy();
   const { t } = copy;
   const additional = additionalZonesOf(zones);
@@ -19,22 +21,24 @@ export function ZoneGroups({ zones, stale, disabled, busyZoneId, onToggle }: Pro
 
   return (
     <>
-      <Panel stale={stale}>
-        {additional.map((zone) => (
-          <ZoneRow key={zone.id} zone={zone} stale={stale}>
-            <Toggle
-              label={t("zones.guard", { zone: zoneName(zone, copy.language) })}
-              isOn={zone.guarded}
-              busy={busyZoneId === zone.id}
-              disabled={disabled}
-              onPress={() => onToggle(zone)}
-            />
-          </ZoneRow>
-        ))}
-        <AppText variant="small" muted>
-          {t(additional.length > 0 ? "zones.guardHint" : "zones.none")}
-        </AppText>
-      </Panel>
+      {offersAdditional && (
+        <Panel stale={stale}>
+          {additional.map((zone) => (
+            <ZoneRow key={zone.id} zone={zone} stale={stale}>
+              <Toggle
+                label={t("zones.guard", { zone: zoneName(zone, copy.language) })}
+                isOn={zone.guarded}
+                busy={busyZoneId === zone.id}
+                disabled={disabled}
+                onPress={() => onToggle(zone)}
+              />
+            </ZoneRow>
+          ))}
+          <AppText variant="small" muted>
+            {t(additional.length > 0 ? "zones.guardHint" : "zones.none")}
+          </AppText>
+        </Panel>
+      )}
       {openings.length > 0 && (
         <TitledPanel title={t("zones.openings")}>
           {openings.map((zone) => (

@@ -23,6 +23,13 @@ export const dashboard: typeof english = {
       stay_home:
         "Zum Schlafen im Fahrzeug: überwacht die Öffnungen, ohne Erschütterung und Neigung.",
     },
+    trackerLines: {
+      armed:
+        "Überwacht angeschlossene Öffnungen und die Zündung. Meldet Abschleppen, 10 Minuten Funkstille oder 500 m Bewegung.",
+      armedWithoutZones: "Meldet Zündung, Abschleppen, 10 Minuten Funkstille oder 500 m Bewegung.",
+      stay_home: "Zum Schlafen im Fahrzeug: wie „Scharf“, ohne den Abschleppsensor.",
+      move: "Meldet {{n}} m Bewegung.",
+    },
     isOn: "{{mode}} ist an",
     switchToArmed: "Zu „Scharf“ wechseln",
   },

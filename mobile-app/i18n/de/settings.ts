@@ -12,8 +12,11 @@ export const settings: typeof english = {
     heaterCutoffV: "Abschaltgrenze",
     cutoffAt24V: "Dieses Fahrzeug hat 24 V, die Grenze zählt also doppelt: {{cutoff}}.",
     notifications: "Mitteilungen",
-    notificationsHint:
-      "„Push“ meldet mit Ton, „Leise“ ohne. Gas wird immer gemeldet, und Notfälle lassen sich nicht abschalten.",
+    notificationsHint: "„Push“ meldet mit Ton, „Leise“ ohne.",
+    lockedLevels: {
+      gas: "Gas wird immer gemeldet, und Notfälle lassen sich nicht abschalten.",
+      emergency: "Notfälle lassen sich nicht abschalten.",
+    },
     levels: {
       push: "Push",
       silent: "Leise",

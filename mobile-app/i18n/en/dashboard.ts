@@ -19,6 +19,14 @@ export const dashboard = {
       active_security: "Like Armed, but alerts after 90 seconds of silence or a move of 150 m.",
       stay_home: "For sleeping inside: guards the openings, with shock and tilt off.",
     },
+    trackerLines: {
+      armed:
+        "Alerts on a wired opening, the ignition, towing, 10 minutes of silence or a move of 500 m.",
+      armedWithoutZones:
+        "Alerts on the ignition, towing, 10 minutes of silence or a move of 500 m.",
+      stay_home: "For sleeping inside: like Armed, with the towing sensor off.",
+      move: "Alerts after a move of {{n}} m.",
+    },
     isOn: "{{mode}} is on",
     switchToArmed: "Switch to Armed",
   },

@@ -10,6 +10,7 @@ import { fields } from "./fields";
 import { fleet } from "./fleet";
 import { map } from "./map";
 import { settings } from "./settings";
+import { tracker } from "./tracker";
 import { trends } from "./trends";
 import { trips } from "./trips";
 import { zones } from "./zones";
@@ -28,6 +29,7 @@ export const en = {
   ...fleet,
   ...map,
   ...settings,
+  ...tracker,
   ...trends,
   ...trips,
   ...zones,

@@ -10,8 +10,11 @@ export const settings = {
     heaterCutoffV: "Low-battery cutoff",
     cutoffAt24V: "This vehicle has 24 V, so the cutoff counts double: {{cutoff}}.",
     notifications: "Notifications",
-    notificationsHint:
-      "Push notifies with sound, and silent without. Gas always pushes, and emergencies can't be off.",
+    notificationsHint: "Push notifies with sound, and silent without.",
+    lockedLevels: {
+      gas: "Gas always pushes, and emergencies can't be off.",
+      emergency: "Emergencies can't be off.",
+    },
     levels: {
       push: "Push",
       silent: "Silent",

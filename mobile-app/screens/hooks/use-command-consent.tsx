@@ -34,6 +34,7 @@ export function useCommandConsent(vehicleId: string) {
     const question = questionBefore(copy, type, {
       state,
       own,
+      capabilities: vehicle.capabilities,
       isOffline: isOffline(state, backend.now()),
     });
     if (!question || covers(agreed, question)) return agreed?.openZones ?? [];

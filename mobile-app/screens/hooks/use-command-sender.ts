@@ -16,7 +16,7 @@ import { useCommandPost } from "@/composition/use-commands";
 import { refetchFleet } from "@/composition/use-fleet";
 import { type Question, useSnackbar } from "@/design-system";
 import { isUnderWay, phaseOf } from "@/domain/command-phase";
-import type { KnownVehicle } from "@/domain/fleet";
+import { type KnownVehicle, passesOpenCommand } from "@/domain/fleet";
 import { failureCodeOf } from "@/domain/request-error";
 import { sensedState } from "@/domain/vehicle-status";
 import { joinParts } from "@/i18n/phrases";
@@ -94,7 +94,7 @@ export function useCommandSender(vehicle: KnownVehicle, heaterCutoffV = 0): Comm
     buttonFor: (type, ...details) => ({
       label: copy.t(`commands.names.${type}`),
       busy: underWay?.type === type,
-      disabled: isUrgent(type) ? !isLive : blocked,
+      disabled: isUrgent(type) || passesOpenCommand(vehicle, type) ? !isLive : blocked,
       onPress: () => send(type, ...details),
     }),
   };

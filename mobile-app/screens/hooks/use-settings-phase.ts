@@ -6,8 +6,8 @@ import { settingsPhaseOf } from "@/domain/settings-phase";
 import { isUnitSilent } from "@/domain/vehicle-status";
 import { useStaleness } from "./use-staleness";
 
-export function useSettingsPhase({ state }: KnownVehicle, settings: Settings) {
+export function useSettingsPhase(vehicle: KnownVehicle, settings: Settings) {
   const isLive = useConnection() === "live";
-  const unitIsOffline = isUnitSilent(useStaleness(state));
+  const unitIsOffline = isUnitSilent(useStaleness(vehicle));
   return useClockValue((now) => settingsPhaseOf(settings, { isLive, unitIsOffline }, now));
 }

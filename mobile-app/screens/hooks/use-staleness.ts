@@ -1,9 +1,8 @@
-import type { VehicleState } from "@vanwarden/contract";
 import { useConnection } from "@/composition/connection";
 import { useClockValue } from "@/composition/use-clock";
-import { type Staleness, stalenessOf } from "@/domain/vehicle-status";
+import { type ReportingVehicle, type Staleness, stalenessOf } from "@/domain/vehicle-status";
 
-export function useStaleness(state: VehicleState | null): Staleness | null {
+export function useStaleness(vehicle: ReportingVehicle): Staleness | null {
   const phoneIsLive = useConnection() === "live";
-  return useClockValue((now) => stalenessOf(state, now, phoneIsLive));
+  return useClockValue((now) => stalenessOf(vehicle, now, phoneIsLive));
 }

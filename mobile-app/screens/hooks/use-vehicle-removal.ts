@@ -1,11 +1,15 @@
 import { useRemoveVehicle } from "@/composition/use-fleet";
 import { type ActionState, useConfirm } from "@/design-system";
+import { isTracker } from "@/domain/abilities";
 import type { KnownVehicle } from "@/domain/fleet";
 import { useCopy } from "@/i18n/use-copy";
 import { useAction } from "./use-action";
 
 /** Removes the vehicle after a question. */
-export function useVehicleRemoval({ id, name }: KnownVehicle, onRemoved: () => void): ActionState {
+export function useVehicleRemoval(
+  { id, name, capabilities }: KnownVehicle,
+  onRemoved: () => void,
+): ActionState {
   const { t } = useCopy();
   const confirm = useConfirm();
   const removeVehicle = useRemoveVehicle();
@@ -14,7 +18,7 @@ export function useVehicleRemoval({ id, name }: KnownVehicle, onRemoved: () => v
   async function askToRemove() {
     const question = {
       title: t("settings.removeQuestion", { name }),
-      body: t("settings.removeDetail"),
+      body: t(isTracker(capabilities) ? "tracker.removeDetail" : "settings.removeDetail"),
       confirmLabel: t("settings.removeConfirm"),
     };
     if (await confirm(question)) removal.onPress();

@@ -3,6 +3,7 @@ import type { KnownVehicle } from "@/domain/fleet";
 import type { VehicleStatus } from "@/domain/vehicle-status";
 import { useStaleness } from "./use-staleness";
 
-export function useVehicleStatus({ state }: KnownVehicle, stepMs?: number): VehicleStatus {
-  return { state, staleness: useStaleness(state), now: useNow(stepMs) };
+export function useVehicleStatus(vehicle: KnownVehicle, stepMs?: number): VehicleStatus {
+  const { state, capabilities } = vehicle;
+  return { state, capabilities, staleness: useStaleness(vehicle), now: useNow(stepMs) };
 }

@@ -8,6 +8,7 @@ import { useConnection } from "@/composition/connection";
 import { useClockValue, useNow } from "@/composition/use-clock";
 import { useFleetSnapshot, useVehicle } from "@/composition/use-fleet";
 import { useRefresh } from "@/composition/use-refresh";
+import type { KnownVehicle } from "@/domain/fleet";
 import type { ChosenFrame, MapFrame } from "@/domain/ports/map-scene";
 import { useCopy } from "@/i18n/use-copy";
 import { useStaleness } from "../hooks/use-staleness";
@@ -23,23 +24,19 @@ function useOpenVehicle() {
   );
 }
 
+function AgingCard({ vehicle, onPress }: { vehicle: KnownVehicle; onPress(): void }) {
+  const copy = useCopy();
+  const staleness = useStaleness(vehicle);
+  const contact = useClockValue((now) => describeContact(copy, { ...vehicle, staleness, now }));
+  return (
+    <VehicleCard vehicle={vehicle} staleness={staleness} contact={contact} onPress={onPress} />
+  );
+}
+
 /** Follows its own vehicle, so that an update renders no other card. */
 const LiveCard = memo(function LiveCard({ id, onOpen }: CardProps) {
-  const copy = useCopy();
   const vehicle = useVehicle(id);
-  const state = vehicle?.state ?? null;
-  const staleness = useStaleness(state);
-  const contact = useClockValue((now) => describeContact(copy, { state, staleness, now }));
-  return (
-    vehicle && (
-      <VehicleCard
-        vehicle={vehicle}
-        staleness={staleness}
-        contact={contact}
-        onPress={() => onOpen(id)}
-      />
-    )
-  );
+  return vehicle && <AgingCard vehicle={vehicle} onPress={() => onOpen(id)} />;
 });
 
 function LiveFleetList({ ids }: { ids: string[] }) {

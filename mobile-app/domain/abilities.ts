@@ -1,0 +1,48 @@
+import {
+  type ArmMode,
+  type Capabilities,
+  EVENT_CATEGORIES,
+  type EventCategory,
+  type Fittings,
+  type Vehicle,
+} from "@vanwarden/contract";
+
+export type EquippedVehicle = Fittings & Pick<Vehicle, "capabilities" | "additionalZones">;
+export type GuardMode = Exclude<ArmMode, "disarmed">;
+
+/** A tracker only reports and switches, and leaves the guarding to the server. */
+export function isTracker({ guardedBy }: Capabilities): boolean {
+  return guardedBy === "server";
+}
+
+export function sendsOnlyPositions({ measures, hasZones }: Capabilities): boolean {
+  return measures.length === 0 && !hasZones;
+}
+
+/** With nothing to switch off, Stay Home would be Armed by another name. */
+export function modesOf(capabilities: Capabilities, current?: ArmMode): GuardMode[] {
+  return sendsOnlyPositions(capabilities) && current !== "stay_home"
+    ? ["armed", "active_security"]
+    : ["armed", "active_security", "stay_home"];
+}
+
+/** A native unit has spare inputs, so it offers additional zones even before one is wired. */
+export function offersAdditionalZones({ capabilities, additionalZones }: EquippedVehicle): boolean {
+  return !isTracker(capabilities) || additionalZones.length > 0;
+}
+
+/** The categories in which this vehicle can have events. */
+export function categoriesOf(vehicle: EquippedVehicle): readonly EventCategory[] {
+  const { capabilities } = vehicle;
+  if (!isTracker(capabilities)) return EVENT_CATEGORIES;
+  const isPossible: Record<EventCategory, boolean> = {
+    alarm: true,
+    security: true,
+    service: true,
+    engine: capabilities.measures.includes("ignition"),
+    heater: vehicle.heaterType !== "none",
+    gas: vehicle.hasGasSensor,
+    emergency: !sendsOnlyPositions(capabilities),
+  };
+  return EVENT_CATEGORIES.filter((category) => isPossible[category]);
+}
