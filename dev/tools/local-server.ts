@@ -1,4 +1,3 @@
-import type { z } from "zod";
 import { addOsmand, addTeltonika } from "../../server/src/entry/admin/trackers";
 import { type ServerOptions, startServer } from "../../server/src/entry/start-server";
 import { openDatabase } from "../../server/src/platform/database/database";
@@ -11,6 +10,7 @@ export async function startLocalServer(options: Partial<ServerOptions> & { datab
   const server = await startServer({
     host: "127.0.0.1",
     port: 0,
+    teltonika: { host: "127.0.0.1", port: 0 },
     trustProxy: 1,
     clock: Date,
     log: createLog("error"),
@@ -20,7 +20,7 @@ export async function startLocalServer(options: Partial<ServerOptions> & { datab
   });
   return {
     ...server,
-
+    teltonikaPort: Number(server.teltonikaPort),
     url: `http://127.0.0.1:${server.port}`,
   };
 }
@@ -35,7 +35,7 @@ type NewTracker =
   | {
       protocol: "teltonika";
       imei: string;
-      wiring?: z.input<typeof wiringSchema>;
+      wiring?: object;
       allowedFrom?: string[];
     };
 

@@ -12,6 +12,8 @@ export async function spawnServer(settings: Record<string, string>, main = BUILT
       HOST: "127.0.0.1",
       PORT: "0",
       METRICS_PORT: "",
+      TELTONIKA_HOST: "",
+      TELTONIKA_PORT: "",
       PUSH_RELAY_URL: "",
       TRUST_PROXY: "",
       LOG_LEVEL: "info",
@@ -34,6 +36,7 @@ export async function spawnServer(settings: Record<string, string>, main = BUILT
   return {
     port,
     url: `http://127.0.0.1:${port}`,
+    teltonikaPort: Number(/"teltonikaPort":(\d+)/.exec(output)?.[1]),
     pid: Number(child.pid),
     output: () => output,
     /** Resolves with the exit code. */

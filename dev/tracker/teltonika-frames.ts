@@ -35,9 +35,10 @@ const FOUR_BYTE_IDS = [72, 73, 74, 75, 800];
 export const KEEP_ALIVE = Buffer.of(0xff);
 
 function integer(value: number, bytes: number): Buffer {
-  const buffer = Buffer.allocUnsafe(8);
-  buffer.writeBigUInt64BE(BigInt.asUintN(64, BigInt(Math.round(value))));
-  return buffer.subarray(8 - bytes);
+  const [buffer, whole] = [Buffer.allocUnsafe(bytes), Math.round(value)];
+  if (bytes === 8) buffer.writeBigUInt64BE(BigInt.asUintN(64, BigInt(whole)));
+  else buffer.writeUIntBE((whole >>> 0) % 256 ** bytes, 0, bytes);
+  return buffer;
 }
 
 function sized(id: number, value: Exclude<IoValue, Buffer>) {

@@ -1,21 +1,14 @@
-import { execFile } from "node:child_process";
-import { promisify } from "node:util";
 import { HOUR_MS } from "@vanwarden/contract";
 import { parse } from "csv-parse/sync";
 import { expect, test } from "vitest";
 import { apiClient } from "../../dev/tools/api-client";
 import { linkCard, PASSWORD } from "../support/accounts";
+import { runAdmin } from "../support/admin";
 import { range } from "../support/reports";
 import { setUpWorld } from "../support/world";
 
 const world = setUpWorld();
-
-async function admin(...args) {
-  const env = { ...process.env, DATABASE_URL: world.databaseUrl };
-  return (
-    await promisify(execFile)(process.execPath, ["server/dist/admin.js", ...args], { env })
-  ).stdout.trim();
-}
+const admin = (...args) => runAdmin(world, ...args);
 
 test("add-units prints cards that work", async () => {
   const csv = await admin("add-units", "--count", "500");

@@ -21,6 +21,10 @@ export const linkCard = (account, { serial, pin }, names = {}) =>
 
 export async function newVehicle(account, databaseUrl, names) {
   const [card] = await issueCards(databaseUrl, 1);
+  return addVehicle(account, card, names);
+}
+
+export async function addVehicle(account, card, names = {}) {
   const { id } = await linkCard(account, card, names);
   const list =
     (route) =>

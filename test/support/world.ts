@@ -22,11 +22,19 @@ export function setUpWorld({ beforeStart, ...options } = {}) {
     return batch.map(() => "sent");
   }
   const start = (port) =>
-    startLocalServer({ databaseUrl: database.url, port, clock, pushSender, ...options });
+    startLocalServer({
+      databaseUrl: database.url,
+      port,
+      teltonika: { host: "127.0.0.1", port: world.teltonikaPort },
+      clock,
+      pushSender,
+      ...options,
+    });
 
   const world = {
     clock,
     url: "",
+    teltonikaPort: 0,
     databaseUrl: "",
     db: undefined,
     account: () => newAccount(world.url),
@@ -66,6 +74,7 @@ export function setUpWorld({ beforeStart, ...options } = {}) {
     server = await start(0);
     Object.assign(world, {
       url: server.url,
+      teltonikaPort: server.teltonikaPort,
       databaseUrl: database.url,
       db: openDatabase(database.url, 1),
     });

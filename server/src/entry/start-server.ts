@@ -15,9 +15,12 @@ import { migrate } from "../platform/database/migrate";
 import { createApi } from "../platform/http/create-api";
 import { finishRequests, listen } from "../platform/http/listen";
 import { openNativeGateway, refuseUpgrade } from "../protocols/native/gateway";
+import { createOsmandEndpoint } from "../protocols/osmand/endpoint";
+import { openTeltonikaGateway } from "../protocols/teltonika/gateway";
 import { createPulse } from "../state/pulse";
 import type { StepContext } from "../state/step-unit";
 import { createConnectedUnits } from "../units/connected-units";
+import { installationChanged } from "../units/tracker-registry";
 import { createUnitServices } from "../units/unit-services";
 import { readVehiclesByIds } from "../vehicles/read-vehicles";
 import { startJobs } from "./jobs";
@@ -30,12 +33,14 @@ export type ServerOptions = Pick<Context, "clock" | "log"> & {
   host: string;
   port: number;
   metricsPort?: number;
+  /** Where Teltonika's trackers dial. Without it, nothing listens for them. */
+  teltonika?: { host: string; port: number };
   trustProxy: number | string;
   pushSender: PushSender | null;
   browserOrigins: string[];
 };
 
-export type RunningServer = { port: number; stop(): Promise<void> };
+export type RunningServer = { port: number; teltonikaPort?: number; stop(): Promise<void> };
 
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
   const { databaseUrl, clock, log, pushSender, browserOrigins } = options;
@@ -60,6 +65,15 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   };
   for (const { db } of [contexts.phones, contexts.units]) await db.query("SELECT");
 
+  const units = createConnectedUnits(
+    createUnitServices(contexts.units, async (reports) => {
+      const outcomes = await workers.reports.run("storeReports", reports, pulse.listening());
+      metrics.storedReports.inc(reports.length);
+      return outcomes;
+    }),
+  );
+  const metrics = createMetrics(contexts.jobs, units);
+
   const handlers = allRoutes({
     context: contexts.phones,
     attempts: contexts.attempts,
@@ -70,6 +84,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const http = createServer(
     createApi({
       ...options,
+      otherEndpoints: createOsmandEndpoint(contexts.units, units),
       handle: withAccessCheck(contexts.phones.db, handlers),
       identify: (token) => identify(contexts.phones, token),
     }),
@@ -78,15 +93,8 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const feedPhones = createPhoneFeed(contexts.phones, phones, (ids) =>
     readVehiclesByIds(contexts.phones, ids),
   );
-  const units = createConnectedUnits(
-    createUnitServices(contexts.units, async (reports) => {
-      const outcomes = await workers.reports.run("storeReports", reports, pulse.listening());
-      metrics.storedReports.inc(reports.length);
-      return outcomes;
-    }),
-  );
-  const metrics = createMetrics(contexts.jobs, units);
   const gateway = openNativeGateway(contexts.units, units);
+  const teltonikaGateway = openTeltonikaGateway(contexts.units, units);
   const pushes = pushSender && startPushDelivery(contexts.jobs, pushSender);
   const jobs = startJobs(contexts.jobs, workers, pulse);
 
@@ -102,11 +110,13 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     subscriptions: [
       toPhones.subscription(feedPhones),
       toUnit.subscription(units.onMessage),
+      installationChanged.subscription(({ imei }) => teltonikaGateway.reload(imei)),
       pushesQueued.subscription(() => pushes?.wake()),
       signedOut.subscription(({ sessionId }) => phones.signOut(sessionId)),
     ],
     onLost: () => phones.setLive(false),
     async onListening() {
+      teltonikaGateway.reload();
       await units.catchUp();
       phones.setLive(true);
     },
@@ -115,7 +125,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   async function stop() {
     const requests = finishRequests(http);
     metrics.server.close().closeAllConnections();
-    await gateway.close();
+    await Promise.all([gateway.close(), teltonikaGateway.close()]);
     phones.close();
     await Promise.all([
       requests,
@@ -131,7 +141,11 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
 
   try {
     if (options.metricsPort) await listen(metrics.server, "127.0.0.1", options.metricsPort);
-    return { port: await listen(http, options.host, options.port), stop };
+    const { teltonika } = options;
+    const teltonikaPort =
+      teltonika &&
+      (await listen(teltonikaGateway.server, teltonika.host, teltonika.port, "TELTONIKA_"));
+    return { port: await listen(http, options.host, options.port), teltonikaPort, stop };
   } catch (error) {
     await stop();
     throw error;

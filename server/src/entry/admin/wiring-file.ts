@@ -1,4 +1,5 @@
 import { readFile } from "node:fs/promises";
+import { printable } from "@vanwarden/contract";
 import {
   findNodeAtLocation,
   getNodePath,
@@ -18,7 +19,6 @@ import { type Wiring, wiringSchema } from "../../protocols/teltonika/wiring";
 type Mistake = { offset: number; sentence: string };
 
 const SYNTAX: Partial<Record<ReturnType<typeof printParseErrorCode>, string>> = {
-  InvalidSymbol: 'names and text need straight double quotes (")',
   PropertyNameExpected: "a name in double quotes is missing",
   ValueExpected: "a value is missing",
   ColonExpected: "a colon is missing",
@@ -29,8 +29,11 @@ const SYNTAX: Partial<Record<ReturnType<typeof printParseErrorCode>, string>> = 
   UnexpectedEndOfString: "a closing quote is missing",
 };
 
-function describeSyntax({ offset, error }: ParseError): Mistake {
-  const problem = SYNTAX[printParseErrorCode(error)] ?? "it can't be read";
+function describeSyntax(text: string, { offset, length, error }: ParseError): Mistake {
+  const found = printable(text.slice(offset, offset + Math.min(length, 40)));
+  const problem =
+    SYNTAX[printParseErrorCode(error)] ??
+    `${found} is no number, and no plain text in straight double quotes`;
   return { offset, sentence: `This is not JSON: ${problem}` };
 }
 
@@ -68,7 +71,8 @@ function parseWiring(text: string): Wiring | Mistake[] {
   const errors: ParseError[] = [];
   const root = parseTree(text, errors, { allowTrailingComma: true });
   // Those after the first mostly follow from it.
-  if (!root || errors.length > 0) return errors.slice(0, 1).map(describeSyntax);
+  if (!root || errors.length > 0)
+    return errors.slice(0, 1).map((first) => describeSyntax(text, first));
 
   const { data, error } = wiringSchema.safeParse(getNodeValue(root));
   const issues = error?.issues.flatMap((issue) => describeIssue(root, issue)) ?? [];

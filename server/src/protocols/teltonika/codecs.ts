@@ -9,6 +9,8 @@ const LAYOUTS: Record<number, Layout> = {
   142: { idBytes: 2, countBytes: 2, afterCause: 0, hasVariable: true },
   16: { idBytes: 2, countBytes: 1, afterCause: 1, hasVariable: false },
 };
+// After the codec and the count.
+const FIRST_RECORD = 2;
 const FIXED_WIDTHS = [1, 2, 4, 8];
 const TEXT = { codec: 12, command: 5, reply: 6, headBytes: 7 };
 const LIKELY_TIMES = { from: Date.UTC(2010, 0), to: Date.UTC(2100, 0) };
@@ -17,6 +19,8 @@ const MAX_MALFORMED = 16;
 
 /** A record as the device sent it. Nothing in it has been judged. */
 export type DeviceRecord = {
+  /** Where it starts in its frame's body. */
+  offset: number;
   atMs: number;
   lat: number;
   lon: number;
@@ -72,6 +76,7 @@ function readIo(cursor: Cursor, { idBytes, countBytes, hasVariable }: Layout) {
 /** Skips the priority, altitude, heading and IO total, for which we have no use. */
 function readRecord(cursor: Cursor, layout: Layout): DeviceRecord {
   return {
+    offset: cursor.offset,
     atMs: cursor.unsigned(4) * 2 ** 32 + cursor.unsigned(4),
     lon: (cursor.skip(1).unsigned(4) | 0) / 1e7,
     lat: (cursor.unsigned(4) | 0) / 1e7,
@@ -83,7 +88,7 @@ function readRecord(cursor: Cursor, layout: Layout): DeviceRecord {
 }
 
 function readAll(bytes: Buffer, count: number, layout: Layout): DeviceRecord[] | null {
-  const cursor = new Cursor(bytes, 0);
+  const cursor = new Cursor(bytes, FIRST_RECORD);
   const records: DeviceRecord[] = [];
   while (records.length < count && !cursor.isPastEnd) records.push(readRecord(cursor, layout));
   return cursor.offset === bytes.length ? records : null;
@@ -100,7 +105,7 @@ function salvage(bytes: Buffer, layout: Layout): DeviceRecord[] {
     return atMs >= LIKELY_TIMES.from && atMs < LIKELY_TIMES.to;
   };
   const records: DeviceRecord[] = [];
-  let offset = 0;
+  let offset = FIRST_RECORD;
   for (let failures = 0; offset < bytes.length && failures < MAX_MALFORMED; offset++) {
     if (!startsRecord(offset)) continue;
     const cursor = new Cursor(bytes, offset);
@@ -121,7 +126,7 @@ export function readContent(body: Buffer): Content {
 
   const layout = LAYOUTS[codec];
   if (!layout) return { kind: "other" };
-  const bytes = body.subarray(2, -1);
+  const bytes = body.subarray(0, -1);
   const records = readAll(bytes, count, layout) ?? salvage(bytes, layout);
   return { kind: "records", count, records };
 }

@@ -19,13 +19,19 @@ function wholeNumber(rule: string, isAllowed: (value: number) => boolean) {
     .refine((value) => Number.isInteger(value) && isAllowed(value), error);
 }
 
+function withoutNulls(value: unknown): unknown {
+  if (!value || typeof value !== "object" || Array.isArray(value)) return value;
+  return Object.fromEntries(Object.entries(value).filter(([, given]) => given !== null));
+}
+
 /** Refuses names that it doesn't know, since a misspelt one would leave a door unguarded. */
 function part<Shape extends z.ZodRawShape>(shape: Shape) {
   const names = Object.keys(shape).join(", ");
-  return z.strictObject(shape, {
+  const known = z.strictObject(shape, {
     error: ({ code }) =>
       code === "unrecognized_keys" ? `use ${names}` : `must be an object in { } with ${names}`,
   });
+  return z.preprocess(withoutNulls, known);
 }
 
 const level = wholeNumber("0 or 1", (value) => value === 0 || value === 1).default(1);
