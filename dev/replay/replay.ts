@@ -1,25 +1,18 @@
-import { HOUR_MS, type TripSummary, toInstant } from "@vanwarden/contract";
+import { toInstant } from "@vanwarden/contract";
 import { only } from "../../server/src/platform/database/database";
-import { DEMO_LOGINS } from "../demo/logins";
-import { registerAccount } from "../tools/api-client";
 import { issueCards } from "../tools/local-server";
-import { tripsSettled } from "../tools/trips-settled";
 import { SimulatedUnit } from "../unit/simulated-unit";
 import type { RecordedRow } from "./read-drive";
+import { addReplayVehicle, shiftToRecentPast } from "./replay-vehicle";
 
 // Recordings give no accuracy.
 const ASSUMED_ACCURACY_M = 10;
 
 /** Sends the rows in their own order as a new unit's backlog, shifted to end an hour ago. */
 export async function replay(rows: RecordedRow[], serverUrl: string, databaseUrl: string) {
-  const account = await registerAccount(serverUrl, DEMO_LOGINS.owner);
   const card = only(await issueCards(databaseUrl, 1));
-  const { id } = await account.call("addVehicle", {
-    body: { unitSerial: card.serial, pin: card.pin, name: "Replay" },
-  });
-
-  const shiftMs =
-    Date.now() - HOUR_MS - rows.reduce((latest, { t }) => Math.max(latest, t), -Infinity);
+  const vehicle = await addReplayVehicle(serverUrl, databaseUrl, card);
+  const shiftMs = shiftToRecentPast(rows.map(({ t }) => t));
   const unit = new SimulatedUnit({ serverUrl, card });
   unit.radio.addBacklog(
     rows.map(({ t, lat, lon, kmh, sats }) => ({
@@ -33,14 +26,5 @@ export async function replay(rows: RecordedRow[], serverUrl: string, databaseUrl
   unit.start();
   await unit.settled();
   unit.stop();
-  await tripsSettled(databaseUrl);
-
-  const trips: TripSummary[] = [];
-  let cursor: string | undefined;
-  do {
-    const page = await account.call("listTrips", { id, query: { cursor } });
-    trips.push(...page.items);
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
-  return { trips: trips.reverse(), state: await account.call("readState", { id }), shiftMs };
+  return { ...(await vehicle.outcome()), shiftMs };
 }
