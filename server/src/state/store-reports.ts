@@ -29,7 +29,9 @@ function applyReports(unit: UnitRecord, reports: UnitReport[], listening: Listen
 
   if (after.tracker) {
     after.cursor = withRawInputs(after.cursor, records, listening.now);
-    if (after.vehicleId) applyInput(effects, { kind: "records", records }, listening);
+    // A tracker that only repeats itself could deliver no alarm, so to the watch it is silent.
+    if (after.vehicleId && records.length > 0)
+      applyInput(effects, { kind: "records", records }, listening);
   }
   return effects;
 }

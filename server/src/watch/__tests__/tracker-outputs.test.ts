@@ -37,6 +37,16 @@ describe("the siren", () => {
       expect([van.shown().alarm, van.switches()]).toEqual([true, []]);
   });
 
+  test("sounds once for gas that began out of signal, when it proves to be still there", () => {
+    const van = trackedVan();
+    van.now += HOUR_MS;
+    const switches = [10 * MINUTE_MS, 0, 0].map((agoMs) => {
+      van.send({ gas: true, agoMs });
+      return van.switches();
+    });
+    expect([switches, van.news()]).toEqual([[[], [SIREN_ON], []], [601]]);
+  });
+
   test("belongs to Panic for three minutes, whatever else happens", () => {
     const van = armedTracker();
     van.command("panic_on");

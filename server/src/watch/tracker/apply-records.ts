@@ -11,7 +11,7 @@ import { followLevels } from "./levels";
 import { anchorWhereItStood } from "./modes";
 import { periodAt } from "./periods";
 import { readingAt } from "./reading-at";
-import { soundSiren } from "./siren";
+import { soundSiren, soundSirenForGas } from "./siren";
 import type { TrackerStep } from "./tracker-step";
 
 /** The rules that go record by record. Returns the record's fix, if that is a good one. */
@@ -59,8 +59,8 @@ function announce(step: TrackerStep, change: ContactChange, fixes: AccurateFix[]
 
 /** Runs every rule over records that came together, which are sorted by time. */
 export function applyRecords(step: TrackerStep, records: DatedRecord[]): void {
-  const { watch, reading, tracker, config, now } = step;
-  const [fixBefore, hadGasAlarm] = [watch.memory.lastFix, reading.gasAlarm];
+  const { watch, reading, config, now } = step;
+  const fixBefore = watch.memory.lastFix;
   const fixes = [fixBefore, ...records.map((record) => applyRecord(step, record))].filter(
     (fix) => fix !== null,
   );
@@ -69,8 +69,7 @@ export function applyRecords(step: TrackerStep, records: DatedRecord[]): void {
   const changes = followContacts(step, records);
   Object.assign(reading, readingAt(step));
   for (const change of changes) announce(step, change, fixes);
-  // Gas that is still there wakes the sleepers in any mode, however long ago it began.
-  if (reading.gasAlarm && !hadGasAlarm) soundSiren(step, tracker.spans.gas?.at(-1)?.toMs ?? now);
+  soundSirenForGas(step);
 
   if (config.staysConnected) step.raise(renewContact(watch, step));
   else watch.memory.heardMs = now;

@@ -16,6 +16,16 @@ export function soundSiren(step: TrackerStep, alarmMs: number): void {
   tracker.sirenMayBeOn = true;
 }
 
+/** Gas that is still there wakes the sleepers once, in any mode, however long ago it began. */
+export function soundSirenForGas(step: TrackerStep): void {
+  const { tracker, now } = step;
+  const spans = tracker.spans.gas ?? [];
+  const leak = spans.at(-1);
+  if (!leak?.on || leak.alarmed || now - leak.toMs > SOUNDS_WITHIN_MS) return;
+  tracker.spans = { ...tracker.spans, gas: spans.with(-1, { ...leak, alarmed: true }) };
+  soundSiren(step, leak.toMs);
+}
+
 /** Panic has its own command to end it. */
 export function silenceSiren(step: TrackerStep): void {
   const { tracker, reading } = step;
