@@ -1,18 +1,31 @@
 import { fileURLToPath } from "node:url";
 import express, { Router } from "express";
-import type { DemoUnit } from "../demo/demo-unit";
-import { controlsOf } from "./controls";
+import { type DemoUnit, type SetOff, setOff } from "../demo/demo-unit";
+import { SimulatedTeltonika } from "../tracker/simulated-teltonika";
+import { SimulatedUnit } from "../unit/simulated-unit";
+import type { ConsoleCard } from "./controls";
+import { osmandCard, teltonikaCard } from "./tracker-cards";
+import { unitCard } from "./unit-card";
+
+function cardOf(demo: DemoUnit): ConsoleCard {
+  const { unit } = demo;
+  const go: SetOff = (how) => setOff(demo, how);
+  if (unit instanceof SimulatedUnit) return unitCard(unit, go);
+  return unit instanceof SimulatedTeltonika ? teltonikaCard(unit, go) : osmandCard(unit, go);
+}
 
 function describe(demo: DemoUnit) {
-  const { armMode, alarm, batteryV } = demo.unit.firmware.board.reading;
-  const status = [armMode.replace("_", " "), alarm && "alarm", `${batteryV?.toFixed(1)} V`];
+  const { kind, status, groups } = cardOf(demo);
   const { serial, pin } = demo.card;
   return {
     name: demo.name,
+    kind,
     serial,
     pin,
     status: status.filter(Boolean).join(" · "),
-    controls: controlsOf(demo),
+    controls: Object.entries(groups).flatMap(([group, controls]) =>
+      controls.flatMap((control) => (control ? { group, ...control } : [])),
+    ),
   };
 }
 
@@ -22,7 +35,7 @@ export function consoleRoutes(fleet: DemoUnit[]): Router {
     .get("/units", (_request, response) => void response.json(fleet.map(describe)))
     .post("/units/:serial", express.json(), ({ params, body }, response) => {
       const demo = fleet.find(({ card }) => card.serial === params.serial);
-      const control = demo && controlsOf(demo).find(({ label }) => label === body?.label);
+      const control = demo && describe(demo).controls.find(({ label }) => label === body?.label);
       control?.press();
       response.sendStatus(control ? 204 : 404);
     });

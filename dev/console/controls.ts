@@ -1,65 +1,50 @@
-import { type DemoUnit, setOff } from "../demo/demo-unit";
-import { setGasLeak, setGasSensorFault, stopHeater } from "../unit/appliances";
-import type { Board } from "../unit/board";
-import { disturb, moveZone, pressFob } from "../unit/security";
+import type { Reading } from "@vanwarden/contract";
+import type { SetOff } from "../demo/demo-unit";
+import type { SimulatedTeltonika } from "../tracker/simulated-teltonika";
+import type { SimulatedUnit, Temper } from "../unit/simulated-unit";
 
-export type Control = { group: string; label: string; isOn?: boolean; press(): void };
+type Control = { label: string; isOn?: boolean; press(): void };
 
-/** The console's buttons for one unit, as things stand. */
-export function controlsOf(demo: DemoUnit): Control[] {
-  const { unit } = demo;
-  const { firmware, radio } = unit;
-  const { reading, fittings } = firmware.board;
-  const act = (change: (board: Board) => unknown) => () => firmware.act(change);
+/** What the console shows of one device, as things stand. What is false is left out. */
+export type ConsoleCard = {
+  kind: string;
+  status: (string | false | undefined)[];
+  groups: Record<string, (Control | false)[]>;
+};
+
+export function batteryControl(reading: Reading, report: () => void): Control {
   const isFlat = Number(reading.batteryV) < 11.5;
+  return {
+    label: "Flatten the battery",
+    isOn: isFlat,
+    press() {
+      reading.batteryV = isFlat ? 12.7 : 11.2;
+      report();
+    },
+  };
+}
 
-  const zones = reading.zones.map(({ id, label, state }) => ({
-    label,
-    isOn: state !== "closed",
-    press: act((board) => moveZone(board, id, state === "closed")),
-  }));
-  const vehicle = [
-    { label: "Press the fob", press: act(pressFob) },
-    { label: "Shake", press: act((board) => disturb(board, "shock")) },
-    { label: "Jack up", press: act((board) => disturb(board, "tilt")) },
-    fittings.hasGasSensor && {
-      label: "Leak gas",
-      isOn: reading.gasAlarm,
-      press: act((board) => setGasLeak(board, !reading.gasAlarm)),
-    },
-    fittings.hasGasSensor && {
-      label: "Break the gas sensor",
-      isOn: reading.gasPpm === null,
-      press: act((board) => setGasSensorFault(board, reading.gasPpm !== null)),
-    },
-    {
-      label: "Flatten the battery",
-      isOn: isFlat,
-      press: act(() => Object.assign(reading, { batteryV: isFlat ? 12.7 : 11.2 })),
-    },
-    reading.heaterOn && {
-      label: "Blow out the heater",
-      press: act((board) => stopHeater(board, 521)),
-    },
-    {
-      label: "Start a drive",
-      isOn: unit.isMoving && reading.ignition,
-      press: () => setOff(demo, "driven"),
-    },
-    {
-      label: "Tow away",
-      isOn: unit.isMoving && !reading.ignition,
-      press: () => setOff(demo, "towed"),
-    },
+export function journeyControls(
+  isMoving: boolean,
+  { ignition }: Reading,
+  setOff: SetOff,
+): Control[] {
+  return [
+    { label: "Start a drive", isOn: isMoving && ignition, press: () => setOff("driven") },
+    { label: "Tow away", isOn: isMoving && !ignition, press: () => setOff("towed") },
   ];
-  const temper = (label: string, kind: typeof unit.temper) => ({
+}
+
+export function linkControls(unit: SimulatedUnit | SimulatedTeltonika): Control[] {
+  const { radio } = unit;
+  const temper = (label: string, kind: Temper) => ({
     label,
     isOn: unit.temper === kind,
     press() {
       unit.temper = unit.temper === kind ? "obeys" : kind;
     },
   });
-  const link = [
+  return [
     temper("Reject commands", "rejects"),
     temper("Ignore commands", "ignores"),
     {
@@ -68,8 +53,4 @@ export function controlsOf(demo: DemoUnit): Control[] {
       press: () => (radio.hasSignal ? radio.switchOff() : radio.switchOn()),
     },
   ];
-
-  return Object.entries({ Open: zones, Vehicle: vehicle, Link: link }).flatMap(
-    ([group, controls]) => controls.flatMap((control) => (control ? { group, ...control } : [])),
-  );
 }

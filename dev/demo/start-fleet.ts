@@ -4,6 +4,7 @@ import type { UnitCard } from "../../server/src/units/registry";
 import { type ApiClient, registerAccount } from "../tools/api-client";
 import { issueCards, startLocalServer } from "../tools/local-server";
 import { seededRandom } from "../tools/random";
+import { INSTALLERS, type Site } from "../tracker/install-tracker";
 import { parkedFix } from "../unit/drive";
 import { FULLY_FITTED } from "../unit/motor-home";
 import { SimulatedUnit, type UnitOptions } from "../unit/simulated-unit";
@@ -17,23 +18,43 @@ const HISTORY_DAYS = 30;
 const SILENT_FOR_MS = 3 * HOUR_MS;
 const NEXT_DRIVE_EVERY_MS = 45 * MINUTE_MS;
 
-type Site = { serverUrl: string; databaseUrl: string };
+function addVehicle(account: ApiClient, card: UnitCard, { name, plate }: DemoVehicle) {
+  return account.call("addVehicle", {
+    body: { unitSerial: card.serial, pin: card.pin, name, plate },
+  });
+}
 
-async function install(
+function pastOf(vehicle: DemoVehicle, untilMs: number) {
+  const fittings = { ...FULLY_FITTED, ...vehicle.fittings };
+  const [road, random] = [townsOf(ROADS[vehicle.road]), seededRandom(vehicle.name)];
+  const days = vehicle.historyDays ?? HISTORY_DAYS;
+  return { fittings, road, random, ...liveThrough({ fittings, road, days, untilMs, random }) };
+}
+
+async function installTracker(
+  site: Site,
+  account: ApiClient,
+  protocol: keyof typeof INSTALLERS,
+  vehicle: DemoVehicle,
+): Promise<DemoUnit> {
+  const { road, random, ...past } = pastOf(vehicle, Date.now());
+  const { card, unit } = await INSTALLERS[protocol](site, past.fix);
+  await addVehicle(account, card, vehicle);
+  unit.start(past.reports);
+  await unit.settled();
+  return { name: vehicle.name, card, unit, road, random };
+}
+
+async function installUnit(
   site: Site,
   account: ApiClient,
   card: UnitCard,
   vehicle: DemoVehicle,
 ): Promise<DemoUnit> {
-  const { name, plate, historyDays: days = HISTORY_DAYS, silent } = vehicle;
-  await account.call("addVehicle", {
-    body: { unitSerial: card.serial, pin: card.pin, name, plate },
-  });
-
-  const fittings = { ...FULLY_FITTED, ...vehicle.fittings };
-  const [road, random] = [townsOf(ROADS[vehicle.road]), seededRandom(name)];
+  const { name, silent } = vehicle;
+  await addVehicle(account, card, vehicle);
   const clock = { now: () => Date.now() - (silent ? SILENT_FOR_MS : 0) };
-  const past = liveThrough({ fittings, road, days, untilMs: clock.now(), random });
+  const { fittings, road, random, ...past } = pastOf(vehicle, clock.now());
 
   function resume(options: Partial<UnitOptions>) {
     const resumed = new SimulatedUnit({ ...site, card, fittings, ...options });
@@ -81,12 +102,18 @@ export async function startFleet(site: Site, rentals: number): Promise<DemoUnit[
     empty: await registerAccount(site.serverUrl, DEMO_LOGINS.empty),
   };
   const vehicles = demoVehicles(rentals);
-  const cards = await issueCards(site.databaseUrl, vehicles.length + 1);
+  const cards = await issueCards(
+    site.databaseUrl,
+    vehicles.filter(({ tracker }) => !tracker).length + 1,
+  );
   const nextCard = () => only(cards.splice(0, 1));
 
   const fleet = [startSpare(site, nextCard())];
   for (const vehicle of vehicles) {
-    const demo = await install(site, accounts[vehicle.account], nextCard(), vehicle);
+    const account = accounts[vehicle.account];
+    const demo = await (vehicle.tracker
+      ? installTracker(site, account, vehicle.tracker, vehicle)
+      : installUnit(site, account, nextCard(), vehicle));
     fleet.push(demo);
     if (!vehicle.keepsDriving) continue;
     setOff(demo, "driven");

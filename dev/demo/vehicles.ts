@@ -9,6 +9,8 @@ export type DemoVehicle = {
   name: string;
   plate: string;
   road: keyof typeof ROADS;
+  /** It has this tracker in place of a native unit. */
+  tracker?: "teltonika" | "osmand";
   fittings?: Partial<Fittings>;
   historyDays?: number;
   /** What has just happened when the demo opens. */
@@ -57,6 +59,22 @@ const FEATURED: DemoVehicle[] = [
     road: "brenner",
     fittings: { heaterType: "none" },
     silent: true,
+  },
+  {
+    account: "rental",
+    name: "Bodensee 4",
+    plate: "M-RV 404",
+    road: "blackForest",
+    tracker: "teltonika",
+    historyDays: 7,
+  },
+  {
+    account: "rental",
+    name: "Léman 2",
+    plate: "M-RV 402",
+    road: "savoy",
+    tracker: "osmand",
+    historyDays: 4,
   },
 ];
 

@@ -31,7 +31,8 @@ async function launch() {
       (name) => `http://${name}:${ports.app}`,
     ),
   });
-  const fleet = await startFleet({ serverUrl: server.url, databaseUrl }, options.fleet);
+  const site = { serverUrl: server.url, teltonikaPort: server.teltonikaPort, databaseUrl };
+  const fleet = await startFleet(site, options.fleet);
   await listen(
     createServer(express().use(pushes.routes, await townRoutes(), consoleRoutes(fleet))),
     host,

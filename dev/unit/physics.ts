@@ -2,7 +2,10 @@ import { DAY_MS, HOUR_MS } from "@vanwarden/contract";
 import type { Board } from "./board";
 
 /** Lets temperatures and the battery follow the weather, the engine and the heater. */
-export function passTime({ reading, settings, now }: Board, elapsedMs: number): void {
+export function passTime(
+  { reading, settings, now }: Pick<Board, "reading" | "settings" | "now">,
+  elapsedMs: number,
+): void {
   const hours = elapsedMs / HOUR_MS;
   const settle = (value: number | null, goal: number, withinHours: number) =>
     value === null ? null : goal + (value - goal) * Math.exp(-hours / withinHours);

@@ -1,14 +1,17 @@
-import type { Fittings, ServerFrame, UnitFrame } from "@vanwarden/contract";
+import type { Fittings, ReportedFix, ServerFrame, UnitFrame } from "@vanwarden/contract";
 import type { Clock } from "../../server/src/platform/context";
 import type { UnitCard } from "../../server/src/units/registry";
 import { dial } from "./dial";
 import type { DriveStep } from "./drive";
 import { Firmware } from "./firmware";
+import { beginJourney, type Journey } from "./journey";
 import { FULLY_FITTED } from "./motor-home";
 import { Radio } from "./radio";
 import { setIgnition } from "./security";
 
 const TICK_MS = 1000;
+
+export type Temper = "obeys" | "rejects" | "ignores";
 
 export type UnitOptions = { serverUrl: string; card: UnitCard; fittings?: Fittings; clock?: Clock };
 
@@ -17,10 +20,10 @@ export class SimulatedUnit {
   readonly firmware: Firmware;
   readonly radio: Radio;
   /** How it treats commands and settings. */
-  temper: "obeys" | "rejects" | "ignores" = "obeys";
+  temper: Temper = "obeys";
   private readonly clock: Clock;
   private readonly results = new Map<string, UnitFrame>();
-  private journey: { startedAt: number; steps: DriveStep[] } | null = null;
+  private journey: Journey | null = null;
   private ticker: NodeJS.Timeout | undefined;
 
   constructor({ serverUrl, card, fittings = FULLY_FITTED, clock = Date }: UnitOptions) {
@@ -35,6 +38,10 @@ export class SimulatedUnit {
       () => clock.now(),
       (measurement) => this.radio.report(measurement),
     );
+  }
+
+  get fix(): ReportedFix | undefined {
+    return this.firmware.fix;
   }
 
   get isMoving(): boolean {
@@ -58,16 +65,15 @@ export class SimulatedUnit {
 
   /** Follows the steps in real time. Without the ignition, it is being towed. */
   move(steps: DriveStep[], ignition: boolean): void {
-    this.journey = { startedAt: this.clock.now(), steps };
+    this.journey = beginJourney(steps, this.clock);
     this.firmware.act((board) => setIgnition(board, ignition));
   }
 
   private tick() {
     if (this.journey) {
-      const { startedAt, steps } = this.journey;
-      const step = steps.findLast(({ afterMs }) => afterMs <= this.clock.now() - startedAt);
-      this.firmware.fix = step?.fix;
-      if (step === steps.at(-1)) {
+      const { fix, hasArrived } = this.journey();
+      this.firmware.fix = fix;
+      if (hasArrived) {
         this.journey = null;
         this.firmware.act((board) => setIgnition(board, false));
       }

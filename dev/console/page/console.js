@@ -15,11 +15,12 @@ function button(serial, { label, isOn }) {
   return control;
 }
 
-function addCard({ name, serial, pin }) {
+function addCard({ name, kind, serial, pin }) {
   const card = { status: element("p"), controls: element("div"), shown: "" };
   const section = Object.assign(element("section"), { ariaLabel: name });
   section.append(
     element("h2", name),
+    element("p", kind),
     element("p", `Serial ${serial} · PIN ${pin}`),
     card.status,
     card.controls,

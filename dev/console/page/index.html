@@ -10,7 +10,7 @@
   </head>
   <body>
     <h1>Unit console</h1>
-    <p>Each card is a simulated unit. Add the spare one in the app with its serial and PIN.</p>
+    <p>Each card is a simulated unit or tracker. Add the spare one in the app with its serial and PIN.</p>
     <main></main>
   </body>
 </html>
