@@ -3,10 +3,11 @@ import { serveBrowserApp } from "../../../dev/tools/browser-site";
 import { throwAwayDatabase } from "../../../dev/tools/databases";
 import { startLocalServer } from "../../../dev/tools/local-server";
 import { tripsSettled } from "../../../dev/tools/trips-settled";
+import { INSTALLERS } from "../../../dev/tracker/install-tracker";
 import { FULLY_FITTED } from "../../../dev/unit/motor-home";
 import { SimulatedUnit } from "../../../dev/unit/simulated-unit";
 import { startFakeServer } from "../../fake-server/fake-server";
-import { newAccount, newVehicle } from "../../support/accounts";
+import { linkCard, newAccount, newVehicle } from "../../support/accounts";
 import { adjustableClock } from "../../support/clock";
 import { fixAt } from "../../support/reports";
 import { asPhone } from "./phone";
@@ -84,6 +85,16 @@ export const test = base.extend({
       };
     }
 
+    async function tracker(protocol, { names, wiring, fix = fixAt(45.905, 6.127), history } = {}) {
+      const site = { ...server, serverUrl: server.url, databaseUrl: database.url, clock };
+      const { card, unit } = await INSTALLERS[protocol](site, fix, wiring);
+      units.push(unit);
+      const { id } = await linkCard(account, card, names);
+      unit.start(history);
+      await unit.settled();
+      return { id, unit, path: `/vehicles/${id}` };
+    }
+
     await provide({
       url: server.url,
       databaseUrl: database.url,
@@ -91,6 +102,7 @@ export const test = base.extend({
       account,
       startUnit,
       vehicle,
+      tracker,
     });
     for (const unit of units) unit.stop();
     clock.advance(Date.now() - clock.now());
