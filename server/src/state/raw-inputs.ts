@@ -10,10 +10,13 @@ type RawInputs = { heardMs: number; newestMs: number; raw: TrackerRecord["raw"] 
 export function withRawInputs(cursor: unknown, records: TrackerRecord[], now: number): RawInputs {
   const before = cursor as RawInputs | null;
   let newestMs = Math.min(before?.newestMs ?? 0, now);
-  let raw = Object.keys(before?.raw ?? {}).length > MAX_INPUTS ? {} : { ...before?.raw };
+  let raw = before?.raw ?? {};
   for (const record of records.toSorted((a, b) => timeOf(a) - timeOf(b))) {
-    raw = timeOf(record) < newestMs ? { ...record.raw, ...raw } : Object.assign(raw, record.raw);
-    newestMs = Math.max(newestMs, timeOf(record));
+    const isOlder = timeOf(record) < newestMs;
+    if (!isOlder) newestMs = timeOf(record);
+    if (Object.keys(record.raw ?? {}).length === 0) continue;
+    if (Object.keys(raw).length > MAX_INPUTS) raw = {};
+    raw = isOlder ? { ...record.raw, ...raw } : { ...raw, ...record.raw };
   }
   return { heardMs: now, newestMs, raw };
 }

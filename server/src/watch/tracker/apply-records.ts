@@ -59,15 +59,16 @@ function announce(step: TrackerStep, change: ContactChange, fixes: AccurateFix[]
 
 /** Runs every rule over records that came together, which are sorted by time. */
 export function applyRecords(step: TrackerStep, records: DatedRecord[]): void {
-  const { watch, reading, config, now } = step;
+  const { watch, reading, tracker, config, now } = step;
   const fixBefore = watch.memory.lastFix;
   const fixes = [fixBefore, ...records.map((record) => applyRecord(step, record))].filter(
     (fix) => fix !== null,
   );
   fixes.sort((a, b) => a.t - b.t);
 
+  const spansBefore = tracker.spans;
   const changes = followContacts(step, records);
-  Object.assign(reading, readingAt(step));
+  if (tracker.spans !== spansBefore) Object.assign(reading, readingAt(step));
   for (const change of changes) announce(step, change, fixes);
   soundSirenForGas(step);
 

@@ -36,14 +36,14 @@ function followContact(tracker: TrackerMemory, rule: ContactRule, samples: Sampl
 
 /** What these records add to the past of the zones and other contacts, oldest first. */
 export function followContacts(step: TrackerStep, records: DatedRecord[]): ContactChange[] {
-  return contactRules(step.config)
-    .flatMap((rule) => {
-      const samples: Sample[] = [];
-      for (const { measurement, signals } of records) {
-        const on = rule.read(signals);
-        if (on !== undefined) samples.push({ atMs: measurement.atMs, on });
-      }
-      return samples.length > 0 ? followContact(step.tracker, rule, samples) : [];
-    })
-    .sort((a, b) => a.atMs - b.atMs);
+  const changes: ContactChange[] = [];
+  for (const rule of contactRules(step.config)) {
+    const samples: Sample[] = [];
+    for (const { measurement, signals } of records) {
+      const on = rule.read(signals);
+      if (on !== undefined) samples.push({ atMs: measurement.atMs, on });
+    }
+    if (samples.length > 0) changes.push(...followContact(step.tracker, rule, samples));
+  }
+  return changes.sort((a, b) => a.atMs - b.atMs);
 }

@@ -1,4 +1,4 @@
-import { GUARD_LIMITS } from "@vanwarden/contract";
+import { GUARD_LIMITS, type Reading } from "@vanwarden/contract";
 import { type EventBatch, recordEvents } from "../event-batch";
 import { followFaults } from "../faults";
 import { shownFix } from "../position";
@@ -33,6 +33,10 @@ function nextDeadline(step: TrackerStep): number | null {
   return Math.min(...timers, silenceDueMs ?? Number.POSITIVE_INFINITY, step.now + LONGEST_WAIT_MS);
 }
 
+function isUnchanged(before: Reading, after: Reading): boolean {
+  return (Object.keys(after) as (keyof Reading)[]).every((name) => before[name] === after[name]);
+}
+
 function apply(step: TrackerStep, input: WatchInput, handoverMs: number | null) {
   switch (input.kind) {
     case "records": {
@@ -60,8 +64,8 @@ export function guardTracker(
   { now, outage, handoverMs, newId }: WatchConfig,
   config: TrackerConfig,
 ): StepResult {
-  const { memory } = watch;
-  const reading = { ...(watch.reading ?? UNKNOWN_READING) };
+  const { memory, reading: before } = watch;
+  const reading = { ...(before ?? UNKNOWN_READING) };
   const tracker = { ...(memory.tracker ?? NEW_TRACKER_MEMORY) };
   memory.tracker = tracker;
   watch.reading = reading;
@@ -78,6 +82,8 @@ export function guardTracker(
   const outcome = apply(step, input, handoverMs);
   superviseHeater(step);
 
+  // A reading that is the same object is not written again.
+  if (before && isUnchanged(before, reading)) watch.reading = before;
   tracker.steppedMs = now;
   tracker.silenceDueMs = watch.dueMs;
   watch.dueMs = nextDeadline(step);
