@@ -7,7 +7,10 @@ const MAX_OVERDUE = 8;
 /** Output 1, 2 or 3 goes on for `holdS`, or else off. */
 type Switch = { number: number; holdS?: number };
 
-type OpenSwitch = Switch & { isSent: boolean; finish(outcome: SwitchOutcome): void };
+/** `unchanged`: it was in that state already. */
+type Answer = SwitchOutcome | "unchanged";
+
+type OpenSwitch = Switch & { isSent: boolean; finish(answer: Answer): void };
 
 /** "Off" goes without a time, after which the device would switch back on. */
 function toCommand({ number, holdS }: Switch): string {
@@ -33,14 +36,27 @@ export class OutputSwitcher {
 
   constructor(private readonly send: (command: string) => void) {}
 
-  request(wanted: Switch): Promise<SwitchOutcome> {
+  async request(wanted: Switch): Promise<SwitchOutcome> {
+    const answer = await this.ask(wanted);
+    return answer === "unchanged" ? "confirmed" : answer;
+  }
+
+  /** An output that is on already may keep its old hold time, so this switches it off and on. */
+  async requestAfresh(wanted: Switch): Promise<SwitchOutcome> {
+    const answer = await this.ask(wanted);
+    if (answer !== "unchanged") return answer;
+    const off = await this.request({ number: wanted.number });
+    return off === "unanswered" ? off : this.request(wanted);
+  }
+
+  private ask(wanted: Switch): Promise<Answer> {
     if (this.hasEnded) return Promise.resolve("unanswered");
     return new Promise((resolve) => {
       const timer = setTimeout(() => this.giveUp(), REPLY_WITHIN_MS);
-      const finish = (outcome: SwitchOutcome) => {
+      const finish = (answer: Answer) => {
         clearTimeout(timer);
         this.open = null;
-        resolve(outcome);
+        resolve(answer);
       };
       this.open = { ...wanted, isSent: false, finish };
       if (!this.isHeld) this.release();
@@ -62,7 +78,8 @@ export class OutputSwitcher {
   onReply(reply: string): void {
     const sent = this.open?.isSent ? this.open : null;
     const late = this.overdue.findIndex((earlier) => confirms(reply, earlier));
-    if (sent && confirms(reply, sent)) sent.finish("confirmed");
+    if (sent && confirms(reply, sent))
+      sent.finish(/already set/i.test(reply) ? "unchanged" : "confirmed");
     else if (late < 0) sent?.finish("refused");
     else this.overdue.splice(0, late + 1);
   }

@@ -1,3 +1,4 @@
+import { setImmediate } from "node:timers/promises";
 import { expect, onTestFinished, test, vi } from "vitest";
 import { OutputSwitcher } from "../output-switcher";
 
@@ -52,4 +53,13 @@ test("a reply that comes too late is not taken for the next command's", async ()
     "confirmed",
     "setdigout ?0?",
   ]);
+});
+
+test("an output that is on already can be given its hold time afresh", async () => {
+  const { switcher, sent } = openSwitcher();
+  const switched = switcher.requestAfresh(ON);
+  for (const reply of ["DOUT2:Already set to 1", "DOUT2:0", "DOUT2:1 Timeout:1800s"])
+    await setImmediate(switcher.onReply(reply));
+  expect(await switched).toBe("confirmed");
+  expect(sent).toEqual(["setdigout ?1? ? 1800 ?", "setdigout ?0?", "setdigout ?1? ? 1800 ?"]);
 });
