@@ -32,7 +32,7 @@ const serverLayerRules = SERVER_LAYERS.flatMap((folders, line) =>
       "A lower layer is read and tested without those on top.",
       `^server/src/${folder}/`,
       {
-        path: "^server/",
+        path: "^server/(?!node_modules/)",
         pathNot: server(folder, ...SERVER_LAYERS.slice(0, line).flat()),
       },
     ),

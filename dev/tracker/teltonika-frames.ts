@@ -3,7 +3,7 @@ import crc16 from "crc/calculators/crc16";
 export type Codec = "8" | "8E" | "16";
 
 /** A number takes the width that devices give its id, unless it says its own. Only 8E has buffers. */
-export type IoValue = number | { value: number; bytes: 1 | 2 | 4 | 8 } | Buffer;
+type IoValue = number | { value: number; bytes: 1 | 2 | 4 | 8 } | Buffer;
 
 /** What is left out is 0, as in the record of a device that has never had a fix. */
 export type SentRecord = {
