@@ -4,6 +4,7 @@ import {
   EVENT_CATEGORIES,
   type EventCategory,
   type Fittings,
+  isDoneAtOnce,
   type Vehicle,
 } from "@vanwarden/contract";
 
@@ -24,6 +25,11 @@ export function modesOf(capabilities: Capabilities, current?: ArmMode): GuardMod
   return sendsOnlyPositions(capabilities) && current !== "stay_home"
     ? ["armed", "active_security"]
     : ["armed", "active_security", "stay_home"];
+}
+
+/** Before the first report there is no state, so a mode that is set at once would show nowhere. */
+export function offersArming(vehicle: Pick<Vehicle, "state" | "capabilities">): boolean {
+  return vehicle.state !== null || !isDoneAtOnce(vehicle, "arm");
 }
 
 /** A native unit has spare inputs, so it offers additional zones even before one is wired. */

@@ -18,7 +18,7 @@ import { StatusBand } from "@/components/status/status-band";
 import { useAdapters } from "@/composition/adapters";
 import { useRefresh } from "@/composition/use-refresh";
 import { PageScroll, Panel, SPACING } from "@/design-system";
-import { isTracker, sendsOnlyPositions } from "@/domain/abilities";
+import { isTracker, offersArming, sendsOnlyPositions } from "@/domain/abilities";
 import type { KnownVehicle } from "@/domain/fleet";
 import { sensedState } from "@/domain/vehicle-status";
 import { useCopy } from "@/i18n/use-copy";
@@ -91,7 +91,7 @@ function Dashboard({ vehicle }: { vehicle: KnownVehicle }) {
           stale={stale}
           onOpen={(measure) => navigation.navigate("Trend", { vehicleId, measure })}
         />
-        <ModeButtons status={status} sender={sender} />
+        {offersArming(vehicle) && <ModeButtons status={status} sender={sender} />}
         <EquipmentButtons
           vehicle={vehicle}
           status={status}

@@ -75,6 +75,7 @@ for (const [colorScheme, locale, width] of [
       silent.unit.stop();
       world.clock.advance(11 * MINUTE_MS);
       await newVehicle(world.account, world.databaseUrl, { name: "New" });
+      await world.tracker("osmand", { names: { name: "Spare phone" } });
       const vehicle = await world.vehicle({
         names: { name: LONG_NAME, plate: "GAP-WM 2027" },
         state: { zones: structuredClone(TWENTY_ZONES) },
@@ -114,6 +115,7 @@ for (const [colorScheme, locale, width] of [
       await visit("fleet-map", words.fleet.showMap, words.modes.names.armed, words.fleet.showList);
       await visit("add-vehicle", words.fleet.add, words.fields.serial);
       await visit("dashboard-offline", /^Winter store/, words.status.offline);
+      await visit("dashboard-position", /^Spare phone/, words.tracker.limits);
       await visit("dashboard-new", /^New/, words.status.newDetail);
 
       await app.tap(/^Großglockner/);

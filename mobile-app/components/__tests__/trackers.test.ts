@@ -1,6 +1,6 @@
 import { DAY_MS, EVENT_CATEGORIES, HOUR_MS } from "@vanwarden/contract";
 import { expect, test } from "vitest";
-import { categoriesOf, modesOf, offersAdditionalZones } from "@/domain/abilities";
+import { categoriesOf, modesOf, offersAdditionalZones, offersArming } from "@/domain/abilities";
 import { commandReceived } from "@/domain/fleet";
 import { isLongQuiet, stalenessOf } from "@/domain/vehicle-status";
 import { createFixtures } from "../../../test/fake-server/fixtures";
@@ -61,6 +61,20 @@ test("only a phone that has been quiet for over a day asks to be checked", () =>
   expect(isLongQuiet(statusOf(phone, {}, DAY_MS + 1))).toBe(true);
   expect(isLongQuiet(statusOf(wired, {}, DAY_MS + 1))).toBe(false);
   expect(isLongQuiet(statusOf(phone, {}, DAY_MS + 1, false))).toBe(false);
+});
+
+test("a phone can't be armed before its first report, while a Teltonika's arming can wait for it", () => {
+  const unheard = [phone, wired, native].map((vehicle) => ({ ...vehicle, state: null }));
+  expect([phone, ...unheard].map(offersArming)).toEqual([true, false, true, true]);
+});
+
+test("a tracker vouches only for the openings that are wired", () => {
+  const detail = (vehicle) => securityHeadline(copy, statusOf(vehicle)).detail;
+  expect([native, wired, unwired].map(detail)).toEqual([
+    "All closed · seen just now",
+    "Wired zones closed · seen just now",
+    "seen just now",
+  ]);
 });
 
 test("a position without an accuracy claims none", () => {

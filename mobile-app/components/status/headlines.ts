@@ -1,4 +1,5 @@
-import { eventTitle, type VehicleState, zoneName } from "@vanwarden/contract";
+import { type Capabilities, eventTitle, type VehicleState, zoneName } from "@vanwarden/contract";
+import { isTracker } from "@/domain/abilities";
 import { sensedState, type VehicleStatus } from "@/domain/vehicle-status";
 import type { Copy } from "@/i18n/copy";
 import { describeAge, describeMoment, joinParts } from "@/i18n/phrases";
@@ -49,9 +50,11 @@ export function alarmHeadline(copy: Copy, state: VehicleState, status: VehicleSt
   };
 }
 
-function describeOpenings(copy: Copy, { zones }: VehicleState) {
+function describeOpenings(copy: Copy, { zones }: VehicleState, capabilities: Capabilities) {
   const [first, ...others] = zones.filter((zone) => zone.state !== "closed");
-  if (!first) return zones.length > 0 && copy.t("status.allClosed");
+  // A tracker has inputs for only a few of the openings.
+  const closed = isTracker(capabilities) ? "tracker.zonesClosed" : "status.allClosed";
+  if (!first) return zones.length > 0 && copy.t(closed);
   if (others.length > 0) return copy.t("status.zonesOpen", { n: others.length + 1 });
   return copy.t(first.state === "unknown" ? "status.zoneUnknown" : "status.zoneOpen", {
     zone: zoneName(first, copy.language),
@@ -68,6 +71,9 @@ export function securityHeadline(copy: Copy, status: VehicleStatus): Headline {
   return {
     ...MODE_LOOKS[state.armMode],
     title: copy.t(`modes.names.${state.armMode}`),
-    detail: joinParts(describeOpenings(copy, state), describeSeen(copy, status)),
+    detail: joinParts(
+      describeOpenings(copy, state, status.capabilities),
+      describeSeen(copy, status),
+    ),
   };
 }

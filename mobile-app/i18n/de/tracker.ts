@@ -17,6 +17,7 @@ export const tracker: typeof english = {
     heaterUnproven: "Der Tracker schaltet die Heizung nur. Ob sie brennt, erkennt er nicht.",
     gasContact:
       "Der Gaswarner meldet dem Tracker nur seinen Alarm, keine Messwerte und keine Störungen. Prüfe ihn mit seiner Testtaste.",
+    zonesClosed: "Erfasste Zonen zu",
     noZones: "An diesem Tracker sind keine Türen oder Zonen angeschlossen",
     notMeasured: "Das misst dieser Tracker nicht",
     removeDetail:

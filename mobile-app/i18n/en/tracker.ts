@@ -15,6 +15,7 @@ export const tracker = {
     heaterUnproven: "The tracker only switches the heater, and can't tell whether it burns.",
     gasContact:
       "The gas detector tells the tracker when it sounds. It sends no reading and no faults, so test it with its own button.",
+    zonesClosed: "Wired zones closed",
     noZones: "No doors or zones are wired to this tracker",
     notMeasured: "This tracker doesn't measure that",
     removeDetail: "Its events and trips are erased for good, and it is no longer guarded.",
