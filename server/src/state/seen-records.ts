@@ -2,27 +2,24 @@ import { hash } from "node:crypto";
 import { DAY_MS } from "@vanwarden/contract";
 import type { Context } from "../platform/context";
 import type { Queryable } from "../platform/database/database";
+import type { TrackerRecord } from "../watch/tracker/tracker-record";
 import type { TrackerReport } from "./unit-report";
 
 // A tracker that missed an acknowledgement may then be out of signal for weeks.
 const KEPT_FOR_MS = 30 * DAY_MS;
 
+export function toTrackerReport(serial: string, record: TrackerRecord): TrackerReport {
+  const { claimedMs, arrivedMs, fix, signals, raw } = record;
+  const at = Math.round(Math.min(Math.abs(claimedMs ?? arrivedMs), Number.MAX_SAFE_INTEGER));
+  const content = JSON.stringify([serial, at, fix, raw, signals]);
+  return { serial, record, key: { at, digest: hash("sha256", content).slice(0, 32) } };
+}
+
 /** Leaves out the records that were stored before, and notes the others for the same commit. */
 export async function dropResent(tx: Queryable, reports: TrackerReport[]) {
   if (reports.length === 0) return reports;
-  const byDigest = new Map<string, TrackerReport>();
-  const rows: { at: number; digest: string }[] = [];
-  for (const report of reports) {
-    const { claimedMs, arrivedMs, fix, signals, raw } = report.record;
-    const at = Math.round(Math.min(Math.abs(claimedMs ?? arrivedMs), Number.MAX_SAFE_INTEGER));
-    const digest = hash("sha256", JSON.stringify([report.serial, at, fix, raw, signals])).slice(
-      0,
-      32,
-    );
-    if (byDigest.has(digest)) continue;
-    byDigest.set(digest, report);
-    rows.push({ at, digest });
-  }
+  const byDigest = new Map(reports.map((report) => [report.key.digest, report]));
+  const rows = Array.from(byDigest.values(), ({ key }) => key);
 
   const resent = await tx.query<{ digest: string }>(
     `WITH given AS (SELECT * FROM json_to_recordset($1) AS given(at bigint, digest uuid)),

@@ -14,7 +14,11 @@ export type NumberedReport = {
 };
 
 /** A record is known by what it holds, so it counts whichever connection or process brings it. */
-export type TrackerReport = { serial: string; record: TrackerRecord };
+export type TrackerReport = {
+  serial: string;
+  record: TrackerRecord;
+  key: { at: number; digest: string };
+};
 
 export type UnitReport = NumberedReport | TrackerReport;
 

@@ -3,6 +3,7 @@ import { BadData } from "../platform/database/errors";
 import { createFailureLog } from "../platform/process/failure-log";
 import { recordSettingsAnswers } from "../settings/change-settings";
 import { endConnections } from "../state/change-state";
+import { toTrackerReport } from "../state/seen-records";
 import type { StepContext } from "../state/step-unit";
 import { REPORT_LANES, type ReportOutcome, type UnitReport } from "../state/unit-report";
 import { isLate } from "../watch/tracker/date-records";
@@ -42,7 +43,7 @@ export function createUnitServices(
     recordSettingsAnswer: batchEach(recordSettingsAnswers.bind(null, context)),
     storeReports,
     async storeRecords(serial: string, records: TrackerRecord[]) {
-      await storeReports(records.map((record) => ({ serial, record })));
+      await storeReports(records.map((record) => toTrackerReport(serial, record)));
     },
   };
 }

@@ -34,8 +34,13 @@ function followContact(tracker: TrackerMemory, rule: ContactRule, samples: Sampl
   return changes;
 }
 
+function hasOnlyLevels({ signals }: DatedRecord): boolean {
+  return Object.values(signals).every((value) => typeof value === "number");
+}
+
 /** What these records add to the past of the zones and other contacts, oldest first. */
 export function followContacts(step: TrackerStep, records: DatedRecord[]): ContactChange[] {
+  if (records.every(hasOnlyLevels)) return [];
   const changes: ContactChange[] = [];
   for (const rule of contactRules(step.config)) {
     const samples: Sample[] = [];
