@@ -1,7 +1,9 @@
 export * from "./access";
 export * from "./account";
 export * from "./age";
+export * from "./capabilities";
 export * from "./catalogue";
+export * from "./catalogue/zone-codes";
 export * from "./command";
 export * from "./command-rules";
 export * from "./event";
@@ -16,7 +18,7 @@ export * from "./routes";
 export * from "./settings";
 export * from "./state";
 export * from "./stepped-range";
-export { printable } from "./text";
+export { cardDigits, printable, typedLine } from "./text";
 export * from "./time";
 export * from "./trend";
 export * from "./trip";
