@@ -21,7 +21,7 @@ export function voltageScale(volts: number): 1 | 2 {
 }
 
 /** What a unit measures. The server adds the position and its own findings. */
-const readingSchema = z.object({
+export const readingSchema = z.object({
   armMode: armModeSchema,
   alarm: z.boolean(),
   panic: z.boolean(),
