@@ -13,9 +13,11 @@ import {
   reportsTravel,
   wasCarried,
 } from "./evidence";
-import { type IgnitionLog, ignitionAt, stayedOff } from "./ignition";
+import { type IgnitionLog, ignitionAt, stayedOff, timeOnMs } from "./ignition";
 
 const MAX_HELD_FIXES = 600;
+// From rest, a vehicle averages about this much of the speed that it reaches.
+const PULLING_AWAY_SHARE = 0.7;
 const SHORTEST_ERRAND_MS = 3 * MINUTE_MS;
 // A receiver that has just woken can be wrong for this long.
 const SETTLING_MS = 3 * MINUTE_MS;
@@ -52,6 +54,11 @@ function isAbrupt(from: Fix, to: HeldFix): boolean {
   return kmh > BRISK_KMH && outruns(kmh, Math.max(from.kmh ?? 0, to.kmh ?? 0));
 }
 
+function outrunsPullingAway(from: Fix, to: Fix): boolean {
+  const pullsAway = reportsRest(from) && reportsTravel(to) && to.t - from.t <= MINUTE_MS;
+  return pullsAway && outruns(impliedKmh(from, to), (to.kmh ?? 0) * PULLING_AWAY_SHARE);
+}
+
 /** The ignition went on or off within this step, which is longer than the engine can account for. */
 function isLeapAtSwitch(from: Fix, to: Fix, ignition: IgnitionLog): boolean {
   const wasSwitched = ignitionAt(ignition, from.t) !== ignitionAt(ignition, to.t);
@@ -74,6 +81,9 @@ function showsNoTravel({ from, first, last }: Ends, fix: Fix, ignition: Ignition
   if (isNear(first, fix)) return true;
   if (reportsTravel(last) && reportsTravel(fix)) return false;
   if (apartM(first, fix) < apartM(from, first) / 4) return true;
+  const mayBeSettling = reportsRest(fix) && timeOnMs(ignition, first.t, fix.t) <= SETTLING_MS;
+  if (mayBeSettling && ignitionAt(ignition, fix.t) && wasCarried(from, first, ignition))
+    return true;
   return fix.t - first.t <= HOUR_MS && stayedOff(ignition, from.t, fix.t);
 }
 
@@ -83,7 +93,7 @@ function returnsToRest({ from, first, last }: Ends, fix: HeldFix, ignition: Igni
   const endsTheDrive = stayedOff(ignition, first.t, fix.t) && !wasCarried(from, fix, ignition);
   if (endsTheDrive && !isNear(last, fix) && isLeapAtSwitch(from, first, ignition)) return true;
   // The vehicle may have set off before its receiver recovered.
-  const isSudden = impliedKmh(last, fix) > BRISK_KMH;
+  const isSudden = impliedKmh(last, fix) > BRISK_KMH || outrunsPullingAway(last, fix);
   if (!isNear(from, fix)) return isSudden && apartM(from, fix) < apartM(last, fix);
   if (isNear(last, fix)) return false;
   if (isSudden || impliedKmh(from, first) > BRISK_KMH) return true;

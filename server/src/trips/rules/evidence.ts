@@ -16,6 +16,8 @@ export type MaybeJump = { jump?: true };
 export const ROLLING_KMH = 4;
 /** No drive averages more in a straight line, unless its fixes say so. */
 export const BRISK_KMH = 130;
+/** For some minutes any drive may hold this, whether or not a fix says so. */
+export const FLAT_OUT_KMH = 150;
 export const RECENT_START_MS = 15 * MINUTE_MS;
 // Trackers that report every five minutes are ordinary.
 export const ORDINARY_GAP_MS = 6 * MINUTE_MS;

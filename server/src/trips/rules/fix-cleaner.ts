@@ -2,6 +2,7 @@ import type { Fix, Point } from "../../geo/fix";
 import { type Detour, mayBeStrays, newDetour, releaseDetour, skipDetours } from "./detours";
 import { type MaybeJump, RECENT_START_MS } from "./evidence";
 import { type Ignition, type IgnitionLog, newIgnitionLog, noteIgnition } from "./ignition";
+import { dropLoneStray } from "./lone-strays";
 import {
   filterOutliers,
   newOutlierFilter,
@@ -37,7 +38,10 @@ export function ignitionMattersFrom(cleaner: FixCleaner, oldest: Fix | null, now
 
 export function cleanInto(cleaner: FixCleaner, emit: (point: Point & MaybeJump) => void) {
   const { ignition, outliers, detour, speeds } = cleaner;
-  const toSpeeds = (fix: Fix & MaybeJump) => speeds.fixes.push(fix);
+  const toSpeeds = (fix: Fix & MaybeJump) => {
+    speeds.fixes.push(fix);
+    dropLoneStray(speeds, ignition);
+  };
   const toDetour = (fix: Fix & MaybeJump) => skipDetours(detour, fix, ignition, toSpeeds);
   return {
     take(sample: Sample, oldest: Fix | null) {

@@ -1,9 +1,18 @@
 import { HOUR_MS, MINUTE_MS } from "@vanwarden/contract";
 import { apartM } from "../../geo/distance";
 import { isReachable, type Point } from "../../geo/fix";
-import { BRISK_KMH, between, isNear, ORDINARY_GAP_MS, reportsRolling, travelMs } from "./evidence";
+import {
+  BRISK_KMH,
+  between,
+  FLAT_OUT_KMH,
+  isNear,
+  ORDINARY_GAP_MS,
+  reportsRolling,
+  travelMs,
+  wasCarried,
+} from "./evidence";
 import { drivableSpans, type IgnitionLog, spansOn, type TimeSpan, totalMs } from "./ignition";
-import { TRIP_BEYOND_M } from "./movement";
+import { type Movement, TRIP_BEYOND_M } from "./movement";
 import { STANDING_AFTER_MS, TRIP_ENDS_AFTER_MS } from "./stops";
 
 const SLOWEST_DRIVE_KMH = 20;
@@ -31,6 +40,18 @@ function withoutStanding(span: TimeSpan, metres: number, slowestKmh: number, pac
   if (totalMs([span]) <= Math.max(TRIP_ENDS_AFTER_MS, longestMs)) return span;
   const likelyMs = travelMs(metres, Math.max(paceKmh, ASSUMED_KMH));
   return { fromMs: span.toMs - Math.round(likelyMs), toMs: span.toMs };
+}
+
+/** Whether this step was made without the engine, given the movement that it follows. */
+export function isCarriedStep(
+  from: Point,
+  to: Point,
+  movement: Movement | null,
+  ignition: IgnitionLog,
+) {
+  if (movement?.carried) return wasCarried(from, to, ignition);
+  const briefKmh = to.t - from.t <= TRIP_ENDS_AFTER_MS ? FLAT_OUT_KMH : 0;
+  return wasCarried(from, to, ignition, Math.max(briefKmh, movement?.maxKmh ?? 0));
 }
 
 /** The points at which the vehicle left `from` and reached `to`, where it did so within the gap. */

@@ -5,12 +5,13 @@ import {
   engineExplains,
   isNear,
   isRepeat,
+  keepsPace,
   type MaybeJump,
   outruns,
   ROLLING_KMH,
   wasCarried,
 } from "./evidence";
-import { bridgeGap, droveOffAt } from "./gaps";
+import { bridgeGap, droveOffAt, isCarriedStep } from "./gaps";
 import { type IgnitionLog, ignitionAt } from "./ignition";
 import {
   beginMovement,
@@ -136,8 +137,10 @@ function advance(splitter: TripSplitter, step: Step, context: TripContext) {
 function cover(splitter: TripSplitter, from: Point, to: Point, context: TripContext) {
   const { ignition } = context;
   const { movement } = splitter;
-  const carried = wasCarried(from, to, ignition, movement?.carried ? 0 : movement?.maxKmh);
-  const { departure, arrival = to } = bridgeGap(from, to, carried, ignition);
+  const carried = isCarriedStep(from, to, movement, ignition);
+  // A ferry that keeps its pace moved throughout the step, whenever the ignition was on.
+  const keptGoing = Boolean(movement?.carried) && keepsPace(impliedKmh(from, to), from.kmh);
+  const { departure, arrival = to } = bridgeGap(from, to, carried || keptGoing, ignition);
   if (departure) {
     advance(splitter, departure, context);
     if (splitter.stop && endsTrip(from, arrival.t, ignition)) endMovement(splitter, context);

@@ -139,3 +139,26 @@ test("a fast driver's short stop is not carried, also without speeds", () => {
   const plan = itinerary({ everyS: 120, speeds: false }).drive(27, 140).park(1, { fixes: false });
   expect(tripsOn(plan.park(3).drive(20, 140))).toMatchObject([driven(47)]);
 });
+
+describe("where the ignition changes between two fixes", () => {
+  const blind = { fixes: false };
+
+  test.each([30, 120, 300])(
+    "a stop from 140 km/h without speeds is driven, every %i s",
+    (everyS) => {
+      const plan = itinerary({ everyS, speeds: false }).idle(1).park(10).drive(7, 140, blind);
+      plan.drive(13, 140).park(2, blind).drive(20, 140).park(20);
+      expect(tripsOn(plan)).toMatchObject([driven(40)]);
+    },
+  );
+
+  test.each([3, 6, 8])("%i minutes of it aboard are carried", (minutes) => {
+    const plan = itinerary({ everyS: 300 }).drive(10, 80).park(20).carry(36, 36);
+    plan
+      .drive(0.6 * minutes, 36)
+      .carry(3, 36, blind)
+      .carry(33, 36)
+      .park(20);
+    expect(tripsOn(plan)).toMatchObject([driven(10), carried(72 + 0.6 * minutes)]);
+  });
+});

@@ -113,3 +113,60 @@ describe.each([5, 30])("with a fix every %i s, but none as the ignition goes off
     expect(tripsOn(plan().park(30))).toMatchObject([driven(30)]);
   });
 });
+
+describe.each([120, 180, 300])("with a fix every %i s", (everyS) => {
+  const parked = () => itinerary({ everyS }).idle(1).park(30);
+  const step = everyS / 60;
+
+  describe.each([2000, 3000, 5000])("a stray at rest, %i m away, adds nothing", (asideM) => {
+    test("as the ignition goes off", () => {
+      const plan = parked().drive(30, 60).park(step, { asideM }).park(30);
+      expect(tripsOn(plan)).toMatchObject([driven(30)]);
+    });
+
+    test("as the ignition comes on", () => {
+      const plan = parked()
+        .drive(step, 60, { asideM, reports: 0 })
+        .drive(30 - step, 60);
+      expect(tripsOn(plan.park(30))).toMatchObject([driven(30)]);
+    });
+  });
+
+  describe("a stray at rest, further away than an errand gets, adds nothing", () => {
+    const asideM = 1400 * step;
+
+    test("while the engine warms up", () => {
+      const plan = parked()
+        .idle(step)
+        .idle(step, { asideM })
+        .idle(2 * step);
+      expect(tripsOn(plan.drive(30, 60).park(30))).toMatchObject([driven(30)]);
+    });
+
+    test("while it idles after a short drive", () => {
+      const plan = parked()
+        .drive(step, 60)
+        .idle(2 * step)
+        .idle(step, { asideM })
+        .idle(step);
+      expect(tripsOn(plan.park(30))).toMatchObject([driven(step)]);
+    });
+  });
+
+  test.each(["idle", "park"])("an errand counts with one fix, taken as it stops to %s", (stop) => {
+    const plan = parked()
+      .idle(step + 0.5)
+      .drive(step - 1, 60)
+      [stop](1)
+      .drive(step - 1, -60);
+    expect(tripsOn(plan.idle(2 * step).park(30))).toMatchObject([driven(2 * step - 2)]);
+  });
+});
+
+test.each([
+  [5, (plan) => plan.drive(0.5, 60, { asideM: 1000, reports: 0 }).drive(19.5, 60)],
+  [30, (plan) => plan.idle(0.3, { asideM: 1000 }).drive(20, 60)],
+])("strays that last into a drive's first seconds add nothing, every %i s", (everyS, setOff) => {
+  const plan = itinerary({ everyS }).idle(1).park(30).park(2, { asideM: 1000 });
+  expect(tripsOn(setOff(plan).park(30))).toMatchObject([driven(20)]);
+});
