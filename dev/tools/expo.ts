@@ -10,6 +10,8 @@ const { NODE_ENV, ...inherited } = process.env;
 
 export const EXPO_ENVIRONMENT = {
   ...inherited,
+  // Babel makes much short-lived garbage.
+  NODE_OPTIONS: `${inherited.NODE_OPTIONS ?? ""} --max-semi-space-size=64`,
   EXPO_OFFLINE: "1",
   EXPO_NO_TELEMETRY: "1",
   EXPO_UNSTABLE_HEADLESS: "1",

@@ -8,6 +8,7 @@ import type { Context } from "../platform/context";
 import { type Job, startJob } from "../platform/jobs";
 import type { Pulse } from "../state/pulse";
 import { forgetOldRecords } from "../state/seen-records";
+import { hasTripWork } from "../trips/new-spans";
 import type { Workers } from "./worker/start-worker";
 
 /** Every process runs these. What is due stands in the database, so any one of them can do it. */
@@ -18,7 +19,12 @@ export function startJobs(context: Context, workers: Workers, pulse: Pulse): Job
     startJob(log, "watch for silence", 500, async () =>
       workers.reports.run("runDeadlines", await pulse.beat()),
     ),
-    startJob(log, "update trips", 500, () => workers.trips.run("updateTrips")),
+    startJob(
+      log,
+      "update trips",
+      500,
+      async () => (await hasTripWork(db)) && workers.trips.run("updateTrips"),
+    ),
     startJob(log, "erase removed vehicles", 5000, () => eraseRemovedVehicles(db)),
     startJob(log, "drop what has expired", HOUR_MS, async () => {
       await endDisusedSessions(context);

@@ -34,6 +34,11 @@ export async function takeNewSpans(tx: Queryable, limit: number): Promise<NewSpa
   return rows.map(toSpans);
 }
 
+export async function hasTripWork(db: Queryable): Promise<boolean> {
+  const rows = await db.query("SELECT FROM fix_inbox UNION ALL SELECT FROM new_spans LIMIT 1");
+  return rows.length > 0;
+}
+
 /** How long the oldest fix has waited to be worked into trips. */
 export async function oldestTripWorkAgeMs({ db, clock }: Context): Promise<number> {
   const [oldest] = await db.query<{ ms: number | null }>(

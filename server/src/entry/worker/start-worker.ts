@@ -8,13 +8,14 @@ type TasksOf<Name extends ThreadName> = ReturnType<(typeof THREADS)[Name]>;
 
 export type Workers = ReturnType<typeof startWorkers>;
 
-/** One more thread, which is replaced if it dies. */
+/** One more thread, which starts with its first task and is replaced if it dies. */
 function startWorker<Tasks extends Record<string, Task>>(settings: ThreadSettings, log: Logger) {
   const thread = new Piscina<TaskCall, TaskAnswer>({
     filename: WORKER_FILE,
     workerData: settings,
     execArgv: [],
-    minThreads: 1,
+    minThreads: 0,
+    idleTimeout: Number.POSITIVE_INFINITY,
     maxThreads: 1,
     concurrentTasksPerWorker: 64,
     // Its database connections need its event loop between tasks too.
@@ -32,7 +33,11 @@ function startWorker<Tasks extends Record<string, Task>>(settings: ThreadSetting
     return result as Awaited<ReturnType<Tasks[Name]>>;
   }
 
-  const stop = () => thread.run({ name: "close", input: [] }).finally(() => thread.close());
+  async function stop() {
+    if (thread.threads.length === 0) return thread.close();
+    await thread.run({ name: "close", input: [] }).finally(() => thread.close());
+  }
+
   return { run, stop };
 }
 
