@@ -128,7 +128,8 @@ export const test = base.extend({
     });
     for (const { page, ownClock } of used) {
       await page.context().setOffline(false);
-      await page.goto(`${site.url}/blank`);
+      // A screen that is still closing goes back in the history, which aborts this.
+      await expect(() => page.goto(`${site.url}/blank`)).toPass();
       page.removeAllListeners("console").removeAllListeners("pageerror");
       if (ownClock) await page.close();
       else spares.push(page);
