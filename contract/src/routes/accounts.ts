@@ -1,0 +1,70 @@
+import {
+  accountDeletionSchema,
+  credentialsSchema,
+  passwordChangeSchema,
+  profileChangeSchema,
+  registrationSchema,
+  sessionSchema,
+  userSchema,
+} from "../account";
+import type { RouteTable } from "./route-spec";
+
+export const ACCOUNT_ROUTES = {
+  register: {
+    method: "post",
+    path: "/auth/register",
+    summary: "Create an account and sign in",
+    open: true,
+    body: registrationSchema,
+    answer: sessionSchema,
+    creates: true,
+    failures: ["email_taken", "rate_limited"],
+  },
+  signIn: {
+    method: "post",
+    path: "/auth/login",
+    summary: "Sign in",
+    open: true,
+    body: credentialsSchema,
+    answer: sessionSchema,
+    failures: ["unauthorized", "rate_limited"],
+  },
+  signOut: {
+    method: "post",
+    path: "/auth/logout",
+    summary: "End this token, with its pushes",
+    needs: "sign_in",
+  },
+  readProfile: {
+    method: "get",
+    path: "/me",
+    summary: "Read the profile",
+    needs: "sign_in",
+    answer: userSchema,
+  },
+  changeProfile: {
+    method: "patch",
+    path: "/me",
+    summary: "Change the profile",
+    needs: "sign_in",
+    body: profileChangeSchema,
+    answer: userSchema,
+    failures: ["wrong_password", "email_taken", "rate_limited"],
+  },
+  changePassword: {
+    method: "put",
+    path: "/me/password",
+    summary: "Change the password and sign other phones out",
+    needs: "sign_in",
+    body: passwordChangeSchema,
+    failures: ["wrong_password", "rate_limited"],
+  },
+  deleteAccount: {
+    method: "delete",
+    path: "/me",
+    summary: "Delete the account with all its data",
+    needs: "sign_in",
+    body: accountDeletionSchema,
+    failures: ["wrong_password", "rate_limited"],
+  },
+} as const satisfies RouteTable;

@@ -1,0 +1,29 @@
+import { ACCOUNT_ROUTES } from "./accounts";
+import { COMMAND_ROUTES } from "./commands";
+import { DEVICE_ROUTES } from "./devices";
+import { EVENT_ROUTES } from "./events";
+import type { RouteTable } from "./route-spec";
+import { SETTINGS_ROUTES } from "./settings";
+import { TREND_ROUTES } from "./trends";
+import { TRIP_ROUTES } from "./trips";
+import { VEHICLE_ROUTES } from "./vehicles";
+
+export type { RouteSpec } from "./route-spec";
+
+/** The phone API. The server's router, the app's client and the OpenAPI file all follow this table. */
+export const ROUTES = {
+  health: {
+    method: "get",
+    path: "/health",
+    summary: "Answers while reports can be stored",
+    open: true,
+  },
+  ...ACCOUNT_ROUTES,
+  ...DEVICE_ROUTES,
+  ...VEHICLE_ROUTES,
+  ...COMMAND_ROUTES,
+  ...EVENT_ROUTES,
+  ...TRIP_ROUTES,
+  ...TREND_ROUTES,
+  ...SETTINGS_ROUTES,
+} as const satisfies RouteTable;

@@ -1,0 +1,45 @@
+import { z } from "zod";
+import { vehicleStateSchema } from "../state";
+import { newVehicleSchema, vehicleChangeSchema, vehicleSchema } from "../vehicle";
+import type { RouteTable } from "./route-spec";
+
+export const VEHICLE_ROUTES = {
+  listVehicles: {
+    method: "get",
+    path: "/vehicles",
+    summary: "List the account's vehicles",
+    needs: "watch",
+    answer: z.array(vehicleSchema),
+  },
+  addVehicle: {
+    method: "post",
+    path: "/vehicles",
+    summary: "Link a unit by its serial and PIN",
+    needs: "sign_in",
+    body: newVehicleSchema,
+    answer: vehicleSchema,
+    creates: true,
+    failures: ["not_found", "already_linked", "rate_limited"],
+  },
+  changeVehicle: {
+    method: "patch",
+    path: "/vehicles/:id",
+    summary: "Change a vehicle's name or plate",
+    needs: "configure",
+    body: vehicleChangeSchema,
+    answer: vehicleSchema,
+  },
+  removeVehicle: {
+    method: "delete",
+    path: "/vehicles/:id",
+    summary: "Unlink and erase a vehicle",
+    needs: "remove",
+  },
+  readState: {
+    method: "get",
+    path: "/vehicles/:id/state",
+    summary: "Read the live state, which is null before the unit's first",
+    needs: "watch",
+    answer: z.union([vehicleStateSchema, z.null()]),
+  },
+} as const satisfies RouteTable;
