@@ -15,6 +15,7 @@ import {
   withCodes,
   zonesWith,
 } from "../support/reports";
+import { ROUTE_SAMPLES } from "../support/route-samples";
 import { setUpWorld } from "../support/world";
 
 const world = setUpWorld();
@@ -123,6 +124,12 @@ test("real requests and answers of every route fit the file", async () => {
   expect(await refusalOf("readState", { id })).toBe("not_found");
   await call("changePassword", { body: { password: PASSWORD, newPassword: `${PASSWORD}!` } });
   await call("deleteAccount", { body: { password: `${PASSWORD}!` } });
+
+  for (const [name, sample] of Object.entries(ROUTE_SAMPLES)) {
+    const vehicle = await world.vehicle();
+    client = vehicle.account;
+    await call(name, await sample({ world, vehicle }));
+  }
 
   expect(
     Object.keys(operations).filter((name) => !tried.has(name)),
