@@ -5,6 +5,7 @@ export const FAILURE_STATUS = {
   invalid: 400,
   unauthorized: 401,
   wrong_password: 403,
+  forbidden: 403,
   not_found: 404,
   email_taken: 409,
   already_linked: 409,

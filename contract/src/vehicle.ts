@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { roleSchema } from "./access";
 import { capabilitiesSchema, NATIVE_CAPABILITIES } from "./capabilities";
 import { commandSchema } from "./command";
 import { vehicleStateSchema } from "./state";
@@ -20,7 +21,8 @@ export type Fittings = z.infer<typeof fittingsSchema>;
 
 export const vehicleSchema = z.object({
   id: z.uuid(),
-  userId: z.uuid(),
+  userId: z.uuid().describe("The owner."),
+  role: roleSchema.default("owner").describe("The caller's."),
   unitSerial: z.string(),
   name: z.string(),
   plate: z.string().nullable(),

@@ -23,11 +23,13 @@ function parametersIn(place: "path" | "query" | "header", fields: z.ZodType = z.
 }
 
 function failuresOf(spec: contract.RouteSpec) {
+  const { needs } = spec;
   const hasId = spec.path.includes(":id");
   const general: Record<string, unknown> = {
     invalid: spec.body ?? spec.query,
     too_large: spec.body,
     unauthorized: !spec.open,
+    forbidden: hasId && needs && needs !== "sign_in" && !contract.permits("guest", needs),
     not_found: hasId,
     unavailable: true,
   };

@@ -36,6 +36,7 @@ export function createFixtures(now = Date.now()) {
   const vehicle = {
     id: vehicleId,
     userId: user.id,
+    role: "owner",
     unitSerial: "1234567890",
     name: "Big Blue",
     plate: "FR-HB 207",

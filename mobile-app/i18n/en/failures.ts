@@ -7,6 +7,7 @@ export const failures = {
     too_large: "That is too long.",
     unauthorized: "You were signed out. Sign in again to keep getting alerts.",
     wrong_password: "The password is wrong.",
+    forbidden: "Your role on this vehicle doesn't allow that.",
     not_found: "This is no longer in your account.",
     email_taken: "That email already has an account.",
     already_linked: "This unit already belongs to an account. It must be removed there first.",

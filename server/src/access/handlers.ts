@@ -9,14 +9,14 @@ import type {
 import type { Download } from "../platform/http/create-api";
 import type { TextStream } from "../platform/http/streams";
 import type { Caller } from "./sessions";
-import type { VisibleVehicle } from "./vehicle-access";
+import type { Access, VisibleVehicle } from "./vehicle-access";
 
 /** What the access check has found that the caller may see. */
 type Visible<Name extends RouteName> =
   Name extends RouteWith<{ needs: Permission }>
     ? RouteInput<Name> extends { id: string }
       ? { vehicle: VisibleVehicle }
-      : { vehicleIds: string[] }
+      : { vehicles: Access[] }
     : unknown;
 
 export type Call<Name extends RouteName> = RouteInput<Name> & {

@@ -1,44 +1,67 @@
-import type { Role } from "@vanwarden/contract";
+import { type Role, toInstant } from "@vanwarden/contract";
 import type { Queryable } from "../platform/database/database";
+import { type Resource, VEHICLE_ID_OF } from "./resources";
 
-/** Who has which role on which vehicle. Routes, sockets and pushes all ask this and nothing else. */
-export const ACCESS = `(
-  SELECT id AS vehicle_id, owner_id AS user_id, 'owner' AS role FROM vehicles WHERE NOT removed
-)`;
+/**
+ * SQL for who has which role on which vehicle at the parameter `now`. Routes, sockets and pushes all
+ * ask this and nothing else. It has one row for each person and vehicle.
+ */
+export function accessAt(now: string): string {
+  const granted = (onVehicle: string) => `
+    SELECT v.id, g.user_id, g.role, CASE WHEN g.role = 'guest' THEN g.starts_at END, g.ends_at
+    FROM grants g JOIN vehicles v ON v.owner_id = g.owner_id AND ${onVehicle}
+    WHERE g.user_id IS NOT NULL AND g.starts_at <= ${now} AND (g.ends_at > ${now}) IS NOT FALSE`;
+  return `(
+    SELECT DISTINCT ON (vehicle_id, user_id) * FROM (
+      SELECT id, owner_id, 'owner', NULL::timestamptz, NULL::timestamptz FROM vehicles WHERE NOT removed
+      UNION ALL ${granted("g.vehicle_id = v.id")}
+      UNION ALL ${granted("g.vehicle_id IS NULL")}
+    ) AS held(vehicle_id, user_id, role, since, until)
+    ORDER BY vehicle_id, user_id, role = 'owner' DESC, since NULLS FIRST, until DESC
+  )`;
+}
 
-const VEHICLE_ID_OF = {
-  vehicles: "$2",
-  commands: "(SELECT vehicle_id FROM commands WHERE id = $2)",
-  events: "(SELECT vehicle_id FROM events WHERE id = $2)",
-  trips: "(SELECT vehicle_id FROM trips WHERE id = $2)",
+/** Nothing from before `since` may show. It is null for those who see all of the history. */
+export type Viewer = { userId: string; role: Role; since: string | null; until: string | null };
+export type Access = Viewer & { id: string };
+export type VisibleVehicle = Access & {
+  ownerId: string;
+  unitSerial: string;
+  name: string;
+  plate: string | null;
 };
 
-/** The first part of a path whose `:id` belongs to a vehicle. */
-export type Resource = keyof typeof VEHICLE_ID_OF;
+const ACCESS_COLUMNS = `a.vehicle_id AS id, a.user_id AS "userId", a.role, a.since, a.until`;
 
-type Access = { id: string; role: Role };
-export type VisibleVehicle = Access & { unitSerial: string; name: string; plate: string | null };
-
-export function readAccessOfUser(db: Queryable, userId: string): Promise<Access[]> {
-  return db.query(`SELECT vehicle_id AS id, role FROM ${ACCESS} a WHERE user_id = $1`, [userId]);
+export function readAccessOfUser(db: Queryable, userId: string, now: number): Promise<Access[]> {
+  return db.query(`SELECT ${ACCESS_COLUMNS} FROM ${accessAt("$2")} a WHERE user_id = $1`, [
+    userId,
+    toInstant(now),
+  ]);
 }
 
 /** The vehicle to which this thing belongs, or no row when the user has no role on it. */
-export function readAccessThrough(db: Queryable, userId: string, resource: Resource, id: string) {
+export function readAccessThrough(
+  db: Queryable,
+  userId: string,
+  thing: { resource: Resource; id: string },
+  now: number,
+) {
   return db.query<VisibleVehicle>(
-    `SELECT v.id, a.role, v.unit_serial AS "unitSerial", v.name, v.plate
-     FROM ${ACCESS} a JOIN vehicles v ON v.id = a.vehicle_id
-     WHERE a.user_id = $1 AND a.vehicle_id = ${VEHICLE_ID_OF[resource]}`,
-    [userId, id],
+    `SELECT ${ACCESS_COLUMNS}, v.owner_id AS "ownerId", v.unit_serial AS "unitSerial", v.name, v.plate
+     FROM ${accessAt("$3")} a JOIN vehicles v ON v.id = a.vehicle_id
+     WHERE a.user_id = $1 AND a.vehicle_id = ${VEHICLE_ID_OF[thing.resource]}`,
+    [userId, thing.id, toInstant(now)],
   );
 }
 
-/** The users who may hear of each vehicle now. */
-export async function readAudiences(db: Queryable, vehicleIds: string[]) {
-  const rows = await db.query<{ id: string; userIds: string[] }>(
-    `SELECT vehicle_id AS id, json_agg(user_id) AS "userIds" FROM ${ACCESS} a
-     WHERE vehicle_id = ANY($1) GROUP BY vehicle_id`,
-    [vehicleIds],
+/** Those who may hear of each vehicle now. */
+export async function readAudiences(db: Queryable, vehicleIds: string[], now: number) {
+  const rows = await db.query<Access>(
+    `SELECT ${ACCESS_COLUMNS} FROM ${accessAt("$2")} a WHERE vehicle_id = ANY($1)`,
+    [vehicleIds, toInstant(now)],
   );
-  return new Map(rows.map(({ id, userIds }) => [id, userIds]));
+  const audiences = new Map<string, Viewer[]>(rows.map(({ id }) => [id, []]));
+  for (const row of rows) audiences.get(row.id)?.push(row);
+  return audiences;
 }

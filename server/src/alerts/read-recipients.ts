@@ -1,5 +1,5 @@
 import { type NotifyMatrix, toInstant } from "@vanwarden/contract";
-import { ACCESS } from "../access/vehicle-access";
+import { accessAt } from "../access/vehicle-access";
 import type { Queryable } from "../platform/database/database";
 import type { AccountLoad } from "./fan-out";
 import { CLOCK_SLACK_MS } from "./push-outbox";
@@ -29,8 +29,13 @@ export function readRecipients(tx: Queryable, vehicleIds: string[], now: number)
        (SELECT coalesce(json_object_agg(priority, count), '{}') FROM (
          SELECT priority, count(*) FROM pushes WHERE user_id = a.user_id GROUP BY priority
        ) counts) AS waiting
-     FROM ${ACCESS} a JOIN vehicle_settings t ON t.vehicle_id = a.vehicle_id
+     FROM ${accessAt("$4")} a JOIN vehicle_settings t ON t.vehicle_id = a.vehicle_id
      WHERE a.vehicle_id = ANY($1) GROUP BY a.user_id`,
-    [vehicleIds, toInstant(now - THROTTLE_SPAN_MS), toInstant(now + CLOCK_SLACK_MS)],
+    [
+      vehicleIds,
+      toInstant(now - THROTTLE_SPAN_MS),
+      toInstant(now + CLOCK_SLACK_MS),
+      toInstant(now),
+    ],
   );
 }

@@ -85,7 +85,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     createApi({
       ...options,
       otherEndpoints: createOsmandEndpoint(contexts.units, units),
-      handle: withAccessCheck(contexts.phones.db, handlers),
+      handle: withAccessCheck(contexts.phones, handlers),
       identify: (token) => identify(contexts.phones, token),
     }),
   );

@@ -15,9 +15,9 @@ export async function removeVehiclesOfUnits(tx: Queryable, serials: string[], no
   );
   const ids = vehicles.map(({ id }) => id);
   const ended = await failCommandsOfVehicles(tx, ids, "vehicle_removed");
-  const messages = [...(await readAudiences(tx, ids))].flatMap(([id, userIds]) => {
+  const messages = [...(await readAudiences(tx, ids, now))].flatMap(([id, viewers]) => {
     const command = ended.find(({ vehicleId }) => vehicleId === id);
-    return userIds.map((userId) => toPhones.message(["access_ended", id, { userId, command }]));
+    return viewers.map(({ userId }) => toPhones.message(["access_ended", id, { userId, command }]));
   });
 
   await tx.query(

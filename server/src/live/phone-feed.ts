@@ -1,4 +1,4 @@
-import type { Vehicle } from "@vanwarden/contract";
+import { asSeenBy, type StoredVehicle } from "../access/as-seen-by";
 import type { VehicleMessage } from "../access/topics";
 import { readAudiences } from "../access/vehicle-access";
 import { readEventsByIds } from "../events/read-events";
@@ -25,9 +25,9 @@ async function load<Item>(
 
 /** Passes vehicles' messages on to the phones that are connected to this process, in their order. */
 export function createPhoneFeed(
-  { db, log }: Context,
+  { db, clock, log }: Context,
   phones: PhoneSockets,
-  readVehicles: (ids: string[]) => Promise<Vehicle[]>,
+  readVehicles: (ids: string[]) => Promise<StoredVehicle[]>,
 ) {
   const waiting: VehicleMessage[] = [];
   let sending = false;
@@ -36,14 +36,15 @@ export function createPhoneFeed(
     const audiences = await readAudiences(
       db,
       messages.map(([, vehicleId]) => vehicleId),
+      clock.now(),
     );
     return messages.flatMap((message) => {
       const [kind, vehicleId, subject] = message;
-      const audience =
-        kind === "access_ended" ? [subject.userId] : (audiences.get(vehicleId) ?? []);
-      const userIds = audience.filter(phones.isConnected);
+      const viewers = audiences.get(vehicleId) ?? [];
+      const audience = kind === "access_ended" ? [subject] : viewers;
+      const userIds = audience.map(({ userId }) => userId).filter(phones.isConnected);
       // socket.io would take no room for all rooms.
-      return userIds.length > 0 ? { message, userIds } : [];
+      return userIds.length > 0 ? { message, viewers, userIds } : [];
     });
   }
 
@@ -62,7 +63,7 @@ export function createPhoneFeed(
       load(idsOf("vehicle"), readVehicles, ({ id }) => id),
     ]);
 
-    for (const { message, userIds } of deliveries) {
+    for (const { message, viewers, userIds } of deliveries) {
       const [kind, vehicleId, subject] = message;
       const to = phones.of(userIds);
       if (kind === "access_ended" && subject.command) to.emit("command:update", subject.command);
@@ -71,7 +72,11 @@ export function createPhoneFeed(
       else if (kind === "access_ended") to.emit("vehicle:removed", { vehicleId });
       else if (kind === "event") withEvent(subject, (event) => to.emit("event:new", event));
       else if (kind === "state") withState(vehicleId, (state) => to.emit("state:update", state));
-      else withVehicle(vehicleId, (vehicle) => to.emit("vehicle:update", vehicle));
+      else
+        withVehicle(vehicleId, (vehicle) => {
+          for (const viewer of viewers)
+            phones.of([viewer.userId]).emit("vehicle:update", asSeenBy(vehicle, viewer));
+        });
     }
   }
 

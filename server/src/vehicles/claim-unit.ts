@@ -3,12 +3,12 @@ import { limitAttempt, pinAttempt } from "../access/attempts";
 import { toPhones, toUnit } from "../access/topics";
 import { publish } from "../platform/bus/publish";
 import type { Context } from "../platform/context";
-import { only } from "../platform/database/database";
+import { only, type Queryable } from "../platform/database/database";
 import { found, Refusal } from "../platform/http/refusal";
 import { createSettings } from "../settings/change-settings";
 import { changeState } from "../state/change-state";
 import { hashUnitSecret } from "../units/registry";
-import { readVehiclesByIds } from "./read-vehicles";
+import { readVisibleVehicles } from "./read-vehicles";
 
 export async function claimUnit(
   context: Context,
@@ -17,6 +17,9 @@ export async function claimUnit(
 ): Promise<Vehicle> {
   const { clock } = context;
   const { unitSerial, pin, name, plate } = request;
+  const asOwner = { userId, role: "owner", since: null, until: null } as const;
+  const readOwn = (tx: Queryable, id: string) =>
+    readVisibleVehicles({ db: tx, clock }, [{ id, ...asOwner }]).then(only);
 
   const vehicle = await limitAttempt(context, pinAttempt(unitSerial, userId), async (tx) => {
     found(await tx.query("SELECT FROM users WHERE id = $1 FOR KEY SHARE", [userId]));
@@ -32,7 +35,7 @@ export async function claimUnit(
       "SELECT id FROM vehicles WHERE unit_serial = $1 AND owner_id = $2",
       [unitSerial, userId],
     );
-    if (own) return only(await readVehiclesByIds({ db: tx, clock }, [own.id]));
+    if (own) return readOwn(tx, own.id);
 
     const [added] = await tx.query<{ id: string }>(
       `INSERT INTO vehicles (owner_id, unit_serial, name, plate, created_at, second_hand)
@@ -47,7 +50,7 @@ export async function claimUnit(
     await createSettings(tx, { id, unitSerial }, clock.now());
     await changeState(tx, [unitSerial], { kind: "claimed", epoch: unit.epoch }, clock.now());
     await publish(tx, [toPhones.message(["vehicle", id]), toUnit.message(["claimed", unitSerial])]);
-    return only(await readVehiclesByIds({ db: tx, clock }, [id]));
+    return readOwn(tx, id);
   });
 
   if (!vehicle) throw new Refusal("not_found", "Unit not found or PIN wrong");

@@ -1,4 +1,6 @@
 import { additionalZonesOf, type Fittings, type Vehicle } from "@vanwarden/contract";
+import { asSeenBy, type StoredVehicle } from "../access/as-seen-by";
+import type { Access } from "../access/vehicle-access";
 import { readOpenCommands } from "../commands/command-store";
 import type { Clock } from "../platform/context";
 import type { Queryable } from "../platform/database/database";
@@ -13,7 +15,10 @@ type VehicleRow = StoredState & { fittings: Fittings; equipment: Equipment | nul
     "userId" | "unitSerial" | "name" | "plate" | "createdAt"
   >;
 
-export async function readVehiclesByIds({ db, clock }: Reader, ids: string[]): Promise<Vehicle[]> {
+export async function readVehiclesByIds(
+  { db, clock }: Reader,
+  ids: string[],
+): Promise<StoredVehicle[]> {
   // Commands first: one that is gone from here has its effect in the state that is read next.
   const commands = await readOpenCommands(db, "SELECT unnest($1::uuid[])", ids, clock.now());
   const openCommands = new Map(commands.map((command) => [command.vehicleId, command]));
@@ -39,4 +44,13 @@ export async function readVehiclesByIds({ db, clock }: Reader, ids: string[]): P
     state: toVehicleState(row),
     openCommand: openCommands.get(row.vehicleId) ?? null,
   }));
+}
+
+export async function readVisibleVehicles(reader: Reader, access: Access[]): Promise<Vehicle[]> {
+  const viewers = new Map(access.map((each) => [each.id, each]));
+  const vehicles = await readVehiclesByIds(reader, [...viewers.keys()]);
+  return vehicles.flatMap((vehicle) => {
+    const viewer = viewers.get(vehicle.id);
+    return viewer ? asSeenBy(vehicle, viewer) : [];
+  });
 }

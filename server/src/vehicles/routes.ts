@@ -8,26 +8,26 @@ import { found } from "../platform/http/refusal";
 import { readStatesByIds } from "../state/read-state";
 import { lockVehicle } from "../state/unit-records";
 import { claimUnit } from "./claim-unit";
-import { readVehiclesByIds } from "./read-vehicles";
+import { readVisibleVehicles } from "./read-vehicles";
 
 type VehicleRoute = "listVehicles" | "addVehicle" | "changeVehicle" | "removeVehicle" | "readState";
 
 export function vehicleRoutes(context: Context, attempts: Context): Handlers<VehicleRoute> {
   const { db, clock } = context;
   return {
-    listVehicles: ({ vehicleIds }) => readVehiclesByIds(context, vehicleIds),
+    listVehicles: ({ vehicles }) => readVisibleVehicles(context, vehicles),
 
     addVehicle: ({ userId, body }) => claimUnit(attempts, userId, body),
 
-    changeVehicle: ({ vehicle: { id }, body: { name, plate } }) =>
+    changeVehicle: ({ vehicle, body: { name, plate } }) =>
       db.transaction(async (tx) => {
         await tx.query(
           `UPDATE vehicles SET name = coalesce($2, name), plate = CASE WHEN $3 THEN $4 ELSE plate END
            WHERE id = $1 AND NOT removed`,
-          [id, name, plate !== undefined, plate],
+          [vehicle.id, name, plate !== undefined, plate],
         );
-        await publish(tx, [toPhones.message(["vehicle", id])]);
-        return found(await readVehiclesByIds({ db: tx, clock }, [id]));
+        await publish(tx, [toPhones.message(["vehicle", vehicle.id])]);
+        return found(await readVisibleVehicles({ db: tx, clock }, [vehicle]));
       }),
 
     async removeVehicle({ vehicle }) {

@@ -15,6 +15,10 @@ export function notFound(): Refusal {
   return new Refusal("not_found", "Not found.");
 }
 
+export function forbidden(): Refusal {
+  return new Refusal("forbidden", "Your role on this vehicle does not allow that.");
+}
+
 export function found<Row>([row]: Row[]): Row {
   if (row === undefined) throw notFound();
   return row;

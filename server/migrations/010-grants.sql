@@ -1,0 +1,17 @@
+-- Up Migration
+
+-- An invitation until someone accepts its code, and that person's access from then on.
+CREATE TABLE grants (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  owner_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  -- Null for all of the owner's vehicles, later ones too.
+  vehicle_id uuid REFERENCES vehicles ON DELETE CASCADE,
+  role text NOT NULL CHECK (role IN ('manager', 'guest')),
+  user_id uuid REFERENCES users ON DELETE CASCADE,
+  starts_at timestamptz NOT NULL,
+  ends_at timestamptz,
+  CHECK (role = 'manager' OR vehicle_id IS NOT NULL)
+);
+CREATE INDEX ON grants (vehicle_id);
+CREATE INDEX ON grants (owner_id, vehicle_id);
+CREATE INDEX ON grants (user_id);

@@ -1,0 +1,10 @@
+/** SQL for the vehicle to which the thing with the id $2 belongs. */
+export const VEHICLE_ID_OF = {
+  vehicles: "$2",
+  commands: "(SELECT vehicle_id FROM commands WHERE id = $2)",
+  events: "(SELECT vehicle_id FROM events WHERE id = $2)",
+  trips: "(SELECT vehicle_id FROM trips WHERE id = $2)",
+};
+
+/** The first part of a path whose `:id` belongs to a vehicle. */
+export type Resource = keyof typeof VEHICLE_ID_OF;
