@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { METRIC, measurementSystemSchema } from "./measurement";
 import { typedLine } from "./text";
 import { instantSchema } from "./time";
 
@@ -34,10 +35,14 @@ export const emailSchema = z
   .refine((text) => !/\p{C}/u.test(text), { error: emailRule, abort: true })
   .regex(/^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/, emailRule);
 
+const { distanceIn, temperatureIn } = measurementSystemSchema.shape;
+
 export const userSchema = z.object({
   id: z.uuid(),
   email: z.string(),
   displayName: z.string(),
+  distanceIn: distanceIn.default(METRIC.distanceIn),
+  temperatureIn: temperatureIn.default(METRIC.temperatureIn),
   createdAt: instantSchema,
 });
 export type User = z.infer<typeof userSchema>;
@@ -59,6 +64,8 @@ export const profileChangeSchema = z
   .object({
     email: emailSchema,
     displayName,
+    distanceIn: distanceIn.describe("For pushes, mail and the app. Answers stay metric."),
+    temperatureIn,
     password: givenPassword.describe("Needed to change the email."),
   })
   .partial();

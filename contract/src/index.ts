@@ -10,6 +10,7 @@ export * from "./event";
 export * from "./failure";
 export * from "./language";
 export * from "./live";
+export * from "./measurement";
 export * from "./place";
 export * from "./push";
 export * from "./query";

@@ -3,6 +3,7 @@ import { createContext, type ReactNode, useEffect, useMemo, useState } from "rea
 import { createSignInStore, type SignIn } from "@/domain/sign-in-store";
 import { type AccountCache, openAccountCache } from "./account-cache";
 import { useAdapters } from "./adapters";
+import { KEYS } from "./query-keys";
 import { useRequiredContext } from "./required-context";
 
 const REPORT_SIGN_OUTS_EVERY_MS = 15_000;
@@ -60,7 +61,10 @@ export function SessionProvider({ children }: { children: ReactNode }) {
       async begin({ token, user }) {
         const signIn = { token, userId: user.id };
         await signIns.keep(signIn);
-        setAccount({ ...signIn, restored: false, cache: await openAccountCache(cache, user.id) });
+        const opened = await openAccountCache(cache, user.id);
+        // So that the first screen already shows the account's miles and °F.
+        opened.queryClient.setQueryData(KEYS.profile, user);
+        setAccount({ ...signIn, restored: false, cache: opened });
       },
       async end(by) {
         // Deleting the account brings a 401 too, which may come first.

@@ -1,4 +1,15 @@
-import { type Coordinates, type Language, MINUTE_MS } from "@vanwarden/contract";
+import {
+  addressOf,
+  type Coordinates,
+  conversionsOf,
+  type Language,
+  METRIC,
+  type MeasurementSystem,
+  type MetricKind,
+  MINUTE_MS,
+  measured,
+  type Place,
+} from "@vanwarden/contract";
 import { yearOf } from "@/domain/days";
 
 type Moment = string | number;
@@ -14,7 +25,41 @@ export function withUnit({ value, unit }: Measure): string {
   return unit ? `${value}\u00a0${unit}` : value;
 }
 
+const UNKNOWN: Measure = { value: "—" };
+
+/** Each is named for the metric value that it takes, and shows it in the person's system. */
+function convertingFormats(
+  number: (value: number, decimals?: number) => string,
+  language: Language,
+  system: MeasurementSystem,
+) {
+  const measure =
+    (kind: MetricKind, decimals?: number) =>
+    (metric: number | null): Measure => {
+      if (metric === null) return UNKNOWN;
+      const { value, symbol } = measured(kind, metric, system);
+      return { value: number(value, decimals), unit: symbol };
+    };
+  return {
+    system,
+    conversions: conversionsOf(system),
+    celsius: measure("celsius"),
+    km: measure("km", 1),
+    kmh: measure("kmh"),
+    metres: measure("metres"),
+    address: (place: Place) => addressOf(place, language, system),
+  };
+}
+
 export type Formats = ReturnType<typeof createFormats>;
+
+export function measuredIn(
+  formats: Formats,
+  language: Language,
+  system: MeasurementSystem,
+): Formats {
+  return { ...formats, ...convertingFormats(formats.number, language, system) };
+}
 
 export function createFormats(
   language: Language,
@@ -59,7 +104,7 @@ export function createFormats(
   const measure =
     (unit: string, decimals?: number) =>
     (value: number | null): Measure =>
-      value === null ? { value: "—" } : { value: number(value, decimals), unit };
+      value === null ? UNKNOWN : { value: number(value, decimals), unit };
 
   return {
     locale,
@@ -67,12 +112,9 @@ export function createFormats(
     number,
     volts: measure("V", 1),
     exactVolts: measure("V", 2),
-    celsius: measure("°C"),
-    km: measure("km", 1),
-    kmh: measure("km/h", 0),
+    ...convertingFormats(number, language, METRIC),
     ppm: measure("ppm", 0),
     minutes: measure("min", 0),
-    metres: measure("m", 0),
     duration(ms: number): Measure {
       const minutes = Math.round(ms / MINUTE_MS);
       if (minutes < 60) return { value: number(minutes), unit: "min" };

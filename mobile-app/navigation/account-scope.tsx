@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { eventLook } from "@/components/events/event-view";
 import { useAdapters } from "@/composition/adapters";
 import { ConnectionProvider } from "@/composition/connection";
+import { MeasurementProvider } from "@/composition/measurement";
 import type { Account } from "@/composition/session";
 import { useAlertDelivery, usePushListeners } from "@/composition/use-alert-delivery";
 import { knownVehicles } from "@/composition/use-fleet";
@@ -47,7 +48,9 @@ export function AccountScope(props: Props) {
   return (
     <QueryClientProvider client={client}>
       {CacheInspector && <CacheInspector client={client} />}
-      <Connected {...props} />
+      <MeasurementProvider>
+        <Connected {...props} />
+      </MeasurementProvider>
     </QueryClientProvider>
   );
 }

@@ -19,6 +19,7 @@ import { useCopy } from "@/i18n/use-copy";
 import { useTestAlert } from "./hooks/use-test-alert";
 import { AlertDeliveryNotice } from "./parts/alert-delivery-notice";
 import { ConnectionNotice } from "./parts/connection-notice";
+import { MeasurementChoices } from "./parts/measurement-choices";
 import { Screen } from "./parts/screen";
 
 export function AccountScreen() {
@@ -86,6 +87,7 @@ export function AccountScreen() {
             label: t(`account.languages.${value}`),
           }))}
         />
+        <MeasurementChoices />
         <GroupHeading title={t("account.data")} />
         <Panel rows>
           <LinkRow

@@ -14,6 +14,7 @@ export function EditProfileScreen() {
   const profile = useProfile().data;
   const changeProfile = useChangeProfile();
   const schema = profileChangeSchema
+    .pick({ displayName: true, email: true })
     .extend({ password: z.string().transform((typed) => typed || undefined) })
     .refine(({ email, password }) => email === profile?.email || password, { path: ["password"] });
 

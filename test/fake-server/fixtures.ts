@@ -18,6 +18,8 @@ export function createFixtures(now = Date.now()) {
     id: randomUUID(),
     email: "fixture@example.com",
     displayName: "Fixture account",
+    distanceIn: "km",
+    temperatureIn: "celsius",
     createdAt: at,
   };
   const state = {

@@ -18,6 +18,14 @@ export const common: typeof english = {
     clearFilters: "Filter zurücksetzen",
     notLoaded: "Das konnte nicht geladen werden",
   },
+  measurement: {
+    distanceIn: "Strecke und Tempo",
+    temperatureIn: "Temperatur",
+    km: "Kilometer",
+    miles: "Meilen",
+    celsius: "°C",
+    fahrenheit: "°F",
+  },
   age: {
     now: "gerade eben",
     minutes: "vor {{n}} Min.",

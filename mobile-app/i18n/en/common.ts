@@ -16,6 +16,14 @@ export const common = {
     clearFilters: "Clear filters",
     notLoaded: "This couldn't be loaded",
   },
+  measurement: {
+    distanceIn: "Distance and speed",
+    temperatureIn: "Temperature",
+    km: "Kilometres",
+    miles: "Miles",
+    celsius: "°C",
+    fahrenheit: "°F",
+  },
   age: {
     now: "just now",
     minutes: "{{n}} min ago",

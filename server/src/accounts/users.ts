@@ -6,7 +6,8 @@ import type { StoredPassword } from "./passwords";
 
 type NewUser = { email: string; displayName: string; passwordHash: string };
 
-const USER_COLUMNS = `id, email, display_name AS "displayName", created_at AS "createdAt"`;
+const USER_COLUMNS = `id, email, display_name AS "displayName", created_at AS "createdAt",
+  distance_in AS "distanceIn", temperature_in AS "temperatureIn"`;
 
 function refuseTakenEmail(error: unknown): never {
   throw isDuplicate(error)
@@ -51,9 +52,10 @@ export async function findUser(db: Queryable, email: string): Promise<User | und
 export function updateProfile(db: Queryable, id: string, change: ProfileChange): Promise<User> {
   return db
     .query<User>(
-      `UPDATE users SET email = coalesce($2, email), display_name = coalesce($3, display_name)
+      `UPDATE users SET email = coalesce($2, email), display_name = coalesce($3, display_name),
+         distance_in = coalesce($4, distance_in), temperature_in = coalesce($5, temperature_in)
        WHERE id = $1 RETURNING ${USER_COLUMNS}`,
-      [id, change.email, change.displayName],
+      [id, change.email, change.displayName, change.distanceIn, change.temperatureIn],
     )
     .then(found, refuseTakenEmail);
 }
