@@ -15,6 +15,7 @@ const SERVER_LAYERS = [
   ["geo"],
   ["watch"],
   ["access"],
+  ["mail"],
   ["alerts"],
   ["events", "trips", "trends"],
   ["state"],

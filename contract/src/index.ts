@@ -1,6 +1,7 @@
 export * from "./access";
 export * from "./account";
 export * from "./age";
+export * from "./alert-choices";
 export * from "./capabilities";
 export * from "./catalogue";
 export * from "./catalogue/zone-codes";

@@ -1,6 +1,11 @@
 import { z } from "zod";
+import {
+  alertChoicesChangeSchema,
+  alertChoicesSchema,
+  DEFAULT_ALERT_CHOICES,
+  type NotifyMatrix,
+} from "./alert-choices";
 import { HEATER_MINUTES } from "./command";
-import type { EventCategory } from "./event";
 import { steppedNumber } from "./stepped-range";
 import { instantSchema } from "./time";
 
@@ -22,29 +27,10 @@ export const unitSettingsSchema = z.object({
 });
 export type UnitSettings = z.infer<typeof unitSettingsSchema>;
 
-export const notifyLevelSchema = z.enum(["push", "silent", "off"]);
-export type NotifyLevel = z.infer<typeof notifyLevelSchema>;
-
-export const notifyMatrixSchema = z.object({
-  alarm: notifyLevelSchema,
-  security: notifyLevelSchema,
-  service: notifyLevelSchema,
-  engine: notifyLevelSchema,
-  heater: notifyLevelSchema,
-  gas: notifyLevelSchema.refine((level): boolean => level === "push", "must stay at push"),
-  emergency: notifyLevelSchema.refine((level): boolean => level !== "off", "can't be off"),
-});
-export type NotifyMatrix = z.infer<typeof notifyMatrixSchema>;
-
-export function allowsNotifyLevel(category: EventCategory, level: NotifyLevel): boolean {
-  return notifyMatrixSchema.shape[category].safeParse(level).success;
-}
-
-const settingValuesSchema = unitSettingsSchema.extend({ notify: notifyMatrixSchema });
-export type SettingValues = z.infer<typeof settingValuesSchema>;
+export type SettingValues = UnitSettings & { notify: NotifyMatrix };
 
 export const settingsChangeSchema = unitSettingsSchema
-  .extend({ notify: notifyMatrixSchema.partial() })
+  .extend(alertChoicesChangeSchema.shape)
   .partial()
   .refine((change) => Object.keys(change).length > 0, "must name a setting")
   .meta({
@@ -58,7 +44,8 @@ export function concernsUnit(change: SettingsChange): boolean {
   return Object.keys(change).some((name) => name in SETTING_RANGES);
 }
 
-export const settingsSchema = settingValuesSchema.extend({
+export const settingsSchema = unitSettingsSchema.extend({
+  ...alertChoicesSchema.shape,
   vehicleId: z.uuid(),
   version: z.int().describe("Rises with each change that the unit must confirm."),
   status: z
@@ -88,13 +75,5 @@ export const DEFAULT_SETTINGS: SettingValues = {
   heaterDefaultMin: 30,
   heaterTargetC: 20,
   heaterCutoffV: 11.8,
-  notify: {
-    alarm: "push",
-    security: "off",
-    service: "silent",
-    engine: "off",
-    heater: "silent",
-    gas: "push",
-    emergency: "push",
-  },
+  notify: DEFAULT_ALERT_CHOICES.notify,
 };

@@ -15,6 +15,7 @@ export async function startLocalServer(options: Partial<ServerOptions> & { datab
     clock: Date,
     log: createLog("error"),
     pushSender: null,
+    mailSender: null,
     browserOrigins: [],
     ...options,
   });

@@ -12,9 +12,10 @@ export const SETTINGS_ROUTES = {
   saveSettings: {
     method: "put",
     path: "/vehicles/:id/settings",
-    summary: "Save the settings",
-    needs: "configure",
+    summary: "Save the caller's alert choices and, unless a guest, the unit's settings",
+    needs: "watch",
     body: settingsChangeSchema,
     answer: settingsSchema,
+    failures: ["forbidden"],
   },
 } as const satisfies RouteTable;

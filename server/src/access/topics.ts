@@ -1,12 +1,15 @@
-import type { Command, Settings } from "@vanwarden/contract";
+import type { AlertChoices, Command, Settings } from "@vanwarden/contract";
 import { topic } from "../platform/bus/topic";
+
+/** The settings without what is each person's own. */
+export type SharedSettings = Omit<Settings, keyof AlertChoices>;
 
 /** Commands and settings travel whole, so that phones see every step. The rest is read by its id. */
 export type VehicleMessage =
   | [kind: "state" | "vehicle", vehicleId: string]
   | [kind: "event", vehicleId: string, eventId: string]
   | [kind: "command", vehicleId: string, command: Command]
-  | [kind: "settings", vehicleId: string, settings: Settings]
+  | [kind: "settings", vehicleId: string, settings: SharedSettings]
   // Its user is no longer in the vehicle's audience, so it names them and the command that it ended.
   | [kind: "access_ended", vehicleId: string, last: { userId: string; command?: Command }];
 

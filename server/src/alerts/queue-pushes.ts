@@ -1,67 +1,89 @@
-import { categoryOfCode, DAY_MS, type VehicleState } from "@vanwarden/contract";
+import { DAY_MS, type VehicleState } from "@vanwarden/contract";
+import { publish } from "../platform/bus/publish";
 import type { Queryable } from "../platform/database/database";
 import type { EventBatch } from "../watch/event-batch";
-import { addPushes } from "./add-pushes";
+import { addPushes, pushesQueued } from "./add-pushes";
+import { levelFor } from "./alert-level";
 import { fanOut } from "./fan-out";
 import { isLate, priorityOf } from "./priority";
 import { type Recipient, readRecipients } from "./read-recipients";
-import { isThrottled } from "./throttle";
+import { type AlertedEvent, readStoredAlerts } from "./stored-alerts";
+import { isThrottled, type TimedEvent } from "./throttle";
 
 const RETRY_FOR_MS = DAY_MS;
 
-type Batch = EventBatch<VehicleState>;
-type Alert = ReturnType<typeof toAlerts>[number];
+type Alert = ReturnType<typeof toAlert>;
 
-function toAlerts({ snapshot: { vehicleId, zones }, events, isUndated }: Batch, now: number) {
-  return events.map(({ eventId, code, zoneId, occurredAt: storedAt }) => {
-    const zone = zones.find(({ id }) => id === zoneId);
-    const occurredAt = isUndated ? null : storedAt;
-    const late = isLate(occurredAt, now);
-    return {
-      vehicleId,
-      eventId,
-      code,
-      zoneKind: zone?.kind,
-      zoneLabel: zone?.label,
-      occurredAt,
-      occurredMs: Date.parse(storedAt),
-      isLate: late,
-      priority: priorityOf(code, late),
-    };
-  });
+function toAlert(event: AlertedEvent, now: number, { isUndated = false, isReminder = false }) {
+  const { vehicleId, eventId, code, zone, isRequested } = event;
+  const occurredAt = isUndated ? null : event.occurredAt;
+  const late = isLate(occurredAt, now);
+  return {
+    vehicleId,
+    eventId,
+    code,
+    zoneKind: zone?.kind,
+    zoneLabel: zone?.label,
+    occurredAt,
+    occurredMs: Date.parse(event.occurredAt),
+    isLate: late,
+    isRequested,
+    isReminder,
+    priority: priorityOf(code, late),
+  };
 }
 
 function pushesFor(recipient: Recipient, alerts: Map<string, Alert[]>, now: number) {
-  const wanted = recipient.vehicles.flatMap(({ vehicleId, notify, pushed }) =>
-    (alerts.get(vehicleId) ?? []).flatMap((alert) => {
-      const choice = notify[categoryOfCode(alert.code)];
-      if (choice === "off" || isThrottled(alert, pushed, now)) return [];
-      pushed.push(alert);
-      return { ...alert, userId: recipient.userId, silent: choice === "silent" };
-    }),
-  );
+  const { userId, deviceIds } = recipient;
+  const wanted = recipient.vehicles.flatMap(({ vehicleId, pushed, ...listener }) => {
+    const had: TimedEvent[] = pushed.filter(({ to }) => to?.some((id) => deviceIds.includes(id)));
+    return (alerts.get(vehicleId) ?? []).flatMap((alert) => {
+      const level = levelFor(listener, alert);
+      if (level === "off" || (!alert.isReminder && isThrottled(alert, had, now))) return [];
+      had.push(alert);
+      return { ...alert, userId, silent: level === "silent" };
+    });
+  });
   return fanOut(wanted, recipient).reverse();
 }
 
-/** Writes a push for each phone of the vehicles' people, and returns the events that notify, by id. */
-export async function queuePushes(
-  tx: Queryable,
-  batches: Batch[],
-  now: number,
-): Promise<Map<string, { isLate: boolean }>> {
+async function queueAlerts(tx: Queryable, alerts: Alert[], now: number) {
   // Where not all can be pushed, the newest are chosen. The chosen go in the order they happened.
-  const newestFirst = batches
-    .flatMap((batch) => toAlerts(batch, now))
-    .sort((a, b) => a.occurredMs - b.occurredMs)
-    .reverse();
-  const byVehicle = new Map<string, Alert[]>(
-    batches.map(({ snapshot }) => [snapshot.vehicleId, []]),
-  );
+  const newestFirst = alerts.sort((a, b) => a.occurredMs - b.occurredMs).reverse();
+  const byVehicle = new Map<string, Alert[]>(alerts.map(({ vehicleId }) => [vehicleId, []]));
   for (const alert of newestFirst) byVehicle.get(alert.vehicleId)?.push(alert);
 
   const pushes = (await readRecipients(tx, [...byVehicle.keys()], now))
     .filter(({ deviceIds }) => deviceIds.length > 0)
     .flatMap((recipient) => pushesFor(recipient, byVehicle, now));
   await addPushes(tx, pushes, now, RETRY_FOR_MS);
-  return new Map(pushes.map((push) => [push.eventId, push]));
+  return pushes;
+}
+
+/**
+ * Writes a push for each phone of the vehicles' people. Returns the events that notify, by id, with
+ * one device of each person who gets it.
+ */
+export async function queuePushes(tx: Queryable, batches: EventBatch<VehicleState>[], now: number) {
+  const alerts = batches.flatMap(({ snapshot: { vehicleId, zones }, events, isUndated }) =>
+    events.map((event) => {
+      const zone = zones.find(({ id }) => id === event.zoneId) ?? null;
+      return toAlert({ ...event, vehicleId, zone }, now, { isUndated });
+    }),
+  );
+  const pushed = new Map<string, { isLate: boolean; deviceIds: number[] }>();
+  for (const { eventId, isLate, deviceIds } of await queueAlerts(tx, alerts, now)) {
+    const others = pushed.get(eventId)?.deviceIds ?? [];
+    pushed.set(eventId, { isLate, deviceIds: [...others, ...deviceIds.slice(0, 1)] });
+  }
+  return pushed;
+}
+
+/** Pushes stored events again, to whoever hears of their vehicles now. */
+export async function repeatPushes(tx: Queryable, eventIds: string[], now: number): Promise<void> {
+  if (eventIds.length === 0) return;
+  const events = await readStoredAlerts(tx, eventIds);
+  const alerts = events.map((event) => toAlert(event, now, { isReminder: true }));
+  await queueAlerts(tx, alerts, now);
+  await publish(tx, [pushesQueued.message(null)]);
 }

@@ -1,6 +1,8 @@
-import { type NotifyMatrix, toInstant } from "@vanwarden/contract";
+import { toInstant } from "@vanwarden/contract";
 import { accessAt } from "../access/vehicle-access";
 import type { Queryable } from "../platform/database/database";
+import { choicesOf } from "./alert-choices";
+import type { Listener } from "./alert-level";
 import type { AccountLoad } from "./fan-out";
 import { CLOCK_SLACK_MS } from "./push-outbox";
 import { NEVER_THROTTLED, THROTTLE_SPAN_MS, type TimedEvent } from "./throttle";
@@ -9,15 +11,16 @@ const DEVICES_PER_ACCOUNT = 1000;
 
 export type Recipient = AccountLoad & {
   userId: string;
-  vehicles: { vehicleId: string; notify: NotifyMatrix; pushed: TimedEvent[] }[];
+  vehicles: (Listener & { vehicleId: string; pushed: (TimedEvent & { to: number[] | null })[] })[];
 };
 
 /** The people who hear of these vehicles, with all that decides about their pushes. */
 export function readRecipients(tx: Queryable, vehicleIds: string[], now: number) {
   return tx.query<Recipient>(
     `SELECT a.user_id AS "userId",
-       json_agg(json_build_object('vehicleId', a.vehicle_id, 'notify', t.notify, 'pushed', ARRAY(
-         SELECT json_build_object('code', code, 'isLate', pushed_late,
+       json_agg(json_build_object('vehicleId', a.vehicle_id, 'since', a.since,
+                                  'choices', ${choicesOf("a")}, 'pushed', ARRAY(
+         SELECT json_build_object('code', code, 'isLate', pushed_late, 'to', pushed_to,
                                   'occurredMs', extract(epoch FROM occurred_at) * 1000)
          FROM events WHERE vehicle_id = a.vehicle_id AND pushed_at > $2 AND pushed_at < $3
            AND category NOT IN ('${NEVER_THROTTLED.join("', '")}')
@@ -29,8 +32,7 @@ export function readRecipients(tx: Queryable, vehicleIds: string[], now: number)
        (SELECT coalesce(json_object_agg(priority, count), '{}') FROM (
          SELECT priority, count(*) FROM pushes WHERE user_id = a.user_id GROUP BY priority
        ) counts) AS waiting
-     FROM ${accessAt("$4")} a JOIN vehicle_settings t ON t.vehicle_id = a.vehicle_id
-     WHERE a.vehicle_id = ANY($1) GROUP BY a.user_id`,
+     FROM ${accessAt("$4")} a WHERE a.vehicle_id = ANY($1) GROUP BY a.user_id`,
     [
       vehicleIds,
       toInstant(now - THROTTLE_SPAN_MS),

@@ -6,7 +6,7 @@ const PUSHES_PER_CODE = 3;
 
 export type TimedEvent = { code: number; occurredMs: number; isLate: boolean };
 
-/** `pushed` holds the vehicle's events that were pushed within the span. Much older ones don't count. */
+/** `pushed` holds the vehicle's events that this person got within the span. Much older ones don't count. */
 export function isThrottled(event: TimedEvent, pushed: TimedEvent[], now: number): boolean {
   const { code, occurredMs, isLate } = event;
   if (NEVER_THROTTLED.includes(categoryOfCode(code))) return false;

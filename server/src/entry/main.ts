@@ -26,6 +26,7 @@ async function serve() {
     clock: Date,
     log,
     pushSender: url ? createRelaySender({ url, app, clock: Date, log }) : null,
+    mailSender: null,
     browserOrigins: [],
   });
   const stopWanted = new Promise((resolve) => process.on("SIGTERM", resolve).on("SIGINT", resolve));

@@ -8,6 +8,7 @@ import { startPushDelivery } from "../alerts/push-delivery";
 import type { PushSender } from "../alerts/push-sender";
 import { createPhoneFeed } from "../live/phone-feed";
 import { openPhoneSockets, PHONE_SOCKET_PATH } from "../live/phone-sockets";
+import type { MailSender } from "../mail/mail-sender";
 import { subscribe } from "../platform/bus/subscribe";
 import type { Context } from "../platform/context";
 import { openDatabase } from "../platform/database/database";
@@ -37,6 +38,7 @@ export type ServerOptions = Pick<Context, "clock" | "log"> & {
   teltonika?: { host: string; port: number };
   trustProxy: number | string;
   pushSender: PushSender | null;
+  mailSender: MailSender | null;
   browserOrigins: string[];
 };
 

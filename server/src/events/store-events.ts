@@ -30,18 +30,19 @@ export async function storeEvents(
       category: categoryOfCode(event.code),
       pushedAt: pushed.has(event.eventId) ? toInstant(now) : null,
       pushedLate: pushed.get(event.eventId)?.isLate ?? false,
+      pushedTo: pushed.get(event.eventId)?.deviceIds,
     })),
   }));
   await tx.query(
     `INSERT INTO events (id, vehicle_id, occurred_at, code, category, zone_id, command_id, lat, lon,
-                         place, snapshot, pushed_at, pushed_late)
+                         place, snapshot, pushed_at, pushed_late, pushed_to)
      SELECT "eventId", "vehicleId", "occurredAt", code, category, "zoneId", "commandId", lat, lon,
-            place, snapshot, "pushedAt", "pushedLate"
+            place, snapshot, "pushedAt", "pushedLate", "pushedTo"
      FROM json_to_recordset($1) AS batch(
             "vehicleId" uuid, lat float8, lon float8, place json, snapshot json, events json),
           json_to_recordset(batch.events) AS event(
             "eventId" uuid, "occurredAt" timestamptz, code int, category text, "zoneId" text,
-            "commandId" uuid, "pushedAt" timestamptz, "pushedLate" boolean)`,
+            "commandId" uuid, "pushedAt" timestamptz, "pushedLate" boolean, "pushedTo" bigint[])`,
     [JSON.stringify(rows)],
   );
 

@@ -1,6 +1,7 @@
 import { asSeenBy, type StoredVehicle } from "../access/as-seen-by";
 import type { VehicleMessage } from "../access/topics";
 import { readAudiences } from "../access/vehicle-access";
+import { readChoices } from "../alerts/alert-choices";
 import { readEventsByIds } from "../events/read-events";
 import type { Context } from "../platform/context";
 import { readStatesByIds } from "../state/read-state";
@@ -56,11 +57,16 @@ export function createPhoneFeed(
         return kind === "event" ? subject : vehicleId;
       });
 
+    const choosers = deliveries.flatMap(({ message: [kind, vehicleId], userIds }) =>
+      kind === "settings" ? userIds.map((userId) => ({ vehicleId, userId })) : [],
+    );
+
     // Read after every message here was committed, so a state is never older than a result behind it.
-    const [withState, withEvent, withVehicle] = await Promise.all([
+    const [withState, withEvent, withVehicle, choicesOf] = await Promise.all([
       load(idsOf("state"), readStatesByIds.bind(null, db), ({ vehicleId }) => vehicleId),
       load(idsOf("event"), readEventsByIds.bind(null, db), ({ id }) => id),
       load(idsOf("vehicle"), readVehicles, ({ id }) => id),
+      readChoices(db, choosers),
     ]);
 
     for (const { message, viewers, userIds } of deliveries) {
@@ -68,7 +74,11 @@ export function createPhoneFeed(
       const to = phones.of(userIds);
       if (kind === "access_ended" && subject.command) to.emit("command:update", subject.command);
       if (kind === "command") to.emit("command:update", subject);
-      else if (kind === "settings") to.emit("settings:update", subject);
+      else if (kind === "settings")
+        for (const userId of userIds)
+          phones
+            .of([userId])
+            .emit("settings:update", { ...subject, ...choicesOf({ vehicleId, userId }) });
       else if (kind === "access_ended") to.emit("vehicle:removed", { vehicleId });
       else if (kind === "event") withEvent(subject, (event) => to.emit("event:new", event));
       else if (kind === "state") withState(vehicleId, (state) => to.emit("state:update", state));

@@ -1,14 +1,18 @@
 import {
   concernsUnit,
   DEFAULT_SETTINGS,
+  permits,
   type SettingsChange,
   type UnitSettings,
+  unitSettingsSchema,
 } from "@vanwarden/contract";
 import { toUnit } from "../access/topics";
 import type { VisibleVehicle } from "../access/vehicle-access";
+import { changeChoices } from "../alerts/alert-choices";
 import { publish } from "../platform/bus/publish";
 import type { Context } from "../platform/context";
 import { only, type Queryable } from "../platform/database/database";
+import { forbidden } from "../platform/http/refusal";
 import { changeState } from "../state/change-state";
 import { lockVehicle } from "../state/unit-records";
 import { lockSettings, writeSettings } from "./settings-store";
@@ -44,19 +48,19 @@ export async function createSettings(
   { id, unitSerial }: Pick<VisibleVehicle, "id" | "unitSerial">,
   now: number,
 ) {
-  const { notify, ...values } = DEFAULT_SETTINGS;
-  const request = await numberRequest(tx, unitSerial, values);
+  const request = await numberRequest(tx, unitSerial, unitSettingsSchema.parse(DEFAULT_SETTINGS));
   const asked = withNewVersion({ confirmed: null, unanswered: [] }, request, now);
   const sync = (await isTracker(tx, unitSerial)) ? confirmed(asked) : asked;
-  await writeSettings(tx, [{ ...sync, vehicleId: id, notify }], now);
+  await writeSettings(tx, [{ ...sync, vehicleId: id }], now);
 }
 
 export function saveSettings(
   { db, clock }: Context,
   vehicle: VisibleVehicle,
-  { notify, ...unitChange }: SettingsChange,
+  { notify, notifyExceptions, ...unitChange }: SettingsChange,
 ) {
-  const { unitSerial } = vehicle;
+  const { id: vehicleId, userId, role, unitSerial } = vehicle;
+  if (concernsUnit(unitChange) && !permits(role, "configure")) throw forbidden();
   return db.transaction(async (tx) => {
     await lockVehicle(tx, vehicle);
     const before = only(await lockSettings(tx, [unitSerial]));
@@ -73,12 +77,13 @@ export function saveSettings(
     const asked = concernsUnit(unitChange)
       ? await askUnit({ ...before.requested, ...unitChange })
       : before;
-    const isHeldHere = await isTracker(tx, unitSerial);
+    const isHeldHere = concernsUnit(unitChange) && (await isTracker(tx, unitSerial));
     const sync = isHeldHere ? confirmed(asked) : asked;
-    const after = { ...before, ...sync, notify: { ...before.notify, ...notify } };
-    const settings = only(await writeSettings(tx, [after], now));
+    const choices = await changeChoices(tx, { vehicleId, userId }, { notify, notifyExceptions });
+    // Also for choices alone, since phones go by the settings' time.
+    const settings = only(await writeSettings(tx, [{ ...before, ...sync }], now));
     if (isHeldHere) await changeState(tx, [unitSerial], { kind: "reconfigured" }, now);
-    return settings;
+    return { ...settings, ...choices };
   });
 }
 

@@ -1,0 +1,41 @@
+import type { Language } from "@vanwarden/contract";
+import type { MailContent } from "../mail/mail-sender";
+import { pushMessage } from "./push-text";
+import type { StoredAlert } from "./stored-alerts";
+
+const WORDS = {
+  en: {
+    vehicle: "Vehicle",
+    time: "Time",
+    place: "Place",
+    advice: "Open Vanwarden to see how the vehicle is now, and to take or close this alarm.",
+    reason: "You get this mail because of your alert choices in this vehicle's Settings.",
+  },
+  de: {
+    vehicle: "Fahrzeug",
+    time: "Zeit",
+    place: "Ort",
+    advice:
+      "Öffne Vanwarden, um nach dem Fahrzeug zu sehen und den Alarm zu übernehmen oder zu schließen.",
+    reason:
+      "Du bekommst diese E-Mail wegen deiner Mitteilungen in den Einstellungen des Fahrzeugs.",
+  },
+};
+
+/** Mail may be read much later, so it gives the time and no age. */
+export function alarmMail(alert: StoredAlert, language: Language): MailContent {
+  const { vehicleName, plate, place } = alert;
+  const words = WORDS[language];
+  const occurredMs = Date.parse(alert.occurredAt);
+  const cause = pushMessage(alert, occurredMs, language);
+  const time = new Intl.DateTimeFormat(language, { dateStyle: "medium", timeStyle: "long" });
+  const facts = [
+    `${words.vehicle}: ${plate ? `${vehicleName} (${plate})` : vehicleName}`,
+    `${words.time}: ${time.format(occurredMs)}`,
+    ...(place ? [`${words.place}: ${place[language]}`] : []),
+  ];
+  return {
+    subject: `${vehicleName}: ${cause}`,
+    text: [cause, facts.join("\n"), words.advice, words.reason].join("\n\n"),
+  };
+}

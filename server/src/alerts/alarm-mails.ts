@@ -1,0 +1,68 @@
+import { DAY_MS, type Language, SECOND_MS, toInstant } from "@vanwarden/contract";
+import { accessAt } from "../access/vehicle-access";
+import type { Queryable } from "../platform/database/database";
+import { alarmMail } from "./alarm-mail-text";
+import { choicesOf } from "./alert-choices";
+import { type Listener, levelFor } from "./alert-level";
+import { readStoredAlerts } from "./stored-alerts";
+
+const RETRY_FOR_MS = DAY_MS;
+const PUSH_STUCK_AFTER_MS = 30 * SECOND_MS;
+
+type AlarmToMail = {
+  eventId: string;
+  /** The people who have had this alarm's mail. */
+  mailedTo: string[];
+  /** Otherwise only to those whom pushes don't reach. */
+  toAll: boolean;
+};
+
+type Addressee = Listener & {
+  vehicleId: string;
+  userId: string;
+  email: string;
+  language: Language;
+  hasWorkingPush: boolean;
+};
+
+function readAddressees(tx: Queryable, vehicleIds: string[], now: number) {
+  return tx.query<Addressee>(
+    `SELECT a.vehicle_id AS "vehicleId", u.id AS "userId", u.email, u.language, a.since,
+       ${choicesOf("a")} AS choices,
+       EXISTS (SELECT FROM sessions s JOIN devices d ON d.session_id = s.id WHERE s.user_id = u.id)
+         AND NOT EXISTS (SELECT FROM pushes WHERE user_id = u.id AND queued_at <= $3 AND expires_at > $2)
+         AS "hasWorkingPush"
+     FROM ${accessAt("$2")} a JOIN users u ON u.id = a.user_id
+     WHERE a.vehicle_id = ANY($1) AND u.email_confirmed FOR KEY SHARE OF u`,
+    [vehicleIds, toInstant(now), toInstant(now - PUSH_STUCK_AFTER_MS)],
+  );
+}
+
+/** Mails these alarms to confirmed addresses, by each person's choices. Returns who gets which. */
+export async function queueAlarmMails(tx: Queryable, alarms: AlarmToMail[], now: number) {
+  if (alarms.length === 0) return [];
+  const alarmOf = new Map(alarms.map((alarm) => [alarm.eventId, alarm]));
+  const alerts = await readStoredAlerts(tx, [...alarmOf.keys()]);
+  const vehicleIds = alerts.map(({ vehicleId }) => vehicleId);
+  const addressees = await readAddressees(tx, vehicleIds, now);
+
+  const mails = alerts.flatMap((alert) => {
+    const { eventId, vehicleId, code } = alert;
+    const news = { code, occurredMs: Date.parse(alert.occurredAt) };
+    const alarm = alarmOf.get(eventId);
+    return addressees
+      .filter((person) => person.vehicleId === vehicleId && levelFor(person, news) !== "off")
+      .filter(({ userId }) => !alarm?.mailedTo.includes(userId))
+      .filter(({ hasWorkingPush }) => alarm?.toAll || !hasWorkingPush)
+      .map(({ userId, email, language }) => {
+        return { eventId, vehicleId, userId, email, content: alarmMail(alert, language) };
+      });
+  });
+  await tx.query(
+    `INSERT INTO mails (user_id, email, vehicle_id, content, queued_at, due_at, expires_at)
+     SELECT *, $2, $2, $3
+     FROM json_to_recordset($1) AS mail("userId" uuid, email text, "vehicleId" uuid, content json)`,
+    [JSON.stringify(mails), toInstant(now), toInstant(now + RETRY_FOR_MS)],
+  );
+  return mails.map(({ eventId, userId }) => ({ eventId, userId }));
+}
