@@ -7,6 +7,7 @@ export * from "./catalogue";
 export * from "./catalogue/zone-codes";
 export * from "./command";
 export * from "./command-rules";
+export * from "./csv";
 export * from "./event";
 export * from "./failure";
 export * from "./language";

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { csvOptionsSchema } from "./csv";
 import { placeSchema } from "./place";
 import { cursorParam, instantParam, optionalParam, pageOf, timeRangeSchema } from "./query";
 import { instantSchema } from "./time";
@@ -39,27 +40,15 @@ const amountParam = optionalParam(z.coerce.number({ error: "must be a number" })
 const tripFilterSchema = timeRangeSchema.safeExtend({
   minKm: amountParam.describe("At least this distance, also when rounded to 0.1 km."),
   overKmh: amountParam.describe("A top speed of more than this, when rounded to whole km/h."),
+  distanceIn: csvOptionsSchema.shape.distanceIn.describe(
+    "With `miles`, those two filters round to 0.1 mi and whole mph instead. All figures stay metric.",
+  ),
 });
 export type TripFilter = z.infer<typeof tripFilterSchema>;
 
 export const tripQuerySchema = tripFilterSchema.safeExtend({ cursor: cursorParam });
 
-function knownToIntl(locale: string, timeZone: string): boolean {
-  try {
-    return Boolean(new Intl.DateTimeFormat(locale, { timeZone }));
-  } catch {
-    return false;
-  }
-}
-
-export const tripExportSchema = tripFilterSchema.safeExtend({
-  timeZone: optionalParam(
-    z.string().refine((zone) => knownToIntl("en", zone), "must be a zone such as Europe/Berlin"),
-  ).describe("The zone of the times in the file. UTC by default."),
-  locale: optionalParam(
-    z.string().refine((locale) => knownToIntl(locale, "UTC"), "must be a locale such as de-DE"),
-  ).describe("Sets the headings, and semicolons where the decimal mark is a comma."),
-});
+export const tripExportSchema = tripFilterSchema.safeExtend(csvOptionsSchema.shape);
 export type TripExport = z.infer<typeof tripExportSchema>;
 
 export const tripPageSchema = pageOf(tripSummarySchema).extend({

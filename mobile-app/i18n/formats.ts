@@ -1,6 +1,7 @@
 import {
   addressOf,
   type Coordinates,
+  type CsvOptions,
   conversionsOf,
   type Language,
   METRIC,
@@ -134,4 +135,9 @@ export function createFormats(
     month: moment({ month: "long" }),
     weekday: moment({ weekday: "short" }),
   };
+}
+
+/** Asks for a CSV file that reads as the screens do. */
+export function csvOptionsOf({ locale, timeZone, system }: Formats): CsvOptions {
+  return { locale, timeZone, ...system };
 }

@@ -7,12 +7,15 @@ import { useToday } from "@/composition/use-clock";
 import { useExport } from "@/composition/use-export";
 import { useTrips } from "@/composition/use-history";
 import { EmptyState } from "@/design-system";
+import { csvOptionsOf, withUnit } from "@/i18n/formats";
 import { useCopy } from "@/i18n/use-copy";
 import { useTripFilter } from "./hooks/use-trip-filter";
 import { ExportButton } from "./parts/export-button";
 import { HistoryList } from "./parts/history-list";
 import { VehicleScreen } from "./parts/vehicle-screen";
 import type { OfVehicle } from "./routes";
+
+const SHORTEST_TRIP_M = 200;
 
 const timeOf = (trip: TripSummary) => trip.startAt;
 
@@ -30,14 +33,18 @@ export function TripsScreen({ vehicleId }: OfVehicle) {
   const totals = isValid ? trips.data?.pages[0]?.totals : undefined;
   const csv = {
     id: vehicleId,
-    query: { ...filter, locale: formats.locale, timeZone: formats.timeZone },
+    query: { ...filter, ...csvOptionsOf(formats) },
   };
 
   const clearFilters = { label: t("common.clearFilters"), tone: "plain", onPress: clear } as const;
   const whenEmpty = isSet ? (
     <EmptyState icon="filter-variant" title={t("trips.noMatch")} action={clearFilters} />
   ) : (
-    <EmptyState icon="road-variant" title={t("trips.empty")} detail={t("trips.emptyDetail")} />
+    <EmptyState
+      icon="road-variant"
+      title={t("trips.empty")}
+      detail={t("trips.emptyDetail", { distance: withUnit(formats.metres(SHORTEST_TRIP_M)) })}
+    />
   );
 
   return (

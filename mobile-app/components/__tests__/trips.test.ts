@@ -48,13 +48,9 @@ test.each([
 });
 
 test("a filter may repeat its own sign, but not the opposite one", () => {
-  expect([">100", "> 100 km/h", ">=10", "≥ 10,5", "100+", "<100", ">"].map(parseAmount)).toEqual([
-    100,
-    100,
-    10,
-    10.5,
-    100,
-    null,
-    null,
-  ]);
+  expect(
+    [">100", "> 100 km/h", ">=10", "≥ 10,5", "100+", "<100", ">"].map((text) =>
+      parseAmount(text, copy.formats.system),
+    ),
+  ).toEqual([100, 100, 10, 10.5, 100, null, null]);
 });

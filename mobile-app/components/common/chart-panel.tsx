@@ -1,10 +1,25 @@
-import type { ComponentProps } from "react";
+import { type ComponentProps, useMemo } from "react";
 import { AppText, Column, LineChart, Panel } from "@/design-system";
 import { useCopy } from "@/i18n/use-copy";
 
-export function ChartPanel(chart: ComponentProps<typeof LineChart>) {
+type Props = ComponentProps<typeof LineChart> & {
+  /** From metric. Done before drawing, so that the axis gets round values. */
+  convertY?(value: number): number;
+};
+
+export function ChartPanel({ convertY = Number, points, ...chart }: Props) {
   const { label, readout } = chart;
   const { t } = useCopy();
+  const converted = useMemo(
+    () =>
+      points.map(({ y, low, high, ...point }) => ({
+        ...point,
+        y: convertY(y),
+        low: convertY(low),
+        high: convertY(high),
+      })),
+    [points, convertY],
+  );
   return (
     <Panel>
       <Column gap="xs">
@@ -15,7 +30,7 @@ export function ChartPanel(chart: ComponentProps<typeof LineChart>) {
           {readout ?? t("trips.dragHint")}
         </AppText>
       </Column>
-      <LineChart {...chart} />
+      <LineChart {...chart} points={converted} />
     </Panel>
   );
 }

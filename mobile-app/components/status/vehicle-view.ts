@@ -10,6 +10,7 @@ import type { IconName, Tone } from "@/design-system";
 import { type GuardMode, isTracker, sendsOnlyPositions } from "@/domain/abilities";
 import type { VehicleStatus } from "@/domain/vehicle-status";
 import type { Copy } from "@/i18n/copy";
+import { withUnit } from "@/i18n/formats";
 
 const BATTERY_SCALE_V = { empty: 11, full: 13.2 };
 
@@ -42,12 +43,17 @@ export function describeLastMode(
 }
 
 /** What a mode guards on this vehicle. */
-export function explainMode({ t }: Copy, mode: GuardMode, capabilities: Capabilities): string {
-  if (sendsOnlyPositions(capabilities))
-    return t("modes.trackerLines.move", { n: GUARD_LIMITS[mode].movedM });
-  if (!isTracker(capabilities) || mode === "active_security") return t(`modes.lines.${mode}`);
+export function explainMode(
+  { t, formats }: Copy,
+  mode: GuardMode,
+  capabilities: Capabilities,
+): string {
+  const limit = { distance: withUnit(formats.metres(GUARD_LIMITS[mode].movedM)) };
+  if (sendsOnlyPositions(capabilities)) return t("modes.trackerLines.move", limit);
+  if (!isTracker(capabilities) || mode === "active_security")
+    return t(`modes.lines.${mode}`, limit);
   if (mode === "stay_home") return t("modes.trackerLines.stay_home");
-  return t(`modes.trackerLines.${capabilities.hasZones ? "armed" : "armedWithoutZones"}`);
+  return t(`modes.trackerLines.${capabilities.hasZones ? "armed" : "armedWithoutZones"}`, limit);
 }
 
 export function batteryLook(volts: number | null): { share: number; isLow: boolean; tone: Tone } {

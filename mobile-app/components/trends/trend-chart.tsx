@@ -43,6 +43,7 @@ export function TrendChart({ measure, hours, fromMs, toMs }: Props) {
         fromX={Math.min(fromMs, first.x)}
         toX={toMs}
         describeX={toMs - fromMs > DAY_MS ? formats.shortDay : formats.time}
+        convertY={measure === "batteryV" ? undefined : formats.conversions.celsius.fromMetric}
         describeY={formats.number}
         chosen={chosen ? points.indexOf(chosen) : null}
         onChoose={(index) => setChosenX(points[index]?.x)}

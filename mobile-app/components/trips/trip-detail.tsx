@@ -20,9 +20,10 @@ import { type Lookup, toSpeedChart, withLookup } from "./speed-chart";
 import { tripDurationMs } from "./trip-view";
 
 export function TripDetail({ trip, lookup }: { trip: Trip; lookup?: Lookup }) {
-  const { t, formats, language } = useCopy();
+  const { t, formats } = useCopy();
   const pinColors = useColors().pins;
   const points = useMemo(() => withLookup(trip.points, lookup), [trip.points, lookup]);
+  const { symbol, fromMetric } = formats.conversions.kmh;
   const speeds = useMemo(() => toSpeedChart(points), [points]);
 
   // A time, not an index: the points of a trip under way are thinned anew as it grows.
@@ -61,7 +62,7 @@ export function TripDetail({ trip, lookup }: { trip: Trip; lookup?: Lookup }) {
       )}
       <MapPanel height={SIZE.map} pins={pins} track={{ points, color: pinColors.armed }} />
       <ChartPanel
-        label={t("trips.speed")}
+        label={t("trips.speed", { symbol })}
         readout={readout}
         height={SIZE.smallChart}
         tone="safe"
@@ -69,6 +70,7 @@ export function TripDetail({ trip, lookup }: { trip: Trip; lookup?: Lookup }) {
         fromX={Date.parse(trip.startAt)}
         toX={Date.parse(trip.endAt)}
         describeX={formats.time}
+        convertY={fromMetric}
         describeY={formats.number}
         chosen={chosen ? index : null}
         onChoose={(next) => setDraggedTo(speeds[next]?.x)}
@@ -84,11 +86,11 @@ export function TripDetail({ trip, lookup }: { trip: Trip; lookup?: Lookup }) {
       <Panel>
         <DetailRow
           label={t("trips.start")}
-          value={trip.startPlace?.[language] ?? t("trips.unknownPlace")}
+          value={trip.startPlace ? formats.address(trip.startPlace) : t("trips.unknownPlace")}
         />
         <DetailRow
           label={t("trips.end")}
-          value={trip.endPlace?.[language] ?? t("trips.unknownPlace")}
+          value={trip.endPlace ? formats.address(trip.endPlace) : t("trips.unknownPlace")}
         />
       </Panel>
     </PageScroll>

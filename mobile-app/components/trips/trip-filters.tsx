@@ -9,6 +9,11 @@ import { DayRangeFilter } from "../dates/day-range-filter";
 
 export type TripFilterEntries = { days: DayRange | null; minKm: string; overKmh: string };
 
+const AMOUNTS = [
+  { name: "minKm", kind: "km" },
+  { name: "overKmh", kind: "kmh" },
+] as const;
+
 type Props = {
   entries: TripFilterEntries;
   today: number;
@@ -33,15 +38,19 @@ export function TripFilters({ entries, today, totals, onEnter, onLookUp }: Props
         />
       </Row>
       <Row stretch>
-        {(["minKm", "overKmh"] as const).map((name) => (
+        {AMOUNTS.map(({ name, kind }) => (
           <Column key={name} grow>
             <TextField
-              label={t(`trips.${name}`)}
+              label={t(`trips.${name}`, { symbol: formats.conversions[kind].symbol })}
               placeholder={t("trips.any")}
               inputMode="decimal"
               enterKeyHint="done"
               value={entries[name]}
-              problem={parseAmount(entries[name]) === null ? t("trips.amountProblem") : undefined}
+              problem={
+                parseAmount(entries[name], formats.system) === null
+                  ? t("trips.amountProblem")
+                  : undefined
+              }
               onChangeText={(text) => onEnter({ [name]: text })}
             />
           </Column>

@@ -16,13 +16,11 @@ export function tripDurationMs({ startAt, endAt }: TripSummary): number {
   return Date.parse(endAt) - Date.parse(startAt);
 }
 
-export function describePastPosition(
-  { t, formats, language }: Copy,
-  found: RouteAnswer<"readPastPosition">,
-) {
+export function describePastPosition({ t, formats }: Copy, found: RouteAnswer<"readPastPosition">) {
   const kind = found.status === "driving" && found.carried ? "carried" : found.status;
   const position = positionOf(found);
-  const place = found.place?.[language] ?? (position ? formats.coordinates(position) : "");
+  const coordinates = position ? formats.coordinates(position) : "";
+  const place = found.place ? formats.address(found.place) : coordinates;
   const [min, max] = [
     formats.kmh(found.minuteKmh?.min ?? null),
     formats.kmh(found.minuteKmh?.max ?? null),

@@ -49,7 +49,15 @@ test.each([
   ["1.000", null],
   ["fast", null],
 ])("the amount %j is %j", (text, amount) => {
-  expect(parseAmount(text)).toBe(amount);
+  expect(parseAmount(text, { distanceIn: "km" })).toBe(amount);
+});
+
+test.each([
+  ["50", "miles", 80.4672],
+  ["50 km/h", "miles", 50],
+  ["50 MPH", "km", 80.4672],
+])("the amount %j, from someone who reads %s, is %d in metric", (text, distanceIn, amount) => {
+  expect(parseAmount(text, { distanceIn })).toBeCloseTo(amount);
 });
 
 test("a release takes only an HTTPS server address", () => {

@@ -17,18 +17,19 @@ export const dashboard: typeof english = {
     },
     lines: {
       armed:
-        "Überwacht Öffnungen, Erschütterung und Neigung. Meldet 10 Minuten Funkstille oder 500 m Bewegung.",
+        "Überwacht Öffnungen, Erschütterung und Neigung. Meldet 10 Minuten Funkstille oder {{distance}} Bewegung.",
       active_security:
-        "Wie „Scharf“, meldet aber schon 90 Sekunden Funkstille oder 150 m Bewegung.",
+        "Wie „Scharf“, meldet aber schon 90 Sekunden Funkstille oder {{distance}} Bewegung.",
       stay_home:
         "Zum Schlafen im Fahrzeug: überwacht die Öffnungen, ohne Erschütterung und Neigung.",
     },
     trackerLines: {
       armed:
-        "Überwacht angeschlossene Öffnungen und die Zündung. Meldet Abschleppen, 10 Minuten Funkstille oder 500 m Bewegung.",
-      armedWithoutZones: "Meldet Zündung, Abschleppen, 10 Minuten Funkstille oder 500 m Bewegung.",
+        "Überwacht angeschlossene Öffnungen und die Zündung. Meldet Abschleppen, 10 Minuten Funkstille oder {{distance}} Bewegung.",
+      armedWithoutZones:
+        "Meldet Zündung, Abschleppen, 10 Minuten Funkstille oder {{distance}} Bewegung.",
       stay_home: "Zum Schlafen im Fahrzeug: wie „Scharf“, ohne den Abschleppsensor.",
-      move: "Meldet {{n}} m Bewegung.",
+      move: "Meldet {{distance}} Bewegung.",
     },
     isOn: "{{mode}} ist an",
     switchToArmed: "Zu „Scharf“ wechseln",

@@ -15,17 +15,18 @@ export const dashboard = {
     },
     lines: {
       armed:
-        "Guards openings, shock and tilt. Alerts after 10 minutes of silence or a move of 500 m.",
-      active_security: "Like Armed, but alerts after 90 seconds of silence or a move of 150 m.",
+        "Guards openings, shock and tilt. Alerts after 10 minutes of silence or a move of {{distance}}.",
+      active_security:
+        "Like Armed, but alerts after 90 seconds of silence or a move of {{distance}}.",
       stay_home: "For sleeping inside: guards the openings, with shock and tilt off.",
     },
     trackerLines: {
       armed:
-        "Alerts on a wired opening, the ignition, towing, 10 minutes of silence or a move of 500 m.",
+        "Alerts on a wired opening, the ignition, towing, 10 minutes of silence or a move of {{distance}}.",
       armedWithoutZones:
-        "Alerts on the ignition, towing, 10 minutes of silence or a move of 500 m.",
+        "Alerts on the ignition, towing, 10 minutes of silence or a move of {{distance}}.",
       stay_home: "For sleeping inside: like Armed, with the towing sensor off.",
-      move: "Alerts after a move of {{n}} m.",
+      move: "Alerts after a move of {{distance}}.",
     },
     isOn: "{{mode}} is on",
     switchToArmed: "Switch to Armed",

@@ -1,4 +1,5 @@
 import {
+  conversionsOf,
   HOUR_MS,
   type Place,
   type TripFilter,
@@ -34,9 +35,10 @@ const MATCHES_FILTER =
 function filterValues(vehicleId: string, filter: TripFilter, beforeMs = UNSETTLED) {
   const { from, to, minKm = 0, overKmh = -1 } = filter;
   const untilMs = Math.min(beforeMs, to ? Date.parse(to) : beforeMs);
-  // A list shows tenths of a kilometre and whole km/h, and must agree with its filters.
-  const leastKm = Math.min(minKm, (Math.ceil(minKm * 10) - 0.5) / 10);
-  const leastKmh = Math.floor(overKmh) + 0.5;
+  // A list shows tenths of a distance and whole speeds, and must agree with its filters.
+  const { km, kmh } = conversionsOf(filter);
+  const leastKm = Math.min(minKm, km.toMetric((Math.ceil(km.fromMetric(minKm) * 10) - 0.5) / 10));
+  const leastKmh = kmh.toMetric(Math.floor(kmh.fromMetric(overKmh)) + 0.5);
   return [vehicleId, from ? Date.parse(from) : 0, untilMs, leastKm, leastKmh];
 }
 
