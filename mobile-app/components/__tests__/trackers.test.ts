@@ -114,7 +114,10 @@ test("the modes' help promises no sensor that the vehicle lacks", () => {
   expect(help(native).join()).toMatch(/shock and tilt/);
   expect(help(wired).join()).not.toMatch(/shock|tilt/);
   expect(help(unwired).join()).not.toMatch(/shock|tilt|opening/);
-  expect(help(phone)).toEqual(["Alerts after a move of 500 m.", "Alerts after a move of 150 m."]);
+  expect(help(phone)).toEqual([
+    "Alerts after a move of 500\u00a0m.",
+    "Alerts after a move of 150\u00a0m.",
+  ]);
 
   const trunkOpen = statusOf(wired, { zones: zonesWith("trunk", { state: "open" }) });
   expect(questionBefore(copy, "arm", trunkOpen).body).toContain(help(wired)[0]);

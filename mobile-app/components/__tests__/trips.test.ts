@@ -50,7 +50,7 @@ test.each([
 test("a filter may repeat its own sign, but not the opposite one", () => {
   expect(
     [">100", "> 100 km/h", ">=10", "≥ 10,5", "100+", "<100", ">"].map((text) =>
-      parseAmount(text, copy.formats.system),
+      parseAmount(text, { distanceIn: "km" }),
     ),
   ).toEqual([100, 100, 10, 10.5, 100, null, null]);
 });
