@@ -20,7 +20,7 @@ const SERVER_LAYERS = [
   ["events", "trips", "trends"],
   ["state"],
   ["commands", "settings"],
-  ["erasure", "units"],
+  ["limits", "erasure", "units"],
   ["vehicles", "accounts", "live", "protocols/native", "protocols/teltonika", "protocols/osmand"],
   ["entry"],
 ];

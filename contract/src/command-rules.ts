@@ -1,6 +1,6 @@
 import { type Capabilities, NATIVE_CAPABILITIES } from "./capabilities";
 import type { Command, CommandRequest, CommandType } from "./command";
-import { type ArmMode, type Reading, voltageScale } from "./state";
+import { type ArmMode, type Reading, type VehicleState, voltageScale } from "./state";
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from "./time";
 import type { Fittings } from "./vehicle";
 import { additionalZonesOf, type Zone, zonesBlockingArming } from "./zone";
@@ -34,6 +34,7 @@ export const ARMS_INTO: Partial<Record<CommandType, Exclude<ArmMode, "disarmed">
 export type CommandRefusal =
   | { code: "not_fitted" }
   | { code: "gas_alarm" }
+  | { code: "on_ferry" | "in_workshop" }
   | { code: "battery_low"; batteryV: number; cutoffV: number }
   | { code: "zones_open"; zones: Zone[] };
 
@@ -42,7 +43,7 @@ type Equipped = Fittings & { capabilities?: Capabilities };
 
 export type CommandSituation = {
   fittings: Equipped;
-  reading: Reading | null;
+  reading: (Reading & Pick<VehicleState, "temporaryMode">) | null;
   heaterCutoffV: number;
 };
 
@@ -54,8 +55,10 @@ export function findRefusal(
   if (!isFitted({ type, params }, fittings, reading)) return { code: "not_fitted" };
   if (reading === null) return null;
 
-  const { gasAlarm, batteryV } = reading;
+  const { gasAlarm, batteryV, temporaryMode } = reading;
   if (gasAlarm && (type === "heater_start" || type === "gas_open")) return { code: "gas_alarm" };
+  if (type === "heater_start" && temporaryMode)
+    return { code: temporaryMode.kind === "ferry" ? "on_ferry" : "in_workshop" };
   if (type === "heater_start" && batteryV !== null) {
     const cutoffV = heaterCutoffV * voltageScale(batteryV);
     if (batteryV < cutoffV) return { code: "battery_low", batteryV, cutoffV };

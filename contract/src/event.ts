@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { eventDetailSchema } from "./event-detail";
 import { placeSchema } from "./place";
 import { cursorParam, optionalParam, pageOf, timeRangeSchema } from "./query";
 import { vehicleStateSchema } from "./state";
@@ -34,6 +35,7 @@ export const vehicleEventSchema = z.object({
   category: eventCategorySchema,
   zoneId: z.string().nullable(),
   commandId: z.uuid().nullable(),
+  detail: eventDetailSchema.nullish(),
   lat: z.number().nullable(),
   lon: z.number().nullable(),
   address: z.string().nullable(),

@@ -16,6 +16,8 @@ export const FAILURE_STATUS = {
   too_large: 413,
   not_fitted: 422,
   gas_alarm: 422,
+  on_ferry: 422,
+  in_workshop: 422,
   battery_low: 422,
   zones_open: 422,
   rate_limited: 429,

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { temporaryModeSchema } from "./temporary-mode";
 import { instantSchema, MINUTE_MS, SECOND_MS } from "./time";
 import { zoneSchema } from "./zone";
 
@@ -49,6 +50,18 @@ const alarmCauseSchema = z.object({
 });
 export type AlarmCause = z.infer<typeof alarmCauseSchema>;
 
+/** The most urgent first. `interiorProbe`: a temperature has a limit, but its probe gives no reading. */
+export const EXCEEDED_LIMITS = [
+  "interiorAboveC",
+  "interiorBelowC",
+  "interiorProbe",
+  "countries",
+  "speedAboveKmh",
+  "batteryBelowV",
+  "silentForMin",
+] as const;
+export type ExceededLimit = (typeof EXCEEDED_LIMITS)[number];
+
 export const vehicleStateSchema = readingSchema.extend({
   vehicleId: z.uuid(),
   revision: z.int().describe("Rises with every change. Of two states, the higher is the newer."),
@@ -64,6 +77,11 @@ export const vehicleStateSchema = readingSchema.extend({
     .describe(
       "The event codes of the gas and heater faults that have not cleared. Absent if none.",
     ),
+  exceeded: z
+    .array(z.enum(EXCEEDED_LIMITS))
+    .optional()
+    .describe("The limits that have alerted and are still exceeded. Absent if none."),
+  temporaryMode: temporaryModeSchema.optional().describe("Absent unless one is on."),
   positionOnly: z
     .literal(true)
     .optional()

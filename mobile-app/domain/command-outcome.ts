@@ -41,6 +41,8 @@ export function isOutcomeOutdated(vehicle: KnownVehicle, heaterCutoffV: number):
       return !reading.ignition;
     case "battery_low":
     case "gas_alarm":
+    case "on_ferry":
+    case "in_workshop":
     case "zones_open":
       return (
         findRefusal(command, { fittings: vehicle, reading, heaterCutoffV })?.code !== command.error

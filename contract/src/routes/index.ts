@@ -2,6 +2,7 @@ import { ACCOUNT_ROUTES } from "./accounts";
 import { COMMAND_ROUTES } from "./commands";
 import { DEVICE_ROUTES } from "./devices";
 import { EVENT_ROUTES } from "./events";
+import { LIMIT_ROUTES } from "./limits";
 import type { RouteTable } from "./route-spec";
 import { SETTINGS_ROUTES } from "./settings";
 import { TREND_ROUTES } from "./trends";
@@ -26,4 +27,5 @@ export const ROUTES = {
   ...TRIP_ROUTES,
   ...TREND_ROUTES,
   ...SETTINGS_ROUTES,
+  ...LIMIT_ROUTES,
 } as const satisfies RouteTable;

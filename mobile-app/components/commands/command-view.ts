@@ -15,6 +15,8 @@ import { describeFailure, describeMoment } from "@/i18n/phrases";
 const REASONS = new Map<string | null, CopyKey>([
   ["not_fitted", "failures.not_fitted"],
   ["gas_alarm", "failures.gas_alarm"],
+  ["on_ferry", "failures.on_ferry"],
+  ["in_workshop", "failures.in_workshop"],
   ["battery_low", "failures.battery_low"],
   ["zones_open", "failures.zones_open"],
   ["vehicle_removed", "failures.not_found"],

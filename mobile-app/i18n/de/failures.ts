@@ -20,6 +20,8 @@ export const failures: typeof english = {
       "Dieses Telefon ist nicht für Push angemeldet. Starte die App neu und versuche es erneut.",
     not_fitted: "Dieses Fahrzeug hat diese Ausstattung nicht.",
     gas_alarm: "Bei Gasalarm nicht möglich.",
+    on_ferry: "Im Fährmodus bleibt die Heizung aus.",
+    in_workshop: "Im Werkstattmodus bleibt die Heizung aus.",
     battery_low: "Batterie zu schwach",
     zones_open: "Eine Zone ist offen.",
     rate_limited: "Zu viele Fehlversuche. Versuche es in {{wait}} wieder.",

@@ -17,6 +17,8 @@ export const failures = {
     no_push_token: "This phone is not registered for alerts. Restart the app and try again.",
     not_fitted: "This vehicle does not have that equipment.",
     gas_alarm: "Not possible during a gas alarm.",
+    on_ferry: "The heater stays off while Ferry is on.",
+    in_workshop: "The heater stays off while Workshop is on.",
     battery_low: "Battery too low",
     zones_open: "A zone is open.",
     rate_limited: "Too many failed attempts. Try again in {{wait}}.",

@@ -29,6 +29,8 @@ import { readSituation } from "./situation";
 const REFUSAL_MESSAGES: Record<CommandRefusal["code"], string> = {
   not_fitted: "This vehicle does not have that equipment.",
   gas_alarm: "That is not possible during a gas alarm.",
+  on_ferry: "The heater stays off on a ferry.",
+  in_workshop: "The heater stays off in the workshop.",
   battery_low: "Battery too low",
   zones_open: "Some zones are not closed.",
 };

@@ -3,6 +3,7 @@ import { accountRoutes } from "../accounts/routes";
 import { deviceRoutes } from "../alerts/routes";
 import { commandRoutes } from "../commands/routes";
 import { eventRoutes } from "../events/routes";
+import { limitRoutes } from "../limits/routes";
 import type { Context } from "../platform/context";
 import { Refusal } from "../platform/http/refusal";
 import { settingsRoutes } from "../settings/routes";
@@ -44,5 +45,6 @@ export function allRoutes(needs: RouteNeeds): Handlers {
     }),
     ...trendRoutes(context),
     ...settingsRoutes(context),
+    ...limitRoutes(context),
   };
 }

@@ -9,7 +9,7 @@ import type { Queryable } from "../platform/database/database";
 import { PAGE_LIMIT, readCursor, toPage } from "../platform/http/paging";
 
 const EVENT_COLUMNS = `id, vehicle_id AS "vehicleId", code, category, zone_id AS "zoneId",
-  command_id AS "commandId", lat, lon, place ->> 'en' AS address, place, snapshot,
+  command_id AS "commandId", lat, lon, place ->> 'en' AS address, place, snapshot, detail,
   occurred_at AS "occurredAt"`;
 
 export function readEventsByIds(db: Queryable, ids: string[]): Promise<VehicleEvent[]> {
