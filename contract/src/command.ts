@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { personSchema } from "./person";
 import { instantParam, optionalParam } from "./query";
 import { steppedNumber } from "./stepped-range";
 
@@ -101,6 +102,8 @@ export const commandSchema = z.object({
     ),
   queued: z.boolean().describe("It was sent while the vehicle was offline."),
   sentAt: instantSchema,
+  sentBy: personSchema.nullable().describe("Null once their account is deleted."),
+  fromTimer: z.boolean().default(false).describe("A heater timer sent it, which `sentBy` had set."),
   dispatchedAt: instantSchema
     .nullable()
     .describe(

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { eventDetailSchema } from "./event-detail";
+import { personSchema } from "./person";
 import { placeSchema } from "./place";
 import { cursorParam, optionalParam, pageOf, timeRangeSchema } from "./query";
 import { vehicleStateSchema } from "./state";
@@ -28,6 +29,9 @@ export function isUrgent(category: EventCategory): boolean {
   return category === "alarm" || category === "gas" || category === "emergency";
 }
 
+const eventSourceSchema = z.enum(["unit", "fob", "command", "timer", "person", "server"]);
+export type EventSource = z.infer<typeof eventSourceSchema>;
+
 export const vehicleEventSchema = z.object({
   id: z.uuid(),
   vehicleId: z.uuid(),
@@ -35,6 +39,10 @@ export const vehicleEventSchema = z.object({
   category: eventCategorySchema,
   zoneId: z.string().nullable(),
   commandId: z.uuid().nullable(),
+  source: eventSourceSchema
+    .optional()
+    .describe("Always sent. `person` is for what someone did in the app without a command."),
+  by: personSchema.nullable().describe("Who did it, or sent its command."),
   detail: eventDetailSchema.nullish(),
   lat: z.number().nullable(),
   lon: z.number().nullable(),

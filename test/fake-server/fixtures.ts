@@ -60,6 +60,8 @@ export function createFixtures(now = Date.now()) {
     error: null,
     queued: false,
     sentAt: at,
+    sentBy: { id: user.id, displayName: user.displayName },
+    fromTimer: false,
     dispatchedAt: at,
     expiresAt: toInstant(now + MINUTE_MS),
   };
@@ -70,6 +72,8 @@ export function createFixtures(now = Date.now()) {
     category: "security",
     zoneId: null,
     commandId: null,
+    source: "fob",
+    by: null,
     ...position,
     address: place.en,
     place,

@@ -19,7 +19,7 @@ import { DirectionsButton } from "../map/directions-button";
 import { MapPanel } from "../map/map-panel";
 import { nameOfZoneId } from "../zones/zone-view";
 import { EventSnapshot } from "./event-snapshot";
-import { eventLook, eventSource } from "./event-view";
+import { eventLook } from "./event-view";
 
 type Props = {
   event: VehicleEvent;
@@ -60,7 +60,10 @@ export function EventDetail({ event, vehicle, onDashboard, onDirections }: Props
           </AppText>
         )}
         {zone ? <DetailRow label={t("events.zone")} value={zone} /> : null}
-        <DetailRow label={t("events.source")} value={t(`events.sources.${eventSource(event)}`)} />
+        {event.source && (
+          <DetailRow label={t("events.source")} value={t(`events.sources.${event.source}`)} />
+        )}
+        {event.by && <DetailRow label={t("events.person")} value={event.by.displayName} />}
         {event.place && <DetailRow label={t("events.place")} value={event.place[language]} />}
       </Panel>
       <ActionButton

@@ -4,7 +4,7 @@ import { AppText, Column, IconBadge, Panel, Row, SPACING } from "@/design-system
 import { joinParts } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
 import { nameOfZoneId } from "../zones/zone-view";
-import { eventLook } from "./event-view";
+import { eventAuthor, eventLook } from "./event-view";
 
 type Props = { event: VehicleEvent; onOpen(eventId: string): void };
 
@@ -12,7 +12,7 @@ export const EventRow = memo(function EventRow({ event, onOpen }: Props) {
   const copy = useCopy();
   const { t, formats, language } = copy;
   const detail = joinParts(
-    event.commandId && t("events.byApp"),
+    eventAuthor(copy, event),
     nameOfZoneId(copy, event.snapshot.zones, event.zoneId),
     event.place?.[language] ?? (event.lat === null && t("map.unavailable")),
   );

@@ -1,8 +1,6 @@
-import { eventTypeOf, isUrgent, type VehicleEvent, WATCH_CODES } from "@vanwarden/contract";
+import { eventTypeOf, isUrgent, type VehicleEvent } from "@vanwarden/contract";
 import type { IconName, Tone } from "@/design-system";
-
-const FOB_CODES = [203, 204, 703];
-const SERVER_CODES: number[] = Object.values(WATCH_CODES);
+import type { Copy } from "@/i18n/copy";
 
 export function eventLook({ code, category }: VehicleEvent): { icon: IconName; tone: Tone } {
   const type = eventTypeOf(code);
@@ -10,8 +8,12 @@ export function eventLook({ code, category }: VehicleEvent): { icon: IconName; t
   return { icon: type?.icon ?? "wrench", tone: isUrgent(category) ? urgentTone : "quiet" };
 }
 
-export function eventSource({ code, commandId }: VehicleEvent) {
-  if (commandId) return "command";
-  if (FOB_CODES.includes(code)) return "fob";
-  return SERVER_CODES.includes(code) ? "server" : "unit";
+/** Who is behind an event, for a list. Empty when it is the vehicle's own doing. */
+export function eventAuthor(
+  { t }: Copy,
+  { source, by }: Pick<VehicleEvent, "source" | "by">,
+): string {
+  if (source === "timer") return t("events.sources.timer");
+  if (by) return t("events.byName", { name: by.displayName });
+  return source === "command" || source === "person" ? t("events.byApp") : "";
 }

@@ -1,12 +1,14 @@
 import { type Command, isOpenCommand, toInstant } from "@vanwarden/contract";
+import { personWithId } from "../access/person";
 import { toPhones } from "../access/topics";
 import { publish } from "../platform/bus/publish";
 import type { Context } from "../platform/context";
-import type { Queryable } from "../platform/database/database";
+import { only, type Queryable } from "../platform/database/database";
 import { found } from "../platform/http/refusal";
 
 export const COMMAND_COLUMNS = `c.id, c.vehicle_id AS "vehicleId", c.type, c.params, c.status, c.error,
-  c.queued, c.sent_at AS "sentAt", c.dispatched_at AS "dispatchedAt", c.expires_at AS "expiresAt"`;
+  c.queued, c.sent_at AS "sentAt", c.dispatched_at AS "dispatchedAt", c.expires_at AS "expiresAt",
+  ${personWithId("c.sent_by")} AS "sentBy", c.from_timer AS "fromTimer"`;
 
 /**
  * SQL for whether command `c` may still run at the parameter `now`. One from a clock that ran ahead
@@ -17,19 +19,23 @@ export function isInTime(now: string): string {
     AND greatest(c.sent_at, c.dispatched_at) <= ${now}::timestamptz + interval '1 minute')`;
 }
 
+export type NewCommand = Omit<Command, "sentBy"> & { senderId: string };
+
 export async function insertCommand(
   tx: Queryable,
-  command: Command,
+  command: NewCommand,
   idempotencyKey?: string | null,
-) {
-  await tx.query(
-    `INSERT INTO commands (id, vehicle_id, type, params, status, error, queued, sent_at,
-       dispatched_at, expires_at, idempotency_key)
+): Promise<Command> {
+  const rows = await tx.query<Command>(
+    `INSERT INTO commands AS c (id, vehicle_id, type, params, status, error, queued, sent_at,
+       dispatched_at, expires_at, sent_by, from_timer, idempotency_key)
      SELECT *, $2 FROM json_to_record($1) AS given(id uuid, "vehicleId" uuid, type text,
        params jsonb, status text, error text, queued boolean, "sentAt" timestamptz,
-       "dispatchedAt" timestamptz, "expiresAt" timestamptz)`,
+       "dispatchedAt" timestamptz, "expiresAt" timestamptz, "senderId" uuid, "fromTimer" boolean)
+     RETURNING ${COMMAND_COLUMNS}`,
     [JSON.stringify(command), idempotencyKey],
   );
+  return only(rows);
 }
 
 /** The only way that a command changes: an ended one never does, and phones hear of every step. */

@@ -14,6 +14,7 @@ import {
 import type { Call } from "../access/handlers";
 import { toPhones, toUnit } from "../access/topics";
 import { publish } from "../platform/bus/publish";
+import type { Queryable } from "../platform/database/database";
 import { Refusal } from "../platform/http/refusal";
 import { type StepContext, stepUnit } from "../state/step-unit";
 import { lockVehicle } from "../state/unit-records";
@@ -22,6 +23,7 @@ import {
   COMMAND_COLUMNS,
   failCommandsOfVehicles,
   insertCommand,
+  type NewCommand,
   timeOutCommands,
 } from "./command-store";
 import { readSituation } from "./situation";
@@ -40,7 +42,7 @@ function newCommand(
   { type, params }: CommandRequest,
   queued: boolean,
   now: number,
-): Command {
+): Omit<Command, "sentBy" | "fromTimer"> {
   return {
     id: randomUUID(),
     vehicleId,
@@ -55,9 +57,28 @@ function newCommand(
   };
 }
 
+/** It is stored first, so that its events find who sent it. */
+async function carryOutAtOnce(
+  tx: Queryable,
+  context: StepContext,
+  serial: string,
+  sent: NewCommand,
+  idempotencyKey?: string | null,
+): Promise<Command> {
+  const done = { ...sent, status: "done", dispatchedAt: sent.sentAt } as const;
+  const command = await insertCommand(tx, done, idempotencyKey);
+  const error = await stepUnit(tx, context, serial, { kind: "command", command });
+  if (!error) return command;
+  await tx.query("UPDATE commands SET status = 'failed', error = $2 WHERE id = $1", [
+    command.id,
+    error,
+  ]);
+  return { ...command, status: "failed", error };
+}
+
 export function createCommand(
   context: StepContext,
-  { vehicle, body: request, idempotencyKey, query }: Call<"sendCommand">,
+  { vehicle, userId, body: request, idempotencyKey, query }: Call<"sendCommand">,
 ) {
   const { db, clock } = context;
   const { id: vehicleId, unitSerial } = vehicle;
@@ -92,14 +113,15 @@ export function createCommand(
 
     const queued =
       isOffline(situation.reading, now) && !isDoneAtOnce(situation.fittings, request.type);
-    const command = newCommand(vehicleId, request, queued, now);
-    if (isTracker && !queued && !switchFor(request)) {
-      const failure = await stepUnit(tx, context, unitSerial, { kind: "command", command });
-      command.status = failure ? "failed" : "done";
-      command.error = failure ?? null;
-      command.dispatchedAt = command.sentAt;
-    }
-    await insertCommand(tx, command, idempotencyKey);
+    const sent = {
+      ...newCommand(vehicleId, request, queued, now),
+      senderId: userId,
+      fromTimer: false,
+    };
+    const command =
+      isTracker && !queued && !switchFor(request)
+        ? await carryOutAtOnce(tx, context, unitSerial, sent, idempotencyKey)
+        : await insertCommand(tx, sent, idempotencyKey);
     await publish(tx, [
       toPhones.message(["command", vehicleId, command]),
       toUnit.message(["outgoing", unitSerial]),

@@ -5,12 +5,13 @@ import {
   toInstant,
   type VehicleEvent,
 } from "@vanwarden/contract";
+import { personWithId } from "../access/person";
 import type { Queryable } from "../platform/database/database";
 import { PAGE_LIMIT, readCursor, toPage } from "../platform/http/paging";
 
 const EVENT_COLUMNS = `id, vehicle_id AS "vehicleId", code, category, zone_id AS "zoneId",
   command_id AS "commandId", lat, lon, place ->> 'en' AS address, place, snapshot, detail,
-  occurred_at AS "occurredAt"`;
+  source, ${personWithId("by_id")} AS by, occurred_at AS "occurredAt"`;
 
 export function readEventsByIds(db: Queryable, ids: string[]): Promise<VehicleEvent[]> {
   return db.query(`SELECT ${EVENT_COLUMNS} FROM events WHERE id = ANY($1)`, [ids]);

@@ -1,6 +1,7 @@
 import type { Coordinates, Place } from "@vanwarden/contract";
 import type { Context } from "../platform/context";
 import { only, type Queryable } from "../platform/database/database";
+import type { RaisedEvent } from "../watch/event-batch";
 import type { WatchInput } from "../watch/watch-input";
 import { applyInput, noEffects } from "./effects";
 import { lockUnitRecords } from "./unit-records";
@@ -10,12 +11,12 @@ import { writeState } from "./write-state";
 /** For raising events on the main thread, which has to ask another for their addresses. */
 export type StepContext = Context & { findPlace(point: Coordinates): Promise<Place | null> };
 
-/** Tells a tracker's watch what has been done just now. Returns why a command failed, if it did. */
+/** Tells the watch what has been done just now. Returns why a command failed, if it did. */
 export async function stepUnit(
   tx: Queryable,
   { clock, findPlace }: StepContext,
   serial: string,
-  input: Extract<WatchInput, { kind: "command" | "switched" }>,
+  input: Extract<WatchInput, { kind: "event" | "command" | "switched" }>,
 ): Promise<string | undefined> {
   const record = only(await lockUnitRecords(tx, [serial]));
   const now = clock.now();
@@ -24,4 +25,14 @@ export async function stepUnit(
   const place = position ? await findPlace(position).catch(() => null) : null;
   await writeHistory(tx, { now, findPlace: () => place }, await writeState(tx, [effects]));
   return effects.failure;
+}
+
+/** Stores an event of this moment, with its pushes. `byId` is the person who did it, if one did. */
+export async function recordEvent(
+  tx: Queryable,
+  context: StepContext,
+  serial: string,
+  event: RaisedEvent,
+): Promise<void> {
+  await stepUnit(tx, context, serial, { kind: "event", event });
 }

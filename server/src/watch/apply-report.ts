@@ -1,7 +1,7 @@
 import { type Reading, WATCH_CODES } from "@vanwarden/contract";
 import type { Measurement } from "./admission";
 import { currentVoltage, detectLowBattery } from "./battery";
-import type { Occurrence } from "./event-batch";
+import { fromUnit, type Occurrence } from "./event-batch";
 import { followFaults } from "./faults";
 import { beginGuard, detectMove, redateGuard } from "./movement";
 import { followPosition, lastKnownFix, shownFix } from "./position";
@@ -61,7 +61,7 @@ export function applyReport(
   const setting = (isBacklog ? applyBacklog : applyLive)(watch, measurement, { reading, goodFix });
 
   const { armMode, batteryV } = watch.reading ?? UNKNOWN_READING;
-  const events = [...renewContact(watch, listening), ...measurement.events];
+  const events = [...renewContact(watch, listening), ...measurement.events.map(fromUnit)];
   followFaults(memory, { events, before, after: watch.reading }, atMs);
   if (detectMove(memory, armMode, travelled)) events.push({ code: WATCH_CODES.moved });
   if (!isBacklog && detectLowBattery(memory, batteryV, atMs))

@@ -1,6 +1,7 @@
 import {
   type AlarmCause,
   type Coordinates,
+  type EventSource,
   type Reading,
   type ReportedEvent,
   toInstant,
@@ -10,9 +11,21 @@ import { describeState, type StateDescription } from "./describe-state";
 import { UNKNOWN_READING } from "./reading";
 import { type AccurateFix, newWatchState, type WatchState } from "./watch-state";
 
+/** Without a source it comes from the person `byId`, or else from the server. */
+export type RaisedEvent = ReportedEvent & { source?: EventSource; byId?: string };
+
+const FOB_CODES = [203, 204, 703];
+
+/** What a fob did is never put down to a command, and so to a person. */
+export function fromUnit(event: ReportedEvent): RaisedEvent {
+  return FOB_CODES.includes(event.code)
+    ? { ...event, source: "fob", commandId: undefined }
+    : { ...event, source: "unit" };
+}
+
 /** What happened at one moment. `pastReading` is given for backlog, which keeps its own snapshot. */
 export type Occurrence = {
-  events: ReportedEvent[];
+  events: RaisedEvent[];
   atMs: number;
   fix: AccurateFix | null;
   pastReading?: Reading;
@@ -25,7 +38,7 @@ export type EventBatch<Snapshot = StateDescription> = {
   isUndated: boolean;
   position: Coordinates | null;
   snapshot: Snapshot;
-  events: (AlarmCause & { commandId: string | null })[];
+  events: (AlarmCause & { commandId: string | null; source: EventSource; byId?: string })[];
 };
 
 export function recordEvents(
@@ -33,15 +46,22 @@ export function recordEvents(
   { events: reported, atMs, fix, pastReading, isUndated = false }: Occurrence,
   newId: () => string,
 ): EventBatch[] {
-  const events = reported.map(({ code, zoneId = null, commandId = null }) => ({
+  const events = reported.map(({ code, zoneId = null, commandId = null, source, byId }) => ({
     eventId: newId(),
     code,
     zoneId,
     commandId,
+    source: source ?? (byId ? "person" : "server"),
+    byId,
     occurredAt: toInstant(atMs),
   }));
   const reading = watch.reading ?? UNKNOWN_READING;
-  const causes = events.map(({ commandId, ...cause }) => cause);
+  const causes = events.map(({ eventId, code, zoneId, occurredAt }) => ({
+    eventId,
+    code,
+    zoneId,
+    occurredAt,
+  }));
   updateCauses(watch.memory, reading, causes);
   if (events.length === 0) return [];
 

@@ -1,6 +1,6 @@
 import { admit } from "./admission";
 import { applyReport } from "./apply-report";
-import { type Occurrence, recordEvents } from "./event-batch";
+import { type Occurrence, type RaisedEvent, recordEvents } from "./event-batch";
 import { redateFuture } from "./future";
 import { shownFix } from "./position";
 import { judgeSilence } from "./silence";
@@ -26,14 +26,16 @@ export function step(before: WatchState, input: WatchInput, config: WatchConfig)
   const { now, handoverMs, tracker, newId } = config;
   const state = stateToStep(before, input, config);
   redateFuture(state, now);
-  if (tracker) return guardTracker(state, input, config, tracker);
-
   const record = (occurrence: Occurrence) => recordEvents(state, occurrence, newId);
-  if (input.kind === "deadline") {
-    const events = judgeSilence(state, input.isSilenceShared, config);
-    const occurrence = { events, atMs: now, fix: shownFix(state.memory) };
-    return { state, events: record(occurrence), measurements: [] };
-  }
+  const raise = (events: RaisedEvent[]) => ({
+    state,
+    events: record({ events, atMs: now, fix: shownFix(state.memory) }),
+    measurements: [],
+  });
+
+  if (input.kind === "event") return raise([input.event]);
+  if (tracker) return guardTracker(state, input, config, tracker);
+  if (input.kind === "deadline") return raise(judgeSilence(state, input.isSilenceShared, config));
 
   const measurement = input.kind === "report" && admit(state.memory, input, handoverMs);
   if (!measurement) return { state, events: [], measurements: [] };

@@ -1,5 +1,5 @@
 import type { Arrival, Measurement } from "./admission";
-import type { EventBatch } from "./event-batch";
+import type { EventBatch, RaisedEvent } from "./event-batch";
 import type { Listening } from "./silence";
 import type { TrackerCommand } from "./tracker/obey";
 import type { Order } from "./tracker/tracker-memory";
@@ -19,6 +19,7 @@ export type WatchInput =
   | { kind: "deadline"; isSilenceShared: boolean }
   | ({ kind: "report" } & Arrival)
   | { kind: "records"; records: TrackerRecord[] }
+  | { kind: "event"; event: RaisedEvent }
   | { kind: "command"; command: TrackerCommand }
   /** The tracker has confirmed a switch that the watch ordered. */
   | { kind: "switched"; order: Order };

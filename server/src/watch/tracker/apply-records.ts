@@ -1,5 +1,6 @@
 import { WATCH_CODES } from "@vanwarden/contract";
 import { detectLowBattery } from "../battery";
+import { fromUnit } from "../event-batch";
 import { detectMove } from "../movement";
 import { followPosition, lastKnownFix } from "../position";
 import { renewContact } from "../silence";
@@ -50,7 +51,7 @@ function announce(step: TrackerStep, change: ContactChange, fixes: AccurateFix[]
   }
 
   const isPresent = isOfPresentMode && atMs === watch.reportedMs;
-  step.raise(events, {
+  step.raise(events.map(fromUnit), {
     atMs,
     fix: fixes.findLast(({ t }) => t <= atMs) ?? lastKnownFix(watch.memory, atMs),
     pastReading: isPresent ? undefined : { ...reading, ...readingAt(step, atMs), alarm: isAlarm },

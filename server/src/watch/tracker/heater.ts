@@ -30,7 +30,7 @@ export function followHeaterOutput(step: TrackerStep, isOn: boolean, atMs: numbe
   const isOver = atMs >= Number(heaterEndsMs(step)) - MINUTE_MS;
   const code = order?.cause ?? (isOver ? HEATER_CODES.over : HEATER_CODES.stopped);
   setHeater(step, isOn, atMs);
-  if (!isOn) step.raise([{ code }], { atMs });
+  if (!isOn) step.raise([{ code, source: "unit" }], { atMs });
 }
 
 /** The hold time should have ended it. It is switched off as well, in case the timer was lost. */

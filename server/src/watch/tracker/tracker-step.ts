@@ -1,5 +1,5 @@
-import type { Reading, ReportedEvent } from "@vanwarden/contract";
-import type { Occurrence } from "../event-batch";
+import type { Reading } from "@vanwarden/contract";
+import type { Occurrence, RaisedEvent } from "../event-batch";
 import type { Listening } from "../silence";
 import type { WatchState } from "../watch-state";
 import type { Equipment } from "./equipment";
@@ -15,5 +15,5 @@ export type TrackerStep = Listening & {
   config: TrackerConfig;
   newId(): string;
   /** By default the events happen now, where the vehicle was last seen. */
-  raise(events: ReportedEvent[], when?: Partial<Occurrence>): void;
+  raise(events: RaisedEvent[], when?: Partial<Occurrence>): void;
 };
