@@ -4,8 +4,8 @@ import { buildServer } from "../../server/build/build-server";
 import { listen } from "../../server/src/platform/http/listen";
 import { exitWithError } from "../../server/src/platform/process/operator-error";
 import { consoleRoutes } from "../console/console-routes";
+import { mapRoutes } from "../console/map-routes";
 import { createPushHub } from "../console/push-hub";
-import { townRoutes } from "../console/town-routes";
 import { DEMO_LOGINS } from "../demo/logins";
 import { startFleet } from "../demo/start-fleet";
 import { recreateDatabase } from "../tools/databases";
@@ -34,7 +34,7 @@ async function launch() {
   const site = { serverUrl: server.url, teltonikaPort: server.teltonikaPort, databaseUrl };
   const fleet = await startFleet(site, options.fleet);
   await listen(
-    createServer(express().use(pushes.routes, await townRoutes(), consoleRoutes(fleet))),
+    createServer(express().use(pushes.routes, await mapRoutes(), consoleRoutes(fleet))),
     host,
     ports.console,
   );

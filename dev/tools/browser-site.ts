@@ -4,8 +4,8 @@ import type { Page } from "@playwright/test";
 import type { Session } from "@vanwarden/contract";
 import express from "express";
 import { finishRequests, listen } from "../../server/src/platform/http/listen";
+import { mapRoutes } from "../console/map-routes";
 import { createPushHub } from "../console/push-hub";
-import { townRoutes } from "../console/town-routes";
 import { exportWithExpo } from "./expo";
 
 const DEV_FOLDER = new URL("..", import.meta.url);
@@ -22,7 +22,7 @@ export async function serveBrowserApp() {
   const http = createServer(
     express()
       .get("/blank", (_request, response) => response.send(""))
-      .use(pushes.routes, await townRoutes(), express.static(root, { index: false, maxAge: "1h" }))
+      .use(pushes.routes, await mapRoutes(), express.static(root, { index: false, maxAge: "1h" }))
       .use((_request, response) => response.sendFile("index.html", { root })),
   );
   const url = `http://127.0.0.1:${await listen(http, "127.0.0.1", 0)}`;

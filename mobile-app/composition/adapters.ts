@@ -1,6 +1,6 @@
 import type { QueryClient } from "@tanstack/react-query";
 import type { Device } from "@vanwarden/contract";
-import { type ComponentType, createContext } from "react";
+import { type ComponentType, createContext, type ReactNode } from "react";
 import type { Backend } from "@/domain/ports/backend";
 import type { LiveFeed } from "@/domain/ports/live-feed";
 import type { MapScene } from "@/domain/ports/map-scene";
@@ -28,7 +28,7 @@ export type Adapters = {
   onPushTokenChange(listener: () => void): () => void;
   clearNotifications(): Promise<void>;
   /** Null in a build that can't draw maps. */
-  MapView: ComponentType<MapScene> | null;
+  MapView: ComponentType<MapScene<ReactNode>> | null;
   systemLinks: SystemLinks;
   shareSheet: ShareSheet;
   haptics: Haptics;

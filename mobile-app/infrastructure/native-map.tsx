@@ -1,14 +1,21 @@
 import type { Coordinates } from "@vanwarden/contract";
-import { useEffect, useMemo, useRef, useState } from "react";
+import { type ReactNode, useEffect, useImperativeHandle, useMemo, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 import MapView, { Circle, Marker, Polyline, type Region } from "react-native-maps";
 import { frameOf } from "@/domain/map-frame";
-import type { MapScene } from "@/domain/ports/map-scene";
+import type { MapFrame, MapScene } from "@/domain/ports/map-scene";
+import { MarkerPool } from "./marker-pool";
 
 const toLatLng = ({ lat, lon }: Coordinates) => ({ latitude: lat, longitude: lon });
 
-function FramedMap(scene: MapScene) {
-  const { label, scheme, pins, track, follow, still, chosenFrame, onPinPress } = scene;
+const toRegion = (frame: MapFrame): Region => ({
+  ...toLatLng(frame),
+  latitudeDelta: frame.latSpan,
+  longitudeDelta: frame.lonSpan,
+});
+
+function FramedMap(scene: MapScene<ReactNode>) {
+  const { label, scheme, pins, markers, track, follow, still, chosenFrame, camera, onMove } = scene;
   const map = useRef<MapView>(null);
   // fitToCoordinates is ignored, or throws, until the map is ready.
   const [frame] = useState(() => ({ ...(chosenFrame.current ?? frameOf(scene)), ...follow }));
@@ -17,14 +24,19 @@ function FramedMap(scene: MapScene) {
   // Apple's map doesn't say whether it was the user who moved it.
   const wasTouched = useRef(false);
   function keepFrame({ latitude, longitude, latitudeDelta, longitudeDelta }: Region) {
-    if (wasTouched.current && !still)
-      chosenFrame.current = {
-        lat: latitude,
-        lon: longitude,
-        latSpan: latitudeDelta,
-        lonSpan: longitudeDelta,
-      };
+    // Across the 180th meridian, Android's span is negative.
+    const lonSpan = longitudeDelta < 0 ? longitudeDelta + 360 : longitudeDelta;
+    if (!wasTouched.current || still || !(lonSpan * latitudeDelta > 0)) return;
+    chosenFrame.current = { lat: latitude, lon: longitude, latSpan: latitudeDelta, lonSpan };
+    onMove?.(chosenFrame.current);
   }
+
+  useImperativeHandle(camera, () => ({
+    moveTo(next) {
+      wasTouched.current = true;
+      map.current?.animateToRegion(toRegion(next));
+    },
+  }));
 
   const { lat, lon } = follow ?? {};
   useEffect(() => {
@@ -38,11 +50,7 @@ function FramedMap(scene: MapScene) {
       accessibilityLabel={label}
       style={StyleSheet.absoluteFill}
       userInterfaceStyle={scheme}
-      initialRegion={{
-        ...toLatLng(frame),
-        latitudeDelta: frame.latSpan,
-        longitudeDelta: frame.lonSpan,
-      }}
+      initialRegion={toRegion(frame)}
       onTouchStart={() => {
         wasTouched.current = true;
       }}
@@ -68,25 +76,15 @@ function FramedMap(scene: MapScene) {
         ),
       )}
       {pins.map((pin) => (
-        <Marker
-          key={pin.id}
-          coordinate={toLatLng(pin)}
-          title={pin.label}
-          pinColor={pin.color}
-          zIndex={pin.urgent ? 1 : 0}
-          onPress={() => onPinPress?.(pin.id)}
-        />
+        <Marker key={pin.id} coordinate={toLatLng(pin)} title={pin.label} pinColor={pin.color} />
       ))}
+      {markers && <MarkerPool {...markers} />}
     </MapView>
   );
 }
 
-/**
- * Android reads the scheme and a pin's zIndex only once, and mislays children that come, go or
- * change order, as a new zIndex makes them. So each of these makes a new map.
- */
-export function NativeMap(scene: MapScene) {
-  const pins = [...scene.pins].sort((a, b) => (a.id < b.id ? -1 : 1));
-  const key = [scene.scheme, ...pins.map(({ id, urgent }) => (urgent ? `${id}!` : id))].join();
-  return <FramedMap key={key} {...scene} pins={pins} />;
+/** Android reads the scheme only once, and mislays children that come or go. So each makes a new map. */
+export function NativeMap(scene: MapScene<ReactNode>) {
+  const key = [scene.scheme, scene.markers?.max, ...scene.pins.map(({ id }) => id)].join();
+  return <FramedMap key={key} {...scene} />;
 }

@@ -5,7 +5,7 @@ import { useAdapters } from "@/composition/adapters";
 import type { MapScene } from "@/domain/ports/map-scene";
 
 /** A map that Android has put aside comes back with its first circle and line, so it is made anew. */
-function FocusedMap(scene: MapScene) {
+function FocusedMap(scene: MapScene<ReactNode>) {
   const { MapView } = useAdapters();
   return useIsFocused() && MapView && <MapView {...scene} />;
 }

@@ -15,7 +15,7 @@ const project = (platform) => ({
     "\\.[jt]sx?$": ["<rootDir>/test/phone/quick-transform.cjs", { platform }],
   },
   transformIgnorePatterns: [
-    "/node_modules/(?!.*(react-native|expo|navigation|flash-list|sentry))",
+    "/node_modules/(?!.*(react-native|expo|navigation|flash-list|sentry|supercluster|kdbush))",
     "/node_modules/@react-native/babel-preset/",
   ],
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/mobile-app/$1" },

@@ -1,10 +1,10 @@
-import { type PointerEvent, useState } from "react";
+import { type PointerEvent, type ReactNode, useImperativeHandle, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { ActionButton, Column, SPACING } from "@/design-system";
-import { frameOf } from "@/domain/map-frame";
+import { frameOf, type Size, scaleToFit } from "@/domain/map-frame";
 import type { MapFrame, MapScene } from "@/domain/ports/map-scene";
+import { viewportAt } from "../../tools/viewport";
 import { MapDrawing } from "./map-drawing";
-import { type Size, scaleToFit, viewportAt } from "./viewport";
 
 // With no streets to show, a lone pin needs a few towns around it.
 const LONE_PIN_ZOOM = 1 / 32;
@@ -15,8 +15,8 @@ const zoomed = (frame: MapFrame, zoom: number) => ({
   lonSpan: frame.lonSpan / zoom,
 });
 
-/** The browser's map: pins, accuracy and track to scale, with town names and no tiles. */
-export function DrawnMap(scene: MapScene) {
+/** The browser's map: pins, accuracy and track to scale, over coasts, borders and towns. */
+export function DrawnMap(scene: MapScene<ReactNode>) {
   const [size, setSize] = useState<Size | null>(null);
   const [whole] = useState(() =>
     zoomed(frameOf(scene), scene.pins.length === 1 ? LONE_PIN_ZOOM : 1),
@@ -31,10 +31,14 @@ export function DrawnMap(scene: MapScene) {
     scene.chosenFrame.current = next;
     setChosen(next);
     setFollowing(follows);
+    scene.onMove?.(next);
   }
+  useImperativeHandle(scene.camera, () => ({ moveTo: choose }));
 
+  const draggedPx = useRef(0);
   function drag({ buttons, movementX, movementY }: PointerEvent) {
     if (!view || scene.still || buttons !== 1) return;
+    draggedPx.current += Math.hypot(movementX, movementY);
     const middle = { x: view.width / 2 - movementX, y: view.height / 2 - movementY };
     choose({ ...frame, ...view.toCoordinates(middle) }, false);
   }
@@ -47,7 +51,14 @@ export function DrawnMap(scene: MapScene) {
       }
     >
       <div
+        onPointerDown={() => {
+          draggedPx.current = 0;
+        }}
         onPointerMove={drag}
+        // A marker moves along with a drag that began on it, and would take its end for a tap.
+        onClickCapture={(click) =>
+          click.detail > 0 && draggedPx.current > SPACING.md && click.stopPropagation()
+        }
         style={{ userSelect: "none", touchAction: scene.still ? "auto" : "none" }}
       >
         {view && <MapDrawing view={view} {...scene} />}

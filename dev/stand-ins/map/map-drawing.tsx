@@ -1,35 +1,44 @@
+import type { Coordinates } from "@vanwarden/contract";
+import type { CSSProperties, ReactNode } from "react";
 import { SCHEMES, TYPOGRAPHY } from "@/design-system";
 import type { MapScene } from "@/domain/ports/map-scene";
-import { useTownLabels } from "./use-towns";
-import type { Viewport } from "./viewport";
+import type { Viewport } from "../../tools/viewport";
+import { type Box, placeLabels } from "./town-labels";
+import { useBaseMap } from "./use-base-map";
 
-const TOWNS_ALONG_A_TRACK = 6;
+const SEA = { light: "#C9DAE3", dark: "#0C1820" };
+const BORDER = { light: "#B4B8A9", dark: "#434C55" };
 
 export function MapDrawing({
   view,
   scheme,
   label,
   pins,
+  markers,
   track,
-  onPinPress,
   still,
-}: MapScene & { view: Viewport }) {
-  const { land, divider, muted, panel } = SCHEMES[scheme];
+}: MapScene<ReactNode> & { view: Viewport }) {
+  const { land, muted, panel } = SCHEMES[scheme];
   const { width, height, bar, toPixel } = view;
-  const points = track?.points ?? [];
-  const stride = Math.ceil(points.length / TOWNS_ALONG_A_TRACK);
-  const towns = useTownLabels(
-    view,
-    track
-      ? [...points.slice(-1), ...points.filter((_, index) => index % stride === 0)]
-      : pins.slice(0, 8),
-    !still,
-  );
-  const gridLines = (extent: number) =>
-    Array.from({ length: Math.ceil(extent / bar.pixels) }, (_, index) => 16 + index * bar.pixels);
+  const base = useBaseMap(view);
+  const buttons = markers?.shown ?? [];
+  const scaleBar = { x: 0, y: height, halfWidth: 120, halfHeight: 44 };
+  const controls = { x: width, y: 0, halfWidth: 60, halfHeight: still ? 0 : 160 };
+  const covered: Box[] = [
+    scaleBar,
+    controls,
+    ...buttons.map((marker) => ({ ...toPixel(marker), halfWidth: 30, halfHeight: 32 })),
+  ];
+
+  const centredOn = (spot: Coordinates): CSSProperties => ({
+    position: "absolute",
+    left: toPixel(spot).x,
+    top: toPixel(spot).y,
+    transform: "translate(-50%, -50%)",
+  });
 
   return (
-    <>
+    <div style={{ position: "relative", width, height, overflow: "clip", isolation: "isolate" }}>
       <svg
         role="img"
         aria-label={label}
@@ -37,26 +46,32 @@ export function MapDrawing({
         height={height}
         fontFamily={TYPOGRAPHY.mono.fontFamily}
         fontSize={11}
+        strokeLinejoin="round"
       >
         <rect width={width} height={height} fill={land} />
-        <path
-          stroke={divider}
-          d={[
-            ...gridLines(width).map((x) => `M${x} 0V${height}`),
-            ...gridLines(height).map((y) => `M0 ${height - y}H${width}`),
-          ].join("")}
-        />
-        <polyline
-          points={points
-            .map(toPixel)
-            .map(({ x, y }) => `${x},${y}`)
-            .join(" ")}
-          fill="none"
-          stroke={track?.color}
-          strokeWidth={4}
-          strokeLinejoin="round"
-          strokeLinecap="round"
-        />
+        {base && (
+          <g transform={base.transform}>
+            <rect {...base.size} fill={SEA[scheme]} />
+            <path
+              d={base.land}
+              fill={land}
+              stroke={BORDER[scheme]}
+              vectorEffect="non-scaling-stroke"
+            />
+          </g>
+        )}
+        {track && (
+          <polyline
+            points={track.points
+              .map(toPixel)
+              .map(({ x, y }) => `${x},${y}`)
+              .join(" ")}
+            fill="none"
+            stroke={track.color}
+            strokeWidth={4}
+            strokeLinecap="round"
+          />
+        )}
         {pins.map(({ id, color, accuracyM = 0, ...spot }) => (
           <circle
             key={id}
@@ -68,11 +83,11 @@ export function MapDrawing({
             stroke={color}
           />
         ))}
-        <g fill={muted} stroke={land} strokeWidth={3} strokeLinejoin="round" paintOrder="stroke">
-          {towns.map(({ x, y, name }) => (
+        <g fill={muted} stroke={land} strokeWidth={3} paintOrder="stroke">
+          {placeLabels(base?.towns ?? [], view, covered).map(({ x, y, labelY, name }) => (
             <g key={`${x}/${y}`}>
               <circle cx={x} cy={y} r={2.5} />
-              <text x={x} y={y + 21} textAnchor="middle">
+              <text x={x} y={labelY} textAnchor="middle" dominantBaseline="middle">
                 {name}
               </text>
             </g>
@@ -83,34 +98,42 @@ export function MapDrawing({
         </g>
         <path d={`M16 ${height - 21}v5h${bar.pixels}v-5`} fill="none" stroke={muted} />
       </svg>
-      {pins.map(({ id, label: name, color, urgent, ...spot }) => {
-        const { x, y } = toPixel(spot);
-        const Pin = onPinPress ? "button" : "span";
-        return (
-          <Pin
-            key={id}
-            role={onPinPress ? undefined : "img"}
-            aria-label={name}
-            title={name}
-            onClick={() => onPinPress?.(id)}
-            style={{
-              position: "absolute",
-              left: x - 11,
-              top: y - 11,
-              zIndex: Number(urgent ?? 0),
-              boxSizing: "border-box",
-              width: 22,
-              height: 22,
-              padding: 0,
-              border: `3px solid ${panel}`,
-              borderRadius: "50%",
-              background: color,
-              boxShadow: `0 0 0 ${urgent ? 7 : 1}px ${color}55`,
-              cursor: onPinPress && "pointer",
-            }}
-          />
-        );
-      })}
-    </>
+      {pins.map(({ id, label: name, color, ...spot }) => (
+        <span
+          key={id}
+          role="img"
+          aria-label={name}
+          title={name}
+          style={{
+            ...centredOn(spot),
+            width: 16,
+            height: 16,
+            border: `3px solid ${panel}`,
+            borderRadius: "50%",
+            background: color,
+            boxShadow: `0 0 0 1px ${color}55`,
+          }}
+        />
+      ))}
+      {buttons.map((marker) => (
+        <button
+          key={marker.id}
+          type="button"
+          aria-label={marker.label}
+          onClick={marker.onPress}
+          style={{
+            ...centredOn(marker),
+            zIndex: Number(marker.urgent),
+            width: "max-content",
+            padding: 0,
+            border: 0,
+            background: "none",
+            cursor: "pointer",
+          }}
+        >
+          {marker.view}
+        </button>
+      ))}
+    </div>
   );
 }

@@ -1,10 +1,17 @@
-import { AppText, Column, ICON_SIZE, Icon, Row, SPACING, useColors } from "@/design-system";
+import type { Coordinates } from "@vanwarden/contract";
+import { type ReactNode, useRef, useState } from "react";
+import { useWindowDimensions } from "react-native";
+import { AppText, Column, Row, SPACING } from "@/design-system";
 import type { KnownVehicle } from "@/domain/fleet";
-import type { ChosenFrame } from "@/domain/ports/map-scene";
-import { positionOf, stalenessOf } from "@/domain/vehicle-status";
+import { frameOf, type Size } from "@/domain/map-frame";
+import type { ChosenFrame, MapCamera, MapFrame, MapMarker } from "@/domain/ports/map-scene";
+import { positionOf } from "@/domain/vehicle-status";
 import { joinParts } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
 import { MapPanel } from "../map/map-panel";
+import { type Cluster, closerFrame, clustersIn, MAX_CLUSTERS } from "./clusters";
+import { ClusterMarker, MarkerDot, VehicleMarker } from "./map-markers";
+import { MARKER_KINDS, type MarkerKind, markerKind, nameMarkerKind } from "./marker-view";
 
 type Props = {
   vehicles: KnownVehicle[];
@@ -12,50 +19,85 @@ type Props = {
   phoneIsLive: boolean;
   chosenFrame: ChosenFrame;
   onOpen(id: string): void;
+  /** For vehicles that stand too close together to be told apart. */
+  onList(ids: string[]): void;
 };
 
-export function FleetMap({ vehicles, now, phoneIsLive, chosenFrame, onOpen }: Props) {
-  const { t } = useCopy();
-  const pinColors = useColors().pins;
+type Spot = Coordinates & { id: string; name: string; kind: MarkerKind };
 
-  const kinds = {
-    alarm: t("status.alarm"),
-    armed: t("modes.names.armed"),
-    disarmed: t("modes.names.disarmed"),
-    stale: t(phoneIsLive ? "status.offline" : "status.unconfirmed"),
-  };
+export function FleetMap({ vehicles, now, phoneIsLive, chosenFrame, onOpen, onList }: Props) {
+  const copy = useCopy();
+  const { t } = copy;
+  const camera = useRef<MapCamera>(null);
+  const [size, setSize] = useState<Size>(useWindowDimensions());
+  const [movedTo, setMovedTo] = useState<MapFrame>();
 
-  const pins = vehicles.flatMap((vehicle) => {
+  const spots = vehicles.flatMap((vehicle): Spot | [] => {
     const { id, name, state } = vehicle;
     const position = state && positionOf(state);
-    if (!position) return [];
-    const mode = state.armMode === "disarmed" ? "disarmed" : "armed";
-    const kind = state.alarm ? "alarm" : stalenessOf(vehicle, now, phoneIsLive) ? "stale" : mode;
-    return {
-      id,
-      ...position,
-      label: joinParts(
-        name,
-        kind === "disarmed" && state.positionOnly ? t("status.positionOnly") : kinds[kind],
-      ),
-      color: pinColors[kind],
-      urgent: state.alarm,
-    };
+    return position ? { id, name, kind: markerKind(vehicle, now, phoneIsLive), ...position } : [];
   });
+  if (spots.length > 0) chosenFrame.current ??= frameOf({ pins: spots });
+  const frame = movedTo ?? chosenFrame.current;
+
+  function spread(cluster: Cluster<Spot>) {
+    const closer = frame && closerFrame(cluster, frame, size);
+    if (closer) camera.current?.moveTo(closer);
+    else onList(cluster.members.map(({ id }) => id));
+  }
+
+  function toMarker(cluster: Cluster<Spot>): MapMarker<ReactNode> {
+    const { lat, lon, members } = cluster;
+    const { id, name, kind } = members.reduce((a, b) => (a.id < b.id ? a : b));
+    const alarms = members.filter((member) => member.kind === "alarm").length;
+    const marker = { id, lat, lon, urgent: alarms > 0 };
+    if (members.length === 1)
+      return {
+        ...marker,
+        label: joinParts(name, nameMarkerKind(copy, kind, phoneIsLive)),
+        view: <VehicleMarker name={name} kind={kind} />,
+        onPress: () => onOpen(id),
+      };
+    return {
+      ...marker,
+      label: joinParts(
+        t("map.cluster", { n: members.length }),
+        marker.urgent && t("map.clusterAlarms", { n: alarms }),
+      ),
+      view: <ClusterMarker count={members.length} alarm={marker.urgent} />,
+      onPress: () => spread(cluster),
+    };
+  }
 
   return (
     <Column grow style={{ paddingBottom: SPACING.md }}>
-      <MapPanel pins={pins} chosenFrame={chosenFrame} onPinPress={onOpen} />
+      <Column
+        grow
+        onLayout={({ nativeEvent: { layout } }) =>
+          layout.width * layout.height > 0 && setSize(layout)
+        }
+      >
+        <MapPanel
+          pins={[]}
+          markers={{
+            shown: frame ? clustersIn(spots, frame, size).map(toMarker) : [],
+            max: Math.min(spots.length, MAX_CLUSTERS),
+          }}
+          chosenFrame={chosenFrame}
+          camera={camera}
+          onMove={setMovedTo}
+        />
+      </Column>
       <Row wrap style={{ rowGap: SPACING.xs }}>
-        {(["alarm", "armed", "disarmed", "stale"] as const).map((kind) => (
-          <Row key={kind} gap="xs">
-            <Icon name="map-marker" size={ICON_SIZE.small} color={pinColors[kind]} />
-            <AppText variant="small">{kinds[kind]}</AppText>
+        {MARKER_KINDS.filter((kind) => spots.some((spot) => spot.kind === kind)).map((kind) => (
+          <Row key={kind} gap="sm">
+            <MarkerDot kind={kind} />
+            <AppText variant="small">{nameMarkerKind(copy, kind, phoneIsLive)}</AppText>
           </Row>
         ))}
-        {pins.length < vehicles.length && (
+        {spots.length < vehicles.length && (
           <AppText variant="small" muted>
-            {t("fleet.unplaced", { n: vehicles.length - pins.length })}
+            {t("fleet.unplaced", { n: vehicles.length - spots.length })}
           </AppText>
         )}
       </Row>

@@ -1,12 +1,12 @@
-import { type ComponentType, createContext, useContext, useRef } from "react";
+import { type ComponentType, createContext, type ReactNode, useContext, useRef } from "react";
 import { EmptyState, Panel, useScheme } from "@/design-system";
 import type { ChosenFrame, MapFrame, MapScene } from "@/domain/ports/map-scene";
 import { useCopy } from "@/i18n/use-copy";
 
 /** What draws the maps. Null in a build that can't. */
-export const MapViewContext = createContext<ComponentType<MapScene> | null>(null);
+export const MapViewContext = createContext<ComponentType<MapScene<ReactNode>> | null>(null);
 
-type Props = Omit<MapScene, "label" | "scheme" | "still" | "chosenFrame"> & {
+type Props = Omit<MapScene<ReactNode>, "label" | "scheme" | "still" | "chosenFrame"> & {
   height?: number;
   /** Without corners of its own, for the middle of another panel. */
   square?: boolean;
@@ -20,29 +20,32 @@ export function MapPanel({ height, square, ...scene }: Props) {
   const scheme = useScheme();
   const ownFrame = useRef<MapFrame>(null);
   const [pin, ...others] = scene.pins;
+  const isEmpty = !pin && !scene.markers?.max;
 
   return (
     <Panel
       flush
-      stale={!pin}
+      stale={isEmpty}
       style={[height ? { minHeight: height } : { flex: 1 }, square && { borderRadius: 0 }]}
     >
-      {!pin && (
+      {isEmpty && (
         <EmptyState
           icon="map-marker-off"
           title={t("map.unavailable")}
           detail={t("map.unavailableDetail")}
         />
       )}
-      {pin && !MapView && (
+      {!isEmpty && !MapView && (
         <EmptyState
           icon="map-marker"
-          title={others.length > 0 ? t("map.label") : formats.coordinates(pin)}
+          title={pin && others.length === 0 ? formats.coordinates(pin) : t("map.label")}
           detail={t("map.noMaps")}
         />
       )}
-      {pin && MapView && (
+      {!isEmpty && MapView && (
         <MapView
+          // A track that appears or goes is framed afresh.
+          key={String(!scene.track)}
           label={t("map.label")}
           scheme={scheme}
           still={height !== undefined}

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo, useCallback, useRef } from "react";
+import { memo, useCallback, useRef, useState } from "react";
 import { type CardProps, FleetList } from "@/components/fleet/fleet-list";
 import { FleetMap } from "@/components/fleet/fleet-map";
 import { describeContact } from "@/components/fleet/fleet-view";
@@ -8,6 +8,7 @@ import { useConnection } from "@/composition/connection";
 import { useClockValue, useNow } from "@/composition/use-clock";
 import { useFleetSnapshot, useVehicle } from "@/composition/use-fleet";
 import { useRefresh } from "@/composition/use-refresh";
+import { ActionButton, AppText, Row } from "@/design-system";
 import type { KnownVehicle } from "@/domain/fleet";
 import type { ChosenFrame, MapFrame } from "@/domain/ports/map-scene";
 import { useCopy } from "@/i18n/use-copy";
@@ -45,7 +46,9 @@ function LiveFleetList({ ids }: { ids: string[] }) {
   return <FleetList ids={ids} pull={pull} Card={LiveCard} onOpen={openVehicle} />;
 }
 
-function LiveFleetMap({ ids, chosenFrame }: { ids: string[]; chosenFrame: ChosenFrame }) {
+type MapProps = { ids: string[]; chosenFrame: ChosenFrame; onList(ids: string[]): void };
+
+function LiveFleetMap({ ids, ...map }: MapProps) {
   const now = useNow(REDRAW_EVERY_MS);
   const phoneIsLive = useConnection() === "live";
   const openVehicle = useOpenVehicle();
@@ -56,13 +59,42 @@ function LiveFleetMap({ ids, chosenFrame }: { ids: string[]; chosenFrame: Chosen
       vehicles={vehicles}
       now={now}
       phoneIsLive={phoneIsLive}
-      chosenFrame={chosenFrame}
       onOpen={openVehicle}
+      {...map}
     />
+  );
+}
+
+/** Vehicles that stand too close for the map to tell apart are listed in its place. */
+function MapOrYard({ ids, chosenFrame }: Omit<MapProps, "onList">) {
+  const { t } = useCopy();
+  const [yard, setYard] = useState(new Set<string>());
+  const here = ids.filter((id) => yard.has(id));
+  if (here.length === 0)
+    return (
+      <LiveFleetMap ids={ids} chosenFrame={chosenFrame} onList={(some) => setYard(new Set(some))} />
+    );
+
+  return (
+    <>
+      <Row>
+        <AppText role="heading" variant="title" grow>
+          {t("map.here", { n: here.length })}
+        </AppText>
+        <ActionButton
+          shape="square"
+          tone="plain"
+          icon="close"
+          label={t("map.backToMap")}
+          onPress={() => setYard(new Set())}
+        />
+      </Row>
+      <LiveFleetList ids={here} />
+    </>
   );
 }
 
 export function LiveFleet({ ids, asMap }: { ids: string[]; asMap: boolean }) {
   const chosenFrame = useRef<MapFrame>(null);
-  return asMap ? <LiveFleetMap ids={ids} chosenFrame={chosenFrame} /> : <LiveFleetList ids={ids} />;
+  return asMap ? <MapOrYard ids={ids} chosenFrame={chosenFrame} /> : <LiveFleetList ids={ids} />;
 }

@@ -1,32 +1,26 @@
 import type { Coordinates } from "@vanwarden/contract";
-import type { frameOf } from "@/domain/map-frame";
 
 const METRES_PER_DEGREE = 111_320;
 const RADIANS = Math.PI / 180;
 
 export type Pixel = { x: number; y: number };
-export type Size = { width: number; height: number };
+type Size = { width: number; height: number };
 
-const mercator = (lat: number) => Math.asinh(Math.tan(lat * RADIANS)) / RADIANS;
+export const mercator = (lat: number) => Math.asinh(Math.tan(lat * RADIANS)) / RADIANS;
 
-const wrap = (lon: number) => lon - 360 * Math.round(lon / 360);
-
-/** Pixels for each degree of longitude at which the frame just fits. */
-export function scaleToFit(
-  { lat, latSpan, lonSpan }: ReturnType<typeof frameOf>,
-  { width, height }: Size,
-) {
-  return Math.min(width / lonSpan, (height * Math.cos(lat * RADIANS)) / latSpan);
-}
+export const wrap = (lon: number) => lon - 360 * Math.round(lon / 360);
 
 export type Viewport = ReturnType<typeof viewportAt>;
 
+/** A Mercator view. `scale` is in pixels for each degree of longitude. */
 export function viewportAt(centre: Coordinates, scale: number, size: Size) {
   const metresPerPixel = (METRES_PER_DEGREE * Math.cos(centre.lat * RADIANS)) / scale;
   const power = 10 ** Math.floor(Math.log10(metresPerPixel * 100));
   const barM = power * ([5, 2].find((factor) => factor * power <= metresPerPixel * 100) ?? 1);
   return {
     ...size,
+    centre,
+    scale,
     metresPerPixel,
     bar: { pixels: barM / metresPerPixel, label: barM < 1000 ? `${barM} m` : `${barM / 1000} km` },
     toPixel: ({ lat, lon }: Coordinates): Pixel => ({
