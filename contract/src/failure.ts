@@ -9,6 +9,7 @@ export const FAILURE_STATUS = {
   not_found: 404,
   email_taken: 409,
   already_linked: 409,
+  pin_replaced: 409,
   command_pending: 409,
   not_cancellable: 409,
   no_push_relay: 409,

@@ -32,6 +32,10 @@ export const vehicleSchema = z.object({
   createdAt: instantSchema,
   state: vehicleStateSchema.nullable(),
   openCommand: commandSchema.nullable(),
+  pinUnconfirmed: z
+    .literal(true)
+    .optional()
+    .describe("The unit has a new PIN, and the owner has not yet said that it is written down."),
 });
 export type Vehicle = z.infer<typeof vehicleSchema>;
 
@@ -42,9 +46,21 @@ const plate = typedLine(0, PLATE_MAX)
 
 export const unitSerialSchema = cardDigits(10);
 
+export const pinSchema = z.object({ pin: cardDigits(4) });
+
+const newPin = z.string().regex(/^\d{4}$/);
+
+export const newPinSchema = z.object({ pin: newPin });
+
+export const addedVehicleSchema = vehicleSchema.extend({
+  newPin: newPin
+    .optional()
+    .describe("Replaces the PIN of a unit that another account has had. No other route gives it."),
+});
+
 export const newVehicleSchema = z.object({
   unitSerial: unitSerialSchema,
-  pin: cardDigits(4),
+  ...pinSchema.shape,
   name,
   plate,
 });

@@ -22,6 +22,7 @@ export const DEEP_LINKS: LinkingOptions<RootRoutes> = {
         },
       },
       RenameVehicle: "vehicles/:vehicleId/rename",
+      NewPin: "vehicles/:vehicleId/pin",
       Heater: "vehicles/:vehicleId/heater",
       Gas: "vehicles/:vehicleId/gas",
       Zones: "vehicles/:vehicleId/zones",

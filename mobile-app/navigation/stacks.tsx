@@ -7,6 +7,7 @@ import { EditProfileScreen } from "@/screens/edit-profile-screen";
 import { EventDetailScreen } from "@/screens/event-detail-screen";
 import { GasScreen } from "@/screens/gas-screen";
 import { HeatingScreen } from "@/screens/heating-screen";
+import { NewPinScreen } from "@/screens/new-pin-screen";
 import { PositionLookupScreen } from "@/screens/position-lookup-screen";
 import { RenameVehicleScreen } from "@/screens/rename-vehicle-screen";
 import type { RootRoutes } from "@/screens/routes";
@@ -45,6 +46,7 @@ export function SignedInStack() {
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       <Stack.Screen name="RenameVehicle" component={RenameVehicleScreen} />
+      <Stack.Screen name="NewPin" component={NewPinScreen} />
       <Stack.Screen name="Heater" component={HeatingScreen} />
       <Stack.Screen name="Gas" component={GasScreen} />
       <Stack.Screen name="Zones" component={ZonesScreen} />

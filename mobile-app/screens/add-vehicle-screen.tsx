@@ -1,5 +1,6 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
-import { type NewVehicle, newVehicleSchema } from "@vanwarden/contract";
+import { type NewVehicle, newVehicleSchema, type Vehicle } from "@vanwarden/contract";
+import { useState } from "react";
 import { LOST_ANSWER_ADVICE } from "@/components/forms/advice";
 import { FIELDS } from "@/components/forms/fields";
 import { useChangeFleet } from "@/composition/use-fleet";
@@ -8,6 +9,7 @@ import { useSnackbar } from "@/design-system";
 import { vehicleReceived } from "@/domain/fleet";
 import { useCopy } from "@/i18n/use-copy";
 import { FormScreen } from "./parts/form-screen";
+import { NewPin } from "./parts/new-pin";
 import { TextForm } from "./parts/text-form";
 
 export function AddVehicleScreen() {
@@ -17,6 +19,10 @@ export function AddVehicleScreen() {
   const changeFleet = useChangeFleet();
   const showSnackbar = useSnackbar();
   const { unitSerial, pin, name, plate } = FIELDS;
+  const [handedOver, setHandedOver] = useState<{ vehicle: Vehicle; pin: string }>();
+
+  const open = ({ id }: Vehicle) =>
+    navigation.dispatch(StackActions.replace("Vehicle", { vehicleId: id, screen: "Dashboard" }));
 
   async function add(body: NewVehicle) {
     const vehicle = await call("addVehicle", { body });
@@ -24,6 +30,14 @@ export function AddVehicleScreen() {
     if (vehicle.name !== body.name || vehicle.plate !== body.plate)
       showSnackbar({ text: t("fleet.alreadyAdded", { name: vehicle.name }) });
     return vehicle;
+  }
+
+  if (handedOver) {
+    return (
+      <FormScreen title={t("pin.title")} intro={t("pin.secondHand")}>
+        <NewPin {...handedOver} onDone={() => open(handedOver.vehicle)} />
+      </FormScreen>
+    );
   }
 
   return (
@@ -39,11 +53,10 @@ export function AddVehicleScreen() {
           already_linked: "advice.formerOwner",
         }}
         onSubmit={add}
-        onDone={(vehicle) => {
+        onDone={({ newPin, ...vehicle }) => {
           changeFleet(vehicleReceived(vehicle));
-          navigation.dispatch(
-            StackActions.replace("Vehicle", { vehicleId: vehicle.id, screen: "Dashboard" }),
-          );
+          if (newPin) setHandedOver({ vehicle, pin: newPin });
+          else open(vehicle);
         }}
       />
     </FormScreen>

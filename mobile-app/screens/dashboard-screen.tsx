@@ -28,6 +28,7 @@ import { useVehicleStatus } from "./hooks/use-vehicle-status";
 import { AlertDeliveryNotice } from "./parts/alert-delivery-notice";
 import { LatestCommand } from "./parts/latest-command";
 import { LatestTrip } from "./parts/latest-trip";
+import { PinNotice } from "./parts/pin-notice";
 import { VehicleScreen } from "./parts/vehicle-screen";
 import type { OfVehicle } from "./routes";
 
@@ -98,6 +99,7 @@ function Dashboard({ vehicle }: { vehicle: KnownVehicle }) {
           sender={sender}
           onOpen={(screen) => navigation.navigate(screen, { vehicleId })}
         />
+        <PinNotice vehicle={vehicle} />
         <TrackerLimits vehicle={vehicle} />
         {sendsOnlyPositions(capabilities) && <LatestTrip vehicleId={vehicleId} />}
         <ModeGuide capabilities={capabilities} />

@@ -2,7 +2,7 @@ import { accountDeletionSchema } from "@vanwarden/contract";
 import { PASSWORD_ADVICE } from "@/components/forms/advice";
 import { FIELDS } from "@/components/forms/fields";
 import { useDeleteAccount } from "@/composition/use-delete-account";
-import { useSnackbar } from "@/design-system";
+import { AppText, useSnackbar } from "@/design-system";
 import { useCopy } from "@/i18n/use-copy";
 import { FormScreen } from "./parts/form-screen";
 import { TextForm } from "./parts/text-form";
@@ -13,6 +13,7 @@ export function DeleteAccountScreen() {
   const deleteAccount = useDeleteAccount(() => showSnackbar({ text: t("account.deleted") }));
   return (
     <FormScreen title={t("account.delete")} intro={t("account.deleteIntro")}>
+      <AppText muted>{t("removal.accountCards")}</AppText>
       <TextForm
         schema={accountDeletionSchema}
         fields={{ password: FIELDS.password }}

@@ -26,6 +26,7 @@ export type RootRoutes = {
   DeleteAccount: undefined;
   Vehicle: OfVehicle & NavigatorScreenParams<VehicleTabRoutes>;
   RenameVehicle: OfVehicle;
+  NewPin: OfVehicle;
   Heater: OfVehicle;
   Gas: OfVehicle;
   Zones: OfVehicle;

@@ -14,8 +14,8 @@ import { useLeaveGuard } from "./hooks/use-leave-guard";
 import { useSettingsDraft } from "./hooks/use-settings-draft";
 import { useSettingsPhase } from "./hooks/use-settings-phase";
 import { useSettingsSave } from "./hooks/use-settings-save";
-import { useVehicleRemoval } from "./hooks/use-vehicle-removal";
 import { NotLoaded } from "./parts/not-loaded";
+import { OwnerRows } from "./parts/owner-rows";
 import { VehicleScreen } from "./parts/vehicle-screen";
 import type { OfVehicle, VehicleTabRoutes } from "./routes";
 
@@ -27,10 +27,11 @@ function SettingsEditor({ vehicle, settings, jumpTo }: Props) {
   const { values, change, hasChanges, takeChange, discard } = useSettingsDraft(settings);
   const saving = useSettingsSave(settings, { hasChanges, takeChange });
   const allowLeave = useLeaveGuard(hasChanges, discard);
-  const removal = useVehicleRemoval(vehicle, () => {
+
+  function leave() {
     allowLeave();
     navigation.dispatch(StackActions.popTo("Home"));
-  });
+  }
 
   const scrollView = useRef<ScrollView>(null);
   const [heaterY, setHeaterY] = useState(0);
@@ -53,9 +54,10 @@ function SettingsEditor({ vehicle, settings, jumpTo }: Props) {
         <NotifyMatrixGroup categories={categoriesOf(vehicle)} levels={values} onChange={change} />
         <VehicleGroup
           unitSerial={vehicle.unitSerial}
-          removal={removal}
           onRename={() => navigation.navigate("RenameVehicle", { vehicleId: vehicle.id })}
-        />
+        >
+          <OwnerRows vehicle={vehicle} onRemoved={leave} />
+        </VehicleGroup>
       </PageScroll>
       <SaveBar phase={phase} hasChanges={hasChanges} {...saving} />
     </>

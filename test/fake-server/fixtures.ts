@@ -118,6 +118,8 @@ export function createFixtures(now = Date.now()) {
     listVehicles: [vehicle],
     addVehicle: vehicle,
     changeVehicle: vehicle,
+    renewPin: { pin: "0815" },
+    confirmPin: vehicle,
     readState: state,
     sendCommand: command,
     readCommand: { ...command },

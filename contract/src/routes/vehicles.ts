@@ -1,6 +1,13 @@
 import { z } from "zod";
 import { vehicleStateSchema } from "../state";
-import { newVehicleSchema, vehicleChangeSchema, vehicleSchema } from "../vehicle";
+import {
+  addedVehicleSchema,
+  newPinSchema,
+  newVehicleSchema,
+  pinSchema,
+  vehicleChangeSchema,
+  vehicleSchema,
+} from "../vehicle";
 import type { RouteTable } from "./route-spec";
 
 export const VEHICLE_ROUTES = {
@@ -17,7 +24,7 @@ export const VEHICLE_ROUTES = {
     summary: "Link a unit by its serial and PIN",
     needs: "sign_in",
     body: newVehicleSchema,
-    answer: vehicleSchema,
+    answer: addedVehicleSchema,
     creates: true,
     failures: ["not_found", "already_linked", "rate_limited"],
   },
@@ -28,6 +35,22 @@ export const VEHICLE_ROUTES = {
     needs: "configure",
     body: vehicleChangeSchema,
     answer: vehicleSchema,
+  },
+  renewPin: {
+    method: "post",
+    path: "/vehicles/:id/pin",
+    summary: "Give the unit a new PIN, in place of the one on its card",
+    needs: "renew_pin",
+    answer: newPinSchema,
+  },
+  confirmPin: {
+    method: "post",
+    path: "/vehicles/:id/pin/confirm",
+    summary: "Say that the new PIN is written down",
+    needs: "renew_pin",
+    body: pinSchema,
+    answer: vehicleSchema,
+    failures: ["pin_replaced"],
   },
   removeVehicle: {
     method: "delete",

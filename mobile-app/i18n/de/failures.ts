@@ -13,6 +13,7 @@ export const failures: typeof english = {
     not_found: "Das ist nicht mehr in deinem Konto.",
     email_taken: "Zu dieser E-Mail gibt es schon ein Konto.",
     already_linked: "Dieses Gerät gehört schon zu einem Konto. Es muss dort erst entfernt werden.",
+    pin_replaced: "Diese PIN wurde inzwischen ersetzt. Erzeuge eine neue.",
     command_pending: "Ein anderer Befehl läuft noch.",
     not_cancellable: "Zu spät: Der Befehl ist schon beim Gerät.",
     no_push_relay: "Dieser Server ist nicht für Push eingerichtet. Frage den Betreiber.",

@@ -10,6 +10,7 @@ import { failures } from "./failures";
 import { fields } from "./fields";
 import { fleet } from "./fleet";
 import { map } from "./map";
+import { pin } from "./pin";
 import { settings } from "./settings";
 import { tracker } from "./tracker";
 import { trends } from "./trends";
@@ -28,6 +29,7 @@ export const de: typeof en = {
   ...fields,
   ...fleet,
   ...map,
+  ...pin,
   ...settings,
   ...tracker,
   ...trends,

@@ -11,6 +11,7 @@ export const failures = {
     not_found: "This is no longer in your account.",
     email_taken: "That email already has an account.",
     already_linked: "This unit already belongs to an account. It must be removed there first.",
+    pin_replaced: "That PIN has been replaced meanwhile. Make a new one.",
     command_pending: "Another command is still pending.",
     not_cancellable: "Too late: the command has gone to the unit.",
     no_push_relay: "This server is not set up to send alerts. Ask its operator.",

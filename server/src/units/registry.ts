@@ -6,14 +6,20 @@ import type { Queryable } from "../platform/database/database";
 export type UnitCard = { serial: string; pin: string; key: string };
 
 const UNITS_PER_STATEMENT = 10_000;
+const PINS = 10_000;
 
 export function hashUnitSecret(serial: string, secret: string): Buffer {
   return fingerprint(`${serial}:${secret}`);
 }
 
-function randomPin(): string {
-  return String(randomInt(10_000)).padStart(4, "0");
+export function shiftPin(pin: string, shift: number): string {
+  return String((Number(pin) + shift) % PINS).padStart(4, "0");
 }
+
+/** Leads to any other PIN with the same chance. */
+export const randomPinShift = () => randomInt(1, PINS);
+
+const randomPin = () => shiftPin("0000", randomInt(PINS));
 
 export async function registerUnits(tx: Queryable, count: number): Promise<UnitCard[]> {
   let registered: UnitCard[] = [];
@@ -39,14 +45,21 @@ export async function registerUnits(tx: Queryable, count: number): Promise<UnitC
   return registered;
 }
 
-/** Null when there is no such unit. */
+/** False when that changes nothing. */
+export async function setPin(tx: Queryable, serial: string, pin: string): Promise<boolean> {
+  const changed = await tx.query(
+    "UPDATE units SET pin_hash = $2 WHERE serial = $1 AND pin_hash <> $2 RETURNING 1",
+    [serial, hashUnitSecret(serial, pin)],
+  );
+  return changed.length > 0;
+}
+
+/** Never draws the PIN that the unit has. Null when there is no such unit. */
 export async function replacePin(tx: Queryable, serial: string): Promise<string | null> {
   const pin = randomPin();
-  const units = await tx.query("UPDATE units SET pin_hash = $2 WHERE serial = $1 RETURNING 1", [
-    serial,
-    hashUnitSecret(serial, pin),
-  ]);
-  return units.length > 0 ? pin : null;
+  if (await setPin(tx, serial, pin)) return pin;
+  const units = await tx.query("SELECT FROM units WHERE serial = $1", [serial]);
+  return units.length > 0 ? replacePin(tx, serial) : null;
 }
 
 export type Login = Omit<UnitCard, "pin">;

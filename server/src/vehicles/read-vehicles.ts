@@ -10,10 +10,11 @@ import type { Equipment } from "../watch/tracker/equipment";
 
 type Reader = { db: Queryable; clock: Clock };
 
-type VehicleRow = StoredState & { fittings: Fittings; equipment: Equipment | null } & Pick<
-    Vehicle,
-    "userId" | "unitSerial" | "name" | "plate" | "createdAt"
-  >;
+type VehicleRow = StoredState & {
+  fittings: Fittings;
+  equipment: Equipment | null;
+  pinUnconfirmed: boolean;
+} & Pick<Vehicle, "userId" | "unitSerial" | "name" | "plate" | "createdAt">;
 
 export async function readVehiclesByIds(
   { db, clock }: Reader,
@@ -24,6 +25,7 @@ export async function readVehiclesByIds(
   const openCommands = new Map(commands.map((command) => [command.vehicleId, command]));
   const rows = await db.query<VehicleRow>(
     `SELECT v.owner_id AS "userId", v.unit_serial AS "unitSerial", v.name, v.plate,
+            v.pin_unconfirmed AS "pinUnconfirmed",
             v.created_at AS "createdAt", u.fittings, u.equipment, ${STATE_COLUMNS}
      FROM ${STATE_TABLES}
      WHERE v.id = ANY($1)`,
@@ -41,6 +43,7 @@ export async function readVehiclesByIds(
     capabilities: capabilitiesOf(row.equipment),
     additionalZones: additionalZonesOf(row.reading?.zones ?? []),
     createdAt: row.createdAt,
+    pinUnconfirmed: row.pinUnconfirmed || undefined,
     state: toVehicleState(row),
     openCommand: openCommands.get(row.vehicleId) ?? null,
   }));

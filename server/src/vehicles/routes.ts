@@ -8,9 +8,17 @@ import { found } from "../platform/http/refusal";
 import { readStatesByIds } from "../state/read-state";
 import { lockVehicle } from "../state/unit-records";
 import { claimUnit } from "./claim-unit";
+import { confirmPin, renewPin } from "./pins";
 import { readVisibleVehicles } from "./read-vehicles";
 
-type VehicleRoute = "listVehicles" | "addVehicle" | "changeVehicle" | "removeVehicle" | "readState";
+type VehicleRoute =
+  | "listVehicles"
+  | "addVehicle"
+  | "changeVehicle"
+  | "renewPin"
+  | "confirmPin"
+  | "removeVehicle"
+  | "readState";
 
 export function vehicleRoutes(context: Context, attempts: Context): Handlers<VehicleRoute> {
   const { db, clock } = context;
@@ -27,6 +35,14 @@ export function vehicleRoutes(context: Context, attempts: Context): Handlers<Veh
           [vehicle.id, name, plate !== undefined, plate],
         );
         await publish(tx, [toPhones.message(["vehicle", vehicle.id])]);
+        return found(await readVisibleVehicles({ db: tx, clock }, [vehicle]));
+      }),
+
+    renewPin: ({ vehicle }) => db.transaction((tx) => renewPin(tx, vehicle)),
+
+    confirmPin: ({ vehicle, body: { pin } }) =>
+      db.transaction(async (tx) => {
+        await confirmPin(tx, vehicle, pin);
         return found(await readVisibleVehicles({ db: tx, clock }, [vehicle]));
       }),
 

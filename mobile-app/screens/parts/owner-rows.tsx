@@ -1,0 +1,24 @@
+import { useNavigation } from "@react-navigation/native";
+import { permits } from "@vanwarden/contract";
+import { LinkRow } from "@/design-system";
+import type { KnownVehicle } from "@/domain/fleet";
+import { useCopy } from "@/i18n/use-copy";
+import { RemovalRow } from "./removal-row";
+
+export function OwnerRows({ vehicle, onRemoved }: { vehicle: KnownVehicle; onRemoved(): void }) {
+  const { t } = useCopy();
+  const navigation = useNavigation();
+  const { id: vehicleId, role } = vehicle;
+  return (
+    <>
+      {permits(role, "renew_pin") && (
+        <LinkRow
+          icon="form-textbox-password"
+          label={t("pin.title")}
+          onPress={() => navigation.navigate("NewPin", { vehicleId })}
+        />
+      )}
+      {permits(role, "remove") && <RemovalRow vehicle={vehicle} onRemoved={onRemoved} />}
+    </>
+  );
+}
