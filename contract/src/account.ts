@@ -1,6 +1,7 @@
 import { z } from "zod";
+import { LANGUAGES, languageTagSchema } from "./language";
 import { METRIC, measurementSystemSchema } from "./measurement";
-import { typedLine } from "./text";
+import { cardDigits, typedLine } from "./text";
 import { instantSchema } from "./time";
 
 const PASSWORD_LENGTH = { min: 10, max: 200 } as const;
@@ -23,6 +24,8 @@ const givenPassword = passwordOf(1);
 const newPassword = passwordOf(PASSWORD_LENGTH.min);
 const displayName = typedLine(1, 80);
 
+const language = languageTagSchema.describe("For mail, such as `de` or `de-AT`.");
+
 const emailRule = "must be an email address";
 
 export const emailSchema = z
@@ -40,7 +43,9 @@ const { distanceIn, temperatureIn } = measurementSystemSchema.shape;
 export const userSchema = z.object({
   id: z.uuid(),
   email: z.string(),
+  emailConfirmed: z.boolean().default(false),
   displayName: z.string(),
+  language: z.enum(LANGUAGES).default("en"),
   distanceIn: distanceIn.default(METRIC.distanceIn),
   temperatureIn: temperatureIn.default(METRIC.temperatureIn),
   createdAt: instantSchema,
@@ -57,6 +62,7 @@ export const registrationSchema = z.object({
   email: emailSchema,
   password: newPassword,
   displayName,
+  language: language.optional(),
 });
 export type Registration = z.infer<typeof registrationSchema>;
 
@@ -64,6 +70,7 @@ export const profileChangeSchema = z
   .object({
     email: emailSchema,
     displayName,
+    language,
     distanceIn: distanceIn.describe("For pushes, mail and the app. Answers stay metric."),
     temperatureIn,
     password: givenPassword.describe("Needed to change the email."),
@@ -74,3 +81,14 @@ export type ProfileChange = z.infer<typeof profileChangeSchema>;
 export const passwordChangeSchema = z.object({ password: givenPassword, newPassword });
 
 export const accountDeletionSchema = z.object({ password: givenPassword });
+
+export const MAIL_CODE = { digits: 8, minutes: 30, tries: 5 } as const;
+
+const code = cardDigits(MAIL_CODE.digits);
+
+export const mailCodeSchema = z.object({ code });
+
+export const forgotPasswordSchema = z.object({ email: emailSchema });
+
+export const passwordResetSchema = z.object({ email: emailSchema, code, password: newPassword });
+export type PasswordReset = z.infer<typeof passwordResetSchema>;

@@ -1,3 +1,4 @@
+import type { User } from "./account";
 import type { Command } from "./command";
 import type { VehicleEvent } from "./event";
 import type { Settings } from "./settings";
@@ -12,5 +13,6 @@ export type LiveMessages = {
   "settings:update": (settings: Settings) => void;
   /** A vehicle was added or renamed, or its unit reported other fittings. */
   "vehicle:update": (vehicle: Vehicle) => void;
+  "profile:update": (user: User) => void;
   "vehicle:removed": (removed: { vehicleId: string }) => void;
 };

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { eventCategorySchema } from "./event";
-import { languageOfTag } from "./language";
+import { languageTagSchema } from "./language";
 
 /** Android's notification channels: the app creates them, and the server names one in each push. */
 export const PUSH_CHANNELS = { urgent: "alarm", routine: "updates", silent: "silent" } as const;
@@ -11,7 +11,7 @@ export const deviceSchema = z.object({
     .trim()
     .regex(/^[!-~]{1,1024}$/, "must be a push token"),
   platform: z.enum(["ios", "android"]),
-  language: z.string().max(40).transform(languageOfTag).default("en"),
+  language: languageTagSchema.default("en"),
 });
 export type Device = z.infer<typeof deviceSchema>;
 

@@ -70,6 +70,10 @@ export function createLiveMessages(
     "command:update": (command) => enqueue(commandReceived(command)),
     "vehicle:update": (vehicle) => enqueue(vehicleReceived(vehicle)),
     "settings:update": (settings) => storeSettings(client, settings),
+    "profile:update": (user) =>
+      nowAndAfterFetch(client.getQueryCache().find({ queryKey: KEYS.profile }), () =>
+        client.setQueryData(KEYS.profile, user),
+      ),
     "vehicle:removed"({ vehicleId }) {
       enqueue(vehicleRemoved(vehicleId));
       client.removeQueries({ queryKey: KEYS.vehicle(vehicleId) });

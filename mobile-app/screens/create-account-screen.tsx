@@ -9,13 +9,13 @@ import { FormScreen } from "./parts/form-screen";
 import { TextForm } from "./parts/text-form";
 
 export function CreateAccountScreen() {
-  const { t } = useCopy();
+  const { t, language } = useCopy();
   const { backend } = useAdapters();
   const { begin } = useSession();
   return (
     <FormScreen title={t("signIn.create")}>
       <TextForm
-        schema={registrationSchema}
+        schema={registrationSchema.omit({ language: true })}
         fields={{
           displayName: FIELDS.displayName,
           email: FIELDS.email,
@@ -23,7 +23,7 @@ export function CreateAccountScreen() {
         }}
         submit={{ label: t("signIn.create") }}
         advice={LOST_ANSWER_ADVICE}
-        onSubmit={async (body) => begin(await createAccount(backend, body))}
+        onSubmit={async (body) => begin(await createAccount(backend, { ...body, language }))}
       />
     </FormScreen>
   );

@@ -27,7 +27,7 @@ export function EditProfileScreen() {
           email: FIELDS.email,
           password: { ...FIELDS.password, hint: "fields.passwordForEmail" },
         }}
-        stored={profile}
+        stored={{ displayName: profile?.displayName, email: profile?.email }}
         submit={{ label: t("common.save") }}
         advice={PASSWORD_ADVICE}
         onSubmit={(_values, edits) => changeProfile(edits)}

@@ -38,7 +38,7 @@ CREATE TABLE mails (
   expires_at timestamptz NOT NULL,
   CHECK ((code_id IS NULL) = (content IS NOT NULL) AND (content IS NULL) = (vehicle_id IS NULL))
 );
-CREATE INDEX ON mails (attempts, id);
+CREATE INDEX ON mails (attempts, (code_id IS NOT NULL), id);
 CREATE INDEX ON mails (user_id);
 CREATE INDEX ON mails (code_id);
 CREATE INDEX ON mails (vehicle_id);

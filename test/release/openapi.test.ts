@@ -1,10 +1,11 @@
 import { randomUUID } from "node:crypto";
 import { DEFAULT_SETTINGS, HOUR_MS, MINUTE_MS, ROUTES, toInstant } from "@vanwarden/contract";
-import { expect, test } from "vitest";
+import { afterAll, expect, test } from "vitest";
 import { describeApi } from "../../dev/openapi/describe-api";
 import { apiClient } from "../../dev/tools/api-client";
 import { issueCards } from "../../dev/tools/local-server";
 import { PASSWORD } from "../support/accounts";
+import { startMail } from "../support/mail";
 import { answerMismatches, operations, published, requestMismatches } from "../support/openapi";
 import {
   doorAlarm,
@@ -18,7 +19,9 @@ import {
 import { ROUTE_SAMPLES } from "../support/route-samples";
 import { setUpWorld } from "../support/world";
 
-const world = setUpWorld();
+const mail = await startMail();
+afterAll(mail.stop);
+const world = setUpWorld({ mailSender: mail.sender });
 
 test("docs/openapi.json is what `npm run openapi` makes of the contract", () => {
   expect(published).toEqual(describeApi());
@@ -71,7 +74,14 @@ test("real requests and answers of every route fit the file", async () => {
   expect(await refusalOf("readProfile")).toBe("unauthorized");
   client = apiClient(world.url, (await call("register", registration)).token);
   expect(await refusalOf("register", registration)).toBe("email_taken");
+  await mail.next(login.email);
+  await call("sendConfirmation");
+  await call("confirmEmail", { body: { code: await mail.nextCode(login.email) } });
   await call("signOut");
+  await call("forgotPassword", { body: { email: login.email } });
+  const reset = { body: { ...login, code: await mail.nextCode(login.email) } };
+  await call("resetPassword", reset);
+  expect(await refusalOf("resetPassword", reset)).toBe("wrong_code");
   client = apiClient(world.url, (await call("signIn", { body: login })).token);
   await call("changeProfile", { body: { email: "walker@example.com", password: PASSWORD } });
   await call("registerDevice", { body: { token: "phone", platform: "ios" } });

@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS, toInstant } from "@vanwarden/contract";
 import { beforeEach, expect, test } from "vitest";
-import { claimPushes, oldestPushAgeMs, settlePushes } from "../../server/src/alerts/push-outbox";
+import { claimPushes, pushOutbox, settlePushes } from "../../server/src/alerts/push-outbox";
 import { newVehicle } from "../support/accounts";
 import { withCodes } from "../support/reports";
 import { setUpWorld } from "../support/world";
@@ -138,8 +138,8 @@ test("the oldest push ages until it is sent, also while it is retried", async ()
   await link.report(withCodes(120));
   const pushes = await take();
   await settlePushes(world, pushes, ["failed", "failed"]);
-  expect(await oldestPushAgeMs(world)).toBeCloseTo(MINUTE_MS, -4);
+  expect(await pushOutbox.oldestAgeMs(world)).toBeCloseTo(MINUTE_MS, -4);
 
   await settlePushes(world, pushes, ["sent", "sent"]);
-  expect(await oldestPushAgeMs(world)).toBe(0);
+  expect(await pushOutbox.oldestAgeMs(world)).toBe(0);
 });

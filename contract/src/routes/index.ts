@@ -3,6 +3,7 @@ import { COMMAND_ROUTES } from "./commands";
 import { DEVICE_ROUTES } from "./devices";
 import { EVENT_ROUTES } from "./events";
 import { LIMIT_ROUTES } from "./limits";
+import { MAIL_ROUTES } from "./mail";
 import type { RouteTable } from "./route-spec";
 import { SETTINGS_ROUTES } from "./settings";
 import { TREND_ROUTES } from "./trends";
@@ -20,6 +21,7 @@ export const ROUTES = {
     open: true,
   },
   ...ACCOUNT_ROUTES,
+  ...MAIL_ROUTES,
   ...DEVICE_ROUTES,
   ...VEHICLE_ROUTES,
   ...COMMAND_ROUTES,

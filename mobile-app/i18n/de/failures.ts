@@ -9,6 +9,7 @@ export const failures: typeof english = {
     too_large: "Das ist zu lang.",
     unauthorized: "Du wurdest abgemeldet. Melde dich wieder an, um weiter Alarme zu erhalten.",
     wrong_password: "Das Passwort ist falsch.",
+    wrong_code: "Der Code ist falsch oder gilt nicht mehr.",
     forbidden: "Diese Rolle erlaubt das bei diesem Fahrzeug nicht.",
     not_found: "Das ist nicht mehr in deinem Konto.",
     email_taken: "Zu dieser E-Mail gibt es schon ein Konto.",
@@ -19,6 +20,7 @@ export const failures: typeof english = {
     no_push_relay: "Dieser Server ist nicht für Push eingerichtet. Frage den Betreiber.",
     no_push_token:
       "Dieses Telefon ist nicht für Push angemeldet. Starte die App neu und versuche es erneut.",
+    no_mail_server: "Dieser Server ist nicht für E-Mail eingerichtet. Frage den Betreiber.",
     not_fitted: "Dieses Fahrzeug hat diese Ausstattung nicht.",
     gas_alarm: "Bei Gasalarm nicht möglich.",
     on_ferry: "Im Fährmodus bleibt die Heizung aus.",

@@ -82,33 +82,40 @@ export async function refuseWhenSpent(db: Queryable, attempt: Attempt, now: numb
 }
 
 /**
- * Runs `check` in a transaction and counts a null result as a failed attempt. Attempts queue in the
- * database, so the limits hold against parallel ones on any number of processes.
+ * Runs `check` and counts a null result as a failed attempt. Attempts queue in the database, so the
+ * limits hold against parallel ones on any number of processes.
  */
+export async function countAttempt<Result>(
+  tx: Queryable,
+  attempt: Attempt,
+  now: number,
+  check: (tx: Queryable) => Promise<Result>,
+): Promise<Result> {
+  for (const party of attempt.queueBy) {
+    await tx.query("SELECT pg_advisory_xact_lock($1)", [
+      fingerprint(attempt[party]).readBigInt64BE(),
+    ]);
+  }
+  await refuseWhenSpent(tx, attempt, now);
+
+  const result = await check(tx);
+  if (result === null || attempt.countsSuccess) {
+    await tx.query("INSERT INTO failed_attempts VALUES ($1, $2, $3)", [
+      fingerprint(attempt.subject),
+      fingerprint(attempt.source),
+      toInstant(now),
+    ]);
+  }
+  return result;
+}
+
+/** The same, in a transaction of its own. */
 export function limitAttempt<Result>(
   { db, clock }: Context,
   attempt: Attempt,
   check: (tx: Queryable) => Promise<Result>,
 ): Promise<Result> {
-  return db.transaction(async (tx) => {
-    for (const party of attempt.queueBy) {
-      await tx.query("SELECT pg_advisory_xact_lock($1)", [
-        fingerprint(attempt[party]).readBigInt64BE(),
-      ]);
-    }
-    const now = clock.now();
-    await refuseWhenSpent(tx, attempt, now);
-
-    const result = await check(tx);
-    if (result === null || attempt.countsSuccess) {
-      await tx.query("INSERT INTO failed_attempts VALUES ($1, $2, $3)", [
-        fingerprint(attempt.subject),
-        fingerprint(attempt.source),
-        toInstant(now),
-      ]);
-    }
-    return result;
-  });
+  return db.transaction((tx) => countAttempt(tx, attempt, clock.now(), check));
 }
 
 /** Clears the counts against, or by, these emails, serials and accounts. */

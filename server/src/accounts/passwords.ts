@@ -1,5 +1,8 @@
 import { hash, verify } from "@node-rs/argon2";
-import { type Attempt, refuseWhenSpent } from "../access/attempts";
+import type { User } from "@vanwarden/contract";
+import { type Attempt, clearAttempts, refuseWhenSpent } from "../access/attempts";
+import { endSessionsOfUser } from "../access/sessions";
+import { endCodes } from "../mail/codes";
 import type { Context } from "../platform/context";
 import type { Queryable } from "../platform/database/database";
 import { createFairQueue } from "../platform/fair-queue";
@@ -11,6 +14,15 @@ export type StoredPassword = { userId: string; hash: string; changedBy: string |
 
 export const hashPassword = (password: string) => hash(password);
 
+/** `stored`, if it is the hash of `secret`. With nothing stored, it takes as long as when wrong. */
+export async function ifMatching<Stored extends { hash: string }>(
+  stored: Stored | undefined,
+  secret: string,
+): Promise<Stored | null> {
+  if (!stored) return hash(secret).then(() => null);
+  return (await verify(stored.hash, secret)) ? stored : null;
+}
+
 /** The stored password of this email, if `password` is it. */
 export async function verifyPassword(db: Queryable, email: string, password: string) {
   const [stored] = await db.query<StoredPassword>(
@@ -18,9 +30,7 @@ export async function verifyPassword(db: Queryable, email: string, password: str
      FROM users WHERE email = $1`,
     [email],
   );
-  // An unknown email takes as long as a wrong password.
-  if (!stored) return hash(password).then(() => null);
-  return (await verify(stored.hash, password)) ? stored : null;
+  return ifMatching(stored, password);
 }
 
 export async function storePassword(tx: Queryable, stored: StoredPassword): Promise<void> {
@@ -29,7 +39,21 @@ export async function storePassword(tx: Queryable, stored: StoredPassword): Prom
     stored.hash,
     stored.changedBy,
   ]);
+  await endCodes(tx, stored.userId, "reset");
 }
+
+/** For a forgotten password: signs every phone out, and lifts any lock on signing in. */
+export async function replacePassword(
+  tx: Queryable,
+  { id, email }: Pick<User, "id" | "email">,
+  hash: string,
+): Promise<void> {
+  await storePassword(tx, { userId: id, hash, changedBy: null });
+  await endSessionsOfUser(tx, id);
+  await clearAttempts(tx, email);
+}
+
+export type HashingQueue = ReturnType<typeof createHashingQueue>;
 
 /**
  * Hashing is slow, so it takes turns and holds no connection or lock. Its result may only be acted

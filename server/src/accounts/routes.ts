@@ -11,10 +11,13 @@ import type { Handlers } from "../access/handlers";
 import { type Caller, endSession, endSessionsOfUser, openSession } from "../access/sessions";
 import { eraseNow } from "../erasure/erase-history";
 import { removeVehiclesOfOwner } from "../erasure/remove-vehicles";
+import { endCodes } from "../mail/codes";
 import type { Context } from "../platform/context";
 import type { Queryable } from "../platform/database/database";
 import { Refusal } from "../platform/http/refusal";
+import { type CodeRoute, codeRoutes } from "./code-routes";
 import { createHashingQueue, hashPassword, storePassword, verifyPassword } from "./passwords";
+import { ignoreLimit, sendCode } from "./send-code";
 import { createUser, lockUser, readUser, updateProfile } from "./users";
 
 type AccountRoute =
@@ -31,7 +34,10 @@ function refuseWrongPassword(): never {
   throw new Refusal("wrong_password", "The password is wrong.");
 }
 
-export function accountRoutes(context: Context): Handlers<AccountRoute> {
+export function accountRoutes(
+  context: Context,
+  sendsMail: boolean,
+): Handlers<AccountRoute | CodeRoute> {
   const { db, clock } = context;
   const hashing = createHashingQueue(context);
 
@@ -66,13 +72,22 @@ export function accountRoutes(context: Context): Handlers<AccountRoute> {
     user,
   });
 
+  async function askToConfirm(tx: Queryable, { email }: User, address: string) {
+    if (!sendsMail) return;
+    await sendCode(tx, { email, purpose: "confirm" }, address, clock.now()).catch(ignoreLimit);
+  }
+
   return {
+    ...codeRoutes(context, hashing, sendsMail),
+
     async register({ body, address }) {
       const attempt = registrationAttempt(address);
       const passwordHash = await hashing(attempt, () => hashPassword(body.password));
-      return limitAttempt(context, attempt, async (tx) =>
-        signedIn(tx, await createUser(tx, { ...body, passwordHash }, clock.now())),
-      );
+      return limitAttempt(context, attempt, async (tx) => {
+        const user = await createUser(tx, { ...body, passwordHash }, clock.now());
+        await askToConfirm(tx, user, address);
+        return signedIn(tx, user);
+      });
     },
 
     async signIn({ body, address }) {
@@ -88,10 +103,16 @@ export function accountRoutes(context: Context): Handlers<AccountRoute> {
     readProfile: ({ userId }) => readUser(db, userId),
 
     async changeProfile(call) {
-      const { userId, body } = call;
-      const { email } = await readUser(db, userId);
-      if ((body.email ?? email) === email) return updateProfile(db, userId, body);
-      const user = await withOwnPassword(call, (tx) => updateProfile(tx, userId, body));
+      const { userId, body, address } = call;
+      const { email, ...others } = body;
+      if (!email || email === (await readUser(db, userId)).email)
+        return db.transaction((tx) => updateProfile(tx, userId, others));
+      const user = await withOwnPassword(call, async (tx) => {
+        const changed = await updateProfile(tx, userId, body);
+        await endCodes(tx, userId);
+        await askToConfirm(tx, changed, address);
+        return changed;
+      });
       return user ?? refuseWrongPassword();
     },
 

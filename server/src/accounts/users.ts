@@ -1,12 +1,18 @@
-import { type ProfileChange, toInstant, type User } from "@vanwarden/contract";
+import { type ProfileChange, type Registration, toInstant, type User } from "@vanwarden/contract";
+import { publish } from "../platform/bus/publish";
+import { topic } from "../platform/bus/topic";
 import { only, type Queryable } from "../platform/database/database";
 import { isDuplicate } from "../platform/database/errors";
 import { found, Refusal } from "../platform/http/refusal";
 import type { StoredPassword } from "./passwords";
 
-type NewUser = { email: string; displayName: string; passwordHash: string };
+type NewUser = Omit<Registration, "password"> & { passwordHash: string };
+
+/** For the account's own phones. */
+export const profileChanged = topic<User>("profile");
 
 const USER_COLUMNS = `id, email, display_name AS "displayName", created_at AS "createdAt",
+  email_confirmed AS "emailConfirmed", language,
   distance_in AS "distanceIn", temperature_in AS "temperatureIn"`;
 
 function refuseTakenEmail(error: unknown): never {
@@ -17,14 +23,14 @@ function refuseTakenEmail(error: unknown): never {
 
 export function createUser(
   tx: Queryable,
-  { email, displayName, passwordHash }: NewUser,
+  { email, displayName, passwordHash, language = "en" }: NewUser,
   now: number,
 ) {
   return tx
     .query<User>(
-      `INSERT INTO users (email, display_name, password_hash, created_at) VALUES ($1, $2, $3, $4)
-       RETURNING ${USER_COLUMNS}`,
-      [email, displayName, passwordHash, toInstant(now)],
+      `INSERT INTO users (email, display_name, password_hash, language, created_at)
+       VALUES ($1, $2, $3, $4, $5) RETURNING ${USER_COLUMNS}`,
+      [email, displayName, passwordHash, language, toInstant(now)],
     )
     .then(only, refuseTakenEmail);
 }
@@ -49,13 +55,28 @@ export async function findUser(db: Queryable, email: string): Promise<User | und
   return user;
 }
 
-export function updateProfile(db: Queryable, id: string, change: ProfileChange): Promise<User> {
-  return db
-    .query<User>(
-      `UPDATE users SET email = coalesce($2, email), display_name = coalesce($3, display_name),
-         distance_in = coalesce($4, distance_in), temperature_in = coalesce($5, temperature_in)
-       WHERE id = $1 RETURNING ${USER_COLUMNS}`,
-      [id, change.email, change.displayName, change.distanceIn, change.temperatureIn],
-    )
+async function updateUser(tx: Queryable, id: string, changes: string, values: unknown[] = []) {
+  const user = await tx
+    .query<User>(`UPDATE users SET ${changes} WHERE id = $1 RETURNING ${USER_COLUMNS}`, [
+      id,
+      ...values,
+    ])
     .then(found, refuseTakenEmail);
+  await publish(tx, [profileChanged.message(user)]);
+  return user;
+}
+
+export function updateProfile(tx: Queryable, id: string, change: ProfileChange): Promise<User> {
+  return updateUser(
+    tx,
+    id,
+    `email = coalesce($2, email), email_confirmed = email_confirmed AND email = coalesce($2, email),
+     display_name = coalesce($3, display_name), language = coalesce($4, language),
+     distance_in = coalesce($5, distance_in), temperature_in = coalesce($6, temperature_in)`,
+    [change.email, change.displayName, change.language, change.distanceIn, change.temperatureIn],
+  );
+}
+
+export function confirmEmail(tx: Queryable, id: string): Promise<User> {
+  return updateUser(tx, id, "email_confirmed = true");
 }

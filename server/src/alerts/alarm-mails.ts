@@ -1,5 +1,6 @@
 import { DAY_MS, type Language, SECOND_MS, toInstant } from "@vanwarden/contract";
 import { accessAt } from "../access/vehicle-access";
+import { addMails } from "../mail/mail-outbox";
 import type { Queryable } from "../platform/database/database";
 import { alarmMail } from "./alarm-mail-text";
 import { choicesOf } from "./alert-choices";
@@ -58,11 +59,6 @@ export async function queueAlarmMails(tx: Queryable, alarms: AlarmToMail[], now:
         return { eventId, vehicleId, userId, email, content: alarmMail(alert, language) };
       });
   });
-  await tx.query(
-    `INSERT INTO mails (user_id, email, vehicle_id, content, queued_at, due_at, expires_at)
-     SELECT *, $2, $2, $3
-     FROM json_to_recordset($1) AS mail("userId" uuid, email text, "vehicleId" uuid, content json)`,
-    [JSON.stringify(mails), toInstant(now), toInstant(now + RETRY_FOR_MS)],
-  );
+  await addMails(tx, mails, now, RETRY_FOR_MS);
   return mails.map(({ eventId, userId }) => ({ eventId, userId }));
 }

@@ -1,10 +1,10 @@
 import { toInstant } from "@vanwarden/contract";
 import { accessAt } from "../access/vehicle-access";
 import type { Queryable } from "../platform/database/database";
+import { CLOCK_SLACK_MS } from "../platform/outbox";
 import { choicesOf } from "./alert-choices";
 import type { Listener } from "./alert-level";
 import type { AccountLoad } from "./fan-out";
-import { CLOCK_SLACK_MS } from "./push-outbox";
 import { NEVER_THROTTLED, THROTTLE_SPAN_MS, type TimedEvent } from "./throttle";
 
 const DEVICES_PER_ACCOUNT = 1000;

@@ -38,6 +38,10 @@ export function deviceRoutes(
            )`,
           [sessionId, TOKENS_PER_SIGN_IN],
         );
+        await tx.query("UPDATE users SET language = $2 WHERE id = $1 AND language <> $2", [
+          userId,
+          language,
+        ]);
         return { delivers };
       }),
 

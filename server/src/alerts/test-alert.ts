@@ -3,9 +3,9 @@ import type { Caller } from "../access/sessions";
 import { publish } from "../platform/bus/publish";
 import type { Queryable } from "../platform/database/database";
 import { Refusal } from "../platform/http/refusal";
+import { CLOCK_SLACK_MS } from "../platform/outbox";
 import { addPushes, pushesQueued } from "./add-pushes";
 import { PRIORITY } from "./priority";
-import { CLOCK_SLACK_MS } from "./push-outbox";
 
 const ONE_EVERY_MS = 10 * SECOND_MS;
 // It sounds like an alarm, so it must not come when nobody expects it any more.

@@ -1,9 +1,11 @@
 import { HOUR_MS } from "@vanwarden/contract";
 import { dropOldAttempts } from "../access/attempts";
 import { endDisusedSessions } from "../access/sessions";
-import { dropExpiredPushes } from "../alerts/push-outbox";
+import { pushOutbox } from "../alerts/push-outbox";
 import { timeOutAllCommands } from "../commands/command-store";
 import { eraseRemovedVehicles } from "../erasure/erase-history";
+import { dropExpiredCodes } from "../mail/codes";
+import { mailOutbox } from "../mail/mail-outbox";
 import type { Context } from "../platform/context";
 import { type Job, startJob } from "../platform/jobs";
 import type { Pulse } from "../state/pulse";
@@ -29,7 +31,9 @@ export function startJobs(context: Context, workers: Workers, pulse: Pulse): Job
     startJob(log, "drop what has expired", HOUR_MS, async () => {
       await endDisusedSessions(context);
       await dropOldAttempts(context);
-      await dropExpiredPushes(context);
+      await pushOutbox.dropExpired(context);
+      await mailOutbox.dropExpired(context);
+      await dropExpiredCodes(context);
       await forgetOldRecords(context);
     }),
   ];

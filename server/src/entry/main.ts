@@ -1,4 +1,5 @@
 import { createRelaySender } from "../alerts/relay-sender";
+import { createSmtpSender } from "../mail/smtp-sender";
 import { readEnvironment } from "../platform/process/environment";
 import { limitHeapGrowth } from "../platform/process/heap";
 import { createLog } from "../platform/process/log";
@@ -12,6 +13,7 @@ async function serve() {
   limitHeapGrowth();
   const environment = readEnvironment(process.env);
   const { HOST: host, PUSH_RELAY_URL: url, TELTONIKA_HOST, TELTONIKA_PORT } = environment;
+  const { SMTP_URL: server, MAIL_FROM: from } = environment;
   const log = createLog(environment.LOG_LEVEL);
   const app = { topic: environment.PUSH_IOS_TOPIC, sandbox: environment.PUSH_IOS_SANDBOX };
 
@@ -26,11 +28,12 @@ async function serve() {
     clock: Date,
     log,
     pushSender: url ? createRelaySender({ url, app, clock: Date, log }) : null,
-    mailSender: null,
+    mailSender: server && from ? await createSmtpSender({ server, from, log }) : null,
     browserOrigins: [],
   });
   const stopWanted = new Promise((resolve) => process.on("SIGTERM", resolve).on("SIGINT", resolve));
   if (!url) log.warn("PUSH_RELAY_URL is not set, so alerts won't reach a closed app.");
+  if (from && !server) log.warn("MAIL_FROM is set but SMTP_URL is not, so no mail is sent.");
   log.info({ host, port, teltonikaPort }, `Vanwarden is listening on ${host}:${port}.`);
 
   await stopWanted;

@@ -2,7 +2,8 @@ import { createServer } from "node:http";
 import { SECOND_MS } from "@vanwarden/contract";
 import express from "express";
 import { Counter, Gauge, Registry } from "prom-client";
-import { oldestPushAgeMs } from "../alerts/push-outbox";
+import { pushOutbox } from "../alerts/push-outbox";
+import { mailOutbox } from "../mail/mail-outbox";
 import type { Context } from "../platform/context";
 import { oldestTripWorkAgeMs } from "../trips/new-spans";
 
@@ -33,7 +34,8 @@ export function createMetrics(context: Context, units: Units) {
 
   gauge("connected_units", "Units connected to this process.", units.count);
   age("report", units.oldestReportAgeMs);
-  age("push", () => oldestPushAgeMs(context));
+  age("push", () => pushOutbox.oldestAgeMs(context));
+  age("mail", () => mailOutbox.oldestAgeMs(context));
   age("trip", () => oldestTripWorkAgeMs(context));
 
   const api = express().use(async (_request, response) => {

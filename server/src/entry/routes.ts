@@ -19,17 +19,19 @@ type RouteNeeds = {
   attempts: Context;
   workers: Workers;
   deliversPushes: boolean;
+  sendsMail: boolean;
   storesReports(): boolean;
 };
 
 export function allRoutes(needs: RouteNeeds): Handlers {
-  const { context, attempts, workers, deliversPushes, storesReports } = needs;
+  const { context, attempts, workers, deliversPushes, sendsMail, storesReports } = needs;
   return {
     async health() {
       if (!storesReports()) throw new Refusal("unavailable", "Reports can't be stored just now.");
       await context.db.query("SELECT");
     },
-    ...accountRoutes(attempts),
+    readServer: async () => ({ sendsMail }),
+    ...accountRoutes(attempts, sendsMail),
     ...deviceRoutes(context, deliversPushes),
     ...vehicleRoutes(context, attempts),
     ...commandRoutes(context),

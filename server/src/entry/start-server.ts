@@ -3,11 +3,13 @@ import { UNIT_LINK_PATH } from "@vanwarden/contract";
 import { withAccessCheck } from "../access/check-access";
 import { identify } from "../access/sessions";
 import { signedOut, toPhones, toUnit } from "../access/topics";
+import { profileChanged } from "../accounts/users";
 import { pushesQueued } from "../alerts/add-pushes";
 import { startPushDelivery } from "../alerts/push-delivery";
 import type { PushSender } from "../alerts/push-sender";
 import { createPhoneFeed } from "../live/phone-feed";
 import { openPhoneSockets, PHONE_SOCKET_PATH } from "../live/phone-sockets";
+import { startMailDelivery } from "../mail/mail-delivery";
 import type { MailSender } from "../mail/mail-sender";
 import { subscribe } from "../platform/bus/subscribe";
 import type { Context } from "../platform/context";
@@ -45,7 +47,7 @@ export type ServerOptions = Pick<Context, "clock" | "log"> & {
 export type RunningServer = { port: number; teltonikaPort?: number; stop(): Promise<void> };
 
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
-  const { databaseUrl, clock, log, pushSender, browserOrigins } = options;
+  const { databaseUrl, clock, log, pushSender, mailSender, browserOrigins } = options;
   await migrate(databaseUrl);
   const workers = startWorkers(databaseUrl, log);
   const pulse = createPulse(clock, (beat) => workers.reports.run("recordBeat", beat));
@@ -82,6 +84,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     workers,
     storesReports: () => pulse.isRegular() && !units.isFailingToStore(),
     deliversPushes: pushSender !== null,
+    sendsMail: mailSender !== null,
   });
   const http = createServer(
     createApi({
@@ -98,6 +101,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const gateway = openNativeGateway(contexts.units, units);
   const teltonikaGateway = openTeltonikaGateway(contexts.units, units);
   const pushes = pushSender && startPushDelivery(contexts.jobs, pushSender);
+  const mails = mailSender && startMailDelivery(contexts.jobs, mailSender);
   const jobs = startJobs(contexts.jobs, workers, pulse);
 
   http.on("upgrade", (request, socket, head) => {
@@ -114,6 +118,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       toUnit.subscription(units.onMessage),
       installationChanged.subscription(({ imei }) => teltonikaGateway.reload(imei)),
       pushesQueued.subscription(() => pushes?.wake()),
+      profileChanged.subscription((user) => phones.of([user.id]).emit("profile:update", user)),
       signedOut.subscription(({ sessionId }) => phones.signOut(sessionId)),
     ],
     onLost: () => phones.setLive(false),
@@ -133,6 +138,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       requests,
       listener.stop(),
       pushes?.stop(),
+      mails?.stop(),
       ...jobs.map((job) => job.stop()),
     ]);
     await Promise.all([

@@ -9,6 +9,8 @@ export const PRIVATE_RANGES = [
   "fc00::/7",
 ];
 
+export const isLoopback = (host: string) => /^(localhost|127(\.\d+){3}|::1)$/i.test(host);
+
 const familyOf = (address: string) => (isIP(address) === 4 ? "ipv4" : "ipv6");
 
 /** An address or a range in CIDR form, or null when it is neither. */

@@ -1,5 +1,6 @@
 import { endAllSessions } from "../../access/sessions";
 import { failCommandsOfVehicles } from "../../commands/command-store";
+import { endAllCodes } from "../../mail/codes";
 import type { Database, Queryable } from "../../platform/database/database";
 import { resendAllSettings } from "../../settings/resend-all";
 
@@ -13,10 +14,12 @@ async function endOpenCommands(tx: Queryable): Promise<number> {
 export async function afterRestore(db: Database, now: number): Promise<string> {
   const done = await db.transaction(async (tx) => ({
     signIns: await endAllSessions(tx),
+    codes: await endAllCodes(tx),
     vehicles: await resendAllSettings(tx, now),
     commands: await endOpenCommands(tx),
   }));
   return `Sign-ins ended: ${done.signIns}
+Mailed codes ended: ${done.codes}
 Open commands ended: ${done.commands}
 Vehicles whose settings will be sent again: ${done.vehicles}
 

@@ -1,8 +1,7 @@
 import { randomBytes } from "node:crypto";
 import { emailSchema, unitSerialSchema } from "@vanwarden/contract";
 import { clearAttempts, clearAttemptsAround } from "../../access/attempts";
-import { endSessionsOfUser } from "../../access/sessions";
-import { hashPassword, storePassword } from "../../accounts/passwords";
+import { hashPassword, replacePassword } from "../../accounts/passwords";
 import { findUser } from "../../accounts/users";
 import { eraseNow } from "../../erasure/erase-history";
 import { removeVehiclesOfUnits } from "../../erasure/remove-vehicles";
@@ -31,9 +30,8 @@ export async function resetPassword(db: Database, typedEmail: string): Promise<s
   return db.transaction(async (tx) => {
     const user = await findUser(tx, email);
     if (!user) throw new OperatorError(`No account has the email ${typedEmail}.`);
-    await storePassword(tx, { userId: user.id, hash, changedBy: null });
-    await endSessionsOfUser(tx, user.id);
-    await clearAttempts(tx, email, user.id);
+    await replacePassword(tx, user, hash);
+    await clearAttempts(tx, user.id);
     return password;
   });
 }

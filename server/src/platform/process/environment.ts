@@ -1,6 +1,8 @@
 import express from "express";
 import { z } from "zod";
+import { isLoopback } from "../address-ranges";
 import { toDriverAddress } from "../database/address";
+import { mailFromSchema, smtpUrlSchema } from "./mail-settings";
 import { OperatorError } from "./operator-error";
 
 function isProxyList(value: string): boolean {
@@ -42,22 +44,33 @@ const environmentSchema = z.object({
     .describe("the relay's full address without a login, such as http://127.0.0.1:8088/api/push"),
   PUSH_IOS_TOPIC: z.string().default("com.vanwarden.app"),
   PUSH_IOS_SANDBOX: z.stringbool().default(false).describe("true or false"),
+  SMTP_URL: smtpUrlSchema
+    .optional()
+    .describe("your mail server's address, such as smtp://user:password@mail.example.com:587"),
+  MAIL_FROM: mailFromSchema
+    .optional()
+    .describe("the one address that mail comes from, such as Vanwarden <alerts@example.com>"),
   LOG_LEVEL: z
     .enum(["info", "warn", "error", "silent"])
     .default("info")
     .describe("info, warn, error or silent"),
 });
 
-const LOOPBACK = /^(localhost|127(\.\d+){3}|::1)$/i;
+type Name = keyof typeof environmentSchema.shape;
+
+function askFor(name: Name, rule = environmentSchema.shape[name].description): never {
+  throw new OperatorError(`Set ${name} to ${rule}.`);
+}
 
 export function readEnvironment(variables: NodeJS.ProcessEnv) {
   const given = Object.entries(variables).map(([name, text]) => [name, text?.trim() || undefined]);
   const parsed = environmentSchema.safeParse(Object.fromEntries(given));
   if (!parsed.success) {
-    const name = parsed.error.issues[0]?.path[0] as keyof typeof environmentSchema.shape;
-    throw new OperatorError(`Set ${name} to ${environmentSchema.shape[name].description}.`);
+    const [issue] = parsed.error.issues;
+    askFor(issue?.path[0] as Name, issue?.code === "custom" ? issue.params?.rule : undefined);
   }
+  if (parsed.data.SMTP_URL && !parsed.data.MAIL_FROM) askFor("MAIL_FROM");
   // Phones reach a server on loopback only through a proxy on the same machine.
-  const { HOST, TRUST_PROXY = LOOPBACK.test(HOST) ? 1 : 0 } = parsed.data;
+  const { HOST, TRUST_PROXY = isLoopback(HOST) ? 1 : 0 } = parsed.data;
   return { ...parsed.data, TRUST_PROXY };
 }

@@ -1,0 +1,40 @@
+import { once } from "node:events";
+import type { AddressInfo } from "node:net";
+import { buffer } from "node:stream/consumers";
+import PostalMime from "postal-mime";
+import { SMTPServer, type SMTPServerOptions } from "smtp-server";
+import { createSmtpSender } from "../../server/src/mail/smtp-sender";
+import { createLog } from "../../server/src/platform/process/log";
+import { mailFromSchema, smtpUrlSchema } from "../../server/src/platform/process/mail-settings";
+
+export type ReceivedMail = { to: string[]; subject?: string; text?: string; date?: string };
+
+/** A real SMTP server on loopback, which keeps what it is sent. `hooks` can make it misbehave. */
+export async function startMailbox(hooks: SMTPServerOptions = {}) {
+  const mails: ReceivedMail[] = [];
+  const smtp = new SMTPServer({
+    authOptional: true,
+    disableReverseLookup: true,
+    closeTimeout: 1,
+    async onData(stream, { envelope }, done) {
+      const { subject, text, date } = await PostalMime.parse(await buffer(stream));
+      mails.push({ to: envelope.rcptTo.map(({ address }) => address), subject, text, date });
+      done();
+    },
+    ...hooks,
+  });
+  // A client that hangs up is no fault of the mailbox.
+  smtp.on("error", () => {});
+  await once(smtp.listen(0, "127.0.0.1"), "listening");
+  return {
+    mails,
+    url: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
+    stop: () => new Promise<void>((resolve) => smtp.close(resolve)),
+  };
+}
+
+/** The server's own sender, as SMTP_URL would set it up. */
+export function senderTo(smtpUrl: string, log = createLog("error")) {
+  const from = mailFromSchema.parse("vanwarden@example.com");
+  return createSmtpSender({ server: smtpUrlSchema.parse(smtpUrl), from, log });
+}

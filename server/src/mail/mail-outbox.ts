@@ -1,0 +1,61 @@
+import { type Language, toInstant } from "@vanwarden/contract";
+import { accessAt } from "../access/vehicle-access";
+import type { Context } from "../platform/context";
+import type { Queryable } from "../platform/database/database";
+import { outboxOf } from "../platform/outbox";
+import type { CodePurpose } from "./code-text";
+import { MAIL_WITHIN_MS, type MailContent } from "./mail-sender";
+
+export const mailOutbox = outboxOf("mails", MAIL_WITHIN_MS);
+
+type NewMail = { userId: string; email: string } & (
+  | { codeId: number }
+  | { vehicleId: string; content: MailContent }
+);
+
+export async function addMails(tx: Queryable, mails: NewMail[], now: number, retryForMs: number) {
+  await tx.query(
+    `INSERT INTO mails (user_id, email, code_id, vehicle_id, content, queued_at, due_at, expires_at)
+     SELECT *, $2, $2, $3 FROM json_to_recordset($1)
+       AS mail("userId" uuid, email text, "codeId" bigint, "vehicleId" uuid, content json)`,
+    [JSON.stringify(mails), toInstant(now), toInstant(now + retryForMs)],
+  );
+}
+
+export type ClaimedMail = {
+  id: number;
+  to: string;
+  language: Language;
+  /** False once the person has another address, or no longer has the vehicle. */
+  isWanted: boolean;
+} & ({ content: MailContent } | { content: null; codeId: number; purpose: CodePurpose });
+
+/** Leases the next mail: new ones first, and alarms before codes. */
+export async function claimMail({ db, clock }: Context, inHand: number[]) {
+  const [mail] = await db.query<ClaimedMail>(
+    `UPDATE mails m SET ${mailOutbox.lease("$1")} FROM users u
+     WHERE u.id = m.user_id AND m.id = (
+       SELECT id FROM mails WHERE ${mailOutbox.isDue("$1")} AND id <> ALL($2)
+       ORDER BY attempts, code_id IS NOT NULL, id LIMIT 1 FOR UPDATE SKIP LOCKED
+     )
+     RETURNING m.id, m.email AS "to", u.language, m.content, m.code_id AS "codeId",
+       (SELECT purpose FROM mail_codes WHERE id = m.code_id),
+       u.email = m.email AND (m.vehicle_id IS NULL OR EXISTS (
+         SELECT FROM ${accessAt("$1")} a WHERE a.vehicle_id = m.vehicle_id AND a.user_id = m.user_id
+           AND (a.since > m.queued_at) IS NOT TRUE
+       )) AS "isWanted"`,
+    [toInstant(clock.now()), inHand],
+  );
+  return mail;
+}
+
+export async function removeMail({ db }: Context, id: number): Promise<void> {
+  await db.query("DELETE FROM mails WHERE id = $1", [id]);
+}
+
+export async function pauseMail({ db, clock }: Context, id: number): Promise<void> {
+  await db.query(`UPDATE mails SET ${mailOutbox.pause("$2")} WHERE id = $1`, [
+    id,
+    toInstant(clock.now()),
+  ]);
+}
