@@ -4,6 +4,7 @@ export * from "./age";
 export * from "./alert-choices";
 export * from "./capabilities";
 export * from "./catalogue";
+export * from "./catalogue/serious-events";
 export * from "./catalogue/zone-codes";
 export * from "./command";
 export * from "./command-rules";

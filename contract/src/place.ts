@@ -6,3 +6,5 @@ export const placeSchema = z
 export type Place = z.infer<typeof placeSchema>;
 
 export type Coordinates = { lat: number; lon: number };
+
+export const PLACES_PER_REQUEST = 50;

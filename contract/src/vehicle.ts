@@ -30,6 +30,7 @@ export const vehicleSchema = z.object({
   capabilities: capabilitiesSchema.default(NATIVE_CAPABILITIES),
   additionalZones: z.array(zoneSchema),
   createdAt: instantSchema,
+  settingsRefused: z.literal(true).optional().describe("The unit refused its latest settings."),
   state: vehicleStateSchema.nullable(),
   openCommand: commandSchema.nullable(),
   pinUnconfirmed: z

@@ -125,6 +125,8 @@ export function createFixtures(now = Date.now()) {
     readCommand: { ...command },
     cancelCommand: { ...command, status: "failed", error: "cancelled" },
     listEvents: { items: [event], nextCursor: null },
+    listFleetEvents: { items: [event], nextCursor: null },
+    findPlaces: [place],
     readEvent: event,
     listTrips: {
       items: [trip],

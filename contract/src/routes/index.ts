@@ -2,6 +2,7 @@ import { ACCOUNT_ROUTES } from "./accounts";
 import { COMMAND_ROUTES } from "./commands";
 import { DEVICE_ROUTES } from "./devices";
 import { EVENT_ROUTES } from "./events";
+import { FLEET_ROUTES } from "./fleet";
 import { LIMIT_ROUTES } from "./limits";
 import { MAIL_ROUTES } from "./mail";
 import type { RouteTable } from "./route-spec";
@@ -26,6 +27,7 @@ export const ROUTES = {
   ...VEHICLE_ROUTES,
   ...COMMAND_ROUTES,
   ...EVENT_ROUTES,
+  ...FLEET_ROUTES,
   ...TRIP_ROUTES,
   ...TREND_ROUTES,
   ...SETTINGS_ROUTES,

@@ -11,6 +11,7 @@ import type { StepContext } from "../state/step-unit";
 import { trendRoutes } from "../trends/routes";
 import { downloadRoutes } from "../trips/download-routes";
 import { tripRoutes } from "../trips/routes";
+import { placeRoutes } from "../vehicles/place-routes";
 import { vehicleRoutes } from "../vehicles/routes";
 import type { Workers } from "./worker/start-worker";
 
@@ -34,6 +35,7 @@ export function allRoutes(needs: RouteNeeds): Handlers {
     ...accountRoutes(attempts, sendsMail),
     ...deviceRoutes(context, deliversPushes),
     ...vehicleRoutes(context, attempts),
+    ...placeRoutes((positions) => workers.trips.run("findPlaces", positions)),
     ...commandRoutes(context),
     ...eventRoutes(context),
     ...tripRoutes(context, {

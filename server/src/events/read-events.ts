@@ -9,7 +9,7 @@ import { personWithId } from "../access/person";
 import type { Queryable } from "../platform/database/database";
 import { PAGE_LIMIT, readCursor, toPage } from "../platform/http/paging";
 
-const EVENT_COLUMNS = `id, vehicle_id AS "vehicleId", code, category, zone_id AS "zoneId",
+export const EVENT_COLUMNS = `id, vehicle_id AS "vehicleId", code, category, zone_id AS "zoneId",
   command_id AS "commandId", lat, lon, place ->> 'en' AS address, place, snapshot, detail,
   source, ${personWithId("by_id")} AS by, occurred_at AS "occurredAt"`;
 
@@ -17,18 +17,32 @@ export function readEventsByIds(db: Queryable, ids: string[]): Promise<VehicleEv
   return db.query(`SELECT ${EVENT_COLUMNS} FROM events WHERE id = ANY($1)`, [ids]);
 }
 
+type EventRow = VehicleEvent & { arrival: number };
+
+/** The time and arrival before which a page's events lie. */
+export function pageBound({ cursor, to = "infinity" }: EventQuery) {
+  const [cursorMs, cursorArrival] = readCursor(cursor, 2);
+  const followsCursor = cursorMs !== undefined && !(cursorMs >= Date.parse(to));
+  return followsCursor ? [toInstant(cursorMs), cursorArrival] : [to, 0];
+}
+
+export function toEventPage(rows: EventRow[]): EventPage {
+  return toPage(
+    rows,
+    ({ arrival, ...event }) => event,
+    (row) => [Date.parse(row.occurredAt), row.arrival],
+  );
+}
+
 export async function readEventPage(
   db: Queryable,
   vehicleId: string,
   query: EventQuery,
 ): Promise<EventPage> {
-  const { category, from = "-infinity", to = "infinity" } = query;
-  const [cursorMs, cursorArrival] = readCursor(query.cursor, 2);
-  const followsCursor = cursorMs !== undefined && !(cursorMs >= Date.parse(to));
-  const before = followsCursor ? [toInstant(cursorMs), cursorArrival] : [to, 0];
+  const { category, from = "-infinity" } = query;
 
   // A page from each category, merged: one index serves every filter at the same small cost.
-  const rows = await db.query<VehicleEvent & { arrival: number }>(
+  const rows = await db.query<EventRow>(
     `SELECT ${EVENT_COLUMNS}, arrival FROM (
        SELECT newest.* FROM unnest($2::text[]) AS wanted(name), LATERAL (
          SELECT * FROM events
@@ -38,11 +52,7 @@ export async function readEventPage(
        ) AS newest
        ORDER BY occurred_at DESC, arrival DESC LIMIT ${PAGE_LIMIT}
      ) AS page`,
-    [vehicleId, category ? [category] : EVENT_CATEGORIES, from, ...before],
+    [vehicleId, category ? [category] : EVENT_CATEGORIES, from, ...pageBound(query)],
   );
-  return toPage(
-    rows,
-    ({ arrival, ...event }) => event,
-    (row) => [Date.parse(row.occurredAt), row.arrival],
-  );
+  return toEventPage(rows);
 }

@@ -2,10 +2,14 @@ import type { Handlers } from "../access/handlers";
 import type { Context } from "../platform/context";
 import { found } from "../platform/http/refusal";
 import { readEventPage, readEventsByIds } from "./read-events";
+import { readFleetEventPage } from "./read-fleet-events";
 
-export function eventRoutes({ db }: Context): Handlers<"listEvents" | "readEvent"> {
+export function eventRoutes({
+  db,
+}: Context): Handlers<"listEvents" | "listFleetEvents" | "readEvent"> {
   return {
     listEvents: ({ vehicle, query }) => readEventPage(db, vehicle.id, query),
+    listFleetEvents: ({ vehicles, query }) => readFleetEventPage(db, vehicles, query),
     readEvent: ({ id }) => readEventsByIds(db, [id]).then(found),
   };
 }

@@ -14,6 +14,7 @@ type VehicleRow = StoredState & {
   fittings: Fittings;
   equipment: Equipment | null;
   pinUnconfirmed: boolean;
+  settingsRefused: boolean;
 } & Pick<Vehicle, "userId" | "unitSerial" | "name" | "plate" | "createdAt">;
 
 export async function readVehiclesByIds(
@@ -26,6 +27,7 @@ export async function readVehiclesByIds(
   const rows = await db.query<VehicleRow>(
     `SELECT v.owner_id AS "userId", v.unit_serial AS "unitSerial", v.name, v.plate,
             v.pin_unconfirmed AS "pinUnconfirmed",
+            v.id IN (SELECT vehicle_id FROM vehicle_settings WHERE status = 'failed') AS "settingsRefused",
             v.created_at AS "createdAt", u.fittings, u.equipment, ${STATE_COLUMNS}
      FROM ${STATE_TABLES}
      WHERE v.id = ANY($1)`,
@@ -44,6 +46,7 @@ export async function readVehiclesByIds(
     additionalZones: additionalZonesOf(row.reading?.zones ?? []),
     createdAt: row.createdAt,
     pinUnconfirmed: row.pinUnconfirmed || undefined,
+    settingsRefused: row.settingsRefused || undefined,
     state: toVehicleState(row),
     openCommand: openCommands.get(row.vehicleId) ?? null,
   }));

@@ -31,6 +31,7 @@ export function createTripTasks(databaseUrl: string, findPlace: FindPlace) {
     estimatePosition: (vehicleId: string, at: number) =>
       inOneSnapshot(db, (tx) => estimatePosition(tx, vehicleId, at)),
     findPlace: async (point: Coordinates) => findPlace(point),
+    findPlaces: async (points: Coordinates[]) => points.map(findPlace),
     close: db.close,
   };
 }
