@@ -1,8 +1,16 @@
 import { rename, writeFile } from "node:fs/promises";
 import { fileURLToPath } from "node:url";
 import { build } from "esbuild";
-import { GAZETTEER_FILE } from "../src/paths";
+import { COASTS_FILE, GAZETTEER_FILE } from "../src/paths";
+import { packCoasts } from "./pack-coasts";
 import { packTowns } from "./pack-towns";
+
+/** A server that starts meanwhile must not read half a file. */
+async function writeWhole(file: string, content: Buffer): Promise<void> {
+  const draft = `${file}.${process.pid}`;
+  await writeFile(draft, content);
+  await rename(draft, file);
+}
 
 export async function buildServer(): Promise<void> {
   await build({
@@ -19,8 +27,6 @@ export async function buildServer(): Promise<void> {
     format: "esm",
     target: "node20",
   });
-  // A server that starts meanwhile must not read half a file.
-  const draft = `${GAZETTEER_FILE}.${process.pid}`;
-  await writeFile(draft, await packTowns());
-  await rename(draft, GAZETTEER_FILE);
+  await writeWhole(GAZETTEER_FILE, await packTowns());
+  await writeWhole(COASTS_FILE, packCoasts());
 }

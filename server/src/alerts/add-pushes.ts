@@ -1,4 +1,4 @@
-import { toInstant, type ZoneKind } from "@vanwarden/contract";
+import { type EventDetail, toInstant, type ZoneKind } from "@vanwarden/contract";
 import { topic } from "../platform/bus/topic";
 import type { Queryable } from "../platform/database/database";
 import type { FanOut } from "./fan-out";
@@ -11,6 +11,7 @@ type EventFields = {
   vehicleId: string;
   eventId: string;
   code: number;
+  detail: EventDetail;
   zoneKind: ZoneKind;
   zoneLabel: string;
   occurredAt: string | null;
@@ -32,7 +33,7 @@ export async function addPushes(tx: Queryable, pushes: NewPush[], now: number, r
        FROM ROWS FROM (json_to_recordset($1) AS (
          "userId" uuid, "deviceIds" bigint[], "vehicleId" uuid, "eventId" uuid, code int,
          "zoneKind" text, "zoneLabel" text, "occurredAt" timestamptz, silent boolean,
-         priority smallint, "isRepeat" boolean, "skipsWaiting" boolean
+         priority smallint, "isRepeat" boolean, "skipsWaiting" boolean, detail json
        )) WITH ORDINALITY AS push,
        LATERAL (SELECT id FROM devices WHERE id = ANY("deviceIds") FOR KEY SHARE) d
      ), starts AS MATERIALIZED (
@@ -42,9 +43,9 @@ export async function addPushes(tx: Queryable, pushes: NewPush[], now: number, r
        )) AS last_turn
        FROM (SELECT DISTINCT "userId", priority, is_repeat FROM wanted) kind
      )
-     INSERT INTO pushes (user_id, device_id, vehicle_id, event_id, code, zone_kind, zone_label,
+     INSERT INTO pushes (user_id, device_id, vehicle_id, event_id, code, zone_kind, zone_label, detail,
                          occurred_at, silent, priority, is_repeat, queued_at, due_at, expires_at, turn)
-     SELECT "userId", device_id, "vehicleId", "eventId", code, "zoneKind", "zoneLabel",
+     SELECT "userId", device_id, "vehicleId", "eventId", code, "zoneKind", "zoneLabel", detail,
        "occurredAt", silent, priority, is_repeat, $2, $2, $3,
        last_turn + row_number() OVER (
          PARTITION BY "userId"

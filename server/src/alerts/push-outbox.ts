@@ -39,9 +39,11 @@ export async function claimPushes({ db, clock }: Context, room: Room, inHand: nu
      )
      SELECT p.id, d.token, d.platform, d.language, p.silent, p.attempts > 1 AS "isRetry",
        CASE WHEN ${MAY_BE_HELD} THEN p.expires_at END AS "holdUntil",
+       (SELECT json_build_object('distanceIn', distance_in, 'temperatureIn', temperature_in)
+        FROM users WHERE id = p.user_id) AS system,
        (SELECT json_build_object(
           'eventId', p.event_id, 'vehicleId', v.id, 'vehicleName', v.name, 'code', p.code,
-          'occurredAt', p.occurred_at, 'zone', CASE WHEN p.zone_kind IS NOT NULL
+          'detail', p.detail, 'occurredAt', p.occurred_at, 'zone', CASE WHEN p.zone_kind IS NOT NULL
             THEN json_build_object('kind', p.zone_kind, 'label', p.zone_label) END
         ) FROM vehicles v WHERE v.id = p.vehicle_id) AS event
      FROM leased p JOIN next USING (id) JOIN devices d ON d.id = p.device_id ORDER BY place`,

@@ -15,13 +15,14 @@ const RETRY_FOR_MS = DAY_MS;
 type Alert = ReturnType<typeof toAlert>;
 
 function toAlert(event: AlertedEvent, now: number, { isUndated = false, isReminder = false }) {
-  const { vehicleId, eventId, code, zone, isRequested } = event;
+  const { vehicleId, eventId, code, zone, detail, isRequested } = event;
   const occurredAt = isUndated ? null : event.occurredAt;
   const late = isLate(occurredAt, now);
   return {
     vehicleId,
     eventId,
     code,
+    detail,
     zoneKind: zone?.kind,
     zoneLabel: zone?.label,
     occurredAt,
@@ -66,7 +67,8 @@ async function queueAlerts(tx: Queryable, alerts: Alert[], now: number) {
  */
 export async function queuePushes(tx: Queryable, batches: EventBatch<VehicleState>[], now: number) {
   const alerts = batches.flatMap(({ snapshot: { vehicleId, zones }, events, isUndated }) =>
-    events.map((event) => {
+    events.flatMap((event) => {
+      if (event.detail?.muted) return [];
       const zone = zones.find(({ id }) => id === event.zoneId) ?? null;
       return toAlert({ ...event, vehicleId, zone }, now, { isUndated });
     }),

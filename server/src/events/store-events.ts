@@ -35,9 +35,9 @@ export async function storeEvents(
   }));
   await tx.query(
     `INSERT INTO events (id, vehicle_id, occurred_at, code, category, zone_id, command_id, lat, lon,
-                         place, snapshot, pushed_at, pushed_late, source, by_id, pushed_to)
+                         place, snapshot, detail, pushed_at, pushed_late, source, by_id, pushed_to)
      SELECT "eventId", "vehicleId", "occurredAt", code, category, "zoneId", c.id, lat, lon,
-            place, snapshot, "pushedAt", "pushedLate",
+            place, snapshot, detail, "pushedAt", "pushedLate",
             CASE c.from_timer WHEN true THEN 'timer' WHEN false THEN 'command' ELSE source END,
             coalesce(c.sent_by, "byId"), "pushedTo"
      FROM json_to_recordset($1) AS batch(
@@ -45,7 +45,7 @@ export async function storeEvents(
           json_to_recordset(batch.events) AS event(
             "eventId" uuid, "occurredAt" timestamptz, code int, category text, "zoneId" text,
             "commandId" uuid, "pushedAt" timestamptz, "pushedLate" boolean, source text,
-            "byId" uuid, "pushedTo" bigint[])
+            "byId" uuid, detail json, "pushedTo" bigint[])
      -- A unit may name any id, so only a command that went to this vehicle counts.
      LEFT JOIN LATERAL (
        SELECT id, sent_by, from_timer FROM commands

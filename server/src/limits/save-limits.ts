@@ -9,7 +9,7 @@ import {
 import type { VisibleVehicle } from "../access/vehicle-access";
 import type { Queryable } from "../platform/database/database";
 import { found, Refusal } from "../platform/http/refusal";
-import type { StepContext } from "../state/step-unit";
+import { type StepContext, stepUnit } from "../state/step-unit";
 import { lockVehicle } from "../state/unit-records";
 import { capabilitiesOf } from "../watch/tracker/capabilities";
 import type { Equipment } from "../watch/tracker/equipment";
@@ -49,6 +49,7 @@ export function saveLimits(context: StepContext, vehicle: VisibleVehicle, wanted
       vehicle.id,
       change,
     ]);
+    await stepUnit(tx, context, vehicle.unitSerial, { kind: "limits_changed", names: changed });
     return limits;
   });
 }

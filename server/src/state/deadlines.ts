@@ -1,6 +1,7 @@
 import { GUARD_LIMITS, MINUTE_MS } from "@vanwarden/contract";
 import type { FindPlace } from "../geo/find-place";
 import type { Database, Queryable } from "../platform/database/database";
+import { FURTHEST_CHECK_MS } from "../watch/checks";
 import {
   type FleetUnit,
   findSharedOutage,
@@ -27,8 +28,11 @@ async function lockDueUnits(tx: Queryable, now: number) {
      ), far AS (
        SELECT serial FROM units WHERE due_ms > $2
        ORDER BY due_ms DESC LIMIT $3 FOR NO KEY UPDATE SKIP LOCKED
-     ) TABLE due UNION ALL TABLE far`,
-    [now, now + FURTHEST_DEADLINE_MS, UNITS_PER_STEP],
+     ), checks AS (
+       SELECT serial FROM units WHERE check_ms <= $1 OR check_ms > $4
+       LIMIT $3 FOR NO KEY UPDATE SKIP LOCKED
+     ) TABLE due UNION TABLE far UNION TABLE checks`,
+    [now, now + FURTHEST_DEADLINE_MS, UNITS_PER_STEP, now + FURTHEST_CHECK_MS],
   );
   return lockUnitRecords(
     tx,
@@ -57,7 +61,13 @@ export function runDeadlines(db: Database, findPlace: FindPlace, listening: List
     if (records.length === 0) return false;
 
     const earliestMs = Math.min(...records.map(({ watch }) => watch.memory.heardMs));
-    const fleet = await readFleet(tx, earliestMs - TOGETHER_WITHIN_MS);
+    // Most checks are of units that have been heard meanwhile.
+    const isAnySilent =
+      now - earliestMs > TOGETHER_WITHIN_MS ||
+      records.some(
+        ({ watch: { dueMs, memory } }) => memory.excused || (dueMs !== null && dueMs <= now),
+      );
+    const fleet = isAnySilent ? await readFleet(tx, earliestMs - TOGETHER_WITHIN_MS) : [];
     const changed = records
       .map((record) => {
         const { heardMs, lastFix } = record.watch.memory;
@@ -72,7 +82,10 @@ export function runDeadlines(db: Database, findPlace: FindPlace, listening: List
           { now, outage },
         );
       })
-      .filter(({ before, after }) => after.watch.dueMs !== before.watch.dueMs);
+      .filter(
+        ({ before, after }) =>
+          after.watch.dueMs !== before.watch.dueMs || after.watch.checkMs !== before.watch.checkMs,
+      );
     await writeHistory(tx, { findPlace, now }, await writeState(tx, changed));
     return changed.length >= UNITS_PER_STEP;
   });

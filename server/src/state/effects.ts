@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { Measurement } from "../watch/admission";
 import type { EventBatch } from "../watch/event-batch";
+import type { Atlas } from "../watch/limits/countries";
 import type { Listening } from "../watch/silence";
 import { step } from "../watch/step";
 import type { WatchInput } from "../watch/watch-input";
@@ -25,9 +26,10 @@ export function applyInput(
   effects: Effects,
   input: WatchInput,
   { now, outage }: Listening,
+  atlas: Atlas | null = null,
 ): Effects {
-  const { watch, handoverMs, tracker } = effects.after;
-  const config = { now, outage, handoverMs, tracker, newId: randomUUID };
+  const { watch, handoverMs, tracker, limits } = effects.after;
+  const config = { now, outage, handoverMs, tracker, limits, atlas, newId: randomUUID };
   const { state, events, measurements, failure } = step(watch, input, config);
   effects.after.watch = state;
   effects.events.push(...events);

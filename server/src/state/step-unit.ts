@@ -16,7 +16,7 @@ export async function stepUnit(
   tx: Queryable,
   { clock, findPlace }: StepContext,
   serial: string,
-  input: Extract<WatchInput, { kind: "event" | "command" | "switched" }>,
+  input: Exclude<WatchInput, { kind: "report" | "records" | "deadline" }>,
 ): Promise<string | undefined> {
   const record = only(await lockUnitRecords(tx, [serial]));
   const now = clock.now();

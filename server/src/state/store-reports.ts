@@ -1,3 +1,4 @@
+import { atlas } from "../geo/atlas";
 import type { FindPlace } from "../geo/find-place";
 import type { Database } from "../platform/database/database";
 import type { Listening } from "../watch/silence";
@@ -24,14 +25,15 @@ function applyReports(unit: UnitRecord, reports: UnitReport[], listening: Listen
     if (epoch !== after.epoch || count <= after.storedCount) continue;
     after.storedCount = count;
     after.cursor = cursor;
-    if (after.vehicleId) applyInput(effects, { kind: "report", epoch, observation }, listening);
+    if (after.vehicleId)
+      applyInput(effects, { kind: "report", epoch, observation }, listening, atlas);
   }
 
   if (after.tracker) {
     after.cursor = withRawInputs(after.cursor, records, listening.now);
     // A tracker that only repeats itself could deliver no alarm, so to the watch it is silent.
     if (after.vehicleId && records.length > 0)
-      applyInput(effects, { kind: "records", records }, listening);
+      applyInput(effects, { kind: "records", records }, listening, atlas);
   }
   return effects;
 }

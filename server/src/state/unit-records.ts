@@ -1,6 +1,7 @@
 import type { VisibleVehicle } from "../access/vehicle-access";
 import type { Queryable } from "../platform/database/database";
 import { found } from "../platform/http/refusal";
+import type { ChosenLimits } from "../watch/limits/limit-check";
 import type { TrackerConfig } from "../watch/tracker/tracker-step";
 import { newWatchState, upgradeMemory, type WatchState } from "../watch/watch-state";
 import { STATE_COLUMNS, type StoredState } from "./read-state";
@@ -18,6 +19,7 @@ export type UnitRecord = {
   handoverMs: number | null;
   /** Null for a unit that guards its vehicle by itself. */
   tracker: TrackerConfig | null;
+  limits: ChosenLimits;
   watch: WatchState;
 };
 
@@ -42,6 +44,7 @@ export async function lockUnitRecords(tx: Queryable, serials: string[]): Promise
   await lockUnits(tx, serials);
   const rows = await tx.query<Row>(
     `SELECT u.serial, u.epoch, u.stored_count AS "storedCount", u.cursor, u.due_ms AS "dueMs",
+       u.check_ms AS "checkMs", v.limits,
        CASE WHEN v.second_hand THEN (extract(epoch FROM v.created_at) * 1000)::bigint
        END AS "handoverMs", ${STATE_COLUMNS},
        CASE WHEN u.equipment IS NOT NULL THEN u.equipment::jsonb || jsonb_build_object(
@@ -53,10 +56,10 @@ export async function lockUnitRecords(tx: Queryable, serials: string[]): Promise
      WHERE u.serial = ANY($1)`,
     [serials],
   );
-  return rows.map(({ reading, reportedMs, dueMs, memory, ...unit }) => ({
+  return rows.map(({ reading, reportedMs, dueMs, checkMs, memory, ...unit }) => ({
     ...unit,
     watch: memory
-      ? { reading, reportedMs, dueMs, memory: upgradeMemory(memory, reportedMs) }
+      ? { reading, reportedMs, dueMs, checkMs, memory: upgradeMemory(memory, reportedMs) }
       : newWatchState(),
   }));
 }

@@ -19,17 +19,18 @@ export async function writeState(tx: Queryable, effects: Effects[]): Promise<Eff
       cursor,
       at: watch.reportedMs,
       due: watch.dueMs,
+      checks: watch.checkMs ?? undefined,
       memory,
     };
   });
   const outdated = await tx.query<{ serial: string }>(
     `WITH given AS (
        SELECT * FROM json_to_recordset($1) AS given(serial text, revision bigint, epoch bigint,
-         count bigint, cursor json, at bigint, due bigint, memory json)
+         count bigint, cursor json, at bigint, due bigint, checks bigint, memory json)
      ),
      saved AS (
        UPDATE units u SET revision = given.revision, epoch = given.epoch, stored_count = count,
-         cursor = given.cursor, reported_ms = at, due_ms = due, watch = memory,
+         cursor = given.cursor, reported_ms = at, due_ms = due, check_ms = checks, watch = memory,
          connected = u.connected OR u.epoch < given.epoch
        FROM given WHERE u.serial = given.serial AND u.revision = given.revision - 1
        RETURNING given.serial

@@ -1,13 +1,18 @@
 import { type Reading, WATCH_CODES } from "@vanwarden/contract";
 import type { Measurement } from "./admission";
-import { currentVoltage, detectLowBattery } from "./battery";
+import { currentVoltage } from "./battery";
 import { fromUnit, type Occurrence } from "./event-batch";
 import { followFaults } from "./faults";
+import { checkBattery } from "./limits/battery";
+import { checkInterior } from "./limits/interior";
+import { checkTravel } from "./limits/travel";
 import { beginGuard, detectMove, redateGuard } from "./movement";
+import { muteAlarmFlag, muteEvents } from "./muting";
 import { followPosition, lastKnownFix, shownFix } from "./position";
 import { toReading, UNKNOWN_READING } from "./reading";
-import { type Listening, renewContact } from "./silence";
+import { renewContact } from "./silence";
 import { filterTemperatures } from "./temperatures";
+import type { WatchConfig } from "./watch-input";
 import type { AccurateFix, WatchState } from "./watch-state";
 
 /** What a report shows once its fix and temperatures have been judged. */
@@ -50,21 +55,27 @@ function applyBacklog(watch: WatchState, measurement: Measurement, judged: Judge
 export function applyReport(
   watch: WatchState,
   measurement: Measurement,
-  listening: Listening,
+  config: WatchConfig,
 ): Occurrence {
   const { memory, reading: before } = watch;
   const { atMs, state, isBacklog } = measurement;
 
+  const from = memory.lastFix;
   const { travelled, goodFix } = followPosition(memory, measurement);
   const reading =
     state && Object.assign(toReading(state, before), filterTemperatures(watch, measurement));
+  const ofUnit = muteEvents(memory, measurement.events.map(fromUnit), atMs);
+  muteAlarmFlag(watch, { events: ofUnit, reading, isBacklog });
   const setting = (isBacklog ? applyBacklog : applyLive)(watch, measurement, { reading, goodFix });
 
-  const { armMode, batteryV } = watch.reading ?? UNKNOWN_READING;
-  const events = [...renewContact(watch, listening), ...measurement.events.map(fromUnit)];
+  const { armMode, batteryV, ignition } = watch.reading ?? UNKNOWN_READING;
+  const events = [...renewContact(watch, config), ...ofUnit];
   followFaults(memory, { events, before, after: watch.reading }, atMs);
   if (detectMove(memory, armMode, travelled)) events.push({ code: WATCH_CODES.moved });
-  if (!isBacklog && detectLowBattery(memory, batteryV, atMs))
-    events.push({ code: WATCH_CODES.batteryLow });
+
+  const check = { memory, limits: config.limits, events };
+  checkTravel(check, config.atlas, { from, travelled, ignition: state?.ignition ?? ignition });
+  if (!isBacklog) checkBattery(check, batteryV, atMs);
+  if (!isBacklog && state) checkInterior(check, state.interiorTempC, atMs);
   return { events, atMs, isUndated: measurement.isUndated, ...setting };
 }

@@ -1,8 +1,10 @@
 import { type Reading, toInstant, type VehicleState } from "@vanwarden/contract";
 import { activeAlarms } from "./alarms";
 import { openFaults } from "./faults";
+import { exceededLimits } from "./limits/episode";
 import { shownFix } from "./position";
 import { UNKNOWN_READING } from "./reading";
+import { presentSpell } from "./temporary/spells";
 import type { WatchMemory } from "./watch-state";
 
 export type StateDescription = Omit<VehicleState, "vehicleId" | "revision">;
@@ -16,6 +18,7 @@ export function describeState(
 ): StateDescription {
   const reading = reported ?? UNKNOWN_READING;
   const alarms = activeAlarms(reading, memory);
+  const spell = presentSpell(memory);
   return {
     ...reading,
     alarm: alarms.length > 0,
@@ -23,6 +26,8 @@ export function describeState(
     moved: alarms.includes("moved"),
     contactLost: memory.contactLost,
     faults: openFaults(memory),
+    exceeded: exceededLimits(memory.episodes),
+    temporaryMode: spell && { kind: spell.kind, until: toInstant(spell.toMs) },
     positionOnly: reported ? undefined : true,
     lat: fix?.lat ?? null,
     lon: fix?.lon ?? null,

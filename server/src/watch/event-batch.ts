@@ -1,6 +1,7 @@
 import {
   type AlarmCause,
   type Coordinates,
+  type EventDetail,
   type EventSource,
   type Reading,
   type ReportedEvent,
@@ -11,8 +12,11 @@ import { describeState, type StateDescription } from "./describe-state";
 import { UNKNOWN_READING } from "./reading";
 import { type AccurateFix, newWatchState, type WatchState } from "./watch-state";
 
+/** `isRequested`: a person has set the limit behind it, so it alerts with sound. */
+type Particulars = { byId?: string; detail?: EventDetail; isRequested?: boolean };
+
 /** Without a source it comes from the person `byId`, or else from the server. */
-export type RaisedEvent = ReportedEvent & { source?: EventSource; byId?: string };
+export type RaisedEvent = ReportedEvent & Particulars & { source?: EventSource };
 
 const FOB_CODES = [203, 204, 703];
 
@@ -38,7 +42,7 @@ export type EventBatch<Snapshot = StateDescription> = {
   isUndated: boolean;
   position: Coordinates | null;
   snapshot: Snapshot;
-  events: (AlarmCause & { commandId: string | null; source: EventSource; byId?: string })[];
+  events: (AlarmCause & Particulars & { commandId: string | null; source: EventSource })[];
 };
 
 export function recordEvents(
@@ -46,15 +50,19 @@ export function recordEvents(
   { events: reported, atMs, fix, pastReading, isUndated = false }: Occurrence,
   newId: () => string,
 ): EventBatch[] {
-  const events = reported.map(({ code, zoneId = null, commandId = null, source, byId }) => ({
-    eventId: newId(),
-    code,
-    zoneId,
-    commandId,
-    source: source ?? (byId ? "person" : "server"),
-    byId,
-    occurredAt: toInstant(atMs),
-  }));
+  const events = reported.map(
+    ({ code, zoneId = null, commandId = null, source, byId, detail, isRequested }) => ({
+      eventId: newId(),
+      code,
+      zoneId,
+      commandId,
+      source: source ?? (byId ? "person" : "server"),
+      byId,
+      detail,
+      isRequested,
+      occurredAt: toInstant(atMs),
+    }),
+  );
   const reading = watch.reading ?? UNKNOWN_READING;
   const causes = events.map(({ eventId, code, zoneId, occurredAt }) => ({
     eventId,

@@ -36,7 +36,7 @@ export function redateFuture(watch: WatchState, now: number): void {
 
   const past = (ms: number) => Math.min(ms, now - CLOCK_TOLERANCE_MS);
   const pastFix = (fix: AccurateFix | null) => fix && { ...fix, t: past(fix.t) };
-  const { guard, causes, parts, inherited, batteryLowSinceMs, tracker } = memory;
+  const { guard, causes, parts, inherited, episodes, spells, tracker } = memory;
   watch.reportedMs &&= past(watch.reportedMs);
   watch.memory = {
     ...memory,
@@ -51,7 +51,13 @@ export function redateFuture(watch: WatchState, now: number): void {
       anchor: pastFix(guard.anchor),
     },
     batteryReadMs: past(memory.batteryReadMs),
-    batteryLowSinceMs: batteryLowSinceMs && past(batteryLowSinceMs),
+    episodes:
+      episodes && mapValues(episodes, (each) => each && { ...each, sinceMs: past(each.sinceMs) }),
+    spells: spells?.map(({ fromMs, toMs, ...spell }) => ({
+      ...spell,
+      fromMs: past(fromMs),
+      toMs: spell.isOver ? past(toMs) : past(fromMs) + toMs - fromMs,
+    })),
     causes: mapValues(
       causes,
       (cause) => cause && { ...cause, occurredAt: toInstant(past(Date.parse(cause.occurredAt))) },

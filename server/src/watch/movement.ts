@@ -1,5 +1,6 @@
 import { type ArmMode, GUARD_LIMITS, MINUTE_MS } from "@vanwarden/contract";
 import { apartM } from "../geo/distance";
+import { isGuardedFix } from "./temporary/spells";
 import type { AccurateFix, WatchMemory } from "./watch-state";
 
 const ANCHOR_WITHIN_MS = 10 * MINUTE_MS;
@@ -33,9 +34,10 @@ export function detectMove(memory: WatchMemory, mode: ArmMode, fixes: AccurateFi
   if (!memory.guard || memory.guard.moved || mode === "disarmed") return false;
 
   const guard = { ...memory.guard };
+  if (guard.anchor && !isGuardedFix(memory, guard.anchor)) guard.anchor = null;
   for (const fix of fixes) {
     // A fix from before arming can arrive late.
-    if (fix.t < guard.sinceMs - ANCHOR_WITHIN_MS) continue;
+    if (fix.t < guard.sinceMs - ANCHOR_WITHIN_MS || !isGuardedFix(memory, fix)) continue;
     if (!guard.anchor || fix.t <= guard.sinceMs) guard.anchor = fix;
     const isBeyond = apartM(guard.anchor, fix) > GUARD_LIMITS[mode].movedM + fix.accuracyM;
     guard.fixesBeyond = isBeyond ? guard.fixesBeyond + 1 : 0;

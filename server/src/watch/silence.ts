@@ -1,4 +1,5 @@
 import { DAY_MS, GUARD_LIMITS, type ReportedEvent, WATCH_CODES } from "@vanwarden/contract";
+import { presentSpell } from "./temporary/spells";
 import type { WatchState } from "./watch-state";
 
 /** A time during which no server could listen. */
@@ -9,9 +10,9 @@ export type Listening = { now: number; outage: Outage | null };
 /** After an outage, every unit has at least this long to connect again. */
 export const RECONNECT_MS = 30_000;
 
-function silenceLimitOf({ reading }: WatchState): number | null {
+function silenceLimitOf({ reading, memory }: WatchState): number | null {
   const mode = reading?.armMode ?? "disarmed";
-  return mode === "disarmed" ? null : GUARD_LIMITS[mode].silenceMs;
+  return mode === "disarmed" || presentSpell(memory) ? null : GUARD_LIMITS[mode].silenceMs;
 }
 
 /** A unit that was on schedule gets its full time again. One that was already late keeps its silence. */

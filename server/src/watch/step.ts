@@ -1,6 +1,7 @@
 import { admit } from "./admission";
 import { applyReport } from "./apply-report";
-import { type Occurrence, type RaisedEvent, recordEvents } from "./event-batch";
+import { planCheck, runChecks } from "./checks";
+import { type EventBatch, type Occurrence, type RaisedEvent, recordEvents } from "./event-batch";
 import { redateFuture } from "./future";
 import { shownFix } from "./position";
 import { judgeSilence } from "./silence";
@@ -18,27 +19,32 @@ function stateToStep(before: WatchState, input: WatchInput, { now, handoverMs }:
   return state;
 }
 
+function runRules(state: WatchState, input: WatchInput, config: WatchConfig): StepResult {
+  const { now, handoverMs, tracker, newId } = config;
+  const batches: EventBatch[] = [];
+  const record = (occurrence: Occurrence) =>
+    batches.push(...recordEvents(state, occurrence, newId));
+  const raise = (events: RaisedEvent[], when?: { atMs: number }) =>
+    record({ events, atMs: now, fix: shownFix(state.memory), ...when });
+
+  if (input.kind === "event") raise([input.event]);
+  else if (tracker) return guardTracker(state, input, config, tracker);
+  else runChecks(state, input, config, raise);
+  if (input.kind === "deadline") raise(judgeSilence(state, input.isSilenceShared, config));
+
+  const measurement = input.kind === "report" && admit(state.memory, input, handoverMs);
+  if (measurement) record(applyReport(state, measurement, config));
+  return { state, events: batches, measurements: measurement ? [measurement] : [] };
+}
+
 /**
  * All that the server concludes about a vehicle. It is pure: the rules set fields of a shallow copy,
  * and replace whatever lies deeper.
  */
 export function step(before: WatchState, input: WatchInput, config: WatchConfig): StepResult {
-  const { now, handoverMs, tracker, newId } = config;
   const state = stateToStep(before, input, config);
-  redateFuture(state, now);
-  const record = (occurrence: Occurrence) => recordEvents(state, occurrence, newId);
-  const raise = (events: RaisedEvent[]) => ({
-    state,
-    events: record({ events, atMs: now, fix: shownFix(state.memory) }),
-    measurements: [],
-  });
-
-  if (input.kind === "event") return raise([input.event]);
-  if (tracker) return guardTracker(state, input, config, tracker);
-  if (input.kind === "deadline") return raise(judgeSilence(state, input.isSilenceShared, config));
-
-  const measurement = input.kind === "report" && admit(state.memory, input, handoverMs);
-  if (!measurement) return { state, events: [], measurements: [] };
-  const events = record(applyReport(state, measurement, config));
-  return { state, events, measurements: [measurement] };
+  redateFuture(state, config.now);
+  const result = runRules(state, input, config);
+  state.checkMs = planCheck(state, config);
+  return result;
 }

@@ -1,11 +1,14 @@
+import type { LimitName } from "@vanwarden/contract";
 import type { Arrival, Measurement } from "./admission";
 import type { EventBatch, RaisedEvent } from "./event-batch";
+import type { Atlas } from "./limits/countries";
+import type { ChosenLimits } from "./limits/limit-check";
 import type { Listening } from "./silence";
 import type { TrackerCommand } from "./tracker/obey";
 import type { Order } from "./tracker/tracker-memory";
 import type { TrackerRecord } from "./tracker/tracker-record";
 import type { TrackerConfig } from "./tracker/tracker-step";
-import type { WatchState } from "./watch-state";
+import type { Spell, WatchState } from "./watch-state";
 
 export type WatchChange =
   /** The unit was added to an account while its connection was number `epoch`. */
@@ -14,8 +17,17 @@ export type WatchChange =
   /** A tracker's equipment or settings have changed. */
   | { kind: "reconfigured" };
 
+/** A null `mode` ends the present one. */
+export type TemporaryModeInput = {
+  kind: "temporary_mode";
+  mode: Pick<Spell, "kind" | "toMs"> | null;
+  byId?: string;
+};
+
 export type WatchInput =
   | WatchChange
+  | TemporaryModeInput
+  | { kind: "limits_changed"; names: LimitName[] }
   | { kind: "deadline"; isSilenceShared: boolean }
   | ({ kind: "report" } & Arrival)
   | { kind: "records"; records: TrackerRecord[] }
@@ -29,6 +41,9 @@ export type WatchConfig = Listening & {
   handoverMs: number | null;
   /** Null for a unit that guards its vehicle by itself. */
   tracker: TrackerConfig | null;
+  limits: ChosenLimits;
+  /** Null for a step that brings no fix. */
+  atlas: Atlas | null;
   newId(): string;
 };
 

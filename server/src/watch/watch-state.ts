@@ -1,5 +1,6 @@
-import type { AlarmCause, Reading } from "@vanwarden/contract";
+import type { AlarmCause, Reading, TemporaryModeKind } from "@vanwarden/contract";
 import type { Fix } from "../geo/fix";
+import type { Episode, Episodes } from "./limits/episode";
 import type { TrackerMemory } from "./tracker/tracker-memory";
 
 export type AccurateFix = Fix & { accuracyM: number };
@@ -8,7 +9,7 @@ export type AlarmKind = "gas" | "panic" | "moved" | "intrusion" | "contact";
 
 export type Temperatures = Partial<Pick<Reading, "engineTempC" | "interiorTempC" | "outsideTempC">>;
 
-/** One spell in an arm mode. */
+/** The watch for movement during one arm mode. */
 type Guard = {
   /** The earliest time known in this mode, and the latest known in another. Backlog narrows them. */
   sinceMs: number;
@@ -16,6 +17,15 @@ type Guard = {
   anchor: AccurateFix | null;
   fixesBeyond: number;
   moved: boolean;
+};
+
+/** A time on a ferry or in the workshop. `byId` is whoever set its end, for as long as it lasts. */
+export type Spell = {
+  kind: TemporaryModeKind;
+  fromMs: number;
+  toMs: number;
+  byId?: string;
+  isOver?: true;
 };
 
 /** What the rules remember of a vehicle. A change to its shape needs a step in `upgradeMemory`. */
@@ -40,8 +50,11 @@ export type WatchMemory = {
   /** The present silence is put down to us: for as long as other units share it, or until `dueMs`. */
   excused?: "while_shared" | "until_due";
   batteryReadMs: number;
-  batteryLowSinceMs: number | null;
-  batteryWarned: boolean;
+  episodes?: Episodes;
+  /** Oldest first. Past ones are kept for a while, to judge backlog by. */
+  spells?: readonly Spell[];
+  /** Why a native unit's `alarm` is set, for as long as a ferry may be the reason. */
+  alarmFlag?: "muted" | "real";
   causes: Readonly<Partial<Record<AlarmKind, AlarmCause>>>;
   /** When each part that can fail was last known to work, or to have this fault. */
   parts?: Readonly<Record<string, { atMs: number; fault?: number }>>;
@@ -56,6 +69,8 @@ export type WatchState = {
   reportedMs: number | null;
   /** When the watch must be stepped again if nothing else happens. */
   dueMs: number | null;
+  /** The same for the silence limit, Ferry and Workshop. */
+  checkMs: number | null;
   memory: WatchMemory;
 };
 
@@ -64,6 +79,7 @@ export function newWatchState(): WatchState {
     reading: null,
     reportedMs: null,
     dueMs: null,
+    checkMs: null,
     memory: {
       version: 2,
       lastFix: null,
@@ -72,8 +88,6 @@ export function newWatchState(): WatchState {
       heardMs: 0,
       contactLost: false,
       batteryReadMs: 0,
-      batteryLowSinceMs: null,
-      batteryWarned: false,
       causes: {},
     },
   };
@@ -82,12 +96,21 @@ export function newWatchState(): WatchState {
 type Version1 = Omit<WatchMemory, "version" | "lastFix" | "heardMs"> & {
   version?: never;
   pin: AccurateFix | null;
+  batteryLowSinceMs: number | null;
+  batteryWarned: boolean;
 };
 
 export type StoredMemory = WatchMemory | Version1;
 
 export function upgradeMemory(stored: StoredMemory, reportedMs: number | null): WatchMemory {
   if (stored.version === 2) return stored;
-  const { pin, ...unchanged } = stored;
-  return { ...unchanged, version: 2, lastFix: pin, heardMs: reportedMs ?? 0 };
+  const { pin, batteryLowSinceMs, batteryWarned, ...unchanged } = stored;
+  const battery: Episode = {
+    side: batteryLowSinceMs === null ? "near" : "beyond",
+    sinceMs: batteryLowSinceMs ?? 0,
+    count: 1,
+    alerted: batteryWarned || undefined,
+  };
+  const episodes = batteryWarned || batteryLowSinceMs ? { batteryBelowV: battery } : undefined;
+  return { ...unchanged, version: 2, lastFix: pin, heardMs: reportedMs ?? 0, episodes };
 }

@@ -47,9 +47,6 @@ export function trackedVan(equipment = WIRED) {
       for (const order of orders) van.step({ kind: "switched", order });
       return orders.map(({ change }) => change);
     },
-
-    /** The codes since the last call. */
-    news: () => van.codes.splice(0),
   });
   van.step({ kind: "claimed", epoch: 0 });
   van.send({ ...(equipment === WIRED && PARKED), fix: north(0) });

@@ -21,13 +21,23 @@ export function watchedVan() {
     outage: null,
     handoverMs: null,
     tracker: null,
+    limits: null,
+    atlas: null,
     state: newWatchState(),
     codes: [],
 
     step(input, afterMs = 0) {
       van.now += afterMs;
-      const { now, outage, handoverMs, tracker } = van;
-      const config = { now, outage, handoverMs, tracker, newId: () => `event-${idCount++}` };
+      const { now, outage, handoverMs, tracker, limits, atlas } = van;
+      const config = {
+        now,
+        outage,
+        handoverMs,
+        tracker,
+        limits,
+        atlas,
+        newId: () => `event-${idCount++}`,
+      };
       const result = step(asStored(van.state), asStored(input), config);
       van.state = result.state;
       van.codes.push(...result.events.flatMap(({ events }) => events.map(({ code }) => code)));
@@ -48,6 +58,20 @@ export function watchedVan() {
       const result = van.step({ kind: "report", epoch: 1, observation }, afterMs);
       return { events: result.events[0] ?? null, measurement: result.measurements[0] ?? null };
     },
+
+    setLimits(change) {
+      van.limits = { ...van.limits, ...change };
+      van.step({ kind: "limits_changed", names: Object.keys(change) });
+    },
+
+    /** Without a kind, it ends the present one. */
+    setTemporaryMode(kind, forMs) {
+      const mode = kind ? { kind, toMs: van.now + forMs } : null;
+      return van.step({ kind: "temporary_mode", mode, byId: "owner" });
+    },
+
+    /** The codes since the last call. */
+    news: () => van.codes.splice(0),
 
     /** Gives every code so far. */
     wait(ms, isSilenceShared = false) {

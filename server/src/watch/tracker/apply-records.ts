@@ -1,7 +1,11 @@
-import { WATCH_CODES } from "@vanwarden/contract";
-import { detectLowBattery } from "../battery";
+import { OFFLINE_AFTER_MS, WATCH_CODES } from "@vanwarden/contract";
 import { fromUnit } from "../event-batch";
+import { checkBattery } from "../limits/battery";
+import { checkInterior } from "../limits/interior";
+import type { LimitCheck } from "../limits/limit-check";
+import { checkTravel } from "../limits/travel";
 import { detectMove } from "../movement";
+import { muteEvents } from "../muting";
 import { followPosition, lastKnownFix } from "../position";
 import { renewContact } from "../silence";
 import type { AccurateFix } from "../watch-state";
@@ -19,12 +23,13 @@ import type { TrackerStep } from "./tracker-step";
 function applyRecord(step: TrackerStep, record: DatedRecord): AccurateFix | null {
   const { watch, reading, tracker } = step;
   const { memory } = watch;
-  const { atMs, isBacklog } = record.measurement;
+  const { atMs, isBacklog, state } = record.measurement;
   const { heater, siren } = record.signals.outputsOn ?? {};
   const isNewest = atMs >= (watch.reportedMs ?? 0);
   if (isNewest) watch.reportedMs = atMs;
   if (!isBacklog) memory.contactLost = false;
 
+  const from = memory.lastFix;
   const { travelled, goodFix } = followPosition(memory, record.measurement);
   followLevels(step, record);
   if (heater !== undefined) followHeaterOutput(step, heater, atMs);
@@ -35,15 +40,24 @@ function applyRecord(step: TrackerStep, record: DatedRecord): AccurateFix | null
     step.raise([{ code: WATCH_CODES.moved }], { atMs });
     soundSiren(step, atMs);
   }
-  if (isNewest && !isBacklog && detectLowBattery(memory, reading.batteryV, atMs))
-    step.raise([{ code: WATCH_CODES.batteryLow }], { atMs });
+
+  const check: LimitCheck = { memory, limits: step.limits, events: [] };
+  const { ignition = reading.ignition, interiorTempC } = record.signals;
+  checkTravel(check, step.atlas, { from, travelled, ignition });
+  if (isNewest && !isBacklog) checkBattery(check, reading.batteryV, atMs);
+  // A parked tracker may send only every few minutes, so that most of its readings come late.
+  if (isNewest && step.now - atMs <= OFFLINE_AFTER_MS)
+    checkInterior(check, interiorTempC && state?.interiorTempC, atMs);
+  step.raise(check.events, { atMs });
   return goodFix;
 }
 
 /** An alarm from before the last change of mode is told, but it is over. */
 function announce(step: TrackerStep, change: ContactChange, fixes: AccurateFix[]) {
   const { watch, reading, tracker } = step;
-  const { atMs, events, isAlarm } = change;
+  const { atMs } = change;
+  const events = muteEvents(watch.memory, change.events.map(fromUnit), atMs);
+  const isAlarm = change.isAlarm && events.some(({ detail }) => !detail?.muted);
   const isOfPresentMode = atMs >= periodAt(tracker).modeSinceMs;
   if (isAlarm && isOfPresentMode) {
     reading.alarm = true;
@@ -51,7 +65,7 @@ function announce(step: TrackerStep, change: ContactChange, fixes: AccurateFix[]
   }
 
   const isPresent = isOfPresentMode && atMs === watch.reportedMs;
-  step.raise(events.map(fromUnit), {
+  step.raise(events, {
     atMs,
     fix: fixes.findLast(({ t }) => t <= atMs) ?? lastKnownFix(watch.memory, atMs),
     pastReading: isPresent ? undefined : { ...reading, ...readingAt(step, atMs), alarm: isAlarm },

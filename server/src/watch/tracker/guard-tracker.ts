@@ -1,4 +1,5 @@
 import { GUARD_LIMITS, type Reading } from "@vanwarden/contract";
+import { runChecks } from "../checks";
 import { type EventBatch, recordEvents } from "../event-batch";
 import { followFaults } from "../faults";
 import { shownFix } from "../position";
@@ -52,6 +53,9 @@ function apply(step: TrackerStep, input: WatchInput, handoverMs: number | null) 
       endHeaterOnTime(step);
       endPanicOnTime(step);
       return void step.raise(judgeSilence(step.watch, input.isSilenceShared, step));
+    case "temporary_mode":
+    case "limits_changed":
+      return;
     default:
       return void refit(step);
   }
@@ -61,9 +65,10 @@ function apply(step: TrackerStep, input: WatchInput, handoverMs: number | null) 
 export function guardTracker(
   watch: WatchState,
   input: WatchInput,
-  { now, outage, handoverMs, newId }: WatchConfig,
+  watchConfig: WatchConfig,
   config: TrackerConfig,
 ): StepResult {
+  const { now, outage, handoverMs, limits, atlas, newId } = watchConfig;
   const { memory, reading: before } = watch;
   const reading = { ...(before ?? UNKNOWN_READING) };
   const tracker = { ...(memory.tracker ?? NEW_TRACKER_MEMORY) };
@@ -78,7 +83,8 @@ export function guardTracker(
     followFaults(memory, { events, before: null, after: null }, occurrence.atMs);
     batches.push(...recordEvents(watch, occurrence, newId));
   };
-  const step = { watch, reading, tracker, config, now, outage, newId, raise };
+  const step = { watch, reading, tracker, config, limits, atlas, now, outage, newId, raise };
+  runChecks(watch, input, watchConfig, raise);
   const outcome = apply(step, input, handoverMs);
   superviseHeater(step);
 

@@ -1,5 +1,7 @@
 import type { Reading } from "@vanwarden/contract";
 import type { Occurrence, RaisedEvent } from "../event-batch";
+import type { Atlas } from "../limits/countries";
+import type { ChosenLimits } from "../limits/limit-check";
 import type { Listening } from "../silence";
 import type { WatchState } from "../watch-state";
 import type { Equipment } from "./equipment";
@@ -13,6 +15,8 @@ export type TrackerStep = Listening & {
   reading: Reading;
   tracker: TrackerMemory;
   config: TrackerConfig;
+  limits: ChosenLimits;
+  atlas: Atlas | null;
   newId(): string;
   /** By default the events happen now, where the vehicle was last seen. */
   raise(events: RaisedEvent[], when?: Partial<Occurrence>): void;

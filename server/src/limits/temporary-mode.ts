@@ -1,0 +1,70 @@
+import {
+  DAY_MS,
+  LONGEST_TEMPORARY_MODE_MS,
+  permitsTemporaryMode,
+  type TemporaryMode,
+  toInstant,
+} from "@vanwarden/contract";
+import type { VisibleVehicle } from "../access/vehicle-access";
+import { advanceCommands } from "../commands/command-store";
+import { only, type Queryable } from "../platform/database/database";
+import { forbidden, Refusal } from "../platform/http/refusal";
+import { type StepContext, stepUnit } from "../state/step-unit";
+import { lockUnitRecords, lockVehicle } from "../state/unit-records";
+import { presentSpell } from "../watch/temporary/spells";
+
+/** A guest's ends with their access at the latest. */
+function endOf({ kind, until }: TemporaryMode, vehicle: VisibleVehicle, now: number): number {
+  const [toMs, longestMs] = [Date.parse(until), LONGEST_TEMPORARY_MODE_MS[kind]];
+  if (toMs <= now || toMs > now + longestMs) {
+    const fields = { until: `must be within the next ${longestMs / DAY_MS} days` };
+    throw new Refusal("invalid", `until: ${fields.until}`, { fields });
+  }
+  return vehicle.role === "guest" && vehicle.until
+    ? Math.min(toMs, Date.parse(vehicle.until))
+    : toMs;
+}
+
+async function lockForSwitch(tx: Queryable, vehicle: VisibleVehicle): Promise<void> {
+  await lockVehicle(tx, vehicle);
+  const present = presentSpell(only(await lockUnitRecords(tx, [vehicle.unitSerial])).watch.memory);
+  if (present && !permitsTemporaryMode(vehicle.role, present.kind)) throw forbidden();
+}
+
+export function startTemporaryMode(
+  context: StepContext,
+  vehicle: VisibleVehicle,
+  wanted: TemporaryMode,
+) {
+  const { kind } = wanted;
+  return context.db.transaction(async (tx): Promise<TemporaryMode> => {
+    if (!permitsTemporaryMode(vehicle.role, kind)) throw forbidden();
+    await lockForSwitch(tx, vehicle);
+    const toMs = endOf(wanted, vehicle, context.clock.now());
+    await stepUnit(tx, context, vehicle.unitSerial, {
+      kind: "temporary_mode",
+      mode: { kind, toMs },
+      byId: vehicle.userId,
+    });
+    const waitingStart = {
+      set: "status = 'failed', error = $2",
+      where: "v.id = $1 AND c.type = 'heater_start' AND c.dispatched_at IS NULL",
+    };
+    await advanceCommands(tx, waitingStart, [
+      vehicle.id,
+      kind === "ferry" ? "on_ferry" : "in_workshop",
+    ]);
+    return { kind, until: toInstant(toMs) };
+  });
+}
+
+export function endTemporaryMode(context: StepContext, vehicle: VisibleVehicle) {
+  return context.db.transaction(async (tx): Promise<undefined> => {
+    await lockForSwitch(tx, vehicle);
+    await stepUnit(tx, context, vehicle.unitSerial, {
+      kind: "temporary_mode",
+      mode: null,
+      byId: vehicle.userId,
+    });
+  });
+}

@@ -1,0 +1,64 @@
+import { DAY_MS, type TemporaryModeKind, toInstant } from "@vanwarden/contract";
+import type { RaisedEvent } from "../event-batch";
+import { setEpisode } from "../limits/limit-check";
+import { beginGuard } from "../movement";
+import { restartSilence } from "../silence";
+import type { TemporaryModeInput, WatchConfig } from "../watch-input";
+import type { WatchState } from "../watch-state";
+import { presentSpell } from "./spells";
+
+export type Raise = (events: RaisedEvent[], when?: { atMs: number }) => void;
+
+const CODES: Record<TemporaryModeKind, { on: number; off: number }> = {
+  ferry: { on: 346, off: 347 },
+  workshop: { on: 344, off: 345 },
+};
+// For backlog, which a unit that has no roaming may bring weeks and several crossings later.
+const SPELLS_KEPT = 4;
+const KEPT_FOR_MS = 30 * DAY_MS;
+
+function restartGuarding(watch: WatchState, { now, tracker }: WatchConfig) {
+  watch.memory.contactLost = false;
+  setEpisode(watch.memory, "silentForMin");
+  if (tracker?.staysConnected ?? true) restartSilence(watch, now);
+}
+
+function endSpell(watch: WatchState, config: WatchConfig, raise: Raise, byId?: string) {
+  const { memory } = watch;
+  const spell = presentSpell(memory);
+  if (!spell) return;
+  const { kind, fromMs } = spell;
+  const toMs = Math.min(spell.toMs, config.now);
+  memory.spells = memory.spells?.with(-1, { kind, fromMs, toMs, isOver: true });
+  if (memory.guard) beginGuard(memory, toMs, toMs);
+  restartGuarding(watch, config);
+  raise([{ code: CODES[kind].off, byId }], { atMs: toMs });
+}
+
+export function endSpellOnTime(watch: WatchState, config: WatchConfig, raise: Raise): void {
+  const last = watch.memory.spells?.at(-1);
+  if (!last || last.toMs > config.now) return;
+  endSpell(watch, config, raise);
+  if (config.now - last.toMs > KEPT_FOR_MS) watch.memory.spells = undefined;
+}
+
+export function switchTemporaryMode(
+  watch: WatchState,
+  { mode, byId }: TemporaryModeInput,
+  config: WatchConfig,
+  raise: Raise,
+): void {
+  const { memory } = watch;
+  if (presentSpell(memory)?.kind !== mode?.kind) endSpell(watch, config, raise, byId);
+  const present = presentSpell(memory);
+  if (!mode || mode.toMs === present?.toMs) return;
+
+  const spell = { ...mode, fromMs: present?.fromMs ?? config.now, byId };
+  const past = memory.spells?.filter(({ isOver }) => isOver) ?? [];
+  memory.spells = [...past, spell].slice(-SPELLS_KEPT);
+  // Whoever remembers it only once the ferry has left has already had that alarm.
+  memory.guard &&= { ...memory.guard, fixesBeyond: 0, moved: false };
+  if (mode.kind === "workshop") memory.episodes = undefined;
+  restartGuarding(watch, config);
+  raise([{ code: CODES[mode.kind].on, byId, detail: { until: toInstant(mode.toMs) } }]);
+}
