@@ -21,6 +21,7 @@ const SERVER_LAYERS = [
   ["state"],
   ["commands", "settings"],
   ["limits", "erasure", "units"],
+  ["rentals"],
   ["vehicles", "accounts", "live", "protocols/native", "protocols/teltonika", "protocols/osmand"],
   ["entry"],
 ];

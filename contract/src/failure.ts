@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { rentalPeriodSchema } from "./rental";
 import { zoneSchema } from "./zone";
 
 export const FAILURE_STATUS = {
@@ -16,6 +17,7 @@ export const FAILURE_STATUS = {
   no_push_relay: 409,
   no_push_token: 409,
   no_mail_server: 409,
+  rental_overlap: 409,
   too_large: 413,
   not_fitted: 422,
   gas_alarm: 422,
@@ -36,6 +38,7 @@ export const failureSchema = z.object({
   zones: z.array(zoneSchema).optional().describe("With `zones_open`."),
   batteryV: z.number().optional().describe("With `battery_low`."),
   cutoffV: z.number().optional().describe("With `battery_low`."),
+  rental: rentalPeriodSchema.optional().describe("With `rental_overlap`: the other one."),
   retryAfterS: z.int().optional().describe("With `rate_limited`."),
 });
 export type Failure = z.infer<typeof failureSchema>;

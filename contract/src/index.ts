@@ -20,6 +20,7 @@ export * from "./measurement";
 export * from "./place";
 export * from "./push";
 export * from "./query";
+export * from "./rental";
 export * from "./route-types";
 export * from "./routes";
 export * from "./settings";

@@ -2,6 +2,7 @@ import { z } from "zod";
 import { csvOptionsSchema } from "./csv";
 import { placeSchema } from "./place";
 import { cursorParam, instantParam, optionalParam, pageOf, timeRangeSchema } from "./query";
+import { rentalNameSchema } from "./rental";
 import { instantSchema } from "./time";
 
 const trackPointSchema = z.object({
@@ -84,4 +85,5 @@ export const pastPositionSchema = z.object({
     .uuid()
     .nullable()
     .describe("The trip under way at that time, or else within that minute."),
+  rental: rentalNameSchema.nullable().describe("Who had the vehicle at that time."),
 });

@@ -2,6 +2,7 @@ import { z } from "zod";
 import { roleSchema } from "./access";
 import { capabilitiesSchema, NATIVE_CAPABILITIES } from "./capabilities";
 import { commandSchema } from "./command";
+import { openRentalSchema } from "./rental";
 import { vehicleStateSchema } from "./state";
 import { cardDigits, typedLine } from "./text";
 import { instantSchema } from "./time";
@@ -33,6 +34,9 @@ export const vehicleSchema = z.object({
   settingsRefused: z.literal(true).optional().describe("The unit refused its latest settings."),
   state: vehicleStateSchema.nullable(),
   openCommand: commandSchema.nullable(),
+  rental: openRentalSchema
+    .nullable()
+    .describe("The one not yet returned. A guest sees only their own."),
   pinUnconfirmed: z
     .literal(true)
     .optional()

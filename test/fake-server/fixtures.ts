@@ -7,6 +7,7 @@ import {
   toInstant,
 } from "@vanwarden/contract";
 import { reading } from "../support/reports";
+import { rentalFixtures } from "./rental-fixtures";
 
 /** The answer to each route that has one. */
 export function createFixtures(now = Date.now()) {
@@ -50,6 +51,7 @@ export function createFixtures(now = Date.now()) {
     createdAt: at,
     state,
     openCommand: null,
+    rental: null,
   };
   const command = {
     id: randomUUID(),
@@ -146,7 +148,9 @@ export function createFixtures(now = Date.now()) {
       minuteKmh: null,
       carried: false,
       tripId: null,
+      rental: null,
     },
+    ...rentalFixtures(vehicleId, earlier, at),
     readTrends: [
       {
         hour: earlier,

@@ -5,6 +5,7 @@ import { EVENT_ROUTES } from "./events";
 import { FLEET_ROUTES } from "./fleet";
 import { LIMIT_ROUTES } from "./limits";
 import { MAIL_ROUTES } from "./mail";
+import { RENTAL_ROUTES } from "./rentals";
 import type { RouteTable } from "./route-spec";
 import { SETTINGS_ROUTES } from "./settings";
 import { TREND_ROUTES } from "./trends";
@@ -32,4 +33,5 @@ export const ROUTES = {
   ...TREND_ROUTES,
   ...SETTINGS_ROUTES,
   ...LIMIT_ROUTES,
+  ...RENTAL_ROUTES,
 } as const satisfies RouteTable;

@@ -21,6 +21,7 @@ export const failures: typeof english = {
     no_push_token:
       "Dieses Telefon ist nicht für Push angemeldet. Starte die App neu und versuche es erneut.",
     no_mail_server: "Dieser Server ist nicht für E-Mail eingerichtet. Frage den Betreiber.",
+    rental_overlap: "Das Fahrzeug hat in dieser Zeit eine andere Vermietung.",
     not_fitted: "Dieses Fahrzeug hat diese Ausstattung nicht.",
     gas_alarm: "Bei Gasalarm nicht möglich.",
     on_ferry: "Im Fährmodus bleibt die Heizung aus.",

@@ -18,6 +18,7 @@ export const failures = {
     no_push_relay: "This server is not set up to send alerts. Ask its operator.",
     no_push_token: "This phone is not registered for alerts. Restart the app and try again.",
     no_mail_server: "This server is not set up to send mail. Ask its operator.",
+    rental_overlap: "The vehicle has another rental in that time.",
     not_fitted: "This vehicle does not have that equipment.",
     gas_alarm: "Not possible during a gas alarm.",
     on_ferry: "The heater stays off while Ferry is on.",

@@ -8,6 +8,7 @@ import { dropExpiredCodes } from "../mail/codes";
 import { mailOutbox } from "../mail/mail-outbox";
 import type { Context } from "../platform/context";
 import { type Job, startJob } from "../platform/jobs";
+import { hasOutdatedStatements } from "../rentals/outdated-statements";
 import type { Pulse } from "../state/pulse";
 import { forgetOldRecords } from "../state/seen-records";
 import { hasTripWork } from "../trips/new-spans";
@@ -15,7 +16,7 @@ import type { Workers } from "./worker/start-worker";
 
 /** Every process runs these. What is due stands in the database, so any one of them can do it. */
 export function startJobs(context: Context, workers: Workers, pulse: Pulse): Job[] {
-  const { db, log } = context;
+  const { db, clock, log } = context;
   return [
     startJob(log, "time out commands", 500, () => timeOutAllCommands(context)),
     startJob(log, "watch for silence", 500, async () =>
@@ -25,7 +26,14 @@ export function startJobs(context: Context, workers: Workers, pulse: Pulse): Job
       log,
       "update trips",
       500,
-      async () => (await hasTripWork(db)) && workers.trips.run("updateTrips"),
+      async () => (await hasTripWork(db)) && workers.trips.run("updateTrips", clock.now()),
+    ),
+    startJob(
+      log,
+      "update statements",
+      500,
+      async () =>
+        (await hasOutdatedStatements(db)) && workers.trips.run("updateStatements", clock.now()),
     ),
     startJob(log, "erase removed vehicles", 5000, () => eraseRemovedVehicles(db)),
     startJob(log, "drop what has expired", HOUR_MS, async () => {

@@ -6,6 +6,8 @@ import { eventRoutes } from "../events/routes";
 import { limitRoutes } from "../limits/routes";
 import type { Context } from "../platform/context";
 import { Refusal } from "../platform/http/refusal";
+import { readRentalAt } from "../rentals/read-rentals";
+import { rentalRoutes } from "../rentals/routes";
 import { settingsRoutes } from "../settings/routes";
 import type { StepContext } from "../state/step-unit";
 import { trendRoutes } from "../trends/routes";
@@ -38,9 +40,16 @@ export function allRoutes(needs: RouteNeeds): Handlers {
     ...placeRoutes((positions) => workers.trips.run("findPlaces", positions)),
     ...commandRoutes(context),
     ...eventRoutes(context),
-    ...tripRoutes(context, {
-      estimatePosition: (id, at) => workers.trips.run("estimatePosition", id, at),
-      findPlace: (point) => workers.trips.run("findPlace", point),
+    ...tripRoutes(
+      context,
+      {
+        estimatePosition: (id, at) => workers.trips.run("estimatePosition", id, at),
+        findPlace: (point) => workers.trips.run("findPlace", point),
+      },
+      (vehicle, atMs) => readRentalAt(context.db, vehicle, atMs),
+    ),
+    ...rentalRoutes(context, {
+      updateStatement: (id, now) => workers.trips.run("updateStatement", id, now),
     }),
     ...downloadRoutes(context.clock, {
       openDownload: (request, now) => workers.trips.run("openDownload", request, now),

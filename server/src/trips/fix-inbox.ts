@@ -1,4 +1,4 @@
-import { HOUR_MS } from "@vanwarden/contract";
+import { HOUR_MS, MINUTE_MS } from "@vanwarden/contract";
 import type { Queryable } from "../platform/database/database";
 import type { Sample } from "./rules/fix-cleaner";
 
@@ -7,12 +7,24 @@ export type VehicleSample = Sample & { vehicleId: string };
 // About 40,000 fixes, which one statement files well within its time limit.
 const MAX_BYTES_AT_ONCE = 5_000_000;
 
+/** Where each vehicle's backlog begins, so that nothing which it will change passes for final. */
+function backlogFrom(fixes: VehicleSample[], now: number): Record<string, number> | null {
+  let earliest: Record<string, number> | null = null;
+  for (const { vehicleId, t } of fixes) {
+    if (t > now - MINUTE_MS) continue;
+    earliest ??= {};
+    earliest[vehicleId] = Math.min(t, earliest[vehicleId] ?? t);
+  }
+  return earliest;
+}
+
 /** One row for a whole batch keeps the units' wait for their acknowledgement short. */
 export async function postFixes(tx: Queryable, fixes: VehicleSample[], now: number): Promise<void> {
   if (fixes.length === 0) return;
-  await tx.query("INSERT INTO fix_inbox (fixes, posted_ms) VALUES ($1, $2)", [
+  await tx.query("INSERT INTO fix_inbox (fixes, posted_ms, backlog_from) VALUES ($1, $2, $3)", [
     JSON.stringify(fixes),
     now,
+    backlogFrom(fixes, now),
   ]);
 }
 

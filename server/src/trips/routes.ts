@@ -1,5 +1,6 @@
-import { type Coordinates, type Place, toInstant } from "@vanwarden/contract";
+import { type Coordinates, type Place, type RentalName, toInstant } from "@vanwarden/contract";
 import type { Handlers } from "../access/handlers";
+import type { Access } from "../access/vehicle-access";
 import type { Context } from "../platform/context";
 import { createFairQueue } from "../platform/fair-queue";
 import { PAGE_LIMIT, readCursor, toPage } from "../platform/http/paging";
@@ -14,7 +15,11 @@ type PositionTasks = {
   findPlace(point: Coordinates): Promise<Place | null>;
 };
 
-export function tripRoutes(context: Context, tasks: PositionTasks): Handlers<TripRoute> {
+export function tripRoutes(
+  context: Context,
+  tasks: PositionTasks,
+  readRentalAt: (vehicle: Access, atMs: number) => Promise<RentalName | null>,
+): Handlers<TripRoute> {
   const { db, clock } = context;
   const inTurn = createFairQueue(1);
 
@@ -34,9 +39,9 @@ export function tripRoutes(context: Context, tasks: PositionTasks): Handlers<Tri
       return { ...page, totals };
     },
 
-    async readPastPosition({ userId, vehicle: { id }, query }) {
+    async readPastPosition({ userId, vehicle, query }) {
       const at = Date.parse(query.at);
-      const estimate = await inTurn(userId, () => tasks.estimatePosition(id, at));
+      const estimate = await inTurn(userId, () => tasks.estimatePosition(vehicle.id, at));
       const where = at <= clock.now() ? estimate.where : null;
       const place = where && (await tasks.findPlace(where));
       return {
@@ -49,6 +54,7 @@ export function tripRoutes(context: Context, tasks: PositionTasks): Handlers<Tri
         address: place?.en ?? null,
         place,
         fixAt: where && toInstant(where.fixMs),
+        rental: at <= clock.now() ? await readRentalAt(vehicle, at) : null,
         tripId: estimate.trip?.id ?? null,
       };
     },

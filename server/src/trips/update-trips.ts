@@ -39,27 +39,34 @@ async function reworkSpans(tx: Queryable, spans: NewSpan[]): Promise<Rework[]> {
 
 /** Each vehicle's spans one after another, leaving out what an earlier one's rework has covered. */
 async function reworkVehicles(tx: Queryable, findPlace: FindPlace, vehicles: NewSpan[][]) {
+  const changed: NewSpan[] = [];
   for (let left = vehicles; left.length > 0;) {
     const reworks = await reworkSpans(
       tx,
       left.flatMap((spans) => spans.slice(0, 1)),
     );
-    await writeTrips(tx, findPlace, reworks);
+    changed.push(...(await writeTrips(tx, findPlace, reworks)));
     left = reworks
       .map(({ reachedMs }, index) => left[index]?.filter(({ toMs }) => toMs > reachedMs) ?? [])
       .filter((spans) => spans.length > 0);
   }
+  return changed;
 }
 
 /** Brings trips up to date with the inbox. True when more is waiting. */
-export async function updateTrips(db: Database, findPlace: FindPlace): Promise<boolean> {
+export async function updateTrips(
+  db: Database,
+  findPlace: FindPlace,
+  onChanged?: (tx: Queryable, spans: NewSpan[]) => Promise<void>,
+): Promise<boolean> {
   const more = await db.transaction(fileFixes);
 
   // A short transaction for each step: a long one would keep PostgreSQL from tidying the busy tables.
   const step = (size: number) =>
     db.transaction(async (tx) => {
       const vehicles = await takeNewSpans(tx, size);
-      await reworkVehicles(tx, findPlace, vehicles);
+      const changed = await reworkVehicles(tx, findPlace, vehicles);
+      if (changed.length > 0) await onChanged?.(tx, changed);
       return vehicles.length === size;
     });
   const drain = async (size: number) => {

@@ -33,7 +33,16 @@ function changesOf(rework: Rework, stored: StoredTrip[]) {
   const { kept, found } = keepFigures(earlier, rework.trips, rework.newFixMs);
   const replaced = own.filter((trip) => !kept.some(({ id }) => id === trip.id));
   const { trips, goneIds } = keepIds(replaced, found, randomUUID);
+  const times = [
+    ...replaced.flatMap(({ startMs, endMs }) => [startMs, endMs]),
+    ...trips.flatMap(({ start, end }) => [start.t, end.t]),
+  ];
   return {
+    span: {
+      vehicleId,
+      fromMs: Math.min(rework.span.fromMs, ...times),
+      toMs: Math.max(rework.span.toMs, ...times),
+    },
     goneIds,
     trips: trips.map((trip) => ({ ...trip, vehicleId })),
     resettled: kept
@@ -42,7 +51,10 @@ function changesOf(rework: Rework, stored: StoredTrip[]) {
   };
 }
 
-/** Replaces the trips that had ended within each reworked stretch by those found there now. */
+/**
+ * Replaces the trips that had ended within each reworked stretch by those found there now. Returns the
+ * spans within which fixes or trips have changed.
+ */
 export async function writeTrips(tx: Queryable, findPlace: FindPlace, reworks: Rework[]) {
   const stored = await readReworkedTrips(tx, reworks);
   const changes = reworks.map((rework) => changesOf(rework, stored));
@@ -64,7 +76,8 @@ export async function writeTrips(tx: Queryable, findPlace: FindPlace, reworks: R
       start_place: findPlace(trip.start),
       end_place: findPlace(trip.end),
     }));
-  if (rows.length + goneIds.length + resettled.length === 0) return;
+  const spans = changes.map(({ span }) => span);
+  if (rows.length + goneIds.length + resettled.length === 0) return spans;
 
   await tx.query(
     `WITH gone AS (DELETE FROM trips WHERE id = ANY($2)),
@@ -81,4 +94,5 @@ export async function writeTrips(tx: Queryable, findPlace: FindPlace, reworks: R
        start_place = excluded.start_place, end_place = excluded.end_place`,
     [JSON.stringify(rows), goneIds, ...columnsOf(resettled, "id", "settledMs")],
   );
+  return spans;
 }

@@ -4,6 +4,7 @@ import type { Access } from "../access/vehicle-access";
 import { readOpenCommands } from "../commands/command-store";
 import type { Clock } from "../platform/context";
 import type { Queryable } from "../platform/database/database";
+import { OPEN_RENTAL, type StoredOpenRental, toOpenRental } from "../rentals/open-rental";
 import { STATE_COLUMNS, STATE_TABLES, type StoredState, toVehicleState } from "../state/read-state";
 import { capabilitiesOf } from "../watch/tracker/capabilities";
 import type { Equipment } from "../watch/tracker/equipment";
@@ -13,6 +14,7 @@ type Reader = { db: Queryable; clock: Clock };
 type VehicleRow = StoredState & {
   fittings: Fittings;
   equipment: Equipment | null;
+  rental: StoredOpenRental | null;
   pinUnconfirmed: boolean;
   settingsRefused: boolean;
 } & Pick<Vehicle, "userId" | "unitSerial" | "name" | "plate" | "createdAt">;
@@ -28,7 +30,8 @@ export async function readVehiclesByIds(
     `SELECT v.owner_id AS "userId", v.unit_serial AS "unitSerial", v.name, v.plate,
             v.pin_unconfirmed AS "pinUnconfirmed",
             v.id IN (SELECT vehicle_id FROM vehicle_settings WHERE status = 'failed') AS "settingsRefused",
-            v.created_at AS "createdAt", u.fittings, u.equipment, ${STATE_COLUMNS}
+            v.created_at AS "createdAt", u.fittings, u.equipment, ${STATE_COLUMNS},
+            ${OPEN_RENTAL} AS rental
      FROM ${STATE_TABLES}
      WHERE v.id = ANY($1)`,
     [ids],
@@ -48,6 +51,7 @@ export async function readVehiclesByIds(
     pinUnconfirmed: row.pinUnconfirmed || undefined,
     settingsRefused: row.settingsRefused || undefined,
     state: toVehicleState(row),
+    rental: toOpenRental(row.rental),
     openCommand: openCommands.get(row.vehicleId) ?? null,
   }));
 }

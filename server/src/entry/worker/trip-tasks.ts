@@ -1,6 +1,8 @@
 import type { Coordinates } from "@vanwarden/contract";
 import type { FindPlace } from "../../geo/find-place";
 import { openDatabase } from "../../platform/database/database";
+import { outdateStatementsWithin } from "../../rentals/outdated-statements";
+import { updateStatement, updateStatements } from "../../rentals/update-statements";
 import { createDownloadTasks } from "../../trips/download-tasks";
 import { estimatePosition } from "../../trips/read-past-position";
 import { inOneSnapshot } from "../../trips/snapshot";
@@ -9,24 +11,28 @@ import { updateTrips } from "../../trips/update-trips";
 const LONGEST_REST_MS = 2000;
 
 /** Each round costs something for every vehicle, so the longer one takes, the longer the next waits. */
-function withRests(round: () => Promise<boolean>) {
+function withRests(round: (now: number) => Promise<boolean>) {
   let restsUntil = 0;
-  return async () => {
+  return async (now: number) => {
     const startedAt = performance.now();
     if (startedAt < restsUntil) return false;
-    const more = await round();
-    const now = performance.now();
-    if (!more) restsUntil = now + Math.min(LONGEST_REST_MS, 5 * (now - startedAt));
+    const more = await round(now);
+    const endedAt = performance.now();
+    if (!more) restsUntil = endedAt + Math.min(LONGEST_REST_MS, 5 * (endedAt - startedAt));
     return more;
   };
 }
 
 /** Work on history, for which no alarm may wait. */
 export function createTripTasks(databaseUrl: string, findPlace: FindPlace) {
-  // Two for updates, and one each for downloads and look-ups, which come one at a time.
-  const db = openDatabase(databaseUrl, 4);
+  // Two for updates, and one each for downloads, look-ups and statements, which come one at a time.
+  const db = openDatabase(databaseUrl, 5);
   return {
-    updateTrips: withRests(() => updateTrips(db, findPlace)),
+    updateTrips: withRests((now) =>
+      updateTrips(db, findPlace, (tx, spans) => outdateStatementsWithin(tx, spans, now)),
+    ),
+    updateStatement: updateStatement.bind(null, db),
+    updateStatements: updateStatements.bind(null, db),
     ...createDownloadTasks(db),
     estimatePosition: (vehicleId: string, at: number) =>
       inOneSnapshot(db, (tx) => estimatePosition(tx, vehicleId, at)),

@@ -1,0 +1,85 @@
+import { DEFAULT_SPEED_LIMIT_KMH, MINUTE_MS, type Statement, toInstant } from "@vanwarden/contract";
+import type { TimeSpan } from "../../trips/rules/ignition";
+import type { Leg } from "./legs";
+import { merge } from "./spans";
+import type { Speeding } from "./speeding";
+
+/** The stored part of a statement. */
+export type Figures = {
+  drivenKm: number;
+  carriedKm: number;
+  maxKmh: number;
+  speeding: Speeding;
+  countries: string[];
+  gaps: TimeSpan[];
+  /** Null is the default. */
+  limitKmh: number | null;
+  reportedMs: number | null;
+};
+
+type Circumstances = Pick<Figures, "limitKmh" | "reportedMs"> & {
+  silences: TimeSpan[];
+  /** For a vehicle whose trips name none. */
+  parkedIn: string[];
+};
+
+const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
+
+export function addUp(legs: Leg[], { silences, parkedIn, ...rest }: Circumstances): Figures {
+  const driven = legs.filter(({ carried }) => !carried);
+  const countries = [...new Set(legs.flatMap((leg) => leg.countries))];
+  return {
+    drivenKm: sum(driven.map(({ km }) => km)),
+    carriedKm: sum(legs.filter(({ carried }) => carried).map(({ km }) => km)),
+    maxKmh: driven.reduce((top, { maxKmh }) => Math.max(top, maxKmh), 0),
+    speeding: {
+      times: sum(driven.map(({ speeding }) => speeding.times)),
+      ms: sum(driven.map(({ speeding }) => speeding.ms)),
+    },
+    countries: countries.length > 0 ? countries : parkedIn,
+    gaps: merge([...silences, ...legs.flatMap(({ gaps }) => gaps)]),
+    ...rest,
+  };
+}
+
+const NO_FIGURES = addUp([], { silences: [], parkedIn: [], limitKmh: null, reportedMs: null });
+
+export type StatementFacts = Pick<Statement, "alarms"> & {
+  figures: Figures | null;
+  isOutdated: boolean;
+  includedKm: number | null;
+  returnedMs: number | null;
+  /** The latest report that has been worked in since. */
+  reportedMs: number | null;
+};
+
+function statusOf({ isOutdated, returnedMs }: StatementFacts, reportedMs: number) {
+  if (isOutdated) return "updating";
+  if (returnedMs === null) return "running";
+  return reportedMs < returnedMs ? "awaiting_unit" : "final";
+}
+
+export function toStatement(facts: StatementFacts): Statement {
+  const { speeding, limitKmh, gaps, reportedMs, ...figures } = facts.figures ?? NO_FIGURES;
+  const latestMs = Math.max(reportedMs ?? 0, facts.reportedMs ?? 0);
+  return {
+    status: statusOf(facts, latestMs),
+    ...figures,
+    excessKm: Math.max(0, figures.drivenKm - (facts.includedKm ?? Infinity)),
+    speeding: {
+      limitKmh: limitKmh ?? DEFAULT_SPEED_LIMIT_KMH,
+      isDefaultLimit: limitKmh === null,
+      times: speeding.times,
+      minutes: speeding.ms / MINUTE_MS,
+    },
+    alarms: facts.alarms,
+    reportedUntil: latestMs ? toInstant(Math.min(latestMs, facts.returnedMs ?? latestMs)) : null,
+    // A silence that still lasts is told by `reportedUntil`.
+    gaps: gaps
+      .filter(({ fromMs }) => fromMs < latestMs)
+      .map(({ fromMs, toMs }) => ({
+        from: toInstant(fromMs),
+        to: toInstant(Math.min(toMs, latestMs)),
+      })),
+  };
+}

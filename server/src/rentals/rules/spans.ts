@@ -1,0 +1,22 @@
+import type { TimeSpan } from "../../trips/rules/ignition";
+
+/** The parts of these spans that lie within another. */
+export function clip(spans: TimeSpan[], within: TimeSpan): TimeSpan[] {
+  return spans
+    .map(({ fromMs, toMs }) => ({
+      fromMs: Math.max(fromMs, within.fromMs),
+      toMs: Math.min(toMs, within.toMs),
+    }))
+    .filter(({ fromMs, toMs }) => fromMs < toMs);
+}
+
+/** In time order, with those that overlap made one. */
+export function merge(spans: TimeSpan[]): TimeSpan[] {
+  const merged: TimeSpan[] = [];
+  for (const span of spans.toSorted((a, b) => a.fromMs - b.fromMs)) {
+    const last = merged.at(-1);
+    if (last && span.fromMs < last.toMs) last.toMs = Math.max(last.toMs, span.toMs);
+    else merged.push({ ...span });
+  }
+  return merged;
+}

@@ -1,0 +1,105 @@
+import { DEFAULT_SPEED_LIMIT_KMH, toInstant } from "@vanwarden/contract";
+import { countryAt } from "../geo/country";
+import type { Database, Queryable } from "../platform/database/database";
+import { readCoverage } from "../trips/read-coverage";
+import { readTrack } from "../trips/read-track";
+import { readTrips } from "../trips/read-trips";
+import type { TimeSpan } from "../trips/rules/ignition";
+import { UNSETTLED } from "../trips/rules/trip-finder";
+import { inOneSnapshot } from "../trips/snapshot";
+import { readOutdatedStatements } from "./outdated-statements";
+import { addUp, type Figures } from "./rules/figures";
+import { basisOf, type Leg, measureLeg, recallLeg } from "./rules/legs";
+import { clip } from "./rules/spans";
+import { speedLimitOf } from "./speed-limit";
+
+// Every fix outdates a running rental's statement, so their share of the thread is kept small.
+const STATEMENTS_PER_ROUND = 5;
+
+type Job = TimeSpan & {
+  vehicleId: string;
+  revision: number;
+  limitKmh: number | null;
+  erased: TimeSpan[];
+  figures: Figures | null;
+  legs: Leg[];
+};
+
+async function readJob(tx: Queryable, rentalId: string): Promise<Job | undefined> {
+  const [job] = await tx.query<Job>(
+    `SELECT r.vehicle_id AS "vehicleId", r.start_ms AS "fromMs",
+            coalesce(r.returned_ms, ${UNSETTLED}) AS "toMs",
+            CASE WHEN r.returned_ms IS NULL THEN ${speedLimitOf("r.vehicle_id")}
+              ELSE r.speed_limit_kmh END AS "limitKmh",
+            s.revision, s.figures, s.legs,
+            ARRAY(SELECT json_build_object('fromMs', r.start_ms, 'toMs', r.returned_ms)
+                  WHERE r.positions_erased) AS erased
+     FROM rentals r JOIN statements s ON s.rental_id = r.id
+     WHERE r.id = $1 AND s.outdated_ms IS NOT NULL`,
+    [rentalId],
+  );
+  return job;
+}
+
+/** Reads the tracks of only those trips that have changed. */
+async function findLegs(tx: Queryable, job: Job): Promise<Leg[]> {
+  const { vehicleId, fromMs, toMs } = job;
+  const terms = { fromMs, toMs, limitKmh: job.limitKmh ?? DEFAULT_SPEED_LIMIT_KMH };
+  const page = { beforeMs: toMs, limit: UNSETTLED };
+  const trips = await readTrips(tx, vehicleId, { from: toInstant(fromMs + 1) }, page);
+  const knownLegs = new Map(job.legs.map((leg) => [leg.tripId, leg]));
+
+  const legs: Leg[] = [];
+  for (const trip of trips.reverse()) {
+    const known = knownLegs.get(trip.id);
+    if (known?.basis === basisOf(trip, terms)) legs.push(known);
+    else {
+      const leg = measureLeg(trip, await readTrack(tx, trip), terms);
+      legs.push(clip(job.erased, leg).length > 0 ? recallLeg(known, leg) : leg);
+    }
+  }
+  return legs;
+}
+
+async function workOut(tx: Queryable, job: Job) {
+  const { vehicleId, limitKmh, erased, figures: before, revision } = job;
+  const legs = await findLegs(tx, job);
+  const { silences, firstFix, reportedMs } = await readCoverage(tx, vehicleId, job);
+  const isErased = (span: TimeSpan) => clip(erased, span).length > 0;
+  const country = firstFix && countryAt(firstFix);
+  const figures = addUp(legs, {
+    limitKmh,
+    reportedMs: Math.max(reportedMs ?? 0, before?.reportedMs ?? 0),
+    silences: [
+      ...clip(silences, job).filter((silence) => !isErased(silence)),
+      ...clip(before?.gaps ?? [], job).filter(isErased),
+    ],
+    parkedIn: country ? [country] : (isErased(job) && before?.countries) || [],
+  });
+  return { revision, figures, legs };
+}
+
+/** Runs on the trips thread. A change that comes meanwhile leaves the statement outdated. */
+export async function updateStatement(db: Database, rentalId: string, now: number): Promise<void> {
+  const worked = await inOneSnapshot(db, async (tx) => {
+    const job = await readJob(tx, rentalId);
+    return job && workOut(tx, job);
+  });
+  if (!worked) return;
+  await db.query(
+    `UPDATE statements SET worked_revision = $2, figures = $3, legs = $4,
+       outdated_ms = CASE WHEN revision > $2 THEN $5::bigint END
+     WHERE rental_id = $1 AND worked_revision < $2`,
+    [rentalId, worked.revision, worked.figures, JSON.stringify(worked.legs), now],
+  );
+}
+
+/** True while more of returned rentals may be waiting. One that fails holds up no other. */
+export async function updateStatements(db: Database, now: number): Promise<boolean> {
+  const due = await readOutdatedStatements(db, STATEMENTS_PER_ROUND);
+  const failures: unknown[] = [];
+  for (const { id } of due)
+    await updateStatement(db, id, now).catch((error) => failures.push(error));
+  if (failures.length > 0) throw failures[0];
+  return due[STATEMENTS_PER_ROUND - 1]?.isReturned ?? false;
+}
