@@ -1,15 +1,16 @@
 import type { InfiniteData, Query, QueryClient } from "@tanstack/react-query";
-import type { EventPage, EventQuery, LiveMessages, VehicleEvent } from "@vanwarden/contract";
-import { matchesFilter, withEvent } from "@/domain/event-pages";
+import type { EventPage, LiveMessages, VehicleEvent } from "@vanwarden/contract";
+import { type EventFilter, matchesFilter, withEvent } from "@/domain/event-pages";
 import {
   commandReceived,
   type FleetChange,
+  settingsReceived,
   stateReceived,
   vehicleReceived,
   vehicleRemoved,
 } from "@/domain/fleet";
 import { KEYS } from "./query-keys";
-import { changeFleet } from "./use-fleet";
+import { changeFleet, forgetHistory } from "./use-fleet";
 import { storeSettings } from "./use-settings";
 
 // The first change shows at once. A stream of them is drawn ten times a second.
@@ -26,11 +27,12 @@ function nowAndAfterFetch(query: Query | undefined, apply: () => void) {
 }
 
 function storeEvent(client: QueryClient, event: VehicleEvent) {
-  for (const query of client
-    .getQueryCache()
-    .findAll({ queryKey: KEYS.events(event.vehicleId), type: "active" })) {
+  const lists = [KEYS.events(event.vehicleId), KEYS.fleetEvents].flatMap((queryKey) =>
+    client.getQueryCache().findAll({ queryKey, type: "active" }),
+  );
+  for (const query of lists) {
     // A list that failed to refresh stays marked as such.
-    if (query.state.error || !matchesFilter(event, query.queryKey.at(-1) as EventQuery)) continue;
+    if (query.state.error || !matchesFilter(event, query.queryKey.at(-1) as EventFilter)) continue;
     nowAndAfterFetch(query, () =>
       client.setQueryData<InfiniteData<EventPage>>(
         query.queryKey,
@@ -69,14 +71,17 @@ export function createLiveMessages(
     "state:update": (state) => enqueue(stateReceived(state)),
     "command:update": (command) => enqueue(commandReceived(command)),
     "vehicle:update": (vehicle) => enqueue(vehicleReceived(vehicle)),
-    "settings:update": (settings) => storeSettings(client, settings),
+    "settings:update"(settings) {
+      storeSettings(client, settings);
+      enqueue(settingsReceived(settings));
+    },
     "profile:update": (user) =>
       nowAndAfterFetch(client.getQueryCache().find({ queryKey: KEYS.profile }), () =>
         client.setQueryData(KEYS.profile, user),
       ),
     "vehicle:removed"({ vehicleId }) {
       enqueue(vehicleRemoved(vehicleId));
-      client.removeQueries({ queryKey: KEYS.vehicle(vehicleId) });
+      forgetHistory(client, vehicleId);
     },
     "event:new"(event) {
       storeEvent(client, event);

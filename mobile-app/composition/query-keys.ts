@@ -8,5 +8,6 @@ export const KEYS = {
   vehicle: (id: string) => ["vehicle", id],
   settings: (id: string) => ["vehicle", id, "settings"],
   events: (id: string) => ["vehicle", id, "events"],
+  fleetEvents: ["vehicle", "all", "events"],
   event: (id: string, eventId: string) => ["vehicle", id, "event", eventId],
 } as const;

@@ -1,6 +1,6 @@
 import type { QueryKey } from "@tanstack/react-query";
 import type { PersistedClient } from "@tanstack/react-query-persist-client";
-import { commandSchema, ROUTES, vehicleSchema } from "@vanwarden/contract";
+import { commandSchema, placeSchema, ROUTES, vehicleSchema } from "@vanwarden/contract";
 import { z } from "zod";
 import type { Fleet } from "@/domain/fleet";
 import { withMissingFields } from "./missing-fields";
@@ -8,6 +8,9 @@ import { KEYS } from "./query-keys";
 
 const knownVehicleSchema = vehicleSchema.omit({ openCommand: true }).extend({
   command: commandSchema.extend({ dismissed: z.literal(true).optional() }).nullable(),
+  lookedUp: z
+    .object({ lat: z.number(), lon: z.number(), place: placeSchema.nullable() })
+    .optional(),
 });
 
 const paged = (page: z.ZodType) =>

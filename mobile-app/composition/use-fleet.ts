@@ -61,6 +61,12 @@ export function useChangeFleet() {
   return useCallback((change: FleetChange) => changeFleet(client, [change]), [client]);
 }
 
+/** Drops all that was fetched about a vehicle. */
+export function forgetHistory(client: QueryClient, id: string): void {
+  client.removeQueries({ queryKey: KEYS.vehicle(id) });
+  void client.resetQueries({ queryKey: KEYS.fleetEvents });
+}
+
 export function useRemoveVehicle() {
   const client = useQueryClient();
   const call = useServer();
@@ -70,6 +76,6 @@ export function useRemoveVehicle() {
       if (failureCodeOf(error) !== "not_found") throw error;
     });
     changeFleet(client, [vehicleRemoved(id)]);
-    client.removeQueries({ queryKey: KEYS.vehicle(id) });
+    forgetHistory(client, id);
   };
 }

@@ -6,6 +6,7 @@ import {
   useQueryClient,
 } from "@tanstack/react-query";
 import { type EventPage, type EventQuery, type TripFilter, toInstant } from "@vanwarden/contract";
+import type { EventFilter } from "@/domain/event-pages";
 import { RETRY_EVERY_MS } from "./account-cache";
 import { KEYS } from "./query-keys";
 import { useServer } from "./use-server";
@@ -21,6 +22,16 @@ export function useEvents(id: string, filter: EventQuery) {
     queryKey: [...KEYS.events(id), filter],
     queryFn: ({ pageParam }) =>
       call("listEvents", { id, query: { ...filter, cursor: pageParam || undefined } }),
+    ...PAGED,
+  });
+}
+
+export function useFleetEvents(filter: EventFilter) {
+  const call = useServer();
+  return useInfiniteQuery({
+    queryKey: [...KEYS.fleetEvents, filter],
+    queryFn: ({ pageParam }) =>
+      call("listFleetEvents", { query: { ...filter, cursor: pageParam || undefined } }),
     ...PAGED,
   });
 }

@@ -1,6 +1,12 @@
-import type { EventPage, EventQuery, VehicleEvent } from "@vanwarden/contract";
+import { type EventPage, isSerious, type RouteInput, type VehicleEvent } from "@vanwarden/contract";
 
-export function matchesFilter({ category, occurredAt }: VehicleEvent, filter: EventQuery): boolean {
+export type EventFilter = RouteInput<"listFleetEvents">["query"];
+
+export function matchesFilter(
+  { code, category, occurredAt }: VehicleEvent,
+  filter: EventFilter,
+): boolean {
+  if (filter.include === "serious" && !isSerious(code)) return false;
   const { from = occurredAt, to } = filter;
   return (
     (filter.category ?? category) === category && occurredAt >= from && (!to || occurredAt < to)

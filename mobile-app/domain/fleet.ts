@@ -2,8 +2,11 @@ import {
   additionalZonesOf,
   type Command,
   type CommandType,
+  type Coordinates,
   isDoneAtOnce,
   isOpenCommand,
+  type Place,
+  type Settings,
   type Vehicle,
   type VehicleState,
 } from "@vanwarden/contract";
@@ -11,6 +14,8 @@ import {
 /** `command` is the latest that this phone knows of, open or not, until its outcome is dismissed. */
 export type KnownVehicle = Omit<Vehicle, "openCommand"> & {
   command: (Command & { dismissed?: true }) | null;
+  /** The last position whose place this phone has asked for. */
+  lookedUp?: Coordinates & { place: Place | null };
 };
 
 export type VehiclesById = Record<string, KnownVehicle>;
@@ -53,6 +58,7 @@ function merge(
     ...received,
     state: newerState(known?.state, received.state),
     command: newerCommand(known?.command, openCommand),
+    lookedUp: known?.lookedUp,
   };
 }
 
@@ -84,6 +90,14 @@ export function stateReceived(received: VehicleState): FleetChange {
     const state = newerState(known.state, received);
     return { state, additionalZones: additionalZonesOf(state?.zones ?? []) };
   });
+}
+
+export function placeReceived(id: string, lookedUp: KnownVehicle["lookedUp"]): FleetChange {
+  return amend(id, () => ({ lookedUp }));
+}
+
+export function settingsReceived({ vehicleId, status }: Settings): FleetChange {
+  return amend(vehicleId, () => ({ settingsRefused: status === "failed" || undefined }));
 }
 
 /** A tracker is disarmed even while another command is open, and that one may stay open. */

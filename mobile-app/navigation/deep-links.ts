@@ -7,6 +7,7 @@ export const DEEP_LINKS: LinkingOptions<RootRoutes> = {
     initialRouteName: "Home",
     screens: {
       Home: { screens: { Vehicles: "", Account: "account" } },
+      FleetEvents: "events",
       AddVehicle: "add-vehicle",
       EditProfile: "account/profile",
       ChangePassword: "account/password",

@@ -5,6 +5,7 @@ import { CreateAccountScreen } from "@/screens/create-account-screen";
 import { DeleteAccountScreen } from "@/screens/delete-account-screen";
 import { EditProfileScreen } from "@/screens/edit-profile-screen";
 import { EventDetailScreen } from "@/screens/event-detail-screen";
+import { FleetEventsScreen } from "@/screens/fleet-events-screen";
 import { GasScreen } from "@/screens/gas-screen";
 import { HeatingScreen } from "@/screens/heating-screen";
 import { NewPinScreen } from "@/screens/new-pin-screen";
@@ -41,6 +42,7 @@ export function SignedInStack() {
         component={VehicleTabs}
         getId={({ params }) => params.vehicleId}
       />
+      <Stack.Screen name="FleetEvents" component={FleetEventsScreen} />
       <Stack.Screen name="AddVehicle" component={AddVehicleScreen} />
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />

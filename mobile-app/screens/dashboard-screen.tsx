@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { takesCommand } from "@vanwarden/contract";
 import { useEffect, useRef } from "react";
 import { type ScrollView, View } from "react-native";
@@ -8,6 +8,7 @@ import { ModeButtons } from "@/components/dashboard/mode-buttons";
 import { ModeGuide } from "@/components/dashboard/mode-guide";
 import { MotorHomePlan } from "@/components/dashboard/motor-home-plan";
 import { PanicButton } from "@/components/dashboard/panic-button";
+import { PlaceRow } from "@/components/dashboard/place-row";
 import { PositionPreview } from "@/components/dashboard/position-preview";
 import { SignalReadout } from "@/components/dashboard/signal-readout";
 import { TrackerLimits } from "@/components/dashboard/tracker-limits";
@@ -16,6 +17,7 @@ import { securityHeadline } from "@/components/status/headlines";
 import { SensorTiles } from "@/components/status/sensor-tiles";
 import { StatusBand } from "@/components/status/status-band";
 import { useAdapters } from "@/composition/adapters";
+import { usePlaceLookUp } from "@/composition/use-place-look-up";
 import { useRefresh } from "@/composition/use-refresh";
 import { PageScroll, Panel, SPACING } from "@/design-system";
 import { isTracker, offersArming, sendsOnlyPositions } from "@/domain/abilities";
@@ -46,6 +48,7 @@ function Dashboard({ vehicle }: { vehicle: KnownVehicle }) {
   const status = useVehicleStatus(vehicle);
   const { id: vehicleId, state, capabilities } = vehicle;
   const stale = status.staleness !== null;
+  usePlaceLookUp(vehicle, useIsFocused());
 
   const scrollView = useRef<ScrollView>(null);
   const alarm = state?.alarmCause?.eventId ?? state?.alarm;
@@ -76,12 +79,13 @@ function Dashboard({ vehicle }: { vehicle: KnownVehicle }) {
               onPress={() => navigation.navigate("Zones", { vehicleId })}
             />
           ) : (
-            <PositionPreview
-              vehicle={vehicle}
-              status={status}
-              onPress={() => navigation.navigate("Vehicle", { vehicleId, screen: "Map" })}
-            />
+            <PositionPreview vehicle={vehicle} status={status} />
           )}
+          <PlaceRow
+            vehicle={vehicle}
+            status={status}
+            onPress={() => navigation.navigate("Vehicle", { vehicleId, screen: "Map" })}
+          />
         </Panel>
         <LongQuietNotice status={status} />
         <GasFaultNotices state={state} />

@@ -20,6 +20,7 @@ export type RootRoutes = {
   SignIn: undefined;
   CreateAccount: undefined;
   Home: NavigatorScreenParams<HomeTabRoutes> | undefined;
+  FleetEvents: undefined;
   AddVehicle: undefined;
   EditProfile: undefined;
   ChangePassword: undefined;

@@ -1,14 +1,21 @@
 import type { Capabilities } from "@vanwarden/contract";
-import { AppText, Icon, Row, TitledPanel } from "@/design-system";
+import { useState } from "react";
+import { AppText, Dialog, ICON_SIZE, Icon, Row, Tappable, useColors } from "@/design-system";
 import { modesOf } from "@/domain/abilities";
 import { useCopy } from "@/i18n/use-copy";
 import { explainMode, MODE_LOOKS } from "../status/vehicle-view";
 
-export function ModeGuide({ capabilities }: { capabilities: Capabilities }) {
+type Props = { capabilities: Capabilities };
+
+function GuideDialog({ capabilities, onClose }: Props & { onClose(): void }) {
   const copy = useCopy();
   const { t } = copy;
   return (
-    <TitledPanel title={t("modes.title")}>
+    <Dialog
+      title={t("modes.title")}
+      actions={[]}
+      cancel={{ label: t("common.ok"), onPress: onClose }}
+    >
       {modesOf(capabilities).map((mode) => (
         <Row key={mode}>
           <Icon name={MODE_LOOKS[mode].icon} />
@@ -23,6 +30,28 @@ export function ModeGuide({ capabilities }: { capabilities: Capabilities }) {
           {t("tracker.silenceIsNormal")}
         </AppText>
       )}
-    </TitledPanel>
+    </Dialog>
+  );
+}
+
+export function ModeGuide({ capabilities }: Props) {
+  const { t } = useCopy();
+  const { muted } = useColors();
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <Tappable
+        onPress={() => setOpen(true)}
+        style={{ alignSelf: "center", justifyContent: "center" }}
+      >
+        <Row gap="sm">
+          <Icon name="help-circle-outline" size={ICON_SIZE.small} color={muted} />
+          <AppText variant="control" muted>
+            {t("modes.title")}
+          </AppText>
+        </Row>
+      </Tappable>
+      {isOpen && <GuideDialog capabilities={capabilities} onClose={() => setOpen(false)} />}
+    </>
   );
 }

@@ -6,9 +6,9 @@ import { useCopy } from "@/i18n/use-copy";
 import { nameOfZoneId } from "../zones/zone-view";
 import { eventAuthor, eventLook } from "./event-view";
 
-type Props = { event: VehicleEvent; onOpen(eventId: string): void };
+type Props = { event: VehicleEvent; vehicleName?: string; onOpen(eventId: string): void };
 
-export const EventRow = memo(function EventRow({ event, onOpen }: Props) {
+export const EventRow = memo(function EventRow({ event, vehicleName, onOpen }: Props) {
   const copy = useCopy();
   const { t, formats, language } = copy;
   const detail = joinParts(
@@ -31,6 +31,12 @@ export const EventRow = memo(function EventRow({ event, onOpen }: Props) {
             </AppText>
           </Row>
           <AppText variant="small" muted numberOfLines={2}>
+            {vehicleName ? (
+              <AppText variant="control">
+                {vehicleName}
+                {detail && " · "}
+              </AppText>
+            ) : null}
             {detail}
           </AppText>
         </Column>

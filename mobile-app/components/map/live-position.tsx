@@ -1,31 +1,53 @@
 import type { Coordinates } from "@vanwarden/contract";
-import { AppText, Column, Panel, SPACING, useColors } from "@/design-system";
+import { AppText, Column, Panel, Row, SPACING, useColors } from "@/design-system";
 import type { KnownVehicle } from "@/domain/fleet";
 import type { VehicleStatus } from "@/domain/vehicle-status";
+import { joinParts } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
 import { DirectionsButton } from "./directions-button";
 import { MapPanel } from "./map-panel";
 import { positionLook } from "./position-view";
 
-type Props = { vehicle: KnownVehicle; status: VehicleStatus; onDirections(to: Coordinates): void };
+type Props = {
+  vehicle: KnownVehicle;
+  status: VehicleStatus;
+  /** The trip under way. */
+  track?: Coordinates[];
+  onDirections(to: Coordinates): void;
+};
 
-export function LivePosition({ vehicle, status, onDirections }: Props) {
+export function LivePosition({ vehicle, status, track, onDirections }: Props) {
   const copy = useCopy();
-  const look = positionLook(copy, vehicle, status, useColors().pins);
+  const { pins } = useColors();
+  const look = positionLook(copy, vehicle, status, pins);
 
   return (
     <Column grow style={{ paddingBottom: SPACING.md }}>
-      <MapPanel pins={look ? [look.pin] : []} follow={look?.position} />
+      <MapPanel
+        pins={look ? [look.pin] : []}
+        follow={look?.position}
+        track={track && { points: track, color: pins.vehicle }}
+      />
       {look && (
         <Panel stale={look.stale}>
           <Column gap="xs">
-            <AppText variant="title">{look.title}</AppText>
+            <Row style={{ alignItems: "baseline" }}>
+              <AppText variant="title" grow>
+                {look.place}
+              </AppText>
+              <AppText variant="title">{look.speed}</AppText>
+            </Row>
             <AppText variant="mono" muted>
-              {look.detail}
+              {joinParts(look.time, look.age)}
             </AppText>
-            <AppText variant="mono" muted selectable>
-              {copy.formats.coordinates(look.position)}
-            </AppText>
+            <Row wrap style={{ rowGap: SPACING.xs }}>
+              <AppText variant="mono" muted selectable>
+                {copy.formats.coordinates(look.position)}
+              </AppText>
+              <AppText variant="mono" muted>
+                {look.accuracy}
+              </AppText>
+            </Row>
           </Column>
           <DirectionsButton onPress={() => onDirections(look.position)} />
         </Panel>

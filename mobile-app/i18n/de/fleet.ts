@@ -22,6 +22,13 @@ export const fleet: typeof english = {
     unplaced: "Ohne Position: {{n}}",
     low: "schwach",
     driving: "fährt",
+    events: {
+      ofAll: "Alle Fahrzeuge",
+      serious: "Wichtiges",
+      all: "Alles",
+      calm: "Nichts Wichtiges",
+      calmDetail: "Hier erscheinen Alarme, Grenzwerte und Störungen all deiner Fahrzeuge.",
+    },
     gone: "Dieses Fahrzeug ist nicht mehr in deinem Konto",
     toList: "Zu deinen Fahrzeugen",
   },

@@ -6,6 +6,7 @@ export const map: typeof english = {
     unavailable: "Position nicht verfügbar",
     unavailableDetail: "Das Gerät braucht freie Sicht zum Himmel, um seine Position zu finden.",
     noMaps: "Diese Version der App kann keine Karten zeigen.",
+    locating: "Ort wird gesucht…",
     from: "Position von {{time}}",
     accuracy: "auf {{metres}} genau",
     cluster: "{{n}} Fahrzeuge",

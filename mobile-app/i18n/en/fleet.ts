@@ -20,6 +20,13 @@ export const fleet = {
     unplaced: "Without a position: {{n}}",
     low: "low",
     driving: "driving",
+    events: {
+      ofAll: "All vehicles",
+      serious: "Serious",
+      all: "Everything",
+      calm: "Nothing serious",
+      calmDetail: "Alarms, limits and faults of all your vehicles appear here.",
+    },
     gone: "This vehicle is no longer in your account",
     toList: "Go to your vehicles",
   },

@@ -4,6 +4,7 @@ export const map = {
     unavailable: "Position not available",
     unavailableDetail: "The unit needs a clear view of the sky to find its position.",
     noMaps: "This build of the app can't draw maps.",
+    locating: "Finding the place…",
     from: "Position from {{time}}",
     accuracy: "accurate to {{metres}}",
     cluster: "{{n}} vehicles",
