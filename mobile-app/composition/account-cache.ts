@@ -20,7 +20,7 @@ const LONGEST_SAVE_DELAY_MS = 60_000;
 
 export const RETRY_EVERY_MS = 4000;
 
-function createClient() {
+export function createQueryClient() {
   return new QueryClient({
     defaultOptions: {
       queries: {
@@ -61,7 +61,7 @@ export async function openAccountCache(store: TextStore, userId: string) {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let delayMs = SHORTEST_SAVE_DELAY_MS;
 
-  const queryClient = createClient();
+  const queryClient = createQueryClient();
   const storage = {
     ...store,
     async setItem(key: string, text: string) {

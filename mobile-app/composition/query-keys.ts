@@ -1,6 +1,7 @@
 export const KEYS = {
   fleet: ["fleet"],
   profile: ["profile"],
+  server: ["server"],
   alerts: ["alerts"],
   vehicles: ["vehicle"],
   command: (id: string) => ["command", id],

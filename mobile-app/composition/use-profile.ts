@@ -1,16 +1,13 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import type { ProfileChange } from "@vanwarden/contract";
-import { RETRY_EVERY_MS } from "./account-cache";
 import { KEYS } from "./query-keys";
 import { useServer } from "./use-server";
 
-/** No message announces a change from another phone, so it is asked for again while somebody is looking. */
-export function useProfile(isWatched = false) {
+export function useProfile() {
   const call = useServer();
   return useQuery({
     queryKey: KEYS.profile,
     queryFn: () => call("readProfile", {}),
-    ...(isWatched && { refetchInterval: RETRY_EVERY_MS }),
   });
 }
 
@@ -23,4 +20,15 @@ export function useChangeProfile() {
     // It may be only the answer that was lost.
     onError: () => void client.invalidateQueries({ queryKey: KEYS.profile }),
   }).mutateAsync;
+}
+
+export function useConfirmEmail() {
+  const call = useServer();
+  const { refetch } = useProfile();
+  return (code: string) =>
+    call("confirmEmail", { body: { code } }).then(
+      () => refetch(),
+      // The code may have been used by a try whose answer was lost.
+      async (refusal) => (await refetch()).data?.emailConfirmed || Promise.reject(refusal),
+    );
 }

@@ -1,6 +1,7 @@
 import type { Registration, Session } from "@vanwarden/contract";
 import type { Backend } from "./ports/backend";
-import { failureCodeOf, isAnswerLost } from "./request-error";
+import { failureCodeOf } from "./request-error";
+import { signInInstead } from "./sign-in-instead";
 
 /** After a lost answer the email is taken by the user's own account, which the same password opens. */
 export async function createAccount(backend: Backend, body: Registration): Promise<Session> {
@@ -8,9 +9,6 @@ export async function createAccount(backend: Backend, body: Registration): Promi
     return await backend.call("register", { body });
   } catch (refusal) {
     if (failureCodeOf(refusal) !== "email_taken") throw refusal;
-    const { email, password } = body;
-    return backend
-      .call("signIn", { body: { email, password } })
-      .catch((error) => Promise.reject(isAnswerLost(error) ? error : refusal));
+    return signInInstead(backend, body, refusal);
   }
 }

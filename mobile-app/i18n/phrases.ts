@@ -1,7 +1,7 @@
 import { roundAge } from "@vanwarden/contract";
 import { startOfDay } from "@/domain/days";
 import { failureCodeOf, RequestError } from "@/domain/request-error";
-import type { Copy } from "./copy";
+import type { Copy, CopyKey } from "./copy";
 
 export function joinParts(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(" · ");
@@ -32,9 +32,9 @@ function describeWait({ t }: Copy, seconds: number): string {
   return minutes > 60 ? t("wait.hours", { n: Math.ceil(minutes / 60) }) : t("wait.hour");
 }
 
-export function describeFailure(copy: Copy, error: unknown): string {
+export function describeFailure(copy: Copy, error: unknown, ownWords?: CopyKey): string {
   const waitS = (error instanceof RequestError && error.failure?.retryAfterS) || 0;
-  return copy.t(`failures.${failureCodeOf(error)}`, {
+  return copy.t(ownWords ?? `failures.${failureCodeOf(error)}`, {
     wait: describeWait(copy, waitS),
   });
 }

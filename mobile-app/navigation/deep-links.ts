@@ -10,6 +10,7 @@ export const DEEP_LINKS: LinkingOptions<RootRoutes> = {
       FleetEvents: "events",
       AddVehicle: "add-vehicle",
       EditProfile: "account/profile",
+      ConfirmEmail: "account/confirm",
       ChangePassword: "account/password",
       DeleteAccount: "account/delete",
       Vehicle: {
@@ -22,6 +23,7 @@ export const DEEP_LINKS: LinkingOptions<RootRoutes> = {
           Settings: "settings",
         },
       },
+      AlertExceptions: "vehicles/:vehicleId/exceptions",
       RenameVehicle: "vehicles/:vehicleId/rename",
       NewPin: "vehicles/:vehicleId/pin",
       Heater: "vehicles/:vehicleId/heater",

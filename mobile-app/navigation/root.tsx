@@ -1,6 +1,8 @@
+import { QueryClientProvider } from "@tanstack/react-query";
 import type { PushPayload } from "@vanwarden/contract";
 import { useEffect, useState } from "react";
 import { ErrorBoundary } from "@/components/common/error-boundary";
+import { createQueryClient } from "@/composition/account-cache";
 import { useAdapters } from "@/composition/adapters";
 import { useSession } from "@/composition/session";
 import { ConfirmProvider, SnackbarProvider } from "@/design-system";
@@ -15,6 +17,7 @@ export function Root() {
   // Held here, above sign-in, so that a tap is not lost while there is nowhere to go yet.
   const [tappedPush, setTappedPush] = useState<PushPayload | null>(null);
   useEffect(() => push.onOpen(setTappedPush), [push]);
+  const [signedOutClient] = useState(createQueryClient);
   const [hasBack, setHasBack] = useState(false);
 
   function renderScreens(hasCrashed: boolean) {
@@ -34,7 +37,7 @@ export function Root() {
         {screens}
       </AccountScope>
     ) : (
-      screens
+      <QueryClientProvider client={signedOutClient}>{screens}</QueryClientProvider>
     );
   }
 

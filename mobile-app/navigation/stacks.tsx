@@ -1,16 +1,20 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { AddVehicleScreen } from "@/screens/add-vehicle-screen";
+import { AlertExceptionsScreen } from "@/screens/alert-exceptions-screen";
 import { ChangePasswordScreen } from "@/screens/change-password-screen";
+import { ConfirmEmailScreen } from "@/screens/confirm-email-screen";
 import { CreateAccountScreen } from "@/screens/create-account-screen";
 import { DeleteAccountScreen } from "@/screens/delete-account-screen";
 import { EditProfileScreen } from "@/screens/edit-profile-screen";
 import { EventDetailScreen } from "@/screens/event-detail-screen";
 import { FleetEventsScreen } from "@/screens/fleet-events-screen";
+import { ForgotPasswordScreen } from "@/screens/forgot-password-screen";
 import { GasScreen } from "@/screens/gas-screen";
 import { HeatingScreen } from "@/screens/heating-screen";
 import { NewPinScreen } from "@/screens/new-pin-screen";
 import { PositionLookupScreen } from "@/screens/position-lookup-screen";
 import { RenameVehicleScreen } from "@/screens/rename-vehicle-screen";
+import { ResetPasswordScreen } from "@/screens/reset-password-screen";
 import type { RootRoutes } from "@/screens/routes";
 import { SignInScreen } from "@/screens/sign-in-screen";
 import { TrendScreen } from "@/screens/trend-screen";
@@ -29,6 +33,8 @@ export function SignedOutStack() {
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="CreateAccount" component={CreateAccountScreen} />
+      <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+      <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
     </Stack.Navigator>
   );
 }
@@ -45,8 +51,10 @@ export function SignedInStack() {
       <Stack.Screen name="FleetEvents" component={FleetEventsScreen} />
       <Stack.Screen name="AddVehicle" component={AddVehicleScreen} />
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+      <Stack.Screen name="ConfirmEmail" component={ConfirmEmailScreen} />
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+      <Stack.Screen name="AlertExceptions" component={AlertExceptionsScreen} />
       <Stack.Screen name="RenameVehicle" component={RenameVehicleScreen} />
       <Stack.Screen name="NewPin" component={NewPinScreen} />
       <Stack.Screen name="Heater" component={HeatingScreen} />

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { LANGUAGE_CHOICES, THEME_CHOICES, usePreferences } from "@/composition/preferences";
 import { useSession } from "@/composition/session";
 import { useProfile } from "@/composition/use-profile";
@@ -18,6 +18,7 @@ import {
 import { useCopy } from "@/i18n/use-copy";
 import { useTestAlert } from "./hooks/use-test-alert";
 import { AlertDeliveryNotice } from "./parts/alert-delivery-notice";
+import { ConfirmEmailNotice } from "./parts/confirm-email-notice";
 import { ConnectionNotice } from "./parts/connection-notice";
 import { MeasurementChoices } from "./parts/measurement-choices";
 import { Screen } from "./parts/screen";
@@ -25,7 +26,7 @@ import { Screen } from "./parts/screen";
 export function AccountScreen() {
   const { t } = useCopy();
   const navigation = useNavigation();
-  const profile = useProfile(useIsFocused());
+  const profile = useProfile();
   const { end } = useSession();
   const { choices, choose } = usePreferences();
   const testAlert = useTestAlert();
@@ -45,6 +46,7 @@ export function AccountScreen() {
             </Column>
           </Row>
         </Panel>
+        <ConfirmEmailNotice />
         <AlertDeliveryNotice />
         <Panel>
           <ActionButton

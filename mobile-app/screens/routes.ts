@@ -19,13 +19,17 @@ export type VehicleTabRoutes = {
 export type RootRoutes = {
   SignIn: undefined;
   CreateAccount: undefined;
+  ForgotPassword: { email: string };
+  ResetPassword: { email: string };
   Home: NavigatorScreenParams<HomeTabRoutes> | undefined;
   FleetEvents: undefined;
   AddVehicle: undefined;
   EditProfile: undefined;
+  ConfirmEmail: undefined;
   ChangePassword: undefined;
   DeleteAccount: undefined;
   Vehicle: OfVehicle & NavigatorScreenParams<VehicleTabRoutes>;
+  AlertExceptions: OfVehicle;
   RenameVehicle: OfVehicle;
   NewPin: OfVehicle;
   Heater: OfVehicle;

@@ -1,9 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { credentialsSchema } from "@vanwarden/contract";
+import { useRef } from "react";
 import { BrandMark } from "@/components/account/brand-mark";
 import { FIELDS } from "@/components/forms/fields";
 import { useAdapters } from "@/composition/adapters";
 import { useSession } from "@/composition/session";
+import { useSendsMail } from "@/composition/use-mail";
 import { ActionButton, AppText, Column, FormScroll, Notice, Page, SPACING } from "@/design-system";
 import { useCopy } from "@/i18n/use-copy";
 import { TextForm } from "./parts/text-form";
@@ -13,6 +15,8 @@ export function SignInScreen() {
   const navigation = useNavigation();
   const { backend } = useAdapters();
   const { begin, wasRevoked } = useSession();
+  const sendsMail = useSendsMail();
+  const triedEmail = useRef("");
 
   return (
     <Page>
@@ -32,17 +36,28 @@ export function SignInScreen() {
           fields={{ email: FIELDS.email, password: FIELDS.password }}
           submit={{ label: t("signIn.submit") }}
           refusals={{ unauthorized: "signIn.wrong" }}
-          advice={{ rate_limited: "advice.newPassword" }}
-          onSubmit={async (body) => begin(await backend.call("signIn", { body }))}
+          advice={{ rate_limited: sendsMail ? "mail.forgot.lockAdvice" : "advice.newPassword" }}
+          onSubmit={async (body) => {
+            triedEmail.current = body.email;
+            await begin(await backend.call("signIn", { body }));
+          }}
         />
         <ActionButton
           tone="plain"
           label={t("signIn.create")}
           onPress={() => navigation.navigate("CreateAccount")}
         />
-        <AppText variant="small" muted centered>
-          {t("signIn.forgot")}
-        </AppText>
+        {sendsMail ? (
+          <ActionButton
+            tone="plain"
+            label={t("mail.forgot.title")}
+            onPress={() => navigation.navigate("ForgotPassword", { email: triedEmail.current })}
+          />
+        ) : (
+          <AppText variant="small" muted centered>
+            {t("signIn.forgot")}
+          </AppText>
+        )}
       </FormScroll>
     </Page>
   );

@@ -51,7 +51,13 @@ function SettingsEditor({ vehicle, settings, jumpTo }: Props) {
           onChange={change}
           onHeaterLayout={({ nativeEvent }) => setHeaterY(nativeEvent.layout.y)}
         />
-        <NotifyMatrixGroup categories={categoriesOf(vehicle)} levels={values} onChange={change} />
+        <NotifyMatrixGroup
+          categories={categoriesOf(vehicle)}
+          levels={values}
+          exceptionCount={Object.keys(settings.notifyExceptions).length}
+          onOpenExceptions={() => navigation.navigate("AlertExceptions", { vehicleId: vehicle.id })}
+          onChange={change}
+        />
         <VehicleGroup
           unitSerial={vehicle.unitSerial}
           onRename={() => navigation.navigate("RenameVehicle", { vehicleId: vehicle.id })}

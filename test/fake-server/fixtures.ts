@@ -19,6 +19,8 @@ export function createFixtures(now = Date.now()) {
     id: randomUUID(),
     email: "fixture@example.com",
     displayName: "Fixture account",
+    emailConfirmed: false,
+    language: "en",
     distanceIn: "km",
     temperatureIn: "celsius",
     createdAt: at,
@@ -101,6 +103,7 @@ export function createFixtures(now = Date.now()) {
   const settings = {
     ...confirmed,
     notify,
+    notifyExceptions: {},
     vehicleId,
     version: 1,
     status: "synced",
@@ -114,6 +117,8 @@ export function createFixtures(now = Date.now()) {
   return {
     register: session,
     signIn: session,
+    resetPassword: session,
+    readServer: { sendsMail: false },
     readProfile: user,
     changeProfile: user,
     registerDevice: { delivers: true },

@@ -1,5 +1,6 @@
 import { Fragment, type ReactNode, useDeferredValue, useMemo, useState } from "react";
-import { ActionButton, EmptyState, SegmentedButtons, TextField } from "@/design-system";
+import { SearchField } from "@/components/forms/search-field";
+import { EmptyState, SegmentedButtons } from "@/design-system";
 import { useCopy } from "@/i18n/use-copy";
 import { arrangeFleet, FLEET_FILTERS, type FleetEntry, type FleetFilter } from "./fleet-view";
 
@@ -24,25 +25,7 @@ export function FleetBrowser({ entries, children }: Props) {
   return (
     <>
       {(entries.length > 1 || typed !== "") && (
-        <TextField
-          icon="magnify"
-          label={t("fleet.search")}
-          value={typed}
-          onChangeText={setTyped}
-          autoCapitalize="none"
-          enterKeyHint="search"
-          trailing={
-            typed !== "" && (
-              <ActionButton
-                shape="square"
-                tone="plain"
-                icon="close"
-                label={t("fleet.clearSearch")}
-                onPress={() => setTyped("")}
-              />
-            )
-          }
-        />
+        <SearchField label={t("fleet.search")} value={typed} onChange={setTyped} />
       )}
       <SegmentedButtons
         label={t("fleet.filter")}

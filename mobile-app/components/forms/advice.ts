@@ -9,3 +9,5 @@ export const PASSWORD_ADVICE = {
   ...LOST_ANSWER_ADVICE,
   rate_limited: "advice.newPassword",
 } as const;
+
+export const CODE_ADVICE = { ...LOST_ANSWER_ADVICE, wrong_code: "mail.codeAdvice" } as const;

@@ -23,6 +23,11 @@ export const FIELDS = {
     hint: "fields.newPasswordRule",
     input: { ...secret, autoComplete: "new-password" },
   },
+  mailCode: {
+    label: "mail.code",
+    problem: "mail.codeProblem",
+    input: { inputMode: "numeric", autoComplete: "one-time-code" },
+  },
   displayName: {
     label: "fields.displayName",
     problem: "fields.displayNameProblem",

@@ -1,46 +1,61 @@
+import type { EventCategory, NotifyLevel, NotifyMatrix } from "@vanwarden/contract";
 import {
-  allowsNotifyLevel,
-  type EventCategory,
-  type NotifyLevel,
-  type NotifyMatrix,
-  notifyLevelSchema,
-} from "@vanwarden/contract";
-import { AppText, Column, Row, SegmentedButtons, SIZE, TitledPanel } from "@/design-system";
+  AppText,
+  Column,
+  LinkRow,
+  Row,
+  SegmentedButtons,
+  SIZE,
+  TitledPanel,
+} from "@/design-system";
 import { useCopy } from "@/i18n/use-copy";
+import { levelOptions } from "./level-options";
 
 type Props = {
   categories: readonly EventCategory[];
   levels: NotifyMatrix;
+  exceptionCount: number;
   onChange(category: EventCategory, level: NotifyLevel): void;
+  onOpenExceptions(): void;
 };
 
-export function NotifyMatrixGroup({ categories, levels, onChange }: Props) {
-  const { t } = useCopy();
+export function NotifyMatrixGroup(props: Props) {
+  const { categories, levels, exceptionCount, onChange, onOpenExceptions } = props;
+  const copy = useCopy();
+  const { t } = copy;
   const locked = (["gas", "emergency"] as const).find((category) => categories.includes(category));
   return (
     <TitledPanel title={t("settings.notifications")}>
       {categories.map((category) => (
-        <Row key={category} gap="xs">
-          <AppText variant="strong" grow>
-            {t(`events.categories.${category}`)}
+        <Column key={category} gap="xs">
+          <Row gap="xs">
+            <AppText variant="strong" grow>
+              {t(`events.categories.${category}`)}
+            </AppText>
+            <Column style={{ flex: 2, maxWidth: SIZE.narrow }}>
+              <SegmentedButtons
+                onPanel
+                label={t(`events.categories.${category}`)}
+                value={levels[category]}
+                onChange={(level) => onChange(category, level)}
+                options={levelOptions(copy, category)}
+              />
+            </Column>
+          </Row>
+          <AppText variant="small" muted>
+            {t(`alertChoices.holds.${category}`)}
           </AppText>
-          <Column style={{ flex: 2, maxWidth: SIZE.narrow }}>
-            <SegmentedButtons
-              onPanel
-              label={t(`events.categories.${category}`)}
-              value={levels[category]}
-              onChange={(level) => onChange(category, level)}
-              options={notifyLevelSchema.options.map((value) => ({
-                value,
-                label: t(`settings.levels.${value}`),
-                disabled: !allowsNotifyLevel(category, value),
-              }))}
-            />
-          </Column>
-        </Row>
+        </Column>
       ))}
+      <LinkRow
+        icon="tune-variant"
+        label={t(exceptionCount ? "alertChoices.counted" : "alertChoices.exceptions", {
+          n: exceptionCount,
+        })}
+        onPress={onOpenExceptions}
+      />
       <AppText variant="small" muted>
-        {t("settings.notificationsHint")}
+        {t("alertChoices.own")} {t("settings.notificationsHint")}
         {locked && ` ${t(`settings.lockedLevels.${locked}`)}`}
       </AppText>
     </TitledPanel>

@@ -1,5 +1,6 @@
 import type { en } from "../en";
 import { account } from "./account";
+import { alertChoices } from "./alert-choices";
 import { alerts } from "./alerts";
 import { commands } from "./commands";
 import { common } from "./common";
@@ -9,6 +10,7 @@ import { events } from "./events";
 import { failures } from "./failures";
 import { fields } from "./fields";
 import { fleet } from "./fleet";
+import { mail } from "./mail";
 import { map } from "./map";
 import { pin } from "./pin";
 import { settings } from "./settings";
@@ -19,6 +21,7 @@ import { zones } from "./zones";
 
 export const de: typeof en = {
   ...account,
+  ...alertChoices,
   ...alerts,
   ...commands,
   ...common,
@@ -28,6 +31,7 @@ export const de: typeof en = {
   ...failures,
   ...fields,
   ...fleet,
+  ...mail,
   ...map,
   ...pin,
   ...settings,

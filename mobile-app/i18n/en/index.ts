@@ -1,4 +1,5 @@
 import { account } from "./account";
+import { alertChoices } from "./alert-choices";
 import { alerts } from "./alerts";
 import { commands } from "./commands";
 import { common } from "./common";
@@ -8,6 +9,7 @@ import { events } from "./events";
 import { failures } from "./failures";
 import { fields } from "./fields";
 import { fleet } from "./fleet";
+import { mail } from "./mail";
 import { map } from "./map";
 import { pin } from "./pin";
 import { settings } from "./settings";
@@ -19,6 +21,7 @@ import { zones } from "./zones";
 // No plural forms: Hermes has no Intl.PluralRules.
 export const en = {
   ...account,
+  ...alertChoices,
   ...alerts,
   ...commands,
   ...common,
@@ -28,6 +31,7 @@ export const en = {
   ...failures,
   ...fields,
   ...fleet,
+  ...mail,
   ...map,
   ...pin,
   ...settings,

@@ -1,0 +1,34 @@
+import type { mail as english } from "../en/mail";
+
+export const mail: typeof english = {
+  mail: {
+    code: "Code",
+    codeProblem: "Der Code hat 8 Ziffern.",
+    codeAdvice: "Ein Code gilt 30 Minuten und erlaubt fünf Versuche. Es zählt nur der neueste.",
+    resend: "Neuen Code senden",
+    resent: "Ein neuer Code ist unterwegs.",
+    tooMany: "Es wurden zu viele Codes gesendet. Versuche es in {{wait}} wieder.",
+    confirm: {
+      notice: "E-Mail bestätigen",
+      why: "Dann erreichen dich Alarme auch per E-Mail, und du kannst dein Passwort zurücksetzen.",
+      intro:
+        "Gib den Code ein, der an {{email}} ging. Hast du keinen aus den letzten 30 Minuten, sende einen neuen.",
+      action: "Bestätigen",
+      done: "Deine E-Mail ist bestätigt",
+    },
+    forgot: {
+      title: "Passwort vergessen",
+      intro: "Gib die E-Mail deines Kontos ein, um einen Code für ein neues Passwort zu erhalten.",
+      send: "Code senden",
+      lockAdvice: "Oder wähle „Passwort vergessen“. Ein neues gilt sofort.",
+    },
+    reset: {
+      title: "Passwort erneuern",
+      intro:
+        "Ist {{email}} die bestätigte E-Mail eines Kontos, ist ein Code unterwegs. Alle anderen Telefone werden danach abgemeldet.",
+      askedAgain: "Neuer Code angefordert. Pro Stunde gibt es höchstens fünf.",
+      noMail:
+        "Keine E-Mail? Sieh im Spam-Ordner nach. Hast du deine Adresse nie bestätigt, bekommst du ein neues Passwort von der Firma, die deinen Vanwarden-Dienst betreibt.",
+    },
+  },
+};
