@@ -20,7 +20,7 @@ const SERVER_LAYERS = [
   ["events", "trips", "trends"],
   ["state"],
   ["commands", "settings"],
-  ["limits", "erasure", "units"],
+  ["limits", "timers", "theft", "erasure", "units"],
   ["rentals"],
   ["vehicles", "accounts", "live", "protocols/native", "protocols/teltonika", "protocols/osmand"],
   ["entry"],

@@ -18,6 +18,7 @@ export const FAILURE_STATUS = {
   no_push_token: 409,
   no_mail_server: 409,
   rental_overlap: 409,
+  too_many_timers: 409,
   too_large: 413,
   not_fitted: 422,
   gas_alarm: 422,

@@ -5,6 +5,7 @@ import { commandSchema } from "./command";
 import { openRentalSchema } from "./rental";
 import { vehicleStateSchema } from "./state";
 import { cardDigits, typedLine } from "./text";
+import { theftReportSchema } from "./theft-link";
 import { instantSchema } from "./time";
 import { zoneSchema } from "./zone";
 
@@ -32,6 +33,9 @@ export const vehicleSchema = z.object({
   additionalZones: z.array(zoneSchema),
   createdAt: instantSchema,
   settingsRefused: z.literal(true).optional().describe("The unit refused its latest settings."),
+  stolen: theftReportSchema
+    .optional()
+    .describe("While there is a link for the police. Never shown to a guest."),
   state: vehicleStateSchema.nullable(),
   openCommand: commandSchema.nullable(),
   rental: openRentalSchema

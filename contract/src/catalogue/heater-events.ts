@@ -31,4 +31,74 @@ export const HEATER_EVENTS = {
   529: { icon: "lock-alert", en: "Heater locked out", de: "Heizung gesperrt" },
   530: { icon: "lan-disconnect", en: "Heater does not answer", de: "Heizung antwortet nicht" },
   531: { icon: "gas-cylinder", en: "Heater stopped by a gas alarm", de: "Heizung aus: Gasalarm" },
+  540: {
+    icon: "timer-off-outline",
+    en: "Heater timer skipped: the vehicle is offline",
+    de: "Heiztimer ausgelassen: Fahrzeug offline",
+  },
+  541: {
+    icon: "timer-off-outline",
+    en: "Heater timer skipped: battery too low",
+    de: "Heiztimer ausgelassen: Batterie zu schwach",
+  },
+  542: {
+    icon: "timer-off-outline",
+    en: "Heater timer skipped: gas alarm",
+    de: "Heiztimer ausgelassen: Gasalarm",
+  },
+  543: {
+    icon: "timer-off-outline",
+    en: "Heater timer skipped: on a ferry",
+    de: "Heiztimer ausgelassen: auf der Fähre",
+  },
+  544: {
+    icon: "timer-off-outline",
+    en: "Heater timer skipped: in the workshop",
+    de: "Heiztimer ausgelassen: in der Werkstatt",
+  },
+  545: {
+    icon: "timer-off-outline",
+    en: "Heater timer skipped: the heater has a fault",
+    de: "Heiztimer ausgelassen: Heizung gestört",
+  },
+  546: {
+    icon: "timer-off-outline",
+    en: "Heater timer skipped: the vehicle has moved",
+    de: "Heiztimer ausgelassen: Fahrzeug steht woanders",
+  },
+  547: {
+    icon: "timer-off-outline",
+    en: "Heater timer skipped: position unknown",
+    de: "Heiztimer ausgelassen: Standort unbekannt",
+  },
+  548: {
+    icon: "timer-off-outline",
+    en: "Heater timer skipped: no heater is fitted",
+    de: "Heiztimer ausgelassen: keine Heizung eingebaut",
+  },
+  549: {
+    icon: "timer-off-outline",
+    en: "Heater timer skipped: already heating",
+    de: "Heiztimer ausgelassen: Heizung läuft schon",
+  },
+  550: {
+    icon: "timer-off-outline",
+    en: "Heater timer skipped: another command came first",
+    de: "Heiztimer ausgelassen: anderer Befehl hatte Vorrang",
+  },
+  551: {
+    icon: "timer-off-outline",
+    en: "Heater timer skipped: the service was down",
+    de: "Heiztimer ausgelassen: Dienst war ausgefallen",
+  },
+  552: {
+    icon: "timer-alert-outline",
+    en: "Heater timer: the unit refused the start",
+    de: "Heiztimer: Gerät hat den Start abgelehnt",
+  },
+  553: {
+    icon: "timer-alert-outline",
+    en: "Heater timer: the start was not confirmed",
+    de: "Heiztimer: Start nicht bestätigt",
+  },
 } as const satisfies EventTypes;

@@ -3,11 +3,13 @@ import { COMMAND_ROUTES } from "./commands";
 import { DEVICE_ROUTES } from "./devices";
 import { EVENT_ROUTES } from "./events";
 import { FLEET_ROUTES } from "./fleet";
+import { HEATER_TIMER_ROUTES } from "./heater-timers";
 import { LIMIT_ROUTES } from "./limits";
 import { MAIL_ROUTES } from "./mail";
 import { RENTAL_ROUTES } from "./rentals";
 import type { RouteTable } from "./route-spec";
 import { SETTINGS_ROUTES } from "./settings";
+import { THEFT_LINK_ROUTES } from "./theft-links";
 import { TREND_ROUTES } from "./trends";
 import { TRIP_ROUTES } from "./trips";
 import { VEHICLE_ROUTES } from "./vehicles";
@@ -34,4 +36,6 @@ export const ROUTES = {
   ...SETTINGS_ROUTES,
   ...LIMIT_ROUTES,
   ...RENTAL_ROUTES,
+  ...HEATER_TIMER_ROUTES,
+  ...THEFT_LINK_ROUTES,
 } as const satisfies RouteTable;

@@ -6,6 +6,7 @@ export const failures: typeof english = {
     unavailable: "Der Server ist gerade nicht verfügbar. Versuche es gleich noch einmal.",
     internal: "Etwas ist schiefgegangen. Versuche es erneut.",
     invalid: "Der Server hat diese Eingaben nicht angenommen.",
+    too_many_timers: "Es gibt schon drei Timer. Ändere oder lösche einen.",
     too_large: "Das ist zu lang.",
     unauthorized: "Du wurdest abgemeldet. Melde dich wieder an, um weiter Alarme zu erhalten.",
     wrong_password: "Das Passwort ist falsch.",

@@ -4,6 +4,7 @@ export const failures = {
     unavailable: "The server is not available just now. Try again shortly.",
     internal: "Something went wrong. Try again.",
     invalid: "The server did not accept these entries.",
+    too_many_timers: "There are three timers already. Change or delete one.",
     too_large: "That is too long.",
     unauthorized: "You were signed out. Sign in again to keep getting alerts.",
     wrong_password: "The password is wrong.",

@@ -13,5 +13,6 @@ function rentalSeenBy({ rental }: StoredVehicle, { role, userId }: Viewer): Open
 }
 
 export function asSeenBy(vehicle: StoredVehicle, viewer: Viewer): Vehicle {
-  return { ...vehicle, role: viewer.role, rental: rentalSeenBy(vehicle, viewer) };
+  const stolen = permits(viewer.role, "report_stolen") ? vehicle.stolen : undefined;
+  return { ...vehicle, role: viewer.role, stolen, rental: rentalSeenBy(vehicle, viewer) };
 }

@@ -3,6 +3,7 @@ export const VEHICLE_ID_OF = {
   vehicles: "$2",
   commands: "(SELECT vehicle_id FROM commands WHERE id = $2)",
   events: "(SELECT vehicle_id FROM events WHERE id = $2)",
+  "heater-timers": "(SELECT vehicle_id FROM heater_timers WHERE id = $2)",
   rentals: "(SELECT vehicle_id FROM rentals WHERE id = $2)",
   trips: "(SELECT vehicle_id FROM trips WHERE id = $2)",
 };

@@ -5,7 +5,7 @@ import { fingerprint, randomSecret } from "../platform/crypto";
 import type { Queryable } from "../platform/database/database";
 import { signedOut } from "./topics";
 
-export type Caller = { userId: string; sessionId: string };
+export type Caller = { userId: string; sessionId: string; token: string };
 
 // Long enough to outlast a winter: a phone that is silently signed out misses alarms.
 const DISUSE_LIMIT_MS = 365 * DAY_MS;
@@ -22,7 +22,7 @@ export async function openSession(tx: Queryable, userId: string, now: number): P
 
 export async function identify({ db, clock }: Context, token: string): Promise<Caller | null> {
   const now = clock.now();
-  const [session] = await db.query<Caller & { usedAt: string }>(
+  const [session] = await db.query<Omit<Caller, "token"> & { usedAt: string }>(
     `SELECT id AS "sessionId", user_id AS "userId", used_at AS "usedAt"
      FROM sessions WHERE token_hash = $1 AND used_at > $2`,
     [fingerprint(token), toInstant(now - DISUSE_LIMIT_MS)],
@@ -36,7 +36,7 @@ export async function identify({ db, clock }: Context, token: string): Promise<C
       toInstant(now),
     ]);
   }
-  return caller;
+  return { ...caller, token };
 }
 
 async function endSessions(tx: Queryable, condition: string, values: unknown[]) {

@@ -1,5 +1,6 @@
 import type { Call } from "../access/handlers";
 import type { Context } from "../platform/context";
+import type { Queryable } from "../platform/database/database";
 import { Refusal } from "../platform/http/refusal";
 import { advanceCommands, readCommand } from "./command-store";
 
@@ -9,6 +10,11 @@ const CANCEL = {
     error = CASE WHEN dispatched_at IS NULL THEN 'cancelled' ELSE 'abandoned' END`,
   where: "c.id = $1 AND (c.dispatched_at IS NULL OR $2)",
 };
+
+/** Ends a timer's start to make way for a person's command. */
+export function displaceCommand(tx: Queryable, id: string) {
+  return advanceCommands(tx, CANCEL, [id, true]);
+}
 
 export function cancelCommand({ db, clock }: Context, { id, query }: Call<"cancelCommand">) {
   const evenIfSent = query.evenIfSent === "true";

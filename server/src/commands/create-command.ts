@@ -19,6 +19,7 @@ import { Refusal } from "../platform/http/refusal";
 import { type StepContext, stepUnit } from "../state/step-unit";
 import { lockVehicle } from "../state/unit-records";
 import { switchFor } from "../watch/tracker/obey";
+import { displaceCommand } from "./cancel-command";
 import {
   COMMAND_COLUMNS,
   failCommandsOfVehicles,
@@ -37,7 +38,7 @@ const REFUSAL_MESSAGES: Record<CommandRefusal["code"], string> = {
   zones_open: "Some zones are not closed.",
 };
 
-function newCommand(
+export function newCommand(
   vehicleId: string,
   { type, params }: CommandRequest,
   queued: boolean,
@@ -55,6 +56,13 @@ function newCommand(
     dispatchedAt: null,
     expiresAt: toInstant(now + (queued ? queueWaitMs(type) : COMMAND_TIMEOUT_MS)),
   };
+}
+
+export function announceCommand(tx: Queryable, serial: string, command: Command) {
+  return publish(tx, [
+    toPhones.message(["command", command.vehicleId, command]),
+    toUnit.message(["outgoing", serial]),
+  ]);
 }
 
 /** It is stored first, so that its events find who sent it. */
@@ -99,7 +107,8 @@ export function createCommand(
     if (earlier) {
       const { repeated, ...command } = earlier;
       if (repeated) return command;
-      if (!goesFirst) throw new Refusal("command_pending", "Another command is still pending.");
+      if (!goesFirst && !command.fromTimer)
+        throw new Refusal("command_pending", "Another command is still pending.");
     }
 
     if (query.notAfter && now > Date.parse(query.notAfter)) {
@@ -108,6 +117,7 @@ export function createCommand(
     const refusal = findRefusal(request, situation);
     if (refusal) throw new Refusal(refusal.code, REFUSAL_MESSAGES[refusal.code], refusal);
 
+    if (earlier?.fromTimer) await displaceCommand(tx, earlier.id);
     if (earlier && ARMS_INTO[earlier.type])
       await failCommandsOfVehicles(tx, [vehicleId], "cancelled");
 
@@ -122,10 +132,7 @@ export function createCommand(
       isTracker && !queued && !switchFor(request)
         ? await carryOutAtOnce(tx, context, unitSerial, sent, idempotencyKey)
         : await insertCommand(tx, sent, idempotencyKey);
-    await publish(tx, [
-      toPhones.message(["command", vehicleId, command]),
-      toUnit.message(["outgoing", unitSerial]),
-    ]);
+    await announceCommand(tx, unitSerial, command);
     return command;
   });
 }

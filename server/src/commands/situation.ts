@@ -9,7 +9,7 @@ import { STATE_COLUMNS, STATE_TABLES, type StoredState, toVehicleState } from ".
 import { capabilitiesOf } from "../watch/tracker/capabilities";
 import type { Equipment } from "../watch/tracker/equipment";
 
-type Situation = CommandSituation & { reading: VehicleState | null };
+export type Situation = CommandSituation & { reading: VehicleState | null };
 
 type Row = StoredState & {
   fittings: Fittings;

@@ -6,16 +6,18 @@ import { timeOutAllCommands } from "../commands/command-store";
 import { eraseRemovedVehicles } from "../erasure/erase-history";
 import { dropExpiredCodes } from "../mail/codes";
 import { mailOutbox } from "../mail/mail-outbox";
-import type { Context } from "../platform/context";
 import { type Job, startJob } from "../platform/jobs";
 import { hasOutdatedStatements } from "../rentals/outdated-statements";
 import type { Pulse } from "../state/pulse";
 import { forgetOldRecords } from "../state/seen-records";
+import type { StepContext } from "../state/step-unit";
+import { dropExpiredReports } from "../theft/theft-store";
+import { createTimerJob } from "../timers/run-timers";
 import { hasTripWork } from "../trips/new-spans";
 import type { Workers } from "./worker/start-worker";
 
 /** Every process runs these. What is due stands in the database, so any one of them can do it. */
-export function startJobs(context: Context, workers: Workers, pulse: Pulse): Job[] {
+export function startJobs(context: StepContext, workers: Workers, pulse: Pulse): Job[] {
   const { db, clock, log } = context;
   return [
     startJob(log, "time out commands", 500, () => timeOutAllCommands(context)),
@@ -35,6 +37,7 @@ export function startJobs(context: Context, workers: Workers, pulse: Pulse): Job
       async () =>
         (await hasOutdatedStatements(db)) && workers.trips.run("updateStatements", clock.now()),
     ),
+    startJob(log, "run heater timers", 500, createTimerJob(context)),
     startJob(log, "erase removed vehicles", 5000, () => eraseRemovedVehicles(db)),
     startJob(log, "drop what has expired", HOUR_MS, async () => {
       await endDisusedSessions(context);
@@ -42,6 +45,7 @@ export function startJobs(context: Context, workers: Workers, pulse: Pulse): Job
       await pushOutbox.dropExpired(context);
       await mailOutbox.dropExpired(context);
       await dropExpiredCodes(context);
+      await dropExpiredReports(context);
       await forgetOldRecords(context);
     }),
   ];

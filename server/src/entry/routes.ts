@@ -10,6 +10,8 @@ import { readRentalAt } from "../rentals/read-rentals";
 import { rentalRoutes } from "../rentals/routes";
 import { settingsRoutes } from "../settings/routes";
 import type { StepContext } from "../state/step-unit";
+import { theftRoutes } from "../theft/routes";
+import { timerRoutes } from "../timers/routes";
 import { trendRoutes } from "../trends/routes";
 import { downloadRoutes } from "../trips/download-routes";
 import { tripRoutes } from "../trips/routes";
@@ -59,5 +61,7 @@ export function allRoutes(needs: RouteNeeds): Handlers {
     ...trendRoutes(context),
     ...settingsRoutes(context),
     ...limitRoutes(context),
+    ...timerRoutes(context),
+    ...theftRoutes(context),
   };
 }

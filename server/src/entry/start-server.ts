@@ -22,6 +22,7 @@ import { createOsmandEndpoint } from "../protocols/osmand/endpoint";
 import { openTeltonikaGateway } from "../protocols/teltonika/gateway";
 import { createPulse } from "../state/pulse";
 import type { StepContext } from "../state/step-unit";
+import { createTheftEndpoint } from "../theft/page-endpoint";
 import { createConnectedUnits } from "../units/connected-units";
 import { installationChanged } from "../units/tracker-registry";
 import { createUnitServices } from "../units/unit-services";
@@ -89,7 +90,12 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const http = createServer(
     createApi({
       ...options,
-      otherEndpoints: createOsmandEndpoint(contexts.units, units),
+      otherEndpoints: [
+        createOsmandEndpoint(contexts.units, units),
+        createTheftEndpoint(options, (...request) =>
+          workers.trips.run("readTheftPage", ...request),
+        ),
+      ],
       handle: withAccessCheck(contexts.phones, handlers),
       identify: (token) => identify(contexts.phones, token),
     }),

@@ -1,4 +1,4 @@
-import { additionalZonesOf, type Fittings, type Vehicle } from "@vanwarden/contract";
+import { additionalZonesOf, type Fittings, toInstant, type Vehicle } from "@vanwarden/contract";
 import { asSeenBy, type StoredVehicle } from "../access/as-seen-by";
 import type { Access } from "../access/vehicle-access";
 import { readOpenCommands } from "../commands/command-store";
@@ -17,6 +17,8 @@ type VehicleRow = StoredState & {
   rental: StoredOpenRental | null;
   pinUnconfirmed: boolean;
   settingsRefused: boolean;
+  stolenAt: string | null;
+  stolenUntil: string;
 } & Pick<Vehicle, "userId" | "unitSerial" | "name" | "plate" | "createdAt">;
 
 export async function readVehiclesByIds(
@@ -31,10 +33,11 @@ export async function readVehiclesByIds(
             v.pin_unconfirmed AS "pinUnconfirmed",
             v.id IN (SELECT vehicle_id FROM vehicle_settings WHERE status = 'failed') AS "settingsRefused",
             v.created_at AS "createdAt", u.fittings, u.equipment, ${STATE_COLUMNS},
-            ${OPEN_RENTAL} AS rental
+            ${OPEN_RENTAL} AS rental, theft.reported_at AS "stolenAt", theft.expires_at AS "stolenUntil"
      FROM ${STATE_TABLES}
+     LEFT JOIN theft_reports theft ON theft.vehicle_id = v.id AND theft.expires_at > $2
      WHERE v.id = ANY($1)`,
-    [ids],
+    [ids, toInstant(clock.now())],
   );
   // Sorted here, so that we can parse the first rows while the database finds the rest.
   rows.sort((a, b) => (a.createdAt < b.createdAt ? -1 : 1));
@@ -50,6 +53,7 @@ export async function readVehiclesByIds(
     createdAt: row.createdAt,
     pinUnconfirmed: row.pinUnconfirmed || undefined,
     settingsRefused: row.settingsRefused || undefined,
+    stolen: row.stolenAt ? { reportedAt: row.stolenAt, expiresAt: row.stolenUntil } : undefined,
     state: toVehicleState(row),
     rental: toOpenRental(row.rental),
     openCommand: openCommands.get(row.vehicleId) ?? null,

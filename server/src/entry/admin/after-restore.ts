@@ -3,6 +3,8 @@ import { failCommandsOfVehicles } from "../../commands/command-store";
 import { endAllCodes } from "../../mail/codes";
 import type { Database, Queryable } from "../../platform/database/database";
 import { resendAllSettings } from "../../settings/resend-all";
+import { endReports } from "../../theft/theft-store";
+import { switchAllTimersOff } from "../../timers/timer-store";
 
 async function endOpenCommands(tx: Queryable): Promise<number> {
   const open = await tx.query<{ id: string }>("SELECT vehicle_id AS id FROM commands WHERE open");
@@ -16,15 +18,19 @@ export async function afterRestore(db: Database, now: number): Promise<string> {
     signIns: await endAllSessions(tx),
     codes: await endAllCodes(tx),
     vehicles: await resendAllSettings(tx, now),
+    timers: await switchAllTimersOff(tx),
+    theftLinks: await endReports(tx, "true", []),
     commands: await endOpenCommands(tx),
   }));
   return `Sign-ins ended: ${done.signIns}
 Mailed codes ended: ${done.codes}
 Open commands ended: ${done.commands}
+Heater timers switched off: ${done.timers}
+Links for the police ended: ${done.theftLinks}
 Vehicles whose settings will be sent again: ${done.vehicles}
 
 Still to do:
 - Repeat the sales and removals since the dump. Former owners have those vehicles back until you run reset-unit for each. Give the new PIN to today's owner.
 - Passwords changed and accounts deleted since the dump are back too. Run reset-password for each.
-- Tell every user to sign in again. A signed-out phone gets no alarms.`;
+- Tell every user to sign in again. A signed-out phone gets no alarms. They must also switch their heater timers on, and report a stolen vehicle anew.`;
 }

@@ -3,6 +3,7 @@ import type { FindPlace } from "../../geo/find-place";
 import { openDatabase } from "../../platform/database/database";
 import { outdateStatementsWithin } from "../../rentals/outdated-statements";
 import { updateStatement, updateStatements } from "../../rentals/update-statements";
+import { createTheftPageTask } from "../../theft/page-task";
 import { createDownloadTasks } from "../../trips/download-tasks";
 import { estimatePosition } from "../../trips/read-past-position";
 import { inOneSnapshot } from "../../trips/snapshot";
@@ -25,8 +26,8 @@ function withRests(round: (now: number) => Promise<boolean>) {
 
 /** Work on history, for which no alarm may wait. */
 export function createTripTasks(databaseUrl: string, findPlace: FindPlace) {
-  // Two for updates, and one each for downloads, look-ups and statements, which come one at a time.
-  const db = openDatabase(databaseUrl, 5);
+  // Two for updates, and one each for downloads, look-ups, statements and theft pages, which come in turn.
+  const db = openDatabase(databaseUrl, 6);
   return {
     updateTrips: withRests((now) =>
       updateTrips(db, findPlace, (tx, spans) => outdateStatementsWithin(tx, spans, now)),
@@ -36,6 +37,7 @@ export function createTripTasks(databaseUrl: string, findPlace: FindPlace) {
     ...createDownloadTasks(db),
     estimatePosition: (vehicleId: string, at: number) =>
       inOneSnapshot(db, (tx) => estimatePosition(tx, vehicleId, at)),
+    readTheftPage: createTheftPageTask(db, findPlace),
     findPlace: async (point: Coordinates) => findPlace(point),
     findPlaces: async (points: Coordinates[]) => points.map(findPlace),
     close: db.close,

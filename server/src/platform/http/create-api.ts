@@ -19,7 +19,7 @@ type ApiOptions<Caller> = Pick<Context, "clock" | "log"> & {
   /** The caller is null on an open route. */
   handle(route: RouteName, input: Input, caller: Caller | null): Promise<unknown>;
   /** What is served beside the route table, and reads its own bodies. */
-  otherEndpoints?: Router;
+  otherEndpoints?: Router[];
   browserOrigins: string[];
   trustProxy: number | string;
 };

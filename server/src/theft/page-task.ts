@@ -1,0 +1,56 @@
+import { type Language, toInstant } from "@vanwarden/contract";
+import { accessAt } from "../access/vehicle-access";
+import type { FindPlace } from "../geo/find-place";
+import type { Point } from "../geo/fix";
+import { fingerprint } from "../platform/crypto";
+import type { Queryable } from "../platform/database/database";
+import { readStatesByIds } from "../state/read-state";
+import { readTrail } from "./read-trail";
+import { type StolenVehicle, vehicleSection } from "./vehicle-section";
+
+/** The longer a trail, the longer it is kept, so that it costs little however many look. */
+const KEPT_MS_PER_POINT = 25;
+
+type Report = StolenVehicle & { id: string; vehicleId: string };
+
+/** Whoever reported it, and whoever was given this link, must still have access. */
+async function findReport(db: Queryable, secret: string, now: number): Promise<Report | undefined> {
+  const isStaff = (userId: string) => `EXISTS (SELECT FROM ${accessAt("$2")} a
+    WHERE a.vehicle_id = v.id AND a.user_id = ${userId} AND a.role <> 'guest' OFFSET 0)`;
+  const [report] = await db.query<Report>(
+    `SELECT r.id, v.id AS "vehicleId", v.name, v.plate, r.reported_at AS "reportedAt",
+       r.expires_at AS "expiresAt"
+     FROM theft_links l JOIN theft_reports r ON r.id = l.report_id JOIN vehicles v ON v.id = r.vehicle_id
+     WHERE l.secret_hash = $1 AND r.expires_at > $2 AND ${isStaff("r.user_id")} AND ${isStaff("l.user_id")}`,
+    [fingerprint(secret), toInstant(now)],
+  );
+  return report;
+}
+
+/** Runs on the trips thread. It gives the content of a link's page, or null for a link that is not valid. */
+export function createTheftPageTask(db: Queryable, findPlace: FindPlace) {
+  const trails = new Map<string, Point[]>();
+
+  async function trailOf({ id, vehicleId, reportedAt }: Report, now: number) {
+    const kept = trails.get(id);
+    if (kept) return kept;
+    const trail = await readTrail(db, vehicleId, Date.parse(reportedAt), now);
+    trails.set(id, trail);
+    setTimeout(() => trails.delete(id), KEPT_MS_PER_POINT * trail.length).unref();
+    return trail;
+  }
+
+  return async (secret: string, language: Language, now: number): Promise<string | null> => {
+    const report = await findReport(db, secret, now);
+    if (!report) return null;
+
+    const [state] = await readStatesByIds(db, [report.vehicleId]);
+    const { lat = null, lon = null, fixAt = null, kmh = null, accuracyM = null } = state ?? {};
+    if (lat === null || lon === null || fixAt === null)
+      return vehicleSection(report, null, language, now);
+
+    const trail = (await trailOf(report, now)).filter(({ t }) => t < Date.parse(fixAt));
+    const place = findPlace({ lat, lon });
+    return vehicleSection(report, { lat, lon, fixAt, kmh, accuracyM, place, trail }, language, now);
+  };
+}

@@ -1,0 +1,83 @@
+import {
+  type Command,
+  type Coordinates,
+  categoryOfCode,
+  findRefusal,
+  isOffline,
+  isOpenCommand,
+  MINUTE_MS,
+  type SkipReason,
+  TIMER_LIMITS,
+  type VehicleState,
+} from "@vanwarden/contract";
+import type { Situation } from "../commands/situation";
+import { apartM } from "../geo/distance";
+
+export const LATEST_START_MS = 5 * MINUTE_MS;
+/** How long a start waits for a command or a run of the heater to end. */
+const LONGEST_WAIT_MS = 2 * MINUTE_MS;
+const UNITS_RETURN_WITHIN_MS = MINUTE_MS;
+
+export function spotOf(state: VehicleState | null): Coordinates | null {
+  const { lat = null, lon = null } = state ?? {};
+  return lat === null || lon === null ? null : { lat, lon };
+}
+
+/** What stands in the way of a timer that was switched on at `spot`, and won't pass by itself. */
+export function findObstacle(
+  spot: Coordinates | null,
+  situation: Situation,
+  now: number,
+): SkipReason | null {
+  const { reading } = situation;
+  const refusal = findRefusal({ type: "heater_start", params: {} }, situation)?.code;
+  // An old voltage or gas reading is no reason, but a ferry explains the silence.
+  const isMeasured = !refusal || refusal === "battery_low" || refusal === "gas_alarm";
+  if (isMeasured && isOffline(reading, now)) return "offline";
+  if (refusal && refusal !== "zones_open") return refusal;
+  if (reading?.faults?.some((code) => categoryOfCode(code) === "heater")) return "fault";
+
+  const here = spotOf(reading);
+  if (!here || !spot) return "no_position";
+  return apartM(spot, here) > TIMER_LIMITS.movedM ? "moved" : null;
+}
+
+type DueStart = {
+  dueMs: number;
+  spot: Coordinates | null;
+  situation: Situation;
+  /** Those that are open, or were sent since the start became due. */
+  commands: Pick<Command, "type" | "status" | "fromTimer">[];
+  serverStartedMs: number;
+};
+
+export function judgeStart(start: DueStart, now: number): "start" | "wait" | SkipReason {
+  const { dueMs, spot, situation, commands, serverStartedMs } = start;
+  if (now >= dueMs + LATEST_START_MS) return "missed";
+
+  const obstacle = findObstacle(spot, situation, now);
+  // A vehicle is not offline for the time that there was no server.
+  const mayReturn = Math.abs(now - serverStartedMs) < UNITS_RETURN_WITHIN_MS;
+  if (obstacle) return obstacle === "offline" && mayReturn ? "wait" : obstacle;
+
+  if (commands.some(({ type, fromTimer }) => type.startsWith("heater") && !fromTimer))
+    return "displaced";
+  const waitsUntil = dueMs + LONGEST_WAIT_MS;
+  if (commands.some(isOpenCommand)) return now < waitsUntil ? "wait" : "displaced";
+
+  const { heaterOn, heaterEndsAt } = situation.reading ?? {};
+  if (!heaterOn) return "start";
+  // So that one timer can follow on from another.
+  return heaterEndsAt && Math.max(now, Date.parse(heaterEndsAt)) < waitsUntil ? "wait" : "running";
+}
+
+/** What came of a start's command, which has ended. Null when the heater came on. */
+export function judgeOutcome(
+  { status, error, dispatchedAt }: Pick<Command, "status" | "error" | "dispatchedAt">,
+  reading: VehicleState | null,
+): SkipReason | null {
+  if (status === "done" || reading?.heaterOn) return null;
+  if (!dispatchedAt) return status === "timeout" ? "offline" : "displaced";
+  if (status === "timeout") return error === "abandoned" ? "displaced" : "unconfirmed";
+  return error === "battery_low" || error === "gas_alarm" ? error : "refused";
+}
