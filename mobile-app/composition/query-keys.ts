@@ -8,6 +8,7 @@ export const KEYS = {
   /** Everything else about one vehicle starts with this, so that it all goes when the vehicle does. */
   vehicle: (id: string) => ["vehicle", id],
   settings: (id: string) => ["vehicle", id, "settings"],
+  limits: (id: string) => ["vehicle", id, "limits"],
   events: (id: string) => ["vehicle", id, "events"],
   fleetEvents: ["vehicle", "all", "events"],
   event: (id: string, eventId: string) => ["vehicle", id, "event", eventId],

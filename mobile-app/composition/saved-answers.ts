@@ -24,6 +24,7 @@ const SCHEMAS: Partial<Record<string, z.ZodType>> = {
   }) satisfies z.ZodType<Fleet>,
   profile: ROUTES.readProfile.answer,
   settings: ROUTES.readSettings.answer,
+  limits: ROUTES.readLimits.answer,
   events: paged(ROUTES.listEvents.answer),
   event: ROUTES.readEvent.answer,
   trips: paged(ROUTES.listTrips.answer),

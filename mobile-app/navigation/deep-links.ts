@@ -26,6 +26,8 @@ export const DEEP_LINKS: LinkingOptions<RootRoutes> = {
       AlertExceptions: "vehicles/:vehicleId/exceptions",
       RenameVehicle: "vehicles/:vehicleId/rename",
       NewPin: "vehicles/:vehicleId/pin",
+      Limits: "vehicles/:vehicleId/limits",
+      TemporaryMode: "vehicles/:vehicleId/temporary-mode",
       Heater: "vehicles/:vehicleId/heater",
       Gas: "vehicles/:vehicleId/gas",
       Zones: "vehicles/:vehicleId/zones",

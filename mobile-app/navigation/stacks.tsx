@@ -11,12 +11,14 @@ import { FleetEventsScreen } from "@/screens/fleet-events-screen";
 import { ForgotPasswordScreen } from "@/screens/forgot-password-screen";
 import { GasScreen } from "@/screens/gas-screen";
 import { HeatingScreen } from "@/screens/heating-screen";
+import { LimitsScreen } from "@/screens/limits-screen";
 import { NewPinScreen } from "@/screens/new-pin-screen";
 import { PositionLookupScreen } from "@/screens/position-lookup-screen";
 import { RenameVehicleScreen } from "@/screens/rename-vehicle-screen";
 import { ResetPasswordScreen } from "@/screens/reset-password-screen";
 import type { RootRoutes } from "@/screens/routes";
 import { SignInScreen } from "@/screens/sign-in-screen";
+import { TemporaryModeScreen } from "@/screens/temporary-mode-screen";
 import { TrendScreen } from "@/screens/trend-screen";
 import { TripDetailScreen } from "@/screens/trip-detail-screen";
 import { ZonesScreen } from "@/screens/zones-screen";
@@ -57,6 +59,8 @@ export function SignedInStack() {
       <Stack.Screen name="AlertExceptions" component={AlertExceptionsScreen} />
       <Stack.Screen name="RenameVehicle" component={RenameVehicleScreen} />
       <Stack.Screen name="NewPin" component={NewPinScreen} />
+      <Stack.Screen name="Limits" component={LimitsScreen} />
+      <Stack.Screen name="TemporaryMode" component={TemporaryModeScreen} />
       <Stack.Screen name="Heater" component={HeatingScreen} />
       <Stack.Screen name="Gas" component={GasScreen} />
       <Stack.Screen name="Zones" component={ZonesScreen} />

@@ -13,6 +13,7 @@ import { PositionPreview } from "@/components/dashboard/position-preview";
 import { SignalReadout } from "@/components/dashboard/signal-readout";
 import { TrackerLimits } from "@/components/dashboard/tracker-limits";
 import { GasFaultNotices } from "@/components/gas/gas-fault-notices";
+import { LimitNotices } from "@/components/limits/limit-notices";
 import { securityHeadline } from "@/components/status/headlines";
 import { SensorTiles } from "@/components/status/sensor-tiles";
 import { StatusBand } from "@/components/status/status-band";
@@ -87,6 +88,11 @@ function Dashboard({ vehicle }: { vehicle: KnownVehicle }) {
             onPress={() => navigation.navigate("Vehicle", { vehicleId, screen: "Map" })}
           />
         </Panel>
+        <LimitNotices
+          status={status}
+          role={vehicle.role}
+          onChangeMode={() => navigation.navigate("TemporaryMode", { vehicleId })}
+        />
         <LongQuietNotice status={status} />
         <GasFaultNotices state={state} />
         <AlertDeliveryNotice onlyTrouble />

@@ -32,6 +32,8 @@ export type RootRoutes = {
   AlertExceptions: OfVehicle;
   RenameVehicle: OfVehicle;
   NewPin: OfVehicle;
+  Limits: OfVehicle;
+  TemporaryMode: OfVehicle;
   Heater: OfVehicle;
   Gas: OfVehicle;
   Zones: OfVehicle;

@@ -14,6 +14,7 @@ import { useLeaveGuard } from "./hooks/use-leave-guard";
 import { useSettingsDraft } from "./hooks/use-settings-draft";
 import { useSettingsPhase } from "./hooks/use-settings-phase";
 import { useSettingsSave } from "./hooks/use-settings-save";
+import { LimitRows } from "./parts/limit-rows";
 import { NotLoaded } from "./parts/not-loaded";
 import { OwnerRows } from "./parts/owner-rows";
 import { VehicleScreen } from "./parts/vehicle-screen";
@@ -42,6 +43,7 @@ function SettingsEditor({ vehicle, settings, jumpTo }: Props) {
   return (
     <>
       <PageScroll ref={scrollView}>
+        <LimitRows vehicle={vehicle} />
         <UnitSettingsGroups
           values={values}
           confirmed={phase === "confirmed" ? null : settings.confirmed}

@@ -1,4 +1,10 @@
-import { type Coordinates, eventTitle, MINUTE_MS, type VehicleEvent } from "@vanwarden/contract";
+import {
+  type Coordinates,
+  describeDetail,
+  eventTitle,
+  MINUTE_MS,
+  type VehicleEvent,
+} from "@vanwarden/contract";
 import {
   ActionButton,
   AppText,
@@ -34,6 +40,8 @@ export function EventDetail({ event, vehicle, onDashboard, onDirections }: Props
   const { pins, tones } = useColors();
   const look = eventLook(event);
   const title = eventTitle(event.code, language);
+  const detail = describeDetail(event, language, formats.system);
+  const until = event.detail?.until;
   const zone = nameOfZoneId(copy, event.snapshot.zones, event.zoneId);
   const position = positionOf(event);
   const { fixAt } = event.snapshot;
@@ -59,6 +67,10 @@ export function EventDetail({ event, vehicle, onDashboard, onDirections }: Props
             {t("status.gasAdvice")}
           </AppText>
         )}
+        {detail ? <AppText variant="strong">{detail}</AppText> : null}
+        {until ? (
+          <DetailRow label={t("temporaryMode.until")} value={formats.dayAndTime(until)} />
+        ) : null}
         {zone ? <DetailRow label={t("events.zone")} value={zone} /> : null}
         {event.source && (
           <DetailRow label={t("events.source")} value={t(`events.sources.${event.source}`)} />

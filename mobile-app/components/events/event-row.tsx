@@ -1,4 +1,4 @@
-import { eventTitle, type VehicleEvent } from "@vanwarden/contract";
+import { describeDetail, eventTitle, type VehicleEvent } from "@vanwarden/contract";
 import { memo } from "react";
 import { AppText, Column, IconBadge, Panel, Row, SPACING } from "@/design-system";
 import { joinParts } from "@/i18n/phrases";
@@ -13,6 +13,7 @@ export const EventRow = memo(function EventRow({ event, vehicleName, onOpen }: P
   const { t, formats, language } = copy;
   const detail = joinParts(
     eventAuthor(copy, event),
+    describeDetail(event, language, formats.system),
     nameOfZoneId(copy, event.snapshot.zones, event.zoneId),
     event.place?.[language] ?? (event.lat === null && t("map.unavailable")),
   );

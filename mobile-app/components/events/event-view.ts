@@ -1,11 +1,12 @@
-import { eventTypeOf, isUrgent, type VehicleEvent } from "@vanwarden/contract";
+import { eventTypeOf, isUrgent, LIMIT_CODES, type VehicleEvent } from "@vanwarden/contract";
 import type { IconName, Tone } from "@/design-system";
 import type { Copy } from "@/i18n/copy";
 
 export function eventLook({ code, category }: VehicleEvent): { icon: IconName; tone: Tone } {
   const type = eventTypeOf(code);
   const urgentTone = type?.calm ? "caution" : "alarm";
-  return { icon: type?.icon ?? "wrench", tone: isUrgent(category) ? urgentTone : "quiet" };
+  const otherTone = Object.values<number>(LIMIT_CODES).includes(code) ? "caution" : "quiet";
+  return { icon: type?.icon ?? "wrench", tone: isUrgent(category) ? urgentTone : otherTone };
 }
 
 /** Who is behind an event, for a list. Empty when it is the vehicle's own doing. */

@@ -1,4 +1,4 @@
-import type { Reading, TrendMeasure } from "@vanwarden/contract";
+import type { TrendMeasure, VehicleState } from "@vanwarden/contract";
 import { LevelTile, Row, ValueTile } from "@/design-system";
 import type { EquippedVehicle } from "@/domain/abilities";
 import { joinParts } from "@/i18n/phrases";
@@ -8,7 +8,7 @@ import { batteryLook } from "./vehicle-view";
 const TEMPERATURES = ["engineTempC", "interiorTempC", "outsideTempC"] as const;
 
 type Props = {
-  reading: Reading | null;
+  reading: VehicleState | null;
   vehicle: EquippedVehicle;
   stale?: boolean;
   onOpen?(measure: TrendMeasure): void;
@@ -20,7 +20,8 @@ export function SensorTiles({ reading, vehicle, stale, onOpen }: Props) {
   const temperatures = TEMPERATURES.filter((measure) => measures.includes(measure));
   const measured = (measure: TrendMeasure) =>
     measure === "outsideTempC" && !vehicle.hasOutsideTemp ? null : (reading?.[measure] ?? null);
-  const { share, tone, isLow } = batteryLook(measured("batteryV"));
+  const { share, tone, isLow } = batteryLook(measured("batteryV"), reading?.exceeded);
+  const isInteriorExceeded = reading?.exceeded?.some((name) => name.startsWith("interior"));
 
   return (
     <>
@@ -30,6 +31,7 @@ export function SensorTiles({ reading, vehicle, stale, onOpen }: Props) {
             <ValueTile
               key={measure}
               label={t(`sensors.${measure}`)}
+              warning={measure === "interiorTempC" && isInteriorExceeded ? "alert" : undefined}
               stale={stale}
               onPress={onOpen && (() => onOpen(measure))}
               {...formats.celsius(measured(measure))}

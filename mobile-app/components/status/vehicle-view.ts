@@ -2,6 +2,7 @@ import {
   type ArmMode,
   BATTERY_LOW_V,
   type Capabilities,
+  type ExceededLimit,
   GUARD_LIMITS,
   type VehicleState,
   voltageScale,
@@ -56,10 +57,14 @@ export function explainMode(
   return t(`modes.trackerLines.${capabilities.hasZones ? "armed" : "armedWithoutZones"}`, limit);
 }
 
-export function batteryLook(volts: number | null): { share: number; isLow: boolean; tone: Tone } {
+/** A flat battery shows as low whatever its limit, and before that has alerted. */
+export function batteryLook(
+  volts: number | null,
+  exceeded: ExceededLimit[] = [],
+): { share: number; isLow: boolean; tone: Tone } {
   const { empty, full } = BATTERY_SCALE_V;
   const as12V = volts === null ? null : volts / voltageScale(volts);
-  const isLow = as12V !== null && as12V < BATTERY_LOW_V;
+  const isLow = as12V !== null && (as12V < BATTERY_LOW_V || exceeded.includes("batteryBelowV"));
   const share = as12V === null ? 0 : Math.max(0.06, (as12V - empty) / (full - empty));
   return { share, isLow, tone: isLow ? "caution" : "safe" };
 }

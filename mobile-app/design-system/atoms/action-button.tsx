@@ -11,6 +11,8 @@ export type ActionState = { onPress(): void; busy?: boolean; disabled?: boolean 
 
 export type ActionProps = ActionState & {
   label: string;
+  /** For a screen reader, where the icon says what the label doesn't. */
+  spokenLabel?: string;
   icon?: IconName;
   tone?: Tone;
   /** A `square` shows only its icon, and a `tile` shares a row with others. */
@@ -20,6 +22,7 @@ export type ActionProps = ActionState & {
 
 export function ActionButton({
   label,
+  spokenLabel = label,
   onPress,
   onPressIn,
   icon,
@@ -31,7 +34,7 @@ export function ActionButton({
   const { fill, on } = useColors().tones[tone];
   return (
     <Tappable
-      aria-label={label}
+      aria-label={spokenLabel}
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}

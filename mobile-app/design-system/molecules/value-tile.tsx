@@ -1,17 +1,34 @@
 import { StyleSheet } from "react-native";
 import { AppText } from "../atoms/app-text";
+import { Icon, type IconName } from "../atoms/icon";
+import { Row } from "../atoms/layout";
 import { Panel } from "../atoms/panel";
 import { type Quantity, QuantityText } from "../atoms/quantity-text";
-import { SPACING } from "../tokens";
+import { useColors } from "../theme";
+import { ICON_SIZE, SPACING } from "../tokens";
 
-type Props = Quantity & { label: string; stale?: boolean; onPress?(): void };
+type Props = Quantity & {
+  label: string;
+  /** It turns the tile amber. */
+  warning?: IconName;
+  stale?: boolean;
+  onPress?(): void;
+};
 
-export function ValueTile({ label, value, unit, ...panel }: Props) {
+export function ValueTile({ label, value, unit, warning, ...panel }: Props) {
+  const { fill } = useColors().tones.caution;
   return (
-    <Panel flush style={styles.tile} {...panel}>
-      <AppText variant="label" muted>
-        {label}
-      </AppText>
+    <Panel
+      flush
+      style={[styles.tile, warning && !panel.stale && { backgroundColor: fill }]}
+      {...panel}
+    >
+      <Row gap="xs">
+        {warning && <Icon name={warning} size={ICON_SIZE.small} />}
+        <AppText variant="label" muted={!warning} grow>
+          {label}
+        </AppText>
+      </Row>
       <QuantityText value={value} unit={unit} />
     </Panel>
   );

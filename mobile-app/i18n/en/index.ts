@@ -9,6 +9,7 @@ import { events } from "./events";
 import { failures } from "./failures";
 import { fields } from "./fields";
 import { fleet } from "./fleet";
+import { limits } from "./limits";
 import { mail } from "./mail";
 import { map } from "./map";
 import { pin } from "./pin";
@@ -32,6 +33,7 @@ export const en = {
   ...fields,
   ...fleet,
   ...mail,
+  ...limits,
   ...map,
   ...pin,
   ...settings,

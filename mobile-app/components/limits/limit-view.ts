@@ -1,0 +1,60 @@
+import {
+  type ExceededLimit,
+  isOffline,
+  permitsTemporaryMode,
+  type Role,
+  type TemporaryModeKind,
+  type VehicleState,
+} from "@vanwarden/contract";
+import type { IconName, Tone } from "@/design-system";
+import type { Copy } from "@/i18n/copy";
+import { describeMoment } from "@/i18n/phrases";
+
+type Mark = { icon: IconName; label: string; tone: Tone };
+
+export const LIMIT_ICONS: Record<ExceededLimit, IconName> = {
+  interiorAboveC: "thermometer-high",
+  interiorBelowC: "snowflake-alert",
+  interiorProbe: "thermometer-alert",
+  batteryBelowV: "car-battery",
+  speedAboveKmh: "speedometer",
+  silentForMin: "access-point-off",
+  countries: "earth",
+};
+
+export const TEMPORARY_MODE_ICONS: Record<TemporaryModeKind, IconName> = {
+  ferry: "ferry",
+  workshop: "wrench",
+};
+
+/** The most urgent first. A cabin may still be hot after its unit fell silent, but a speed is long past. */
+export function exceededMarks({ t }: Copy, state: VehicleState | null, now: number) {
+  return (state?.exceeded ?? [])
+    .filter((name) => name !== "speedAboveKmh" || !isOffline(state, now))
+    .map((name): Mark & { name: ExceededLimit } => ({
+      name,
+      icon: LIMIT_ICONS[name],
+      label: t(`limits.exceeded.${name}`),
+      tone: "caution",
+    }));
+}
+
+export function temporaryModeMark(
+  copy: Copy,
+  state: VehicleState | null,
+  now: number,
+): Mark | null {
+  if (!state?.temporaryMode) return null;
+  const { kind, until } = state.temporaryMode;
+  return {
+    icon: TEMPORARY_MODE_ICONS[kind],
+    label: copy.t(`temporaryMode.${kind}.until`, { time: describeMoment(copy, until, now) }),
+    tone: state.heaterOn ? "caution" : "quiet",
+  };
+}
+
+export function temporaryModeTitle({ t }: Copy, role: Role): string {
+  return t(
+    permitsTemporaryMode(role, "workshop") ? "temporaryMode.title" : "temporaryMode.ferry.name",
+  );
+}

@@ -1,0 +1,125 @@
+import {
+  MINUTE_MS,
+  permitsTemporaryMode,
+  type TemporaryModeKind,
+  temporaryModeSchema,
+  toInstant,
+  type VehicleState,
+} from "@vanwarden/contract";
+import { useState } from "react";
+import { LeavingChecklist } from "@/components/limits/leaving-checklist";
+import {
+  TEMPORARY_MODE_ICONS,
+  temporaryModeMark,
+  temporaryModeTitle,
+} from "@/components/limits/limit-view";
+import { ModeEffects } from "@/components/limits/mode-effects";
+import { ModeEndField, USUAL_MINUTES } from "@/components/limits/mode-end-field";
+import { useConnection } from "@/composition/connection";
+import { useVehicle } from "@/composition/use-fleet";
+import { useSetTemporaryMode } from "@/composition/use-limits";
+import {
+  EmptyState,
+  GuardedButton,
+  Notice,
+  PageScroll,
+  Panel,
+  SegmentedButtons,
+} from "@/design-system";
+import type { KnownVehicle } from "@/domain/fleet";
+import { useCopy } from "@/i18n/use-copy";
+import { useAction } from "./hooks/use-action";
+import { useCommandSender } from "./hooks/use-command-sender";
+import { useVehicleStatus } from "./hooks/use-vehicle-status";
+import { LatestCommand } from "./parts/latest-command";
+import { VehicleScreen } from "./parts/vehicle-screen";
+import type { RouteProps } from "./routes";
+
+function TemporaryModeControls({ vehicle, state }: { vehicle: KnownVehicle; state: VehicleState }) {
+  const copy = useCopy();
+  const { t } = copy;
+  const { now } = useVehicleStatus(vehicle);
+  const sender = useCommandSender(vehicle);
+  const disabled = useConnection() !== "live";
+  const [chosenKind, setKind] = useState<TemporaryModeKind>("ferry");
+  const [minutes, setMinutes] = useState(USUAL_MINUTES);
+
+  const present = temporaryModeMark(copy, state, now);
+  const kind = state.temporaryMode?.kind ?? chosenKind;
+  const kinds = temporaryModeSchema.shape.kind.options.filter((each) =>
+    permitsTemporaryMode(vehicle.role, each),
+  );
+  const setMode = useSetTemporaryMode(vehicle.id);
+  const start = useAction(() =>
+    setMode({ kind, until: toInstant(now + minutes[kind] * MINUTE_MS) }),
+  );
+  const end = useAction(() => setMode(null));
+
+  return (
+    <>
+      <PageScroll>
+        {present && <Notice icon={present.icon} tone="strong" title={present.label} />}
+        {present && (
+          <LeavingChecklist kind={kind} vehicle={vehicle} state={state} sender={sender} />
+        )}
+        {!present && kinds.length > 1 && (
+          <SegmentedButtons
+            label={t("temporaryMode.title")}
+            options={kinds.map((value) => ({ value, label: t(`temporaryMode.${value}.name`) }))}
+            value={kind}
+            onChange={setKind}
+          />
+        )}
+        {kinds.includes(kind) && (
+          <Panel>
+            <ModeEndField
+              kind={kind}
+              now={now}
+              minutes={minutes[kind]}
+              onChange={(next) => setMinutes({ ...minutes, [kind]: next })}
+            />
+            <GuardedButton
+              {...start}
+              disabled={disabled}
+              icon={present ? "clock-edit-outline" : TEMPORARY_MODE_ICONS[kind]}
+              tone={present ? "quiet" : "strong"}
+              label={t(present ? "temporaryMode.moveEnd" : `temporaryMode.${kind}.start`)}
+            />
+            {present && (
+              <GuardedButton
+                {...end}
+                disabled={disabled}
+                icon="stop-circle-outline"
+                tone="quiet"
+                label={t(`temporaryMode.${kind}.end`)}
+              />
+            )}
+          </Panel>
+        )}
+        <ModeEffects kind={kind} hasHeater={vehicle.heaterType !== "none"} />
+      </PageScroll>
+      <LatestCommand vehicle={vehicle} refusal={sender.refusal} />
+    </>
+  );
+}
+
+export function TemporaryModeScreen({ route }: RouteProps<"TemporaryMode">) {
+  const copy = useCopy();
+  const { vehicleId } = route.params;
+  const title = temporaryModeTitle(copy, useVehicle(vehicleId)?.role ?? "owner");
+  return (
+    <VehicleScreen vehicleId={vehicleId} title={title}>
+      {(vehicle) =>
+        vehicle.state ? (
+          <TemporaryModeControls vehicle={vehicle} state={vehicle.state} />
+        ) : (
+          <EmptyState
+            icon="ferry"
+            title={copy.t("status.new")}
+            detail={copy.t("temporaryMode.notYet")}
+          />
+        )
+      }
+    </VehicleScreen>
+  );
+}
