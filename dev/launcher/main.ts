@@ -4,12 +4,15 @@ import { buildServer } from "../../server/build/build-server";
 import { listen } from "../../server/src/platform/http/listen";
 import { exitWithError } from "../../server/src/platform/process/operator-error";
 import { consoleRoutes } from "../console/console-routes";
+import { mailRoutes } from "../console/mail-routes";
 import { mapRoutes } from "../console/map-routes";
 import { createPushHub } from "../console/push-hub";
+import { confirmDemoEmails } from "../demo/confirm-emails";
 import { DEMO_LOGINS } from "../demo/logins";
 import { startFleet } from "../demo/start-fleet";
 import { recreateDatabase } from "../tools/databases";
 import { startLocalServer } from "../tools/local-server";
+import { senderTo, startMailbox } from "../tools/mailbox";
 import { startBundler } from "./bundler";
 import { readOptions } from "./options";
 
@@ -22,19 +25,24 @@ async function launch() {
 
   await buildServer();
   const pushes = createPushHub();
+  const mailbox = await startMailbox();
   const server = await startLocalServer({
     databaseUrl,
     host,
     port: ports.server,
     pushSender: pushes.send,
+    mailSender: await senderTo(mailbox.url),
     browserOrigins: ["localhost", "127.0.0.1", publicHost].map(
       (name) => `http://${name}:${ports.app}`,
     ),
   });
   const site = { serverUrl: server.url, teltonikaPort: server.teltonikaPort, databaseUrl };
   const fleet = await startFleet(site, options.fleet);
+  await confirmDemoEmails(server.url, mailbox);
   await listen(
-    createServer(express().use(pushes.routes, await mapRoutes(), consoleRoutes(fleet))),
+    createServer(
+      express().use(pushes.routes, mailRoutes(mailbox), await mapRoutes(), consoleRoutes(fleet)),
+    ),
     host,
     ports.console,
   );

@@ -1,7 +1,4 @@
-import { setTimeout as sleep } from "node:timers/promises";
 import { senderTo, startMailbox } from "../../dev/tools/mailbox";
-
-export const codeIn = ({ text }) => text.match(/\b\d{8}\b/)[0];
 
 /** An SMTP server with the sender for it. Its `hooks` may be changed while it runs. */
 export async function startMail(log) {
@@ -13,24 +10,16 @@ export async function startMail(log) {
   });
   const unreadOf = (email) => mailbox.mails.filter(({ to }) => to.includes(email));
 
-  async function next(email) {
-    while (unreadOf(email).length === 0) await sleep(10);
-    const [mail] = unreadOf(email);
-    mailbox.mails.splice(mailbox.mails.indexOf(mail), 1);
-    return mail;
-  }
-  const nextCode = (email) => next(email).then(codeIn);
-
   return {
     ...mailbox,
     hooks,
     sender: await senderTo(mailbox.url, log),
     unreadOf,
-    next,
-    nextCode,
     /** With the code that registering has sent. */
     async confirm(account) {
-      await account.call("confirmEmail", { body: { code: await nextCode(account.user.email) } });
+      await account.call("confirmEmail", {
+        body: { code: await mailbox.nextCode(account.user.email) },
+      });
       return account;
     },
   };

@@ -51,3 +51,19 @@ button[aria-pressed="true"] {
   color: #14171a;
   font-weight: 600;
 }
+#mail {
+  margin-bottom: 12px;
+}
+/* Fixed, so that no button moves when a mail comes. */
+#mails {
+  height: 160px;
+  overflow-y: auto;
+}
+summary {
+  padding: 6px 0;
+  cursor: pointer;
+}
+pre {
+  margin: 0 0 8px 16px;
+  white-space: pre-wrap;
+}

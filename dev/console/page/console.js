@@ -1,8 +1,6 @@
-const cards = new Map();
+import { element } from "./element.js";
 
-function element(tag, textContent) {
-  return Object.assign(document.createElement(tag), { textContent });
-}
+const cards = new Map();
 
 function button(serial, { label, isOn }) {
   const control = element("button", label);

@@ -1,0 +1,3 @@
+export function element(tag, textContent) {
+  return Object.assign(document.createElement(tag), { textContent });
+}
