@@ -19,7 +19,7 @@ const SERVER_LAYERS = [
   ["alerts"],
   ["events", "trips", "trends"],
   ["state"],
-  ["commands", "settings"],
+  ["alarms", "commands", "settings"],
   ["limits", "timers", "theft", "erasure", "units"],
   ["rentals"],
   ["vehicles", "accounts", "live", "protocols/native", "protocols/teltonika", "protocols/osmand"],

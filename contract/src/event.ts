@@ -39,6 +39,7 @@ export const vehicleEventSchema = z.object({
   category: eventCategorySchema,
   zoneId: z.string().nullable(),
   commandId: z.uuid().nullable(),
+  alarmId: z.uuid().nullable().describe("The alarm that it opened, joined, took or closed."),
   source: eventSourceSchema
     .optional()
     .describe("Always sent. `person` is for what someone did in the app without a command."),

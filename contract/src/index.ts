@@ -1,6 +1,7 @@
 export * from "./access";
 export * from "./account";
 export * from "./age";
+export * from "./alarm";
 export * from "./alert-choices";
 export * from "./capabilities";
 export * from "./catalogue";
@@ -18,6 +19,7 @@ export * from "./language";
 export * from "./limits";
 export * from "./live";
 export * from "./measurement";
+export * from "./person";
 export * from "./place";
 export * from "./push";
 export * from "./query";

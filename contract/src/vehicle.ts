@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { roleSchema } from "./access";
+import { openAlarmSchema } from "./alarm";
 import { capabilitiesSchema, NATIVE_CAPABILITIES } from "./capabilities";
 import { commandSchema } from "./command";
 import { openRentalSchema } from "./rental";
@@ -37,6 +38,7 @@ export const vehicleSchema = z.object({
     .optional()
     .describe("While there is a link for the police. Never shown to a guest."),
   state: vehicleStateSchema.nullable(),
+  openAlarm: openAlarmSchema.nullable(),
   openCommand: commandSchema.nullable(),
   rental: openRentalSchema
     .nullable()

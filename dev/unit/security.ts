@@ -24,7 +24,7 @@ export function moveZone(board: Board, zoneId: string, open: boolean): void {
 /** Returns why it is refused, if it is. */
 export function setMode(board: Board, mode: ArmMode, code: EventCode): string | undefined {
   const { reading } = board;
-  if (mode !== "disarmed" && reading.ignition) {
+  if (mode !== "disarmed" && mode !== reading.armMode && reading.ignition) {
     board.note(213);
     return "ignition_on";
   }

@@ -52,6 +52,7 @@ export function createFixtures(now = Date.now()) {
     additionalZones: state.zones.slice(-1),
     createdAt: at,
     state,
+    openAlarm: null,
     openCommand: null,
     rental: null,
   };
@@ -76,6 +77,7 @@ export function createFixtures(now = Date.now()) {
     category: "security",
     zoneId: null,
     commandId: null,
+    alarmId: null,
     source: "fob",
     by: null,
     ...position,
@@ -83,6 +85,22 @@ export function createFixtures(now = Date.now()) {
     place,
     snapshot: state,
     occurredAt: at,
+  };
+  const alarm = {
+    id: randomUUID(),
+    vehicleId,
+    eventId: event.id,
+    code: 120,
+    zoneId: null,
+    occurredAt: at,
+    openedAt: at,
+    takenBy: command.sentBy,
+    closedAt: null,
+    closedBy: null,
+    closedWith: null,
+    note: null,
+    notes: [],
+    timeline: [],
   };
   const trip = {
     id: randomUUID(),
@@ -135,6 +153,9 @@ export function createFixtures(now = Date.now()) {
     listFleetEvents: { items: [event], nextCursor: null },
     findPlaces: [place],
     readEvent: event,
+    readAlarm: alarm,
+    takeAlarm: alarm,
+    closeAlarm: { ...alarm, closedAt: at, closedBy: alarm.takenBy, closedWith: "close" },
     listTrips: {
       items: [trip],
       nextCursor: null,

@@ -15,6 +15,8 @@ export const SECURITY_EVENTS = {
   212: { icon: "shield-half-full", en: "Armed with a zone open", de: "Scharf mit offener Zone" },
   213: { icon: "shield-off", en: "Arming refused: ignition on", de: "Nicht scharf: Zündung an" },
   214: { icon: "alarm-light-off", en: "Alarm ended", de: "Alarm beendet" },
+  215: { icon: "account-check", en: "Alarm taken on", de: "Alarm übernommen" },
+  216: { icon: "check-circle", en: "Alarm closed", de: "Alarm abgeschlossen" },
   220: { icon: "door-open", en: "Door opened", de: "Tür geöffnet" },
   221: { icon: "door-closed", en: "Door closed", de: "Tür geschlossen" },
   222: { icon: "bag-suitcase", en: "Trunk opened", de: "Heckgarage geöffnet" },

@@ -1,4 +1,5 @@
 import { ACCOUNT_ROUTES } from "./accounts";
+import { ALARM_ROUTES } from "./alarms";
 import { COMMAND_ROUTES } from "./commands";
 import { DEVICE_ROUTES } from "./devices";
 import { EVENT_ROUTES } from "./events";
@@ -30,6 +31,7 @@ export const ROUTES = {
   ...VEHICLE_ROUTES,
   ...COMMAND_ROUTES,
   ...EVENT_ROUTES,
+  ...ALARM_ROUTES,
   ...FLEET_ROUTES,
   ...TRIP_ROUTES,
   ...TREND_ROUTES,

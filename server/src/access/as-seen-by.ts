@@ -1,8 +1,12 @@
-import { type OpenRental, permits, type Vehicle } from "@vanwarden/contract";
+import { type OpenAlarm, type OpenRental, permits, type Vehicle } from "@vanwarden/contract";
+import { type AlarmRecord, alarmSince } from "../watch/alarm-record";
 import type { Viewer } from "./vehicle-access";
 
+export type StoredAlarm = AlarmRecord & Pick<OpenAlarm, "takenBy">;
+
 /** A vehicle as it is stored, which no one may be sent before `asSeenBy`. */
-export type StoredVehicle = Omit<Vehicle, "role" | "rental"> & {
+export type StoredVehicle = Omit<Vehicle, "role" | "rental" | "openAlarm"> & {
+  openAlarm: StoredAlarm | null;
   rental: (OpenRental & { guestIds: string[] }) | null;
 };
 
@@ -12,7 +16,18 @@ function rentalSeenBy({ rental }: StoredVehicle, { role, userId }: Viewer): Open
   return permits(role, "rent_out") || guestIds.includes(userId) ? shown : null;
 }
 
+function alarmSeenBy({ openAlarm }: StoredVehicle, { since }: Viewer): OpenAlarm | null {
+  const seen = openAlarm && alarmSince(openAlarm, since);
+  return seen && !seen.closing ? { ...seen.summary, takenBy: openAlarm.takenBy } : null;
+}
+
 export function asSeenBy(vehicle: StoredVehicle, viewer: Viewer): Vehicle {
   const stolen = permits(viewer.role, "report_stolen") ? vehicle.stolen : undefined;
-  return { ...vehicle, role: viewer.role, stolen, rental: rentalSeenBy(vehicle, viewer) };
+  return {
+    ...vehicle,
+    role: viewer.role,
+    stolen,
+    openAlarm: alarmSeenBy(vehicle, viewer),
+    rental: rentalSeenBy(vehicle, viewer),
+  };
 }

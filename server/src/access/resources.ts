@@ -1,6 +1,7 @@
 /** SQL for the vehicle to which the thing with the id $2 belongs. */
 export const VEHICLE_ID_OF = {
   vehicles: "$2",
+  alarms: "(SELECT vehicle_id FROM alarms WHERE id = $2)",
   commands: "(SELECT vehicle_id FROM commands WHERE id = $2)",
   events: "(SELECT vehicle_id FROM events WHERE id = $2)",
   "heater-timers": "(SELECT vehicle_id FROM heater_timers WHERE id = $2)",

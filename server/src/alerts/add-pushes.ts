@@ -15,6 +15,7 @@ type EventFields = {
   zoneKind: ZoneKind;
   zoneLabel: string;
   occurredAt: string | null;
+  isReminder: boolean;
 };
 
 type NewPush = FanOut &
@@ -33,7 +34,7 @@ export async function addPushes(tx: Queryable, pushes: NewPush[], now: number, r
        FROM ROWS FROM (json_to_recordset($1) AS (
          "userId" uuid, "deviceIds" bigint[], "vehicleId" uuid, "eventId" uuid, code int,
          "zoneKind" text, "zoneLabel" text, "occurredAt" timestamptz, silent boolean,
-         priority smallint, "isRepeat" boolean, "skipsWaiting" boolean, detail json
+         priority smallint, "isRepeat" boolean, "skipsWaiting" boolean, "isReminder" boolean, detail json
        )) WITH ORDINALITY AS push,
        LATERAL (SELECT id FROM devices WHERE id = ANY("deviceIds") FOR KEY SHARE) d
      ), starts AS MATERIALIZED (
@@ -44,9 +45,10 @@ export async function addPushes(tx: Queryable, pushes: NewPush[], now: number, r
        FROM (SELECT DISTINCT "userId", priority, is_repeat FROM wanted) kind
      )
      INSERT INTO pushes (user_id, device_id, vehicle_id, event_id, code, zone_kind, zone_label, detail,
-                         occurred_at, silent, priority, is_repeat, queued_at, due_at, expires_at, turn)
+                         occurred_at, is_reminder,
+                         silent, priority, is_repeat, queued_at, due_at, expires_at, turn)
      SELECT "userId", device_id, "vehicleId", "eventId", code, "zoneKind", "zoneLabel", detail,
-       "occurredAt", silent, priority, is_repeat, $2, $2, $3,
+       "occurredAt", "isReminder" IS TRUE, silent, priority, is_repeat, $2, $2, $3,
        last_turn + row_number() OVER (
          PARTITION BY "userId"
          ORDER BY priority, is_repeat, ordinality, array_position("deviceIds", device_id)

@@ -11,7 +11,9 @@ const RETRY_FOR_MS = DAY_MS;
 const PUSH_STUCK_AFTER_MS = 30 * SECOND_MS;
 
 type AlarmToMail = {
-  eventId: string;
+  vehicleId: string;
+  /** Its causes. A person is told of the first that they want to hear of. */
+  eventIds: string[];
   /** The people who have had this alarm's mail. */
   mailedTo: string[];
   /** Otherwise only to those whom pushes don't reach. */
@@ -42,23 +44,26 @@ function readAddressees(tx: Queryable, vehicleIds: string[], now: number) {
 /** Mails these alarms to confirmed addresses, by each person's choices. Returns who gets which. */
 export async function queueAlarmMails(tx: Queryable, alarms: AlarmToMail[], now: number) {
   if (alarms.length === 0) return [];
-  const alarmOf = new Map(alarms.map((alarm) => [alarm.eventId, alarm]));
-  const alerts = await readStoredAlerts(tx, [...alarmOf.keys()]);
-  const vehicleIds = alerts.map(({ vehicleId }) => vehicleId);
-  const addressees = await readAddressees(tx, vehicleIds, now);
+  const alarmOf = new Map(alarms.map((alarm) => [alarm.vehicleId, alarm]));
+  const addressees = (await readAddressees(tx, [...alarmOf.keys()], now)).filter((person) => {
+    const alarm = alarmOf.get(person.vehicleId);
+    return !alarm?.mailedTo.includes(person.userId) && (alarm?.toAll || !person.hasWorkingPush);
+  });
+  if (addressees.length === 0) return [];
 
-  const mails = alerts.flatMap((alert) => {
-    const { eventId, vehicleId, code } = alert;
-    const news = { code, occurredMs: Date.parse(alert.occurredAt) };
-    const alarm = alarmOf.get(eventId);
-    return addressees
-      .filter((person) => person.vehicleId === vehicleId && levelFor(person, news) !== "off")
-      .filter(({ userId }) => !alarm?.mailedTo.includes(userId))
-      .filter(({ hasWorkingPush }) => alarm?.toAll || !hasWorkingPush)
-      .map(({ userId, email, language }) => {
-        return { eventId, vehicleId, userId, email, content: alarmMail(alert, language) };
-      });
+  const alerts = await readStoredAlerts(
+    tx,
+    alarms.flatMap(({ eventIds }) => eventIds),
+  );
+  const mails = addressees.flatMap((person) => {
+    const { vehicleId, userId, email, language } = person;
+    const alert = alerts.find(
+      ({ code, occurredAt, ...of }) =>
+        of.vehicleId === vehicleId &&
+        levelFor(person, { code, occurredMs: Date.parse(occurredAt) }) !== "off",
+    );
+    return alert ? { vehicleId, userId, email, content: alarmMail(alert, language) } : [];
   });
   await addMails(tx, mails, now, RETRY_FOR_MS);
-  return mails.map(({ eventId, userId }) => ({ eventId, userId }));
+  return mails;
 }

@@ -38,21 +38,21 @@ function pushesFor(recipient: Recipient, alerts: Map<string, Alert[]>, now: numb
   const { userId, deviceIds } = recipient;
   const wanted = recipient.vehicles.flatMap(({ vehicleId, pushed, ...listener }) => {
     const had: TimedEvent[] = pushed.filter(({ to }) => to?.some((id) => deviceIds.includes(id)));
-    return (alerts.get(vehicleId) ?? []).flatMap((alert) => {
+    const heard = (alerts.get(vehicleId) ?? []).flatMap((alert) => {
       const level = levelFor(listener, alert);
       if (level === "off" || (!alert.isReminder && isThrottled(alert, had, now))) return [];
       had.push(alert);
       return { ...alert, userId, silent: level === "silent" };
     });
+    return heard[0]?.isReminder ? heard[0] : heard;
   });
   return fanOut(wanted, recipient).reverse();
 }
 
+/** Where not all can be pushed, the first are chosen. The chosen go in reverse order. */
 async function queueAlerts(tx: Queryable, alerts: Alert[], now: number) {
-  // Where not all can be pushed, the newest are chosen. The chosen go in the order they happened.
-  const newestFirst = alerts.sort((a, b) => a.occurredMs - b.occurredMs).reverse();
   const byVehicle = new Map<string, Alert[]>(alerts.map(({ vehicleId }) => [vehicleId, []]));
-  for (const alert of newestFirst) byVehicle.get(alert.vehicleId)?.push(alert);
+  for (const alert of alerts) byVehicle.get(alert.vehicleId)?.push(alert);
 
   const pushes = (await readRecipients(tx, [...byVehicle.keys()], now))
     .filter(({ deviceIds }) => deviceIds.length > 0)
@@ -73,15 +73,16 @@ export async function queuePushes(tx: Queryable, batches: EventBatch<VehicleStat
       return toAlert({ ...event, vehicleId, zone }, now, { isUndated });
     }),
   );
+  const newestFirst = alerts.sort((a, b) => a.occurredMs - b.occurredMs).reverse();
   const pushed = new Map<string, { isLate: boolean; deviceIds: number[] }>();
-  for (const { eventId, isLate, deviceIds } of await queueAlerts(tx, alerts, now)) {
+  for (const { eventId, isLate, deviceIds } of await queueAlerts(tx, newestFirst, now)) {
     const others = pushed.get(eventId)?.deviceIds ?? [];
     pushed.set(eventId, { isLate, deviceIds: [...others, ...deviceIds.slice(0, 1)] });
   }
   return pushed;
 }
 
-/** Pushes stored events again, to whoever hears of their vehicles now. */
+/** Pushes stored events again. Of each vehicle's, a person gets the first that they want to hear of. */
 export async function repeatPushes(tx: Queryable, eventIds: string[], now: number): Promise<void> {
   if (eventIds.length === 0) return;
   const events = await readStoredAlerts(tx, eventIds);

@@ -15,7 +15,7 @@ export type StoredAlert = AlertedEvent & {
   place: Place | null;
 };
 
-/** Stored events, as far as a repeated push or a mail tells of them. */
+/** Stored events in the given order, as far as a repeated push or a mail tells of them. */
 export function readStoredAlerts(tx: Queryable, eventIds: string[]) {
   return tx.query<StoredAlert>(
     `SELECT e.id AS "eventId", v.id AS "vehicleId", v.name AS "vehicleName", v.plate, e.code, e.place,
@@ -23,7 +23,7 @@ export function readStoredAlerts(tx: Queryable, eventIds: string[]) {
        (SELECT zone FROM json_array_elements(e.snapshot -> 'zones') AS zone
         WHERE zone ->> 'id' = e.zone_id LIMIT 1) AS zone
      FROM events e JOIN vehicles v ON v.id = e.vehicle_id WHERE e.id = ANY($1)
-     ORDER BY e.occurred_at DESC`,
+     ORDER BY array_position($1, e.id)`,
     [eventIds],
   );
 }

@@ -92,6 +92,25 @@ export function readOpenCommands(
   );
 }
 
+/** SQL for a vehicle's open command as JSON, or null. */
+export function openCommandOf(vehicleId: string, now: string): string {
+  return `(SELECT to_json(command) FROM (
+    SELECT ${COMMAND_COLUMNS} FROM commands c
+    WHERE c.open AND ${isInTime(now)} AND c.vehicle_id = ${vehicleId}
+  ) command)`;
+}
+
+/** In JSON, PostgreSQL spells times in its own way. */
+export function parseCommand({ sentAt, dispatchedAt, expiresAt, ...rest }: Command): Command {
+  const respell = (time: string) => toInstant(Date.parse(time));
+  return {
+    ...rest,
+    sentAt: respell(sentAt),
+    dispatchedAt: dispatchedAt && respell(dispatchedAt),
+    expiresAt: respell(expiresAt),
+  };
+}
+
 /** Never answers "pending" for a command whose time has run out. */
 export async function readCommand(tx: Queryable, id: string, now: number): Promise<Command> {
   const { inTime, ...command } = found(

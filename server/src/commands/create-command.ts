@@ -16,9 +16,10 @@ import { toPhones, toUnit } from "../access/topics";
 import { publish } from "../platform/bus/publish";
 import type { Queryable } from "../platform/database/database";
 import { Refusal } from "../platform/http/refusal";
-import { type StepContext, stepUnit } from "../state/step-unit";
+import type { StepContext } from "../state/step-unit";
 import { lockVehicle } from "../state/unit-records";
 import { switchFor } from "../watch/tracker/obey";
+import { applyCommand } from "./apply-command";
 import { displaceCommand } from "./cancel-command";
 import {
   COMMAND_COLUMNS,
@@ -75,7 +76,7 @@ async function carryOutAtOnce(
 ): Promise<Command> {
   const done = { ...sent, status: "done", dispatchedAt: sent.sentAt } as const;
   const command = await insertCommand(tx, done, idempotencyKey);
-  const error = await stepUnit(tx, context, serial, { kind: "command", command });
+  const error = await applyCommand(tx, context, serial, command);
   if (!error) return command;
   await tx.query("UPDATE commands SET status = 'failed', error = $2 WHERE id = $1", [
     command.id,

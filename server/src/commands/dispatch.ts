@@ -1,7 +1,10 @@
 import { COMMAND_TIMEOUT_MS, type Command, findRefusal, toInstant } from "@vanwarden/contract";
 import type { Context } from "../platform/context";
 import type { Queryable } from "../platform/database/database";
+import type { StepContext } from "../state/step-unit";
 import { lockUnits } from "../state/unit-records";
+import { closesAlarms } from "../watch/open-alarm";
+import { applyCommand } from "./apply-command";
 import {
   advanceCommands,
   failCommandsOfVehicles,
@@ -60,9 +63,16 @@ export function answerCommand(
 }
 
 export async function recordCommandAnswer(
-  { db, clock }: Context,
+  context: StepContext,
   serial: string,
   answer: CommandAnswer,
 ): Promise<void> {
-  await db.transaction((tx) => answerCommand(tx, serial, answer, clock.now()));
+  await context.db.transaction(async (tx) => {
+    const isDone = answer.status === "done";
+    // Whoever locks both takes the unit before its command.
+    if (isDone) await lockUnits(tx, [serial]);
+    const [command] = await answerCommand(tx, serial, answer, context.clock.now());
+    if (isDone && command && closesAlarms(command.type))
+      await applyCommand(tx, context, serial, command);
+  });
 }

@@ -1,15 +1,16 @@
 import { type Command, findRefusal } from "@vanwarden/contract";
 import type { Queryable } from "../platform/database/database";
-import { type StepContext, stepUnit } from "../state/step-unit";
+import type { StepContext } from "../state/step-unit";
 import { lockUnits } from "../state/unit-records";
 import type { OutputSwitch } from "../watch/tracker/equipment";
 import { switchFor } from "../watch/tracker/obey";
+import { applyCommand } from "./apply-command";
 import { readOpenCommands } from "./command-store";
 import { answerCommand } from "./dispatch";
 import { readSituation } from "./situation";
 
 async function finish(tx: Queryable, context: StepContext, serial: string, command: Command) {
-  const error = await stepUnit(tx, context, serial, { kind: "command", command });
+  const error = await applyCommand(tx, context, serial, command);
   const status = error ? "failed" : "done";
   await answerCommand(tx, serial, { id: command.id, status, error }, context.clock.now());
 }

@@ -1,6 +1,8 @@
 import { HOUR_MS } from "@vanwarden/contract";
 import { dropOldAttempts } from "../access/attempts";
 import { endDisusedSessions } from "../access/sessions";
+import { releaseAlarms } from "../alarms/release-alarms";
+import { type Channels, sendReminders } from "../alarms/send-reminders";
 import { pushOutbox } from "../alerts/push-outbox";
 import { timeOutAllCommands } from "../commands/command-store";
 import { eraseRemovedVehicles } from "../erasure/erase-history";
@@ -17,7 +19,12 @@ import { hasTripWork } from "../trips/new-spans";
 import type { Workers } from "./worker/start-worker";
 
 /** Every process runs these. What is due stands in the database, so any one of them can do it. */
-export function startJobs(context: StepContext, workers: Workers, pulse: Pulse): Job[] {
+export function startJobs(
+  context: StepContext,
+  workers: Workers,
+  pulse: Pulse,
+  channels: Channels,
+): Job[] {
   const { db, clock, log } = context;
   return [
     startJob(log, "time out commands", 500, () => timeOutAllCommands(context)),
@@ -38,6 +45,8 @@ export function startJobs(context: StepContext, workers: Workers, pulse: Pulse):
         (await hasOutdatedStatements(db)) && workers.trips.run("updateStatements", clock.now()),
     ),
     startJob(log, "run heater timers", 500, createTimerJob(context)),
+    startJob(log, "remind of open alarms", 500, () => sendReminders(context, channels)),
+    startJob(log, "release taken alarms", 1000, () => releaseAlarms(context)),
     startJob(log, "erase removed vehicles", 5000, () => eraseRemovedVehicles(db)),
     startJob(log, "drop what has expired", HOUR_MS, async () => {
       await endDisusedSessions(context);

@@ -1,5 +1,6 @@
 import type { Handlers } from "../access/handlers";
 import { accountRoutes } from "../accounts/routes";
+import { alarmRoutes } from "../alarms/routes";
 import { deviceRoutes } from "../alerts/routes";
 import { commandRoutes } from "../commands/routes";
 import { eventRoutes } from "../events/routes";
@@ -41,6 +42,7 @@ export function allRoutes(needs: RouteNeeds): Handlers {
     ...vehicleRoutes(context, attempts),
     ...placeRoutes((positions) => workers.trips.run("findPlaces", positions)),
     ...commandRoutes(context),
+    ...alarmRoutes(context),
     ...eventRoutes(context),
     ...tripRoutes(
       context,

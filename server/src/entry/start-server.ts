@@ -108,7 +108,10 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const teltonikaGateway = openTeltonikaGateway(contexts.units, units);
   const pushes = pushSender && startPushDelivery(contexts.jobs, pushSender);
   const mails = mailSender && startMailDelivery(contexts.jobs, mailSender);
-  const jobs = startJobs(contexts.jobs, workers, pulse);
+  const jobs = startJobs(contexts.jobs, workers, pulse, {
+    deliversPushes: pushSender !== null,
+    sendsMail: mailSender !== null,
+  });
 
   http.on("upgrade", (request, socket, head) => {
     const path = request.url?.split("?")[0];

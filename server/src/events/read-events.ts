@@ -11,7 +11,7 @@ import { PAGE_LIMIT, readCursor, toPage } from "../platform/http/paging";
 
 export const EVENT_COLUMNS = `id, vehicle_id AS "vehicleId", code, category, zone_id AS "zoneId",
   command_id AS "commandId", lat, lon, place ->> 'en' AS address, place, snapshot, detail,
-  source, ${personWithId("by_id")} AS by, occurred_at AS "occurredAt"`;
+  source, ${personWithId("by_id")} AS by, alarm_id AS "alarmId", occurred_at AS "occurredAt"`;
 
 export function readEventsByIds(db: Queryable, ids: string[]): Promise<VehicleEvent[]> {
   return db.query(`SELECT ${EVENT_COLUMNS} FROM events WHERE id = ANY($1)`, [ids]);

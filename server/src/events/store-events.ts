@@ -6,17 +6,19 @@ import type { FindPlace } from "../geo/find-place";
 import type { BusMessage } from "../platform/bus/topic";
 import type { Queryable } from "../platform/database/database";
 import type { EventBatch } from "../watch/event-batch";
+import { storeAlarms, toAlarmRows, type VehicleAlarm } from "./store-alarms";
 
 export type EventContext = { now: number; findPlace: FindPlace };
 export type VehicleEvents = EventBatch<VehicleState>;
 
-/** Stores events together with their pushes, and returns the messages to publish. */
+/** Stores events together with their pushes and alarms, and returns the messages to publish. */
 export async function storeEvents(
   tx: Queryable,
   { now, findPlace }: EventContext,
   batches: VehicleEvents[],
+  alarms: VehicleAlarm[],
 ): Promise<BusMessage[]> {
-  if (batches.length === 0) return [];
+  if (batches.length + alarms.length === 0) return [];
   const pushed = await queuePushes(tx, batches, now);
 
   const rows = batches.map(({ position, snapshot, events }) => ({
@@ -34,24 +36,25 @@ export async function storeEvents(
     })),
   }));
   await tx.query(
-    `INSERT INTO events (id, vehicle_id, occurred_at, code, category, zone_id, command_id, lat, lon,
-                         place, snapshot, detail, pushed_at, pushed_late, source, by_id, pushed_to)
+    `WITH ${storeAlarms("$2")}
+     INSERT INTO events (id, vehicle_id, occurred_at, code, category, zone_id, command_id, lat, lon,
+                         place, snapshot, detail, pushed_at, pushed_late, source, by_id, alarm_id, pushed_to)
      SELECT "eventId", "vehicleId", "occurredAt", code, category, "zoneId", c.id, lat, lon,
             place, snapshot, detail, "pushedAt", "pushedLate",
             CASE c.from_timer WHEN true THEN 'timer' WHEN false THEN 'command' ELSE source END,
-            coalesce(c.sent_by, "byId"), "pushedTo"
+            coalesce(c.sent_by, "byId"), "alarmId", "pushedTo"
      FROM json_to_recordset($1) AS batch(
             "vehicleId" uuid, lat float8, lon float8, place json, snapshot json, events json),
           json_to_recordset(batch.events) AS event(
             "eventId" uuid, "occurredAt" timestamptz, code int, category text, "zoneId" text,
             "commandId" uuid, "pushedAt" timestamptz, "pushedLate" boolean, source text,
-            "byId" uuid, detail json, "pushedTo" bigint[])
+            "byId" uuid, "alarmId" uuid, detail json, "pushedTo" bigint[])
      -- A unit may name any id, so only a command that went to this vehicle counts.
      LEFT JOIN LATERAL (
        SELECT id, sent_by, from_timer FROM commands
        WHERE id = "commandId" AND vehicle_id = "vehicleId" AND dispatched_at IS NOT NULL LIMIT 1
      ) c ON true`,
-    [JSON.stringify(rows)],
+    [JSON.stringify(rows), toAlarmRows(alarms, now)],
   );
 
   const messages = batches.flatMap(({ snapshot, events }) =>

@@ -32,7 +32,7 @@ function describe(point: Coordinates, findTown: FindTown): Place | null {
     const spot = inTown ? town.name : `${Math.round(km)} km ${compass[octant]} ${of} ${town.name}`;
     return `${spot}, ${countries.of(town.country)}`;
   };
-  return { town: town.name, en: addressIn("en"), de: addressIn("de") };
+  return { town: town.name, en: addressIn("en"), de: addressIn("de"), country: town.country };
 }
 
 export function createFindPlace(findTown: FindTown, log: Logger): FindPlace {

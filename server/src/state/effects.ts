@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import type { Measurement } from "../watch/admission";
+import type { AlarmRecord } from "../watch/alarm-record";
 import type { EventBatch } from "../watch/event-batch";
 import type { Atlas } from "../watch/limits/countries";
 import type { Listening } from "../watch/silence";
@@ -12,13 +13,14 @@ export type Effects = {
   before: Readonly<UnitRecord>;
   after: UnitRecord;
   events: EventBatch[];
+  alarms: AlarmRecord[];
   measurements: Measurement[];
   /** Why a command was not carried out. */
   failure?: string;
 };
 
 export function noEffects(record: UnitRecord): Effects {
-  return { before: record, after: { ...record }, events: [], measurements: [] };
+  return { before: record, after: { ...record }, events: [], alarms: [], measurements: [] };
 }
 
 /** Steps the watch, and gathers what there is to write. */
@@ -30,9 +32,10 @@ export function applyInput(
 ): Effects {
   const { watch, handoverMs, tracker, limits } = effects.after;
   const config = { now, outage, handoverMs, tracker, limits, atlas, newId: randomUUID };
-  const { state, events, measurements, failure } = step(watch, input, config);
+  const { state, events, alarm, measurements, failure } = step(watch, input, config);
   effects.after.watch = state;
   effects.events.push(...events);
+  if (alarm) effects.alarms.push(alarm);
   effects.measurements.push(...measurements);
   effects.failure = failure;
   return effects;

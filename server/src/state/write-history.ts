@@ -1,4 +1,5 @@
 import { toPhones, toUnit } from "../access/topics";
+import type { VehicleAlarm } from "../events/store-alarms";
 import { type EventContext, storeEvents, type VehicleEvents } from "../events/store-events";
 import { publish } from "../platform/bus/publish";
 import type { BusMessage } from "../platform/bus/topic";
@@ -12,9 +13,10 @@ export async function writeHistory(tx: Queryable, context: EventContext, written
   const fixes: VehicleSample[] = [];
   const samples: TrendSample[] = [];
   const batches: VehicleEvents[] = [];
+  const changedAlarms: VehicleAlarm[] = [];
   const messages: BusMessage[] = [];
 
-  for (const { before, after, measurements, events } of written) {
+  for (const { before, after, measurements, events, alarms } of written) {
     const { vehicleId, revision } = after;
     if (vehicleId === null) continue;
     for (const { atMs, isUndated, fix, state } of measurements) {
@@ -26,6 +28,8 @@ export async function writeHistory(tx: Queryable, context: EventContext, written
     }
     for (const batch of events)
       batches.push({ ...batch, snapshot: { vehicleId, revision, ...batch.snapshot } });
+    for (const alarm of alarms) changedAlarms.push({ ...alarm, vehicleId });
+    if (alarms.length > 0) messages.push(toPhones.message(["vehicle", vehicleId]));
     messages.push(toPhones.message(["state", vehicleId]));
     if (after.watch.memory.tracker?.orders !== before.watch.memory.tracker?.orders)
       messages.push(toUnit.message(["outgoing", after.serial]));
@@ -33,5 +37,5 @@ export async function writeHistory(tx: Queryable, context: EventContext, written
 
   await postFixes(tx, fixes, context.now);
   await addTrendSamples(tx, samples);
-  await publish(tx, messages.concat(await storeEvents(tx, context, batches)));
+  await publish(tx, messages.concat(await storeEvents(tx, context, batches, changedAlarms)));
 }

@@ -1,7 +1,8 @@
 import { additionalZonesOf, type Fittings, toInstant, type Vehicle } from "@vanwarden/contract";
 import { asSeenBy, type StoredVehicle } from "../access/as-seen-by";
 import type { Access } from "../access/vehicle-access";
-import { readOpenCommands } from "../commands/command-store";
+import { openAlarmOf } from "../alarms/read-alarm";
+import { openCommandOf, parseCommand } from "../commands/command-store";
 import type { Clock } from "../platform/context";
 import type { Queryable } from "../platform/database/database";
 import { OPEN_RENTAL, type StoredOpenRental, toOpenRental } from "../rentals/open-rental";
@@ -19,20 +20,22 @@ type VehicleRow = StoredState & {
   settingsRefused: boolean;
   stolenAt: string | null;
   stolenUntil: string;
-} & Pick<Vehicle, "userId" | "unitSerial" | "name" | "plate" | "createdAt">;
+} & Pick<
+    StoredVehicle,
+    "openAlarm" | "openCommand" | "userId" | "unitSerial" | "name" | "plate" | "createdAt"
+  >;
 
 export async function readVehiclesByIds(
   { db, clock }: Reader,
   ids: string[],
 ): Promise<StoredVehicle[]> {
-  // Commands first: one that is gone from here has its effect in the state that is read next.
-  const commands = await readOpenCommands(db, "SELECT unnest($1::uuid[])", ids, clock.now());
-  const openCommands = new Map(commands.map((command) => [command.vehicleId, command]));
+  // One statement, so that a new alarm reaches phones as fast as its event.
   const rows = await db.query<VehicleRow>(
     `SELECT v.owner_id AS "userId", v.unit_serial AS "unitSerial", v.name, v.plate,
             v.pin_unconfirmed AS "pinUnconfirmed",
             v.id IN (SELECT vehicle_id FROM vehicle_settings WHERE status = 'failed') AS "settingsRefused",
             v.created_at AS "createdAt", u.fittings, u.equipment, ${STATE_COLUMNS},
+            ${openAlarmOf("v.id")} AS "openAlarm", ${openCommandOf("v.id", "$2")} AS "openCommand",
             ${OPEN_RENTAL} AS rental, theft.reported_at AS "stolenAt", theft.expires_at AS "stolenUntil"
      FROM ${STATE_TABLES}
      LEFT JOIN theft_reports theft ON theft.vehicle_id = v.id AND theft.expires_at > $2
@@ -56,7 +59,8 @@ export async function readVehiclesByIds(
     stolen: row.stolenAt ? { reportedAt: row.stolenAt, expiresAt: row.stolenUntil } : undefined,
     state: toVehicleState(row),
     rental: toOpenRental(row.rental),
-    openCommand: openCommands.get(row.vehicleId) ?? null,
+    openAlarm: row.openAlarm,
+    openCommand: row.openCommand && parseCommand(row.openCommand),
   }));
 }
 

@@ -1,10 +1,4 @@
-import {
-  type AlarmCause,
-  categoryOfCode,
-  eventTypeOf,
-  type Reading,
-  WATCH_CODES,
-} from "@vanwarden/contract";
+import { type AlarmCause, causeKindOf, type Reading } from "@vanwarden/contract";
 import type { AlarmKind, WatchMemory } from "./watch-state";
 
 /** What makes `alarm` true, the most dangerous first. */
@@ -19,14 +13,9 @@ export function activeAlarms(reading: Reading, memory: WatchMemory): AlarmKind[]
 }
 
 function kindCausedBy(code: number, reading: Reading): AlarmKind | null {
-  if (code === WATCH_CODES.moved) return "moved";
-  if (code === WATCH_CODES.contactLost) return "contact";
-  if (eventTypeOf(code)?.calm) return null;
-
-  const category = categoryOfCode(code);
-  if (category === "gas") return "gas";
-  if (category === "emergency") return reading.panic ? "panic" : "intrusion";
-  return category === "alarm" ? "intrusion" : null;
+  const kind = causeKindOf(code);
+  if (kind !== "panic" && kind !== "emergency") return kind;
+  return reading.panic ? "panic" : "intrusion";
 }
 
 /** Keeps the latest event behind each alarm that is still on, so that the app can link to it. */

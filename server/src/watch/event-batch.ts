@@ -42,7 +42,8 @@ export type EventBatch<Snapshot = StateDescription> = {
   isUndated: boolean;
   position: Coordinates | null;
   snapshot: Snapshot;
-  events: (AlarmCause & Particulars & { commandId: string | null; source: EventSource })[];
+  events: (AlarmCause &
+    Particulars & { commandId: string | null; alarmId?: string; source: EventSource })[];
 };
 
 export function recordEvents(

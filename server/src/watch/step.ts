@@ -1,8 +1,10 @@
+import { ALARM_CODES } from "@vanwarden/contract";
 import { admit } from "./admission";
 import { applyReport } from "./apply-report";
 import { planCheck, runChecks } from "./checks";
 import { type EventBatch, type Occurrence, type RaisedEvent, recordEvents } from "./event-batch";
 import { redateFuture } from "./future";
+import { followAlarm } from "./open-alarm";
 import { shownFix } from "./position";
 import { judgeSilence } from "./silence";
 import { guardTracker } from "./tracker/guard-tracker";
@@ -27,7 +29,8 @@ function runRules(state: WatchState, input: WatchInput, config: WatchConfig): St
   const raise = (events: RaisedEvent[], when?: { atMs: number }) =>
     record({ events, atMs: now, fix: shownFix(state.memory), ...when });
 
-  if (input.kind === "event") raise([input.event]);
+  if (input.kind === "close_alarm") raise([{ code: ALARM_CODES.closed, byId: input.byId }]);
+  else if (input.kind === "event") raise([input.event]);
   else if (tracker) return guardTracker(state, input, config, tracker);
   else runChecks(state, input, config, raise);
   if (input.kind === "deadline") raise(judgeSilence(state, input.isSilenceShared, config));
@@ -46,5 +49,6 @@ export function step(before: WatchState, input: WatchInput, config: WatchConfig)
   redateFuture(state, config.now);
   const result = runRules(state, input, config);
   state.checkMs = planCheck(state, config);
+  result.alarm = followAlarm(result, input, config);
   return result;
 }

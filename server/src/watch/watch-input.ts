@@ -1,10 +1,10 @@
-import type { LimitName } from "@vanwarden/contract";
+import type { Command, LimitName } from "@vanwarden/contract";
 import type { Arrival, Measurement } from "./admission";
+import type { AlarmRecord } from "./alarm-record";
 import type { EventBatch, RaisedEvent } from "./event-batch";
 import type { Atlas } from "./limits/countries";
 import type { ChosenLimits } from "./limits/limit-check";
 import type { Listening } from "./silence";
-import type { TrackerCommand } from "./tracker/obey";
 import type { Order } from "./tracker/tracker-memory";
 import type { TrackerRecord } from "./tracker/tracker-record";
 import type { TrackerConfig } from "./tracker/tracker-step";
@@ -32,7 +32,9 @@ export type WatchInput =
   | ({ kind: "report" } & Arrival)
   | { kind: "records"; records: TrackerRecord[] }
   | { kind: "event"; event: RaisedEvent }
-  | { kind: "command"; command: TrackerCommand }
+  /** These two close no cause of an alarm from before `since`. */
+  | { kind: "close_alarm"; byId: string; since: string | null }
+  | { kind: "command"; command: Command; since: string | null }
   /** The tracker has confirmed a switch that the watch ordered. */
   | { kind: "switched"; order: Order };
 
@@ -53,6 +55,8 @@ export type StepResult = {
   events: EventBatch[];
   /** What belongs in the vehicle's history. */
   measurements: Measurement[];
+  /** The alarm, if this step has opened, changed or closed it. */
+  alarm?: AlarmRecord;
   /** Why a command was not carried out. */
   failure?: string;
 };

@@ -1,5 +1,6 @@
 import type { AlarmCause, Reading, TemporaryModeKind } from "@vanwarden/contract";
 import type { Fix } from "../geo/fix";
+import type { AlarmRecord } from "./alarm-record";
 import type { Episode, Episodes } from "./limits/episode";
 import type { TrackerMemory } from "./tracker/tracker-memory";
 
@@ -56,6 +57,10 @@ export type WatchMemory = {
   /** Why a native unit's `alarm` is set, for as long as a ferry may be the reason. */
   alarmFlag?: "muted" | "real";
   causes: Readonly<Partial<Record<AlarmKind, AlarmCause>>>;
+  /** Absent unless one is open. */
+  alarm?: Readonly<AlarmRecord>;
+  /** Where it was when contact was lost, until a fresh fix shows whether it still is. */
+  lostAt?: AccurateFix;
   /** When each part that can fail was last known to work, or to have this fault. */
   parts?: Readonly<Record<string, { atMs: number; fault?: number }>>;
   /** While the last owner's backlog may still come: since when this connection has sent none. */

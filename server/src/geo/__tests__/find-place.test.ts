@@ -10,6 +10,7 @@ const findPlace = createFindPlace(await loadGazetteer(), log);
 test("an address gives the way from the nearest town, in both languages", () => {
   expect(createFindPlace(annecy, log)({ lat: 45.913, lon: 6.138 })).toEqual({
     town: "Annecy",
+    country: "FR",
     en: "2 km NE of Annecy, France",
     de: "2 km NO von Annecy, Frankreich",
   });

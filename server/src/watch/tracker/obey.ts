@@ -5,7 +5,7 @@ import { setBypass, setMode } from "./modes";
 import { PANIC_HOLD_S, setPanic } from "./siren";
 import type { TrackerStep } from "./tracker-step";
 
-export type TrackerCommand = CommandRequest & { id: string };
+type TrackerCommand = CommandRequest & { id: string };
 
 const MODE_CODES = { armed: 201, disarmed: 202, active_security: 210, stay_home: 211 } as const;
 
@@ -49,7 +49,8 @@ export function obey(step: TrackerStep, { id, type, params }: TrackerCommand): s
     const mode = type === "disarm" ? "disarmed" : ARMS_INTO[type];
     if (!mode) return "not_fitted";
     const isRunning = reading.ignition && now - (watch.reportedMs ?? 0) <= OFFLINE_AFTER_MS;
-    if (isRunning && mode !== "disarmed") {
+    // The present mode, sent again, silences the siren, also with the ignition forced on.
+    if (isRunning && mode !== "disarmed" && mode !== reading.armMode) {
       note(213);
       return "ignition_on";
     }

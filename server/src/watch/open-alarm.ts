@@ -1,0 +1,113 @@
+import {
+  ALARM_CODES,
+  type CauseKind,
+  type CommandType,
+  causeKindOf,
+  GUARD_LIMITS,
+  HOUR_MS,
+  MINUTE_MS,
+  WATCH_CODES,
+} from "@vanwarden/contract";
+import { apartM } from "../geo/distance";
+import { type AlarmRecord, type Cause, type Closing, gravityOf, openCauses } from "./alarm-record";
+import type { EventBatch } from "./event-batch";
+import type { StepResult, WatchConfig, WatchInput } from "./watch-input";
+import type { WatchMemory } from "./watch-state";
+
+const KINDS_CLOSED_BY: Record<"disarm" | "panic_off", (CauseKind | null)[]> = {
+  disarm: ["moved", "intrusion", "contact"],
+  panic_off: ["panic"],
+};
+const OWN_CODES: number[] = Object.values(ALARM_CODES);
+
+// An alarm that someone took and forgot must not muffle the next break-in.
+const NEW_AFTER_QUIET_MS = 3 * HOUR_MS;
+const UNMOVED_WITHIN_M = GUARD_LIMITS.active_security.movedM;
+const STANDING_BELOW_KMH = 10;
+
+export function closesAlarms(type: CommandType): type is keyof typeof KINDS_CLOSED_BY {
+  return type in KINDS_CLOSED_BY;
+}
+
+function withCause({ id, raisedMs: before, causes }: AlarmRecord, cause: Cause): AlarmRecord {
+  const isOutweighed = (other: Cause) =>
+    gravityOf(cause) < gravityOf(other) || cause.knownMs - other.knownMs > NEW_AFTER_QUIET_MS;
+  const raisedMs = openCauses({ causes }).every(isOutweighed) ? cause.knownMs : before;
+
+  const all = [...causes, cause].sort(
+    (a, b) => Date.parse(a.occurredAt) - Date.parse(b.occurredAt),
+  );
+  const groups = all.map(({ code, closed, knownMs }) =>
+    [causeKindOf(code), !closed, knownMs < raisedMs].join(),
+  );
+  const ends = groups.flatMap((group) => [groups.indexOf(group), groups.lastIndexOf(group)]);
+  return { id, raisedMs, causes: all.filter((_, index) => ends.includes(index)) };
+}
+
+function openOrJoin(memory: WatchMemory, { events }: EventBatch, { now, newId }: WatchConfig) {
+  for (const event of events) {
+    const { eventId, code, zoneId, occurredAt } = event;
+    if (OWN_CODES.includes(code)) event.alarmId = memory.alarm?.id;
+    if (!causeKindOf(code) || event.detail?.muted) continue;
+
+    const alarm = memory.alarm ?? { id: newId(), raisedMs: now, causes: [] };
+    memory.alarm = withCause(alarm, { eventId, code, zoneId, occurredAt, knownMs: now });
+    event.alarmId = alarm.id;
+    if (code === WATCH_CODES.contactLost && !openCauses(alarm).some(isLostContact))
+      memory.lostAt = memory.lastFix ?? undefined;
+  }
+}
+
+function isLostContact({ code }: Cause): boolean {
+  return code === WATCH_CODES.contactLost;
+}
+
+function close(memory: WatchMemory, closed: Closing, isMeant: (cause: Cause) => boolean) {
+  const { alarm } = memory;
+  if (!alarm || !openCauses(alarm).some(isMeant)) return;
+  const causes = alarm.causes.map((cause) => (isMeant(cause) ? { closed, ...cause } : cause));
+  memory.alarm = { ...alarm, causes };
+  if (!openCauses({ causes }).some(isLostContact)) memory.lostAt = undefined;
+}
+
+/** The first fresh fix decides. Being heard again says nothing of where the vehicle is. */
+function closeIfBackUnmoved(memory: WatchMemory, now: number) {
+  const { lostAt, lastFix, contactLost } = memory;
+  if (!lostAt || contactLost || !lastFix || now - lastFix.t > MINUTE_MS) return;
+  memory.lostAt = undefined;
+  const isThere = apartM(lostAt, lastFix) <= UNMOVED_WITHIN_M + lastFix.accuracyM;
+  if (isThere && (lastFix.kmh ?? 0) < STANDING_BELOW_KMH)
+    close(memory, { atMs: now, how: "contact" }, isLostContact);
+}
+
+function closeAsAsked(memory: WatchMemory, input: WatchInput, atMs: number) {
+  if (input.kind === "close_alarm") {
+    const { byId, since } = input;
+    close(memory, { atMs, how: "close", byId }, ({ occurredAt }) => !since || occurredAt >= since);
+  } else if (input.kind === "command") {
+    const { type, sentAt, sentBy } = input.command;
+    if (!closesAlarms(type)) return;
+    // A command may have been queued, and its sender can't have meant what came to light later.
+    const isMeant = ({ code, knownMs }: Cause) =>
+      KINDS_CLOSED_BY[type].includes(causeKindOf(code)) && knownMs <= Date.parse(sentAt);
+    close(memory, { atMs, how: type, byId: sentBy?.id }, isMeant);
+  }
+}
+
+/** The last rule of a step, which sees all of its events. Returns the alarm if it has changed. */
+export function followAlarm(
+  { state: { memory }, events, failure }: StepResult,
+  input: WatchInput,
+  config: WatchConfig,
+): AlarmRecord | undefined {
+  const before = memory.alarm;
+  for (const batch of events) openOrJoin(memory, batch, config);
+  if (!memory.alarm) return;
+  closeIfBackUnmoved(memory, config.now);
+  if (!failure) closeAsAsked(memory, input, config.now);
+
+  const after = memory.alarm;
+  if (after === before) return;
+  if (openCauses(after).length === 0) memory.alarm = undefined;
+  return after;
+}
