@@ -18,7 +18,7 @@ export async function publish(tx: Queryable, messages: BusMessage[]): Promise<vo
     payloads += text;
     bytes = isFull ? size : bytes + size;
   }
-  await tx.query(
+  await tx.execute(
     "SELECT pg_notify($1, payload) FROM unnest(string_to_array($2, E'\\n')) AS payload",
     [BUS_CHANNEL, `[${payloads}]`],
   );

@@ -4,6 +4,8 @@ import { DatabaseUnavailable, isDeadlock, isOutage, isOutOfConnections, reasonOf
 
 export type Queryable = {
   query<Row = unknown>(text: string, values?: unknown[]): Promise<Row[]>;
+  /** In a transaction this doesn't wait for the answer, and a failure fails the whole. */
+  execute(text: string, values?: unknown[]): Promise<unknown>;
 };
 
 export type Database = Queryable & {
@@ -51,19 +53,47 @@ function rethrow(error: unknown): never {
 // Users' values never get into a statement's text, so there are only as many as the code holds.
 const statementNames = new Map<string, string>();
 
-function queryable(send: (statement: pg.QueryConfig) => Promise<pg.QueryResult>): Queryable {
-  return {
-    query(text, values) {
-      const name = statementNames.get(text) ?? `statement_${statementNames.size}`;
-      statementNames.set(text, name);
-      return send({ name, text, values }).then(({ rows }) => rows, rethrow);
-    },
+function queryThrough(
+  send: (statement: pg.QueryConfig) => Promise<pg.QueryResult>,
+): Queryable["query"] {
+  return (text, values) => {
+    const name = statementNames.get(text) ?? `statement_${statementNames.size}`;
+    statementNames.set(text, name);
+    return send({ name, text, values }).then(({ rows }) => rows, rethrow);
   };
+}
+
+/** Statements run in the order in which they were sent, and after one has failed, all fail. */
+async function runAndCommit<Result>(
+  query: Queryable["query"],
+  work: (tx: Queryable) => Promise<Result>,
+) {
+  const unanswered: Promise<unknown>[] = [];
+  async function execute(text: string, values?: unknown[]) {
+    const answer = query(text, values);
+    answer.catch(() => {});
+    unanswered.push(answer);
+  }
+
+  await query("BEGIN");
+  try {
+    const result = await work({ query, execute });
+    await execute("COMMIT");
+    return result;
+  } finally {
+    // The first failure is the cause, and takes the place of any later one.
+    for (const answer of unanswered) await answer;
+  }
 }
 
 export function openDatabase(url: string, connections: number): Database {
   // One stays open, so that work goes on when the database has no free connection.
-  const pool = new pg.Pool({ ...connectionSettings(url), min: 1, max: connections });
+  const pool = new pg.Pool({
+    ...connectionSettings(url),
+    pipeline: true,
+    min: 1,
+    max: connections,
+  });
   // A broken connection fails its next query, which is where it gets handled.
   pool.on("error", () => {});
   pool.on("connect", (client) => client.on("error", () => {}));
@@ -85,23 +115,21 @@ export function openDatabase(url: string, connections: number): Database {
     retries = DEADLOCK_RETRIES,
   ): Promise<Result> {
     const client = await patiently(() => pool.connect()).catch(rethrow);
-    const tx = queryable((statement) => client.query(statement));
+    const query = queryThrough((statement) => client.query(statement));
     try {
-      await tx.query("BEGIN");
-      const result = await work(tx);
-      await tx.query("COMMIT");
+      const result = await runAndCommit(query, work);
       client.release();
       return result;
     } catch (error) {
       if (error instanceof DatabaseUnavailable) client.release(true);
-      else await tx.query("ROLLBACK").then(() => client.release(), client.release);
+      else await query("ROLLBACK").then(() => client.release(), client.release);
       if (isDeadlock(error) && retries > 0) return transaction(work, retries - 1);
       throw error;
     }
   }
 
-  const { query } = queryable((statement) => patiently(() => pool.query(statement)));
-  return { query, transaction, close: () => pool.end() };
+  const query = queryThrough((statement) => patiently(() => pool.query(statement)));
+  return { query, execute: query, transaction, close: () => pool.end() };
 }
 
 /** The row of a statement that always returns one. */
