@@ -91,3 +91,9 @@ export const reportSchema = z.object({
   events: orAbsent(usableItems(reportedEventSchema).transform(urgentFirstWhenTooMany)),
 });
 export type Report = z.infer<typeof reportSchema>;
+
+/** Several times as quick, for what runs with every record. Only a server can compile code. */
+export function compileReportParts() {
+  const { fix, state } = reportSchema.shape;
+  return { fixSchema: z.compile(fix), stateSchema: z.compile(state) };
+}

@@ -1,7 +1,6 @@
 import { unitSerialSchema } from "@vanwarden/contract";
 import type { Queryable } from "../../platform/database/database";
 import { OperatorError } from "../../platform/process/operator-error";
-import type { IoValues } from "../../protocols/teltonika/interpret";
 import type { Wiring } from "../../protocols/teltonika/wiring";
 import type { TrackerProtocol } from "../../units/tracker-registry";
 
@@ -10,7 +9,7 @@ type Unit = {
   protocol: TrackerProtocol | "native";
   hasOwner: boolean;
   heardMs: number | null;
-  raw: IoValues | null;
+  raw: [io: number, value: number][] | null;
 } & ({ imei: string; allowedFrom: string[]; wiring: Wiring } | { imei: null });
 
 export async function findUnit(db: Queryable, typedSerial: string): Promise<Unit> {

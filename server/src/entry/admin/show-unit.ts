@@ -40,7 +40,7 @@ function meaningsOf(values: IoValues, wiring: Wiring) {
 /** Lists what is wired but has never come too: the device has to be told to send it. */
 function ioTable(values: IoValues, wiring: Wiring): string[] {
   const { wired, all } = meaningsOf(values, wiring);
-  const ids = new Set([...Object.keys(values).map(Number), ...wired.flatMap(([io]) => io ?? [])]);
+  const ids = new Set([...values.keys(), ...wired.flatMap(([io]) => io ?? [])]);
   const row = (id: unknown, value: unknown, meaning: string) =>
     `${String(id).padEnd(7)}${String(value).padEnd(12)}${meaning}`.trimEnd();
 
@@ -49,8 +49,8 @@ function ioTable(values: IoValues, wiring: Wiring): string[] {
     .map((id) => {
       const meanings = all
         .filter(([io]) => io === id)
-        .map(([, name, state]) => `${name}: ${id in values ? state : "never sent"}`);
-      return row(id, values[id] ?? "-", meanings.join("; "));
+        .map(([, name, state]) => `${name}: ${values.has(id) ? state : "never sent"}`);
+      return row(id, values.get(id) ?? "-", meanings.join("; "));
     });
   return rows.length > 0 ? ["", row("IO", "Value", "Meaning"), ...rows] : [];
 }
@@ -68,7 +68,7 @@ export async function showUnit(db: Queryable, typedSerial: string, now: number):
   ];
   if (unit.imei !== null) {
     lines.push(`IMEI: ${unit.imei}`, `May connect from: ${unit.allowedFrom.join(", ")}`);
-    lines.push(...ioTable(unit.raw ?? {}, unit.wiring));
+    lines.push(...ioTable(new Map(unit.raw), unit.wiring));
   }
   return lines.join("\n");
 }

@@ -8,35 +8,35 @@ import { OUTPUTS, TEMPERATURES, type WiredContact, type Wiring, zoneIdOf } from 
 const GNSS_HAS_FIX = 1;
 
 /** By IO id. */
-export type IoValues = Record<number, number>;
+export type IoValues = Map<number, number>;
 
 /** Longer values are serial numbers and lists, which no wiring can name. */
 function numbersOf({ io }: DeviceRecord): IoValues {
-  const values: IoValues = {};
+  const values: IoValues = new Map();
   for (const [id, bytes] of io) {
     const { length } = bytes;
     if (length < 1 || length > 4 || LOCATING_IOS.has(id)) continue;
-    values[id] = PROBE_BY_IO.has(id) ? bytes.readIntBE(0, length) : bytes.readUIntBE(0, length);
+    values.set(id, PROBE_BY_IO.has(id) ? bytes.readIntBE(0, length) : bytes.readUIntBE(0, length));
   }
   return values;
 }
 
 /** Without a fix, a device repeats its last position. */
 function fixOf({ lat, lon, sats, kmh }: DeviceRecord, values: IoValues): ReportedFix | undefined {
-  const hasFix = sats > 0 && (values[IO.gnssState] ?? GNSS_HAS_FIX) === GNSS_HAS_FIX;
+  const hasFix = sats > 0 && (values.get(IO.gnssState) ?? GNSS_HAS_FIX) === GNSS_HAS_FIX;
   if (!hasFix || Math.abs(lat) > 90 || Math.abs(lon) > 180) return undefined;
-  return { lat, lon, kmh, accuracyM: estimateAccuracyM((values[IO.hdop] ?? 0) / 10) };
+  return { lat, lon, kmh, accuracyM: estimateAccuracyM((values.get(IO.hdop) ?? 0) / 10) };
 }
 
 function builtInSignals(values: IoValues): Signals {
   const signals: Signals = {};
   for (const { contact, io, when } of DETECTORS) {
-    const value = values[io];
+    const value = values.get(io);
     if (value !== undefined) signals[contact] = when.includes(value);
   }
-  const supplyMv = values[IO.supplyMv] ?? values[IO.supplyMvOfFt];
+  const supplyMv = values.get(IO.supplyMv) ?? values.get(IO.supplyMvOfFt);
   if (supplyMv !== undefined) signals.batteryV = supplyMv / 1000;
-  if (IO.gsmLevel in values) signals.gsmLevel = values[IO.gsmLevel];
+  if (values.has(IO.gsmLevel)) signals.gsmLevel = values.get(IO.gsmLevel);
   return signals;
 }
 
@@ -44,24 +44,25 @@ function builtInSignals(values: IoValues): Signals {
 export function signalsOf(values: IoValues, wiring: Wiring): Signals {
   const { zones, gasAlarm, temperatures, outputs } = wiring;
   const signals = builtInSignals(values);
-  const levelOf = ({ io, mask = -1 }: WiredContact) => ((values[io] ?? 0) & mask ? 1 : 0);
+  const levelOf = ({ io, mask = -1 }: WiredContact) => ((values.get(io) ?? 0) & mask ? 1 : 0);
 
   for (const zone of zones) {
-    if (!(zone.io in values)) continue;
+    if (!values.has(zone.io)) continue;
     signals.zonesOpen ??= {};
     signals.zonesOpen[zoneIdOf(zone)] = levelOf(zone) === zone.openWhen;
   }
-  if (gasAlarm && gasAlarm.io in values) signals.gas = levelOf(gasAlarm) === gasAlarm.when;
+  if (gasAlarm && values.has(gasAlarm.io)) signals.gas = levelOf(gasAlarm) === gasAlarm.when;
 
   for (const name of TEMPERATURES) {
     const io = temperatures[name] ?? 0;
-    const [probe, value] = [PROBE_BY_IO.get(io), values[io]];
+    const [probe, value] = [PROBE_BY_IO.get(io), values.get(io)];
     if (probe && value !== undefined)
       signals[`${name}TempC`] = probe.errors.includes(value) ? null : value / probe.stepsPerC;
   }
   for (const name of OUTPUTS) {
     const io = OUTPUT_IOS[(outputs[name] ?? 0) - 1];
-    if (io && io in values) signals.outputsOn = { ...signals.outputsOn, [name]: values[io] === 1 };
+    if (io && values.has(io))
+      signals.outputsOn = { ...signals.outputsOn, [name]: values.get(io) === 1 };
   }
   return signals;
 }

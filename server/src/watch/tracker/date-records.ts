@@ -1,9 +1,11 @@
-import { reportSchema } from "@vanwarden/contract";
+import { compileReportParts } from "@vanwarden/contract";
 import { admit, type Measurement, OLDEST_BACKLOG_MS, OLDEST_LIVE_MS } from "../admission";
 import type { Signals, TrackerRecord } from "./tracker-record";
 import type { TrackerStep } from "./tracker-step";
 
 export type DatedRecord = { measurement: Measurement; signals: Signals };
+
+const { fixSchema, stateSchema } = compileReportParts();
 
 const ageOf = ({ claimedMs, arrivedMs }: TrackerRecord) => arrivedMs - (claimedMs ?? arrivedMs);
 
@@ -24,7 +26,7 @@ export function timeOf(record: TrackerRecord): number {
 function stateOf({ ignition, batteryV, engineTempC, interiorTempC, outsideTempC }: Signals) {
   if ((ignition ?? batteryV ?? engineTempC ?? interiorTempC ?? outsideTempC ?? null) === null)
     return;
-  return reportSchema.shape.state.parse({
+  return stateSchema.parse({
     ignition,
     batteryV,
     engineTempC: engineTempC ?? null,
@@ -60,7 +62,7 @@ export function dateRecords(
         claimedMs: timeOf(record),
         isBacklog: isLate(record),
         // Without the time it has no fix, and repeats an old position.
-        fix: isClockUnset(record) ? undefined : reportSchema.shape.fix.parse(record.fix),
+        fix: isClockUnset(record) ? undefined : fixSchema.parse(record.fix),
         state: stateOf(signals),
       };
       const measurement = admit(watch.memory, { epoch: 0, observation }, handoverMs);

@@ -25,5 +25,5 @@ export type TrackerRecord = {
   fix?: ReportedFix;
   signals: Signals;
   /** The inputs as the tracker numbers them, for an installer. No rule reads them. */
-  raw?: Record<string, number | string>;
+  raw?: ReadonlyMap<number, number>;
 };
