@@ -35,7 +35,9 @@ test("a second process that starts delays nobody's lost contact", async () => {
   const vehicle = await site.vehicle(await site.server());
   await vehicle.link.report({ state: reading({ armMode: "armed" }) });
   await site.server();
-  await site.db.query("UPDATE units SET due_ms = reported_ms, revision = revision + 1");
+  await site.db.query(
+    "UPDATE units SET due_ms = reported_ms, due_from_ms = reported_ms, revision = revision + 1",
+  );
   await expect.poll(() => vehicle.codes()).toEqual([151]);
 });
 

@@ -24,10 +24,11 @@ const FURTHEST_DEADLINE_MS = GUARD_LIMITS.armed.silenceMs + MINUTE_MS;
 async function lockDueUnits(tx: Queryable, now: number) {
   const rows = await tx.query<{ serial: string }>(
     `WITH due AS (
-       SELECT serial FROM units WHERE due_ms <= $1 LIMIT $3 FOR NO KEY UPDATE SKIP LOCKED
+       SELECT serial FROM units WHERE due_from_ms <= $1 AND due_ms <= $1
+       LIMIT $3 FOR NO KEY UPDATE SKIP LOCKED
      ), far AS (
-       SELECT serial FROM units WHERE due_ms > $2
-       ORDER BY due_ms DESC LIMIT $3 FOR NO KEY UPDATE SKIP LOCKED
+       SELECT serial FROM units WHERE due_from_ms > $2
+       ORDER BY due_from_ms DESC LIMIT $3 FOR NO KEY UPDATE SKIP LOCKED
      ), checks AS (
        SELECT serial FROM units WHERE check_ms <= $1 OR check_ms > $4
        LIMIT $3 FOR NO KEY UPDATE SKIP LOCKED

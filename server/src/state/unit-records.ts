@@ -25,11 +25,11 @@ export type UnitRecord = {
 
 type Row = Omit<UnitRecord, "watch"> & Omit<WatchState, "memory"> & Pick<StoredState, "memory">;
 
+const LOCK_UNITS = "SELECT FROM units WHERE serial = ANY($1) ORDER BY serial FOR NO KEY UPDATE";
+
 /** Waits for reports that are being stored, and holds back further ones until the commit. */
 export async function lockUnits(tx: Queryable, serials: string[]): Promise<void> {
-  await tx.query("SELECT FROM units WHERE serial = ANY($1) ORDER BY serial FOR NO KEY UPDATE", [
-    serials,
-  ]);
+  await tx.query(LOCK_UNITS, [serials]);
 }
 
 /** Locks a vehicle's unit, and refuses if the vehicle was removed since the access check. */
@@ -41,7 +41,7 @@ export async function lockVehicle(tx: Queryable, { id, unitSerial }: VisibleVehi
 export async function lockUnitRecords(tx: Queryable, serials: string[]): Promise<UnitRecord[]> {
   if (serials.length === 0) return [];
   // Two statements, because one that has waited for a lock still sees the other tables as they were.
-  await lockUnits(tx, serials);
+  await tx.execute(LOCK_UNITS, [serials]);
   const rows = await tx.query<Row>(
     `SELECT u.serial, u.epoch, u.stored_count AS "storedCount", u.cursor, u.due_ms AS "dueMs",
        u.check_ms AS "checkMs", v.limits,

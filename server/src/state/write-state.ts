@@ -1,5 +1,41 @@
 import type { Queryable } from "../platform/database/database";
+import { givenRows } from "../platform/database/given-rows";
 import type { Effects } from "./effects";
+import type { UnitRecord } from "./unit-records";
+
+const toJson = (value: unknown) => (value === null ? null : JSON.stringify(value));
+
+const UNITS = givenRows<UnitRecord>({
+  serial: ["text", ({ serial }) => serial],
+  revision: ["bigint", ({ revision }) => revision],
+  epoch: ["bigint", ({ epoch }) => epoch],
+  count: ["bigint", ({ storedCount }) => storedCount],
+  cursor: ["json", ({ cursor }) => toJson(cursor)],
+  at: ["bigint", ({ watch }) => watch.reportedMs],
+  due: ["bigint", ({ watch }) => watch.dueMs],
+  checks: ["bigint", ({ watch }) => watch.checkMs],
+  memory: ["json", ({ vehicleId, watch }) => toJson(vehicleId && watch.memory)],
+});
+
+// `due_from_ms` stays while live reports come and half of the time is left, so the row is updated in place.
+const WRITE_UNITS = `WITH given AS (SELECT * FROM ${UNITS.table}), saved AS (
+    UPDATE units u SET revision = given.revision, epoch = given.epoch, stored_count = count,
+      cursor = given.cursor, reported_ms = at, due_ms = due, check_ms = checks, watch = memory,
+      due_from_ms = CASE WHEN at > reported_ms AND due_from_ms BETWEEN (at + due) / 2 AND due
+        THEN due_from_ms ELSE due END,
+      connected = u.connected OR u.epoch < given.epoch
+    FROM given WHERE u.serial = given.serial AND u.revision = given.revision - 1
+    RETURNING given.serial
+  )
+  SELECT serial FROM given EXCEPT TABLE saved`;
+
+const READINGS = givenRows<UnitRecord>({
+  id: ["uuid", ({ vehicleId }) => vehicleId],
+  reading: ["json", ({ watch }) => toJson(watch.reading)],
+});
+
+const WRITE_READINGS = `UPDATE readings SET reading = given.reading
+  FROM ${READINGS.table} WHERE vehicle_id = given.id`;
 
 /**
  * The one writer of live state. It raises each revision, and leaves out any unit whose row has
@@ -7,37 +43,9 @@ import type { Effects } from "./effects";
  */
 export async function writeState(tx: Queryable, effects: Effects[]): Promise<Effects[]> {
   if (effects.length === 0) return [];
-  const rows = effects.map(({ before, after }) => {
-    after.revision = before.revision + 1;
-    const { serial, revision, epoch, storedCount: count, cursor, watch } = after;
-    const memory = after.vehicleId && watch.memory;
-    return {
-      serial,
-      revision,
-      epoch,
-      count,
-      cursor,
-      at: watch.reportedMs,
-      due: watch.dueMs,
-      checks: watch.checkMs ?? undefined,
-      memory,
-    };
-  });
-  const outdated = await tx.query<{ serial: string }>(
-    `WITH given AS (
-       SELECT * FROM json_to_recordset($1) AS given(serial text, revision bigint, epoch bigint,
-         count bigint, cursor json, at bigint, due bigint, checks bigint, memory json)
-     ),
-     saved AS (
-       UPDATE units u SET revision = given.revision, epoch = given.epoch, stored_count = count,
-         cursor = given.cursor, reported_ms = at, due_ms = due, check_ms = checks, watch = memory,
-         connected = u.connected OR u.epoch < given.epoch
-       FROM given WHERE u.serial = given.serial AND u.revision = given.revision - 1
-       RETURNING given.serial
-     )
-     SELECT serial FROM given EXCEPT SELECT serial FROM saved`,
-    [JSON.stringify(rows)],
-  );
+  for (const { before, after } of effects) after.revision = before.revision + 1;
+  const rows = UNITS.parameters(effects.map(({ after }) => after));
+  const outdated = await tx.query<{ serial: string }>(WRITE_UNITS, rows);
 
   const skipped = new Set(outdated.map(({ serial }) => serial));
   const written = effects.filter(({ after }) => !skipped.has(after.serial));
@@ -47,13 +55,8 @@ export async function writeState(tx: Queryable, effects: Effects[]): Promise<Eff
 
 /** Readings are large and change seldom, so they have a table of their own. */
 async function writeReadings(tx: Queryable, effects: Effects[]) {
-  const rows = effects
+  const changed = effects
     .filter(({ before, after }) => after.watch.reading !== before.watch.reading)
-    .map(({ after }) => ({ id: after.vehicleId, reading: after.watch.reading }));
-  if (rows.length === 0) return;
-  await tx.query(
-    `UPDATE readings SET reading = given.reading
-     FROM json_to_recordset($1) AS given(id uuid, reading json) WHERE vehicle_id = given.id`,
-    [JSON.stringify(rows)],
-  );
+    .map(({ after }) => after);
+  if (changed.length > 0) await tx.execute(WRITE_READINGS, READINGS.parameters(changed));
 }

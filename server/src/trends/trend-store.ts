@@ -49,7 +49,7 @@ export async function addTrendSamples(tx: Queryable, samples: TrendSample[]): Pr
     interiorTempC: state.interiorTempC,
     outsideTempC: state.outsideTempC,
   }));
-  await tx.query(ADD_SAMPLES, [JSON.stringify(rows)]);
+  await tx.execute(ADD_SAMPLES, [JSON.stringify(rows)]);
 }
 
 /** Every hour that overlaps the range and has a reading. */

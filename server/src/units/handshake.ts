@@ -12,7 +12,7 @@ export function handshake({ db, clock }: Context, hellos: Hello[]) {
   const newest = new Map(hellos.map((hello) => [hello.serial, hello]));
   return db.transaction(async (tx) => {
     const units = await beginConnections(tx, [...newest.keys()]);
-    await tx.query("UPDATE units SET reconnected_ms = $2 WHERE serial = ANY($1) AND epoch > 1", [
+    await tx.execute("UPDATE units SET reconnected_ms = $2 WHERE serial = ANY($1) AND epoch > 1", [
       [...newest.keys()],
       clock.now(),
     ]);
