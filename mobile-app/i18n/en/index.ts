@@ -13,6 +13,7 @@ import { limits } from "./limits";
 import { mail } from "./mail";
 import { map } from "./map";
 import { pin } from "./pin";
+import { rentals } from "./rentals";
 import { settings } from "./settings";
 import { tracker } from "./tracker";
 import { trends } from "./trends";
@@ -36,6 +37,7 @@ export const en = {
   ...limits,
   ...map,
   ...pin,
+  ...rentals,
   ...settings,
   ...tracker,
   ...trends,
