@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from "@vanwarden/contract";
 import { followChangedLimits } from "./limits/changed-limits";
-import type { LimitCheck } from "./limits/limit-check";
+import { type LimitCheck, setEpisode } from "./limits/limit-check";
 import { checkLongSilence, nextSilenceCheck } from "./limits/long-silence";
 import { presentSpell } from "./temporary/spells";
 import { endSpellOnTime, type Raise, switchTemporaryMode } from "./temporary/switch-mode";
@@ -12,11 +12,12 @@ const CHECK_WITHIN_MS = HOUR_MS;
 /** A check further off than this was planned by a clock that ran ahead. */
 export const FURTHEST_CHECK_MS = CHECK_WITHIN_MS + MINUTE_MS;
 
-/** What limits, Ferry and Workshop do without a report, for every kind of unit. It goes first. */
+/** The part of limits, Ferry and Workshop that needs no reading. It goes before every other rule. */
 export function runChecks(watch: WatchState, input: WatchInput, config: WatchConfig, raise: Raise) {
   endSpellOnTime(watch, config, raise);
   if (input.kind === "temporary_mode") switchTemporaryMode(watch, input, config, raise);
   if (input.kind === "limits_changed") followChangedLimits(watch, input.names, config);
+  if (input.kind === "report" || input.kind === "records") setEpisode(watch.memory, "silentForMin");
   if (input.kind !== "deadline") return;
   const check: LimitCheck = { memory: watch.memory, limits: config.limits, events: [] };
   checkLongSilence(check, input.isSilenceShared, config);
