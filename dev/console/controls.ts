@@ -1,4 +1,4 @@
-import type { Reading } from "@vanwarden/contract";
+import { type Reading, SECOND_MS } from "@vanwarden/contract";
 import type { SetOff } from "../demo/demo-unit";
 import type { SimulatedTeltonika } from "../tracker/simulated-teltonika";
 import type { SimulatedUnit, Temper } from "../unit/simulated-unit";
@@ -24,6 +24,21 @@ export function batteryControl(reading: Reading, report: () => void): Control {
   };
 }
 
+export function cabinControls(reading: Reading, report: () => void): Control[] {
+  const control = (label: string, isOn: boolean, celsius: number) => ({
+    label,
+    isOn,
+    press() {
+      reading.interiorTempC = isOn ? 18 : celsius;
+      // A limit takes two readings, and the next regular one may be minutes away.
+      report();
+      setTimeout(report, SECOND_MS);
+    },
+  });
+  const celsius = Number(reading.interiorTempC);
+  return [control("Heat the cabin", celsius > 35, 46), control("Chill the cabin", celsius < 0, -6)];
+}
+
 export function journeyControls(
   isMoving: boolean,
   { ignition }: Reading,
@@ -32,6 +47,7 @@ export function journeyControls(
   return [
     { label: "Start a drive", isOn: isMoving && ignition, press: () => setOff("driven") },
     { label: "Tow away", isOn: isMoving && !ignition, press: () => setOff("towed") },
+    { label: "Board a ferry", press: () => setOff("ferried") },
   ];
 }
 

@@ -2,7 +2,13 @@ import type { SetOff } from "../demo/demo-unit";
 import { IO, WIRING } from "../tracker/installation";
 import type { SimulatedOsmand } from "../tracker/simulated-osmand";
 import type { SimulatedTeltonika } from "../tracker/simulated-teltonika";
-import { batteryControl, type ConsoleCard, journeyControls, linkControls } from "./controls";
+import {
+  batteryControl,
+  type ConsoleCard,
+  cabinControls,
+  journeyControls,
+  linkControls,
+} from "./controls";
 
 const CRITICAL_JAMMING = 2;
 
@@ -22,6 +28,7 @@ export function teltonikaCard(tracker: SimulatedTeltonika, setOff: SetOff): Cons
       output("siren"),
       output("heater"),
       `${vehicle.batteryV?.toFixed(1)} V`,
+      `${vehicle.interiorTempC?.toFixed(0)} °C`,
       lastCommand && `got “${lastCommand}”`,
     ],
     groups: {
@@ -33,6 +40,7 @@ export function teltonikaCard(tracker: SimulatedTeltonika, setOff: SetOff): Cons
       Vehicle: [
         input("Leak gas", IO.gasContact),
         batteryControl(vehicle, () => firmware.recordEverything()),
+        ...cabinControls(vehicle, () => firmware.recordEverything()),
         input("Unplug", IO.unplugged),
         input("Jam GPS", IO.gnssJammed, CRITICAL_JAMMING),
         input("Report mobile jamming", IO.gsmJammed),
@@ -52,7 +60,10 @@ export function osmandCard(phone: SimulatedOsmand, setOff: SetOff): ConsoleCard 
     kind: "Phone with OsmAnd",
     status: [phone.isMoving ? "moving" : "standing, so silent", `${phone.buffered.length} unsent`],
     groups: {
-      Vehicle: [{ label: "Start a drive", isOn: phone.isMoving, press: () => setOff("driven") }],
+      Vehicle: [
+        { label: "Start a drive", isOn: phone.isMoving, press: () => setOff("driven") },
+        { label: "Board a ferry", press: () => setOff("ferried") },
+      ],
       Link: [{ label: "Go offline", isOn: !phone.hasSignal, press: toggleSignal }],
     },
   };

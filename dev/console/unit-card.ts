@@ -3,7 +3,13 @@ import { setGasLeak, setGasSensorFault, stopHeater } from "../unit/appliances";
 import type { Board } from "../unit/board";
 import { disturb, moveZone, pressFob } from "../unit/security";
 import type { SimulatedUnit } from "../unit/simulated-unit";
-import { batteryControl, type ConsoleCard, journeyControls, linkControls } from "./controls";
+import {
+  batteryControl,
+  type ConsoleCard,
+  cabinControls,
+  journeyControls,
+  linkControls,
+} from "./controls";
 
 export function unitCard(unit: SimulatedUnit, setOff: SetOff): ConsoleCard {
   const { firmware } = unit;
@@ -34,6 +40,7 @@ export function unitCard(unit: SimulatedUnit, setOff: SetOff): ConsoleCard {
       reading,
       act(() => {}),
     ),
+    ...cabinControls(reading, () => firmware.report(true)),
     reading.heaterOn && {
       label: "Blow out the heater",
       press: act((board) => stopHeater(board, 521)),
@@ -42,7 +49,12 @@ export function unitCard(unit: SimulatedUnit, setOff: SetOff): ConsoleCard {
   ];
   return {
     kind: "Native unit",
-    status: [armMode.replace("_", " "), alarm && "alarm", `${batteryV?.toFixed(1)} V`],
+    status: [
+      armMode.replace("_", " "),
+      alarm && "alarm",
+      `${batteryV?.toFixed(1)} V`,
+      `${reading.interiorTempC?.toFixed(0)} °C`,
+    ],
     groups: { Open: zones, Vehicle: vehicle, Link: linkControls(unit) },
   };
 }
