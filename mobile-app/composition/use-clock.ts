@@ -26,6 +26,11 @@ export function useClockValue<Value extends string | number | boolean | null>(
   return useSyncExternalStore(subscribe, () => at(backend.now()));
 }
 
+/** The same for a small object, which counts as changed when its content has. */
+export function useClockView<View>(at: (now: number) => View): View {
+  return JSON.parse(useClockValue((now) => JSON.stringify(at(now))));
+}
+
 /** The server's time, rounded up to `stepMs` so that nothing looks fresher than it is. */
 export function useNow(stepMs = 5000): number {
   return useClockValue((now) => Math.ceil(now / stepMs) * stepMs);

@@ -80,6 +80,7 @@ export const SIZE = {
   tile: 64,
   tabBar: 62,
   column: 640,
+  wide: 1200,
   dialog: 420,
   narrow: 360,
   map: 280,

@@ -34,3 +34,20 @@ export function searchFor(typed: string): (name: string) => boolean {
   return (name) =>
     spellingsOf(name).some((spelling) => wanted.some((part) => spelling.includes(part)));
 }
+
+export type Named = { id: string; name: string; plate: string | null };
+
+/** Puts "Adria 9" before "Adria 10". A collator would cross into native code for each comparison. */
+function sortKey({ name, id }: Named): string {
+  return `${fold(name.replace(/\d+/g, (digits) => digits.padStart(12, "0")))} ${id}`;
+}
+
+/** The vehicles whose name or plate holds what was typed, in the order of their names. */
+export function findByName<Vehicle extends Named>(vehicles: Vehicle[], typed: string): Vehicle[] {
+  const matches = searchFor(typed);
+  return vehicles
+    .filter(({ name, plate }) => matches(name) || matches(plate ?? ""))
+    .map((vehicle) => ({ vehicle, key: sortKey(vehicle) }))
+    .sort((a, b) => (a.key < b.key ? -1 : 1))
+    .map(({ vehicle }) => vehicle);
+}

@@ -1,7 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
+import { useWindowDimensions } from "react-native";
 import { FleetBrowser } from "@/components/fleet/fleet-browser";
-import { ActionButton, EmptyState } from "@/design-system";
+import { FleetSummary } from "@/components/fleet/fleet-summary";
+import { useConnection } from "@/composition/connection";
+import { ActionButton, EmptyState, SIZE } from "@/design-system";
 import { useCopy } from "@/i18n/use-copy";
 import { useFleetEntries } from "./hooks/use-fleet-entries";
 import { ConnectionNotice } from "./parts/connection-notice";
@@ -15,6 +18,9 @@ export function VehiclesScreen() {
   const entries = useFleetEntries();
   const [wantsMap, setWantsMap] = useState(false);
   const size = entries?.length ?? 0;
+  const isLive = useConnection() === "live";
+  const width = Math.min(SIZE.wide, useWindowDimensions().width);
+  const columns = Math.max(1, Math.min(size, Math.floor(width / SIZE.narrow)));
   const add = {
     icon: "plus",
     label: t("fleet.add"),
@@ -24,6 +30,7 @@ export function VehiclesScreen() {
   return (
     <Screen
       isRoot
+      wide={columns > 1}
       title={t("tabs.Vehicles")}
       trailing={
         <>
@@ -51,8 +58,24 @@ export function VehiclesScreen() {
         />
       )}
       {entries && size > 0 && (
-        <FleetBrowser entries={entries}>
-          {(ids) => <LiveFleet ids={ids} asMap={wantsMap && size > 1} />}
+        <FleetBrowser entries={entries} isWide={columns > 1}>
+          {(ids) => (
+            <LiveFleet
+              ids={ids}
+              asMap={wantsMap && size > 1}
+              columns={columns}
+              isDetailed={size <= 2}
+              header={
+                size > 1 && (
+                  <FleetSummary
+                    entries={entries}
+                    isLive={isLive}
+                    onEvents={() => navigation.navigate("FleetEvents")}
+                  />
+                )
+              }
+            />
+          )}
         </FleetBrowser>
       )}
     </Screen>

@@ -1,42 +1,39 @@
 import type { VehiclesById } from "@/domain/fleet";
-import { fold, searchFor } from "@/domain/name-search";
-import { countsAsOffline, isDriving, type VehicleStatus } from "@/domain/vehicle-status";
+import { findByName, type Named } from "@/domain/name-search";
+import { countsAsOffline } from "@/domain/vehicle-status";
 import type { Copy } from "@/i18n/copy";
-import { describeAge, joinParts } from "@/i18n/phrases";
+import { REASONS, reasonsForAttention } from "./attention";
+import type { Mark } from "./card-view";
 
 export const FLEET_FILTERS = ["all", "alarm", "offline"] as const;
 export type FleetFilter = (typeof FLEET_FILTERS)[number];
 
 /** Only what decides a vehicle's place in the list, so that most updates leave the list alone. */
-export type FleetEntry = {
-  id: string;
-  name: string;
-  plate: string | null;
+export type FleetEntry = Named & {
   alarm: boolean;
   offline: boolean;
+  /** The most urgent reason why it needs someone. */
+  reason: (typeof REASONS)[number] | undefined;
 };
 
 export function toEntries(vehicles: VehiclesById, now: number): FleetEntry[] {
-  return Object.values(vehicles).map(({ id, name, plate, state, capabilities }) => ({
-    id,
-    name,
-    plate,
-    alarm: state?.alarm ?? false,
-    offline: countsAsOffline({ state, capabilities }, now),
+  return Object.values(vehicles).map((vehicle) => ({
+    id: vehicle.id,
+    name: vehicle.name,
+    plate: vehicle.plate,
+    alarm: vehicle.state?.alarm ?? false,
+    offline: countsAsOffline(vehicle, now),
+    reason: reasonsForAttention(vehicle, now)[0],
   }));
 }
 
-/** Puts "Adria 9" before "Adria 10". A collator would cross into native code for each comparison. */
-function sortKey({ alarm, name, id }: FleetEntry): string {
-  return `${alarm ? 0 : 1}${fold(name.replace(/\d+/g, (digits) => digits.padStart(12, "0")))} ${id}`;
+function rankOf({ alarm, reason }: FleetEntry): number {
+  if (alarm) return -1;
+  return reason ? REASONS.indexOf(reason) : REASONS.length;
 }
 
 export function arrangeFleet(entries: FleetEntry[], search: string): Record<FleetFilter, string[]> {
-  const matches = searchFor(search);
-  const found = entries
-    .filter(({ name, plate }) => matches(name) || matches(plate ?? ""))
-    .map((entry) => ({ ...entry, key: sortKey(entry) }))
-    .sort((a, b) => (a.key < b.key ? -1 : 1));
+  const found = findByName(entries, search).sort((a, b) => rankOf(a) - rankOf(b));
   const idsOf = (some: FleetEntry[]) => some.map(({ id }) => id);
   return {
     all: idsOf(found),
@@ -45,9 +42,19 @@ export function arrangeFleet(entries: FleetEntry[], search: string): Record<Flee
   };
 }
 
-export function describeContact(copy: Copy, { state, staleness, now }: VehicleStatus): string {
-  return joinParts(
-    state && !staleness && isDriving(state, now) && copy.t("fleet.driving"),
-    describeAge(copy, state?.reportedAt, now),
-  );
+export function summarizeAttention({ t }: Copy, entries: FleetEntry[], isLive: boolean): Mark {
+  const n = entries.filter(({ reason }) => reason).length;
+  if (n > 0)
+    return {
+      icon: "alert",
+      tone: "caution",
+      label: t(`fleet.attention.${n === 1 ? "one" : "many"}`, { n }),
+    };
+  if (!isLive) return { icon: "cloud-off-outline", tone: "quiet", label: t("status.unconfirmed") };
+  const hasAlarm = entries.some(({ alarm }) => alarm);
+  return {
+    icon: "check",
+    tone: "quiet",
+    label: t(`fleet.attention.${hasAlarm ? "noneElse" : "none"}`),
+  };
 }

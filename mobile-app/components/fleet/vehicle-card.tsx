@@ -15,23 +15,19 @@ import {
 } from "@/design-system";
 import { sendsOnlyPositions } from "@/domain/abilities";
 import type { KnownVehicle } from "@/domain/fleet";
-import type { Staleness } from "@/domain/vehicle-status";
 import { withUnit } from "@/i18n/formats";
 import { joinParts } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
-import { batteryLook, describeLastMode, modeLook, STALE_ICON } from "../status/vehicle-view";
+import { batteryLook } from "../status/vehicle-view";
+import type { CardView, Mark } from "./card-view";
 
-type Props = {
-  vehicle: KnownVehicle;
-  staleness: Staleness | null;
-  contact: string;
-  onPress(): void;
-};
+type Props = { vehicle: KnownVehicle; view: CardView; stale: boolean; onPress(): void };
 
-function Battery({ volts, stale }: { volts: number | null; stale: boolean }) {
+function Battery({ state, stale }: Pick<KnownVehicle, "state"> & { stale: boolean }) {
   const { t, formats } = useCopy();
   const { tones } = useColors();
-  const battery = batteryLook(volts);
+  const volts = state?.batteryV ?? null;
+  const battery = batteryLook(volts, state?.exceeded);
   return (
     <>
       <LevelBar
@@ -46,49 +42,80 @@ function Battery({ volts, stale }: { volts: number | null; stale: boolean }) {
   );
 }
 
-export function VehicleCard({ vehicle, staleness, contact, onPress }: Props) {
-  const copy = useCopy();
-  const { t } = copy;
-  const styles = useThemedStyles(STYLES);
-  const { state, capabilities } = vehicle;
-
-  const mode = state && modeLook(copy, state);
+function Note({ icon, label, tone }: Mark) {
+  const color = useColors().tones[tone].accent;
   return (
-    <Panel
-      stale={staleness !== null}
-      onPress={onPress}
-      style={[styles.card, state?.alarm && styles.alarmed]}
-    >
-      <Row wrap style={styles.top}>
-        <Column gap="xs" style={styles.names}>
+    <Row gap="sm">
+      <Icon name={icon} size={ICON_SIZE.small} color={color} />
+      <AppText variant={tone === "quiet" ? "small" : "strong"} color={color}>
+        {label}
+      </AppText>
+    </Row>
+  );
+}
+
+function Figure({ label, value, isActive }: CardView["figures"][number]) {
+  const color = useColors().tones[isActive ? "caution" : "plain"].accent;
+  return (
+    <Column gap="xs" grow>
+      <AppText variant="label" muted>
+        {label}
+      </AppText>
+      <Row gap="xs">
+        {isActive && <Icon name="fire" size={ICON_SIZE.small} color={color} />}
+        <AppText variant="title" color={color}>
+          {value}
+        </AppText>
+      </Row>
+    </Column>
+  );
+}
+
+export function VehicleCard({ vehicle, view, stale, onPress }: Props) {
+  const { t } = useCopy();
+  const styles = useThemedStyles(STYLES);
+  const { state, capabilities, plate } = vehicle;
+  const { status, place, notes, figures, contact } = view;
+  const isAlarmed = state?.alarm;
+
+  return (
+    <Panel stale={stale} onPress={onPress} style={[styles.card, isAlarmed && styles.alarmed]}>
+      <Column gap="xs">
+        <Row wrap style={styles.top}>
           <AppText variant="title">{vehicle.name}</AppText>
-          {vehicle.plate ? (
-            <AppText variant="mono" muted>
-              {vehicle.plate}
+          <Row wrap gap="sm" style={styles.pills}>
+            {isAlarmed && <Pill icon="alarm-light" tone="alarm" label={t("status.alarm")} />}
+            {status && <Pill {...status} />}
+          </Row>
+        </Row>
+        <Row style={styles.whereabouts}>
+          {plate ? (
+            <AppText variant="mono" muted style={styles.plate}>
+              {plate}
             </AppText>
           ) : null}
-        </Column>
-        <Row wrap gap="sm" style={styles.names}>
-          {state?.alarm && <Pill icon="alarm-light" tone="alarm" label={t("status.alarm")} />}
-          {staleness && (
-            <Pill
-              icon={STALE_ICON}
-              tone="quiet"
-              label={joinParts(
-                t(`status.${staleness}`),
-                state &&
-                  !state.positionOnly &&
-                  describeLastMode(copy, state.armMode, { capabilities, staleness }),
-              )}
-            />
-          )}
-          {mode && !staleness && <Pill {...mode} tone={state.alarm ? "quiet" : mode.tone} />}
+          <AppText variant="small" muted grow numberOfLines={1}>
+            {/* The line keeps its height while the place is looked up. */}
+            {place || "\u00a0"}
+          </AppText>
         </Row>
-      </Row>
+      </Column>
+      {notes.length > 0 && (
+        <Column gap="xs">
+          {notes.map((note) => (
+            <Note key={note.label} {...note} />
+          ))}
+        </Column>
+      )}
+      {figures.length > 0 && (
+        <Row style={styles.figures}>
+          {figures.map((figure) => (
+            <Figure key={figure.label} {...figure} />
+          ))}
+        </Row>
+      )}
       <Row wrap style={styles.foot}>
-        {capabilities.measures.includes("batteryV") && (
-          <Battery volts={state?.batteryV ?? null} stale={staleness !== null} />
-        )}
+        {capabilities.measures.includes("batteryV") && <Battery state={state} stale={stale} />}
         {sendsOnlyPositions(capabilities) && (
           <Row gap="xs">
             <Icon name="map-marker" size={ICON_SIZE.small} />
@@ -105,14 +132,18 @@ export function VehicleCard({ vehicle, staleness, contact, onPress }: Props) {
 
 const STYLES = createThemedStyles((colors) => ({
   card: {
-    marginBottom: SPACING.md,
+    flexGrow: 1,
+    flexShrink: 1,
     padding: SPACING.lg - SPACING.xs,
     borderWidth: SPACING.xs,
     borderColor: colors.panel,
   },
   alarmed: { borderColor: colors.tones.alarm.accent },
-  top: { alignItems: "flex-start", justifyContent: "space-between" },
-  names: { flexShrink: 1 },
-  foot: { rowGap: SPACING.xs },
+  top: { justifyContent: "space-between", rowGap: SPACING.sm },
+  pills: { flexShrink: 1 },
+  whereabouts: { alignItems: "baseline" },
+  plate: { flexShrink: 0, maxWidth: "100%" },
+  figures: { paddingVertical: SPACING.xs },
+  foot: { rowGap: SPACING.xs, marginTop: "auto" },
   contact: { marginLeft: "auto" },
 }));

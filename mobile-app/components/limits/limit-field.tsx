@@ -13,7 +13,8 @@ import { useCopy } from "@/i18n/use-copy";
 import { MeasureField } from "../forms/measure-field";
 import { NumberField } from "../forms/number-field";
 import { CountryPicker } from "./country-picker";
-import { DAY_MIN, DurationField, HOUR_MIN } from "./duration-field";
+import { DurationField } from "./duration-field";
+import { DAY_MIN, HOUR_MIN } from "./limit-view";
 
 const SLIDERS = {
   interiorAboveC: { min: 15, max: 60, step: 1 },

@@ -1,7 +1,8 @@
 import { MINUTE_MS, type TemporaryModeKind } from "@vanwarden/contract";
 import { describeMoment } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
-import { DAY_MIN, DurationField, HOUR_MIN } from "./duration-field";
+import { DurationField } from "./duration-field";
+import { DAY_MIN, HOUR_MIN } from "./limit-view";
 
 const HOURS = [1, 2, 3, 4, 5, 6, 8, 10, 12, 14, 16, 18, 21, 24, 30, 36].map(
   (hours) => hours * HOUR_MIN,

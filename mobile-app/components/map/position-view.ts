@@ -21,6 +21,11 @@ export function describePlace(
   return position && !isComing ? formats.coordinates(position) : null;
 }
 
+/** A unit can be online for hours without a fix. */
+export function isFixOld(fixAt: string, now: number): boolean {
+  return now - Date.parse(fixAt) > OFFLINE_AFTER_MS;
+}
+
 export function describeSpeed({ formats }: Copy, status: VehicleStatus): string | null {
   const kmh = liveSpeed(status);
   return kmh === null ? null : withUnit(formats.kmh(kmh));
@@ -40,8 +45,7 @@ export function positionLook(
   if (!position || state.fixAt === null) return null;
 
   const { fixAt, accuracyM } = state;
-  // A unit can be online for hours without a fix.
-  const stale = staleness !== null || now - Date.parse(fixAt) > OFFLINE_AFTER_MS;
+  const stale = staleness !== null || isFixOld(fixAt, now);
   const color = colors[state.alarm ? "alarm" : stale ? "stale" : "vehicle"];
   return {
     position,

@@ -14,8 +14,10 @@ import { SIZE, SPACING } from "../tokens";
 
 const CONTENT = { flexGrow: 1, gap: SPACING.md, paddingBottom: SPACING.lg };
 
+type PageProps = { children: ReactNode; aboveTabs?: boolean; wide?: boolean };
+
 /** A screen's frame: clear of the system's bars, and a readable column in a wide window. */
-export function Page({ children, aboveTabs }: { children: ReactNode; aboveTabs?: boolean }) {
+export function Page({ children, aboveTabs, wide }: PageProps) {
   const insets = useSafeAreaInsets();
   const { page } = useColors();
   return (
@@ -30,7 +32,15 @@ export function Page({ children, aboveTabs }: { children: ReactNode; aboveTabs?:
         paddingRight: insets.right + SPACING.lg,
       }}
     >
-      <View role="main" style={{ flex: 1, width: "100%", maxWidth: SIZE.column, gap: SPACING.md }}>
+      <View
+        role="main"
+        style={{
+          flex: 1,
+          width: "100%",
+          maxWidth: wide ? SIZE.wide : SIZE.column,
+          gap: SPACING.md,
+        }}
+      >
         {children}
       </View>
     </View>

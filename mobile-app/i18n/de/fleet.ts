@@ -21,7 +21,14 @@ export const fleet: typeof english = {
     showList: "Als Liste zeigen",
     unplaced: "Ohne Position: {{n}}",
     low: "schwach",
-    driving: "fährt",
+    heaterWasOn: "war an",
+    settingsRefused: "Einstellungen abgelehnt",
+    attention: {
+      one: "1 Fahrzeug prüfen",
+      many: "{{n}} Fahrzeuge prüfen",
+      none: "Nichts zu prüfen",
+      noneElse: "Sonst nichts zu prüfen",
+    },
     events: {
       ofAll: "Alle Fahrzeuge",
       serious: "Wichtiges",

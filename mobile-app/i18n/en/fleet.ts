@@ -19,7 +19,14 @@ export const fleet = {
     showList: "Show as a list",
     unplaced: "Without a position: {{n}}",
     low: "low",
-    driving: "driving",
+    heaterWasOn: "was on",
+    settingsRefused: "Settings refused",
+    attention: {
+      one: "1 needs attention",
+      many: "{{n}} need attention",
+      none: "Nothing needs attention",
+      noneElse: "Nothing else needs attention",
+    },
     events: {
       ofAll: "All vehicles",
       serious: "Serious",

@@ -1,14 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo, useCallback, useRef, useState } from "react";
+import { memo, type ReactNode, useCallback, useContext, useRef, useState } from "react";
+import { cardView } from "@/components/fleet/card-view";
 import { type CardProps, FleetList } from "@/components/fleet/fleet-list";
 import { FleetMap } from "@/components/fleet/fleet-map";
-import { describeContact } from "@/components/fleet/fleet-view";
 import { VehicleCard } from "@/components/fleet/vehicle-card";
 import { useConnection } from "@/composition/connection";
-import { useClockValue, useNow } from "@/composition/use-clock";
+import { useClockView, useNow } from "@/composition/use-clock";
 import { useFleetSnapshot, useVehicle } from "@/composition/use-fleet";
+import { usePlaceLookUp } from "@/composition/use-place-look-up";
 import { useRefresh } from "@/composition/use-refresh";
-import { ActionButton, AppText, Row } from "@/design-system";
+import { ActionButton, AppText, InViewContext, Row } from "@/design-system";
 import type { KnownVehicle } from "@/domain/fleet";
 import type { ChosenFrame, MapFrame } from "@/domain/ports/map-scene";
 import { useCopy } from "@/i18n/use-copy";
@@ -25,25 +26,43 @@ function useOpenVehicle() {
   );
 }
 
-function AgingCard({ vehicle, onPress }: { vehicle: KnownVehicle; onPress(): void }) {
+type AgingProps = { vehicle: KnownVehicle; isDetailed: boolean; onPress(): void };
+
+function AgingCard({ vehicle, isDetailed, onPress }: AgingProps) {
   const copy = useCopy();
   const staleness = useStaleness(vehicle);
-  const contact = useClockValue((now) => describeContact(copy, { ...vehicle, staleness, now }));
-  return (
-    <VehicleCard vehicle={vehicle} staleness={staleness} contact={contact} onPress={onPress} />
+  const view = useClockView((now) =>
+    cardView(copy, vehicle, { ...vehicle, staleness, now }, isDetailed),
   );
+  return <VehicleCard vehicle={vehicle} view={view} stale={staleness !== null} onPress={onPress} />;
+}
+
+/** Apart from the card, so that covering the list renders no card. */
+function PlaceLookUp({ vehicle }: { vehicle: KnownVehicle }) {
+  usePlaceLookUp(vehicle, useContext(InViewContext));
+  return null;
 }
 
 /** Follows its own vehicle, so that an update renders no other card. */
-const LiveCard = memo(function LiveCard({ id, onOpen }: CardProps) {
+const LiveCard = memo(function LiveCard({ id, isDetailed, onOpen }: CardProps) {
   const vehicle = useVehicle(id);
-  return vehicle && <AgingCard vehicle={vehicle} onPress={() => onOpen(id)} />;
+  if (!vehicle) return null;
+  return (
+    <>
+      <AgingCard vehicle={vehicle} isDetailed={isDetailed} onPress={() => onOpen(id)} />
+      <PlaceLookUp vehicle={vehicle} />
+    </>
+  );
 });
 
-function LiveFleetList({ ids }: { ids: string[] }) {
+type ListProps = { ids: string[]; columns: number; header?: ReactNode; isDetailed?: boolean };
+
+function LiveFleetList({ isDetailed = false, ...list }: ListProps) {
   const pull = useRefresh();
   const openVehicle = useOpenVehicle();
-  return <FleetList ids={ids} pull={pull} Card={LiveCard} onOpen={openVehicle} />;
+  return (
+    <FleetList {...list} isDetailed={isDetailed} pull={pull} Card={LiveCard} onOpen={openVehicle} />
+  );
 }
 
 type MapProps = { ids: string[]; chosenFrame: ChosenFrame; onList(ids: string[]): void };
@@ -66,7 +85,7 @@ function LiveFleetMap({ ids, ...map }: MapProps) {
 }
 
 /** Vehicles that stand too close for the map to tell apart are listed in its place. */
-function MapOrYard({ ids, chosenFrame }: Omit<MapProps, "onList">) {
+function MapOrYard({ ids, columns, chosenFrame }: ListProps & { chosenFrame: ChosenFrame }) {
   const { t } = useCopy();
   const [yard, setYard] = useState(new Set<string>());
   const here = ids.filter((id) => yard.has(id));
@@ -89,12 +108,12 @@ function MapOrYard({ ids, chosenFrame }: Omit<MapProps, "onList">) {
           onPress={() => setYard(new Set())}
         />
       </Row>
-      <LiveFleetList ids={here} />
+      <LiveFleetList ids={here} columns={columns} />
     </>
   );
 }
 
-export function LiveFleet({ ids, asMap }: { ids: string[]; asMap: boolean }) {
+export function LiveFleet({ asMap, ...list }: ListProps & { asMap: boolean }) {
   const chosenFrame = useRef<MapFrame>(null);
-  return asMap ? <MapOrYard ids={ids} chosenFrame={chosenFrame} /> : <LiveFleetList ids={ids} />;
+  return asMap ? <MapOrYard {...list} chosenFrame={chosenFrame} /> : <LiveFleetList {...list} />;
 }

@@ -1,0 +1,38 @@
+import { permits, rentalStatus } from "@vanwarden/contract";
+import type { KnownVehicle } from "@/domain/fleet";
+import { countsAsOffline, isLongQuiet } from "@/domain/vehicle-status";
+import { exceededNow } from "../limits/limit-view";
+import { batteryLook } from "../status/vehicle-view";
+
+function isSilent({ state, capabilities }: KnownVehicle, now: number) {
+  // A car deck and a workshop are expected to have no signal.
+  if (state?.temporaryMode) return false;
+  return (
+    countsAsOffline({ state, capabilities }, now) ||
+    state?.contactLost ||
+    state?.exceeded?.includes("silentForMin") ||
+    isLongQuiet({ state, capabilities, staleness: null, now })
+  );
+}
+
+/** Silence and the battery are reasons of their own, with or without a limit. */
+export function isOtherLimit(name: string): boolean {
+  return name !== "silentForMin" && name !== "batteryBelowV";
+}
+
+/** Why a vehicle may need someone, the most urgent first. */
+const TESTS = {
+  stolen: ({ stolen }) => stolen,
+  limit: ({ state }, now) => exceededNow(state, now).some(isOtherLimit),
+  silent: isSilent,
+  battery: ({ state }) => state && batteryLook(state.batteryV, state.exceeded).isLow,
+  overdue: ({ rental }, now) => rental && rentalStatus(rental, now) === "overdue",
+  fault: ({ state }) => state?.faults,
+  settings: ({ settingsRefused, role }) => settingsRefused && permits(role, "configure"),
+} satisfies Record<string, (vehicle: KnownVehicle, now: number) => unknown>;
+
+export const REASONS = Object.keys(TESTS) as (keyof typeof TESTS)[];
+
+export function reasonsForAttention(vehicle: KnownVehicle, now: number) {
+  return REASONS.filter((reason) => TESTS[reason](vehicle, now));
+}

@@ -1,0 +1,104 @@
+import { eventTitle, eventTypeOf, MINUTE_MS } from "@vanwarden/contract";
+import type { IconName, Tone } from "@/design-system";
+import type { KnownVehicle } from "@/domain/fleet";
+import { sensedState, type VehicleStatus } from "@/domain/vehicle-status";
+import type { Copy } from "@/i18n/copy";
+import { withUnit } from "@/i18n/formats";
+import { describeAge, joinParts } from "@/i18n/phrases";
+import { heatingLeftMs } from "../heater/heater-view";
+import { exceededMarks, LIMIT_ICONS, temporaryModeMark } from "../limits/limit-view";
+import { describePlace, describeSpeed, isFixOld } from "../map/position-view";
+import { rentalMark } from "../rentals/rental-view";
+import { describeLastMode, modeLook, STALE_ICON } from "../status/vehicle-view";
+import { isOtherLimit, reasonsForAttention } from "./attention";
+
+export type Mark = { icon: IconName; label: string; tone: Tone };
+
+const caution = (icon: IconName, label: string): Mark => ({ icon, label, tone: "caution" });
+const present = <Item>(...items: (Item | false | null | undefined)[]) =>
+  items.flatMap((item) => (item ? [item] : []));
+
+function statusMark(copy: Copy, status: VehicleStatus, isSilent: boolean): Mark | null {
+  const { state, staleness } = status;
+  if (!staleness) {
+    const mode = state && modeLook(copy, state);
+    return mode && state.alarm ? { ...mode, tone: "quiet" } : mode;
+  }
+  return {
+    icon: STALE_ICON,
+    tone: isSilent && staleness !== "unconfirmed" ? "caution" : "quiet",
+    label: joinParts(
+      copy.t(`status.${staleness}`),
+      state && !state.positionOnly && describeLastMode(copy, state.armMode, status),
+    ),
+  };
+}
+
+/** The temperatures that the vehicle measures, and its heater. */
+function cabinFigures(
+  { t, formats }: Copy,
+  vehicle: KnownVehicle,
+  { staleness, now }: VehicleStatus,
+) {
+  const state = sensedState(vehicle.state);
+  if (!state) return [];
+  const temperatures = (["interiorTempC", "outsideTempC"] as const)
+    .filter((measure) => vehicle.capabilities.measures.includes(measure))
+    .filter((measure) => measure !== "outsideTempC" || vehicle.hasOutsideTemp)
+    .map((measure) => ({
+      label: t(`sensors.${measure}`),
+      value: withUnit(formats.celsius(state[measure])),
+      isActive: false,
+    }));
+
+  const leftMs = staleness ? null : heatingLeftMs(state, now);
+  const whileOn =
+    leftMs === null
+      ? t(staleness ? "fleet.heaterWasOn" : "common.on")
+      : withUnit(formats.minutes(Math.ceil(leftMs / MINUTE_MS)));
+  const heater = {
+    label: t("heater.title"),
+    value: state.heaterOn ? whileOn : t("common.off"),
+    isActive: state.heaterOn && !staleness,
+  };
+  return present(...temperatures, vehicle.heaterType !== "none" && heater);
+}
+
+export type CardView = ReturnType<typeof cardView>;
+
+/** All on a card that depends on the time. Each reason for attention shows once, and in amber. */
+export function cardView(
+  copy: Copy,
+  vehicle: KnownVehicle,
+  status: VehicleStatus,
+  isDetailed: boolean,
+) {
+  const { t } = copy;
+  const { state, staleness, now } = status;
+  const reasons = reasonsForAttention(vehicle, now);
+  const isSilent = reasons.includes("silent");
+  // Otherwise the age of the last report is that of the position too.
+  const fixAge =
+    state?.fixAt &&
+    isFixOld(state.fixAt, Date.parse(state.reportedAt)) &&
+    describeAge(copy, state.fixAt, now);
+
+  return {
+    status: statusMark(copy, status, isSilent),
+    place: joinParts(fixAge, describePlace(copy, vehicle, status)),
+    contact: joinParts(describeSpeed(copy, status), describeAge(copy, state?.reportedAt, now)),
+    figures: isDetailed ? cabinFigures(copy, vehicle, status) : [],
+    notes: present<Mark>(
+      ...exceededMarks(copy, state, now).filter(({ name }) => isOtherLimit(name)),
+      isSilent &&
+        !staleness &&
+        caution(LIMIT_ICONS.silentForMin, t("limits.exceeded.silentForMin")),
+      ...(state?.faults ?? []).map((code) =>
+        caution(eventTypeOf(code)?.icon ?? "wrench", eventTitle(code, copy.language)),
+      ),
+      reasons.includes("settings") && caution("tune-variant", t("fleet.settingsRefused")),
+      vehicle.rental && rentalMark(copy, vehicle.rental, now),
+      temporaryModeMark(copy, state, now),
+    ),
+  };
+}
