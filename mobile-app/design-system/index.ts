@@ -13,6 +13,7 @@ export * from "./atoms/tappable";
 export * from "./atoms/toggle";
 export * from "./fonts";
 export { nearestIndex } from "./molecules/chart-geometry";
+export * from "./molecules/check-row";
 export * from "./molecules/confirm";
 export * from "./molecules/dialog";
 export * from "./molecules/empty-state";

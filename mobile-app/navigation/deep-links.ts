@@ -28,6 +28,7 @@ export const DEEP_LINKS: LinkingOptions<RootRoutes> = {
       NewPin: "vehicles/:vehicleId/pin",
       Limits: "vehicles/:vehicleId/limits",
       TemporaryMode: "vehicles/:vehicleId/temporary-mode",
+      Apply: "vehicles/:vehicleId/apply",
       Heater: "vehicles/:vehicleId/heater",
       Gas: "vehicles/:vehicleId/gas",
       Zones: "vehicles/:vehicleId/zones",

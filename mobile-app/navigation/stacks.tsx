@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { AddVehicleScreen } from "@/screens/add-vehicle-screen";
 import { AlertExceptionsScreen } from "@/screens/alert-exceptions-screen";
+import { ApplyScreen } from "@/screens/apply-screen";
 import { ChangePasswordScreen } from "@/screens/change-password-screen";
 import { ConfirmEmailScreen } from "@/screens/confirm-email-screen";
 import { CreateAccountScreen } from "@/screens/create-account-screen";
@@ -61,6 +62,7 @@ export function SignedInStack() {
       <Stack.Screen name="NewPin" component={NewPinScreen} />
       <Stack.Screen name="Limits" component={LimitsScreen} />
       <Stack.Screen name="TemporaryMode" component={TemporaryModeScreen} />
+      <Stack.Screen name="Apply" component={ApplyScreen} />
       <Stack.Screen name="Heater" component={HeatingScreen} />
       <Stack.Screen name="Gas" component={GasScreen} />
       <Stack.Screen name="Zones" component={ZonesScreen} />

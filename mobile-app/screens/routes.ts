@@ -34,6 +34,7 @@ export type RootRoutes = {
   NewPin: OfVehicle;
   Limits: OfVehicle;
   TemporaryMode: OfVehicle;
+  Apply: OfVehicle;
   Heater: OfVehicle;
   Gas: OfVehicle;
   Zones: OfVehicle;

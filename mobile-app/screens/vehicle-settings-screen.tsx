@@ -14,6 +14,7 @@ import { useLeaveGuard } from "./hooks/use-leave-guard";
 import { useSettingsDraft } from "./hooks/use-settings-draft";
 import { useSettingsPhase } from "./hooks/use-settings-phase";
 import { useSettingsSave } from "./hooks/use-settings-save";
+import { ApplyRow } from "./parts/apply-row";
 import { LimitRows } from "./parts/limit-rows";
 import { NotLoaded } from "./parts/not-loaded";
 import { OwnerRows } from "./parts/owner-rows";
@@ -60,6 +61,7 @@ function SettingsEditor({ vehicle, settings, jumpTo }: Props) {
           onOpenExceptions={() => navigation.navigate("AlertExceptions", { vehicleId: vehicle.id })}
           onChange={change}
         />
+        <ApplyRow vehicle={vehicle} hasChanges={hasChanges} />
         <VehicleGroup
           unitSerial={vehicle.unitSerial}
           onRename={() => navigation.navigate("RenameVehicle", { vehicleId: vehicle.id })}

@@ -1,6 +1,7 @@
 import { account } from "./account";
 import { alertChoices } from "./alert-choices";
 import { alerts } from "./alerts";
+import { apply } from "./apply";
 import { commands } from "./commands";
 import { common } from "./common";
 import { dashboard } from "./dashboard";
@@ -25,6 +26,7 @@ export const en = {
   ...account,
   ...alertChoices,
   ...alerts,
+  ...apply,
   ...commands,
   ...common,
   ...dashboard,
