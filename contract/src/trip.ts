@@ -30,6 +30,10 @@ const tripSummarySchema = z.object({
     .boolean()
     .default(false)
     .describe("It moved with the ignition off: on a ferry, a train or a tow truck."),
+  positionsErased: z
+    .literal(true)
+    .optional()
+    .describe("Its track and addresses were erased, wholly or in part. Its figures stay."),
 });
 export type TripSummary = z.infer<typeof tripSummarySchema>;
 
@@ -80,6 +84,7 @@ export const pastPositionSchema = z.object({
   carried: z.boolean().default(false).describe("The trip is a carried one, so nobody was driving."),
   address: z.string().nullable(),
   place: placeSchema.nullable(),
+  erased: z.literal(true).optional().describe("It is `unknown` because positions were erased."),
   fixAt: instantSchema.nullable().describe("The time of the nearest fix behind the answer."),
   tripId: z
     .uuid()

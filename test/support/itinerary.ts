@@ -13,7 +13,8 @@ function offset({ lat, lon }, bearing, metres) {
  * Writes what a unit reports along one straight road: a fix every `everyS` with the ignition on, and
  * at most every 2 minutes with it off; the ignition at each change and every 2 minutes.
  *
- * A leg's options: `on`, `fixes: false`, `silent`, `frozen`, `reports` (a wrong speed), `asideM`.
+ * A leg's options: `on`, `fixes: false`, `silent`, `frozen`, `reports` (a wrong speed), `asideM`,
+ * `everyS`.
  */
 export function itinerary(unit = {}) {
   const { everyS = 5, noiseM = 0, speeds = true, ignition = true, bearing = 0 } = unit;
@@ -45,7 +46,7 @@ export function itinerary(unit = {}) {
 
   function go(minutes, options) {
     const leg = { fixes: true, ...options };
-    const everyMs = Math.max(everyS * 1000, leg.on ? 0 : 2 * MINUTE_MS);
+    const everyMs = leg.everyS * 1000 || Math.max(everyS * 1000, leg.on ? 0 : 2 * MINUTE_MS);
     for (const untilMs = now + Math.round(minutes * 60) * 1000; now < untilMs;) {
       if (leg.on !== isOn || now - reportedMs >= everyMs) report(leg);
       const stepMs = Math.min(untilMs, reportedMs + everyMs) - now;

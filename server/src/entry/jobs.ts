@@ -16,6 +16,7 @@ import type { StepContext } from "../state/step-unit";
 import { dropExpiredReports } from "../theft/theft-store";
 import { createTimerJob } from "../timers/run-timers";
 import { hasTripWork } from "../trips/new-spans";
+import { hasFixesToPack } from "../trips/pack-fixes";
 import type { Workers } from "./worker/start-worker";
 
 /** Every process runs these. What is due stands in the database, so any one of them can do it. */
@@ -47,6 +48,12 @@ export function startJobs(
     startJob(log, "run heater timers", 500, createTimerJob(context)),
     startJob(log, "remind of open alarms", 500, () => sendReminders(context, channels)),
     startJob(log, "release taken alarms", 1000, () => releaseAlarms(context)),
+    startJob(
+      log,
+      "pack fixes",
+      1000,
+      async () => (await hasFixesToPack(db)) && workers.trips.run("packFixes"),
+    ),
     startJob(log, "erase removed vehicles", 5000, () => eraseRemovedVehicles(db)),
     startJob(log, "drop what has expired", HOUR_MS, async () => {
       await endDisusedSessions(context);

@@ -3,7 +3,11 @@ import { newTripFinder, type TripFinder } from "./rules/trip-finder";
 
 /** The trip finder's state after the sample at `atMs`, as JSON. */
 export type Checkpoint = { atMs: number; finder: string };
-export type NewCheckpoint = Checkpoint & { vehicleId: string; points: Point[] };
+export type NewCheckpoint = Checkpoint & {
+  vehicleId: string;
+  points: Point[];
+  sampleCount: number;
+};
 
 const RENAMED_SINCE_FIRST_FORMAT: Record<string, string> = {
   sieve: "outliers",
@@ -32,6 +36,11 @@ export function parseFinder(json: string): TripFinder {
   splitter.movement &&= { ...splitter.movement, carried: false, undecided: [] };
   splitter.repeatedSinceMs = splitter.last?.t ?? 0;
   return finder;
+}
+
+/** The times of the positions that a stored finder remembers. */
+export function rememberedTimes(finder: string): number[] {
+  return Array.from(finder.matchAll(/"t":(\d+)/g), ([, t]) => Number(t));
 }
 
 export function resumeFinder(checkpoint: Checkpoint | undefined) {

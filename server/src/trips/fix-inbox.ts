@@ -28,10 +28,23 @@ export async function postFixes(tx: Queryable, fixes: VehicleSample[], now: numb
   ]);
 }
 
-/**
- * Moves fixes from the inbox to their vehicles, and notes the spans to rework. Of two fixes for one
- * moment, the same one always wins, and so does an ignition that is on. True when more are waiting.
- */
+/** Of two fixes for one moment, the same one always wins, and so does an ignition that is on. */
+export const ON_SAME_MOMENT = `
+  ON CONFLICT (vehicle_id, at_ms) DO UPDATE SET
+    (lat, lon, kmh) = (
+      VALUES (old.lat, old.lon, old.kmh), (excluded.lat, excluded.lon, excluded.kmh)
+      ORDER BY 1, 2, 3 LIMIT 1),
+    ignition = greatest(old.ignition, excluded.ignition), predates_ignition = false
+  WHERE ARRAY[excluded.lat, excluded.lon, excluded.kmh] < ARRAY[old.lat, old.lon, old.kmh]
+    OR NOT old.predates_ignition
+      AND greatest(old.ignition, excluded.ignition) IS DISTINCT FROM old.ignition`;
+
+export const ON_WAITING_SPAN = `
+  ON CONFLICT (vehicle_id) DO UPDATE SET
+    from_ms = least(old.from_ms, excluded.from_ms), to_ms = greatest(old.to_ms, excluded.to_ms),
+    hours = ARRAY(SELECT DISTINCT unnest(old.hours || excluded.hours))`;
+
+/** Moves fixes from the inbox to their vehicles, and notes the spans to rework. True when more are waiting. */
 export async function fileFixes(tx: Queryable): Promise<boolean> {
   const waiting = await tx.query<{ id: number; fits: boolean }>(
     `SELECT id, sum(pg_column_size(fixes)) OVER (ORDER BY id) <= $1 AS fits FROM fix_inbox
@@ -58,23 +71,14 @@ export async function fileFixes(tx: Queryable): Promise<boolean> {
      filed AS (
        INSERT INTO fixes AS old
        SELECT * FROM posted WHERE ("vehicleId" IN (SELECT id FROM owned)) IS TRUE
-       ON CONFLICT (vehicle_id, at_ms) DO UPDATE SET
-         (lat, lon, kmh) = (
-           VALUES (old.lat, old.lon, old.kmh), (excluded.lat, excluded.lon, excluded.kmh)
-           ORDER BY 1, 2, 3 LIMIT 1),
-         ignition = greatest(old.ignition, excluded.ignition), predates_ignition = false
-       WHERE ARRAY[excluded.lat, excluded.lon, excluded.kmh] < ARRAY[old.lat, old.lon, old.kmh]
-         OR NOT old.predates_ignition
-           AND greatest(old.ignition, excluded.ignition) IS DISTINCT FROM old.ignition
+       ${ON_SAME_MOMENT}
        RETURNING vehicle_id, at_ms
      )
      INSERT INTO new_spans AS old (vehicle_id, from_ms, to_ms, hours, posted_ms)
      SELECT vehicle_id, min(at_ms), max(at_ms), array_agg(DISTINCT at_ms / ${HOUR_MS}),
             (SELECT min(posted_ms) FROM taken)
      FROM filed GROUP BY vehicle_id
-     ON CONFLICT (vehicle_id) DO UPDATE SET
-       from_ms = least(old.from_ms, excluded.from_ms), to_ms = greatest(old.to_ms, excluded.to_ms),
-       hours = ARRAY(SELECT DISTINCT unnest(old.hours || excluded.hours))`,
+     ${ON_WAITING_SPAN}`,
     [ids],
   );
   return ids.length < waiting.length;

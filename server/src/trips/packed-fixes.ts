@@ -3,15 +3,17 @@ import type { Sample } from "./rules/fix-cleaner";
 
 // Four big-endian doubles a fix: time, latitude, longitude, and speed or -1.
 const FIX_BYTES = 32;
-// A sample is a fix, whose latitude may be NaN, and a 16-bit index into this.
+// A sample is a fix, whose latitude may be NaN, and 16 bits of flags: two for an index into each of these.
 const IGNITION = [false, true, undefined, null];
+const BOUNDARY = [undefined, "cut", "erased"] as const;
 const SAMPLE_BYTES = FIX_BYTES + 2;
 
 /** Has PostgreSQL pack rows of `fixes`, which spares printing and parsing each number. */
 export const PACKED_SAMPLES_SQL = `coalesce(string_agg(
   float8send(at_ms) || float8send(coalesce(lat, 'NaN')) || float8send(coalesce(lon, 'NaN'))
     || float8send(coalesce(kmh, -1))
-    || int2send(coalesce(ignition::int, 2 + predates_ignition::int)::int2),
+    || int2send((coalesce(ignition::int, 2 + predates_ignition::int)
+      + CASE boundary WHEN 'cut' THEN 4 WHEN 'erased' THEN 8 ELSE 0 END)::int2),
   '' ORDER BY at_ms), '')`;
 
 export function packPoints(points: Point[]): Buffer {
@@ -43,12 +45,19 @@ export function unpackPoints(packed: Buffer): Point[] {
   return unpack(packed, FIX_BYTES, readPoint);
 }
 
+export function flagsOf({ ignition, boundary }: Sample): number {
+  return IGNITION.indexOf(ignition) | (BOUNDARY.indexOf(boundary) << 2);
+}
+
+export function toSample({ t, lat, lon, kmh }: Point, flags: number): Sample {
+  const [ignition, boundary] = [IGNITION[flags & 3], BOUNDARY[flags >> 2]];
+  return Number.isNaN(lat)
+    ? { t, ignition, boundary }
+    : { t, lat, lon, kmh: kmh >= 0 ? kmh : null, ignition, boundary };
+}
+
 export function unpackSamples(packed: Buffer): Sample[] {
-  return unpack(packed, SAMPLE_BYTES, (view, at) => {
-    const { t, lat, lon, kmh } = readPoint(view, at);
-    const ignition = IGNITION[view.getInt16(at + FIX_BYTES)];
-    return Number.isNaN(lat)
-      ? { t, ignition }
-      : { t, lat, lon, kmh: kmh < 0 ? null : kmh, ignition };
-  });
+  return unpack(packed, SAMPLE_BYTES, (view, at) =>
+    toSample(readPoint(view, at), view.getInt16(at + FIX_BYTES)),
+  );
 }

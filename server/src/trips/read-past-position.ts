@@ -1,22 +1,22 @@
-import { only, type Queryable } from "../platform/database/database";
+import type { Queryable } from "../platform/database/database";
 import { resumeFinder } from "./checkpoint";
 import { readTrack } from "./read-track";
 import { readTrips } from "./read-trips";
 import { findParking } from "./rules/parking";
 import { minuteOf, speedsInMinute, whereOnTrack } from "./rules/past-position";
-import { readCheckpointsBefore, readPagesAfter } from "./track-store";
+import { readCheckpointsBefore, readSamplesAfter } from "./track-store";
 
-// A fix nearly always follows at once. The second page reaches across weeks of states without one.
-const PAGE_SIZES = [300, 20_000];
+// A fix nearly always follows at once. This many reach across weeks of states without one.
+const MAX_SAMPLES = 20_000;
 
 async function readParking(tx: Queryable, vehicleId: string, at: number) {
   const checkpoints = await readCheckpointsBefore(tx, [{ vehicleId, atMs: at }]);
-  let { finder, atMs } = resumeFinder(checkpoints.get(vehicleId));
+  const { finder, atMs } = resumeFinder(checkpoints.get(vehicleId));
   const parking = findParking(finder, at);
-  for (const size of PAGE_SIZES) {
-    const { samples, isLast } = only(await readPagesAfter(tx, [{ vehicleId, atMs }], size));
-    if (parking.take(samples) || isLast) break;
-    atMs = samples.at(-1)?.t ?? atMs;
+  let count = 0;
+  for await (const samples of readSamplesAfter(tx, { vehicleId, atMs })) {
+    count += samples.length;
+    if (parking.take(samples) || count > MAX_SAMPLES) break;
   }
   return parking.conclude();
 }

@@ -4,7 +4,7 @@ import { resumeFinder } from "./checkpoint";
 import { unpackPoints } from "./packed-fixes";
 import type { TripRow } from "./read-trips";
 import { conclude, feed, UNSETTLED } from "./rules/trip-finder";
-import { readCheckpointsBefore, readPagesAfter } from "./track-store";
+import { readCheckpointsBefore, readPagesAfter, readSamplesAfter } from "./track-store";
 
 /** The points since the last checkpoint are not stored, but found again from their few fixes. */
 async function readTail(tx: Queryable, vehicleId: string): Promise<Point[]> {
@@ -15,12 +15,16 @@ async function readTail(tx: Queryable, vehicleId: string): Promise<Point[]> {
 }
 
 /** For a trip that earlier rules found where today's find none. */
-function readRawTrack(tx: Queryable, { vehicleId, startMs, endMs }: TripRow): Promise<Point[]> {
-  return tx.query(
-    `SELECT at_ms AS t, lat, lon, coalesce(kmh, 0) AS kmh FROM fixes
-     WHERE vehicle_id = $1 AND at_ms BETWEEN $2 AND $3 AND lat IS NOT NULL ORDER BY at_ms`,
-    [vehicleId, startMs, endMs],
-  );
+async function readRawTrack(tx: Queryable, { vehicleId, startMs, endMs }: TripRow) {
+  const points: Point[] = [];
+  for await (const samples of readSamplesAfter(tx, { vehicleId, atMs: startMs - 1 })) {
+    for (const { t, ...sample } of samples) {
+      if (t > endMs) return points;
+      if ("lat" in sample)
+        points.push({ t, lat: sample.lat, lon: sample.lon, kmh: sample.kmh ?? 0 });
+    }
+  }
+  return points;
 }
 
 /** Needs the snapshot that `trip` was read in, or a growing trip would not match its points. */

@@ -21,12 +21,15 @@ export type TripRow = {
   distanceKm: number;
   maxKmh: number;
   carried: boolean;
+  frozen: boolean;
+  positionsErased: boolean;
   startPlace: Place | null;
   endPlace: Place | null;
 };
 
 const TRIP_COLUMNS = `id, vehicle_id AS "vehicleId", start_ms AS "startMs", end_ms AS "endMs",
   settled_ms AS "settledMs", distance_km AS "distanceKm", max_kmh AS "maxKmh",
+  frozen, positions_erased AS "positionsErased",
   carried, open_until_ms AS "openUntilMs", start_place AS "startPlace", end_place AS "endPlace"`;
 
 const MATCHES_FILTER =
@@ -43,7 +46,7 @@ function filterValues(vehicleId: string, filter: TripFilter, beforeMs = UNSETTLE
 }
 
 export function toTripSummary(row: TripRow, now: number): TripSummary {
-  const { startMs, endMs, settledMs, openUntilMs, ...trip } = row;
+  const { startMs, endMs, settledMs, openUntilMs, frozen, ...trip } = row;
   return {
     ...trip,
     startAt: toInstant(startMs),
@@ -51,6 +54,7 @@ export function toTripSummary(row: TripRow, now: number): TripSummary {
     startAddress: trip.startPlace?.en ?? null,
     endAddress: trip.endPlace?.en ?? null,
     avgKmh: trip.distanceKm / ((endMs - startMs) / HOUR_MS),
+    positionsErased: trip.positionsErased || undefined,
     inProgress: settledMs === UNSETTLED && now < (openUntilMs ?? 0),
   };
 }

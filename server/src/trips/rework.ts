@@ -4,6 +4,7 @@ import {
   isFirstFormat,
   type NewCheckpoint,
   parseFinder,
+  rememberedTimes,
   resumeFinder,
 } from "./checkpoint";
 import type { Sample } from "./rules/fix-cleaner";
@@ -13,6 +14,7 @@ import {
   earliestStartMs,
   type FoundTrip,
   feed,
+  parkedAtMs,
   rememberedFixes,
   type TripFinder,
   UNSETTLED,
@@ -20,6 +22,8 @@ import {
 
 const MIN_CHECKPOINT_SAMPLES = 32;
 const MAX_CHECKPOINT_SAMPLES = 200;
+// Every checkpoint of a parked year remembers where that began, so they can all change.
+const PAUSE_AFTER_SAMPLES = 20_000;
 
 /** Times between which a vehicle got new samples. */
 export type NewSpan = TimeSpan & { vehicleId: string };
@@ -37,6 +41,9 @@ export type Rework = {
   /** The time of the last sample fed, or UNSETTLED once all are. */
   reachedMs: number;
   done: boolean;
+  /** It stopped short, and a new span must carry on from `reachedMs`. */
+  isPaused: boolean;
+  samplesBeyondSpan: number;
   trips: FoundTrip[];
   /** The times of the fixes fed, but for those that version 1.0.0 stored. */
   newFixMs: number[];
@@ -51,6 +58,8 @@ export function beginRework(span: NewSpan, checkpoint: Checkpoint | undefined): 
     resumedAtMs: atMs,
     reachedMs: atMs,
     done: false,
+    isPaused: false,
+    samplesBeyondSpan: 0,
     trips: [],
     newFixMs: [],
   };
@@ -58,7 +67,8 @@ export function beginRework(span: NewSpan, checkpoint: Checkpoint | undefined): 
 
 /**
  * A checkpoint of the first format never comes out as it was. It can stand once neither it nor the
- * rework is in a trip that began before the last new sample. Returns the track up to it if so.
+ * rework is in a trip that began before the last new sample, and it remembers no fix that may have
+ * been erased. Returns the track up to it if so.
  */
 function joinFirstFormat({ finder, span }: Rework, stored: string, points: Point[]) {
   const [ours, theirs] = [finder, parseFinder(stored)].map(({ splitter }) => {
@@ -67,10 +77,23 @@ function joinFirstFormat({ finder, span }: Rework, stored: string, points: Point
     return { isPast: openSinceMs > span.toMs, trackEndMs: movement?.end.t ?? openSinceMs - 1 };
   });
   if (!ours?.isPast || !theirs?.isPast) return null;
+  const known = rememberedTimes(JSON.stringify(finder));
+  if (rememberedTimes(stored).some((t) => t <= span.toMs && !known.includes(t))) return null;
   return [...points, ...conclude(finder).points].filter(({ t }) => t <= theirs.trackEndMs);
 }
 
-export type ReworkPage = { samples: Sample[]; checkpoints: Checkpoint[]; isLast: boolean };
+/** Between trips, those found so far and those stored for later can't overlap. */
+function shouldPause({ finder, samplesBeyondSpan }: Rework, stored: string | undefined): boolean {
+  if (!stored || samplesBeyondSpan < PAUSE_AFTER_SAMPLES) return false;
+  return parkedAtMs(finder) !== undefined && parkedAtMs(finder) === parkedAtMs(parseFinder(stored));
+}
+
+export type ReworkPage = {
+  samples: Sample[];
+  checkpoints: Checkpoint[];
+  isPack: boolean;
+  isLast: boolean;
+};
 
 /** Feeds the next samples, and returns the checkpoints to write: the old ones among them, and new ones. */
 export function advanceRework(rework: Rework, page: ReworkPage): NewCheckpoint[] {
@@ -83,7 +106,8 @@ export function advanceRework(rework: Rework, page: ReworkPage): NewCheckpoint[]
     unfed.push(sample);
     if ("lat" in sample && sample.ignition !== null) rework.newFixMs.push(sample.t);
     const stored = storedAt.get(sample.t);
-    const isDue = stored !== undefined || unfed.length >= MAX_CHECKPOINT_SAMPLES;
+    if (sample.t > span.toMs) rework.samplesBeyondSpan += 1;
+    const isDue = stored !== undefined || (!page.isPack && unfed.length >= MAX_CHECKPOINT_SAMPLES);
     if (!isDue && sample !== page.samples.at(-1)) continue;
 
     const fed = unfed.splice(0);
@@ -101,8 +125,10 @@ export function advanceRework(rework: Rework, page: ReworkPage): NewCheckpoint[]
       atMs: sample.t,
       finder: state,
       points: joined || points,
+      sampleCount: fed.length,
     });
-    rework.done = sample.t >= span.toMs && stored === state;
+    rework.isPaused = stored !== state && shouldPause(rework, stored);
+    rework.done = rework.isPaused || (sample.t >= span.toMs && stored === state);
     if (rework.done) return written;
   }
 

@@ -1,7 +1,12 @@
-import { columnsOf, type Queryable } from "../platform/database/database";
+import { columnsOf, only, type Queryable } from "../platform/database/database";
 import type { Checkpoint, NewCheckpoint } from "./checkpoint";
+import { decompressSamples } from "./compressed-samples";
 import { PACKED_SAMPLES_SQL, packPoints, unpackSamples } from "./packed-fixes";
 import type { ReworkPage } from "./rework";
+import { UNSETTLED } from "./rules/trip-finder";
+
+const FIRST_PAGE_SIZE = 300;
+const PAGE_SIZE = 10_000;
 
 type Position = { vehicleId: string; atMs: number };
 
@@ -18,32 +23,62 @@ export async function readCheckpointsBefore(tx: Queryable, positions: Position[]
   return new Map(rows.map((row) => [row.vehicleId, row]));
 }
 
-/** For each position in turn: the samples that follow it, and the checkpoints among them. */
+type PageRow = {
+  rows: Buffer;
+  pack: Buffer | null;
+  isBeforePack: boolean;
+  checkpoints: Checkpoint[] | null;
+};
+
+/** For each position in turn: the rows or the pack that follow it, and the checkpoints among them. */
 export async function readPagesAfter(
   tx: Queryable,
   positions: Position[],
   size: number,
 ): Promise<ReworkPage[]> {
-  const rows = await tx.query<{ packed: Buffer; checkpoints: Checkpoint[] | null }>(
-    `SELECT page.packed, (
-       SELECT json_agg(json_build_object('atMs', at_ms, 'finder', finder)) FROM track_checkpoints
-       WHERE vehicle_id = wanted.id AND at_ms > wanted.at_ms AND at_ms <= page.last_ms
-     ) AS checkpoints
-     FROM unnest($1::uuid[], $2::bigint[]) WITH ORDINALITY AS wanted(id, at_ms, turn), LATERAL (
-       SELECT ${PACKED_SAMPLES_SQL} AS packed, max(at_ms) AS last_ms FROM (
+  const pages = await tx.query<PageRow & Pick<Position, "atMs">>(
+    `SELECT wanted.at_ms AS "atMs", page.rows, pack.to_ms IS NOT NULL AS "isBeforePack",
+       CASE WHEN page.last_ms IS NULL THEN pack.samples END AS pack, (
+         SELECT json_agg(json_build_object('atMs', at_ms, 'finder', finder)) FROM track_checkpoints
+         WHERE vehicle_id = wanted.id AND at_ms > wanted.at_ms
+           AND at_ms <= coalesce(page.last_ms, pack.to_ms)
+       ) AS checkpoints
+     FROM unnest($1::uuid[], $2::bigint[]) WITH ORDINALITY AS wanted(id, at_ms, turn)
+     LEFT JOIN LATERAL (
+       SELECT * FROM fix_packs WHERE vehicle_id = wanted.id AND to_ms > wanted.at_ms
+       ORDER BY to_ms LIMIT 1
+     ) AS pack ON true, LATERAL (
+       SELECT ${PACKED_SAMPLES_SQL} AS rows, max(at_ms) AS last_ms FROM (
          SELECT * FROM fixes WHERE vehicle_id = wanted.id AND at_ms > wanted.at_ms
+           AND at_ms < coalesce(pack.from_ms, ${UNSETTLED})
          ORDER BY at_ms LIMIT $3
        ) AS following
      ) AS page
      ORDER BY wanted.turn`,
     [...columnsOf(positions, "vehicleId", "atMs"), size],
   );
-  return rows.map(({ packed, checkpoints }) => {
-    const samples = unpackSamples(packed);
-    return { samples, checkpoints: checkpoints ?? [], isLast: samples.length < size };
+  return pages.map(({ atMs, rows, pack, isBeforePack, checkpoints }) => {
+    const samples = pack
+      ? decompressSamples(pack).filter(({ t }) => t > atMs)
+      : unpackSamples(rows);
+    const isLast = !isBeforePack && samples.length < size;
+    return { samples, checkpoints: checkpoints ?? [], isPack: pack !== null, isLast };
   });
 }
 
+/** Page by page. The first is short, since most readers need no more. */
+export async function* readSamplesAfter(tx: Queryable, { vehicleId, atMs }: Position) {
+  for (let [afterMs, size] = [atMs, FIRST_PAGE_SIZE]; ; size = PAGE_SIZE) {
+    const { samples, isLast } = only(
+      await readPagesAfter(tx, [{ vehicleId, atMs: afterMs }], size),
+    );
+    yield samples;
+    if (isLast) return;
+    afterMs = samples.at(-1)?.t ?? afterMs;
+  }
+}
+
+/** Also notes where the vehicle stood, so that those rows get packed. */
 export async function writeCheckpoints(tx: Queryable, checkpoints: NewCheckpoint[]) {
   if (checkpoints.length === 0) return;
   const rows = checkpoints.map((each) => ({
@@ -51,9 +86,18 @@ export async function writeCheckpoints(tx: Queryable, checkpoints: NewCheckpoint
     points: packPoints(each.points).toString("base64"),
   }));
   await tx.query(
-    `INSERT INTO track_checkpoints
-     SELECT "vehicleId", "atMs", finder, decode(points, 'base64')
-     FROM json_to_recordset($1) AS given("vehicleId" uuid, "atMs" bigint, finder text, points text)
+    `WITH given AS (
+       SELECT * FROM json_to_recordset($1)
+         AS given("vehicleId" uuid, "atMs" bigint, finder text, points text, "sampleCount" int)
+     ),
+     standing AS (
+       INSERT INTO unpacked_fixes AS old
+       SELECT "vehicleId", min("atMs"), sum("sampleCount") FROM given WHERE points = '' GROUP BY 1
+       ON CONFLICT (vehicle_id) DO UPDATE SET from_ms = least(old.from_ms, excluded.from_ms),
+         sample_count = old.sample_count + excluded.sample_count
+     )
+     INSERT INTO track_checkpoints
+     SELECT "vehicleId", "atMs", finder, decode(points, 'base64') FROM given
      ON CONFLICT (vehicle_id, at_ms) DO UPDATE SET finder = excluded.finder, points = excluded.points`,
     [JSON.stringify(rows)],
   );

@@ -3,9 +3,10 @@ import type { FindPlace } from "../geo/find-place";
 import { type Database, only, type Queryable } from "../platform/database/database";
 import type { NewCheckpoint } from "./checkpoint";
 import { fileFixes } from "./fix-inbox";
-import { sendFirstSpanToTheBack, takeNewSpans } from "./new-spans";
+import { resumeLater, sendFirstSpanToTheBack, type TakenSpan, takeNewSpans } from "./new-spans";
 import { advanceRework, beginRework, type NewSpan, type Rework } from "./rework";
 import { readCheckpointsBefore, readPagesAfter, writeCheckpoints } from "./track-store";
+import { unpackFixes } from "./unpack-fixes";
 import { writeTrips } from "./write-trips";
 
 // Small steps, so that an alarm never waits long for the event loop.
@@ -13,7 +14,8 @@ const VEHICLES_PER_STEP = 20;
 const FIXES_PER_STEP = 2400;
 const SLICE_MS = 1;
 
-async function reworkSpans(tx: Queryable, spans: NewSpan[]): Promise<Rework[]> {
+/** Writes their checkpoints, and returns the trips found. */
+export async function reworkSpans(tx: Queryable, spans: NewSpan[]): Promise<Rework[]> {
   const starts = spans.map(({ vehicleId, fromMs }) => ({ vehicleId, atMs: fromMs }));
   const checkpoints = await readCheckpointsBefore(tx, starts);
   const reworks = spans.map((span) => beginRework(span, checkpoints.get(span.vehicleId)));
@@ -34,11 +36,16 @@ async function reworkSpans(tx: Queryable, spans: NewSpan[]): Promise<Rework[]> {
     }
     await writeCheckpoints(tx, written);
   }
+  for (const rework of reworks) if (rework.isPaused) await resumeLater(tx, rework);
   return reworks;
 }
 
 /** Each vehicle's spans one after another, leaving out what an earlier one's rework has covered. */
-async function reworkVehicles(tx: Queryable, findPlace: FindPlace, vehicles: NewSpan[][]) {
+export async function reworkVehicles(tx: Queryable, findPlace: FindPlace, vehicles: TakenSpan[][]) {
+  await unpackFixes(
+    tx,
+    vehicles.flat().filter((span) => span.mayBePacked),
+  );
   const changed: NewSpan[] = [];
   for (let left = vehicles; left.length > 0;) {
     const reworks = await reworkSpans(

@@ -2,23 +2,28 @@ import { randomUUID } from "node:crypto";
 import type { FindPlace } from "../geo/find-place";
 import { columnsOf, type Queryable } from "../platform/database/database";
 import type { Rework } from "./rework";
-import { type KnownTrip, keepFigures, keepIds } from "./rules/keep-ids";
+import { type KnownTrip, keepFigures, keepIds, overlaps } from "./rules/keep-ids";
 
-type StoredTrip = KnownTrip & { vehicleId: string; isRedone: boolean; predatesIgnition: boolean };
+type StoredTrip = KnownTrip & {
+  vehicleId: string;
+  isRedone: boolean;
+  predatesIgnition: boolean;
+  frozen: boolean;
+};
 
-/** The trips that had ended within each reworked stretch, and any of earlier rules that reach into it. */
+/** The trips that had ended within each reworked stretch, and any frozen or earlier ones that reach into it. */
 function readReworkedTrips(tx: Queryable, reworks: Rework[]): Promise<StoredTrip[]> {
   return tx.query(
     `SELECT trip.* FROM unnest($1::uuid[], $2::bigint[], $3::bigint[], $4::bigint[])
        AS redone(id, earliest_ms, from_ms, to_ms), LATERAL (
          SELECT id, vehicle_id AS "vehicleId", start_ms AS "startMs", end_ms AS "endMs",
-                predates_ignition AS "predatesIgnition",
+                predates_ignition AS "predatesIgnition", frozen,
                 start_ms >= earliest_ms AND settled_ms > from_ms AND settled_ms <= to_ms AS "isRedone"
          FROM trips WHERE vehicle_id = redone.id AND start_ms <= to_ms AND start_ms >= coalesce(
            (SELECT max(start_ms) FROM trips WHERE vehicle_id = redone.id AND start_ms < earliest_ms), 0)
          ORDER BY start_ms
        ) AS trip
-     WHERE "isRedone" OR "predatesIgnition" AND "endMs" > earliest_ms`,
+     WHERE "isRedone" OR ("predatesIgnition" OR frozen) AND "endMs" > earliest_ms`,
     [
       reworks.map(({ span }) => span.vehicleId),
       ...columnsOf(reworks, "earliestStartMs", "resumedAtMs", "reachedMs"),
@@ -28,9 +33,11 @@ function readReworkedTrips(tx: Queryable, reworks: Rework[]): Promise<StoredTrip
 
 function changesOf(rework: Rework, stored: StoredTrip[]) {
   const { vehicleId } = rework.span;
-  const own = stored.filter((trip) => trip.vehicleId === vehicleId);
+  const frozen = stored.filter((trip) => trip.vehicleId === vehicleId && trip.frozen);
+  const own = stored.filter((trip) => trip.vehicleId === vehicleId && !trip.frozen);
+  const others = rework.trips.filter((each) => !frozen.some((trip) => overlaps(trip, each)));
   const earlier = own.filter((trip) => trip.predatesIgnition);
-  const { kept, found } = keepFigures(earlier, rework.trips, rework.newFixMs);
+  const { kept, found } = keepFigures(earlier, others, rework.newFixMs);
   const replaced = own.filter((trip) => !kept.some(({ id }) => id === trip.id));
   const { trips, goneIds } = keepIds(replaced, found, randomUUID);
   const times = [
@@ -73,6 +80,8 @@ export async function writeTrips(tx: Queryable, findPlace: FindPlace, reworks: R
       settled_ms: trip.settledMs,
       open_until_ms: trip.openUntilMs,
       predates_ignition: false,
+      frozen: false,
+      positions_erased: false,
       start_place: findPlace(trip.start),
       end_place: findPlace(trip.end),
     }));

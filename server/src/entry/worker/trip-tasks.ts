@@ -5,6 +5,7 @@ import { outdateStatementsWithin } from "../../rentals/outdated-statements";
 import { updateStatement, updateStatements } from "../../rentals/update-statements";
 import { createTheftPageTask } from "../../theft/page-task";
 import { createDownloadTasks } from "../../trips/download-tasks";
+import { packFixes } from "../../trips/pack-fixes";
 import { estimatePosition } from "../../trips/read-past-position";
 import { inOneSnapshot } from "../../trips/snapshot";
 import { updateTrips } from "../../trips/update-trips";
@@ -34,6 +35,7 @@ export function createTripTasks(databaseUrl: string, findPlace: FindPlace) {
     ),
     updateStatement: updateStatement.bind(null, db),
     updateStatements: updateStatements.bind(null, db),
+    packFixes: () => packFixes(db),
     ...createDownloadTasks(db),
     estimatePosition: (vehicleId: string, at: number) =>
       inOneSnapshot(db, (tx) => estimatePosition(tx, vehicleId, at)),

@@ -11,8 +11,11 @@ import {
 } from "./outlier-filter";
 import { newSpeedCheck, releaseSpeeds, type SpeedCheck } from "./speeds";
 
+/** No trip reaches across either. A cut lies at a frozen trip's end, and the other where fixes are gone. */
+export type Boundary = "cut" | "erased";
+
 /** What a unit said about one moment: a fix, its ignition, or both. */
-export type Sample = (Fix | { t: number }) & { ignition?: Ignition };
+export type Sample = (Fix | { t: number }) & { ignition?: Ignition; boundary?: Boundary };
 
 /** Turns samples into points that can be trusted: good fixes, without detours, with checked speeds. */
 export type FixCleaner = {

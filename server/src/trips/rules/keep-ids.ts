@@ -3,7 +3,7 @@ import type { FoundTrip } from "./trip-finder";
 export type KnownTrip = { id: string; startMs: number; endMs: number };
 
 // Strictly, because a carried trip shares its ends with the driven ones around it.
-function overlaps({ startMs, endMs }: KnownTrip, { start, end }: FoundTrip): boolean {
+export function overlaps({ startMs, endMs }: KnownTrip, { start, end }: FoundTrip): boolean {
   return startMs < end.t && endMs > start.t;
 }
 

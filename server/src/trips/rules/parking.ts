@@ -71,6 +71,11 @@ export function findParking(finder: TripFinder, at: number) {
     /** True once later samples can't change the answer. */
     take: (samples: Sample[]) =>
       samples.some((sample) => {
+        if (sample.boundary === "erased") {
+          cleaner.flush();
+          if (sample.t > at) return true;
+          before = repeats.last = null;
+        }
         hasSpeeds ||= "kmh" in sample && sample.kmh !== null;
         cleaner.take(sample, before);
         return after && (hasSpeeds || repeats.next || !mayBeFrozen(repeats, ignition));

@@ -1,5 +1,6 @@
 import type { Point } from "../../geo/fix";
 import {
+  type Boundary,
   cleanInto,
   type FixCleaner,
   ignitionMattersFrom,
@@ -41,8 +42,11 @@ function oldestPoint({ splitter: { movement, stop, recent, last } }: TripFinder)
   return movement?.end ?? stop?.anchor ?? recent[0] ?? last;
 }
 
-function connect(finder: TripFinder, settledMs: () => number) {
-  const found: FoundTrack = { points: [], trips: [] };
+function connect(
+  finder: TripFinder,
+  settledMs: () => number,
+  found: FoundTrack = { points: [], trips: [] },
+) {
   const context: TripContext = {
     ignition: finder.ignition,
     onPoint(point) {
@@ -56,12 +60,24 @@ function connect(finder: TripFinder, settledMs: () => number) {
   return { found, context, cleaner };
 }
 
+function restart(finder: TripFinder, boundary: Boundary) {
+  const { splitter, ignition, heardMs } = finder;
+  if (boundary === "cut") splitter.recent = splitter.last ? [splitter.last] : [];
+  else Object.assign(finder, newTripFinder(), { heardMs }).ignition.isWired = ignition.isWired;
+}
+
 /** Feeds samples in time order. What it returns is final: no later sample changes it. */
 export function feed(finder: TripFinder, samples: Sample[]): FoundTrack {
-  const { found, cleaner } = connect(finder, () => finder.heardMs);
+  const settledMs = () => finder.heardMs;
+  let { found, context, cleaner } = connect(finder, settledMs);
   for (const sample of samples) {
     finder.heardMs = sample.t;
     cleaner.take(sample, oldestPoint(finder));
+    if (!sample.boundary) continue;
+    cleaner.flush();
+    breakOff(finder.splitter, context);
+    restart(finder, sample.boundary);
+    ({ context, cleaner } = connect(finder, settledMs, found));
   }
   forgetSpentFixes(finder.speeds);
   forgetIgnitionBefore(
@@ -88,8 +104,14 @@ export function conclude(finder: TripFinder): FoundTrack {
 }
 
 /** No trip that is still to be found can begin before this. */
-export function earliestStartMs({ splitter: { movement, stop, recent } }: TripFinder): number {
-  return (movement?.start ?? stop?.anchor ?? recent[0])?.t ?? 0;
+export function earliestStartMs({ splitter, outliers, heardMs }: TripFinder): number {
+  const { movement, stop, recent } = splitter;
+  return (movement?.start ?? stop?.anchor ?? recent[0])?.t ?? (outliers.lastFixMs ? 0 : heardMs);
+}
+
+/** While the vehicle stands between two trips: the time from which the next would begin. */
+export function parkedAtMs({ splitter: { movement, stop } }: TripFinder): number | undefined {
+  return movement ? undefined : stop?.leaving[0].t;
 }
 
 export function rememberedFixes({ detour, speeds, splitter }: TripFinder): number {

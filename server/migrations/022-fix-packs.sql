@@ -1,0 +1,24 @@
+-- Up Migration
+
+-- A standing vehicle's rows of `fixes`, compressed. A pack ends at a checkpoint, and has none inside.
+CREATE TABLE fix_packs (
+  vehicle_id uuid NOT NULL REFERENCES vehicles ON DELETE CASCADE,
+  from_ms bigint NOT NULL,
+  to_ms bigint NOT NULL,
+  sample_count integer NOT NULL,
+  -- The first and last sample of each hour, by which SQL can find a silence.
+  heard_ms bigint[] NOT NULL,
+  samples bytea NOT NULL,
+  PRIMARY KEY (vehicle_id, to_ms)
+);
+ALTER TABLE fix_packs ALTER samples SET STORAGE EXTERNAL;
+
+-- From when on a vehicle has rows that could be packed, and about how many.
+CREATE TABLE unpacked_fixes (
+  vehicle_id uuid PRIMARY KEY REFERENCES vehicles ON DELETE CASCADE,
+  from_ms bigint NOT NULL,
+  sample_count bigint NOT NULL,
+  due boolean NOT NULL GENERATED ALWAYS AS (sample_count >= 500) STORED
+) WITH (fillfactor = 50);
+CREATE INDEX ON unpacked_fixes (vehicle_id) WHERE due;
+INSERT INTO unpacked_fixes SELECT id, 0, 500 FROM vehicles WHERE NOT removed;

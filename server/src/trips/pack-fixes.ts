@@ -1,0 +1,86 @@
+import { HOUR_MS } from "@vanwarden/contract";
+import { type Database, only, type Queryable } from "../platform/database/database";
+import { resumeFinder } from "./checkpoint";
+import { compressSamples, decompressSamples } from "./compressed-samples";
+import { holdTrips } from "./new-spans";
+import { coarsenDrift } from "./rules/coarsen";
+import type { Sample } from "./rules/fix-cleaner";
+import { readCheckpointsBefore, readPagesAfter } from "./track-store";
+
+// A pack grows until it has this many. A look-up reads one whole.
+const SAMPLES_PER_PACK = 2000;
+
+export async function hasFixesToPack(db: Queryable): Promise<boolean> {
+  return (await db.query("SELECT FROM unpacked_fixes WHERE due LIMIT 1")).length > 0;
+}
+
+/** Replaces the rows and checkpoints after `afterMs`, joining the pack that ends there if it has room. */
+async function writePack(tx: Queryable, vehicleId: string, afterMs: number, added: Sample[]) {
+  const [joined] = await tx.query<{ samples: Buffer }>(
+    `DELETE FROM fix_packs p USING track_checkpoints c
+     WHERE p.vehicle_id = $1 AND p.to_ms = $2 AND sample_count < $3
+       AND c.vehicle_id = $1 AND c.at_ms = $2 AND points = ''
+     RETURNING samples`,
+    [vehicleId, afterMs, SAMPLES_PER_PACK],
+  );
+  const samples = joined ? decompressSamples(joined.samples).concat(added) : added;
+  const times = samples.map(({ t }) => t);
+  const hourAt = (index: number) => Math.floor(Number(times[index]) / HOUR_MS);
+  const heard = times.filter((_, index) => hourAt(index - 1) !== hourAt(index + 1));
+  await tx.query(
+    `WITH packed AS (DELETE FROM fixes WHERE vehicle_id = $1 AND at_ms BETWEEN $2 AND $3),
+     inside AS (DELETE FROM track_checkpoints WHERE vehicle_id = $1 AND at_ms >= $2 AND at_ms < $3)
+     INSERT INTO fix_packs VALUES ($1, $2, $3, $4, $5, $6)`,
+    [vehicleId, times[0], times.at(-1), times.length, heard, compressSamples(samples)],
+  );
+}
+
+/** Packs the next rows that add nothing to a track. Returns how far it got, or null at the end. */
+async function packNext(tx: Queryable, vehicleId: string): Promise<number | null> {
+  const [first] = await tx.query<{ atMs: number }>(
+    `SELECT at_ms AS "atMs" FROM track_checkpoints c
+     WHERE vehicle_id = $1 AND at_ms >= (SELECT from_ms FROM unpacked_fixes WHERE vehicle_id = $1)
+       AND points = '' AND NOT EXISTS (SELECT FROM fix_packs WHERE vehicle_id = $1 AND to_ms = c.at_ms)
+     ORDER BY at_ms LIMIT 1`,
+    [vehicleId],
+  );
+  if (!first) return null;
+
+  const checkpoints = await readCheckpointsBefore(tx, [{ vehicleId, ...first }]);
+  const { finder, atMs } = resumeFinder(checkpoints.get(vehicleId));
+  const { samples } = only(await readPagesAfter(tx, [{ vehicleId, atMs }], SAMPLES_PER_PACK));
+  const [last] = await tx.query<{ atMs: number }>(
+    `SELECT at_ms AS "atMs" FROM (
+       SELECT at_ms, bool_and(points = '') OVER (ORDER BY at_ms) AS stands FROM track_checkpoints
+       WHERE vehicle_id = $1 AND at_ms > $2 AND at_ms <= $3
+     ) AS following WHERE stands ORDER BY at_ms DESC LIMIT 1`,
+    [vehicleId, atMs, samples.at(-1)?.t],
+  );
+  if (!last) return first.atMs;
+
+  const standing = samples.filter(({ t }) => t <= last.atMs);
+  await writePack(tx, vehicleId, atMs, coarsenDrift(finder, standing));
+  return last.atMs;
+}
+
+/** Makes one pack. True while there may be more to do. */
+export async function packFixes(db: Database): Promise<boolean> {
+  // At random, so that a vehicle that fails holds up no other.
+  const [vehicle] = await db.query<{ id: string }>(
+    "SELECT vehicle_id AS id FROM unpacked_fixes WHERE due ORDER BY random() LIMIT 1",
+  );
+  if (!vehicle) return false;
+
+  return db.transaction(async (tx) => {
+    if (!(await holdTrips(tx, vehicle.id))) return false;
+    const reachedMs = await packNext(tx, vehicle.id);
+    if (reachedMs === null)
+      await tx.query("DELETE FROM unpacked_fixes WHERE vehicle_id = $1", [vehicle.id]);
+    else
+      await tx.query("UPDATE unpacked_fixes SET from_ms = $2 WHERE vehicle_id = $1", [
+        vehicle.id,
+        reachedMs + 1,
+      ]);
+    return true;
+  });
+}
