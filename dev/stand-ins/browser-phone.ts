@@ -25,6 +25,7 @@ export const browserDownloads: ShareSheet = {
     Object.assign(document.createElement("a"), { href, download: name }).click();
     URL.revokeObjectURL(href);
   },
+  shareText: async (text) => showSystemBanner("Shared", text),
   // A download leaves no copy with the app.
   forget: async () => {},
 };

@@ -30,6 +30,8 @@ const SCHEMAS: Partial<Record<string, z.ZodType>> = {
   trips: paged(ROUTES.listTrips.answer),
   trip: ROUTES.readTrip.answer,
   position: ROUTES.readPastPosition.answer,
+  rentals: paged(ROUTES.listRentals.answer),
+  rental: ROUTES.readRental.answer,
   trends: z.object({ fromMs: z.number(), toMs: z.number(), hours: ROUTES.readTrends.answer }),
 };
 

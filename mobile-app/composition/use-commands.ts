@@ -1,6 +1,7 @@
 import { useMutation, useMutationState, useQueries, useQueryClient } from "@tanstack/react-query";
 import { type Command, type CommandRequest, isOpenCommand, toInstant } from "@vanwarden/contract";
 import { commandReceived, stateReceived } from "@/domain/fleet";
+import { newIdempotencyKey } from "@/domain/idempotency-key";
 import { ANSWER_WITHIN_MS } from "@/domain/ports/backend";
 import { failureCodeOf } from "@/domain/request-error";
 import { useAdapters } from "./adapters";
@@ -51,7 +52,7 @@ export function useCommandPost(id: string) {
       id,
       body,
       // Android may resend a request by itself, and a stalled network may deliver it long after.
-      idempotencyKey: `${Date.now()}-${Math.random()}`,
+      idempotencyKey: newIdempotencyKey(),
       query: { notAfter: toInstant(backend.now() + ANSWER_WITHIN_MS) },
     });
 

@@ -11,7 +11,7 @@ import { RETRY_EVERY_MS } from "./account-cache";
 import { KEYS } from "./query-keys";
 import { useServer } from "./use-server";
 
-const PAGED = {
+export const PAGED = {
   initialPageParam: "",
   getNextPageParam: ({ nextCursor }: { nextCursor: string | null }) => nextCursor,
 };

@@ -6,6 +6,7 @@ import {
   isDoneAtOnce,
   isOpenCommand,
   type Place,
+  type Rental,
   type Settings,
   type Vehicle,
   type VehicleState,
@@ -119,4 +120,15 @@ export function outcomeDismissed({ id, command: seen }: KnownVehicle): FleetChan
   return amend(id, ({ command }) =>
     command && command.id === seen?.id ? { command: { ...command, dismissed: true } } : {},
   );
+}
+
+export function rentalEnded({ id, vehicleId }: Rental): FleetChange {
+  return amend(vehicleId, ({ rental }) => (rental?.id === id ? { rental: null } : {}));
+}
+
+export function rentalReceived(received: Rental): FleetChange {
+  const { id, reference, startAt, dueAt } = received;
+  return received.returnedAt
+    ? rentalEnded(received)
+    : amend(received.vehicleId, () => ({ rental: { id, reference, startAt, dueAt } }));
 }

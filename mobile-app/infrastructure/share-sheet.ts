@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
+import { Share } from "react-native";
 import type { ShareSheet } from "@/domain/ports/phone";
 
 const exportsFolder = () => new Directory(Paths.cache, "exports");
@@ -12,6 +13,7 @@ export const shareSheet: ShareSheet = {
     file.write(content);
     await shareAsync(file.uri, { mimeType: mediaType });
   },
+  shareText: async (message) => void (await Share.share({ message })),
   async forget() {
     const folder = exportsFolder();
     if (folder.exists) folder.delete();

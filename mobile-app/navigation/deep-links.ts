@@ -36,6 +36,12 @@ export const DEEP_LINKS: LinkingOptions<RootRoutes> = {
       EventDetail: "vehicles/:vehicleId/events/:eventId",
       TripDetail: "vehicles/:vehicleId/trips/:tripId",
       PositionLookup: "vehicles/:vehicleId/position",
+      FleetRentals: "rentals",
+      Rentals: "vehicles/:vehicleId/rentals",
+      HandOver: "vehicles/:vehicleId/hand-over",
+      Rental: "vehicles/:vehicleId/rentals/:rentalId",
+      ReturnRental: "vehicles/:vehicleId/rentals/:rentalId/return",
+      CorrectRental: "vehicles/:vehicleId/rentals/:rentalId/correct",
     },
   },
 };

@@ -3,6 +3,7 @@ import { AddVehicleScreen } from "@/screens/add-vehicle-screen";
 import { AlertExceptionsScreen } from "@/screens/alert-exceptions-screen";
 import { ApplyScreen } from "@/screens/apply-screen";
 import { ChangePasswordScreen } from "@/screens/change-password-screen";
+import { CorrectRentalScreen, ReturnRentalScreen } from "@/screens/change-rental-screens";
 import { ConfirmEmailScreen } from "@/screens/confirm-email-screen";
 import { CreateAccountScreen } from "@/screens/create-account-screen";
 import { DeleteAccountScreen } from "@/screens/delete-account-screen";
@@ -11,11 +12,14 @@ import { EventDetailScreen } from "@/screens/event-detail-screen";
 import { FleetEventsScreen } from "@/screens/fleet-events-screen";
 import { ForgotPasswordScreen } from "@/screens/forgot-password-screen";
 import { GasScreen } from "@/screens/gas-screen";
+import { HandOverScreen } from "@/screens/hand-over-screen";
 import { HeatingScreen } from "@/screens/heating-screen";
 import { LimitsScreen } from "@/screens/limits-screen";
 import { NewPinScreen } from "@/screens/new-pin-screen";
 import { PositionLookupScreen } from "@/screens/position-lookup-screen";
 import { RenameVehicleScreen } from "@/screens/rename-vehicle-screen";
+import { RentalScreen } from "@/screens/rental-screen";
+import { FleetRentalsScreen, RentalsScreen } from "@/screens/rentals-screen";
 import { ResetPasswordScreen } from "@/screens/reset-password-screen";
 import type { RootRoutes } from "@/screens/routes";
 import { SignInScreen } from "@/screens/sign-in-screen";
@@ -70,6 +74,12 @@ export function SignedInStack() {
       <Stack.Screen name="EventDetail" component={EventDetailScreen} />
       <Stack.Screen name="TripDetail" component={TripDetailScreen} />
       <Stack.Screen name="PositionLookup" component={PositionLookupScreen} />
+      <Stack.Screen name="FleetRentals" component={FleetRentalsScreen} />
+      <Stack.Screen name="Rentals" component={RentalsScreen} />
+      <Stack.Screen name="HandOver" component={HandOverScreen} />
+      <Stack.Screen name="Rental" component={RentalScreen} />
+      <Stack.Screen name="ReturnRental" component={ReturnRentalScreen} />
+      <Stack.Screen name="CorrectRental" component={CorrectRentalScreen} />
     </Stack.Navigator>
   );
 }

@@ -32,6 +32,7 @@ import { AlertDeliveryNotice } from "./parts/alert-delivery-notice";
 import { LatestCommand } from "./parts/latest-command";
 import { LatestTrip } from "./parts/latest-trip";
 import { PinNotice } from "./parts/pin-notice";
+import { RentalLink } from "./parts/rental-link";
 import { VehicleScreen } from "./parts/vehicle-screen";
 import type { OfVehicle } from "./routes";
 
@@ -96,6 +97,7 @@ function Dashboard({ vehicle }: { vehicle: KnownVehicle }) {
         <LongQuietNotice status={status} />
         <GasFaultNotices state={state} />
         <AlertDeliveryNotice onlyTrouble />
+        <RentalLink vehicle={vehicle} />
         <SensorTiles
           reading={state}
           vehicle={vehicle}

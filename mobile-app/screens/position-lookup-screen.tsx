@@ -21,7 +21,13 @@ function LookupResult({ vehicleId, at }: { vehicleId: string; at: number }) {
   const openTrip = (tripId: string) =>
     navigation.navigate("TripDetail", { vehicleId, tripId, at: toInstant(at) });
   return data && isCurrent ? (
-    <PastPosition at={at} found={data} onOpenTrip={openTrip} onDirections={openDirections} />
+    <PastPosition
+      at={at}
+      found={data}
+      onOpenTrip={openTrip}
+      onOpenRental={(rentalId) => navigation.navigate("Rental", { vehicleId, rentalId })}
+      onDirections={openDirections}
+    />
   ) : (
     <NotLoaded error={error} />
   );

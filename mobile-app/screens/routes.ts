@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { TrendMeasure } from "@vanwarden/contract";
 
 export type OfVehicle = { vehicleId: string };
+export type OfRental = OfVehicle & { rentalId: string };
 
 export type HomeTabRoutes = {
   Vehicles: undefined;
@@ -42,6 +43,12 @@ export type RootRoutes = {
   EventDetail: OfVehicle & { eventId: string };
   TripDetail: OfVehicle & { tripId: string; at?: string };
   PositionLookup: OfVehicle;
+  FleetRentals: undefined;
+  Rentals: OfVehicle;
+  HandOver: OfVehicle;
+  Rental: OfRental;
+  ReturnRental: OfRental;
+  CorrectRental: OfRental;
 };
 
 export type RouteProps<Name extends keyof RootRoutes> = { route: { params: RootRoutes[Name] } };

@@ -18,6 +18,7 @@ import { ApplyRow } from "./parts/apply-row";
 import { LimitRows } from "./parts/limit-rows";
 import { NotLoaded } from "./parts/not-loaded";
 import { OwnerRows } from "./parts/owner-rows";
+import { RentalsRow } from "./parts/rental-link";
 import { VehicleScreen } from "./parts/vehicle-screen";
 import type { OfVehicle, VehicleTabRoutes } from "./routes";
 
@@ -66,6 +67,7 @@ function SettingsEditor({ vehicle, settings, jumpTo }: Props) {
           unitSerial={vehicle.unitSerial}
           onRename={() => navigation.navigate("RenameVehicle", { vehicleId: vehicle.id })}
         >
+          <RentalsRow vehicle={vehicle} />
           <OwnerRows vehicle={vehicle} onRemoved={leave} />
         </VehicleGroup>
       </PageScroll>

@@ -3,6 +3,7 @@ import {
   ActionButton,
   AppText,
   DetailRow,
+  LinkRow,
   Panel,
   SIZE,
   useAnnouncement,
@@ -19,15 +20,16 @@ type Props = {
   at: number;
   found: RouteAnswer<"readPastPosition">;
   onOpenTrip(tripId: string): void;
+  onOpenRental(rentalId: string): void;
   onDirections(to: Coordinates): void;
 };
 
-export function PastPosition({ at, found, onOpenTrip, onDirections }: Props) {
+export function PastPosition({ at, found, onOpenTrip, onOpenRental, onDirections }: Props) {
   const copy = useCopy();
   const { t, formats } = copy;
   const { pins } = useColors();
 
-  const { status, tripId, fixAt } = found;
+  const { status, tripId, fixAt, rental } = found;
   const position = positionOf(found);
   const { headline, detail, place, speedRange } = describePastPosition(copy, found);
   useAnnouncement(headline, { atFirst: true });
@@ -41,6 +43,13 @@ export function PastPosition({ at, found, onOpenTrip, onDirections }: Props) {
           {headline}
         </AppText>
         {detail !== null && <AppText muted>{detail}</AppText>}
+        {rental && (
+          <LinkRow
+            icon="key-variant"
+            label={`${t("rentals.rental")} ${rental.reference}`}
+            onPress={() => onOpenRental(rental.id)}
+          />
+        )}
         {speedRange !== null && <DetailRow label={t("lookup.minute")} value={speedRange} />}
         {status === "driving" && found.place && (
           <DetailRow label={t("events.place")} value={place} />

@@ -10,6 +10,7 @@ export type SystemLinks = {
 
 export type ShareSheet = {
   share(file: { name: string; mediaType: string; content: Uint8Array }): Promise<void>;
+  shareText(text: string): Promise<void>;
   /** Deletes the app's own copies of what was shared. */
   forget(): Promise<void>;
 };

@@ -1,0 +1,35 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
+import { newRentalSchema } from "@vanwarden/contract";
+import { useServer } from "@/composition/use-server";
+import { useCopy } from "@/i18n/use-copy";
+import { RentalForm } from "./parts/rental-form";
+import { VehicleScreen } from "./parts/vehicle-screen";
+import type { RouteProps } from "./routes";
+
+export function HandOverScreen({ route }: RouteProps<"HandOver">) {
+  const { t } = useCopy();
+  const navigation = useNavigation();
+  const call = useServer();
+  const { vehicleId } = route.params;
+  return (
+    <VehicleScreen vehicleId={vehicleId} title={t("rentals.handOver")}>
+      {() => (
+        <RentalForm
+          vehicleId={vehicleId}
+          task={{ kind: "handOver" }}
+          submitLabel={t("rentals.handOver")}
+          onSubmit={(entered, idempotencyKey) =>
+            call("handOver", {
+              id: vehicleId,
+              body: newRentalSchema.parse(entered),
+              idempotencyKey,
+            })
+          }
+          onDone={({ id }) =>
+            navigation.dispatch(StackActions.replace("Rental", { vehicleId, rentalId: id }))
+          }
+        />
+      )}
+    </VehicleScreen>
+  );
+}

@@ -1,0 +1,55 @@
+import { useNavigation } from "@react-navigation/native";
+import { type OpenRental, permits } from "@vanwarden/contract";
+import { rentalMark } from "@/components/rentals/rental-view";
+import { useNow } from "@/composition/use-clock";
+import { useRentsOut } from "@/composition/use-rentals";
+import { ActionButton, LinkRow } from "@/design-system";
+import type { KnownVehicle } from "@/domain/fleet";
+import { useCopy } from "@/i18n/use-copy";
+
+function OpenRentalLink({ rental, onPress }: { rental: OpenRental; onPress(): void }) {
+  const mark = rentalMark(useCopy(), rental, useNow());
+  return (
+    <ActionButton {...mark} tone={mark.tone === "quiet" ? "plain" : mark.tone} onPress={onPress} />
+  );
+}
+
+/** The Dashboard's way to the running rental, or to the next one for someone who rents out. */
+export function RentalLink({
+  vehicle: { id: vehicleId, rental, role },
+}: {
+  vehicle: KnownVehicle;
+}) {
+  const { t } = useCopy();
+  const navigation = useNavigation();
+  const offersHandOver = useRentsOut() && permits(role, "rent_out");
+  if (rental) {
+    const open = () => navigation.navigate("Rental", { vehicleId, rentalId: rental.id });
+    return <OpenRentalLink rental={rental} onPress={open} />;
+  }
+  return (
+    offersHandOver && (
+      <ActionButton
+        tone="plain"
+        icon="key-variant"
+        label={t("rentals.handOver")}
+        onPress={() => navigation.navigate("HandOver", { vehicleId })}
+      />
+    )
+  );
+}
+
+/** The way from the Settings tab, for whoever looks for it. */
+export function RentalsRow({ vehicle }: { vehicle: KnownVehicle }) {
+  const { t } = useCopy();
+  const navigation = useNavigation();
+  return (
+    permits(vehicle.role, "rent_out") && (
+      <LinkRow
+        icon="key-variant"
+        label={t("rentals.title")}
+        onPress={() => navigation.navigate("Rentals", { vehicleId: vehicle.id })}
+      />
+    )
+  );
+}
