@@ -21,6 +21,7 @@ const SERVER_LAYERS = [
   ["state"],
   ["alarms", "commands", "settings"],
   ["limits", "timers", "theft", "erasure", "units"],
+  ["people"],
   ["rentals"],
   ["vehicles", "accounts", "live", "protocols/native", "protocols/teltonika", "protocols/osmand"],
   ["entry"],

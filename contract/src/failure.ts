@@ -19,6 +19,8 @@ export const FAILURE_STATUS = {
   no_mail_server: 409,
   rental_overlap: 409,
   too_many_timers: 409,
+  own_invitation: 409,
+  too_many_grants: 409,
   too_large: 413,
   not_fitted: 422,
   gas_alarm: 422,

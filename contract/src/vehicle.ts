@@ -26,6 +26,8 @@ export const vehicleSchema = z.object({
   id: z.uuid(),
   userId: z.uuid().describe("The owner."),
   role: roleSchema.default("owner").describe("The caller's."),
+  historyFrom: instantSchema.optional().describe("A guest sees nothing from before this."),
+  roleUntil: instantSchema.optional().describe("When the caller's role ends, if it does."),
   unitSerial: z.string(),
   name: z.string(),
   plate: z.string().nullable(),

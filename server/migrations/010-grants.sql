@@ -10,8 +10,21 @@ CREATE TABLE grants (
   user_id uuid REFERENCES users ON DELETE CASCADE,
   starts_at timestamptz NOT NULL,
   ends_at timestamptz,
+  invited_by uuid REFERENCES users ON DELETE SET NULL,
+  idempotency_key text,
+  note text,
+  -- Kept after use, for a retry by the same person.
+  code_hash bytea UNIQUE,
+  code_expires_at timestamptz,
+  -- When phones and what its person has under way were last brought into line with it.
+  followed_at timestamptz,
+  due_at timestamptz GENERATED ALWAYS AS (
+    CASE WHEN followed_at < starts_at THEN starts_at WHEN followed_at < ends_at THEN ends_at END
+  ) STORED,
   CHECK (role = 'manager' OR vehicle_id IS NOT NULL)
 );
 CREATE INDEX ON grants (vehicle_id);
 CREATE INDEX ON grants (owner_id, vehicle_id);
 CREATE INDEX ON grants (user_id);
+CREATE INDEX ON grants (invited_by);
+CREATE INDEX ON grants (due_at);

@@ -6,6 +6,7 @@ import { tripsSettled } from "../../dev/tools/trips-settled";
 import { openDatabase } from "../../server/src/platform/database/database";
 import { newAccount, newVehicle } from "./accounts";
 import { adjustableClock } from "./clock";
+import { letIn, offerOf } from "./people";
 import { openPhone } from "./phone-socket";
 import { openLink } from "./raw-link";
 import { reading } from "./reports";
@@ -43,6 +44,10 @@ export function setUpWorld({ beforeStart, ...options } = {}) {
     pushesOf: ({ id }) => pushes.filter(({ payload }) => payload.vehicleId === id),
     tripsSettled: () => tripsSettled(database.url),
 
+    /** A new account with this role. `span` is `{ from, until, allVehicles }`, with times in ms. */
+    person: async (vehicle, role, span) =>
+      letIn(vehicle.account, await world.account(), offerOf(clock, vehicle, role, span)),
+
     /** A vehicle whose unit has never been heard. */
     unheardVehicle: async (names) => newVehicle(await world.account(), database.url, names),
 
@@ -57,7 +62,8 @@ export function setUpWorld({ beforeStart, ...options } = {}) {
     async jobsDone() {
       const now = clock.now();
       const done = `SELECT FROM service_pulse WHERE beat_ms > $1 AND NOT EXISTS (SELECT FROM pushes)
-        AND NOT EXISTS (SELECT FROM units WHERE due_ms <= $1)`;
+        AND NOT EXISTS (SELECT FROM units WHERE due_ms <= $1)
+        AND NOT EXISTS (SELECT FROM grants WHERE due_at <= to_timestamp($1 / 1000.0))`;
       while ((await world.db.query(done, [now])).length === 0) await sleep(20);
     },
 

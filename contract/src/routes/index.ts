@@ -4,6 +4,7 @@ import { COMMAND_ROUTES } from "./commands";
 import { DEVICE_ROUTES } from "./devices";
 import { EVENT_ROUTES } from "./events";
 import { FLEET_ROUTES } from "./fleet";
+import { GRANT_ROUTES } from "./grants";
 import { HEATER_TIMER_ROUTES } from "./heater-timers";
 import { LIMIT_ROUTES } from "./limits";
 import { MAIL_ROUTES } from "./mail";
@@ -29,6 +30,7 @@ export const ROUTES = {
   ...MAIL_ROUTES,
   ...DEVICE_ROUTES,
   ...VEHICLE_ROUTES,
+  ...GRANT_ROUTES,
   ...COMMAND_ROUTES,
   ...EVENT_ROUTES,
   ...ALARM_ROUTES,

@@ -23,6 +23,8 @@ export const failures: typeof english = {
       "Dieses Telefon ist nicht für Push angemeldet. Starte die App neu und versuche es erneut.",
     no_mail_server: "Dieser Server ist nicht für E-Mail eingerichtet. Frage den Betreiber.",
     rental_overlap: "Das Fahrzeug hat in dieser Zeit eine andere Vermietung.",
+    own_invitation: "Diese Einladung vergibst du selbst. Schicke sie der Person, für die sie ist.",
+    too_many_grants: "Dieses Fahrzeug hat zu viele Personen und Einladungen. Entferne erst einige.",
     not_fitted: "Dieses Fahrzeug hat diese Ausstattung nicht.",
     gas_alarm: "Bei Gasalarm nicht möglich.",
     on_ferry: "Im Fährmodus bleibt die Heizung aus.",

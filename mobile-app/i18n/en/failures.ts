@@ -20,6 +20,8 @@ export const failures = {
     no_push_token: "This phone is not registered for alerts. Restart the app and try again.",
     no_mail_server: "This server is not set up to send mail. Ask its operator.",
     rental_overlap: "The vehicle has another rental in that time.",
+    own_invitation: "This invitation is yours to give. Send it to the person that it is for.",
+    too_many_grants: "This vehicle has too many people and invitations. Remove some first.",
     not_fitted: "This vehicle does not have that equipment.",
     gas_alarm: "Not possible during a gas alarm.",
     on_ferry: "The heater stays off while Ferry is on.",

@@ -26,6 +26,8 @@ export function asSeenBy(vehicle: StoredVehicle, viewer: Viewer): Vehicle {
   return {
     ...vehicle,
     role: viewer.role,
+    historyFrom: viewer.since ?? undefined,
+    roleUntil: viewer.until ?? undefined,
     stolen,
     openAlarm: alarmSeenBy(vehicle, viewer),
     rental: rentalSeenBy(vehicle, viewer),

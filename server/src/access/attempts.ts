@@ -61,6 +61,19 @@ export function pinAttempt(serial: string, userId: string): Attempt {
   };
 }
 
+export function invitationAttempt(userId: string, address: string): Attempt {
+  return {
+    subject: `invitations from ${address}`,
+    source: `invitations for ${userId}`,
+    queueBy: ["source", "subject"],
+    // Accounts cost nothing to make, so an address has a limit too.
+    limits: [
+      { per: ["source"], attempts: 10, withinMs: HOUR_MS },
+      { per: ["subject"], attempts: 100, withinMs: HOUR_MS },
+    ],
+  };
+}
+
 export async function refuseWhenSpent(db: Queryable, attempt: Attempt, now: number) {
   for (const { per, attempts, withinMs } of attempt.limits) {
     const [oldest] = await db.query<{ failedAt: string }>(

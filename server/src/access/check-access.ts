@@ -1,4 +1,10 @@
-import { permits, ROUTES, type RouteName, type RouteSpec } from "@vanwarden/contract";
+import {
+  type Permission,
+  permits,
+  ROUTES,
+  type RouteName,
+  type RouteSpec,
+} from "@vanwarden/contract";
 import type { Context } from "../platform/context";
 import type { Input } from "../platform/http/create-api";
 import { forbidden, found } from "../platform/http/refusal";
@@ -7,17 +13,27 @@ import type { Resource } from "./resources";
 import type { Caller } from "./sessions";
 import { readAccessOfUser, readAccessThrough } from "./vehicle-access";
 
-async function findVisible({ db, clock }: Context, spec: RouteSpec, userId: string, id?: string) {
+/** The vehicle to which a thing belongs. Refuses with 404 or 403. */
+export async function requirePermission(
+  { db, clock }: Context,
+  userId: string,
+  thing: { resource: Resource; id: string },
+  permission: Permission,
+) {
+  const vehicle = found(await readAccessThrough(db, userId, thing, clock.now()));
+  if (!permits(vehicle.role, permission)) throw forbidden();
+  return vehicle;
+}
+
+async function findVisible(context: Context, spec: RouteSpec, userId: string, id?: string) {
   const { needs, path } = spec;
   if (!needs || needs === "sign_in") return null;
   if (!id) {
-    const all = await readAccessOfUser(db, userId, clock.now());
+    const all = await readAccessOfUser(context.db, userId, context.clock.now());
     return { vehicles: all.filter(({ role }) => permits(role, needs)) };
   }
   const resource = path.split("/")[1] as Resource;
-  const vehicle = found(await readAccessThrough(db, userId, { resource, id }, clock.now()));
-  if (!permits(vehicle.role, needs)) throw forbidden();
-  return { vehicle };
+  return { vehicle: await requirePermission(context, userId, { resource, id }, needs) };
 }
 
 /** The one access check. No handler runs until the caller has what its route declares. */

@@ -10,6 +10,7 @@ export type VehicleMessage =
   | [kind: "event", vehicleId: string, eventId: string]
   | [kind: "command", vehicleId: string, command: Command]
   | [kind: "settings", vehicleId: string, settings: SharedSettings]
+  | [kind: "access_changed", vehicleId: string, person: { userId: string }]
   // Its user is no longer in the vehicle's audience, so it names them and the command that it ended.
   | [kind: "access_ended", vehicleId: string, last: { userId: string; command?: Command }];
 

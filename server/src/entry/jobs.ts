@@ -8,6 +8,7 @@ import { timeOutAllCommands } from "../commands/command-store";
 import { eraseRemovedVehicles } from "../erasure/erase-history";
 import { dropExpiredCodes } from "../mail/codes";
 import { mailOutbox } from "../mail/mail-outbox";
+import { dropOldGrants, followDueGrant } from "../people/change-grants";
 import { type Job, startJob } from "../platform/jobs";
 import { hasOutdatedStatements } from "../rentals/outdated-statements";
 import type { Pulse } from "../state/pulse";
@@ -54,10 +55,12 @@ export function startJobs(
       1000,
       async () => (await hasFixesToPack(db)) && workers.trips.run("packFixes"),
     ),
+    startJob(log, "begin and end grants", 500, () => followDueGrant(context)),
     startJob(log, "erase removed vehicles", 5000, () => eraseRemovedVehicles(db)),
     startJob(log, "drop what has expired", HOUR_MS, async () => {
       await endDisusedSessions(context);
       await dropOldAttempts(context);
+      await dropOldGrants(context);
       await pushOutbox.dropExpired(context);
       await mailOutbox.dropExpired(context);
       await dropExpiredCodes(context);

@@ -5,7 +5,7 @@ import { deviceRoutes } from "../alerts/routes";
 import { commandRoutes } from "../commands/routes";
 import { eventRoutes } from "../events/routes";
 import { limitRoutes } from "../limits/routes";
-import type { Context } from "../platform/context";
+import { grantRoutes } from "../people/routes";
 import { Refusal } from "../platform/http/refusal";
 import { readRentalAt } from "../rentals/read-rentals";
 import { rentalRoutes } from "../rentals/routes";
@@ -22,7 +22,7 @@ import type { Workers } from "./worker/start-worker";
 
 type RouteNeeds = {
   context: StepContext;
-  attempts: Context;
+  attempts: StepContext;
   workers: Workers;
   deliversPushes: boolean;
   sendsMail: boolean;
@@ -41,6 +41,7 @@ export function allRoutes(needs: RouteNeeds): Handlers {
     ...deviceRoutes(context, deliversPushes),
     ...vehicleRoutes(context, attempts),
     ...placeRoutes((positions) => workers.trips.run("findPlaces", positions)),
+    ...grantRoutes(context, attempts),
     ...commandRoutes(context),
     ...alarmRoutes(context),
     ...eventRoutes(context),

@@ -41,7 +41,9 @@ export function createPhoneFeed(
     );
     return messages.flatMap((message) => {
       const [kind, vehicleId, subject] = message;
-      const viewers = audiences.get(vehicleId) ?? [];
+      const viewers = (audiences.get(vehicleId) ?? []).filter(
+        ({ userId }) => kind !== "access_changed" || userId === subject.userId,
+      );
       const audience = kind === "access_ended" ? [subject] : viewers;
       const userIds = audience.map(({ userId }) => userId).filter(phones.isConnected);
       // socket.io would take no room for all rooms.
@@ -51,7 +53,7 @@ export function createPhoneFeed(
 
   async function send(messages: VehicleMessage[]) {
     const deliveries = await address(messages);
-    const idsOf = (wanted: "state" | "event" | "vehicle") =>
+    const idsOf = (wanted: "state" | "event" | "vehicle" | "access_changed") =>
       deliveries.flatMap(({ message: [kind, vehicleId, subject] }) => {
         if (kind !== wanted) return [];
         return kind === "event" ? subject : vehicleId;
@@ -65,7 +67,7 @@ export function createPhoneFeed(
     const [withState, withEvent, withVehicle, choicesOf] = await Promise.all([
       load(idsOf("state"), readStatesByIds.bind(null, db), ({ vehicleId }) => vehicleId),
       load(idsOf("event"), readEventsByIds.bind(null, db), ({ id }) => id),
-      load(idsOf("vehicle"), readVehicles, ({ id }) => id),
+      load([...idsOf("vehicle"), ...idsOf("access_changed")], readVehicles, ({ id }) => id),
       readChoices(db, choosers),
     ]);
 
