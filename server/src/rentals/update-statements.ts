@@ -5,12 +5,12 @@ import { readCoverage } from "../trips/read-coverage";
 import { readTrack } from "../trips/read-track";
 import { readTrips } from "../trips/read-trips";
 import type { TimeSpan } from "../trips/rules/ignition";
+import { clip } from "../trips/rules/spans";
 import { UNSETTLED } from "../trips/rules/trip-finder";
 import { inOneSnapshot } from "../trips/snapshot";
 import { readOutdatedStatements } from "./outdated-statements";
 import { addUp, type Figures } from "./rules/figures";
 import { basisOf, type Leg, measureLeg, recallLeg } from "./rules/legs";
-import { clip } from "./rules/spans";
 import { speedLimitOf } from "./speed-limit";
 
 // Every fix outdates a running rental's statement, so their share of the thread is kept small.

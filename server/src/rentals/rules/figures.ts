@@ -1,7 +1,7 @@
 import { DEFAULT_SPEED_LIMIT_KMH, MINUTE_MS, type Statement, toInstant } from "@vanwarden/contract";
 import type { TimeSpan } from "../../trips/rules/ignition";
+import { merge } from "../../trips/rules/spans";
 import type { Leg } from "./legs";
-import { merge } from "./spans";
 import type { Speeding } from "./speeding";
 
 /** The stored part of a statement. */
