@@ -91,9 +91,18 @@ export const vehicleStateSchema = readingSchema.extend({
   accuracyM: z.number().nullable(),
   kmh: z.number().nullable().describe("The speed that came with the position."),
   fixAt: instantSchema.nullable().describe("The time of the position."),
+  positionErased: z.literal(true).optional().describe("In an event's snapshot: it had a position."),
   reportedAt: instantSchema.describe("The time of the latest live report."),
 });
 export type VehicleState = z.infer<typeof vehicleStateSchema>;
+
+export const ERASED_POSITION = {
+  lat: null,
+  lon: null,
+  accuracyM: null,
+  fixAt: null,
+  positionErased: true,
+} as const satisfies Partial<VehicleState>;
 
 /** A report that is dated in the future says nothing of the present either. */
 export function isOffline(state: Pick<VehicleState, "reportedAt"> | null, now: number): boolean {

@@ -45,6 +45,10 @@ export const vehicleSchema = z.object({
   rental: openRentalSchema
     .nullable()
     .describe("The one not yet returned. A guest sees only their own."),
+  keepPositionsDays: z.int().optional().describe("Absent while positions are kept for ever."),
+  erasedAt: instantSchema
+    .optional()
+    .describe("When positions were last erased. Drop any history that was read before."),
   pinUnconfirmed: z
     .literal(true)
     .optional()
@@ -58,6 +62,10 @@ const plate = typedLine(0, PLATE_MAX)
   .nullish();
 
 export const unitSerialSchema = cardDigits(10);
+
+export const retentionSchema = z.object({
+  keepPositionsDays: z.int().min(7).max(3650).nullable().describe("Null is for ever."),
+});
 
 export const pinSchema = z.object({ pin: cardDigits(4) });
 

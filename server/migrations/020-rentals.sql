@@ -16,7 +16,6 @@ CREATE TABLE rentals (
   -- The vehicle's speed limit when the rental was returned.
   speed_limit_kmh double precision,
   overdue_alerted boolean NOT NULL DEFAULT false,
-  positions_erased boolean NOT NULL DEFAULT false,
   UNIQUE (vehicle_id, idempotency_key)
 );
 CREATE INDEX ON rentals (vehicle_id, start_ms, arrival) INCLUDE (id);

@@ -145,6 +145,7 @@ export function createFixtures(now = Date.now()) {
     changeVehicle: vehicle,
     renewPin: { pin: "0815" },
     confirmPin: vehicle,
+    setRetention: vehicle,
     readState: state,
     sendCommand: command,
     readCommand: { ...command },

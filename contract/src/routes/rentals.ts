@@ -53,6 +53,12 @@ export const RENTAL_ROUTES = {
     answer: rentalSchema,
     failures: ["rental_overlap"],
   },
+  eraseRentalPositions: {
+    method: "delete",
+    path: "/rentals/:id/positions",
+    summary: "Erase a rental's positions and addresses. Its times, distances and statement stay.",
+    needs: "erase",
+  },
   deleteRental: {
     method: "delete",
     path: "/rentals/:id",

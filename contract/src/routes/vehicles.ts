@@ -5,6 +5,7 @@ import {
   newPinSchema,
   newVehicleSchema,
   pinSchema,
+  retentionSchema,
   vehicleChangeSchema,
   vehicleSchema,
 } from "../vehicle";
@@ -51,6 +52,14 @@ export const VEHICLE_ROUTES = {
     body: pinSchema,
     answer: vehicleSchema,
     failures: ["pin_replaced"],
+  },
+  setRetention: {
+    method: "put",
+    path: "/vehicles/:id/retention",
+    summary: "Set how long positions are kept. Older ones are erased now, and then once a day.",
+    needs: "erase",
+    body: retentionSchema,
+    answer: vehicleSchema,
   },
   removeVehicle: {
     method: "delete",

@@ -6,6 +6,8 @@ import { type Channels, sendReminders } from "../alarms/send-reminders";
 import { pushOutbox } from "../alerts/push-outbox";
 import { timeOutAllCommands } from "../commands/command-store";
 import { eraseRemovedVehicles } from "../erasure/erase-history";
+import { hasErasures } from "../erasure/erase-positions";
+import { expirePositions } from "../erasure/retention";
 import { dropExpiredCodes } from "../mail/codes";
 import { mailOutbox } from "../mail/mail-outbox";
 import { dropOldGrants, followDueGrant } from "../people/change-grants";
@@ -56,6 +58,13 @@ export function startJobs(
       async () => (await hasFixesToPack(db)) && workers.trips.run("packFixes"),
     ),
     startJob(log, "begin and end grants", 500, () => followDueGrant(context)),
+    startJob(
+      log,
+      "erase positions",
+      300,
+      async () => (await hasErasures(db)) && workers.trips.run("erasePositions", clock.now()),
+    ),
+    startJob(log, "expire positions", 1000, () => expirePositions(context)),
     startJob(log, "erase removed vehicles", 5000, () => eraseRemovedVehicles(db)),
     startJob(log, "drop what has expired", HOUR_MS, async () => {
       await endDisusedSessions(context);

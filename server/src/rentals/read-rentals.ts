@@ -10,6 +10,7 @@ import {
 import type { Access } from "../access/vehicle-access";
 import type { Queryable } from "../platform/database/database";
 import { found } from "../platform/http/refusal";
+import { isErasedBetween } from "../trips/erased-spans";
 import { workedInUntil } from "../trips/read-coverage";
 import { UNSETTLED } from "../trips/rules/trip-finder";
 import { AWAITS_TRIP_WORK } from "./outdated-statements";
@@ -45,7 +46,8 @@ const ALARMS = `ARRAY(
     AND code <> ALL('{${CALM_CODES}}')
   GROUP BY code ORDER BY min(occurred_at))`;
 
-const SELECT_ROWS = `SELECT ${RECORD_COLUMNS}, r.arrival, r.positions_erased AS "positionsErased",
+const SELECT_ROWS = `SELECT ${RECORD_COLUMNS}, r.arrival,
+    ${isErasedBetween("r.vehicle_id", "r.start_ms", "r.returned_ms")} AS "positionsErased",
     s.figures, ${ALARMS} AS alarms,
     ${workedInUntil("r.vehicle_id")} AS "reportedMs",
     s.outdated_ms IS NOT NULL OR ${AWAITS_TRIP_WORK} OR EXISTS (

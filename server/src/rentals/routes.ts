@@ -6,10 +6,17 @@ import type { Queryable } from "../platform/database/database";
 import { createFairQueue } from "../platform/fair-queue";
 import { PAGE_LIMIT, readCursor, toPage } from "../platform/http/paging";
 import { correctRental, deleteRental, handOver, lockRental } from "./change-rentals";
+import { eraseRental } from "./erase-rental";
 import { type RentalRecord, readRental, readRentals, sortKeyOf, toRental } from "./read-rentals";
 
 type RentalRoute =
-  "handOver" | "listRentals" | "readRental" | "returnRental" | "correctRental" | "deleteRental";
+  | "handOver"
+  | "listRentals"
+  | "readRental"
+  | "returnRental"
+  | "correctRental"
+  | "eraseRentalPositions"
+  | "deleteRental";
 
 /** Done on the trips thread. */
 type StatementTasks = { updateStatement(rentalId: string, now: number): Promise<void> };
@@ -60,6 +67,10 @@ export function rentalRoutes({ db, clock }: Context, tasks: StatementTasks): Han
     async correctRental(call) {
       await withRental(call, (tx, rental, now) => correctRental(tx, rental, call.body, now));
       return readUpToDate(call);
+    },
+
+    async eraseRentalPositions({ id, vehicle }) {
+      await eraseRental(db, vehicle, id, clock.now());
     },
 
     deleteRental: async (call) => void (await withRental(call, deleteRental)),

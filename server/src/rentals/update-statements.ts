@@ -1,6 +1,7 @@
 import { DEFAULT_SPEED_LIMIT_KMH, toInstant } from "@vanwarden/contract";
 import { countryAt } from "../geo/country";
 import type { Database, Queryable } from "../platform/database/database";
+import { readErasedSpans } from "../trips/erased-spans";
 import { readCoverage } from "../trips/read-coverage";
 import { readTrack } from "../trips/read-track";
 import { readTrips } from "../trips/read-trips";
@@ -11,6 +12,7 @@ import { inOneSnapshot } from "../trips/snapshot";
 import { readOutdatedStatements } from "./outdated-statements";
 import { addUp, type Figures } from "./rules/figures";
 import { basisOf, type Leg, measureLeg, recallLeg } from "./rules/legs";
+import { silencesDespite } from "./rules/silences";
 import { speedLimitOf } from "./speed-limit";
 
 // Every fix outdates a running rental's statement, so their share of the thread is kept small.
@@ -20,7 +22,6 @@ type Job = TimeSpan & {
   vehicleId: string;
   revision: number;
   limitKmh: number | null;
-  erased: TimeSpan[];
   figures: Figures | null;
   legs: Leg[];
 };
@@ -31,9 +32,7 @@ async function readJob(tx: Queryable, rentalId: string): Promise<Job | undefined
             coalesce(r.returned_ms, ${UNSETTLED}) AS "toMs",
             CASE WHEN r.returned_ms IS NULL THEN ${speedLimitOf("r.vehicle_id")}
               ELSE r.speed_limit_kmh END AS "limitKmh",
-            s.revision, s.figures, s.legs,
-            ARRAY(SELECT json_build_object('fromMs', r.start_ms, 'toMs', r.returned_ms)
-                  WHERE r.positions_erased) AS erased
+            s.revision, s.figures, s.legs
      FROM rentals r JOIN statements s ON s.rental_id = r.id
      WHERE r.id = $1 AND s.outdated_ms IS NOT NULL`,
     [rentalId],
@@ -55,26 +54,23 @@ async function findLegs(tx: Queryable, job: Job): Promise<Leg[]> {
     if (known?.basis === basisOf(trip, terms)) legs.push(known);
     else {
       const leg = measureLeg(trip, await readTrack(tx, trip), terms);
-      legs.push(clip(job.erased, leg).length > 0 ? recallLeg(known, leg) : leg);
+      legs.push(trip.frozen ? recallLeg(known, leg) : leg);
     }
   }
   return legs;
 }
 
 async function workOut(tx: Queryable, job: Job) {
-  const { vehicleId, limitKmh, erased, figures: before, revision } = job;
+  const { vehicleId, limitKmh, figures: before, revision } = job;
   const legs = await findLegs(tx, job);
   const { silences, firstFix, reportedMs } = await readCoverage(tx, vehicleId, job);
-  const isErased = (span: TimeSpan) => clip(erased, span).length > 0;
+  const { done: erased } = await readErasedSpans(tx, vehicleId);
   const country = firstFix && countryAt(firstFix);
   const figures = addUp(legs, {
     limitKmh,
     reportedMs: Math.max(reportedMs ?? 0, before?.reportedMs ?? 0),
-    silences: [
-      ...clip(silences, job).filter((silence) => !isErased(silence)),
-      ...clip(before?.gaps ?? [], job).filter(isErased),
-    ],
-    parkedIn: country ? [country] : (isErased(job) && before?.countries) || [],
+    silences: clip(silencesDespite(erased, silences, before?.gaps ?? []), job),
+    parkedIn: country ? [country] : (clip(erased, job).length > 0 && before?.countries) || [],
   });
   return { revision, figures, legs };
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { Measurement } from "../watch/admission";
 import type { AlarmRecord } from "../watch/alarm-record";
+import { withoutErased } from "../watch/erased-positions";
 import type { EventBatch } from "../watch/event-batch";
 import type { Atlas } from "../watch/limits/countries";
 import type { Listening } from "../watch/silence";
@@ -30,9 +31,12 @@ export function applyInput(
   { now, outage }: Listening,
   atlas: Atlas | null = null,
 ): Effects {
-  const { watch, handoverMs, tracker, limits } = effects.after;
+  const { watch, handoverMs, tracker, limits, erased } = effects.after;
   const config = { now, outage, handoverMs, tracker, limits, atlas, newId: randomUUID };
-  const { state, events, alarm, measurements, failure } = step(watch, input, config);
+  const result = step(watch, input, config);
+  const { state, events, alarm, measurements, failure } = erased
+    ? withoutErased(result, erased)
+    : result;
   effects.after.watch = state;
   effects.events.push(...events);
   if (alarm) effects.alarms.push(alarm);

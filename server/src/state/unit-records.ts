@@ -1,6 +1,7 @@
 import type { VisibleVehicle } from "../access/vehicle-access";
 import type { Queryable } from "../platform/database/database";
 import { found } from "../platform/http/refusal";
+import type { ErasedSpans } from "../watch/erased-positions";
 import type { ChosenLimits } from "../watch/limits/limit-check";
 import type { TrackerConfig } from "../watch/tracker/tracker-step";
 import { newWatchState, upgradeMemory, type WatchState } from "../watch/watch-state";
@@ -20,6 +21,7 @@ export type UnitRecord = {
   /** Null for a unit that guards its vehicle by itself. */
   tracker: TrackerConfig | null;
   limits: ChosenLimits;
+  erased: ErasedSpans | null;
   watch: WatchState;
 };
 
@@ -44,7 +46,7 @@ export async function lockUnitRecords(tx: Queryable, serials: string[]): Promise
   await tx.execute(LOCK_UNITS, [serials]);
   const rows = await tx.query<Row>(
     `SELECT u.serial, u.epoch, u.stored_count AS "storedCount", u.cursor, u.due_ms AS "dueMs",
-       u.check_ms AS "checkMs", v.limits,
+       u.check_ms AS "checkMs", v.limits, v.erased_spans AS erased,
        CASE WHEN v.second_hand THEN (extract(epoch FROM v.created_at) * 1000)::bigint
        END AS "handoverMs", ${STATE_COLUMNS},
        CASE WHEN u.equipment IS NOT NULL THEN u.equipment::jsonb || jsonb_build_object(

@@ -18,9 +18,10 @@ export const LATEST_START_MS = 5 * MINUTE_MS;
 const LONGEST_WAIT_MS = 2 * MINUTE_MS;
 const UNITS_RETURN_WITHIN_MS = MINUTE_MS;
 
-export function spotOf(state: VehicleState | null): Coordinates | null {
-  const { lat = null, lon = null } = state ?? {};
-  return lat === null || lon === null ? null : { lat, lon };
+/** With its time, by which an erasure finds it. */
+export function spotOf(state: VehicleState | null) {
+  const { lat = null, lon = null, fixAt } = state ?? {};
+  return lat === null || lon === null ? null : { lat, lon, fixAt };
 }
 
 /** What stands in the way of a timer that was switched on at `spot`, and won't pass by itself. */

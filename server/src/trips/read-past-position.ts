@@ -1,5 +1,7 @@
 import type { Queryable } from "../platform/database/database";
+import { isErasedAt } from "../watch/erased-positions";
 import { resumeFinder } from "./checkpoint";
+import { readErasedSpans } from "./erased-spans";
 import { readTrack } from "./read-track";
 import { readTrips } from "./read-trips";
 import { findParking } from "./rules/parking";
@@ -28,6 +30,9 @@ export async function estimatePosition(tx: Queryable, vehicleId: string, at: num
   const trip =
     latest.find(({ startMs, endMs }) => startMs <= at && endMs >= at) ??
     latest.find(({ endMs }) => endMs > minute.fromMs);
+
+  const { ordered } = await readErasedSpans(tx, vehicleId);
+  if (isErasedAt(ordered, at)) return { trip, where: null, minuteKmh: null, erased: true as const };
 
   const track = trip ? await readTrack(tx, trip) : [];
   const onTrack = whereOnTrack(track, at);

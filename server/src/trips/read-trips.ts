@@ -9,6 +9,7 @@ import {
 } from "@vanwarden/contract";
 import { only, type Queryable } from "../platform/database/database";
 import { found } from "../platform/http/refusal";
+import type { NewSpan } from "./rework";
 import { UNSETTLED } from "./rules/trip-finder";
 
 export type TripRow = {
@@ -87,4 +88,16 @@ export function readTripTotals(db: Queryable, vehicleId: string, filter: TripFil
 
 export function readTrip(db: Queryable, id: string): Promise<TripRow> {
   return db.query<TripRow>(`SELECT ${TRIP_COLUMNS} FROM trips WHERE id = $1`, [id]).then(found);
+}
+
+/** At each end of a span, the trip that may cross it and the next one outside. */
+export function readTripsAround(db: Queryable, { vehicleId, fromMs, toMs }: NewSpan) {
+  const nearest = (side: string, order: string, count: number) =>
+    `(SELECT id FROM trips WHERE vehicle_id = $1 AND start_ms ${side} ORDER BY start_ms ${order} LIMIT ${count})`;
+  return db.query<TripRow>(
+    `SELECT ${TRIP_COLUMNS} FROM trips WHERE id = ANY(ARRAY(
+       ${nearest("< $2", "DESC", 2)} UNION ${nearest("< $3", "DESC", 1)} UNION ${nearest(">= $3", "ASC", 2)}
+     )) ORDER BY start_ms`,
+    [vehicleId, fromMs, toMs],
+  );
 }

@@ -53,6 +53,7 @@ export function tripRoutes(
         carried: estimate.trip?.carried ?? false,
         address: place?.en ?? null,
         place,
+        erased: estimate.erased,
         fixAt: where && toInstant(where.fixMs),
         rental: at <= clock.now() ? await readRentalAt(vehicle, at) : null,
         tripId: estimate.trip?.id ?? null,

@@ -17,6 +17,8 @@ type VehicleRow = StoredState & {
   equipment: Equipment | null;
   rental: StoredOpenRental | null;
   pinUnconfirmed: boolean;
+  keepPositionsDays: number | null;
+  erasedAt: string | null;
   settingsRefused: boolean;
   stolenAt: string | null;
   stolenUntil: string;
@@ -32,7 +34,8 @@ export async function readVehiclesByIds(
   // One statement, so that a new alarm reaches phones as fast as its event.
   const rows = await db.query<VehicleRow>(
     `SELECT v.owner_id AS "userId", v.unit_serial AS "unitSerial", v.name, v.plate,
-            v.pin_unconfirmed AS "pinUnconfirmed",
+            v.pin_unconfirmed AS "pinUnconfirmed", v.erased_at AS "erasedAt",
+            v.keep_positions_days AS "keepPositionsDays",
             v.id IN (SELECT vehicle_id FROM vehicle_settings WHERE status = 'failed') AS "settingsRefused",
             v.created_at AS "createdAt", u.fittings, u.equipment, ${STATE_COLUMNS},
             ${openAlarmOf("v.id")} AS "openAlarm", ${openCommandOf("v.id", "$2")} AS "openCommand",
@@ -54,6 +57,8 @@ export async function readVehiclesByIds(
     capabilities: capabilitiesOf(row.equipment),
     additionalZones: additionalZonesOf(row.reading?.zones ?? []),
     createdAt: row.createdAt,
+    keepPositionsDays: row.keepPositionsDays ?? undefined,
+    erasedAt: row.erasedAt ?? undefined,
     pinUnconfirmed: row.pinUnconfirmed || undefined,
     settingsRefused: row.settingsRefused || undefined,
     stolen: row.stolenAt ? { reportedAt: row.stolenAt, expiresAt: row.stolenUntil } : undefined,

@@ -2,6 +2,7 @@ import type { Handlers } from "../access/handlers";
 import { toPhones } from "../access/topics";
 import { eraseNow } from "../erasure/erase-history";
 import { removeVehiclesOfUnits } from "../erasure/remove-vehicles";
+import { keepPositionsFor } from "../erasure/retention";
 import { publish } from "../platform/bus/publish";
 import type { Context } from "../platform/context";
 import { found } from "../platform/http/refusal";
@@ -17,6 +18,7 @@ type VehicleRoute =
   | "changeVehicle"
   | "renewPin"
   | "confirmPin"
+  | "setRetention"
   | "removeVehicle"
   | "readState";
 
@@ -43,6 +45,12 @@ export function vehicleRoutes(context: Context, attempts: Context): Handlers<Veh
     confirmPin: ({ vehicle, body: { pin } }) =>
       db.transaction(async (tx) => {
         await confirmPin(tx, vehicle, pin);
+        return found(await readVisibleVehicles({ db: tx, clock }, [vehicle]));
+      }),
+
+    setRetention: ({ vehicle, body }) =>
+      db.transaction(async (tx) => {
+        await keepPositionsFor(tx, vehicle, body.keepPositionsDays, clock.now());
         return found(await readVisibleVehicles({ db: tx, clock }, [vehicle]));
       }),
 

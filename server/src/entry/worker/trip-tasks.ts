@@ -1,6 +1,8 @@
 import type { Coordinates } from "@vanwarden/contract";
+import { erasePositions } from "../../erasure/erase-positions";
 import type { FindPlace } from "../../geo/find-place";
 import { openDatabase } from "../../platform/database/database";
+import { keepStatements } from "../../rentals/erase-rental";
 import { outdateStatementsWithin } from "../../rentals/outdated-statements";
 import { updateStatement, updateStatements } from "../../rentals/update-statements";
 import { createTheftPageTask } from "../../theft/page-task";
@@ -36,6 +38,8 @@ export function createTripTasks(databaseUrl: string, findPlace: FindPlace) {
     updateStatement: updateStatement.bind(null, db),
     updateStatements: updateStatements.bind(null, db),
     packFixes: () => packFixes(db),
+    erasePositions: (now: number) =>
+      erasePositions({ db, findPlace, keepFigures: keepStatements.bind(null, db) }, now),
     ...createDownloadTasks(db),
     estimatePosition: (vehicleId: string, at: number) =>
       inOneSnapshot(db, (tx) => estimatePosition(tx, vehicleId, at)),

@@ -20,3 +20,14 @@ export function merge(spans: TimeSpan[]): TimeSpan[] {
   }
   return merged;
 }
+
+/** The parts of these spans that lie in none of the others. */
+export function without(spans: TimeSpan[], others: TimeSpan[]): TimeSpan[] {
+  return others.reduce(
+    (left, { fromMs, toMs }) => [
+      ...clip(left, { fromMs: -Infinity, toMs: fromMs }),
+      ...clip(left, { fromMs: toMs, toMs: Infinity }),
+    ],
+    spans,
+  );
+}

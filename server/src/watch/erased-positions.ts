@@ -1,0 +1,52 @@
+import { ERASED_POSITION } from "@vanwarden/contract";
+import type { EventBatch } from "./event-batch";
+import type { StepResult } from "./watch-input";
+import type { AccurateFix, WatchState } from "./watch-state";
+
+/** The times of which no position may be kept, in order. Each ends just before `toMs`. */
+export type ErasedSpans = readonly { fromMs: number; toMs: number }[];
+
+export function isErasedAt(spans: ErasedSpans, ms: number): boolean {
+  return ms < Number(spans.findLast(({ fromMs }) => fromMs <= ms)?.toMs);
+}
+
+function unlessErased(spans: ErasedSpans, fix: AccurateFix | null | undefined) {
+  return fix && !isErasedAt(spans, fix.t) ? fix : undefined;
+}
+
+export function forgetErased(state: WatchState, spans: ErasedSpans): WatchState {
+  const { doubted, roughFix, backlogFix, guard } = state.memory;
+  const lastFix = unlessErased(spans, state.memory.lastFix) ?? null;
+  // An armed vehicle is guarded from where it stands now.
+  const anchor = guard?.anchor ? (unlessErased(spans, guard.anchor) ?? lastFix) : null;
+  return {
+    ...state,
+    memory: {
+      ...state.memory,
+      lastFix,
+      doubted: doubted.filter((fix) => unlessErased(spans, fix)),
+      roughFix: unlessErased(spans, roughFix),
+      backlogFix: unlessErased(spans, backlogFix),
+      guard: guard && { ...guard, anchor },
+    },
+  };
+}
+
+function eraseFromBatch(batch: EventBatch, spans: ErasedSpans): EventBatch {
+  const { position, snapshot, events } = batch;
+  const times = [snapshot.fixAt, ...events.map(({ occurredAt }) => occurredAt)];
+  if (!position || !times.some((at) => at && isErasedAt(spans, Date.parse(at)))) return batch;
+  return { ...batch, position: null, snapshot: { ...snapshot, ...ERASED_POSITION } };
+}
+
+/** Late backlog still raises its events and alarms, but brings no position back. */
+export function withoutErased(result: StepResult, spans: ErasedSpans): StepResult {
+  return {
+    ...result,
+    state: forgetErased(result.state, spans),
+    events: result.events.map((batch) => eraseFromBatch(batch, spans)),
+    measurements: result.measurements.map((each) =>
+      each.fix && isErasedAt(spans, each.fix.t) ? { ...each, fix: null } : each,
+    ),
+  };
+}
