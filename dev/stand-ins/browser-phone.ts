@@ -14,7 +14,8 @@ export const browserConnectivity: Connectivity = (listener) => {
   return () => subscription.abort();
 };
 
-export const browserLinks: Pick<SystemLinks, "openDirections"> = {
+export const browserLinks: Omit<SystemLinks, "openSettings"> = {
+  openDialer: async (number) => showSystemBanner("Phone", `A phone would offer to call ${number}.`),
   openDirections: async ({ lat, lon }) =>
     showSystemBanner("Maps", `A phone would show the way to ${lat.toFixed(5)}, ${lon.toFixed(5)}.`),
 };

@@ -42,6 +42,13 @@ function storeEvent(client: QueryClient, event: VehicleEvent) {
   }
 }
 
+/** No message carries a timeline. However many events come, one request is under way at a time. */
+function refreshAlarms(client: QueryClient, vehicleId: string) {
+  const shown = { queryKey: KEYS.alarms(vehicleId), type: "active" } as const;
+  for (const query of client.getQueryCache().findAll(shown))
+    nowAndAfterFetch(query, () => client.refetchQueries(shown, { cancelRefetch: false }));
+}
+
 type Observers = { isLive(): boolean; onEvent(event: VehicleEvent): void };
 
 /** Writes what the socket says into the cache. */
@@ -70,7 +77,10 @@ export function createLiveMessages(
   return {
     "state:update": (state) => enqueue(stateReceived(state)),
     "command:update": (command) => enqueue(commandReceived(command)),
-    "vehicle:update": (vehicle) => enqueue(vehicleReceived(vehicle)),
+    "vehicle:update"(vehicle) {
+      enqueue(vehicleReceived(vehicle));
+      refreshAlarms(client, vehicle.id);
+    },
     "settings:update"(settings) {
       storeSettings(client, settings);
       enqueue(settingsReceived(settings));
@@ -85,6 +95,7 @@ export function createLiveMessages(
     },
     "event:new"(event) {
       storeEvent(client, event);
+      refreshAlarms(client, event.vehicleId);
       onEvent(event);
     },
   };

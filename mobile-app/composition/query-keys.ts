@@ -9,6 +9,7 @@ export const KEYS = {
   vehicle: (id: string) => ["vehicle", id],
   settings: (id: string) => ["vehicle", id, "settings"],
   limits: (id: string) => ["vehicle", id, "limits"],
+  alarms: (id: string) => ["vehicle", id, "alarm"],
   events: (id: string) => ["vehicle", id, "events"],
   fleetEvents: ["vehicle", "all", "events"],
   event: (id: string, eventId: string) => ["vehicle", id, "event", eventId],

@@ -27,6 +27,7 @@ const SCHEMAS: Partial<Record<string, z.ZodType>> = {
   limits: ROUTES.readLimits.answer,
   events: paged(ROUTES.listEvents.answer),
   event: ROUTES.readEvent.answer,
+  alarm: ROUTES.readAlarm.answer,
   trips: paged(ROUTES.listTrips.answer),
   trip: ROUTES.readTrip.answer,
   position: ROUTES.readPastPosition.answer,

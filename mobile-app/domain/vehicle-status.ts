@@ -1,4 +1,11 @@
-import { DAY_MS, isOffline, MINUTE_MS, type Vehicle, type VehicleState } from "@vanwarden/contract";
+import {
+  type AlarmCause,
+  DAY_MS,
+  isOffline,
+  MINUTE_MS,
+  type Vehicle,
+  type VehicleState,
+} from "@vanwarden/contract";
 
 /** Why a state can't be taken for the present. */
 export type Staleness = "new" | "unconfirmed" | "offline" | "contactLost";
@@ -6,10 +13,11 @@ export type Staleness = "new" | "unconfirmed" | "offline" | "contactLost";
 export type ReportingVehicle = Pick<Vehicle, "state" | "capabilities">;
 
 /** A vehicle's last state, and how far it can be trusted at `now`. */
-export type VehicleStatus = ReportingVehicle & {
-  staleness: Staleness | null;
-  now: number;
-};
+export type VehicleStatus = ReportingVehicle &
+  Pick<Vehicle, "openAlarm"> & {
+    staleness: Staleness | null;
+    now: number;
+  };
 
 /** A tracker that only reports when it moves is not offline for standing still. */
 export function countsAsOffline({ state, capabilities }: ReportingVehicle, now: number): boolean {
@@ -51,4 +59,17 @@ export function positionOf({ lat, lon }: { lat: number | null; lon: number | nul
 /** Null for a unit that has sent only positions: the rest of its state is placeholders. */
 export function sensedState(state: VehicleState | null): VehicleState | null {
   return state?.positionOnly ? null : state;
+}
+
+/** Its unit says so now, or an alarm has not been closed. */
+export function isInAlarm({ state, openAlarm }: Pick<Vehicle, "state" | "openAlarm">): boolean {
+  return Boolean(openAlarm || state?.alarm);
+}
+
+/** What is going on comes before what is merely not closed. */
+export function alarmCauseOf({
+  state,
+  openAlarm,
+}: Pick<Vehicle, "state" | "openAlarm">): AlarmCause | null {
+  return state?.alarmCause ?? openAlarm;
 }

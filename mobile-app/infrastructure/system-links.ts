@@ -4,6 +4,9 @@ import type { SystemLinks } from "@/domain/ports/phone";
 
 export const systemLinks: SystemLinks = {
   openSettings,
+  async openDialer(number) {
+    await openURL(`tel:${number}`);
+  },
   async openDirections({ lat, lon }) {
     const spot = `${lat.toFixed(6)},${lon.toFixed(6)}`;
     await openURL(

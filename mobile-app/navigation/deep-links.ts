@@ -34,6 +34,7 @@ export const DEEP_LINKS: LinkingOptions<RootRoutes> = {
       Zones: "vehicles/:vehicleId/zones",
       Trend: "vehicles/:vehicleId/trends/:measure(batteryV|engineTempC|interiorTempC|outsideTempC)",
       EventDetail: "vehicles/:vehicleId/events/:eventId",
+      CloseAlarm: "vehicles/:vehicleId/alarms/:alarmId/close",
       TripDetail: "vehicles/:vehicleId/trips/:tripId",
       PositionLookup: "vehicles/:vehicleId/position",
       FleetRentals: "rentals",

@@ -4,6 +4,7 @@ import { AlertExceptionsScreen } from "@/screens/alert-exceptions-screen";
 import { ApplyScreen } from "@/screens/apply-screen";
 import { ChangePasswordScreen } from "@/screens/change-password-screen";
 import { CorrectRentalScreen, ReturnRentalScreen } from "@/screens/change-rental-screens";
+import { CloseAlarmScreen } from "@/screens/close-alarm-screen";
 import { ConfirmEmailScreen } from "@/screens/confirm-email-screen";
 import { CreateAccountScreen } from "@/screens/create-account-screen";
 import { DeleteAccountScreen } from "@/screens/delete-account-screen";
@@ -72,6 +73,7 @@ export function SignedInStack() {
       <Stack.Screen name="Zones" component={ZonesScreen} />
       <Stack.Screen name="Trend" component={TrendScreen} />
       <Stack.Screen name="EventDetail" component={EventDetailScreen} />
+      <Stack.Screen name="CloseAlarm" component={CloseAlarmScreen} />
       <Stack.Screen name="TripDetail" component={TripDetailScreen} />
       <Stack.Screen name="PositionLookup" component={PositionLookupScreen} />
       <Stack.Screen name="FleetRentals" component={FleetRentalsScreen} />

@@ -23,7 +23,7 @@ import { useRefresh } from "@/composition/use-refresh";
 import { PageScroll, Panel, SPACING } from "@/design-system";
 import { isTracker, offersArming, sendsOnlyPositions } from "@/domain/abilities";
 import type { KnownVehicle } from "@/domain/fleet";
-import { sensedState } from "@/domain/vehicle-status";
+import { alarmCauseOf, sensedState } from "@/domain/vehicle-status";
 import { useCopy } from "@/i18n/use-copy";
 import { useCommandSender } from "./hooks/use-command-sender";
 import { useStaleness } from "./hooks/use-staleness";
@@ -53,16 +53,16 @@ function Dashboard({ vehicle }: { vehicle: KnownVehicle }) {
   usePlaceLookUp(vehicle, useIsFocused());
 
   const scrollView = useRef<ScrollView>(null);
-  const alarm = state?.alarmCause?.eventId ?? state?.alarm;
+  const eventId = alarmCauseOf(vehicle)?.eventId;
+  const alarm = eventId ?? state?.alarm;
   // On a small phone the status may have been scrolled away.
   useEffect(() => {
     if (alarm) scrollView.current?.scrollTo({ y: 0 });
   }, [alarm]);
 
   function openAlarm() {
-    const eventId = state?.alarmCause?.eventId;
-    if (state?.gasAlarm && state.gasValveOpen) navigation.navigate("Gas", { vehicleId });
-    else if (eventId) navigation.navigate("EventDetail", { vehicleId, eventId });
+    if (eventId) navigation.navigate("EventDetail", { vehicleId, eventId });
+    else if (state?.gasAlarm) navigation.navigate("Gas", { vehicleId });
     else navigation.navigate("Vehicle", { vehicleId, screen: "Events" });
   }
 
@@ -70,10 +70,7 @@ function Dashboard({ vehicle }: { vehicle: KnownVehicle }) {
     <>
       <PageScroll ref={scrollView} pull={pull}>
         <Panel flush>
-          <StatusBand
-            {...securityHeadline(copy, status)}
-            onPress={state?.alarm ? openAlarm : undefined}
-          />
+          <StatusBand {...securityHeadline(copy, status)} onPress={alarm ? openAlarm : undefined} />
           {capabilities.hasZones ? (
             <MotorHomePlan
               zones={state?.zones ?? []}

@@ -4,6 +4,7 @@ import type { KnownVehicle } from "@/domain/fleet";
 import { useCopy } from "@/i18n/use-copy";
 import { useCommandSender } from "./hooks/use-command-sender";
 import { useVehicleStatus } from "./hooks/use-vehicle-status";
+import { CallButton } from "./parts/call-button";
 import { LatestCommand } from "./parts/latest-command";
 import { VehicleScreen } from "./parts/vehicle-screen";
 import type { RouteProps } from "./routes";
@@ -13,7 +14,7 @@ function Gas({ vehicle }: { vehicle: KnownVehicle }) {
   const sender = useCommandSender(vehicle);
   return (
     <>
-      <GasControls status={status} sender={sender} />
+      <GasControls status={status} sender={sender} callButton={<CallButton vehicle={vehicle} />} />
       <LatestCommand vehicle={vehicle} refusal={sender.refusal} />
     </>
   );

@@ -41,6 +41,7 @@ export type RootRoutes = {
   Zones: OfVehicle;
   Trend: OfVehicle & { measure: TrendMeasure };
   EventDetail: OfVehicle & { eventId: string };
+  CloseAlarm: OfVehicle & { alarmId: string };
   TripDetail: OfVehicle & { tripId: string; at?: string };
   PositionLookup: OfVehicle;
   FleetRentals: undefined;

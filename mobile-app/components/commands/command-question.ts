@@ -14,7 +14,8 @@ import type { Copy } from "@/i18n/copy";
 import { explainMode } from "../status/vehicle-view";
 import { describeQueueWait } from "./command-view";
 
-type Situation = ReportingVehicle & { isOffline: boolean; own?: Question };
+/** With `force`, whatever is open has been accepted already. */
+type Situation = ReportingVehicle & { isOffline: boolean; force?: boolean; own?: Question };
 
 /** `openZones` are listed in it, and accepted with it. */
 export type CommandQuestion = Question & { openZones: Zone[] };
@@ -50,10 +51,10 @@ function withQueueWait(copy: Copy, type: CommandType, question?: Question): Ques
 export function questionBefore(
   copy: Copy,
   type: CommandType,
-  { state, capabilities, isOffline, own }: Situation,
+  { state, capabilities, isOffline, force, own }: Situation,
 ): CommandQuestion | undefined {
   const mode = ARMS_INTO[type];
-  const openZones = mode && state ? zonesBlockingArming(state.zones) : [];
+  const openZones = mode && state && !force ? zonesBlockingArming(state.zones) : [];
   const main =
     mode && state && openZones.length > 0
       ? openZonesQuestion(copy, state.armMode, mode, capabilities)

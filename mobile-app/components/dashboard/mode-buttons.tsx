@@ -1,18 +1,19 @@
 import { GuardedButton, Row } from "@/design-system";
 import { modesOf } from "@/domain/abilities";
-import type { VehicleStatus } from "@/domain/vehicle-status";
+import { isInAlarm, type VehicleStatus } from "@/domain/vehicle-status";
 import { useCopy } from "@/i18n/use-copy";
 import type { CommandSender } from "../commands/command-sender";
 import { explainMode, MODE_LOOKS } from "../status/vehicle-view";
 
 type Props = { status: VehicleStatus; sender: CommandSender };
 
-export function ModeButtons({ status: { state, staleness, capabilities }, sender }: Props) {
+export function ModeButtons({ status, sender }: Props) {
+  const { state, staleness, capabilities } = status;
   const copy = useCopy();
   const { t } = copy;
   const { buttonFor, send } = sender;
   const mode = state?.armMode ?? "disarmed";
-  const modeTone = staleness || state?.alarm ? "quiet" : "safe";
+  const modeTone = staleness || isInAlarm(status) ? "quiet" : "safe";
   const otherModes = modesOf(capabilities, mode).filter((each) => each !== "armed");
 
   return (

@@ -5,6 +5,7 @@ import {
   MINUTE_MS,
   type VehicleEvent,
 } from "@vanwarden/contract";
+import type { ReactNode } from "react";
 import {
   ActionButton,
   AppText,
@@ -18,9 +19,10 @@ import {
   useColors,
 } from "@/design-system";
 import type { KnownVehicle } from "@/domain/fleet";
-import { positionOf } from "@/domain/vehicle-status";
+import { isInAlarm, positionOf } from "@/domain/vehicle-status";
 import { describeMoment, joinParts } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
+import type { CommandSender } from "../commands/command-sender";
 import { DirectionsButton } from "../map/directions-button";
 import { MapPanel } from "../map/map-panel";
 import { nameOfZoneId } from "../zones/zone-view";
@@ -30,11 +32,14 @@ import { eventLook } from "./event-view";
 type Props = {
   event: VehicleEvent;
   vehicle: KnownVehicle;
+  sender: CommandSender;
+  /** For an event that belongs to an alarm. */
+  alarm?: { actions: ReactNode; course: ReactNode };
   onDashboard(): void;
   onDirections(to: Coordinates): void;
 };
 
-export function EventDetail({ event, vehicle, onDashboard, onDirections }: Props) {
+export function EventDetail({ event, vehicle, sender, alarm, onDashboard, onDirections }: Props) {
   const copy = useCopy();
   const { t, formats, language } = copy;
   const { pins, tones } = useColors();
@@ -67,6 +72,9 @@ export function EventDetail({ event, vehicle, onDashboard, onDirections }: Props
             {t("status.gasAdvice")}
           </AppText>
         )}
+        {event.category === "gas" && isInAlarm(vehicle) && vehicle.state?.gasValveOpen && (
+          <ActionButton icon="pipe-valve" {...sender.buttonFor("gas_close")} />
+        )}
         {detail ? <AppText variant="strong">{detail}</AppText> : null}
         {until ? (
           <DetailRow label={t("temporaryMode.until")} value={formats.dayAndTime(until)} />
@@ -76,14 +84,18 @@ export function EventDetail({ event, vehicle, onDashboard, onDirections }: Props
           <DetailRow label={t("events.source")} value={t(`events.sources.${event.source}`)} />
         )}
         {event.by && <DetailRow label={t("events.person")} value={event.by.displayName} />}
-        {event.place && <DetailRow label={t("events.place")} value={event.place[language]} />}
+        {event.place && (
+          <DetailRow label={t("events.place")} value={formats.address(event.place)} />
+        )}
       </Panel>
+      {alarm?.actions}
       <ActionButton
         icon="shield-home"
-        tone={vehicle.state?.alarm ? "strong" : "plain"}
+        tone={isInAlarm(vehicle) && !alarm ? "strong" : "plain"}
         label={t("events.toDashboard")}
         onPress={onDashboard}
       />
+      {alarm?.course}
       <MapPanel
         height={SIZE.smallMap}
         pins={

@@ -2,7 +2,10 @@ import { eventTypeOf, isUrgent, LIMIT_CODES, type VehicleEvent } from "@vanwarde
 import type { IconName, Tone } from "@/design-system";
 import type { Copy } from "@/i18n/copy";
 
-export function eventLook({ code, category }: VehicleEvent): { icon: IconName; tone: Tone } {
+export function eventLook({ code, category }: Pick<VehicleEvent, "code" | "category">): {
+  icon: IconName;
+  tone: Tone;
+} {
   const type = eventTypeOf(code);
   const urgentTone = type?.calm ? "caution" : "alarm";
   const otherTone = Object.values<number>(LIMIT_CODES).includes(code) ? "caution" : "quiet";

@@ -4,14 +4,15 @@ import { countsAsOffline, isLongQuiet } from "@/domain/vehicle-status";
 import { exceededNow } from "../limits/limit-view";
 import { batteryLook } from "../status/vehicle-view";
 
-function isSilent({ state, capabilities }: KnownVehicle, now: number) {
+function isSilent(vehicle: KnownVehicle, now: number) {
+  const { state } = vehicle;
   // A car deck and a workshop are expected to have no signal.
   if (state?.temporaryMode) return false;
   return (
-    countsAsOffline({ state, capabilities }, now) ||
+    countsAsOffline(vehicle, now) ||
     state?.contactLost ||
     state?.exceeded?.includes("silentForMin") ||
-    isLongQuiet({ state, capabilities, staleness: null, now })
+    isLongQuiet({ ...vehicle, staleness: null, now })
   );
 }
 

@@ -1,7 +1,7 @@
 import { eventTitle, eventTypeOf, MINUTE_MS } from "@vanwarden/contract";
 import type { IconName, Tone } from "@/design-system";
 import type { KnownVehicle } from "@/domain/fleet";
-import { sensedState, type VehicleStatus } from "@/domain/vehicle-status";
+import { isInAlarm, sensedState, type VehicleStatus } from "@/domain/vehicle-status";
 import type { Copy } from "@/i18n/copy";
 import { withUnit } from "@/i18n/formats";
 import { describeAge, joinParts } from "@/i18n/phrases";
@@ -9,6 +9,7 @@ import { heatingLeftMs } from "../heater/heater-view";
 import { exceededMarks, LIMIT_ICONS, temporaryModeMark } from "../limits/limit-view";
 import { describePlace, describeSpeed, isFixOld } from "../map/position-view";
 import { rentalMark } from "../rentals/rental-view";
+import { describeAlarm, describeTaker } from "../status/headlines";
 import { describeLastMode, modeLook, STALE_ICON } from "../status/vehicle-view";
 import { isOtherLimit, reasonsForAttention } from "./attention";
 
@@ -22,7 +23,7 @@ function statusMark(copy: Copy, status: VehicleStatus, isSilent: boolean): Mark 
   const { state, staleness } = status;
   if (!staleness) {
     const mode = state && modeLook(copy, state);
-    return mode && state.alarm ? { ...mode, tone: "quiet" } : mode;
+    return mode && isInAlarm(status) ? { ...mode, tone: "quiet" } : mode;
   }
   return {
     icon: STALE_ICON,
@@ -77,6 +78,7 @@ export function cardView(
   const { state, staleness, now } = status;
   const reasons = reasonsForAttention(vehicle, now);
   const isSilent = reasons.includes("silent");
+  const alarm = joinParts(describeAlarm(copy, status), describeTaker(copy, status));
   // Otherwise the age of the last report is that of the position too.
   const fixAge =
     state?.fixAt &&
@@ -89,6 +91,7 @@ export function cardView(
     contact: joinParts(describeSpeed(copy, status), describeAge(copy, state?.reportedAt, now)),
     figures: isDetailed ? cabinFigures(copy, vehicle, status) : [],
     notes: present<Mark>(
+      alarm !== "" && { icon: "alarm-light", tone: "alarm", label: alarm },
       ...exceededMarks(copy, state, now).filter(({ name }) => isOtherLimit(name)),
       isSilent &&
         !staleness &&

@@ -1,6 +1,6 @@
 import type { VehiclesById } from "@/domain/fleet";
 import { findByName, type Named } from "@/domain/name-search";
-import { countsAsOffline } from "@/domain/vehicle-status";
+import { countsAsOffline, isInAlarm } from "@/domain/vehicle-status";
 import type { Copy } from "@/i18n/copy";
 import { REASONS, reasonsForAttention } from "./attention";
 import type { Mark } from "./card-view";
@@ -21,7 +21,7 @@ export function toEntries(vehicles: VehiclesById, now: number): FleetEntry[] {
     id: vehicle.id,
     name: vehicle.name,
     plate: vehicle.plate,
-    alarm: vehicle.state?.alarm ?? false,
+    alarm: isInAlarm(vehicle),
     offline: countsAsOffline(vehicle, now),
     reason: reasonsForAttention(vehicle, now)[0],
   }));

@@ -1,6 +1,6 @@
 import type { IconName } from "@/design-system";
 import type { KnownVehicle } from "@/domain/fleet";
-import { stalenessOf } from "@/domain/vehicle-status";
+import { isInAlarm, stalenessOf } from "@/domain/vehicle-status";
 import type { Copy } from "@/i18n/copy";
 import { MODE_LOOKS, STALE_ICON } from "../status/vehicle-view";
 
@@ -17,7 +17,7 @@ export const MARKER_ICONS: Record<MarkerKind, IconName> = {
 
 export function markerKind(vehicle: KnownVehicle, now: number, phoneIsLive: boolean): MarkerKind {
   const { state } = vehicle;
-  if (state?.alarm) return "alarm";
+  if (isInAlarm(vehicle)) return "alarm";
   if (!state || stalenessOf(vehicle, now, phoneIsLive)) return "stale";
   if (state.positionOnly) return "positionOnly";
   return state.armMode === "disarmed" ? "disarmed" : "armed";

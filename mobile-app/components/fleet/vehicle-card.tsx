@@ -15,6 +15,7 @@ import {
 } from "@/design-system";
 import { sendsOnlyPositions } from "@/domain/abilities";
 import type { KnownVehicle } from "@/domain/fleet";
+import { isInAlarm } from "@/domain/vehicle-status";
 import { withUnit } from "@/i18n/formats";
 import { joinParts } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
@@ -76,7 +77,7 @@ export function VehicleCard({ vehicle, view, stale, onPress }: Props) {
   const styles = useThemedStyles(STYLES);
   const { state, capabilities, plate } = vehicle;
   const { status, place, notes, figures, contact } = view;
-  const isAlarmed = state?.alarm;
+  const isAlarmed = isInAlarm(vehicle);
 
   return (
     <Panel stale={stale} onPress={onPress} style={[styles.card, isAlarmed && styles.alarmed]}>

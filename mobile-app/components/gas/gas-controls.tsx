@@ -1,4 +1,5 @@
 import type { VehicleState } from "@vanwarden/contract";
+import type { ReactNode } from "react";
 import { AppText, GuardedButton, Icon, PageScroll, Panel, Row, ValueTile } from "@/design-system";
 import { sensedState, type VehicleStatus } from "@/domain/vehicle-status";
 import { useCopy } from "@/i18n/use-copy";
@@ -7,7 +8,7 @@ import { StatusBand } from "../status/status-band";
 import { GasFaultNotices } from "./gas-fault-notices";
 import { describeValve, gasHeadline } from "./gas-view";
 
-type Props = { status: VehicleStatus; sender: CommandSender };
+type Props = { status: VehicleStatus; sender: CommandSender; callButton: ReactNode };
 
 function ValveButton({
   state,
@@ -36,7 +37,7 @@ function ValveButton({
   );
 }
 
-export function GasControls({ status, sender }: Props) {
+export function GasControls({ status, sender, callButton }: Props) {
   const copy = useCopy();
   const { t, formats } = copy;
   const stale = status.staleness !== null;
@@ -50,6 +51,7 @@ export function GasControls({ status, sender }: Props) {
       </Panel>
       {/* Right under the band, so that an alarm needs no scrolling. */}
       {state && valveIsOpen !== null && <ValveButton state={state} sender={sender} />}
+      {callButton}
       <GasFaultNotices state={state} />
       {status.capabilities.measures.includes("gasPpm") ? (
         <Row stretch>

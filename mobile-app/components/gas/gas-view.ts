@@ -24,7 +24,7 @@ export function gasHeadline(copy: Copy, status: VehicleStatus): Headline {
   const { t } = copy;
   const { state, staleness } = status;
   const hasFault = gasFaults(state).length > 0;
-  if (state?.gasAlarm) return alarmHeadline(copy, state, status);
+  if (state?.gasAlarm) return alarmHeadline(copy, status);
   if (!state || state.positionOnly || staleness)
     return staleHeadline(copy, status, t(hasFault ? "gas.hadFault" : "gas.wasClear"));
 

@@ -1,6 +1,6 @@
 import { OFFLINE_AFTER_MS } from "@vanwarden/contract";
 import type { KnownVehicle } from "@/domain/fleet";
-import { positionOf, type VehicleStatus } from "@/domain/vehicle-status";
+import { isInAlarm, positionOf, type VehicleStatus } from "@/domain/vehicle-status";
 import { liveSpeed, placeOf } from "@/domain/whereabouts";
 import type { Copy } from "@/i18n/copy";
 import { withUnit } from "@/i18n/formats";
@@ -46,7 +46,7 @@ export function positionLook(
 
   const { fixAt, accuracyM } = state;
   const stale = staleness !== null || isFixOld(fixAt, now);
-  const color = colors[state.alarm ? "alarm" : stale ? "stale" : "vehicle"];
+  const color = colors[isInAlarm(vehicle) ? "alarm" : stale ? "stale" : "vehicle"];
   return {
     position,
     stale,

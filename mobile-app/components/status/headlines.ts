@@ -1,6 +1,6 @@
 import { type Capabilities, eventTitle, type VehicleState, zoneName } from "@vanwarden/contract";
 import { isTracker } from "@/domain/abilities";
-import { sensedState, type VehicleStatus } from "@/domain/vehicle-status";
+import { alarmCauseOf, isInAlarm, sensedState, type VehicleStatus } from "@/domain/vehicle-status";
 import type { Copy } from "@/i18n/copy";
 import { describeAge, describeMoment, joinParts } from "@/i18n/phrases";
 import { nameOfZoneId } from "../zones/zone-view";
@@ -30,23 +30,36 @@ export function staleHeadline(copy: Copy, status: VehicleStatus, was?: string): 
   };
 }
 
+/** The cause, its zone and its time. The cause is left out where `title` has just said it. */
+export function describeAlarm(copy: Copy, status: VehicleStatus, title?: string): string {
+  const cause = alarmCauseOf(status);
+  if (!cause) return "";
+  const what = eventTitle(cause.code, copy.language);
+  return joinParts(
+    what !== title && what,
+    nameOfZoneId(copy, status.state?.zones ?? [], cause.zoneId),
+    describeMoment(copy, cause.occurredAt, status.now),
+  );
+}
+
+export function describeTaker({ t }: Copy, { openAlarm }: Pick<VehicleStatus, "openAlarm">) {
+  return openAlarm?.takenBy
+    ? t("alarms.taken", { name: openAlarm.takenBy.displayName })
+    : undefined;
+}
+
 /** An alarm stays red when it gets old: nothing has said that it is over. */
-export function alarmHeadline(copy: Copy, state: VehicleState, status: VehicleStatus): Headline {
-  const { t, language } = copy;
-  const cause = state.alarmCause;
-  const title = t(state.gasAlarm ? "status.gas" : state.panic ? "status.panic" : "status.alarm");
-  const what = cause && eventTitle(cause.code, language);
+export function alarmHeadline(copy: Copy, status: VehicleStatus): Headline {
+  const { t } = copy;
+  const { gasAlarm, panic } = status.state ?? {};
+  const title = t(gasAlarm ? "status.gas" : panic ? "status.panic" : "status.alarm");
+  const cause = describeAlarm(copy, status, title);
   return {
     tone: "alarm",
-    icon: state.gasAlarm ? "exit-run" : "alarm-light",
+    icon: gasAlarm ? "exit-run" : "alarm-light",
     title,
-    detail: joinParts(
-      what !== title && what,
-      cause && nameOfZoneId(copy, state.zones, cause.zoneId),
-      cause && describeMoment(copy, cause.occurredAt, status.now),
-      (!cause || status.staleness) && describeSeen(copy, status),
-    ),
-    advice: state.gasAlarm ? t("status.gasAdvice") : undefined,
+    detail: joinParts(cause, (!cause || status.staleness) && describeSeen(copy, status)),
+    advice: gasAlarm ? t("status.gasAdvice") : describeTaker(copy, status),
   };
 }
 
@@ -64,8 +77,8 @@ function describeOpenings(copy: Copy, { zones }: VehicleState, capabilities: Cap
 /** Answers "is it safe?". */
 export function securityHeadline(copy: Copy, status: VehicleStatus): Headline {
   const { state, staleness } = status;
+  if (isInAlarm(status)) return alarmHeadline(copy, status);
   if (!state) return staleHeadline(copy, status);
-  if (state.alarm) return alarmHeadline(copy, state, status);
   if (staleness || state.positionOnly)
     return staleHeadline(copy, status, describeLastMode(copy, state.armMode, status));
   return {

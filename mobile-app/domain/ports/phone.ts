@@ -5,6 +5,8 @@ export type Connectivity = (listener: (online: boolean) => void) => () => void;
 
 export type SystemLinks = {
   openSettings(): Promise<void>;
+  /** The person still has to press Call. */
+  openDialer(number: string): Promise<void>;
   openDirections(destination: Coordinates): Promise<void>;
 };
 

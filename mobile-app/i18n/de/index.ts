@@ -1,5 +1,6 @@
 import type { en } from "../en";
 import { account } from "./account";
+import { alarms } from "./alarms";
 import { alertChoices } from "./alert-choices";
 import { alerts } from "./alerts";
 import { apply } from "./apply";
@@ -25,6 +26,7 @@ import { zones } from "./zones";
 export const de: typeof en = {
   ...account,
   ...alertChoices,
+  ...alarms,
   ...alerts,
   ...apply,
   ...commands,

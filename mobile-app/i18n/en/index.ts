@@ -1,4 +1,5 @@
 import { account } from "./account";
+import { alarms } from "./alarms";
 import { alertChoices } from "./alert-choices";
 import { alerts } from "./alerts";
 import { apply } from "./apply";
@@ -25,6 +26,7 @@ import { zones } from "./zones";
 export const en = {
   ...account,
   ...alertChoices,
+  ...alarms,
   ...alerts,
   ...apply,
   ...commands,

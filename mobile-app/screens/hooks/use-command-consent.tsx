@@ -1,5 +1,5 @@
 import { useQueryClient } from "@tanstack/react-query";
-import { type CommandType, isOffline, type Zone } from "@vanwarden/contract";
+import { type CommandRequest, isOffline, type Zone } from "@vanwarden/contract";
 import {
   type CommandQuestion,
   covers,
@@ -23,7 +23,7 @@ export function useCommandConsent(vehicleId: string) {
   const { backend } = useAdapters();
 
   return async function ask(
-    type: CommandType,
+    request: CommandRequest,
     own?: Question,
     agreed?: CommandQuestion,
   ): Promise<Zone[] | null> {
@@ -31,9 +31,10 @@ export function useCommandConsent(vehicleId: string) {
     if (!vehicle) return null;
 
     const state = sensedState(vehicle.state);
-    const question = questionBefore(copy, type, {
+    const question = questionBefore(copy, request.type, {
       state,
       own,
+      force: request.params.force,
       capabilities: vehicle.capabilities,
       isOffline: isOffline(state, backend.now()),
     });
@@ -41,6 +42,6 @@ export function useCommandConsent(vehicleId: string) {
 
     const extra = question.openZones.map((zone) => <ZoneRow key={zone.id} zone={zone} />);
     const agrees = await confirm({ ...question, subtitle: vehicle.name, extra });
-    return agrees ? ask(type, own, question) : null;
+    return agrees ? ask(request, own, question) : null;
   };
 }

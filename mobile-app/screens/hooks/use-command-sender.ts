@@ -64,7 +64,7 @@ export function useCommandSender(vehicle: KnownVehicle, heaterCutoffV = 0): Comm
     mayRetry = true,
   ): Promise<void> {
     const { type } = request;
-    const accepted = await askConsent(type, question);
+    const accepted = await askConsent(request, question);
     if (!accepted) return;
     haptics("touch");
     const acceptedZoneIds = accepted.map(({ id }) => id);

@@ -4,6 +4,6 @@ import type { VehicleStatus } from "@/domain/vehicle-status";
 import { useStaleness } from "./use-staleness";
 
 export function useVehicleStatus(vehicle: KnownVehicle, stepMs?: number): VehicleStatus {
-  const { state, capabilities } = vehicle;
-  return { state, capabilities, staleness: useStaleness(vehicle), now: useNow(stepMs) };
+  const { state, capabilities, openAlarm } = vehicle;
+  return { state, capabilities, openAlarm, staleness: useStaleness(vehicle), now: useNow(stepMs) };
 }
