@@ -24,19 +24,20 @@ CREATE TABLE mail_codes (
   UNIQUE (user_id, purpose)
 );
 
--- The outbox's mail, which the SMTP server has not taken yet: a code, or a text about a vehicle.
+-- The outbox's mail, which the SMTP server has not taken yet: a code, or an alarm.
+-- Each is worded as it leaves, so neither a code nor a place waits here.
 CREATE TABLE mails (
   id bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY,
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   email text NOT NULL,
   code_id bigint REFERENCES mail_codes ON DELETE CASCADE,
   vehicle_id uuid REFERENCES vehicles ON DELETE CASCADE,
-  content json,
+  event_id uuid,
   attempts integer NOT NULL DEFAULT 0,
   queued_at timestamptz NOT NULL,
   due_at timestamptz NOT NULL,
   expires_at timestamptz NOT NULL,
-  CHECK ((code_id IS NULL) = (content IS NOT NULL) AND (content IS NULL) = (vehicle_id IS NULL))
+  CHECK ((code_id IS NULL) = (event_id IS NOT NULL) AND (event_id IS NULL) = (vehicle_id IS NULL))
 );
 CREATE INDEX ON mails (attempts, (code_id IS NOT NULL), id);
 CREATE INDEX ON mails (user_id);

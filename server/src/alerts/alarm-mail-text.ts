@@ -1,7 +1,9 @@
-import type { Language } from "@vanwarden/contract";
+import { addressOf } from "@vanwarden/contract";
+import type { Reader } from "../mail/mail-outbox";
 import type { MailContent } from "../mail/mail-sender";
+import type { Queryable } from "../platform/database/database";
 import { pushMessage } from "./push-text";
-import type { StoredAlert } from "./stored-alerts";
+import { readStoredAlerts } from "./stored-alerts";
 
 const WORDS = {
   en: {
@@ -23,16 +25,23 @@ const WORDS = {
 };
 
 /** Mail may be read much later, so it gives the time and no age. */
-export function alarmMail(alert: StoredAlert, language: Language): MailContent {
+export async function wordAlarmMail(
+  db: Queryable,
+  eventId: string,
+  reader: Reader,
+): Promise<MailContent | null> {
+  const [alert] = await readStoredAlerts(db, [eventId]);
+  if (!alert) return null;
+  const { language } = reader;
   const { vehicleName, plate, place } = alert;
   const words = WORDS[language];
   const occurredMs = Date.parse(alert.occurredAt);
-  const cause = pushMessage(alert, occurredMs, language);
+  const cause = pushMessage(alert, occurredMs, language, reader);
   const time = new Intl.DateTimeFormat(language, { dateStyle: "medium", timeStyle: "long" });
   const facts = [
     `${words.vehicle}: ${plate ? `${vehicleName} (${plate})` : vehicleName}`,
     `${words.time}: ${time.format(occurredMs)}`,
-    ...(place ? [`${words.place}: ${place[language]}`] : []),
+    ...(place ? [`${words.place}: ${addressOf(place, language, reader)}`] : []),
   ];
   return {
     subject: `${vehicleName}: ${cause}`,

@@ -1,8 +1,7 @@
-import { DAY_MS, type Language, SECOND_MS, toInstant } from "@vanwarden/contract";
+import { DAY_MS, SECOND_MS, toInstant } from "@vanwarden/contract";
 import { accessAt } from "../access/vehicle-access";
 import { addMails } from "../mail/mail-outbox";
 import type { Queryable } from "../platform/database/database";
-import { alarmMail } from "./alarm-mail-text";
 import { choicesOf } from "./alert-choices";
 import { type Listener, levelFor } from "./alert-level";
 import { readStoredAlerts } from "./stored-alerts";
@@ -24,13 +23,12 @@ type Addressee = Listener & {
   vehicleId: string;
   userId: string;
   email: string;
-  language: Language;
   hasWorkingPush: boolean;
 };
 
 function readAddressees(tx: Queryable, vehicleIds: string[], now: number) {
   return tx.query<Addressee>(
-    `SELECT a.vehicle_id AS "vehicleId", u.id AS "userId", u.email, u.language, a.since,
+    `SELECT a.vehicle_id AS "vehicleId", u.id AS "userId", u.email, a.since,
        ${choicesOf("a")} AS choices,
        EXISTS (SELECT FROM sessions s JOIN devices d ON d.session_id = s.id WHERE s.user_id = u.id)
          AND NOT EXISTS (SELECT FROM pushes WHERE user_id = u.id AND queued_at <= $3 AND expires_at > $2)
@@ -56,13 +54,13 @@ export async function queueAlarmMails(tx: Queryable, alarms: AlarmToMail[], now:
     alarms.flatMap(({ eventIds }) => eventIds),
   );
   const mails = addressees.flatMap((person) => {
-    const { vehicleId, userId, email, language } = person;
+    const { vehicleId, userId, email } = person;
     const alert = alerts.find(
       ({ code, occurredAt, ...of }) =>
         of.vehicleId === vehicleId &&
         levelFor(person, { code, occurredMs: Date.parse(occurredAt) }) !== "off",
     );
-    return alert ? { vehicleId, userId, email, content: alarmMail(alert, language) } : [];
+    return alert ? { vehicleId, userId, email, eventId: alert.eventId } : [];
   });
   await addMails(tx, mails, now, RETRY_FOR_MS);
   return mails;

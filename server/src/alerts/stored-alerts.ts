@@ -9,7 +9,7 @@ export type AlertedEvent = PushedEvent & {
   isRequested?: boolean;
 };
 
-export type StoredAlert = AlertedEvent & {
+type StoredAlert = AlertedEvent & {
   vehicleName: string;
   plate: string | null;
   place: Place | null;

@@ -5,6 +5,7 @@ import { identify } from "../access/sessions";
 import { signedOut, toPhones, toUnit } from "../access/topics";
 import { profileChanged } from "../accounts/users";
 import { pushesQueued } from "../alerts/add-pushes";
+import { wordAlarmMail } from "../alerts/alarm-mail-text";
 import { startPushDelivery } from "../alerts/push-delivery";
 import type { PushSender } from "../alerts/push-sender";
 import { createPhoneFeed } from "../live/phone-feed";
@@ -107,7 +108,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const gateway = openNativeGateway(contexts.units, units);
   const teltonikaGateway = openTeltonikaGateway(contexts.units, units);
   const pushes = pushSender && startPushDelivery(contexts.jobs, pushSender);
-  const mails = mailSender && startMailDelivery(contexts.jobs, mailSender);
+  const mails = mailSender && startMailDelivery(contexts.jobs, mailSender, wordAlarmMail);
   const jobs = startJobs(contexts.jobs, workers, pulse, {
     deliversPushes: pushSender !== null,
     sendsMail: mailSender !== null,

@@ -1,32 +1,40 @@
 import type { Context } from "../platform/context";
+import type { Queryable } from "../platform/database/database";
 import { type Job, startJob } from "../platform/jobs";
 import { createFailureLog } from "../platform/process/failure-log";
 import { codeMail } from "./code-text";
 import { drawCode } from "./codes";
-import { type ClaimedMail, claimMail, pauseMail, removeMail } from "./mail-outbox";
-import { MAIL_WITHIN_MS, type Mail, type MailSender } from "./mail-sender";
+import { type ClaimedMail, claimMail, pauseMail, type Reader, removeMail } from "./mail-outbox";
+import { MAIL_WITHIN_MS, type MailContent, type MailSender } from "./mail-sender";
 
 // Nothing wakes it sooner, or the work right after "Forgot password" would show that an account exists.
 const CHECK_EVERY_MS = 500;
 const MAILS_AT_ONCE = 5;
 const STOP_WITHIN_MS = 1000;
 
-export function startMailDelivery(context: Context, send: MailSender): Job {
+/** Null when the event is gone. */
+type WordAlarm = (db: Queryable, eventId: string, reader: Reader) => Promise<MailContent | null>;
+
+export function startMailDelivery(context: Context, send: MailSender, wordAlarm: WordAlarm): Job {
   const { db, log } = context;
   const sending = createFailureLog(log, "send mail");
   const recording = createFailureLog(log, "record which mail was sent");
   const underWay = new Map<number, { ending: AbortController; delivery: Promise<void> }>();
 
-  async function compose(claimed: ClaimedMail): Promise<Mail | null> {
-    const { to, language, isWanted } = claimed;
-    if (!isWanted) return null;
-    if (claimed.content) return { to, ...claimed.content };
+  async function compose(claimed: ClaimedMail): Promise<MailContent | null> {
+    if (!claimed.isWanted) return null;
+    if (claimed.eventId !== null) return wordAlarm(db, claimed.eventId, claimed);
     const code = await drawCode(db, claimed.codeId);
-    return code ? { to, ...codeMail(claimed.purpose, code, language) } : null;
+    return code ? codeMail(claimed.purpose, code, claimed.language) : null;
   }
 
-  async function deliver(id: number, mail: Mail | null, signal: AbortSignal) {
-    const outcome = mail ? await send(mail, signal).catch(sending.failed) : "unwanted";
+  async function deliver(
+    { id, to }: ClaimedMail,
+    content: MailContent | null,
+    signal: AbortSignal,
+  ) {
+    if (!content) return removeMail(context, id);
+    const outcome = await send({ to, ...content }, signal).catch(sending.failed);
     if (!outcome) return pauseMail(context, id);
     if (outcome === "sent") sending.succeeded();
     await removeMail(context, id);
@@ -38,13 +46,13 @@ export function startMailDelivery(context: Context, send: MailSender): Job {
     const claimed = await claimMail(context, [...underWay.keys()]);
     if (!claimed) return false;
 
-    const mail = await compose(claimed);
+    const content = await compose(claimed);
     const ending = new AbortController();
     const timer = setTimeout(
       () => ending.abort(new Error("The SMTP server took too long.")),
       MAIL_WITHIN_MS,
     );
-    const delivery = deliver(claimed.id, mail, ending.signal)
+    const delivery = deliver(claimed, content, ending.signal)
       .then(recording.succeeded, recording.failed)
       .finally(() => {
         clearTimeout(timer);

@@ -1,34 +1,35 @@
-import { type Language, toInstant } from "@vanwarden/contract";
+import { type Language, type MeasurementSystem, toInstant } from "@vanwarden/contract";
 import { accessAt } from "../access/vehicle-access";
 import type { Context } from "../platform/context";
 import type { Queryable } from "../platform/database/database";
 import { outboxOf } from "../platform/outbox";
 import type { CodePurpose } from "./code-text";
-import { MAIL_WITHIN_MS, type MailContent } from "./mail-sender";
+import { MAIL_WITHIN_MS } from "./mail-sender";
 
 export const mailOutbox = outboxOf("mails", MAIL_WITHIN_MS);
 
 type NewMail = { userId: string; email: string } & (
   | { codeId: number }
-  | { vehicleId: string; content: MailContent }
+  | { vehicleId: string; eventId: string }
 );
 
 export async function addMails(tx: Queryable, mails: NewMail[], now: number, retryForMs: number) {
   await tx.query(
-    `INSERT INTO mails (user_id, email, code_id, vehicle_id, content, queued_at, due_at, expires_at)
+    `INSERT INTO mails (user_id, email, code_id, vehicle_id, event_id, queued_at, due_at, expires_at)
      SELECT *, $2, $2, $3 FROM json_to_recordset($1)
-       AS mail("userId" uuid, email text, "codeId" bigint, "vehicleId" uuid, content json)`,
+       AS mail("userId" uuid, email text, "codeId" bigint, "vehicleId" uuid, "eventId" uuid)`,
     [JSON.stringify(mails), toInstant(now), toInstant(now + retryForMs)],
   );
 }
 
-export type ClaimedMail = {
+export type Reader = MeasurementSystem & { language: Language };
+
+export type ClaimedMail = Reader & {
   id: number;
   to: string;
-  language: Language;
   /** False once the person has another address, or no longer has the vehicle. */
   isWanted: boolean;
-} & ({ content: MailContent } | { content: null; codeId: number; purpose: CodePurpose });
+} & ({ eventId: string } | { eventId: null; codeId: number; purpose: CodePurpose });
 
 /** Leases the next mail: new ones first, and alarms before codes. */
 export async function claimMail({ db, clock }: Context, inHand: number[]) {
@@ -38,7 +39,8 @@ export async function claimMail({ db, clock }: Context, inHand: number[]) {
        SELECT id FROM mails WHERE ${mailOutbox.isDue("$1")} AND id <> ALL($2)
        ORDER BY attempts, code_id IS NOT NULL, id LIMIT 1 FOR UPDATE SKIP LOCKED
      )
-     RETURNING m.id, m.email AS "to", u.language, m.content, m.code_id AS "codeId",
+     RETURNING m.id, m.email AS "to", u.language, u.distance_in AS "distanceIn",
+       u.temperature_in AS "temperatureIn", m.event_id AS "eventId", m.code_id AS "codeId",
        (SELECT purpose FROM mail_codes WHERE id = m.code_id),
        u.email = m.email AND (m.vehicle_id IS NULL OR EXISTS (
          SELECT FROM ${accessAt("$1")} a WHERE a.vehicle_id = m.vehicle_id AND a.user_id = m.user_id
