@@ -46,8 +46,8 @@ export function AccountScreen() {
             </Column>
           </Row>
         </Panel>
-        <ConfirmEmailNotice />
         <AlertDeliveryNotice />
+        <ConfirmEmailNotice />
         <Panel>
           <ActionButton
             tone="quiet"

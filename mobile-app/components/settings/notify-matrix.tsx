@@ -6,7 +6,9 @@ import {
   Row,
   SegmentedButtons,
   SIZE,
+  SPACING,
   TitledPanel,
+  useColors,
 } from "@/design-system";
 import { useCopy } from "@/i18n/use-copy";
 import { levelOptions } from "./level-options";
@@ -23,11 +25,13 @@ export function NotifyMatrixGroup(props: Props) {
   const { categories, levels, exceptionCount, onChange, onOpenExceptions } = props;
   const copy = useCopy();
   const { t } = copy;
+  const { divider } = useColors();
+  const ruled = { paddingBottom: SPACING.md, borderBottomWidth: 1, borderColor: divider };
   const locked = (["gas", "emergency"] as const).find((category) => categories.includes(category));
   return (
     <TitledPanel title={t("settings.notifications")}>
       {categories.map((category) => (
-        <Column key={category} gap="xs">
+        <Column key={category} gap="xs" style={ruled}>
           <Row gap="xs">
             <AppText variant="strong" grow>
               {t(`events.categories.${category}`)}
