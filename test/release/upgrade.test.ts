@@ -44,6 +44,15 @@ test("the password still signs in", async () => {
   expect(user.email).toBe(released.email);
 });
 
+test("the stored matrix is the owner's alone, and their email is unconfirmed", async () => {
+  const { code } = await call("createGrant", { body: { role: "manager", vehicleId: offline.id } });
+  const partner = await world.account();
+  await partner.call("acceptGrant", { body: { code } });
+  expect((await call("readSettings", offline)).notify.engine).toBe("silent");
+  expect((await partner.call("readSettings", offline)).notify.engine).toBe("off");
+  expect(await call("readProfile")).toMatchObject({ emailConfirmed: false, language: "en" });
+});
+
 test("the unsent push goes, once", async () => {
   world.clock.advance(2000);
   await world.jobsDone();
