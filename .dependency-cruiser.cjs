@@ -23,6 +23,7 @@ const SERVER_LAYERS = [
   ["limits", "timers", "theft", "erasure", "units"],
   ["people"],
   ["rentals"],
+  ["downloads"],
   ["vehicles", "accounts", "live", "protocols/native", "protocols/teltonika", "protocols/osmand"],
   ["entry"],
 ];

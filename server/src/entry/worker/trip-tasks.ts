@@ -1,4 +1,5 @@
 import type { Coordinates } from "@vanwarden/contract";
+import { createDownloadTasks } from "../../downloads/download-tasks";
 import { erasePositions } from "../../erasure/erase-positions";
 import type { FindPlace } from "../../geo/find-place";
 import { openDatabase } from "../../platform/database/database";
@@ -6,7 +7,6 @@ import { keepStatements } from "../../rentals/erase-rental";
 import { outdateStatementsWithin } from "../../rentals/outdated-statements";
 import { updateStatement, updateStatements } from "../../rentals/update-statements";
 import { createTheftPageTask } from "../../theft/page-task";
-import { createDownloadTasks } from "../../trips/download-tasks";
 import { packFixes } from "../../trips/pack-fixes";
 import { estimatePosition } from "../../trips/read-past-position";
 import { inOneSnapshot } from "../../trips/snapshot";

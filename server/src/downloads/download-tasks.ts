@@ -4,14 +4,14 @@ import type { VisibleVehicle } from "../access/vehicle-access";
 import type { Point } from "../geo/fix";
 import type { Database } from "../platform/database/database";
 import { Refusal } from "../platform/http/refusal";
-import { packPoints, unpackPoints } from "./packed-fixes";
-import { readTrack } from "./read-track";
-import { readTrip, toTripSummary } from "./read-trips";
-import { thinTrack } from "./rules/thin-track";
-import { inOneSnapshot } from "./snapshot";
-import { trackGpx } from "./track-gpx";
-import { toTrackPoints, tripJson } from "./track-json";
-import { tripsCsv } from "./trips-csv";
+import { packPoints, unpackPoints } from "../trips/packed-fixes";
+import { readTrack } from "../trips/read-track";
+import { readTrip, toTripSummary } from "../trips/read-trips";
+import { thinTrack } from "../trips/rules/thin-track";
+import { inOneSnapshot } from "../trips/snapshot";
+import { trackGpx } from "../trips/track-gpx";
+import { toTrackPoints, tripJson } from "../trips/track-json";
+import { tripsCsv } from "../trips/trips-csv";
 
 const POINTS_PER_CHUNK = 2000;
 
