@@ -72,13 +72,17 @@ export function judgeStart(start: DueStart, now: number): "start" | "wait" | Ski
   return heaterEndsAt && Math.max(now, Date.parse(heaterEndsAt)) < waitsUntil ? "wait" : "running";
 }
 
+const TOLD_REFUSALS = ["battery_low", "gas_alarm", "on_ferry", "in_workshop"] as const;
+
 /** What came of a start's command, which has ended. Null when the heater came on. */
 export function judgeOutcome(
   { status, error, dispatchedAt }: Pick<Command, "status" | "error" | "dispatchedAt">,
   reading: VehicleState | null,
 ): SkipReason | null {
   if (status === "done" || reading?.heaterOn) return null;
+  const refusal = TOLD_REFUSALS.find((code) => code === error);
+  if (refusal) return refusal;
   if (!dispatchedAt) return status === "timeout" ? "offline" : "displaced";
   if (status === "timeout") return error === "abandoned" ? "displaced" : "unconfirmed";
-  return error === "battery_low" || error === "gas_alarm" ? error : "refused";
+  return "refused";
 }
