@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { csvOptionsSchema } from "./csv";
 import { eventDetailSchema } from "./event-detail";
 import { personSchema } from "./person";
 import { placeSchema } from "./place";
@@ -54,10 +55,14 @@ export const vehicleEventSchema = z.object({
 });
 export type VehicleEvent = z.infer<typeof vehicleEventSchema>;
 
-export const eventQuerySchema = timeRangeSchema.safeExtend({
+const eventFilterSchema = timeRangeSchema.safeExtend({
   category: optionalParam(eventCategorySchema),
-  cursor: cursorParam,
 });
+
+export const eventExportSchema = eventFilterSchema.safeExtend(csvOptionsSchema.shape);
+export type EventExport = z.infer<typeof eventExportSchema>;
+
+export const eventQuerySchema = eventFilterSchema.safeExtend({ cursor: cursorParam });
 export type EventQuery = z.infer<typeof eventQuerySchema>;
 
 export const eventPageSchema = pageOf(vehicleEventSchema);

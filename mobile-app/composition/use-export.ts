@@ -2,7 +2,7 @@ import { type DownloadRoute, ROUTES, type RouteInput } from "@vanwarden/contract
 import { useAdapters } from "./adapters";
 import { useServer } from "./use-server";
 
-const EXTENSIONS = { exportTrips: "csv", exportTrack: "gpx" };
+const EXTENSIONS = { "text/csv": "csv", "application/gpx+xml": "gpx" };
 
 /** Downloads a file and hands it to the share sheet, named after `title`. */
 export function useExport() {
@@ -14,7 +14,8 @@ export function useExport() {
     title: string,
   ) => {
     const content = (await call(route, input)) as Uint8Array;
-    const name = `${title.match(/[\p{L}\p{N}]+/gu)?.join("-")}.${EXTENSIONS[route]}`;
-    await shareSheet.share({ name, mediaType: ROUTES[route].download, content });
+    const mediaType = ROUTES[route].download;
+    const name = `${title.match(/[\p{L}\p{N}]+/gu)?.join("-")}.${EXTENSIONS[mediaType]}`;
+    await shareSheet.share({ name, mediaType, content });
   };
 }

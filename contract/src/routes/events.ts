@@ -1,4 +1,4 @@
-import { eventPageSchema, eventQuerySchema, vehicleEventSchema } from "../event";
+import { eventExportSchema, eventPageSchema, eventQuerySchema, vehicleEventSchema } from "../event";
 import type { RouteTable } from "./route-spec";
 
 export const EVENT_ROUTES = {
@@ -9,6 +9,15 @@ export const EVENT_ROUTES = {
     needs: "history",
     query: eventQuerySchema,
     answer: eventPageSchema,
+  },
+  exportEvents: {
+    method: "get",
+    path: "/vehicles/:id/events.csv",
+    summary: "Export events for a spreadsheet",
+    needs: "history",
+    query: eventExportSchema,
+    download: "text/csv",
+    failures: ["rate_limited"],
   },
   readEvent: {
     method: "get",

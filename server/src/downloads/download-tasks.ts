@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
-import type { TripExport } from "@vanwarden/contract";
+import type { EventExport, TripExport } from "@vanwarden/contract";
 import type { VisibleVehicle } from "../access/vehicle-access";
+import { eventsCsv } from "../events/events-csv";
 import type { Point } from "../geo/fix";
 import type { Database } from "../platform/database/database";
 import { Refusal } from "../platform/http/refusal";
@@ -18,7 +19,8 @@ const POINTS_PER_CHUNK = 2000;
 export type DownloadRequest =
   | { format: "json"; tripId: string; maxPoints?: number }
   | { format: "gpx"; tripId: string; vehicleName: string }
-  | { format: "csv"; vehicle: VisibleVehicle; query: TripExport };
+  | { format: "trips.csv"; vehicle: VisibleVehicle; query: TripExport }
+  | { format: "events.csv"; vehicle: VisibleVehicle; query: EventExport };
 
 export type DownloadTasks = ReturnType<typeof createDownloadTasks>;
 
@@ -39,7 +41,9 @@ export function createDownloadTasks(db: Database) {
   const open = new Map<string, Iterator<string> | AsyncIterator<string>>();
 
   async function prepare(request: DownloadRequest, now: number) {
-    if (request.format === "csv") {
+    if (request.format === "events.csv")
+      return { chunks: eventsCsv(db, request.vehicle, request.query), heldBytes: 0 };
+    if (request.format === "trips.csv") {
       const clock = { now: () => now };
       return { chunks: tripsCsv({ db, clock }, request.vehicle, request.query), heldBytes: 0 };
     }

@@ -6,7 +6,7 @@ import { notFound } from "../platform/http/refusal";
 import { TextStream } from "../platform/http/streams";
 import type { DownloadRequest, DownloadTasks } from "./download-tasks";
 
-type DownloadRoute = "readTrip" | "exportTrack" | "exportTrips";
+type DownloadRoute = "readTrip" | "exportTrack" | "exportTrips" | "exportEvents";
 
 /** The answers that grow with history. This thread only passes their text on. */
 export function downloadRoutes(clock: Clock, tasks: DownloadTasks): Handlers<DownloadRoute> {
@@ -41,7 +41,12 @@ export function downloadRoutes(clock: Clock, tasks: DownloadTasks): Handlers<Dow
 
     exportTrips: async ({ userId, vehicle, query }) => ({
       filename: "trips.csv",
-      text: await stream(userId, { format: "csv", vehicle, query }),
+      text: await stream(userId, { format: "trips.csv", vehicle, query }),
+    }),
+
+    exportEvents: async ({ userId, vehicle, query }) => ({
+      filename: "events.csv",
+      text: await stream(userId, { format: "events.csv", vehicle, query }),
     }),
   };
 }

@@ -25,6 +25,7 @@ export const SAMPLES = {
   addHeaterTimer: newTimer,
   changeHeaterTimer: async (given) => ({ ...(await ofTimer(given)), body: { enabled: false } }),
   deleteHeaterTimer: ofTimer,
+  exportEvents: ({ vehicle }) => ({ id: vehicle.id }),
   makeTheftLink: ofStolenVehicle,
   readTheftLink: ofStolenVehicle,
   endTheftLink: ofStolenVehicle,
