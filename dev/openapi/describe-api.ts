@@ -8,7 +8,7 @@ export const OPENAPI_FILE = new URL("../../docs/openapi.json", import.meta.url);
 
 const INTRODUCTION = `Times are ISO 8601 with an offset, and are answered in UTC. \`from\` is inclusive and \`to\` exclusive. Ignore fields that you don't know. What belongs to another account answers 404.
 
-Live updates come over socket.io on the same address, with \`auth: {token}\`. \`state:update\`, \`event:new\`, \`command:update\`, \`settings:update\` and \`vehicle:update\` each carry the whole VehicleState, Event, Command, Settings or Vehicle, and \`vehicle:removed\` carries \`{vehicleId}\`. Missed messages are not replayed, so refetch on every connect.`;
+Live updates come over socket.io on the same address, with \`auth: {token}\`. \`state:update\`, \`event:new\`, \`command:update\`, \`settings:update\`, \`vehicle:update\` and \`profile:update\` each carry the whole VehicleState, Event, Command, Settings, Vehicle or User, and \`vehicle:removed\` carries \`{vehicleId}\`. Missed messages are not replayed, so refetch on every connect.`;
 
 const json = (schema: z.ZodType) => ({ "application/json": { schema: toJsonSchema(schema) } });
 
