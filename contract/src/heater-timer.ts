@@ -27,8 +27,9 @@ export const TIMER_CODES = {
 } as const;
 export type SkipReason = keyof typeof TIMER_CODES;
 
-export function skipReasonOf(code: number): SkipReason | undefined {
-  return (Object.keys(TIMER_CODES) as SkipReason[]).find((reason) => TIMER_CODES[reason] === code);
+/** Whoever set the timer hears of these with sound. A heater that runs already is worth waking no one. */
+export function isFailedTimerStart(code: number): boolean {
+  return code !== TIMER_CODES.running && Object.values<number>(TIMER_CODES).includes(code);
 }
 
 const timeRule = "must be a time of day such as 07:00";

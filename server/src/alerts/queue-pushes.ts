@@ -1,4 +1,4 @@
-import { DAY_MS, type VehicleState } from "@vanwarden/contract";
+import { DAY_MS, isFailedTimerStart, type VehicleState } from "@vanwarden/contract";
 import { publish } from "../platform/bus/publish";
 import type { Queryable } from "../platform/database/database";
 import type { EventBatch } from "../watch/event-batch";
@@ -29,6 +29,7 @@ function toAlert(event: AlertedEvent, now: number, { isUndated = false, isRemind
     occurredMs: Date.parse(event.occurredAt),
     isLate: late,
     isRequested,
+    requestedBy: isFailedTimerStart(code) ? event.byId : undefined,
     isReminder,
     priority: priorityOf(code, late),
   };
@@ -39,7 +40,8 @@ function pushesFor(recipient: Recipient, alerts: Map<string, Alert[]>, now: numb
   const wanted = recipient.vehicles.flatMap(({ vehicleId, pushed, ...listener }) => {
     const had: TimedEvent[] = pushed.filter(({ to }) => to?.some((id) => deviceIds.includes(id)));
     const heard = (alerts.get(vehicleId) ?? []).flatMap((alert) => {
-      const level = levelFor(listener, alert);
+      const isRequested = alert.isRequested || alert.requestedBy === userId;
+      const level = levelFor(listener, { ...alert, isRequested });
       if (level === "off" || (!alert.isReminder && isThrottled(alert, had, now))) return [];
       had.push(alert);
       return { ...alert, userId, silent: level === "silent" };

@@ -7,6 +7,7 @@ export type AlertedEvent = PushedEvent & {
   vehicleId: string;
   occurredAt: string;
   isRequested?: boolean;
+  byId?: string;
 };
 
 type StoredAlert = AlertedEvent & {

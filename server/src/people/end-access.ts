@@ -1,5 +1,7 @@
 import type { Queryable } from "../platform/database/database";
 import type { StepContext } from "../state/step-unit";
+import { endLinksOfPerson } from "../theft/theft-store";
+import { deleteTimers } from "../timers/timer-store";
 
 /** Ends all that a person has under way on vehicles where they no longer have a role. */
 export async function endAccess(
@@ -12,4 +14,6 @@ export async function endAccess(
     userId,
     vehicleIds,
   ]);
+  await deleteTimers(tx, "user_id = $1 AND vehicle_id = ANY($2)", [userId, vehicleIds]);
+  await endLinksOfPerson(tx, userId, vehicleIds);
 }

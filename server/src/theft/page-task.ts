@@ -1,5 +1,5 @@
 import { type Language, toInstant } from "@vanwarden/contract";
-import { accessAt } from "../access/vehicle-access";
+import { roleAt } from "../access/vehicle-access";
 import type { FindPlace } from "../geo/find-place";
 import type { Point } from "../geo/fix";
 import { fingerprint } from "../platform/crypto";
@@ -15,13 +15,13 @@ type Report = StolenVehicle & { id: string; vehicleId: string };
 
 /** Whoever reported it, and whoever was given this link, must still have access. */
 async function findReport(db: Queryable, secret: string, now: number): Promise<Report | undefined> {
-  const isStaff = (userId: string) => `EXISTS (SELECT FROM ${accessAt("$2")} a
-    WHERE a.vehicle_id = v.id AND a.user_id = ${userId} AND a.role <> 'guest' OFFSET 0)`;
   const [report] = await db.query<Report>(
     `SELECT r.id, v.id AS "vehicleId", v.name, v.plate, r.reported_at AS "reportedAt",
        r.expires_at AS "expiresAt"
      FROM theft_links l JOIN theft_reports r ON r.id = l.report_id JOIN vehicles v ON v.id = r.vehicle_id
-     WHERE l.secret_hash = $1 AND r.expires_at > $2 AND ${isStaff("r.user_id")} AND ${isStaff("l.user_id")}`,
+     WHERE l.secret_hash = $1 AND r.expires_at > $2
+       AND ${roleAt("$2", "r.user_id", "r.vehicle_id")} IS NOT NULL
+       AND ${roleAt("$2", "l.user_id", "r.vehicle_id")} <> 'guest'`,
     [fingerprint(secret), toInstant(now)],
   );
   return report;

@@ -60,3 +60,13 @@ export async function endReports(tx: Queryable, condition: string, values: unkno
 export function dropExpiredReports({ db, clock }: Context) {
   return endReports(db, "expires_at <= $1", [toInstant(clock.now())]);
 }
+
+/** Ends the reports that a person made, and the links that they were given to those of others. */
+export async function endLinksOfPerson(tx: Queryable, userId: string, vehicleIds: string[]) {
+  await endReports(tx, "user_id = $1 AND vehicle_id = ANY($2)", [userId, vehicleIds]);
+  await tx.query(
+    `DELETE FROM theft_links l USING theft_reports r
+     WHERE r.id = l.report_id AND l.user_id = $1 AND r.vehicle_id = ANY($2)`,
+    [userId, vehicleIds],
+  );
+}
