@@ -25,6 +25,7 @@ const SCHEMAS: Partial<Record<string, z.ZodType>> = {
   profile: ROUTES.readProfile.answer,
   settings: ROUTES.readSettings.answer,
   limits: ROUTES.readLimits.answer,
+  timers: ROUTES.listHeaterTimers.answer,
   events: paged(ROUTES.listEvents.answer),
   event: ROUTES.readEvent.answer,
   alarm: ROUTES.readAlarm.answer,

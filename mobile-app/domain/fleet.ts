@@ -44,6 +44,8 @@ function progressOf(command: Command): number {
 }
 
 function newerCommand(known: KnownVehicle["command"] | undefined, received: Command | null) {
+  // A timer's start gives way to any command, so nobody waits for it. An event tells if it fails.
+  if (received?.fromTimer) return known ?? null;
   if (!known || !received) return known ?? received;
   if (known.id === received.id) return progressOf(received) > progressOf(known) ? received : known;
   // The ended one may be dated by a clock that ran ahead. If the open one is stale, a poll ends it.
@@ -84,6 +86,10 @@ export function vehicleReceived(vehicle: Vehicle): FleetChange {
 
 export function vehicleRemoved(id: string): FleetChange {
   return (vehicles) => delete vehicles[id];
+}
+
+export function theftReported(id: string, stolen: Vehicle["stolen"]): FleetChange {
+  return amend(id, () => ({ stolen }));
 }
 
 export function stateReceived(received: VehicleState): FleetChange {

@@ -39,6 +39,7 @@ export function createHttpBackend(serverUrl: string): Backend {
 
   return {
     now: () => Date.now() + serverAheadMs,
+    urlOf: (url) => http.getUri({ url }),
 
     async call<Name extends RouteName>(name: Name, input: unknown, token?: string) {
       const spec: RouteSpec = ROUTES[name];

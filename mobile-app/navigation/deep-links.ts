@@ -30,6 +30,8 @@ export const DEEP_LINKS: LinkingOptions<RootRoutes> = {
       TemporaryMode: "vehicles/:vehicleId/temporary-mode",
       Apply: "vehicles/:vehicleId/apply",
       Heater: "vehicles/:vehicleId/heater",
+      HeaterTimer: "vehicles/:vehicleId/heater/timer/:timerId?",
+      ReportStolen: "vehicles/:vehicleId/stolen",
       Gas: "vehicles/:vehicleId/gas",
       Zones: "vehicles/:vehicleId/zones",
       Trend: "vehicles/:vehicleId/trends/:measure(batteryV|engineTempC|interiorTempC|outsideTempC)",

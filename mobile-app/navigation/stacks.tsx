@@ -14,6 +14,7 @@ import { FleetEventsScreen } from "@/screens/fleet-events-screen";
 import { ForgotPasswordScreen } from "@/screens/forgot-password-screen";
 import { GasScreen } from "@/screens/gas-screen";
 import { HandOverScreen } from "@/screens/hand-over-screen";
+import { HeaterTimerScreen } from "@/screens/heater-timer-screen";
 import { HeatingScreen } from "@/screens/heating-screen";
 import { LimitsScreen } from "@/screens/limits-screen";
 import { NewPinScreen } from "@/screens/new-pin-screen";
@@ -21,6 +22,7 @@ import { PositionLookupScreen } from "@/screens/position-lookup-screen";
 import { RenameVehicleScreen } from "@/screens/rename-vehicle-screen";
 import { RentalScreen } from "@/screens/rental-screen";
 import { FleetRentalsScreen, RentalsScreen } from "@/screens/rentals-screen";
+import { ReportStolenScreen } from "@/screens/report-stolen-screen";
 import { ResetPasswordScreen } from "@/screens/reset-password-screen";
 import type { RootRoutes } from "@/screens/routes";
 import { SignInScreen } from "@/screens/sign-in-screen";
@@ -69,6 +71,8 @@ export function SignedInStack() {
       <Stack.Screen name="TemporaryMode" component={TemporaryModeScreen} />
       <Stack.Screen name="Apply" component={ApplyScreen} />
       <Stack.Screen name="Heater" component={HeatingScreen} />
+      <Stack.Screen name="HeaterTimer" component={HeaterTimerScreen} />
+      <Stack.Screen name="ReportStolen" component={ReportStolenScreen} />
       <Stack.Screen name="Gas" component={GasScreen} />
       <Stack.Screen name="Zones" component={ZonesScreen} />
       <Stack.Screen name="Trend" component={TrendScreen} />

@@ -4,11 +4,14 @@ import { useCallback, useState } from "react";
 import { DayRangeFilter } from "@/components/dates/day-range-filter";
 import { EventRow } from "@/components/events/event-row";
 import { useToday } from "@/composition/use-clock";
+import { useExport } from "@/composition/use-export";
 import { useEvents } from "@/composition/use-history";
 import { EmptyState, Row, SegmentedButtons } from "@/design-system";
 import { categoriesOf } from "@/domain/abilities";
 import { type DayRange, toTimeRange } from "@/domain/days";
+import { csvOptionsOf } from "@/i18n/formats";
 import { useCopy } from "@/i18n/use-copy";
+import { ExportButton } from "./parts/export-button";
 import { HistoryList } from "./parts/history-list";
 import { VehicleScreen } from "./parts/vehicle-screen";
 import type { OfVehicle } from "./routes";
@@ -19,7 +22,8 @@ const EVERYTHING: Filter = { category: "all", days: null };
 const timeOf = (event: VehicleEvent) => event.occurredAt;
 
 export function EventsScreen({ vehicleId }: OfVehicle) {
-  const { t } = useCopy();
+  const { t, formats } = useCopy();
+  const share = useExport();
   const [{ category, days }, setFilter] = useState(EVERYTHING);
   const query = { category: category === "all" ? undefined : category, ...toTimeRange(days) };
   const events = useEvents(vehicleId, query);
@@ -30,6 +34,7 @@ export function EventsScreen({ vehicleId }: OfVehicle) {
     [navigation, vehicleId],
   );
 
+  const csv = { id: vehicleId, query: { ...query, ...csvOptionsOf(formats) } };
   const whenEmpty =
     query.category || days ? (
       <EmptyState
@@ -46,7 +51,18 @@ export function EventsScreen({ vehicleId }: OfVehicle) {
     );
 
   return (
-    <VehicleScreen vehicleId={vehicleId} source={events}>
+    <VehicleScreen
+      vehicleId={vehicleId}
+      source={events}
+      trailing={({ name }) =>
+        Boolean(events.data?.pages[0]?.items.length) && (
+          <ExportButton
+            label={t("trips.exportCsv")}
+            onExport={() => share("exportEvents", csv, `${name} ${t("tabs.Events")}`)}
+          />
+        )
+      }
+    >
       {(vehicle) => (
         <>
           <SegmentedButtons

@@ -1,6 +1,8 @@
-import { useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { SECOND_MS, settingsInForce } from "@vanwarden/contract";
 import { HeaterControls } from "@/components/heater/heater-controls";
+import { describeNextStart } from "@/components/timers/timer-view";
+import { useHeaterTimers } from "@/composition/use-heater-timers";
 import { useEvents } from "@/composition/use-history";
 import { useSettings } from "@/composition/use-settings";
 import { EmptyState } from "@/design-system";
@@ -8,17 +10,21 @@ import type { KnownVehicle } from "@/domain/fleet";
 import { useCopy } from "@/i18n/use-copy";
 import { useCommandSender } from "./hooks/use-command-sender";
 import { useVehicleStatus } from "./hooks/use-vehicle-status";
+import { HeaterTimers } from "./parts/heater-timers";
 import { LatestCommand } from "./parts/latest-command";
 import { VehicleScreen } from "./parts/vehicle-screen";
 import type { RouteProps } from "./routes";
 
 function Heating({ vehicle }: { vehicle: KnownVehicle }) {
+  const copy = useCopy();
   const navigation = useNavigation();
   const { data: saved, isFetched } = useSettings(vehicle.id);
   const settings = saved && settingsInForce(saved);
   const events = useEvents(vehicle.id, { category: "heater" }).data?.pages[0]?.items ?? [];
   const status = useVehicleStatus(vehicle, SECOND_MS);
   const sender = useCommandSender(vehicle, settings?.heaterCutoffV);
+  const { data: timers, isError } = useHeaterTimers(vehicle.id, useIsFocused());
+  const { now } = status;
   const openSettings = () =>
     navigation.navigate(
       "Vehicle",
@@ -35,6 +41,8 @@ function Heating({ vehicle }: { vehicle: KnownVehicle }) {
         events={events}
         awaitsSettings={!isFetched}
         sender={sender}
+        nextStart={describeNextStart(copy, timers?.filter(({ skipCode }) => !skipCode) ?? [], now)}
+        timers={<HeaterTimers vehicle={vehicle} timers={timers} hasFailed={isError} now={now} />}
         onSettings={openSettings}
       />
       <LatestCommand vehicle={vehicle} refusal={sender.refusal} />

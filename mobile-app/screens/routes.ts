@@ -37,6 +37,8 @@ export type RootRoutes = {
   TemporaryMode: OfVehicle;
   Apply: OfVehicle;
   Heater: OfVehicle;
+  HeaterTimer: OfVehicle & { timerId?: string };
+  ReportStolen: OfVehicle;
   Gas: OfVehicle;
   Zones: OfVehicle;
   Trend: OfVehicle & { measure: TrendMeasure };

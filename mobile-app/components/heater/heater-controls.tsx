@@ -5,7 +5,7 @@ import {
   type UnitSettings,
   type VehicleEvent,
 } from "@vanwarden/contract";
-import { useState } from "react";
+import { type ReactNode, useState } from "react";
 import { AppText, GuardedButton, LinkRow, PageScroll, Panel } from "@/design-system";
 import { isTracker } from "@/domain/abilities";
 import type { VehicleStatus } from "@/domain/vehicle-status";
@@ -26,6 +26,8 @@ type Props = {
   /** Its cutoff and its default duration are still on their way. */
   awaitsSettings: boolean;
   sender: CommandSender;
+  nextStart?: string;
+  timers: ReactNode;
   onSettings(): void;
 };
 
@@ -45,7 +47,7 @@ export function HeaterControls(props: Props) {
   return (
     <PageScroll>
       <Panel flush>
-        <StatusBand {...heaterHeadline(copy, status, name)} />
+        <StatusBand {...heaterHeadline(copy, status, name, props.nextStart)} />
       </Panel>
       <InteriorTile status={status} targetC={settings?.heaterTargetC ?? null} />
       <HeaterFault events={events} />
@@ -73,6 +75,7 @@ export function HeaterControls(props: Props) {
           {t("heater.garage")}
         </AppText>
       </Panel>
+      {props.timers}
       <Panel rows>
         <LinkRow icon="tune-variant" label={t("heater.settings")} onPress={onSettings} />
       </Panel>

@@ -51,14 +51,24 @@ export function heaterWords(capabilities: Capabilities): Record<"isOn" | "wasOn"
     : { isOn: "heater.heating", wasOn: "heater.wasOn" };
 }
 
-export function heaterHeadline(copy: Copy, status: VehicleStatus, heaterName: string): Headline {
+export function heaterHeadline(
+  copy: Copy,
+  status: VehicleStatus,
+  heaterName: string,
+  nextStart?: string,
+): Headline {
   const { t, formats } = copy;
   const { state, staleness, now } = status;
   const { isOn, wasOn } = heaterWords(status.capabilities);
   if (!state || state.positionOnly || staleness)
     return staleHeadline(copy, status, t(state?.heaterOn ? wasOn : "heater.wasOff"));
   if (!state.heaterOn)
-    return { tone: "plain", icon: "fire-off", title: t("common.off"), detail: heaterName };
+    return {
+      tone: "plain",
+      icon: "fire-off",
+      title: t("common.off"),
+      detail: nextStart ?? heaterName,
+    };
 
   const detail = state.heaterEndsAt
     ? t("heater.left", {

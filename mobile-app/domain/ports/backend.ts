@@ -15,4 +15,6 @@ export type Backend = {
   ): Promise<Reply<Name>>;
   /** The time on the server's clock, so that a phone set wrong can't show stale data as live. */
   now(): number;
+  /** The full address of a page on the server. */
+  urlOf(path: string): string;
 };

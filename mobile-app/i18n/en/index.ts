@@ -17,6 +17,8 @@ import { map } from "./map";
 import { pin } from "./pin";
 import { rentals } from "./rentals";
 import { settings } from "./settings";
+import { theft } from "./theft";
+import { timers } from "./timers";
 import { tracker } from "./tracker";
 import { trends } from "./trends";
 import { trips } from "./trips";
@@ -43,6 +45,8 @@ export const en = {
   ...pin,
   ...rentals,
   ...settings,
+  ...theft,
+  ...timers,
   ...tracker,
   ...trends,
   ...trips,

@@ -11,6 +11,13 @@ export function OwnerRows({ vehicle, onRemoved }: { vehicle: KnownVehicle; onRem
   const { id: vehicleId, role } = vehicle;
   return (
     <>
+      {permits(role, "report_stolen") && (
+        <LinkRow
+          icon="police-badge-outline"
+          label={t("theft.title")}
+          onPress={() => navigation.navigate("ReportStolen", { vehicleId })}
+        />
+      )}
       {permits(role, "renew_pin") && (
         <LinkRow
           icon="form-textbox-password"

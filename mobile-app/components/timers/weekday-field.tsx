@@ -1,0 +1,67 @@
+import { StyleSheet } from "react-native";
+import {
+  AppText,
+  Column,
+  ICON_SIZE,
+  Icon,
+  RADIUS,
+  Row,
+  SPACING,
+  Tappable,
+  useColors,
+} from "@/design-system";
+import { useCopy } from "@/i18n/use-copy";
+import { WEEKDAYS, weekdayName } from "./timer-view";
+
+type Props = { value: number[]; problem?: string; onChange(weekdays: number[]): void };
+
+export function WeekdayField({ value, problem, onChange }: Props) {
+  const copy = useCopy();
+  const { tones } = useColors();
+  const label = copy.t("timers.weekdays");
+  const toggle = (day: number) =>
+    onChange(WEEKDAYS.filter((each) => value.includes(each) !== (each === day)));
+
+  return (
+    <Column gap="sm" role="group" aria-label={label}>
+      <AppText variant="label" muted>
+        {label}
+      </AppText>
+      <Row wrap gap="sm">
+        {WEEKDAYS.map((day) => {
+          const isChosen = value.includes(day);
+          const { fill, on } = isChosen ? tones.strong : tones.plain;
+          return (
+            <Tappable
+              key={day}
+              role="checkbox"
+              aria-label={weekdayName(copy, day)}
+              aria-checked={isChosen}
+              onPress={() => toggle(day)}
+              style={[styles.day, { backgroundColor: fill }]}
+            >
+              <AppText variant="control" color={on}>
+                {weekdayName(copy, day)}
+              </AppText>
+              <Icon name={isChosen ? "check" : "minus"} size={ICON_SIZE.small} color={on} />
+            </Tappable>
+          );
+        })}
+      </Row>
+      {problem ? (
+        <AppText role="alert" variant="control" color={tones.caution.accent}>
+          {problem}
+        </AppText>
+      ) : null}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: {
+    alignItems: "center",
+    justifyContent: "center",
+    padding: SPACING.sm,
+    borderRadius: RADIUS.control,
+  },
+});

@@ -1,0 +1,131 @@
+import { permits, THEFT_LINK_DAYS } from "@vanwarden/contract";
+import { StolenNotice } from "@/components/theft/stolen-notice";
+import { activeTheftReport } from "@/components/theft/theft-view";
+import { useAdapters } from "@/composition/adapters";
+import { useConnection } from "@/composition/connection";
+import { useNow } from "@/composition/use-clock";
+import { useChangeTheftLink, useTheftLink } from "@/composition/use-theft-link";
+import {
+  ActionButton,
+  AppText,
+  DetailRow,
+  EmptyState,
+  LinkRow,
+  Notice,
+  PageScroll,
+  Panel,
+  TitledPanel,
+  useConfirm,
+  useSnackbar,
+} from "@/design-system";
+import type { KnownVehicle } from "@/domain/fleet";
+import { describeFailure, joinParts } from "@/i18n/phrases";
+import { useCopy } from "@/i18n/use-copy";
+import { useAction } from "./hooks/use-action";
+import { VehicleScreen } from "./parts/vehicle-screen";
+import type { OfVehicle, RouteProps } from "./routes";
+
+const DAYS = { n: THEFT_LINK_DAYS };
+
+function NewLink({ vehicleId }: OfVehicle) {
+  const { t } = useCopy();
+  const isLive = useConnection() === "live";
+  const making = useAction(useChangeTheftLink(vehicleId).make);
+  return (
+    <TitledPanel title={t("theft.link")}>
+      <AppText>{t("theft.shows")}</AppText>
+      <AppText>{t("theft.lasts", DAYS)}</AppText>
+      <ActionButton icon="link-variant" label={t("theft.make")} disabled={!isLive} {...making} />
+    </TitledPanel>
+  );
+}
+
+function ActiveLink({ vehicle, reportedAt }: { vehicle: KnownVehicle; reportedAt: string }) {
+  const copy = useCopy();
+  const { t, formats } = copy;
+  const { shareSheet } = useAdapters();
+  const { data: link, error } = useTheftLink(vehicle.id, reportedAt);
+  const sharing = useAction(() =>
+    shareSheet.shareText(
+      t("theft.message", { vehicle: joinParts(vehicle.name, vehicle.plate), url: link?.url }),
+    ),
+  );
+  return (
+    <TitledPanel title={t("theft.link")}>
+      <AppText variant="mono" selectable>
+        {link?.url ?? (error ? describeFailure(copy, error) : t("common.loading"))}
+      </AppText>
+      <ActionButton icon="share-variant" label={t("theft.share")} disabled={!link} {...sharing} />
+      <AppText variant="small" muted>
+        {t("theft.shows")}
+      </AppText>
+      <DetailRow label={t("theft.reportedAt")} value={formats.dayAndTime(reportedAt)} />
+      {link && <DetailRow label={t("theft.reportedBy")} value={link.reportedBy.displayName} />}
+    </TitledPanel>
+  );
+}
+
+function LinkActions({ vehicleId }: OfVehicle) {
+  const { t } = useCopy();
+  const confirm = useConfirm();
+  const showSnackbar = useSnackbar();
+  const { make, end } = useChangeTheftLink(vehicleId);
+  const agreesTo = (action: "replace" | "end") =>
+    confirm({
+      title: t(`theft.${action}Question`),
+      body: t(`theft.${action}Detail`, DAYS),
+      confirmLabel: t(`theft.${action}`),
+    });
+  const replacing = useAction(async () => (await agreesTo("replace")) && make());
+  const ending = useAction(async () => {
+    if (!(await agreesTo("end"))) return;
+    await end();
+    showSnackbar({ text: t("theft.ended") });
+  });
+  return (
+    <Panel rows>
+      <LinkRow icon="autorenew" label={t("theft.replace")} {...replacing} />
+      <LinkRow icon="link-variant-off" label={t("theft.end")} {...ending} />
+    </Panel>
+  );
+}
+
+function ReportStolen({ vehicle }: { vehicle: KnownVehicle }) {
+  const { t } = useCopy();
+  const now = useNow();
+  const report = activeTheftReport(vehicle, now);
+  return (
+    <PageScroll>
+      <StolenNotice vehicle={vehicle} now={now} />
+      <Notice
+        tone="plain"
+        icon="phone"
+        title={t("theft.callPolice")}
+        detail={t("theft.callPoliceDetail")}
+      />
+      {report ? (
+        <>
+          <ActiveLink vehicle={vehicle} reportedAt={report.reportedAt} />
+          <LinkActions vehicleId={vehicle.id} />
+        </>
+      ) : (
+        <NewLink vehicleId={vehicle.id} />
+      )}
+    </PageScroll>
+  );
+}
+
+export function ReportStolenScreen({ route }: RouteProps<"ReportStolen">) {
+  const { t } = useCopy();
+  return (
+    <VehicleScreen vehicleId={route.params.vehicleId} title={t("theft.title")}>
+      {(vehicle) =>
+        permits(vehicle.role, "report_stolen") ? (
+          <ReportStolen vehicle={vehicle} />
+        ) : (
+          <EmptyState icon="lock-outline" title={t("failures.forbidden")} />
+        )
+      }
+    </VehicleScreen>
+  );
+}
