@@ -9,18 +9,24 @@ import { type Viewport, viewportAt } from "../tools/viewport";
 import { loadOutlines } from "./outlines";
 
 const ONE_TOWN_IN_PX = 70;
+// A map of Europe has no use for a village, however empty its surroundings.
+const SMALLEST_RADIUS_PX = 0.35;
 
 export type BaseMap = { land: string; towns: (Coordinates & { name: string })[] };
 
 const viewSchema = z.record(z.enum(["lat", "lon", "scale", "width", "height"]), z.coerce.number());
 
 /** The largest town in each square of the view, the largest first. */
-function townsIn(view: Viewport, { lats, lons, names, nameEnds }: PackedTowns): BaseMap["towns"] {
+function townsIn(
+  view: Viewport,
+  { lats, lons, radiiKm, names, nameEnds }: PackedTowns,
+): BaseMap["towns"] {
   const bySquare = new Map<string, BaseMap["towns"][number]>();
   const north = view.toCoordinates({ x: 0, y: 0 }).lat;
   const south = view.toCoordinates({ x: 0, y: view.height }).lat;
+  const smallestKm = (SMALLEST_RADIUS_PX * view.metresPerPixel) / 1000;
   lats.forEach((lat, id) => {
-    if (lat < south || lat > north) return;
+    if (lat < south || lat > north || Number(radiiKm[id]) < smallestKm) return;
     const lon = Number(lons[id]);
     const { x, y } = view.toPixel({ lat, lon });
     if (x < 0 || x > view.width) return;

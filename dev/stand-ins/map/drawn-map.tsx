@@ -7,7 +7,7 @@ import { viewportAt } from "../../tools/viewport";
 import { MapDrawing } from "./map-drawing";
 
 // With no streets to show, a lone pin needs a few towns around it.
-const LONE_PIN_ZOOM = 1 / 32;
+const LONE_PIN_SPAN = 0.2;
 
 const zoomed = (frame: MapFrame, zoom: number) => ({
   ...frame,
@@ -18,9 +18,17 @@ const zoomed = (frame: MapFrame, zoom: number) => ({
 /** The browser's map: pins, accuracy and track to scale, over coasts, borders and towns. */
 export function DrawnMap(scene: MapScene<ReactNode>) {
   const [size, setSize] = useState<Size | null>(null);
-  const [whole] = useState(() =>
-    zoomed(frameOf(scene), scene.pins.length === 1 ? LONE_PIN_ZOOM : 1),
-  );
+  const [whole] = useState(() => {
+    if (scene.markers && scene.chosenFrame.current) return scene.chosenFrame.current;
+    const fitted = frameOf(scene);
+    return scene.pins.length === 1
+      ? {
+          ...fitted,
+          lonSpan: Math.max(fitted.lonSpan, LONE_PIN_SPAN),
+          latSpan: Math.max(fitted.latSpan, LONE_PIN_SPAN),
+        }
+      : fitted;
+  });
   const [chosen, setChosen] = useState(scene.chosenFrame.current ?? whole);
   const [isFollowing, setFollowing] = useState(true);
   const frame = { ...chosen, ...(isFollowing && scene.follow) };

@@ -27,7 +27,7 @@ export function MapDrawing({
   const covered: Box[] = [
     scaleBar,
     controls,
-    ...buttons.map((marker) => ({ ...toPixel(marker), halfWidth: 30, halfHeight: 32 })),
+    ...buttons.map((marker) => ({ ...toPixel(marker), halfWidth: 24, halfHeight: 30 })),
   ];
 
   const centredOn = (spot: Coordinates): CSSProperties => ({
@@ -84,10 +84,10 @@ export function MapDrawing({
           />
         ))}
         <g fill={muted} stroke={land} strokeWidth={3} paintOrder="stroke">
-          {placeLabels(base?.towns ?? [], view, covered).map(({ x, y, labelY, name }) => (
+          {placeLabels(base?.towns ?? [], view, covered).map(({ x, y, label: at, name }) => (
             <g key={`${x}/${y}`}>
               <circle cx={x} cy={y} r={2.5} />
-              <text x={x} y={labelY} textAnchor="middle" dominantBaseline="middle">
+              <text x={at.x} y={at.y} textAnchor="middle" dominantBaseline="middle">
                 {name}
               </text>
             </g>

@@ -2,8 +2,6 @@ import type { BaseMap } from "../../console/map-routes";
 import type { Pixel, Viewport } from "../../tools/viewport";
 
 const LETTER_WIDTH = 7;
-// Where a name may stand, in pixels below its town. The far ones get clear of a marker.
-const OFFSETS = [18, -18, 44, -34];
 const SPACE = 22;
 
 /** A rectangle, by its middle. */
@@ -19,22 +17,22 @@ export function placeLabels(towns: BaseMap["towns"], view: Viewport, covered: Bo
   return towns.flatMap(({ name, ...town }) => {
     const { x, y } = view.toPixel(town);
     const halfWidth = (name.length * LETTER_WIDTH) / 2 + 4;
-    const boxAt = (offset: number) => ({ x, y: y + offset, halfWidth, halfHeight: 8 });
+    const boxAt = (east: number, south: number) => ({
+      x: x + east,
+      y: y + south,
+      halfWidth,
+      halfHeight: 8,
+    });
     const isFree = (box: Box, others: Box[]) => !others.some((other) => touch(box, other));
     const isInView = (at: Pixel) =>
       at.x > halfWidth && at.x < view.width - halfWidth && at.y > 12 && at.y < view.height - 12;
-    if (!isInView({ x, y }) || !isFree(boxAt(0), taken)) return [];
+    if (!isInView({ x, y }) || !isFree(boxAt(0, 0), taken)) return [];
 
-    const label = OFFSETS.map(boxAt).find(
+    const label = [boxAt(0, 18), boxAt(0, -18), boxAt(halfWidth, 0), boxAt(-halfWidth, 0)].find(
       (box) => isInView(box) && isFree(box, [...covered, ...taken]),
     );
     if (!label) return [];
-    taken.push({
-      x,
-      y: (y + label.y) / 2,
-      halfWidth: halfWidth + SPACE,
-      halfHeight: Math.abs(label.y - y) / 2 + SPACE,
-    });
-    return { name, x, y, labelY: label.y };
+    taken.push({ ...label, halfWidth: halfWidth + SPACE, halfHeight: 8 + SPACE });
+    return { name, x, y, label };
   });
 }

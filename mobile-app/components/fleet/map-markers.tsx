@@ -77,9 +77,11 @@ const STYLES = createThemedStyles((colors) => ({
   },
   tag: {
     maxWidth: CLUSTER_RADIUS_PX + SPACING.xl,
-    paddingVertical: SPACING.xs,
+    paddingVertical: SPACING.xs - 1,
     paddingHorizontal: SPACING.sm,
     borderRadius: RADIUS.round,
-    backgroundColor: colors.tones.strong.on,
+    backgroundColor: colors.panel,
+    borderWidth: 1,
+    borderColor: colors.outline,
   },
 }));

@@ -31,10 +31,8 @@ export function LivePosition({ vehicle, status, track, onDirections }: Props) {
       {look && (
         <Panel stale={look.stale}>
           <Column gap="xs">
-            <Row style={{ alignItems: "baseline" }}>
-              <AppText variant="title" grow>
-                {look.place}
-              </AppText>
+            <Row wrap style={{ justifyContent: "space-between", rowGap: 0 }}>
+              <AppText variant="title">{look.place}</AppText>
               <AppText variant="title">{look.speed}</AppText>
             </Row>
             <AppText variant="mono" muted>
