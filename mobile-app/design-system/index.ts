@@ -26,6 +26,7 @@ export * from "./molecules/notice";
 export * from "./molecules/page";
 export * from "./molecules/segmented-buttons";
 export * from "./molecules/snackbar";
+export * from "./molecules/status-row";
 export * from "./molecules/step-slider";
 export * from "./molecules/text-field";
 export * from "./molecules/title-bar";

@@ -1,5 +1,5 @@
 import type { BottomTabNavigationOptions } from "@react-navigation/bottom-tabs";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText, Icon, type IconName, RADIUS, SIZE, SPACING, useColors } from "@/design-system";
 import { useCopy } from "@/i18n/use-copy";
@@ -20,7 +20,8 @@ const ICONS: Record<TabName, IconName> = {
 export function useTabOptions() {
   const { t } = useCopy();
   const { text, muted } = useColors();
-  const { bottom } = useSafeAreaInsets();
+  const { bottom, left, right } = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
 
   return ({ route: { name } }: { route: { name: TabName } }): BottomTabNavigationOptions => ({
     headerShown: false,
@@ -30,9 +31,7 @@ export function useTabOptions() {
     tabBarLabelPosition: "below-icon",
     tabBarStyle: {
       height: SIZE.tabBar + bottom,
-      width: "100%",
-      maxWidth: SIZE.column,
-      alignSelf: "center",
+      paddingHorizontal: Math.max(left, right, (width - SIZE.column) / 2),
       paddingTop: SPACING.xs,
       elevation: 0,
     },

@@ -1,9 +1,10 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { takesCommand } from "@vanwarden/contract";
 import { useEffect, useRef } from "react";
-import { type ScrollView, View } from "react-native";
+import { type ScrollView, useWindowDimensions, View } from "react-native";
 import { EquipmentButtons } from "@/components/dashboard/equipment-buttons";
-import { LongQuietNotice } from "@/components/dashboard/long-quiet-notice";
+import { FaultRows } from "@/components/dashboard/fault-rows";
+import { LongQuietRow } from "@/components/dashboard/long-quiet-row";
 import { ModeButtons } from "@/components/dashboard/mode-buttons";
 import { ModeGuide } from "@/components/dashboard/mode-guide";
 import { MotorHomePlan } from "@/components/dashboard/motor-home-plan";
@@ -12,15 +13,14 @@ import { PlaceRow } from "@/components/dashboard/place-row";
 import { PositionPreview } from "@/components/dashboard/position-preview";
 import { SignalReadout } from "@/components/dashboard/signal-readout";
 import { TrackerLimits } from "@/components/dashboard/tracker-limits";
-import { GasFaultNotices } from "@/components/gas/gas-fault-notices";
-import { LimitNotices } from "@/components/limits/limit-notices";
+import { LimitStatus } from "@/components/limits/limit-status";
 import { securityHeadline } from "@/components/status/headlines";
 import { SensorTiles } from "@/components/status/sensor-tiles";
 import { StatusBand } from "@/components/status/status-band";
 import { useAdapters } from "@/composition/adapters";
 import { usePlaceLookUp } from "@/composition/use-place-look-up";
 import { useRefresh } from "@/composition/use-refresh";
-import { PageScroll, Panel, SPACING } from "@/design-system";
+import { PageScroll, Panel, SIZE, SPACING } from "@/design-system";
 import { isTracker, offersArming, sendsOnlyPositions } from "@/domain/abilities";
 import type { KnownVehicle } from "@/domain/fleet";
 import { alarmCauseOf, sensedState } from "@/domain/vehicle-status";
@@ -34,7 +34,7 @@ import { LatestTrip } from "./parts/latest-trip";
 import { PinNotice } from "./parts/pin-notice";
 import { RentalLink } from "./parts/rental-link";
 import { VehicleScreen } from "./parts/vehicle-screen";
-import type { OfVehicle } from "./routes";
+import type { OfVehicle, VehicleTabRoutes } from "./routes";
 
 function Signal({ vehicle }: { vehicle: KnownVehicle }) {
   const sensed = vehicle.capabilities.measures.includes("gsmLevel") && sensedState(vehicle.state);
@@ -60,10 +60,19 @@ function Dashboard({ vehicle }: { vehicle: KnownVehicle }) {
     if (alarm) scrollView.current?.scrollTo({ y: 0 });
   }, [alarm]);
 
+  const openTab = (screen: keyof VehicleTabRoutes) =>
+    navigation.navigate("Vehicle", { vehicleId, screen });
+  const openEquipment = (screen: "Heater" | "Zones" | "Gas") =>
+    navigation.navigate(screen, { vehicleId });
+
+  // On a short screen, Disarm goes before the tiles, so that it needs no scrolling.
+  const isShort = useWindowDimensions().height < SIZE.short;
+  const modeButtons = offersArming(vehicle) && <ModeButtons status={status} sender={sender} />;
+
   function openAlarm() {
     if (eventId) navigation.navigate("EventDetail", { vehicleId, eventId });
     else if (state?.gasAlarm) navigation.navigate("Gas", { vehicleId });
-    else navigation.navigate("Vehicle", { vehicleId, screen: "Events" });
+    else openTab("Events");
   }
 
   return (
@@ -80,33 +89,34 @@ function Dashboard({ vehicle }: { vehicle: KnownVehicle }) {
           ) : (
             <PositionPreview vehicle={vehicle} status={status} />
           )}
-          <PlaceRow
+          <PlaceRow vehicle={vehicle} status={status} onPress={() => openTab("Map")} />
+          <FaultRows
             vehicle={vehicle}
-            status={status}
-            onPress={() => navigation.navigate("Vehicle", { vehicleId, screen: "Map" })}
+            onOpen={openEquipment}
+            onSettings={() => openTab("Settings")}
           />
+          <LongQuietRow status={status} />
+          <LimitStatus
+            status={status}
+            role={vehicle.role}
+            onChangeMode={() => navigation.navigate("TemporaryMode", { vehicleId })}
+          />
+          <RentalLink vehicle={vehicle} />
         </Panel>
-        <LimitNotices
-          status={status}
-          role={vehicle.role}
-          onChangeMode={() => navigation.navigate("TemporaryMode", { vehicleId })}
-        />
-        <LongQuietNotice status={status} />
-        <GasFaultNotices state={state} />
         <AlertDeliveryNotice onlyTrouble />
-        <RentalLink vehicle={vehicle} />
+        {isShort && modeButtons}
         <SensorTiles
           reading={state}
           vehicle={vehicle}
           stale={stale}
           onOpen={(measure) => navigation.navigate("Trend", { vehicleId, measure })}
         />
-        {offersArming(vehicle) && <ModeButtons status={status} sender={sender} />}
+        {!isShort && modeButtons}
         <EquipmentButtons
           vehicle={vehicle}
           status={status}
           sender={sender}
-          onOpen={(screen) => navigation.navigate(screen, { vehicleId })}
+          onOpen={openEquipment}
         />
         <PinNotice vehicle={vehicle} />
         <TrackerLimits vehicle={vehicle} />

@@ -4,6 +4,7 @@ import { useWindowDimensions } from "react-native";
 import { FleetBrowser } from "@/components/fleet/fleet-browser";
 import { FleetSummary } from "@/components/fleet/fleet-summary";
 import { useConnection } from "@/composition/connection";
+import { useRentsOut } from "@/composition/use-rentals";
 import { ActionButton, EmptyState, SIZE } from "@/design-system";
 import { useCopy } from "@/i18n/use-copy";
 import { useFleetEntries } from "./hooks/use-fleet-entries";
@@ -18,6 +19,7 @@ export function VehiclesScreen() {
   const entries = useFleetEntries();
   const [wantsMap, setWantsMap] = useState(false);
   const size = entries?.length ?? 0;
+  const rentsOut = useRentsOut();
   const isLive = useConnection() === "live";
   const width = Math.min(SIZE.wide, useWindowDimensions().width);
   const columns = Math.max(1, Math.min(size, Math.floor(width / SIZE.narrow)));
@@ -71,6 +73,7 @@ export function VehiclesScreen() {
                     entries={entries}
                     isLive={isLive}
                     onEvents={() => navigation.navigate("FleetEvents")}
+                    onRentals={rentsOut ? () => navigation.navigate("FleetRentals") : undefined}
                   />
                 )
               }

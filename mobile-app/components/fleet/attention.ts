@@ -1,7 +1,8 @@
-import { permits, rentalStatus } from "@vanwarden/contract";
+import { rentalStatus } from "@vanwarden/contract";
 import type { KnownVehicle } from "@/domain/fleet";
 import { countsAsOffline, isLongQuiet } from "@/domain/vehicle-status";
 import { exceededNow } from "../limits/limit-view";
+import { hasRefusedSettings } from "../status/marks";
 import { batteryLook } from "../status/vehicle-view";
 
 function isSilent(vehicle: KnownVehicle, now: number) {
@@ -29,7 +30,7 @@ const TESTS = {
   battery: ({ state }) => state && batteryLook(state.batteryV, state.exceeded).isLow,
   overdue: ({ rental }, now) => rental && rentalStatus(rental, now) === "overdue",
   fault: ({ state }) => state?.faults,
-  settings: ({ settingsRefused, role }) => settingsRefused && permits(role, "configure"),
+  settings: hasRefusedSettings,
 } satisfies Record<string, (vehicle: KnownVehicle, now: number) => unknown>;
 
 export const REASONS = Object.keys(TESTS) as (keyof typeof TESTS)[];

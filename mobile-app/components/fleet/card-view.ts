@@ -1,5 +1,4 @@
-import { eventTitle, eventTypeOf, MINUTE_MS } from "@vanwarden/contract";
-import type { IconName, Tone } from "@/design-system";
+import { MINUTE_MS } from "@vanwarden/contract";
 import type { KnownVehicle } from "@/domain/fleet";
 import { isInAlarm, sensedState, type VehicleStatus } from "@/domain/vehicle-status";
 import type { Copy } from "@/i18n/copy";
@@ -10,12 +9,10 @@ import { exceededMarks, LIMIT_ICONS, temporaryModeMark } from "../limits/limit-v
 import { describePlace, describeSpeed, isFixOld } from "../map/position-view";
 import { rentalMark } from "../rentals/rental-view";
 import { describeAlarm, describeTaker } from "../status/headlines";
+import { faultMark, type Mark, refusedSettingsMark } from "../status/marks";
 import { describeLastMode, modeLook, STALE_ICON } from "../status/vehicle-view";
 import { isOtherLimit, reasonsForAttention } from "./attention";
 
-export type Mark = { icon: IconName; label: string; tone: Tone };
-
-const caution = (icon: IconName, label: string): Mark => ({ icon, label, tone: "caution" });
 const present = <Item>(...items: (Item | false | null | undefined)[]) =>
   items.flatMap((item) => (item ? [item] : []));
 
@@ -27,7 +24,7 @@ function statusMark(copy: Copy, status: VehicleStatus, isSilent: boolean): Mark 
   }
   return {
     icon: STALE_ICON,
-    tone: isSilent && staleness !== "unconfirmed" ? "caution" : "quiet",
+    tone: isSilent ? "caution" : "quiet",
     label: joinParts(
       copy.t(`status.${staleness}`),
       state && !state.positionOnly && describeLastMode(copy, state.armMode, status),
@@ -76,8 +73,9 @@ export function cardView(
 ) {
   const { t } = copy;
   const { state, staleness, now } = status;
-  const reasons = reasonsForAttention(vehicle, now);
-  const isSilent = reasons.includes("silent");
+  // While this phone is cut off, it can't tell whether the unit is.
+  const isSilent =
+    staleness !== "unconfirmed" && reasonsForAttention(vehicle, now).includes("silent");
   const alarm = joinParts(describeAlarm(copy, status), describeTaker(copy, status));
   // Otherwise the age of the last report is that of the position too.
   const fixAge =
@@ -94,12 +92,13 @@ export function cardView(
       alarm !== "" && { icon: "alarm-light", tone: "alarm", label: alarm },
       ...exceededMarks(copy, state, now).filter(({ name }) => isOtherLimit(name)),
       isSilent &&
-        !staleness &&
-        caution(LIMIT_ICONS.silentForMin, t("limits.exceeded.silentForMin")),
-      ...(state?.faults ?? []).map((code) =>
-        caution(eventTypeOf(code)?.icon ?? "wrench", eventTitle(code, copy.language)),
-      ),
-      reasons.includes("settings") && caution("tune-variant", t("fleet.settingsRefused")),
+        !staleness && {
+          icon: LIMIT_ICONS.silentForMin,
+          label: t("limits.exceeded.silentForMin"),
+          tone: "caution",
+        },
+      ...(state?.faults ?? []).map((code) => faultMark(copy, code)),
+      refusedSettingsMark(copy, vehicle),
       vehicle.rental && rentalMark(copy, vehicle.rental, now),
       temporaryModeMark(copy, state, now),
     ),

@@ -2,8 +2,8 @@ import type { VehiclesById } from "@/domain/fleet";
 import { findByName, type Named } from "@/domain/name-search";
 import { countsAsOffline, isInAlarm } from "@/domain/vehicle-status";
 import type { Copy } from "@/i18n/copy";
+import type { Mark } from "../status/marks";
 import { REASONS, reasonsForAttention } from "./attention";
-import type { Mark } from "./card-view";
 
 export const FLEET_FILTERS = ["all", "alarm", "offline"] as const;
 export type FleetFilter = (typeof FLEET_FILTERS)[number];

@@ -19,8 +19,9 @@ import { isInAlarm } from "@/domain/vehicle-status";
 import { withUnit } from "@/i18n/formats";
 import { joinParts } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
+import type { Mark } from "../status/marks";
 import { batteryLook } from "../status/vehicle-view";
-import type { CardView, Mark } from "./card-view";
+import type { CardView } from "./card-view";
 
 type Props = { vehicle: KnownVehicle; view: CardView; stale: boolean; onPress(): void };
 

@@ -6,11 +6,10 @@ import {
   type TemporaryModeKind,
   type VehicleState,
 } from "@vanwarden/contract";
-import type { IconName, Quantity, Tone } from "@/design-system";
+import type { IconName, Quantity } from "@/design-system";
 import type { Copy } from "@/i18n/copy";
 import { describeMoment } from "@/i18n/phrases";
-
-type Mark = { icon: IconName; label: string; tone: Tone };
+import type { Mark } from "../status/marks";
 
 export const HOUR_MIN = 60;
 export const DAY_MIN = 24 * HOUR_MIN;

@@ -78,7 +78,6 @@ export const limits: typeof english = {
     duration: "Endet in",
     ends: "Ende: {{time}}",
     until: "Bis",
-    change: "Ändern",
     moveEnd: "Neues Ende festlegen",
     beforeLeaving: "Bevor du aussteigst",
     stayHome: "„An Bord“ bewacht die Öffnungen, und der Seegang löst die Sirene nicht aus.",

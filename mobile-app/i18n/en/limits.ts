@@ -71,7 +71,6 @@ export const limits = {
     duration: "Ends in",
     ends: "Ends {{time}}",
     until: "Until",
-    change: "Change",
     moveEnd: "Set the new end",
     beforeLeaving: "Before you leave the vehicle",
     stayHome: "Stay Home guards the openings, and keeps the swell from setting off the siren.",

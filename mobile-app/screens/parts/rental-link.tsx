@@ -3,15 +3,13 @@ import { type OpenRental, permits } from "@vanwarden/contract";
 import { rentalMark } from "@/components/rentals/rental-view";
 import { useNow } from "@/composition/use-clock";
 import { useRentsOut } from "@/composition/use-rentals";
-import { ActionButton, LinkRow } from "@/design-system";
+import { LinkRow, StatusRow } from "@/design-system";
 import type { KnownVehicle } from "@/domain/fleet";
 import { useCopy } from "@/i18n/use-copy";
 
 function OpenRentalLink({ rental, onPress }: { rental: OpenRental; onPress(): void }) {
   const mark = rentalMark(useCopy(), rental, useNow());
-  return (
-    <ActionButton {...mark} tone={mark.tone === "quiet" ? "plain" : mark.tone} onPress={onPress} />
-  );
+  return <StatusRow {...mark} onPress={onPress} />;
 }
 
 /** The Dashboard's way to the running rental, or to the next one for someone who rents out. */
@@ -29,8 +27,7 @@ export function RentalLink({
   }
   return (
     offersHandOver && (
-      <ActionButton
-        tone="plain"
+      <StatusRow
         icon="key-variant"
         label={t("rentals.handOver")}
         onPress={() => navigation.navigate("HandOver", { vehicleId })}

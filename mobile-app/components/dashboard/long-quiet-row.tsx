@@ -1,15 +1,15 @@
-import { Notice } from "@/design-system";
+import { StatusRow } from "@/design-system";
 import { isLongQuiet, type VehicleStatus } from "@/domain/vehicle-status";
 import { useCopy } from "@/i18n/use-copy";
 
-export function LongQuietNotice({ status }: { status: VehicleStatus }) {
+export function LongQuietRow({ status }: { status: VehicleStatus }) {
   const { t } = useCopy();
   return (
     isLongQuiet(status) && (
-      <Notice
+      <StatusRow
         tone="caution"
         icon="sleep"
-        title={t("tracker.quiet")}
+        label={t("tracker.quiet")}
         detail={t("tracker.quietDetail")}
       />
     )

@@ -1,5 +1,5 @@
 import { permitsTemporaryMode, type Role } from "@vanwarden/contract";
-import { Notice } from "@/design-system";
+import { StatusRow } from "@/design-system";
 import type { VehicleStatus } from "@/domain/vehicle-status";
 import { useCopy } from "@/i18n/use-copy";
 import { exceededMarks, temporaryModeMark } from "./limit-view";
@@ -7,7 +7,7 @@ import { exceededMarks, temporaryModeMark } from "./limit-view";
 type Props = { status: VehicleStatus; role: Role; onChangeMode(): void };
 
 /** Ferry or Workshop, and what is exceeded. The battery's tile speaks for itself. */
-export function LimitNotices({ status: { state, now }, role, onChangeMode }: Props) {
+export function LimitStatus({ status: { state, now }, role, onChangeMode }: Props) {
   const copy = useCopy();
   const { t } = copy;
   const kind = state?.temporaryMode?.kind;
@@ -16,25 +16,18 @@ export function LimitNotices({ status: { state, now }, role, onChangeMode }: Pro
 
   return (
     <>
-      {exceeded.map(({ name, label, ...look }) => (
-        <Notice
+      {exceeded.map(({ name, ...mark }) => (
+        <StatusRow
           key={name}
-          {...look}
-          title={label}
+          {...mark}
           detail={name === "interiorProbe" ? t("limits.probeDetail") : undefined}
         />
       ))}
       {mode && kind && (
-        <Notice
-          icon={mode.icon}
-          tone={mode.tone}
-          title={mode.label}
+        <StatusRow
+          {...mode}
           detail={t(state.heaterOn ? "temporaryMode.heaterRuns" : `temporaryMode.${kind}.muted`)}
-          action={
-            permitsTemporaryMode(role, kind)
-              ? { label: t("temporaryMode.change"), onPress: onChangeMode }
-              : undefined
-          }
+          onPress={permitsTemporaryMode(role, kind) ? onChangeMode : undefined}
         />
       )}
     </>
