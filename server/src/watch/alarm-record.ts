@@ -18,6 +18,10 @@ export function openCauses({ causes }: Pick<AlarmRecord, "causes">): Cause[] {
   return causes.filter(({ closed }) => !closed);
 }
 
+export function isSince({ occurredAt }: AlarmCause, since: string | null): boolean {
+  return !since || occurredAt >= since;
+}
+
 /** The lower, the graver. */
 export function gravityOf({ code }: AlarmCause): number {
   return CAUSE_KINDS.indexOf(causeKindOf(code) ?? "contact");
@@ -31,7 +35,7 @@ export function rankCauses(causes: readonly Cause[], raisedMs: number): Cause[] 
 
 /** The alarm as if it had no causes from before `since`. Null if it has no others. */
 export function alarmSince({ id, raisedMs, causes: all }: AlarmRecord, since: string | null) {
-  const causes = all.filter(({ occurredAt }) => !since || occurredAt >= since);
+  const causes = all.filter((cause) => isSince(cause, since));
   const open = openCauses({ causes });
   const [first] = causes;
   const [main] = rankCauses(open.length > 0 ? open : causes, raisedMs);

@@ -9,7 +9,14 @@ import {
   WATCH_CODES,
 } from "@vanwarden/contract";
 import { apartM } from "../geo/distance";
-import { type AlarmRecord, type Cause, type Closing, gravityOf, openCauses } from "./alarm-record";
+import {
+  type AlarmRecord,
+  type Cause,
+  type Closing,
+  gravityOf,
+  isSince,
+  openCauses,
+} from "./alarm-record";
 import type { EventBatch } from "./event-batch";
 import type { StepResult, WatchConfig, WatchInput } from "./watch-input";
 import type { WatchMemory } from "./watch-state";
@@ -81,17 +88,19 @@ function closeIfBackUnmoved(memory: WatchMemory, now: number) {
 }
 
 function closeAsAsked(memory: WatchMemory, input: WatchInput, atMs: number) {
-  if (input.kind === "close_alarm") {
-    const { byId, since } = input;
-    close(memory, { atMs, how: "close", byId }, ({ occurredAt }) => !since || occurredAt >= since);
-  } else if (input.kind === "command") {
-    const { type, sentAt, sentBy } = input.command;
-    if (!closesAlarms(type)) return;
-    // A command may have been queued, and its sender can't have meant what came to light later.
-    const isMeant = ({ code, knownMs }: Cause) =>
-      KINDS_CLOSED_BY[type].includes(causeKindOf(code)) && knownMs <= Date.parse(sentAt);
-    close(memory, { atMs, how: type, byId: sentBy?.id }, isMeant);
-  }
+  if (input.kind !== "close_alarm" && input.kind !== "command") return;
+  const isSeen = (cause: Cause) => isSince(cause, input.since);
+  if (input.kind === "close_alarm")
+    return close(memory, { atMs, how: "close", byId: input.byId }, isSeen);
+
+  const { type, sentAt, sentBy } = input.command;
+  if (!closesAlarms(type)) return;
+  // A command may have been queued, and its sender can't have meant what came to light later.
+  const isMeant = (cause: Cause) =>
+    KINDS_CLOSED_BY[type].includes(causeKindOf(cause.code)) &&
+    cause.knownMs <= Date.parse(sentAt) &&
+    isSeen(cause);
+  close(memory, { atMs, how: type, byId: sentBy?.id }, isMeant);
 }
 
 /** The last rule of a step, which sees all of its events. Returns the alarm if it has changed. */
