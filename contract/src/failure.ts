@@ -18,6 +18,7 @@ export const FAILURE_STATUS = {
   no_push_token: 409,
   no_mail_server: 409,
   rental_overlap: 409,
+  rental_returned: 409,
   too_many_timers: 409,
   own_invitation: 409,
   too_many_grants: 409,

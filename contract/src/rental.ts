@@ -1,10 +1,13 @@
 import { z } from "zod";
+import { csvOptionsSchema } from "./csv";
 import { cursorParam, optionalParam, pageOf } from "./query";
 import { typedLine } from "./text";
 import { instantSchema } from "./time";
 
-export const REFERENCE_MAX = 80;
-export const INCLUDED_KM_MAX = 1_000_000;
+const REFERENCE_MAX = 80;
+const INCLUDED_KM_MAX = 1_000_000;
+
+export const RENTAL_OVERDUE = 390;
 /** Speeding is counted against this while the vehicle has no speed limit. */
 export const DEFAULT_SPEED_LIMIT_KMH = 130;
 
@@ -58,7 +61,6 @@ export const rentalSchema = rentalPeriodSchema.extend({
 export type Rental = z.infer<typeof rentalSchema>;
 
 export const rentalPageSchema = pageOf(rentalSchema);
-export type RentalPage = z.infer<typeof rentalPageSchema>;
 
 export const newRentalSchema = z.object({
   reference: typedLine(1, REFERENCE_MAX),
@@ -82,8 +84,10 @@ export const rentalReturnSchema = z
   })
   .default({});
 
-export const rentalFilterSchema = z.object({ vehicleId: optionalParam(z.uuid().toLowerCase()) });
+const rentalFilterSchema = z.object({ vehicleId: optionalParam(z.uuid().toLowerCase()) });
 export const rentalQuerySchema = rentalFilterSchema.extend({ cursor: cursorParam });
+export const rentalExportSchema = rentalFilterSchema.extend(csvOptionsSchema.shape);
+export type RentalExport = z.infer<typeof rentalExportSchema>;
 
 export type RentalStatus = "upcoming" | "running" | "overdue" | "returned";
 

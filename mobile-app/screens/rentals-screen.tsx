@@ -2,11 +2,15 @@ import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { permits, type Rental } from "@vanwarden/contract";
 import { RentalRow } from "@/components/rentals/rental-row";
 import { useNow } from "@/composition/use-clock";
+import { useExport } from "@/composition/use-export";
 import { useFleetSnapshot } from "@/composition/use-fleet";
 import { useRentals } from "@/composition/use-rentals";
 import { ActionButton, EmptyState, LinkRow, Panel } from "@/design-system";
+import { csvOptionsOf } from "@/i18n/formats";
+import { joinParts } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
 import { ConnectionNotice } from "./parts/connection-notice";
+import { ExportButton } from "./parts/export-button";
 import { HistoryList } from "./parts/history-list";
 import { Screen } from "./parts/screen";
 import { VehicleScreen } from "./parts/vehicle-screen";
@@ -16,6 +20,21 @@ import type { RouteProps } from "./routes";
 type Props = { rentals: ReturnType<typeof useRentals>; vehicle?: { id: string; name: string } };
 
 const timeOf = (rental: Rental) => rental.startAt;
+
+function ExportRentals({ rentals, vehicle }: Props) {
+  const { t, formats } = useCopy();
+  const share = useExport();
+  const query = { vehicleId: vehicle?.id, ...csvOptionsOf(formats) };
+  const title = joinParts(vehicle?.name, t("rentals.title"));
+  return (
+    Boolean(rentals.data?.pages[0]?.items.length) && (
+      <ExportButton
+        label={t("rentals.exportCsv")}
+        onExport={() => share("exportRentals", { query }, title)}
+      />
+    )
+  );
+}
 
 function RentalList({ rentals, vehicle }: Props) {
   const { t } = useCopy();
@@ -54,7 +73,12 @@ export function RentalsScreen({ route }: RouteProps<"Rentals">) {
   const rentals = useRentals(vehicleId, useIsFocused());
   const hasFleet = Object.keys(useFleetSnapshot()).length > 1;
   return (
-    <VehicleScreen vehicleId={vehicleId} title={t("rentals.title")} source={rentals}>
+    <VehicleScreen
+      vehicleId={vehicleId}
+      title={t("rentals.title")}
+      source={rentals}
+      trailing={(vehicle) => <ExportRentals rentals={rentals} vehicle={vehicle} />}
+    >
       {(vehicle) => (
         <>
           {permits(vehicle.role, "rent_out") && (
@@ -85,7 +109,11 @@ export function FleetRentalsScreen() {
   const { t } = useCopy();
   const rentals = useRentals(undefined, useIsFocused());
   return (
-    <Screen title={t("rentals.title")} subtitle={t("rentals.allVehicles")}>
+    <Screen
+      title={t("rentals.title")}
+      subtitle={t("rentals.allVehicles")}
+      trailing={<ExportRentals rentals={rentals} />}
+    >
       <ConnectionNotice source={rentals} />
       <RentalList rentals={rentals} />
     </Screen>

@@ -24,6 +24,7 @@ export function rentalFixtures(vehicleId, startAt, returnedAt) {
   return {
     handOver: rental,
     listRentals: { items: [rental], nextCursor: null },
+    exportRentals: "Reference\r\nB-1042\r\n",
     readRental: rental,
     returnRental: rental,
     correctRental: rental,

@@ -1,3 +1,4 @@
+import { permits, type Role } from "../access";
 import type { Language } from "../language";
 import { ALARM_EVENTS } from "./alarm-events";
 import { EMERGENCY_EVENTS } from "./emergency-events";
@@ -35,6 +36,11 @@ const UNKNOWN_TITLE = { en: "Service event", de: "Service-Ereignis" };
 export function eventTypeOf(code: number): KnownEventType | undefined {
   const types: Record<number, KnownEventType> = EVENT_CATALOGUE;
   return types[code];
+}
+
+export function mayKnowOf(role: Role, code: number): boolean {
+  const needs = eventTypeOf(code)?.needs;
+  return !needs || permits(role, needs);
 }
 
 export function eventTitle(code: number, language: Language): string {

@@ -52,4 +52,10 @@ export const SERVICE_EVENTS = {
     en: "Not watched: server problem",
     de: "Nicht überwacht: Serverstörung",
   },
+  390: {
+    icon: "clock-alert-outline",
+    en: "Rental overdue",
+    de: "Rückgabe überfällig",
+    needs: "rent_out",
+  },
 } as const satisfies EventTypes;

@@ -1,6 +1,8 @@
+import { invitationSchema } from "../grant";
 import {
   newRentalSchema,
   rentalChangeSchema,
+  rentalExportSchema,
   rentalPageSchema,
   rentalQuerySchema,
   rentalReturnSchema,
@@ -28,12 +30,31 @@ export const RENTAL_ROUTES = {
     query: rentalQuerySchema,
     answer: rentalPageSchema,
   },
+  exportRentals: {
+    method: "get",
+    path: "/rentals.csv",
+    summary: "Export rentals with their statements for a spreadsheet",
+    needs: "history",
+    query: rentalExportSchema,
+    download: "text/csv",
+    failures: ["rate_limited"],
+  },
   readRental: {
     method: "get",
     path: "/rentals/:id",
     summary: "Read a rental with its statement",
     needs: "history",
     answer: rentalSchema,
+  },
+  inviteRenter: {
+    method: "post",
+    path: "/rentals/:id/invitation",
+    summary: "Invite a guest from the hand-over until the return. Each call gives a further code.",
+    needs: "invite_guests",
+    repeatable: true,
+    answer: invitationSchema,
+    creates: true,
+    failures: ["rental_returned", "too_many_grants"],
   },
   returnRental: {
     method: "post",

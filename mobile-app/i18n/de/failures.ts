@@ -25,6 +25,7 @@ export const failures: typeof english = {
     rental_overlap: "Das Fahrzeug hat in dieser Zeit eine andere Vermietung.",
     own_invitation: "Diese Einladung vergibst du selbst. Schicke sie der Person, für die sie ist.",
     too_many_grants: "Dieses Fahrzeug hat zu viele Personen und Einladungen. Entferne erst einige.",
+    rental_returned: "Diese Vermietung ist beendet.",
     not_fitted: "Dieses Fahrzeug hat diese Ausstattung nicht.",
     gas_alarm: "Bei Gasalarm nicht möglich.",
     on_ferry: "Im Fährmodus bleibt die Heizung aus.",

@@ -22,6 +22,7 @@ export const failures = {
     rental_overlap: "The vehicle has another rental in that time.",
     own_invitation: "This invitation is yours to give. Send it to the person that it is for.",
     too_many_grants: "This vehicle has too many people and invitations. Remove some first.",
+    rental_returned: "This rental has ended.",
     not_fitted: "This vehicle does not have that equipment.",
     gas_alarm: "Not possible during a gas alarm.",
     on_ferry: "The heater stays off while Ferry is on.",

@@ -28,7 +28,7 @@ type Addressee = Listener & {
 
 function readAddressees(tx: Queryable, vehicleIds: string[], now: number) {
   return tx.query<Addressee>(
-    `SELECT a.vehicle_id AS "vehicleId", u.id AS "userId", u.email, a.since,
+    `SELECT a.vehicle_id AS "vehicleId", u.id AS "userId", u.email, a.role, a.since,
        ${choicesOf("a")} AS choices,
        EXISTS (SELECT FROM sessions s JOIN devices d ON d.session_id = s.id WHERE s.user_id = u.id)
          AND NOT EXISTS (SELECT FROM pushes WHERE user_id = u.id AND queued_at <= $3 AND expires_at > $2)

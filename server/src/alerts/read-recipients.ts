@@ -18,7 +18,7 @@ export type Recipient = AccountLoad & {
 export function readRecipients(tx: Queryable, vehicleIds: string[], now: number) {
   return tx.query<Recipient>(
     `SELECT a.user_id AS "userId",
-       json_agg(json_build_object('vehicleId', a.vehicle_id, 'since', a.since,
+       json_agg(json_build_object('vehicleId', a.vehicle_id, 'since', a.since, 'role', a.role,
                                   'choices', ${choicesOf("a")}, 'pushed', ARRAY(
          SELECT json_build_object('code', code, 'isLate', pushed_late, 'to', pushed_to,
                                   'occurredMs', extract(epoch FROM occurred_at) * 1000)

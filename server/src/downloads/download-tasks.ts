@@ -1,10 +1,11 @@
 import { randomUUID } from "node:crypto";
-import type { EventExport, TripExport } from "@vanwarden/contract";
-import type { VisibleVehicle } from "../access/vehicle-access";
+import type { EventExport, RentalExport, TripExport } from "@vanwarden/contract";
+import type { Access, VisibleVehicle } from "../access/vehicle-access";
 import { eventsCsv } from "../events/events-csv";
 import type { Point } from "../geo/fix";
 import type { Database } from "../platform/database/database";
 import { Refusal } from "../platform/http/refusal";
+import { rentalsCsv } from "../rentals/rentals-csv";
 import { packPoints, unpackPoints } from "../trips/packed-fixes";
 import { readTrack } from "../trips/read-track";
 import { readTrip, toTripSummary } from "../trips/read-trips";
@@ -20,7 +21,8 @@ export type DownloadRequest =
   | { format: "json"; tripId: string; maxPoints?: number }
   | { format: "gpx"; tripId: string; vehicleName: string }
   | { format: "trips.csv"; vehicle: VisibleVehicle; query: TripExport }
-  | { format: "events.csv"; vehicle: VisibleVehicle; query: EventExport };
+  | { format: "events.csv"; vehicle: VisibleVehicle; query: EventExport }
+  | { format: "rentals.csv"; vehicles: Access[]; query: RentalExport };
 
 export type DownloadTasks = ReturnType<typeof createDownloadTasks>;
 
@@ -41,10 +43,12 @@ export function createDownloadTasks(db: Database) {
   const open = new Map<string, Iterator<string> | AsyncIterator<string>>();
 
   async function prepare(request: DownloadRequest, now: number) {
+    const clock = { now: () => now };
+    if (request.format === "rentals.csv")
+      return { chunks: rentalsCsv({ db, clock }, request.vehicles, request.query), heldBytes: 0 };
     if (request.format === "events.csv")
       return { chunks: eventsCsv(db, request.vehicle, request.query), heldBytes: 0 };
     if (request.format === "trips.csv") {
-      const clock = { now: () => now };
       return { chunks: tripsCsv({ db, clock }, request.vehicle, request.query), heldBytes: 0 };
     }
     const maxPoints = request.format === "json" ? request.maxPoints : undefined;

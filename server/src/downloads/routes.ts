@@ -6,7 +6,7 @@ import { notFound } from "../platform/http/refusal";
 import { TextStream } from "../platform/http/streams";
 import type { DownloadRequest, DownloadTasks } from "./download-tasks";
 
-type DownloadRoute = "readTrip" | "exportTrack" | "exportTrips" | "exportEvents";
+type DownloadRoute = "readTrip" | "exportTrack" | "exportTrips" | "exportEvents" | "exportRentals";
 
 /** The answers that grow with history. This thread only passes their text on. */
 export function downloadRoutes(clock: Clock, tasks: DownloadTasks): Handlers<DownloadRoute> {
@@ -42,6 +42,11 @@ export function downloadRoutes(clock: Clock, tasks: DownloadTasks): Handlers<Dow
     exportTrips: async ({ userId, vehicle, query }) => ({
       filename: "trips.csv",
       text: await stream(userId, { format: "trips.csv", vehicle, query }),
+    }),
+
+    exportRentals: async ({ userId, vehicles, query }) => ({
+      filename: "rentals.csv",
+      text: await stream(userId, { format: "rentals.csv", vehicles, query }),
     }),
 
     exportEvents: async ({ userId, vehicle, query }) => ({

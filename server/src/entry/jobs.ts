@@ -13,6 +13,7 @@ import { mailOutbox } from "../mail/mail-outbox";
 import { dropOldGrants, followDueGrant } from "../people/change-grants";
 import { type Job, startJob } from "../platform/jobs";
 import { hasOutdatedStatements } from "../rentals/outdated-statements";
+import { alertOverdueRental } from "../rentals/overdue";
 import type { Pulse } from "../state/pulse";
 import { forgetOldRecords } from "../state/seen-records";
 import type { StepContext } from "../state/step-unit";
@@ -48,6 +49,7 @@ export function startJobs(
       async () =>
         (await hasOutdatedStatements(db)) && workers.trips.run("updateStatements", clock.now()),
     ),
+    startJob(log, "alert of overdue rentals", 1000, () => alertOverdueRental(context)),
     startJob(log, "run heater timers", 500, createTimerJob(context)),
     startJob(log, "remind of open alarms", 500, () => sendReminders(context, channels)),
     startJob(log, "release taken alarms", 1000, () => releaseAlarms(context)),

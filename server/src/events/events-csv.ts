@@ -39,7 +39,7 @@ export function eventsCsv(db: Queryable, vehicle: VisibleVehicle, query: EventEx
   async function* pages() {
     let cursor: string | undefined;
     do {
-      const page = await readEventPage(db, vehicle.id, { ...query, from, cursor });
+      const page = await readEventPage(db, vehicle, { ...query, from, cursor });
       cursor = page.nextCursor ?? undefined;
       yield page.items;
     } while (cursor);

@@ -1,17 +1,29 @@
 import {
+  EVENT_CATALOGUE,
   EVENT_CATEGORIES,
   type EventPage,
   type EventQuery,
+  mayKnowOf,
+  type Role,
+  roleSchema,
   toInstant,
   type VehicleEvent,
 } from "@vanwarden/contract";
 import { personWithId } from "../access/person";
+import type { Access } from "../access/vehicle-access";
 import type { Queryable } from "../platform/database/database";
 import { PAGE_LIMIT, readCursor, toPage } from "../platform/http/paging";
 
 export const EVENT_COLUMNS = `id, vehicle_id AS "vehicleId", code, category, zone_id AS "zoneId",
   command_id AS "commandId", lat, lon, place ->> 'en' AS address, place, snapshot, detail,
   source, ${personWithId("by_id")} AS by, alarm_id AS "alarmId", occurred_at AS "occurredAt"`;
+
+const CODES = Object.keys(EVENT_CATALOGUE).map(Number);
+
+/** The event codes that each role may not know of, as the text of an SQL array. */
+export const HIDDEN_CODES = new Map<Role, string>(
+  roleSchema.options.map((role) => [role, `{${CODES.filter((code) => !mayKnowOf(role, code))}}`]),
+);
 
 export function readEventsByIds(db: Queryable, ids: string[]): Promise<VehicleEvent[]> {
   return db.query(`SELECT ${EVENT_COLUMNS} FROM events WHERE id = ANY($1)`, [ids]);
@@ -36,7 +48,7 @@ export function toEventPage(rows: EventRow[]): EventPage {
 
 export async function readEventPage(
   db: Queryable,
-  vehicleId: string,
+  vehicle: Access,
   query: EventQuery,
 ): Promise<EventPage> {
   const { category, from = "-infinity" } = query;
@@ -46,13 +58,19 @@ export async function readEventPage(
     `SELECT ${EVENT_COLUMNS}, arrival FROM (
        SELECT newest.* FROM unnest($2::text[]) AS wanted(name), LATERAL (
          SELECT * FROM events
-         WHERE vehicle_id = $1 AND category = wanted.name
+         WHERE vehicle_id = $1 AND category = wanted.name AND code <> ALL($6::int[])
            AND occurred_at >= $3 AND (occurred_at, arrival) < ($4, $5)
          ORDER BY occurred_at DESC, arrival DESC LIMIT ${PAGE_LIMIT}
        ) AS newest
        ORDER BY occurred_at DESC, arrival DESC LIMIT ${PAGE_LIMIT}
      ) AS page`,
-    [vehicleId, category ? [category] : EVENT_CATEGORIES, from, ...pageBound(query)],
+    [
+      vehicle.id,
+      category ? [category] : EVENT_CATEGORIES,
+      from,
+      ...pageBound(query),
+      HIDDEN_CODES.get(vehicle.role),
+    ],
   );
   return toEventPage(rows);
 }

@@ -2,9 +2,14 @@ import type { EventPage, RouteInput } from "@vanwarden/contract";
 import type { Access } from "../access/vehicle-access";
 import { columnsOf, type Queryable } from "../platform/database/database";
 import { PAGE_LIMIT } from "../platform/http/paging";
-import { EVENT_COLUMNS, pageBound, toEventPage } from "./read-events";
+import { EVENT_COLUMNS, HIDDEN_CODES, pageBound, toEventPage } from "./read-events";
 
 const NEWEST_FIRST = "ORDER BY occurred_at DESC, arrival DESC";
+
+// Only a guest's vehicle has hidden codes, so for all others the index alone answers.
+const IS_NOT_HIDDEN = `(hidden = '{}' OR (
+  SELECT code <> ALL(hidden::int[]) FROM events e
+  WHERE (e.vehicle_id, e.occurred_at, e.arrival) = (vehicle, events.occurred_at, events.arrival)))`;
 
 /**
  * Only the vehicles whose newest events would fill a page can have any on it. So this costs one look
@@ -16,19 +21,21 @@ export async function readFleetEventPage(
   query: RouteInput<"listFleetEvents">["query"],
 ): Promise<EventPage> {
   const { category, include, from = "-infinity" } = query;
-  const isWanted = category ? "category = $6" : include === "all" || "is_serious(code)";
+  const isWanted = category ? "category = $7" : include === "all" || "is_serious(code)";
   const newestOfVehicle = (limit: number) => `LATERAL (
     SELECT occurred_at, arrival FROM events
     WHERE vehicle_id = vehicle AND ${isWanted}
       AND occurred_at >= greatest(since, $3) AND (occurred_at, arrival) < ($4, $5)
+      AND ${IS_NOT_HIDDEN}
     ${NEWEST_FIRST} LIMIT ${limit}
   ) AS newest`;
 
   return toEventPage(
     await db.query(
       `WITH leading_vehicles AS (
-         SELECT vehicle, since
-         FROM unnest($1::uuid[], $2::timestamptz[]) AS seen(vehicle, since), ${newestOfVehicle(1)}
+         SELECT vehicle, since, hidden
+         FROM unnest($1::uuid[], $2::timestamptz[], $6::text[]) AS seen(vehicle, since, hidden),
+           ${newestOfVehicle(1)}
          ${NEWEST_FIRST} LIMIT ${PAGE_LIMIT}
        ), page AS (
          SELECT vehicle AS vehicle_id, occurred_at, arrival
@@ -41,6 +48,7 @@ export async function readFleetEventPage(
         ...columnsOf(vehicles, "id", "since"),
         from,
         ...pageBound(query),
+        vehicles.map(({ role }) => HIDDEN_CODES.get(role)),
         ...(category ? [category] : []),
       ],
     ),

@@ -1,3 +1,4 @@
+import { mayKnowOf } from "@vanwarden/contract";
 import type { Handlers } from "../access/handlers";
 import type { Context } from "../platform/context";
 import { found } from "../platform/http/refusal";
@@ -8,8 +9,9 @@ export function eventRoutes({
   db,
 }: Context): Handlers<"listEvents" | "listFleetEvents" | "readEvent"> {
   return {
-    listEvents: ({ vehicle, query }) => readEventPage(db, vehicle.id, query),
+    listEvents: ({ vehicle, query }) => readEventPage(db, vehicle, query),
     listFleetEvents: ({ vehicles, query }) => readFleetEventPage(db, vehicles, query),
-    readEvent: ({ id }) => readEventsByIds(db, [id]).then(found),
+    readEvent: async ({ id, vehicle }) =>
+      found((await readEventsByIds(db, [id])).filter(({ code }) => mayKnowOf(vehicle.role, code))),
   };
 }

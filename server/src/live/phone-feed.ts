@@ -1,3 +1,4 @@
+import { mayKnowOf } from "@vanwarden/contract";
 import { asSeenBy, type StoredVehicle } from "../access/as-seen-by";
 import type { VehicleMessage } from "../access/topics";
 import { readAudiences } from "../access/vehicle-access";
@@ -82,7 +83,11 @@ export function createPhoneFeed(
             .of([userId])
             .emit("settings:update", { ...subject, ...choicesOf({ vehicleId, userId }) });
       else if (kind === "access_ended") to.emit("vehicle:removed", { vehicleId });
-      else if (kind === "event") withEvent(subject, (event) => to.emit("event:new", event));
+      else if (kind === "event")
+        withEvent(subject, (event) => {
+          for (const { userId, role } of viewers)
+            if (mayKnowOf(role, event.code)) phones.of([userId]).emit("event:new", event);
+        });
       else if (kind === "state") withState(vehicleId, (state) => to.emit("state:update", state));
       else
         withVehicle(vehicleId, (vehicle) => {

@@ -41,6 +41,11 @@ export async function createInvitation(
   const { fromMs, untilMs, codeFromMs = fromMs } = offer;
   const code = newCode();
   const note = offer.note || null;
+  // The code in a lost answer can't be read back, so a repeated request replaces it.
+  await tx.query(
+    "DELETE FROM grants WHERE invited_by = $1 AND idempotency_key = $2 AND user_id IS NULL",
+    [offer.invitedBy, offer.idempotencyKey],
+  );
   const [created] = await tx.query<{ id: string }>(
     `INSERT INTO grants (owner_id, vehicle_id, role, invited_by, starts_at, ends_at, code_hash,
        code_expires_at, note, idempotency_key)

@@ -35,11 +35,6 @@ export async function invite(
 
   return context.db.transaction(async (tx) => {
     if (vehicle) await holdAccess(tx, vehicle);
-    // The code in a lost answer can't be read back, so a repeated request replaces it.
-    await tx.query(
-      "DELETE FROM grants WHERE invited_by = $1 AND idempotency_key = $2 AND user_id IS NULL",
-      [userId, idempotencyKey],
-    );
     return createInvitation(
       tx,
       {

@@ -10,9 +10,11 @@ import type { VisibleVehicle } from "../access/vehicle-access";
 import { publish } from "../platform/bus/publish";
 import type { Queryable } from "../platform/database/database";
 import { found, Refusal } from "../platform/http/refusal";
+import type { StepContext } from "../state/step-unit";
 import { lockRentals } from "./locks";
 import { outdateStatement } from "./outdated-statements";
 import { RECORD_COLUMNS, type RentalRecord, toPeriod } from "./read-rentals";
+import { moveGuests, removeGuests } from "./rental-guests";
 import { speedLimitOf } from "./speed-limit";
 
 const PROBLEMS = {
@@ -107,12 +109,13 @@ export async function handOver(tx: Queryable, request: HandOver, now: number): P
   return rental.id;
 }
 
-export function correctRental(
+export async function correctRental(
   tx: Queryable,
+  context: StepContext,
   rental: RentalRecord,
   change: RentalChange,
-  now: number,
 ) {
+  const now = context.clock.now();
   const { reference, startAt, dueAt, returnedAt, includedKm } = {
     ...rental,
     ...toPeriod(rental),
@@ -126,10 +129,16 @@ export function correctRental(
     dueMs: Date.parse(dueAt),
     returnedMs: returnedAt === null ? null : toPastMs(returnedAt, now),
   };
-  return save(tx, corrected, now);
+  await save(tx, corrected, now);
+  await moveGuests(tx, context, corrected);
 }
 
-export async function deleteRental(tx: Queryable, { id, vehicleId }: RentalRecord): Promise<void> {
+export async function deleteRental(
+  tx: Queryable,
+  context: StepContext,
+  { id, vehicleId }: RentalRecord,
+): Promise<void> {
+  await removeGuests(tx, context, id);
   await tx.query("DELETE FROM rentals WHERE id = $1", [id]);
   await publish(tx, [toPhones.message(["vehicle", vehicleId])]);
 }

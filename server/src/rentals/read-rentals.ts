@@ -43,7 +43,7 @@ const ALARMS = `ARRAY(
   WHERE vehicle_id = r.vehicle_id AND category = ANY('{${EVENT_CATEGORIES.filter(isUrgent)}}')
     AND occurred_at >= to_timestamp(r.start_ms / 1000.0)
     AND occurred_at < coalesce(to_timestamp(r.returned_ms / 1000.0), 'infinity')
-    AND code <> ALL('{${CALM_CODES}}')
+    AND code <> ALL('{${CALM_CODES}}') AND detail ->> 'muted' IS NULL
   GROUP BY code ORDER BY min(occurred_at))`;
 
 const SELECT_ROWS = `SELECT ${RECORD_COLUMNS}, r.arrival,
@@ -94,6 +94,10 @@ export async function readRentalAt(db: Queryable, vehicle: Access, atMs: number)
     [...viewerValues(vehicle), vehicle.id, atMs],
   );
   return rental;
+}
+
+export function askedFor(vehicles: Access[], { vehicleId }: { vehicleId?: string }): Access[] {
+  return vehicles.filter(({ id }) => id === (vehicleId ?? id));
 }
 
 export const sortKeyOf = ({ startMs, arrival }: RentalRow) => [startMs, arrival];

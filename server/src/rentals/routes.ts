@@ -1,18 +1,27 @@
 import { toInstant } from "@vanwarden/contract";
 import type { Handlers } from "../access/handlers";
-import type { VisibleVehicle } from "../access/vehicle-access";
-import type { Context } from "../platform/context";
+import { holdAccess, type VisibleVehicle } from "../access/vehicle-access";
 import type { Queryable } from "../platform/database/database";
 import { createFairQueue } from "../platform/fair-queue";
 import { PAGE_LIMIT, readCursor, toPage } from "../platform/http/paging";
+import type { StepContext } from "../state/step-unit";
 import { correctRental, deleteRental, handOver, lockRental } from "./change-rentals";
 import { eraseRental } from "./erase-rental";
-import { type RentalRecord, readRental, readRentals, sortKeyOf, toRental } from "./read-rentals";
+import {
+  askedFor,
+  type RentalRecord,
+  readRental,
+  readRentals,
+  sortKeyOf,
+  toRental,
+} from "./read-rentals";
+import { inviteRenter } from "./rental-guests";
 
 type RentalRoute =
   | "handOver"
   | "listRentals"
   | "readRental"
+  | "inviteRenter"
   | "returnRental"
   | "correctRental"
   | "eraseRentalPositions"
@@ -23,7 +32,8 @@ type StatementTasks = { updateStatement(rentalId: string, now: number): Promise<
 
 type OfRental = { id: string; vehicle: VisibleVehicle };
 
-export function rentalRoutes({ db, clock }: Context, tasks: StatementTasks): Handlers<RentalRoute> {
+export function rentalRoutes(context: StepContext, tasks: StatementTasks): Handlers<RentalRoute> {
+  const { db, clock } = context;
   const inTurn = createFairQueue(1);
 
   async function readUpToDate({ id, vehicle }: OfRental) {
@@ -35,11 +45,12 @@ export function rentalRoutes({ db, clock }: Context, tasks: StatementTasks): Han
 
   function withRental<Result>(
     { id, vehicle }: OfRental,
-    work: (tx: Queryable, rental: RentalRecord, now: number) => Promise<Result>,
+    work: (tx: Queryable, rental: RentalRecord) => Promise<Result>,
   ) {
-    return db.transaction(async (tx) =>
-      work(tx, await lockRental(tx, vehicle.id, id), clock.now()),
-    );
+    return db.transaction(async (tx) => {
+      await holdAccess(tx, vehicle);
+      return work(tx, await lockRental(tx, vehicle.id, id));
+    });
   }
 
   return {
@@ -49,23 +60,26 @@ export function rentalRoutes({ db, clock }: Context, tasks: StatementTasks): Han
     },
 
     async listRentals({ vehicles, query }) {
-      const wanted = vehicles.filter(({ id }) => id === (query.vehicleId ?? id));
+      const wanted = askedFor(vehicles, query);
       const rows = await readRentals(db, wanted, readCursor(query.cursor, 2), PAGE_LIMIT);
       return toPage(rows, toRental, sortKeyOf);
     },
 
     readRental: readUpToDate,
 
+    inviteRenter: (call) =>
+      withRental(call, (tx, rental) => inviteRenter(tx, call, rental, clock.now())),
+
     async returnRental(call) {
-      await withRental(call, (tx, rental, now) => {
-        const returnedAt = call.body.at ?? toInstant(rental.returnedMs ?? now);
-        return correctRental(tx, rental, { returnedAt }, now);
+      await withRental(call, (tx, rental) => {
+        const returnedAt = call.body.at ?? toInstant(rental.returnedMs ?? clock.now());
+        return correctRental(tx, context, rental, { returnedAt });
       });
       return readUpToDate(call);
     },
 
     async correctRental(call) {
-      await withRental(call, (tx, rental, now) => correctRental(tx, rental, call.body, now));
+      await withRental(call, (tx, rental) => correctRental(tx, context, rental, call.body));
       return readUpToDate(call);
     },
 
@@ -73,6 +87,8 @@ export function rentalRoutes({ db, clock }: Context, tasks: StatementTasks): Han
       await eraseRental(db, vehicle, id, clock.now());
     },
 
-    deleteRental: async (call) => void (await withRental(call, deleteRental)),
+    async deleteRental(call) {
+      await withRental(call, (tx, rental) => deleteRental(tx, context, rental));
+    },
   };
 }

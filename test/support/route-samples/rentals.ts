@@ -12,9 +12,16 @@ const ofRental =
     return { id, ...input };
   };
 
+async function ofAll(setting) {
+  await ofRental()(setting);
+  return {};
+}
+
 export const SAMPLES = {
   handOver,
-  listRentals: async (setting) => (await ofRental()(setting)) && {},
+  listRentals: ofAll,
+  exportRentals: ofAll,
+  inviteRenter: ofRental(),
   readRental: ofRental(),
   returnRental: ofRental({ body: {} }),
   correctRental: ofRental({ body: { includedKm: 500 } }),
