@@ -2,6 +2,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { type Adapters, AdaptersContext } from "@/composition/adapters";
+import { OpenedInvitationProvider } from "@/composition/opened-invitation";
 import { PreferencesProvider } from "@/composition/preferences";
 import { SessionProvider } from "@/composition/session";
 import { Root } from "@/navigation/root";
@@ -14,7 +15,9 @@ export function App({ adapters }: { adapters: Adapters }) {
           <KeyboardProvider>
             <PreferencesProvider>
               <SessionProvider>
-                <Root />
+                <OpenedInvitationProvider>
+                  <Root />
+                </OpenedInvitationProvider>
               </SessionProvider>
             </PreferencesProvider>
           </KeyboardProvider>

@@ -4,7 +4,7 @@ export const CODE_LENGTH = 12;
 
 const LOOK_ALIKES: Record<string, string> = { O: "0", I: "1", L: "1", U: "V" };
 const WHOLE_CODE = new RegExp(`^[${CODE_ALPHABET}]{${CODE_LENGTH}}$`);
-const IN_LINK = /VANWARDEN:\/\/INVITATION\/([0-9A-Z-]+)/;
+const IN_LINK = /\/invitation\/([0-9A-Z-]+)/i;
 const IN_TEXT = /.*\b([0-9A-Z]{4}-[0-9A-Z]{4}-[0-9A-Z]{4})\b/s;
 
 export function groupCode(characters: string): string {
@@ -13,6 +13,10 @@ export function groupCode(characters: string): string {
 
 export function invitationLink(code: string): string {
   return `vanwarden://invitation/${code}`;
+}
+
+export function isInvitationLink(url: string): boolean {
+  return IN_LINK.test(url);
 }
 
 /** The code in what a person typed or pasted: the code alone, its link, or the whole message. */

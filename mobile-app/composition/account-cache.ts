@@ -7,6 +7,7 @@ import {
 import { AppState } from "react-native";
 import type { TextStore } from "@/domain/ports/text-store";
 import { failureCodeOf } from "@/domain/request-error";
+import { forgetOnLostAccess } from "./lost-access";
 import { KEYS } from "./query-keys";
 import { isSavedKind, parseAnswers, serializeAnswers } from "./saved-answers";
 
@@ -105,6 +106,8 @@ export async function openAccountCache(store: TextStore, userId: string) {
       timer ??= setTimeout(save, delayMs);
     }
   });
+
+  forgetOnLostAccess(queryClient, save);
 
   return {
     queryClient,

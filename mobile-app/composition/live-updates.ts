@@ -10,7 +10,7 @@ import {
   vehicleRemoved,
 } from "@/domain/fleet";
 import { KEYS } from "./query-keys";
-import { changeFleet, forgetHistory } from "./use-fleet";
+import { changeFleet, knownVehicles } from "./use-fleet";
 import { storeSettings } from "./use-settings";
 
 // The first change shows at once. A stream of them is drawn ten times a second.
@@ -69,6 +69,10 @@ export function createLiveMessages(
     );
   }
 
+  function refetchOwnGrants() {
+    void client.invalidateQueries({ queryKey: KEYS.ownGrants }, { cancelRefetch: false });
+  }
+
   function enqueue(change: FleetChange) {
     batch.push(change);
     if (!isBatching) flush();
@@ -78,6 +82,7 @@ export function createLiveMessages(
     "state:update": (state) => enqueue(stateReceived(state)),
     "command:update": (command) => enqueue(commandReceived(command)),
     "vehicle:update"(vehicle) {
+      if (knownVehicles(client)[vehicle.id]?.role !== vehicle.role) refetchOwnGrants();
       enqueue(vehicleReceived(vehicle));
       refreshAlarms(client, vehicle.id);
     },
@@ -91,7 +96,7 @@ export function createLiveMessages(
       ),
     "vehicle:removed"({ vehicleId }) {
       enqueue(vehicleRemoved(vehicleId));
-      forgetHistory(client, vehicleId);
+      refetchOwnGrants();
     },
     "event:new"(event) {
       storeEvent(client, event);

@@ -23,6 +23,7 @@ const SCHEMAS: Partial<Record<string, z.ZodType>> = {
     heardAt: z.number(),
   }) satisfies z.ZodType<Fleet>,
   profile: ROUTES.readProfile.answer,
+  grants: ROUTES.listGrants.answer,
   settings: ROUTES.readSettings.answer,
   limits: ROUTES.readLimits.answer,
   timers: ROUTES.listHeaterTimers.answer,

@@ -7,7 +7,7 @@ import {
   mergeListing,
   vehicleRemoved,
 } from "@/domain/fleet";
-import { failureCodeOf } from "@/domain/request-error";
+import { ignoreIfGone } from "@/domain/request-error";
 import { KEYS } from "./query-keys";
 import { useServer } from "./use-server";
 
@@ -61,21 +61,11 @@ export function useChangeFleet() {
   return useCallback((change: FleetChange) => changeFleet(client, [change]), [client]);
 }
 
-/** Drops all that was fetched about a vehicle. */
-export function forgetHistory(client: QueryClient, id: string): void {
-  client.removeQueries({ queryKey: KEYS.vehicle(id) });
-  void client.resetQueries({ queryKey: KEYS.fleetEvents });
-}
-
 export function useRemoveVehicle() {
   const client = useQueryClient();
   const call = useServer();
   return async (id: string) => {
-    await call("removeVehicle", { id }).catch((error) => {
-      // It is gone already, as after a try whose answer was lost.
-      if (failureCodeOf(error) !== "not_found") throw error;
-    });
+    await call("removeVehicle", { id }).catch(ignoreIfGone);
     changeFleet(client, [vehicleRemoved(id)]);
-    forgetHistory(client, id);
   };
 }

@@ -18,3 +18,8 @@ export function failureCodeOf(error: unknown): RequestError["code"] {
 export function isAnswerLost(error: unknown): boolean {
   return ["unreachable", "unavailable"].includes(failureCodeOf(error));
 }
+
+/** For a deletion: the thing is gone already, as after a try whose answer was lost. */
+export function ignoreIfGone(error: unknown): void {
+  if (failureCodeOf(error) !== "not_found") throw error;
+}

@@ -12,6 +12,7 @@ import { MailLanguageSync } from "@/composition/use-mail";
 import { useSnackbar } from "@/design-system";
 import { joinParts } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
+import { AccessExpiry } from "./access-expiry";
 import { CommandMonitor } from "./command-monitor";
 
 type Props = { account: Account; children: ReactNode };
@@ -37,6 +38,7 @@ function Connected({ account, children }: Props) {
   return (
     <ConnectionProvider account={account} onEvent={announceAlarm}>
       <CommandMonitor />
+      <AccessExpiry />
       <MailLanguageSync />
       {children}
     </ConnectionProvider>

@@ -6,6 +6,7 @@ import {
 import type { PushPayload } from "@vanwarden/contract";
 import { useEffect, useMemo, useState } from "react";
 import { useAdapters } from "@/composition/adapters";
+import { useOpenedInvitation } from "@/composition/opened-invitation";
 import { closeDialogs, SCHEMES, useScheme } from "@/design-system";
 import { useCopy } from "@/i18n/use-copy";
 import type { RootRoutes } from "@/screens/routes";
@@ -54,6 +55,13 @@ export function Navigator(props: Props) {
     }
     onPushOpened();
   }, [isSignedIn, isReady, tappedPush, navigation, onPushOpened]);
+
+  const { code, clear: clearCode } = useOpenedInvitation();
+  useEffect(() => {
+    if (!isSignedIn || !isReady || !code) return;
+    navigation.navigate("Join", { code });
+    clearCode();
+  }, [isSignedIn, isReady, code, navigation, clearCode]);
 
   function onScreenShown() {
     closeDialogs();

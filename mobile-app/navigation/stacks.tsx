@@ -16,8 +16,11 @@ import { GasScreen } from "@/screens/gas-screen";
 import { HandOverScreen } from "@/screens/hand-over-screen";
 import { HeaterTimerScreen } from "@/screens/heater-timer-screen";
 import { HeatingScreen } from "@/screens/heating-screen";
+import { InviteScreen } from "@/screens/invite-screen";
+import { JoinScreen } from "@/screens/join-screen";
 import { LimitsScreen } from "@/screens/limits-screen";
 import { NewPinScreen } from "@/screens/new-pin-screen";
+import { PeopleScreen } from "@/screens/people-screen";
 import { PositionLookupScreen } from "@/screens/position-lookup-screen";
 import { RenameVehicleScreen } from "@/screens/rename-vehicle-screen";
 import { RentalScreen } from "@/screens/rental-screen";
@@ -60,6 +63,7 @@ export function SignedInStack() {
       />
       <Stack.Screen name="FleetEvents" component={FleetEventsScreen} />
       <Stack.Screen name="AddVehicle" component={AddVehicleScreen} />
+      <Stack.Screen name="Join" component={JoinScreen} getId={({ params }) => params?.code} />
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />
       <Stack.Screen name="ConfirmEmail" component={ConfirmEmailScreen} />
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
@@ -70,6 +74,8 @@ export function SignedInStack() {
       <Stack.Screen name="Limits" component={LimitsScreen} />
       <Stack.Screen name="TemporaryMode" component={TemporaryModeScreen} />
       <Stack.Screen name="Apply" component={ApplyScreen} />
+      <Stack.Screen name="People" component={PeopleScreen} />
+      <Stack.Screen name="Invite" component={InviteScreen} />
       <Stack.Screen name="Heater" component={HeatingScreen} />
       <Stack.Screen name="HeaterTimer" component={HeaterTimerScreen} />
       <Stack.Screen name="ReportStolen" component={ReportStolenScreen} />

@@ -9,6 +9,7 @@ import { useSnackbar } from "@/design-system";
 import { vehicleReceived } from "@/domain/fleet";
 import { useCopy } from "@/i18n/use-copy";
 import { FormScreen } from "./parts/form-screen";
+import { InvitationButton } from "./parts/invitation-button";
 import { NewPin } from "./parts/new-pin";
 import { TextForm } from "./parts/text-form";
 
@@ -59,6 +60,7 @@ export function AddVehicleScreen() {
           else open(vehicle);
         }}
       />
+      <InvitationButton />
     </FormScreen>
   );
 }

@@ -25,6 +25,7 @@ export type RootRoutes = {
   Home: NavigatorScreenParams<HomeTabRoutes> | undefined;
   FleetEvents: undefined;
   AddVehicle: undefined;
+  Join: { code: string } | undefined;
   EditProfile: undefined;
   ConfirmEmail: undefined;
   ChangePassword: undefined;
@@ -32,6 +33,8 @@ export type RootRoutes = {
   Vehicle: OfVehicle & NavigatorScreenParams<VehicleTabRoutes>;
   AlertExceptions: OfVehicle;
   RenameVehicle: OfVehicle;
+  People: OfVehicle;
+  Invite: OfVehicle;
   NewPin: OfVehicle;
   Limits: OfVehicle;
   TemporaryMode: OfVehicle;

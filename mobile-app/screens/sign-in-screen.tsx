@@ -4,6 +4,7 @@ import { useRef } from "react";
 import { BrandMark } from "@/components/account/brand-mark";
 import { FIELDS } from "@/components/forms/fields";
 import { useAdapters } from "@/composition/adapters";
+import { useOpenedInvitation } from "@/composition/opened-invitation";
 import { useSession } from "@/composition/session";
 import { useSendsMail } from "@/composition/use-mail";
 import { ActionButton, AppText, Column, FormScroll, Notice, Page, SPACING } from "@/design-system";
@@ -15,6 +16,7 @@ export function SignInScreen() {
   const navigation = useNavigation();
   const { backend } = useAdapters();
   const { begin, wasRevoked } = useSession();
+  const invitation = useOpenedInvitation();
   const sendsMail = useSendsMail();
   const triedEmail = useRef("");
 
@@ -31,6 +33,14 @@ export function SignInScreen() {
           </AppText>
         </Column>
         {wasRevoked && <Notice tone="caution" icon="bell-off" title={t("failures.unauthorized")} />}
+        {invitation.code !== null && (
+          <Notice
+            tone="safe"
+            icon="email-open-outline"
+            title={t("join.waiting")}
+            detail={t("join.waitingDetail")}
+          />
+        )}
         <TextForm
           schema={credentialsSchema}
           fields={{ email: FIELDS.email, password: FIELDS.password }}

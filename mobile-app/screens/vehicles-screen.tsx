@@ -5,18 +5,22 @@ import { FleetBrowser } from "@/components/fleet/fleet-browser";
 import { FleetSummary } from "@/components/fleet/fleet-summary";
 import { useConnection } from "@/composition/connection";
 import { useRentsOut } from "@/composition/use-rentals";
-import { ActionButton, EmptyState, SIZE } from "@/design-system";
+import { ActionButton, Column, EmptyState, PageScroll, SIZE } from "@/design-system";
 import { useCopy } from "@/i18n/use-copy";
 import { useFleetEntries } from "./hooks/use-fleet-entries";
+import { useWaitingGrants } from "./hooks/use-waiting-grants";
 import { ConnectionNotice } from "./parts/connection-notice";
+import { InvitationButton } from "./parts/invitation-button";
 import { LiveFleet } from "./parts/live-fleet";
 import { NotLoaded } from "./parts/not-loaded";
 import { Screen } from "./parts/screen";
+import { WaitingGrants } from "./parts/waiting-grants";
 
 export function VehiclesScreen() {
   const { t } = useCopy();
   const navigation = useNavigation();
   const entries = useFleetEntries();
+  const waiting = useWaitingGrants();
   const [wantsMap, setWantsMap] = useState(false);
   const size = entries?.length ?? 0;
   const rentsOut = useRentsOut();
@@ -52,12 +56,17 @@ export function VehiclesScreen() {
       <ConnectionNotice />
       {!entries && <NotLoaded />}
       {entries && size === 0 && (
-        <EmptyState
-          icon="rv-truck"
-          title={t("fleet.empty")}
-          detail={t("fleet.emptyDetail")}
-          action={add}
-        />
+        <PageScroll>
+          <WaitingGrants grants={waiting} />
+          <EmptyState
+            icon="rv-truck"
+            title={t("fleet.empty")}
+            detail={t("fleet.emptyDetail")}
+            action={add}
+          >
+            <InvitationButton />
+          </EmptyState>
+        </PageScroll>
       )}
       {entries && size > 0 && (
         <FleetBrowser entries={entries} isWide={columns > 1}>
@@ -68,13 +77,18 @@ export function VehiclesScreen() {
               columns={columns}
               isDetailed={size <= 2}
               header={
-                size > 1 && (
-                  <FleetSummary
-                    entries={entries}
-                    isLive={isLive}
-                    onEvents={() => navigation.navigate("FleetEvents")}
-                    onRentals={rentsOut ? () => navigation.navigate("FleetRentals") : undefined}
-                  />
+                (size > 1 || waiting.length > 0) && (
+                  <Column>
+                    <WaitingGrants grants={waiting} />
+                    {size > 1 && (
+                      <FleetSummary
+                        entries={entries}
+                        isLive={isLive}
+                        onEvents={() => navigation.navigate("FleetEvents")}
+                        onRentals={rentsOut ? () => navigation.navigate("FleetRentals") : undefined}
+                      />
+                    )}
+                  </Column>
                 )
               }
             />

@@ -140,6 +140,7 @@ export function createFixtures(now = Date.now()) {
     readProfile: user,
     changeProfile: user,
     registerDevice: { delivers: true },
+    listGrants: [],
     listVehicles: [vehicle],
     addVehicle: vehicle,
     changeVehicle: vehicle,

@@ -43,6 +43,11 @@ export const FIELDS = {
     problem: "fields.pinProblem",
     input: { inputMode: "numeric", autoComplete: "off" },
   },
+  invitationCode: {
+    label: "invite.code",
+    problem: "join.codeProblem",
+    input: { autoCapitalize: "characters", autoComplete: "off", spellCheck: false },
+  },
   name: {
     label: "fields.name",
     problem: "fields.nameProblem",

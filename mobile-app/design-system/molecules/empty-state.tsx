@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { ActionButton, type ActionProps } from "../atoms/action-button";
 import { AppText } from "../atoms/app-text";
@@ -7,10 +8,16 @@ import { Column } from "../atoms/layout";
 import { Spinner } from "../atoms/spinner";
 import { ICON_SIZE, SIZE, SPACING } from "../tokens";
 
-type Props = { icon: IconName | "busy"; title: string; detail?: string; action?: ActionProps };
+type Props = {
+  icon: IconName | "busy";
+  title: string;
+  detail?: string;
+  action?: ActionProps;
+  children?: ReactNode;
+};
 
 /** Fills a screen that is loading, empty or failed, and says what to do next. */
-export function EmptyState({ icon, title, detail, action }: Props) {
+export function EmptyState({ icon, title, detail, action, children }: Props) {
   return (
     <Column gap="lg" style={styles.centre}>
       {icon === "busy" ? (
@@ -29,6 +36,7 @@ export function EmptyState({ icon, title, detail, action }: Props) {
         ) : null}
       </Column>
       {action && <ActionButton {...action} />}
+      {children}
     </Column>
   );
 }

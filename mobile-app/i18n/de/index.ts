@@ -15,6 +15,7 @@ import { fleet } from "./fleet";
 import { limits } from "./limits";
 import { mail } from "./mail";
 import { map } from "./map";
+import { people } from "./people";
 import { pin } from "./pin";
 import { rentals } from "./rentals";
 import { settings } from "./settings";
@@ -44,6 +45,7 @@ export const de: typeof en = {
   ...map,
   ...pin,
   ...rentals,
+  ...people,
   ...settings,
   ...theft,
   ...timers,

@@ -1,5 +1,6 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
-import type { ReactNode } from "react";
+import { type Permission, permits } from "@vanwarden/contract";
+import { type ReactNode, useState } from "react";
 import { useConnection } from "@/composition/connection";
 import { useVehicle } from "@/composition/use-fleet";
 import { EmptyState } from "@/design-system";
@@ -14,26 +15,33 @@ type Props = {
   /** A tab has none, and shows the vehicle's name instead. */
   title?: string;
   subtitle?: string;
+  /** For a screen that a link, or a role that has since ended, may have opened. */
+  needs?: Permission;
   source?: DataSource;
   trailing?(vehicle: KnownVehicle): ReactNode;
   children(vehicle: KnownVehicle): ReactNode;
 };
 
 /** The shell of every screen about one vehicle: its frame, and its loading, offline and removed states. */
-export function VehicleScreen({ vehicleId, title, subtitle, source, trailing, children }: Props) {
+export function VehicleScreen(props: Props) {
+  const { vehicleId, title, subtitle, needs = "watch", source, trailing, children } = props;
   const { t } = useCopy();
   const navigation = useNavigation();
   const vehicle = useVehicle(vehicleId);
-  const isGone = useConnection() === "live" && vehicle === null;
+  const [wasShown, setWasShown] = useState(Boolean(vehicle));
+  if (vehicle && !wasShown) setWasShown(true);
+  const isGone = (useConnection() === "live" || wasShown) && vehicle === null;
+  const isAllowed = vehicle && permits(vehicle.role, needs);
 
   return (
     <Screen
       title={title ?? vehicle?.name ?? t("settings.vehicle")}
       subtitle={subtitle ?? (title ? vehicle?.name : vehicle?.plate)}
-      trailing={vehicle && trailing?.(vehicle)}
+      trailing={isAllowed && trailing?.(vehicle)}
     >
       <ConnectionNotice source={source} />
-      {vehicle && children(vehicle)}
+      {isAllowed && children(vehicle)}
+      {isAllowed === false && <EmptyState icon="lock-outline" title={t("failures.forbidden")} />}
       {!vehicle && !isGone && <NotLoaded />}
       {isGone && (
         <EmptyState

@@ -1,0 +1,30 @@
+import type { QueryClient } from "@tanstack/react-query";
+import { hasNarrowed } from "@/domain/access";
+import type { Fleet } from "@/domain/fleet";
+import { KEYS } from "./query-keys";
+
+/** Drops what was fetched about a vehicle once it may no longer be seen, however the phone learns that. */
+export function forgetOnLostAccess(client: QueryClient, onForgotten: () => void): void {
+  const readVehicles = () => client.getQueryData<Fleet>(KEYS.fleet)?.vehicles ?? {};
+  let known = readVehicles();
+
+  client.getQueryCache().subscribe((event) => {
+    if (event.type !== "updated" || event.query.queryKey[0] !== KEYS.fleet[0]) return;
+    const [before, vehicles] = [known, readVehicles()];
+    if (before === vehicles) return;
+    known = vehicles;
+    const lost = Object.values(before).filter((vehicle) => {
+      const now = vehicles[vehicle.id];
+      return !now || (now !== vehicle && hasNarrowed(vehicle, now));
+    });
+    if (lost.length === 0) return;
+
+    for (const { id } of lost) {
+      const queryKey = KEYS.vehicle(id);
+      client.removeQueries({ queryKey, type: vehicles[id] ? "inactive" : "all" });
+      void client.resetQueries({ queryKey });
+    }
+    void client.resetQueries({ queryKey: KEYS.acrossVehicles });
+    onForgotten();
+  });
+}

@@ -1,0 +1,29 @@
+import { type Grant, roleSchema } from "@vanwarden/contract";
+import type { FleetChange, KnownVehicle, VehiclesById } from "./fleet";
+
+export function covers({ vehicleId, owner }: Grant, vehicle: KnownVehicle): boolean {
+  return vehicleId ? vehicleId === vehicle.id : owner.id === vehicle.userId;
+}
+
+/** Whether some of what could be fetched about a vehicle before may no longer be seen. */
+export function hasNarrowed(before: KnownVehicle, after: KnownVehicle): boolean {
+  const weakness = ({ role }: KnownVehicle) => roleSchema.options.indexOf(role);
+  return (
+    weakness(after) > weakness(before) || (after.historyFrom ?? "") > (before.historyFrom ?? "")
+  );
+}
+
+function endOf({ roleUntil }: KnownVehicle): number {
+  return roleUntil ? Date.parse(roleUntil) : Infinity;
+}
+
+export function nextAccessEnd(vehicles: VehiclesById): number {
+  return Object.values(vehicles).reduce((next, each) => Math.min(next, endOf(each)), Infinity);
+}
+
+export function accessRanOut(now: number): FleetChange {
+  return (vehicles) => {
+    for (const vehicle of Object.values(vehicles))
+      if (endOf(vehicle) <= now) delete vehicles[vehicle.id];
+  };
+}

@@ -1,0 +1,101 @@
+import { type RouteProp, StackActions, useNavigation } from "@react-navigation/native";
+import { skipToken, useQuery, useQueryClient } from "@tanstack/react-query";
+import { findInvitationCode, type Grant } from "@vanwarden/contract";
+import { useState } from "react";
+import { z } from "zod";
+import { FIELDS } from "@/components/forms/fields";
+import { InvitationOffer } from "@/components/people/invitation-offer";
+import { KEYS } from "@/composition/query-keys";
+import { useNow } from "@/composition/use-clock";
+import { knownVehicles } from "@/composition/use-fleet";
+import { useGrantChanges } from "@/composition/use-grants";
+import { useServer } from "@/composition/use-server";
+import { ActionButton, EmptyState, Notice } from "@/design-system";
+import { failureCodeOf } from "@/domain/request-error";
+import { describeFailure } from "@/i18n/phrases";
+import { useCopy } from "@/i18n/use-copy";
+import { useAction } from "./hooks/use-action";
+import { FormScreen } from "./parts/form-screen";
+import { TextForm } from "./parts/text-form";
+import type { RootRoutes } from "./routes";
+
+const typedCodeSchema = z.object({
+  code: z.string().transform(findInvitationCode).pipe(z.string()),
+});
+
+type Offer = { code: string; grant: Grant };
+
+function Decision({ code, grant }: Offer) {
+  const { t } = useCopy();
+  const navigation = useNavigation();
+  const client = useQueryClient();
+  const now = useNow();
+  const { accept } = useGrantChanges();
+  const { vehicleId } = grant;
+  const joining = useAction(async () => {
+    await accept(code);
+    navigation.dispatch(StackActions.popTo("Home", { screen: "Vehicles" }));
+    if (vehicleId && knownVehicles(client)[vehicleId])
+      navigation.navigate("Vehicle", { vehicleId, screen: "Dashboard" });
+  });
+  return (
+    <>
+      <InvitationOffer grant={grant} now={now} />
+      <ActionButton label={t(grant.user ? "join.next" : "join.accept")} {...joining} />
+    </>
+  );
+}
+
+export function JoinScreen({ route }: { route: RouteProp<RootRoutes, "Join"> }) {
+  const copy = useCopy();
+  const { t } = copy;
+  const call = useServer();
+  const linkedCode = route.params?.code;
+  const lookUp = async (code: string): Promise<Offer> => ({
+    code,
+    grant: await call("previewGrant", { body: { code } }),
+  });
+
+  // Asked only once, since each try of a dead code counts against the limit.
+  const linked = useQuery({
+    queryKey: KEYS.invitation(linkedCode),
+    queryFn: linkedCode ? () => lookUp(linkedCode) : skipToken,
+    staleTime: "static",
+    refetchInterval: false,
+    gcTime: 0,
+  });
+  const [typed, setTyped] = useState<Offer>();
+  const offer = typed ?? linked.data;
+
+  if (offer || linked.isLoading) {
+    return (
+      <FormScreen title={t("join.title")}>
+        {offer ? <Decision {...offer} /> : <EmptyState icon="busy" title={t("common.loading")} />}
+      </FormScreen>
+    );
+  }
+
+  const isUnknown = failureCodeOf(linked.error) === "not_found";
+  return (
+    <FormScreen title={t("join.title")} intro={t("join.intro")}>
+      {linked.error && (
+        <Notice
+          tone="caution"
+          icon="alert-circle-outline"
+          title={isUnknown ? t("join.unknown") : describeFailure(copy, linked.error)}
+          detail={isUnknown ? t("join.askAgain") : undefined}
+        />
+      )}
+      <TextForm
+        schema={typedCodeSchema}
+        fields={{ code: FIELDS.invitationCode }}
+        stored={{ code: linkedCode }}
+        submit={{ label: t("join.next") }}
+        refusals={{ not_found: "join.unknown" }}
+        advice={{ not_found: "join.askAgain" }}
+        onSubmit={({ code }) => lookUp(code)}
+        onDone={setTyped}
+      />
+    </FormScreen>
+  );
+}
