@@ -62,7 +62,7 @@ export function setUpWorld({ beforeStart, ...options } = {}) {
     async jobsDone() {
       const now = clock.now();
       const done = `SELECT FROM service_pulse WHERE beat_ms > $1 AND NOT EXISTS (SELECT FROM pushes)
-        AND NOT EXISTS (SELECT FROM units WHERE due_ms <= $1)
+        AND NOT EXISTS (SELECT FROM units WHERE due_ms <= $1 OR check_ms <= $1)
         AND NOT EXISTS (SELECT FROM grants WHERE due_at <= to_timestamp($1 / 1000.0))`;
       while ((await world.db.query(done, [now])).length === 0) await sleep(20);
     },

@@ -43,7 +43,7 @@ export function startTemporaryMode(
     const toMs = endOf(wanted, vehicle, context.clock.now());
     await stepUnit(tx, context, vehicle.unitSerial, {
       kind: "temporary_mode",
-      mode: { kind, toMs },
+      mode: { kind, toMs, guestId: vehicle.role === "guest" ? vehicle.userId : undefined },
       byId: vehicle.userId,
     });
     const waitingStart = {
@@ -67,4 +67,21 @@ export function endTemporaryMode(context: StepContext, vehicle: VisibleVehicle) 
       byId: vehicle.userId,
     });
   });
+}
+
+/** For a guest whose access ends before its time. */
+export async function endFerriesOf(
+  tx: Queryable,
+  context: StepContext,
+  guestId: string,
+  vehicleIds: string[],
+): Promise<void> {
+  const units = await tx.query<{ serial: string }>(
+    `SELECT u.serial FROM vehicles v JOIN units u ON u.serial = v.unit_serial
+     WHERE v.id = ANY($2) AND u.watch -> 'spells' -> -1 ->> 'guestId' = $1
+     ORDER BY u.serial FOR NO KEY UPDATE OF u`,
+    [guestId, vehicleIds],
+  );
+  for (const { serial } of units)
+    await stepUnit(tx, context, serial, { kind: "temporary_mode", mode: null });
 }

@@ -1,3 +1,4 @@
+import { endFerriesOf } from "../limits/temporary-mode";
 import type { Queryable } from "../platform/database/database";
 import type { StepContext } from "../state/step-unit";
 import { endLinksOfPerson } from "../theft/theft-store";
@@ -6,7 +7,7 @@ import { deleteTimers } from "../timers/timer-store";
 /** Ends all that a person has under way on vehicles where they no longer have a role. */
 export async function endAccess(
   tx: Queryable,
-  _context: StepContext,
+  context: StepContext,
   userId: string,
   vehicleIds: string[],
 ): Promise<void> {
@@ -16,4 +17,5 @@ export async function endAccess(
   ]);
   await deleteTimers(tx, "user_id = $1 AND vehicle_id = ANY($2)", [userId, vehicleIds]);
   await endLinksOfPerson(tx, userId, vehicleIds);
+  await endFerriesOf(tx, context, userId, vehicleIds);
 }

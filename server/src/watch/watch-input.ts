@@ -20,7 +20,7 @@ export type WatchChange =
 /** A null `mode` ends the present one. */
 export type TemporaryModeInput = {
   kind: "temporary_mode";
-  mode: Pick<Spell, "kind" | "toMs"> | null;
+  mode: Pick<Spell, "kind" | "toMs" | "guestId"> | null;
   byId?: string;
 };
 

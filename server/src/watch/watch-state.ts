@@ -20,12 +20,12 @@ type Guard = {
   moved: boolean;
 };
 
-/** A time on a ferry or in the workshop. `byId` is whoever set its end, for as long as it lasts. */
+/** A time on a ferry or in the workshop. While it lasts, `guestId` is the guest who set its end. */
 export type Spell = {
   kind: TemporaryModeKind;
   fromMs: number;
   toMs: number;
-  byId?: string;
+  guestId?: string;
   isOver?: true;
 };
 

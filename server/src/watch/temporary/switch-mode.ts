@@ -53,7 +53,7 @@ export function switchTemporaryMode(
   const present = presentSpell(memory);
   if (!mode || mode.toMs === present?.toMs) return;
 
-  const spell = { ...mode, fromMs: present?.fromMs ?? config.now, byId };
+  const spell = { ...mode, fromMs: present?.fromMs ?? config.now };
   const past = memory.spells?.filter(({ isOver }) => isOver) ?? [];
   memory.spells = [...past, spell].slice(-SPELLS_KEPT);
   // Whoever remembers it only once the ferry has left has already had that alarm.
