@@ -8,25 +8,16 @@ import {
 } from "@vanwarden/contract";
 import { useState } from "react";
 import { LeavingChecklist } from "@/components/limits/leaving-checklist";
-import {
-  TEMPORARY_MODE_ICONS,
-  temporaryModeMark,
-  temporaryModeTitle,
-} from "@/components/limits/limit-view";
+import { TEMPORARY_MODE_ICONS, temporaryModeTitle } from "@/components/limits/limit-view";
 import { ModeEffects } from "@/components/limits/mode-effects";
 import { ModeEndField, USUAL_MINUTES } from "@/components/limits/mode-end-field";
+import { StatusBand } from "@/components/status/status-band";
 import { useConnection } from "@/composition/connection";
 import { useVehicle } from "@/composition/use-fleet";
 import { useSetTemporaryMode } from "@/composition/use-limits";
-import {
-  EmptyState,
-  GuardedButton,
-  Notice,
-  PageScroll,
-  Panel,
-  SegmentedButtons,
-} from "@/design-system";
+import { EmptyState, GuardedButton, PageScroll, Panel, SegmentedButtons } from "@/design-system";
 import type { KnownVehicle } from "@/domain/fleet";
+import { describeMoment } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
 import { useAction } from "./hooks/use-action";
 import { useCommandSender } from "./hooks/use-command-sender";
@@ -44,8 +35,8 @@ function TemporaryModeControls({ vehicle, state }: { vehicle: KnownVehicle; stat
   const [chosenKind, setKind] = useState<TemporaryModeKind>("ferry");
   const [minutes, setMinutes] = useState(USUAL_MINUTES);
 
-  const present = temporaryModeMark(copy, state, now);
-  const kind = state.temporaryMode?.kind ?? chosenKind;
+  const present = state.temporaryMode;
+  const kind = present?.kind ?? chosenKind;
   const kinds = temporaryModeSchema.shape.kind.options.filter((each) =>
     permitsTemporaryMode(vehicle.role, each),
   );
@@ -58,7 +49,16 @@ function TemporaryModeControls({ vehicle, state }: { vehicle: KnownVehicle; stat
   return (
     <>
       <PageScroll>
-        {present && <Notice icon={present.icon} tone="strong" title={present.label} />}
+        {present && (
+          <Panel flush>
+            <StatusBand
+              tone="quiet"
+              icon={TEMPORARY_MODE_ICONS[kind]}
+              title={t(`temporaryMode.${kind}.name`)}
+              detail={t("temporaryMode.ends", { time: describeMoment(copy, present.until, now) })}
+            />
+          </Panel>
+        )}
         {present && (
           <LeavingChecklist kind={kind} vehicle={vehicle} state={state} sender={sender} />
         )}

@@ -1,6 +1,7 @@
 import { countryName } from "@vanwarden/contract";
 import { useState } from "react";
-import { ActionButton, AppText, Row, TextField } from "@/design-system";
+import { ScrollView } from "react-native";
+import { ActionButton, AppText, Row, SIZE, TextField } from "@/design-system";
 import { EU_COUNTRIES, findCountries } from "@/domain/country-search";
 import { useCopy } from "@/i18n/use-copy";
 
@@ -27,6 +28,42 @@ export function CountryPicker({ codes, onChange }: Props) {
 
   return (
     <>
+      {chosen.length > 0 && (
+        <Row wrap gap="sm">
+          {chosen.map((code) => (
+            <ActionButton
+              key={code}
+              shape="chip"
+              tone="safe"
+              icon="close"
+              label={nameOf(code)}
+              spokenLabel={t("countries.remove", { name: nameOf(code) })}
+              onPress={() => onChange(codes.filter((other) => other !== code))}
+            />
+          ))}
+        </Row>
+      )}
+      {/* One line above the field, where neither the keyboard nor Save can cover it. */}
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="always"
+        showsHorizontalScrollIndicator={false}
+      >
+        <Row gap="sm" style={{ minHeight: SIZE.target }}>
+          {isSearching && offers.length === 0 && <AppText muted>{t("countries.noMatch")}</AppText>}
+          {offers.slice(0, MOST_MATCHES).map(({ name, adds }) => (
+            <ActionButton
+              key={name}
+              shape="chip"
+              tone="quiet"
+              icon="plus"
+              label={name}
+              spokenLabel={t("countries.add", { name })}
+              onPress={() => add(adds)}
+            />
+          ))}
+        </Row>
+      </ScrollView>
       <TextField
         icon="magnify"
         label={t("countries.search")}
@@ -36,31 +73,6 @@ export function CountryPicker({ codes, onChange }: Props) {
         submitBehavior="submit"
         autoCorrect={false}
       />
-      {isSearching && offers.length === 0 && <AppText muted>{t("countries.noMatch")}</AppText>}
-      <Row wrap gap="sm">
-        {offers.slice(0, MOST_MATCHES).map(({ name, adds }) => (
-          <ActionButton
-            key={name}
-            shape="chip"
-            tone="quiet"
-            icon="plus"
-            label={name}
-            spokenLabel={t("countries.add", { name })}
-            onPress={() => add(adds)}
-          />
-        ))}
-        {chosen.map((code) => (
-          <ActionButton
-            key={code}
-            shape="chip"
-            tone="safe"
-            icon="close"
-            label={nameOf(code)}
-            spokenLabel={t("countries.remove", { name: nameOf(code) })}
-            onPress={() => onChange(codes.filter((other) => other !== code))}
-          />
-        ))}
-      </Row>
     </>
   );
 }

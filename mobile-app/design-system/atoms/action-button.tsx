@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
-  chip: { flexDirection: "row", paddingHorizontal: SPACING.md + SPACING.xs },
+  chip: { flexDirection: "row", maxWidth: "100%", paddingHorizontal: SPACING.md + SPACING.xs },
   square: {},
   tile: {
     flex: 1,

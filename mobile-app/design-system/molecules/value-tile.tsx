@@ -23,9 +23,9 @@ export function ValueTile({ label, value, unit, warning, ...panel }: Props) {
       style={[styles.tile, warning && !panel.stale && { backgroundColor: fill }]}
       {...panel}
     >
-      <Row gap="xs">
+      <Row wrap gap="xs">
         {warning && <Icon name={warning} size={ICON_SIZE.small} />}
-        <AppText variant="label" muted={!warning} grow>
+        <AppText variant="label" muted={!warning}>
           {label}
         </AppText>
       </Row>
