@@ -17,10 +17,11 @@ import { LimitStatus } from "@/components/limits/limit-status";
 import { securityHeadline } from "@/components/status/headlines";
 import { SensorTiles } from "@/components/status/sensor-tiles";
 import { StatusBand } from "@/components/status/status-band";
+import { stolenMark } from "@/components/theft/theft-view";
 import { useAdapters } from "@/composition/adapters";
 import { usePlaceLookUp } from "@/composition/use-place-look-up";
 import { useRefresh } from "@/composition/use-refresh";
-import { PageScroll, Panel, SIZE, SPACING } from "@/design-system";
+import { PageScroll, Panel, SIZE, SPACING, StatusRow } from "@/design-system";
 import { isTracker, offersArming, sendsOnlyPositions } from "@/domain/abilities";
 import type { KnownVehicle } from "@/domain/fleet";
 import { alarmCauseOf, sensedState } from "@/domain/vehicle-status";
@@ -50,6 +51,7 @@ function Dashboard({ vehicle }: { vehicle: KnownVehicle }) {
   const status = useVehicleStatus(vehicle);
   const { id: vehicleId, state, capabilities } = vehicle;
   const stale = status.staleness !== null;
+  const stolen = stolenMark(copy, vehicle, status.now);
   usePlaceLookUp(vehicle, useIsFocused());
 
   const scrollView = useRef<ScrollView>(null);
@@ -90,6 +92,12 @@ function Dashboard({ vehicle }: { vehicle: KnownVehicle }) {
             <PositionPreview vehicle={vehicle} status={status} />
           )}
           <PlaceRow vehicle={vehicle} status={status} onPress={() => openTab("Map")} />
+          {stolen && (
+            <StatusRow
+              {...stolen}
+              onPress={() => navigation.navigate("ReportStolen", { vehicleId })}
+            />
+          )}
           <FaultRows
             vehicle={vehicle}
             onOpen={openEquipment}

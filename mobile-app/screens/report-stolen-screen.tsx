@@ -1,6 +1,5 @@
 import { permits, THEFT_LINK_DAYS } from "@vanwarden/contract";
-import { StolenNotice } from "@/components/theft/stolen-notice";
-import { activeTheftReport } from "@/components/theft/theft-view";
+import { stolenMark } from "@/components/theft/theft-view";
 import { useAdapters } from "@/composition/adapters";
 import { useConnection } from "@/composition/connection";
 import { useNow } from "@/composition/use-clock";
@@ -91,12 +90,13 @@ function LinkActions({ vehicleId }: OfVehicle) {
 }
 
 function ReportStolen({ vehicle }: { vehicle: KnownVehicle }) {
-  const { t } = useCopy();
-  const now = useNow();
-  const report = activeTheftReport(vehicle, now);
+  const copy = useCopy();
+  const { t } = copy;
+  const mark = stolenMark(copy, vehicle, useNow());
+  const report = mark && vehicle.stolen;
   return (
     <PageScroll>
-      <StolenNotice vehicle={vehicle} now={now} />
+      {mark && <Notice {...mark} title={mark.label} />}
       <Notice
         tone="plain"
         icon="phone"

@@ -15,7 +15,7 @@ export const EventRow = memo(function EventRow({ event, vehicleName, onOpen }: P
     eventAuthor(copy, event),
     describeDetail(event, language, formats.system),
     nameOfZoneId(copy, event.snapshot.zones, event.zoneId),
-    event.place?.[language] ?? (event.lat === null && t("map.unavailable")),
+    event.place ? formats.address(event.place) : event.lat === null && t("map.unavailable"),
   );
 
   return (

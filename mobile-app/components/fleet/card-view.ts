@@ -11,6 +11,7 @@ import { rentalMark } from "../rentals/rental-view";
 import { describeAlarm, describeTaker } from "../status/headlines";
 import { faultMark, type Mark, refusedSettingsMark } from "../status/marks";
 import { describeLastMode, modeLook, STALE_ICON } from "../status/vehicle-view";
+import { stolenMark } from "../theft/theft-view";
 import { isOtherLimit, reasonsForAttention } from "./attention";
 
 const present = <Item>(...items: (Item | false | null | undefined)[]) =>
@@ -90,6 +91,7 @@ export function cardView(
     figures: isDetailed ? cabinFigures(copy, vehicle, status) : [],
     notes: present<Mark>(
       alarm !== "" && { icon: "alarm-light", tone: "alarm", label: alarm },
+      stolenMark(copy, vehicle, now),
       ...exceededMarks(copy, state, now).filter(({ name }) => isOtherLimit(name)),
       isSilent &&
         !staleness && {
