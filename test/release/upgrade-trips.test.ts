@@ -51,6 +51,19 @@ test("trips that today's rules would find otherwise keep their figures and a tra
   expect(trips.map(({ points }) => points.length)).toEqual([21, 21, 21, 11, 7]);
 });
 
+test("two rentals that meet inside such a trip add up to the stored distances", async () => {
+  const trips = await tripsAfter();
+  const edges = [trips[0].startAt, trips[1].points[5].t, toInstant(dumpedMs)];
+  const driven = [];
+  for (const [startAt, dueAt] of [edges, edges.slice(1)]) {
+    const body = { reference: "B-1", startAt, dueAt, returnedAt: dueAt };
+    driven.push((await call("handOver", { id, body })).statement.drivenKm);
+  }
+  expect(driven[0]).toEqual(about(stored[0].distanceKm + stored[1].distanceKm / 4));
+  const total = stored.reduce((sum, { distanceKm }) => sum + distanceKm, 0);
+  expect(driven[0] + driven[1]).toBeCloseTo(total, 9);
+});
+
 test("they stay when the vehicle moves on, and an ignition event from before shows that it is towed", async () => {
   const before = await tripsAfter();
   const origin = before.at(-1).points.at(-1);

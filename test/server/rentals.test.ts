@@ -188,6 +188,17 @@ describe("the statement", () => {
     expect(finals[0].statement).toMatchObject({ drivenKm: about(110), gaps: [] });
   });
 
+  test("a round trip with the antenna covered is a gap, and a night in a garage is none", async () => {
+    const desk = await newDesk();
+    const blind = { fixes: false };
+    const plan = itinerary({ startMs }).drive(10, 60).idle(4, blind).park(600, blind).park(46);
+    await desk.send(plan.drive(30, 60, blind).drive(30, -60, blind).park(1200).reports());
+    expect((await desk.past(0, 1900)).statement).toMatchObject({
+      drivenKm: about(10),
+      gaps: [{ from: minute(660), to: minute(718) }],
+    });
+  });
+
   test("a running rental counts the trip under way", async () => {
     const desk = await newDesk();
     const rental = await desk.handOver({ startAt: minute(5), includedKm: 10 });

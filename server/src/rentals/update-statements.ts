@@ -6,10 +6,12 @@ import { readCoverage } from "../trips/read-coverage";
 import { readTrack } from "../trips/read-track";
 import { readTrips } from "../trips/read-trips";
 import type { TimeSpan } from "../trips/rules/ignition";
-import { clip } from "../trips/rules/spans";
+import { clip, without } from "../trips/rules/spans";
 import { UNSETTLED } from "../trips/rules/trip-finder";
 import { inOneSnapshot } from "../trips/snapshot";
+import { readSamplesAfter } from "../trips/track-store";
 import { readOutdatedStatements } from "./outdated-statements";
+import { findBlindRuns } from "./rules/blind-runs";
 import { addUp, type Figures } from "./rules/figures";
 import { basisOf, type Leg, measureLeg, recallLeg } from "./rules/legs";
 import { silencesDespite } from "./rules/silences";
@@ -60,6 +62,16 @@ async function findLegs(tx: Queryable, job: Job): Promise<Leg[]> {
   return legs;
 }
 
+/** It reads every report between the trips, and so is left until the return. */
+async function readBlindRuns(tx: Queryable, { vehicleId, fromMs, toMs }: Job, legs: Leg[]) {
+  const runs: TimeSpan[] = [];
+  for (const rest of toMs === UNSETTLED ? [] : without([{ fromMs, toMs }], legs)) {
+    const pages = readSamplesAfter(tx, { vehicleId, atMs: rest.fromMs });
+    runs.push(...(await findBlindRuns(pages, rest.toMs)));
+  }
+  return runs;
+}
+
 async function workOut(tx: Queryable, job: Job) {
   const { vehicleId, limitKmh, figures: before, revision } = job;
   const legs = await findLegs(tx, job);
@@ -69,7 +81,10 @@ async function workOut(tx: Queryable, job: Job) {
   const figures = addUp(legs, {
     limitKmh,
     reportedMs: Math.max(reportedMs ?? 0, before?.reportedMs ?? 0),
-    silences: clip(silencesDespite(erased, silences, before?.gaps ?? []), job),
+    silences: [
+      ...clip(silencesDespite(erased, silences, before?.gaps ?? []), job),
+      ...(await readBlindRuns(tx, job, legs)),
+    ],
     parkedIn: country ? [country] : (clip(erased, job).length > 0 && before?.countries) || [],
   });
   return { revision, figures, legs };
