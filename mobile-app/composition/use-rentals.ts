@@ -69,6 +69,7 @@ export function useRentalChanges() {
         if (failureCodeOf(error) !== "not_found") throw error;
       });
       changeFleet(client, [rentalEnded(rental)]);
+      client.removeQueries({ queryKey: rentalKey(rental.vehicleId, rental.id) });
       refetchLists(rental.vehicleId);
     },
   };

@@ -11,13 +11,14 @@ export function HandOverScreen({ route }: RouteProps<"HandOver">) {
   const navigation = useNavigation();
   const call = useServer();
   const { vehicleId } = route.params;
+  const kind = route.params.past ? "enterPast" : "handOver";
   return (
-    <VehicleScreen vehicleId={vehicleId} title={t("rentals.handOver")}>
+    <VehicleScreen vehicleId={vehicleId} title={t(`rentals.${kind}`)}>
       {() => (
         <RentalForm
           vehicleId={vehicleId}
-          task={{ kind: "handOver" }}
-          submitLabel={t("rentals.handOver")}
+          task={{ kind }}
+          submitLabel={t(kind === "handOver" ? "rentals.handOver" : "common.save")}
           onSubmit={(entered, idempotencyKey) =>
             call("handOver", {
               id: vehicleId,

@@ -86,7 +86,12 @@ export function RentalsScreen({ route }: RouteProps<"Rentals">) {
               icon="key-variant"
               tone={vehicle.rental ? "plain" : "strong"}
               label={t(vehicle.rental ? "rentals.enterPast" : "rentals.handOver")}
-              onPress={() => navigation.navigate("HandOver", { vehicleId })}
+              onPress={() =>
+                navigation.navigate("HandOver", {
+                  vehicleId,
+                  past: vehicle.rental ? true : undefined,
+                })
+              }
             />
           )}
           {hasFleet && (

@@ -51,7 +51,7 @@ export type RootRoutes = {
   PositionLookup: OfVehicle;
   FleetRentals: undefined;
   Rentals: OfVehicle;
-  HandOver: OfVehicle;
+  HandOver: OfVehicle & { past?: true };
   Rental: OfRental;
   ReturnRental: OfRental;
   CorrectRental: OfRental;

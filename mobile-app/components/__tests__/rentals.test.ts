@@ -34,6 +34,12 @@ test("each wrong entry has its problem beside it", () => {
   });
 });
 
+test("no time of a past rental is guessed", () => {
+  const task = { kind: "enterPast", neighbours: [] };
+  const { problems } = readEntries(copy, task, { reference: "B-1" }, now);
+  expect(Object.keys(problems)).toEqual(["startAt", "dueAt", "returnedAt"]);
+});
+
 test("a hand-over typed in the minute of the last return begins at that return", () => {
   expect(handOver({ startAt: typed(now) }, [rental]).change.startAt).toBe(rental.returnedAt);
   expect(handOver({ startAt: typed(now) }).change.startAt).toBe(toInstant(now - 37_000));

@@ -25,11 +25,13 @@ type RentalProblems = Partial<
 
 /** What a form is for. */
 export type RentalTask =
-  { kind: "handOver"; rental?: undefined } | { kind: "return" | "correct"; rental: Rental };
+  | { kind: "handOver" | "enterPast"; rental?: undefined }
+  | { kind: "return" | "correct"; rental: Rental };
 
 /** With the vehicle's other rentals. */
 type TaskInContext = RentalTask & { neighbours: RentalPeriod[] };
 
+const BLANK: MomentText = { day: "", time: "" };
 const THOUSANDS_MARK = /(\d)[.,'’\s](?=\d{3}(?!\d))/g;
 
 function timesOf({ kind, rental }: RentalTask, now: number) {
@@ -55,7 +57,8 @@ export function defaultEntries(copy: Copy, task: RentalTask, now: number): Renta
     includedKm: includedKm === null ? "" : number(conversions.km.fromMetric(includedKm)),
     startAt: toMomentText(copy, startAt),
     dueAt: toMomentText(copy, dueAt),
-    returnedAt: returnedAt === null ? { day: "", time: "" } : toMomentText(copy, returnedAt),
+    returnedAt: returnedAt === null ? BLANK : toMomentText(copy, returnedAt),
+    ...(task.kind === "enterPast" && { startAt: BLANK, dueAt: BLANK }),
   };
 }
 
@@ -76,7 +79,7 @@ export function readEntries(
   now: number,
 ) {
   const { t, formats } = copy;
-  const isNew = task.kind === "handOver";
+  const isNew = !task.rental;
   const times = timesOf(task, now);
   const change: RentalChange = isNew ? { dueAt: toInstant(times.dueAt) } : {};
   const problems: RentalProblems = {};
@@ -91,8 +94,9 @@ export function readEntries(
     change.includedKm = km ?? null;
   }
   for (const field of MOMENT_FIELDS) {
-    const text = edits[field];
-    if (!text || (isNew && field === "returnedAt" && !(text.day + text.time).trim())) continue;
+    const text = edits[field] ?? (task.kind === "enterPast" && BLANK);
+    const isOptional = task.kind === "handOver" && field === "returnedAt";
+    if (!text || (isOptional && !(text.day + text.time).trim())) continue;
     const { moments, problems: typos } = readMomentText(copy, text);
     if (moments[0] === undefined) problems[field] = typos;
     else {
@@ -106,6 +110,9 @@ export function readEntries(
   for (const { field, problem } of broken) problems[field] ??= { day: t(`rentals.${problem}`) };
   // A rental that is entered late may be over already.
   const hasReturn =
-    returnedMs !== null || "returnedAt" in edits || (isNew && startMs < now - HOUR_MS);
+    task.kind === "enterPast" ||
+    returnedMs !== null ||
+    "returnedAt" in edits ||
+    (isNew && startMs < now - HOUR_MS);
   return { change, problems, hasReturn };
 }

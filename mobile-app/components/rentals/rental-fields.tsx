@@ -29,7 +29,7 @@ export function RentalFields({ kind, entries, problems, hasReturn, onEdit }: Pro
         value={entries.reference}
         problem={problems.reference}
         onChangeText={(reference) => onEdit({ reference })}
-        autoFocus={kind === "handOver"}
+        autoFocus={kind !== "correct"}
         autoComplete="off"
       />
       <TextField

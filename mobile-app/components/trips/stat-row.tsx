@@ -3,9 +3,9 @@ import { withUnit } from "@/i18n/formats";
 
 export function StatRow({ stats }: { stats: [label: string, quantity: Quantity][] }) {
   return (
-    <Row gap="sm">
+    <Row wrap gap="sm">
       {stats.map(([label, quantity]) => (
-        <Column key={label} grow style={{ gap: 0 }}>
+        <Column key={label} style={{ gap: 0, flexGrow: 1, minWidth: "30%" }}>
           <AppText variant="label" muted>
             {label}
           </AppText>

@@ -5,7 +5,7 @@ export const rentals: typeof english = {
     title: "Vermietungen",
     rental: "Vermietung",
     allVehicles: "Alle Fahrzeuge",
-    enterPast: "Frühere nachtragen",
+    enterPast: "Vermietung nachtragen",
     empty: "Noch keine Vermietungen",
     emptyDetail: "Nach Übergabe und Rückgabe steht hier die Abrechnung.",
     gone: "Diese Vermietung gibt es nicht mehr",
