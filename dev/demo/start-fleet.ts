@@ -11,8 +11,9 @@ import { SimulatedUnit, type UnitOptions } from "../unit/simulated-unit";
 import { type DemoUnit, setOff } from "./demo-unit";
 import { liveThrough } from "./history";
 import { DEMO_LOGINS } from "./logins";
+import { rentOut } from "./rentals";
 import { ROADS, townsOf } from "./roads";
-import { type DemoVehicle, demoVehicles } from "./vehicles";
+import { type DemoVehicle, demoVehicles, FEATURED_RENTALS } from "./vehicles";
 
 const HISTORY_DAYS = 30;
 const SILENT_FOR_MS = 3 * HOUR_MS;
@@ -119,5 +120,6 @@ export async function startFleet(site: Site, rentals: number): Promise<DemoUnit[
     setOff(demo, "driven");
     setInterval(() => setOff(demo, "driven"), NEXT_DRIVE_EVERY_MS).unref();
   }
+  await rentOut(accounts.rental, FEATURED_RENTALS);
   return fleet;
 }
