@@ -6,7 +6,6 @@ import { readTrack } from "./read-track";
 import { readTrip, readTripsAround, type TripRow } from "./read-trips";
 import type { NewSpan, Rework } from "./rework";
 import { isNear } from "./rules/evidence";
-import { UNSETTLED } from "./rules/trip-finder";
 import { readCheckpointsBefore } from "./track-store";
 import { unpackFixes } from "./unpack-fixes";
 import { reworkSpans, reworkVehicles } from "./update-trips";
@@ -14,8 +13,7 @@ import { writeTrips } from "./write-trips";
 
 const FIXES_PER_STEP = 20_000;
 
-const FREEZE = `frozen = true, open_until_ms = NULL,
-  settled_ms = coalesce(nullif(settled_ms, ${UNSETTLED}), end_ms)`;
+const FREEZE = "frozen = true, open_until_ms = NULL";
 
 /** A trip that crosses an end of the erased span, or lies next to it. */
 type Edge = { trip: TripRow; first?: Point; last?: Point };

@@ -9,6 +9,7 @@ type StoredTrip = KnownTrip & {
   isRedone: boolean;
   predatesIgnition: boolean;
   frozen: boolean;
+  settledMs: number;
 };
 
 /** The trips that had ended within each reworked stretch, and any frozen or earlier ones that reach into it. */
@@ -17,7 +18,7 @@ function readReworkedTrips(tx: Queryable, reworks: Rework[]): Promise<StoredTrip
     `SELECT trip.* FROM unnest($1::uuid[], $2::bigint[], $3::bigint[], $4::bigint[])
        AS redone(id, earliest_ms, from_ms, to_ms), LATERAL (
          SELECT id, vehicle_id AS "vehicleId", start_ms AS "startMs", end_ms AS "endMs",
-                predates_ignition AS "predatesIgnition", frozen,
+                predates_ignition AS "predatesIgnition", frozen, settled_ms AS "settledMs",
                 start_ms >= earliest_ms AND settled_ms > from_ms AND settled_ms <= to_ms AS "isRedone"
          FROM trips WHERE vehicle_id = redone.id AND start_ms <= to_ms AND start_ms >= coalesce(
            (SELECT max(start_ms) FROM trips WHERE vehicle_id = redone.id AND start_ms < earliest_ms), 0)
@@ -29,6 +30,13 @@ function readReworkedTrips(tx: Queryable, reworks: Rework[]): Promise<StoredTrip
       ...columnsOf(reworks, "earliestStartMs", "resumedAtMs", "reachedMs"),
     ],
   );
+}
+
+/** A frozen trip settles where what is left of its track does, which is how far that is read. */
+function resettle({ trips, finder, resumedAtMs, reachedMs }: Rework, trip: StoredTrip) {
+  if (trip.settledMs <= resumedAtMs || trip.settledMs > reachedMs) return [];
+  const rest = trips.findLast((each) => overlaps(trip, each));
+  return { id: trip.id, settledMs: rest?.settledMs ?? Math.min(trip.settledMs, finder.heardMs) };
 }
 
 function changesOf(rework: Rework, stored: StoredTrip[]) {
@@ -54,7 +62,8 @@ function changesOf(rework: Rework, stored: StoredTrip[]) {
     trips: trips.map((trip) => ({ ...trip, vehicleId })),
     resettled: kept
       .filter((trip) => trip.isRedone)
-      .map(({ id, settledMs = rework.finder.heardMs }) => ({ id, settledMs })),
+      .map(({ id, settledMs = rework.finder.heardMs }) => ({ id, settledMs }))
+      .concat(frozen.flatMap((trip) => resettle(rework, trip))),
   };
 }
 

@@ -1,6 +1,5 @@
 import type { Point } from "../../geo/fix";
 import {
-  type Boundary,
   cleanInto,
   type FixCleaner,
   ignitionMattersFrom,
@@ -21,6 +20,8 @@ export type TripFinder = FixCleaner & {
   splitter: TripSplitter;
   heardMs: number;
   trackEndMs: number;
+  /** Cuts that no point has passed yet. */
+  cutsMs?: number[];
 };
 
 /** The time of the fix that ended a trip is its `settledMs`. This stands in until one does. */
@@ -56,14 +57,27 @@ function connect(
     },
     onTrip: (trip) => found.trips.push({ ...trip, settledMs: settledMs(), openUntilMs: null }),
   };
-  const cleaner = cleanInto(finder, (point) => splitTrips(finder.splitter, point, context));
+  const cleaner = cleanInto(finder, (point) => {
+    passCuts(finder, point, context);
+    splitTrips(finder.splitter, point, context);
+  });
   return { found, context, cleaner };
 }
 
-function restart(finder: TripFinder, boundary: Boundary) {
-  const { splitter, ignition, heardMs } = finder;
-  if (boundary === "cut") splitter.recent = splitter.last ? [splitter.last] : [];
-  else Object.assign(finder, newTripFinder(), { heardMs }).ignition.isWired = ignition.isWired;
+/** Ends the trip at a cut before this point. The next begins at its last point, so no distance is lost. */
+function passCuts(finder: TripFinder, point: Point, context: TripContext) {
+  const { cutsMs, splitter } = finder;
+  if (!cutsMs?.some((ms) => ms < point.t)) return;
+  const later = cutsMs.filter((ms) => ms >= point.t);
+  finder.cutsMs = later.length > 0 ? later : undefined;
+  breakOff(splitter, context);
+  if (splitter.last) splitter.recent = [splitter.last];
+}
+
+function forgetPositions(finder: TripFinder) {
+  const { ignition, heardMs } = finder;
+  Object.assign(finder, newTripFinder(), { heardMs, cutsMs: undefined });
+  finder.ignition.isWired = ignition.isWired;
 }
 
 /** Feeds samples in time order. What it returns is final: no later sample changes it. */
@@ -73,10 +87,11 @@ export function feed(finder: TripFinder, samples: Sample[]): FoundTrack {
   for (const sample of samples) {
     finder.heardMs = sample.t;
     cleaner.take(sample, oldestPoint(finder));
-    if (!sample.boundary) continue;
+    if (sample.boundary === "cut") finder.cutsMs = [...(finder.cutsMs ?? []), sample.t];
+    if (sample.boundary !== "erased") continue;
     cleaner.flush();
     breakOff(finder.splitter, context);
-    restart(finder, sample.boundary);
+    forgetPositions(finder);
     ({ context, cleaner } = connect(finder, settledMs, found));
   }
   forgetSpentFixes(finder.speeds);
