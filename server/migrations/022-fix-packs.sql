@@ -22,3 +22,12 @@ CREATE TABLE unpacked_fixes (
 ) WITH (fillfactor = 50);
 CREATE INDEX ON unpacked_fixes (vehicle_id) WHERE due;
 INSERT INTO unpacked_fixes SELECT id, 0, 500 FROM vehicles WHERE NOT removed;
+
+-- After a day, a tracker's rows of `seen_records` become one for each hour, with the start of each digest.
+ALTER TABLE seen_records ADD serial text COLLATE "C" NOT NULL DEFAULT '';
+CREATE TABLE seen_hours (
+  hour bigint NOT NULL,
+  serial text COLLATE "C" NOT NULL,
+  digests bytea NOT NULL,
+  PRIMARY KEY (hour, serial)
+);

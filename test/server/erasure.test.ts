@@ -1,6 +1,7 @@
 import { DAY_MS, MINUTE_MS, toInstant } from "@vanwarden/contract";
 import { expect, test } from "vitest";
 import { hasErasures } from "../../server/src/erasure/erase-positions";
+import { postFixes } from "../../server/src/trips/fix-inbox";
 import { hasFixesToPack } from "../../server/src/trips/pack-fixes";
 import { itinerary } from "../support/itinerary";
 import { columnsHolding } from "../support/stored-values";
@@ -174,8 +175,12 @@ test("a long erasure goes on after a restart, and clears the checkpoints of the 
   const plan = planFrom(30, { everyS: 1, ignition: false })
     .drive(60, 10)
     .park(10)
-    .park(6 * 24 * 60, { everyS: 20, asideM: 20 });
-  const van = await vanWith(plan);
+    .carry(0.02, 0.6)
+    .park(6 * 24 * 60, { everyS: 20 });
+  const van = await vanWith(plan, plan.reports().slice(0, 1));
+  const fixes = plan.samples().map((sample) => ({ ...sample, vehicleId: van.id }));
+  while (fixes.length > 0) await postFixes(world.db, fixes.splice(0, 10_000), world.clock.now());
+  await settle();
   const [rental, figures] = [await van.rent(0, 369), await van.figures()];
   const answer = van.account.attempt("eraseRentalPositions", { id: rental.id }).catch(() => {});
   await expect.poll(() => hasErasures(world.db), { interval: 5 }).toBe(true);
@@ -190,9 +195,10 @@ test("positions are kept for ever, or for as long as the owner says", async () =
     .drive(10, 60)
     .park(20)
     .park(3 * 24 * 60, { silent: true })
-    .park(20, { asideM: 20 })
-    .drive(10, 60, { asideM: 20 })
-    .park(20, { asideM: 20 });
+    .carry(0.02, 0.6, { silent: true })
+    .park(20)
+    .drive(10, 60)
+    .park(20);
   const van = await vanWith(plan);
   const { id, account } = van;
   const [rental, figures] = [await van.rent(0, 4390), await van.figures()];

@@ -70,6 +70,18 @@ test("a resent record is stored once, and an older one never overwrites newer st
   expect([before.length, await codes(), (await state()).batteryV]).toEqual([1, before, 12.9]);
 });
 
+test("a record that is resent weeks later is still known", async () => {
+  const { link, imei, codes } = await teltonikaVehicle(world, { wiring });
+  const crash = { atMs: world.clock.now() - 20 * DAY_MS, io: { 247: 1 } };
+  await link.report(crash);
+  await packSeenRecords(world);
+  const again = await openTeltonikaLink(world, imei);
+  expect(await again.report(crash)).toBe(1);
+  expect(await codes()).toHaveLength(1);
+  await again.report({ ...crash, atMs: crash.atMs + 600_000 });
+  expect(await codes()).toHaveLength(2);
+});
+
 test.each([
   ["a wrong checksum", () => frameOf(PARKED).fill(7, 20, 24)],
   ["a huge length", () => Buffer.from("00000000ffffffff", "hex")],

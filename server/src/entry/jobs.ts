@@ -15,7 +15,7 @@ import { type Job, startJob } from "../platform/jobs";
 import { hasOutdatedStatements } from "../rentals/outdated-statements";
 import { alertOverdueRental } from "../rentals/overdue";
 import type { Pulse } from "../state/pulse";
-import { forgetOldRecords } from "../state/seen-records";
+import { forgetOldRecords, packSeenRecords } from "../state/seen-records";
 import type { StepContext } from "../state/step-unit";
 import { dropExpiredReports } from "../theft/theft-store";
 import { createTimerJob } from "../timers/run-timers";
@@ -66,6 +66,7 @@ export function startJobs(
       300,
       async () => (await hasErasures(db)) && workers.trips.run("erasePositions", clock.now()),
     ),
+    startJob(log, "pack seen records", 5000, () => packSeenRecords(context)),
     startJob(log, "expire positions", 1000, () => expirePositions(context)),
     startJob(log, "erase removed vehicles", 5000, () => eraseRemovedVehicles(db)),
     startJob(log, "drop what has expired", HOUR_MS, async () => {
