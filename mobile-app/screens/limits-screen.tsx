@@ -1,18 +1,10 @@
 import { useMutation } from "@tanstack/react-query";
-import { changedLimits, type Limits, permits, temperatureLimitsCross } from "@vanwarden/contract";
+import { changedLimits, type Limits, temperatureLimitsCross } from "@vanwarden/contract";
 import { useState } from "react";
 import { LimitsForm } from "@/components/limits/limits-form";
 import { useConnection } from "@/composition/connection";
 import { useLimits, useSaveLimits } from "@/composition/use-limits";
-import {
-  ActionButton,
-  Column,
-  EmptyState,
-  FormScroll,
-  Notice,
-  SPACING,
-  useSnackbar,
-} from "@/design-system";
+import { ActionButton, Column, FormScroll, Notice, SPACING, useSnackbar } from "@/design-system";
 import { differences, pick } from "@/domain/edits";
 import type { KnownVehicle } from "@/domain/fleet";
 import { describeFailure } from "@/i18n/phrases";
@@ -77,11 +69,14 @@ export function LimitsScreen({ route }: RouteProps<"Limits">) {
   const { vehicleId } = route.params;
   const limits = useLimits(vehicleId);
   return (
-    <VehicleScreen vehicleId={vehicleId} title={t("limits.title")} source={limits}>
+    <VehicleScreen
+      vehicleId={vehicleId}
+      title={t("limits.title")}
+      needs="configure"
+      source={limits}
+    >
       {(vehicle) =>
-        !permits(vehicle.role, "configure") ? (
-          <EmptyState icon="lock-outline" title={t("failures.forbidden")} />
-        ) : limits.data ? (
+        limits.data ? (
           <LimitsEditor vehicle={vehicle} saved={limits.data} />
         ) : (
           <NotLoaded error={limits.error} />

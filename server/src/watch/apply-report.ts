@@ -74,7 +74,12 @@ export function applyReport(
   if (detectMove(memory, armMode, travelled)) events.push({ code: WATCH_CODES.moved });
 
   const check = { memory, limits: config.limits, events };
-  checkTravel(check, config.atlas, { from, travelled, ignition: state?.ignition ?? ignition });
+  checkTravel(check, config.atlas, {
+    from,
+    travelled,
+    goodFix,
+    ignition: state?.ignition ?? (ignition && !isBacklog),
+  });
   if (!isBacklog) checkBattery(check, batteryV, atMs);
   if (!isBacklog && state) checkInterior(check, state.interiorTempC, atMs);
   return { events, atMs, isUndated: measurement.isUndated, ...setting };

@@ -53,6 +53,7 @@ export function redateFuture(watch: WatchState, now: number): void {
     batteryReadMs: past(memory.batteryReadMs),
     episodes:
       episodes && mapValues(episodes, (each) => each && { ...each, sinceMs: past(each.sinceMs) }),
+    toldUntilMs: undefined,
     spells: spells?.map(({ fromMs, toMs, ...spell }) => ({
       ...spell,
       fromMs: past(fromMs),

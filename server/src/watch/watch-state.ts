@@ -52,6 +52,9 @@ export type WatchMemory = {
   excused?: "while_shared" | "until_due";
   batteryReadMs: number;
   episodes?: Episodes;
+  /** For fixes that come behind a newer one: their runs, and up to when each limit has alerted. */
+  lateRuns?: Readonly<{ atMs: number; episodes: Episodes }>;
+  toldUntilMs?: Readonly<Partial<Record<keyof Episodes, number>>>;
   /** Oldest first. Past ones are kept for a while, to judge backlog by. */
   spells?: readonly Spell[];
   /** Why a native unit's `alarm` is set, for as long as a ferry may be the reason. */

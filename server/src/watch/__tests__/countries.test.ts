@@ -1,5 +1,5 @@
 import { DAY_MS, limitsSchema, MINUTE_MS } from "@vanwarden/contract";
-import { expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 import { atlas } from "../../geo/atlas";
 import { PHONE, trackedVan } from "./tracked-van";
 import { watchedVan } from "./watched-van";
@@ -88,4 +88,43 @@ test("country codes are taken as people type them", () => {
   const parse = (codes) => limitsSchema.shape.countries.safeParse(codes).data;
   expect(parse([" de", "At", "DE", "uk"])).toEqual(["DE", "AT", "GB"]);
   expect([["D"], ["DEU"], ["EU"], ["XX"]].map(parse)).toEqual(Array(4).fill(undefined));
+});
+
+describe.each([
+  ["native unit", watchedVan, [1, 2, 3, 4, 5, 6, 7]],
+  ["tracker that sends the newest first", trackedVan, [7, 6, 5, 4, 3, 2, 1]],
+])("backlog from abroad, behind a newer fix of a %s,", (_, newVan, minutes) => {
+  function backlogOf(van) {
+    const [[lat, lon], startMs] = [INNSBRUCK, van.now - DAY_MS];
+    van.news();
+    for (const minute of minutes) {
+      const past = {
+        fix: { lat, lon, kmh: 0, accuracyM: 5 },
+        agoMs: van.now - startMs - minute * MINUTE_MS,
+      };
+      if (van.tracker) van.send(past);
+      else van.report({ ...past, isBacklog: true });
+    }
+    return van.news();
+  }
+
+  test("alerts once, and leaves a vehicle that is back unmarked", () => {
+    const { van, visit } = allowedIn(["DE"], newVan());
+    visit(MUNICH);
+    expect([backlogOf(van), van.shown().exceeded, van.state.memory.lateRuns]).toEqual([
+      [366],
+      undefined,
+      undefined,
+    ]);
+  });
+
+  test("is one episode with the live fixes that follow", () => {
+    const { van, visit } = allowedIn(["DE"], newVan());
+    expect([visit(VERONA, 1), backlogOf(van), visit(VERONA)]).toEqual([[], [366], []]);
+  });
+
+  test("does not repeat an episode that is over", () => {
+    const { van, visit } = allowedIn(["DE"], newVan());
+    expect([visit(VERONA), visit(MUNICH), backlogOf(van)]).toEqual([["IT"], [], []]);
+  });
 });

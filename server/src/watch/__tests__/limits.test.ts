@@ -257,3 +257,20 @@ test("limits that are kept add nothing to what each report writes", () => {
   const all = { interiorAboveC: 30, interiorBelowC: 4, speedAboveKmh: 100, silentForMin: 60 };
   expect(memoryWith(all)).toBe(memoryWith({}));
 });
+
+test.each([
+  [[0, 10, 20], []],
+  [[0, 600, 1200], []],
+  [[0, 10, 20, 30, 40, 50, 60, 70], [412]],
+  [[70, 60, 50, 40, 30, 20, 10, 0], [412]],
+])("speeding at the seconds %j, which comes behind a newer fix, raises %j", (seconds, codes) => {
+  const van = limited({ speedAboveKmh: 100 }, trackedVan());
+  const startMs = van.now - HOUR_MS;
+  const batches = seconds.flatMap(
+    (second) =>
+      van.send({ fix: { ...north(9000), kmh: 130 }, agoMs: van.now - startMs - second * 1000 })
+        .events,
+  );
+  expect([van.codes, van.shown().exceeded]).toEqual([codes, undefined]);
+  expect(batches.map(({ position }) => position.lat)).toEqual(codes.map(() => north(9000).lat));
+});

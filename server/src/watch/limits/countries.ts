@@ -33,20 +33,20 @@ function isAshore(atlas: Atlas, fix: Fix): boolean {
   return atlas.isOnLand(fix) || (fix.kmh === 0 && pointsAround(fix, 1).some(atlas.isOnLand));
 }
 
-export function checkCountry(check: LimitCheck, atlas: Atlas, fix: Fix): void {
+export function checkCountry(check: LimitCheck, atlas: Atlas | null, fix: Fix): void {
   const allowed = check.limits?.countries;
-  if (!allowed) return;
+  if (!allowed || !atlas) return;
   const isAllowed = (codes: string[]) => codes.some((code) => allowed.includes(code));
   const here = atlas.countriesAt(fix);
 
-  function judge(): Side {
+  const judge = (): Side => {
     if (isAllowed(here)) return "clear";
     // From the alert on, it counts as abroad until it is back.
     if (check.memory.episodes?.countries?.alerted) return "beyond";
     if (here.length === 0 || !isAshore(atlas, fix)) return "near";
     const nearby = BORDER_RINGS_KM.flatMap((km) => pointsAround(fix, km));
     return nearby.some((point) => isAllowed(atlas.countriesAt(point))) ? "near" : "beyond";
-  }
+  };
   followLimit(check, "countries", RULE, {
     side: judge(),
     atMs: fix.t,

@@ -31,7 +31,7 @@ export function nextEpisode(
       ? { ...before, count: before.count + 1 }
       : { ...before, side, sinceMs: atMs, count: 1 };
   const run = rule[side];
-  if (!run || episode.count < run.count || (run.ms > 0 && atMs - episode.sinceMs < run.ms))
+  if (!run || episode.count < run.count || Math.abs(atMs - episode.sinceMs) < run.ms)
     return episode;
   return side === "beyond" ? { ...episode, alerted: true } : undefined;
 }

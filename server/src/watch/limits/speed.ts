@@ -4,7 +4,7 @@ import { sideOf } from "./episode";
 import { followLimit, type LimitCheck } from "./limit-check";
 
 const MARGIN = 0.1;
-const LONGEST_GAP_MS = 90 * SECOND_MS;
+export const LONGEST_GAP_MS = 90 * SECOND_MS;
 const MEASURED = {
   beyond: { count: 2, ms: 30 * SECOND_MS },
   clear: { count: 2, ms: 2 * MINUTE_MS },

@@ -42,13 +42,14 @@ function applyRecord(step: TrackerStep, record: DatedRecord): AccurateFix | null
   }
 
   const check: LimitCheck = { memory, limits: step.limits, events: [] };
-  const { ignition = reading.ignition, interiorTempC } = record.signals;
-  checkTravel(check, step.atlas, { from, travelled, ignition });
+  const { ignition = reading.ignition && !isBacklog, interiorTempC } = record.signals;
+  checkTravel(check, step.atlas, { from, travelled, goodFix, ignition });
   if (isNewest && !isBacklog) checkBattery(check, reading.batteryV, atMs);
   // A parked tracker may send only every few minutes, so that most of its readings come late.
   if (isNewest && step.now - atMs <= OFFLINE_AFTER_MS)
     checkInterior(check, interiorTempC && state?.interiorTempC, atMs);
-  step.raise(check.events, { atMs });
+  if (check.events.length > 0)
+    step.raise(check.events, { atMs, fix: goodFix ?? lastKnownFix(memory, atMs) });
   return goodFix;
 }
 
