@@ -4,9 +4,9 @@ import type { Point } from "../../geo/fix";
 import type { TripRow } from "../../trips/read-trips";
 import { ORDINARY_GAP_MS } from "../../trips/rules/evidence";
 import type { TimeSpan } from "../../trips/rules/ignition";
+import { odometerOf } from "../../trips/rules/odometer";
 import { clip } from "../../trips/rules/spans";
 import { countriesAlong } from "./countries";
-import { odometerOf } from "./odometer";
 import { findSpeeding, type Speeding } from "./speeding";
 
 const UNSEEN_FROM_M = 1000;

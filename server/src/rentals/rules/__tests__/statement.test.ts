@@ -2,11 +2,11 @@ import { MINUTE_MS } from "@vanwarden/contract";
 import { expect, test } from "vitest";
 import { about } from "../../../../../test/support/about";
 import { itinerary, UNITS } from "../../../../../test/support/itinerary";
+import { odometerOf } from "../../../trips/rules/odometer";
 import { conclude, feed, newTripFinder } from "../../../trips/rules/trip-finder";
 import { countriesAlong } from "../countries";
 import { addUp } from "../figures";
 import { measureLeg } from "../legs";
-import { odometerOf } from "../odometer";
 
 function tripsOf(plan) {
   const finder = newTripFinder();

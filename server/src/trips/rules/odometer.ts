@@ -1,9 +1,8 @@
 import { geodesicM } from "../../geo/distance";
 import type { Point } from "../../geo/fix";
-import type { TripRow } from "../../trips/read-trips";
 
 type Mark = { t: number; km: number };
-type Trip = Pick<TripRow, "startMs" | "endMs" | "distanceKm">;
+type Trip = { startMs: number; endMs: number; distanceKm: number };
 
 /** Where positions were erased, the distance that the track lacks is spread over the time that it lacks. */
 function marksOf({ startMs, endMs, distanceKm }: Trip, track: Point[]): Mark[] {
