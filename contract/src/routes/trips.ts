@@ -17,6 +17,7 @@ export const TRIP_ROUTES = {
     needs: "history",
     query: tripQuerySchema,
     answer: tripPageSchema,
+    failures: ["rate_limited"],
   },
   exportTrips: {
     method: "get",

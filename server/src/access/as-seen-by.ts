@@ -1,4 +1,12 @@
-import { type OpenAlarm, type OpenRental, permits, type Vehicle } from "@vanwarden/contract";
+import {
+  mayKnowOf,
+  type OpenAlarm,
+  type OpenRental,
+  permits,
+  type Vehicle,
+  type VehicleEvent,
+  type VehicleState,
+} from "@vanwarden/contract";
 import { type AlarmRecord, alarmSince } from "../watch/alarm-record";
 import type { Viewer } from "./vehicle-access";
 
@@ -21,6 +29,18 @@ function alarmSeenBy({ openAlarm }: StoredVehicle, { since }: Viewer): OpenAlarm
   return seen && !seen.closing ? { ...seen.summary, takenBy: openAlarm.takenBy } : null;
 }
 
+/** An alarm that is still on shows, but not what raised it before the viewer's time. */
+export function stateSeenBy(state: VehicleState, { since }: Viewer): VehicleState {
+  const isEarlier = since && state.alarmCause && state.alarmCause.occurredAt < since;
+  return isEarlier ? { ...state, alarmCause: null } : state;
+}
+
+/** Empty when the viewer may not know of it. */
+export function eventSeenBy(event: VehicleEvent, viewer: Viewer): VehicleEvent[] {
+  if (event.occurredAt < (viewer.since ?? "") || !mayKnowOf(viewer.role, event.code)) return [];
+  return [{ ...event, snapshot: stateSeenBy(event.snapshot, viewer) }];
+}
+
 export function asSeenBy(vehicle: StoredVehicle, viewer: Viewer): Vehicle {
   const stolen = permits(viewer.role, "report_stolen") ? vehicle.stolen : undefined;
   return {
@@ -29,6 +49,8 @@ export function asSeenBy(vehicle: StoredVehicle, viewer: Viewer): Vehicle {
     historyFrom: viewer.since ?? undefined,
     roleUntil: viewer.until ?? undefined,
     stolen,
+    pinUnconfirmed: permits(viewer.role, "renew_pin") ? vehicle.pinUnconfirmed : undefined,
+    state: vehicle.state && stateSeenBy(vehicle.state, viewer),
     openAlarm: alarmSeenBy(vehicle, viewer),
     rental: rentalSeenBy(vehicle, viewer),
   };

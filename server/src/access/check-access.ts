@@ -7,11 +7,12 @@ import {
 } from "@vanwarden/contract";
 import type { Context } from "../platform/context";
 import type { Input } from "../platform/http/create-api";
-import { forbidden, found } from "../platform/http/refusal";
+import { forbidden, found, notFound } from "../platform/http/refusal";
 import type { Handlers } from "./handlers";
 import type { Resource } from "./resources";
 import type { Caller } from "./sessions";
-import { readAccessOfUser, readAccessThrough } from "./vehicle-access";
+import { type Access, readAccessOfUser, readAccessThrough } from "./vehicle-access";
+import { whileAllowed } from "./while-allowed";
 
 /** The vehicle to which a thing belongs. Refuses with 404 or 403. */
 export async function requirePermission(
@@ -36,11 +37,23 @@ async function findVisible(context: Context, spec: RouteSpec, userId: string, id
   return { vehicle: await requirePermission(context, userId, { resource, id }, needs) };
 }
 
+function accessIn(visible: { vehicle?: Access; vehicles?: Access[] } | null): Access[] {
+  return visible?.vehicle ? [visible.vehicle] : (visible?.vehicles ?? []);
+}
+
 /** The one access check. No handler runs until the caller has what its route declares. */
 export function withAccessCheck(context: Context, handlers: Handlers) {
   return async (route: RouteName, input: Input, caller: Caller | null): Promise<unknown> => {
-    const visible = caller && (await findVisible(context, ROUTES[route], caller.userId, input.id));
+    const check = () => caller && findVisible(context, ROUTES[route], caller.userId, input.id);
+    const visible = await check();
     const handle = handlers[route] as (call: object) => Promise<unknown>;
-    return handle({ ...input, ...caller, ...visible });
+    const answer = await handle({ ...input, ...caller, ...visible });
+
+    const granted = accessIn(visible).filter(({ role }) => role !== "owner");
+    if (granted.length === 0) return answer;
+    return whileAllowed(answer, async () => {
+      const held = new Map(accessIn(await check()).map(({ id, since }) => [id, since]));
+      if (granted.some(({ id, since }) => held.get(id) !== since)) throw notFound();
+    });
   };
 }

@@ -1,7 +1,7 @@
 import { type Role, toInstant } from "@vanwarden/contract";
 import type { Queryable } from "../platform/database/database";
 import { found } from "../platform/http/refusal";
-import { type Resource, VEHICLE_ID_OF } from "./resources";
+import { IS_SINCE, type Resource, VEHICLE_ID_OF } from "./resources";
 
 /**
  * SQL for who has which role on which vehicle at the parameter `now`. Routes, sockets and pushes all
@@ -41,6 +41,10 @@ export type VisibleVehicle = Access & {
   plate: string | null;
 };
 
+export function sinceMsOf({ since }: Viewer): number {
+  return since ? Date.parse(since) : 0;
+}
+
 const ACCESS_COLUMNS = `a.vehicle_id AS id, a.user_id AS "userId", a.role, a.since, a.until`;
 
 export function readAccessOfUser(db: Queryable, userId: string, now: number): Promise<Access[]> {
@@ -61,7 +65,8 @@ export function readAccessThrough(
     `SELECT ${ACCESS_COLUMNS}, a.grant_id AS "grantId", v.owner_id AS "ownerId",
        v.unit_serial AS "unitSerial", v.name, v.plate
      FROM ${accessAt("$3")} a JOIN vehicles v ON v.id = a.vehicle_id
-     WHERE a.user_id = $1 AND a.vehicle_id = ${VEHICLE_ID_OF[thing.resource]}`,
+     WHERE a.user_id = $1 AND a.vehicle_id = ${VEHICLE_ID_OF[thing.resource]}
+       AND (a.since IS NULL OR ${IS_SINCE[thing.resource] ?? true})`,
     [userId, thing.id, toInstant(now)],
   );
 }

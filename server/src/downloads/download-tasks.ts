@@ -1,13 +1,14 @@
 import { randomUUID } from "node:crypto";
 import type { EventExport, RentalExport, TripExport } from "@vanwarden/contract";
-import type { Access, VisibleVehicle } from "../access/vehicle-access";
+import { type Access, sinceMsOf, type VisibleVehicle } from "../access/vehicle-access";
 import { eventsCsv } from "../events/events-csv";
+import type { FindPlace } from "../geo/find-place";
 import type { Point } from "../geo/fix";
 import type { Database } from "../platform/database/database";
 import { Refusal } from "../platform/http/refusal";
 import { rentalsCsv } from "../rentals/rentals-csv";
+import { readCut, readPartSince } from "../trips/cut-trips";
 import { packPoints, unpackPoints } from "../trips/packed-fixes";
-import { readTrack } from "../trips/read-track";
 import { readTrip, toTripSummary } from "../trips/read-trips";
 import { thinTrack } from "../trips/rules/thin-track";
 import { inOneSnapshot } from "../trips/snapshot";
@@ -18,8 +19,8 @@ import { tripsCsv } from "../trips/trips-csv";
 const POINTS_PER_CHUNK = 2000;
 
 export type DownloadRequest =
-  | { format: "json"; tripId: string; maxPoints?: number }
-  | { format: "gpx"; tripId: string; vehicleName: string }
+  | { format: "json"; vehicle: VisibleVehicle; tripId: string; maxPoints?: number }
+  | { format: "gpx"; vehicle: VisibleVehicle; tripId: string }
   | { format: "trips.csv"; vehicle: VisibleVehicle; query: TripExport }
   | { format: "events.csv"; vehicle: VisibleVehicle; query: EventExport }
   | { format: "rentals.csv"; vehicles: Access[]; query: RentalExport };
@@ -39,7 +40,7 @@ function* takePages(pages: Buffer[]) {
 }
 
 /** Runs on the trips thread, which makes the text of big answers one chunk at a time. */
-export function createDownloadTasks(db: Database) {
+export function createDownloadTasks(db: Database, findPlace: FindPlace) {
   const open = new Map<string, Iterator<string> | AsyncIterator<string>>();
 
   async function prepare(request: DownloadRequest, now: number) {
@@ -49,19 +50,19 @@ export function createDownloadTasks(db: Database) {
     if (request.format === "events.csv")
       return { chunks: eventsCsv(db, request.vehicle, request.query), heldBytes: 0 };
     if (request.format === "trips.csv") {
-      return { chunks: tripsCsv({ db, clock }, request.vehicle, request.query), heldBytes: 0 };
+      const query = { ...request.query, cut: await readCut(db, findPlace, request.vehicle) };
+      return { chunks: tripsCsv({ db, clock }, request.vehicle, query), heldBytes: 0 };
     }
     const maxPoints = request.format === "json" ? request.maxPoints : undefined;
-    const { trip, track } = await inOneSnapshot(db, async (tx) => {
-      const trip = await readTrip(tx, request.tripId);
-      return { trip, track: await readTrack(tx, trip) };
-    });
+    const { trip, track } = await inOneSnapshot(db, async (tx) =>
+      readPartSince(tx, findPlace, await readTrip(tx, request.tripId), sinceMsOf(request.vehicle)),
+    );
     const pages = packPages(thinTrack(track, maxPoints ?? track.length));
     return {
       chunks:
         request.format === "json"
           ? tripJson(toTripSummary(trip, now), takePages(pages))
-          : trackGpx(request.vehicleName, takePages(pages)),
+          : trackGpx(request.vehicle.name, takePages(pages)),
       heldBytes: pages.reduce((bytes, page) => bytes + page.length, 0),
     };
   }

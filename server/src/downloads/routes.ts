@@ -32,11 +32,12 @@ export function downloadRoutes(clock: Clock, tasks: DownloadTasks): Handlers<Dow
   }
 
   return {
-    readTrip: ({ userId, id, query }) => stream(userId, { format: "json", tripId: id, ...query }),
+    readTrip: ({ userId, id, vehicle, query }) =>
+      stream(userId, { format: "json", vehicle, tripId: id, ...query }),
 
     exportTrack: async ({ userId, id, vehicle }) => ({
       filename: "track.gpx",
-      text: await stream(userId, { format: "gpx", tripId: id, vehicleName: vehicle.name }),
+      text: await stream(userId, { format: "gpx", vehicle, tripId: id }),
     }),
 
     exportTrips: async ({ userId, vehicle, query }) => ({

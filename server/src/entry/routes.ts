@@ -48,7 +48,8 @@ export function allRoutes(needs: RouteNeeds): Handlers {
     ...tripRoutes(
       context,
       {
-        estimatePosition: (id, at) => workers.trips.run("estimatePosition", id, at),
+        readCut: (vehicle) => workers.trips.run("readCut", vehicle),
+        estimatePosition: (...args) => workers.trips.run("estimatePosition", ...args),
         findPlace: (point) => workers.trips.run("findPlace", point),
       },
       (vehicle, atMs) => readRentalAt(context.db, vehicle, atMs),

@@ -35,11 +35,10 @@ const SOURCES: Names<EventSource> = {
 };
 
 export function eventsCsv(db: Queryable, vehicle: VisibleVehicle, query: EventExport) {
-  const from = vehicle.since && vehicle.since > (query.from ?? "") ? vehicle.since : query.from;
   async function* pages() {
     let cursor: string | undefined;
     do {
-      const page = await readEventPage(db, vehicle, { ...query, from, cursor });
+      const page = await readEventPage(db, vehicle, { ...query, cursor });
       cursor = page.nextCursor ?? undefined;
       yield page.items;
     } while (cursor);

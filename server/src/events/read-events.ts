@@ -9,6 +9,7 @@ import {
   toInstant,
   type VehicleEvent,
 } from "@vanwarden/contract";
+import { eventSeenBy } from "../access/as-seen-by";
 import { personWithId } from "../access/person";
 import type { Access } from "../access/vehicle-access";
 import type { Queryable } from "../platform/database/database";
@@ -38,12 +39,18 @@ export function pageBound({ cursor, to = "infinity" }: EventQuery) {
   return followsCursor ? [toInstant(cursorMs), cursorArrival] : [to, 0];
 }
 
-export function toEventPage(rows: EventRow[]): EventPage {
-  return toPage(
+export function toEventPage(rows: EventRow[], access: Access[]): EventPage {
+  const viewers = new Map(access.map((each) => [each.id, each]));
+  const page = toPage(
     rows,
     ({ arrival, ...event }) => event,
     (row) => [Date.parse(row.occurredAt), row.arrival],
   );
+  const items = page.items.flatMap((event) => {
+    const viewer = viewers.get(event.vehicleId);
+    return viewer ? eventSeenBy(event, viewer) : [];
+  });
+  return { ...page, items };
 }
 
 export async function readEventPage(
@@ -59,7 +66,7 @@ export async function readEventPage(
        SELECT newest.* FROM unnest($2::text[]) AS wanted(name), LATERAL (
          SELECT * FROM events
          WHERE vehicle_id = $1 AND category = wanted.name AND code <> ALL($6::int[])
-           AND occurred_at >= $3 AND (occurred_at, arrival) < ($4, $5)
+           AND occurred_at >= greatest($3::timestamptz, $7) AND (occurred_at, arrival) < ($4, $5)
          ORDER BY occurred_at DESC, arrival DESC LIMIT ${PAGE_LIMIT}
        ) AS newest
        ORDER BY occurred_at DESC, arrival DESC LIMIT ${PAGE_LIMIT}
@@ -70,7 +77,8 @@ export async function readEventPage(
       from,
       ...pageBound(query),
       HIDDEN_CODES.get(vehicle.role),
+      vehicle.since,
     ],
   );
-  return toEventPage(rows);
+  return toEventPage(rows, [vehicle]);
 }

@@ -52,5 +52,6 @@ export async function readFleetEventPage(
         ...(category ? [category] : []),
       ],
     ),
+    vehicles,
   );
 }

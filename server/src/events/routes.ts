@@ -1,4 +1,4 @@
-import { mayKnowOf } from "@vanwarden/contract";
+import { eventSeenBy } from "../access/as-seen-by";
 import type { Handlers } from "../access/handlers";
 import type { Context } from "../platform/context";
 import { found } from "../platform/http/refusal";
@@ -12,6 +12,6 @@ export function eventRoutes({
     listEvents: ({ vehicle, query }) => readEventPage(db, vehicle, query),
     listFleetEvents: ({ vehicles, query }) => readFleetEventPage(db, vehicles, query),
     readEvent: async ({ id, vehicle }) =>
-      found((await readEventsByIds(db, [id])).filter(({ code }) => mayKnowOf(vehicle.role, code))),
+      found((await readEventsByIds(db, [id])).flatMap((event) => eventSeenBy(event, vehicle))),
   };
 }

@@ -1,5 +1,4 @@
-import { mayKnowOf } from "@vanwarden/contract";
-import { asSeenBy, type StoredVehicle } from "../access/as-seen-by";
+import { asSeenBy, eventSeenBy, type StoredVehicle, stateSeenBy } from "../access/as-seen-by";
 import type { VehicleMessage } from "../access/topics";
 import { readAudiences } from "../access/vehicle-access";
 import { readChoices } from "../alerts/alert-choices";
@@ -11,17 +10,25 @@ import type { PhoneSockets } from "./phone-sockets";
 const MESSAGES_PER_ROUND = 500;
 const MAX_WAITING = 50_000;
 
-/** Reads these things at once. Each is then sent at the first message that names it. */
+/** What is read by its id is the newest anyway, so it is sent at the first message that names it. */
+function withoutRepeats(messages: VehicleMessage[]): VehicleMessage[] {
+  const named = { state: new Set<string>(), vehicle: new Set<string>() };
+  return messages.filter(
+    ([kind, id]) =>
+      (kind !== "state" && kind !== "vehicle") || (!named[kind].has(id) && named[kind].add(id)),
+  );
+}
+
 async function load<Item>(
   ids: string[],
   read: (ids: string[]) => Promise<Item[]>,
   idOf: (item: Item) => string,
 ) {
   const items = ids.length > 0 ? await read(ids) : [];
-  const unsent = new Map(items.map((item) => [idOf(item), item]));
+  const byId = new Map(items.map((item) => [idOf(item), item]));
   return (id: string, emit: (item: Item) => void) => {
-    const item = unsent.get(id);
-    if (item && unsent.delete(id)) emit(item);
+    const item = byId.get(id);
+    if (item) emit(item);
   };
 }
 
@@ -53,7 +60,7 @@ export function createPhoneFeed(
   }
 
   async function send(messages: VehicleMessage[]) {
-    const deliveries = await address(messages);
+    const deliveries = await address(withoutRepeats(messages));
     const idsOf = (wanted: "state" | "event" | "vehicle" | "access_changed") =>
       deliveries.flatMap(({ message: [kind, vehicleId, subject] }) => {
         if (kind !== wanted) return [];
@@ -85,10 +92,17 @@ export function createPhoneFeed(
       else if (kind === "access_ended") to.emit("vehicle:removed", { vehicleId });
       else if (kind === "event")
         withEvent(subject, (event) => {
-          for (const { userId, role } of viewers)
-            if (mayKnowOf(role, event.code)) phones.of([userId]).emit("event:new", event);
+          for (const viewer of viewers)
+            for (const seen of eventSeenBy(event, viewer))
+              phones.of([viewer.userId]).emit("event:new", seen);
         });
-      else if (kind === "state") withState(vehicleId, (state) => to.emit("state:update", state));
+      else if (kind === "state")
+        withState(vehicleId, (state) => {
+          if (!state.alarmCause) to.emit("state:update", state);
+          else
+            for (const viewer of viewers)
+              phones.of([viewer.userId]).emit("state:update", stateSeenBy(state, viewer));
+        });
       else
         withVehicle(vehicleId, (vehicle) => {
           for (const viewer of viewers)

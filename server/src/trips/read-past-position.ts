@@ -24,9 +24,16 @@ async function readParking(tx: Queryable, vehicleId: string, at: number) {
 }
 
 /** Needs one snapshot. `trip` is the one under way at `at`, or else at some time in that minute. */
-export async function estimatePosition(tx: Queryable, vehicleId: string, at: number) {
+export async function estimatePosition(
+  tx: Queryable,
+  vehicleId: string,
+  at: number,
+  sinceMs: number,
+) {
+  if (at < sinceMs) return { trip: undefined, where: null, minuteKmh: null };
   const minute = minuteOf(at);
-  const latest = await readTrips(tx, vehicleId, {}, { beforeMs: minute.toMs + 1, limit: 2 });
+  const page = { beforeMs: minute.toMs + 1, limit: 2 };
+  const latest = (await readTrips(tx, vehicleId, {}, page)).filter(({ endMs }) => endMs > sinceMs);
   const trip =
     latest.find(({ startMs, endMs }) => startMs <= at && endMs >= at) ??
     latest.find(({ endMs }) => endMs > minute.fromMs);
@@ -37,5 +44,6 @@ export async function estimatePosition(tx: Queryable, vehicleId: string, at: num
   const track = trip ? await readTrack(tx, trip) : [];
   const onTrack = whereOnTrack(track, at);
   const where = onTrack === "standing" ? await readParking(tx, vehicleId, at) : onTrack;
-  return { trip, where, minuteKmh: where && speedsInMinute(track, at, where.kmh) };
+  const seen = track.filter(({ t }) => t >= sinceMs);
+  return { trip, where, minuteKmh: where && speedsInMinute(seen, at, where.kmh) };
 }

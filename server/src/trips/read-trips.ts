@@ -28,6 +28,16 @@ export type TripRow = {
   endPlace: Place | null;
 };
 
+/** Where a guest's history begins, with their part of the trip that was under way then. */
+export type Cut = { sinceMs: number; underWay?: TripRow };
+
+type Selection = TripFilter & { cut?: Cut };
+
+const CUT_TRIPS = `(
+  SELECT * FROM trips WHERE start_ms >= $6 UNION ALL
+  SELECT part.* FROM trips, jsonb_populate_record(trips, $8) part WHERE trips.id = $7 AND trips.start_ms < $6
+) AS trips`;
+
 const TRIP_COLUMNS = `id, vehicle_id AS "vehicleId", start_ms AS "startMs", end_ms AS "endMs",
   settled_ms AS "settledMs", distance_km AS "distanceKm", max_kmh AS "maxKmh",
   frozen, positions_erased AS "positionsErased",
@@ -44,6 +54,23 @@ function filterValues(vehicleId: string, filter: TripFilter, beforeMs = UNSETTLE
   const leastKm = Math.min(minKm, km.toMetric((Math.ceil(km.fromMetric(minKm) * 10) - 0.5) / 10));
   const leastKmh = kmh.toMetric(Math.floor(kmh.fromMetric(overKmh)) + 0.5);
   return [vehicleId, from ? Date.parse(from) : 0, untilMs, leastKm, leastKmh];
+}
+
+function selectTrips(vehicleId: string, { cut, ...filter }: Selection, beforeMs?: number) {
+  const values: unknown[] = filterValues(vehicleId, filter, beforeMs);
+  if (!cut) return { source: `trips WHERE ${MATCHES_FILTER}`, values };
+
+  const { sinceMs, underWay } = cut;
+  const part = underWay && {
+    start_ms: underWay.startMs,
+    start_place: underWay.startPlace,
+    distance_km: underWay.distanceKm,
+    max_kmh: underWay.maxKmh,
+  };
+  return {
+    source: `${CUT_TRIPS} WHERE ${MATCHES_FILTER}`,
+    values: [...values, sinceMs, underWay?.id, part],
+  };
 }
 
 export function toTripSummary(row: TripRow, now: number): TripSummary {
@@ -63,16 +90,18 @@ export function toTripSummary(row: TripRow, now: number): TripSummary {
 export function readTrips(
   db: Queryable,
   vehicleId: string,
-  filter: TripFilter,
+  filter: Selection,
   page: { beforeMs: number | undefined; limit: number },
 ): Promise<TripRow[]> {
+  const { source, values } = selectTrips(vehicleId, filter, page.beforeMs);
   return db.query(
-    `SELECT ${TRIP_COLUMNS} FROM trips WHERE ${MATCHES_FILTER} ORDER BY start_ms DESC LIMIT $6`,
-    [...filterValues(vehicleId, filter, page.beforeMs), page.limit],
+    `SELECT ${TRIP_COLUMNS} FROM ${source} ORDER BY start_ms DESC LIMIT $${values.length + 1}`,
+    [...values, page.limit],
   );
 }
 
-export function readTripTotals(db: Queryable, vehicleId: string, filter: TripFilter) {
+export function readTripTotals(db: Queryable, vehicleId: string, filter: Selection) {
+  const { source, values } = selectTrips(vehicleId, filter);
   return db
     .query<TripPage["totals"]>(
       `SELECT count(*) AS trips,
@@ -80,8 +109,8 @@ export function readTripTotals(db: Queryable, vehicleId: string, filter: TripFil
          coalesce(sum(distance_km) FILTER (WHERE carried), 0) AS "carriedKm",
          coalesce(sum((end_ms - start_ms)::float8) FILTER (WHERE NOT carried), 0) / 60000
            AS "durationMin"
-       FROM trips WHERE ${MATCHES_FILTER}`,
-      filterValues(vehicleId, filter),
+       FROM ${source}`,
+      values,
     )
     .then(only);
 }

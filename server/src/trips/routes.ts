@@ -1,34 +1,41 @@
 import { type Coordinates, type Place, type RentalName, toInstant } from "@vanwarden/contract";
 import type { Handlers } from "../access/handlers";
-import type { Access } from "../access/vehicle-access";
+import { type Access, sinceMsOf } from "../access/vehicle-access";
 import type { Context } from "../platform/context";
 import { createFairQueue } from "../platform/fair-queue";
 import { PAGE_LIMIT, readCursor, toPage } from "../platform/http/paging";
 import type { estimatePosition } from "./read-past-position";
-import { readTrips, readTripTotals, toTripSummary } from "./read-trips";
+import { type Cut, readTrips, readTripTotals, toTripSummary } from "./read-trips";
 
 type TripRoute = "listTrips" | "readPastPosition";
 
 /** Done on the trips thread. */
-type PositionTasks = {
-  estimatePosition(vehicleId: string, at: number): ReturnType<typeof estimatePosition>;
+type HistoryTasks = {
+  readCut(vehicle: Access): Promise<Cut | undefined>;
+  estimatePosition(
+    vehicleId: string,
+    at: number,
+    sinceMs: number,
+  ): ReturnType<typeof estimatePosition>;
   findPlace(point: Coordinates): Promise<Place | null>;
 };
 
 export function tripRoutes(
   context: Context,
-  tasks: PositionTasks,
+  tasks: HistoryTasks,
   readRentalAt: (vehicle: Access, atMs: number) => Promise<RentalName | null>,
 ): Handlers<TripRoute> {
   const { db, clock } = context;
   const inTurn = createFairQueue(1);
 
   return {
-    async listTrips({ vehicle: { id }, query }) {
+    async listTrips({ userId, vehicle, query }) {
+      const { id, since } = vehicle;
+      const cut = since ? await inTurn(userId, () => tasks.readCut(vehicle)) : undefined;
       const [beforeMs] = readCursor(query.cursor, 1);
       const [totals, page] = await Promise.all([
-        readTripTotals(db, id, query),
-        readTrips(db, id, query, { beforeMs, limit: PAGE_LIMIT }).then((rows) =>
+        readTripTotals(db, id, { ...query, cut }),
+        readTrips(db, id, { ...query, cut }, { beforeMs, limit: PAGE_LIMIT }).then((rows) =>
           toPage(
             rows,
             (row) => toTripSummary(row, clock.now()),
@@ -41,7 +48,8 @@ export function tripRoutes(
 
     async readPastPosition({ userId, vehicle, query }) {
       const at = Date.parse(query.at);
-      const estimate = await inTurn(userId, () => tasks.estimatePosition(vehicle.id, at));
+      const sinceMs = sinceMsOf(vehicle);
+      const estimate = await inTurn(userId, () => tasks.estimatePosition(vehicle.id, at, sinceMs));
       const where = at <= clock.now() ? estimate.where : null;
       const place = where && (await tasks.findPlace(where));
       return {
@@ -54,7 +62,7 @@ export function tripRoutes(
         address: place?.en ?? null,
         place,
         erased: estimate.erased,
-        fixAt: where && toInstant(where.fixMs),
+        fixAt: where && where.fixMs >= sinceMs ? toInstant(where.fixMs) : null,
         rental: at <= clock.now() ? await readRentalAt(vehicle, at) : null,
         tripId: estimate.trip?.id ?? null,
       };

@@ -2,7 +2,7 @@ import { MINUTE_MS, type TripExport, type TripSummary } from "@vanwarden/contrac
 import type { VisibleVehicle } from "../access/vehicle-access";
 import type { Context } from "../platform/context";
 import { type CsvColumn, createCsv } from "../platform/csv";
-import { readTrips, type TripRow, toTripSummary } from "./read-trips";
+import { type Cut, readTrips, type TripRow, toTripSummary } from "./read-trips";
 
 const TRIPS_PER_CHUNK = 250;
 
@@ -12,7 +12,7 @@ const minutesOf = ({ startAt, endAt }: TripSummary) =>
 export function tripsCsv(
   { db, clock }: Pick<Context, "db" | "clock">,
   vehicle: VisibleVehicle,
-  query: TripExport,
+  query: TripExport & { cut?: Cut },
 ) {
   async function* pages() {
     let rows: TripRow[] = [];

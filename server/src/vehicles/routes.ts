@@ -1,3 +1,4 @@
+import { stateSeenBy } from "../access/as-seen-by";
 import type { Handlers } from "../access/handlers";
 import { toPhones } from "../access/topics";
 import { eraseNow } from "../erasure/erase-history";
@@ -64,7 +65,7 @@ export function vehicleRoutes(context: Context, attempts: Context): Handlers<Veh
 
     async readState({ vehicle }) {
       const [state = null] = await readStatesByIds(db, [vehicle.id]);
-      return state;
+      return state && stateSeenBy(state, vehicle);
     },
   };
 }

@@ -7,6 +7,7 @@ import { keepStatements } from "../../rentals/erase-rental";
 import { outdateStatementsWithin } from "../../rentals/outdated-statements";
 import { updateStatement, updateStatements } from "../../rentals/update-statements";
 import { createTheftPageTask } from "../../theft/page-task";
+import { readCut } from "../../trips/cut-trips";
 import { packFixes } from "../../trips/pack-fixes";
 import { estimatePosition } from "../../trips/read-past-position";
 import { inOneSnapshot } from "../../trips/snapshot";
@@ -40,9 +41,10 @@ export function createTripTasks(databaseUrl: string, findPlace: FindPlace) {
     packFixes: () => packFixes(db),
     erasePositions: (now: number) =>
       erasePositions({ db, findPlace, keepFigures: keepStatements.bind(null, db) }, now),
-    ...createDownloadTasks(db),
-    estimatePosition: (vehicleId: string, at: number) =>
-      inOneSnapshot(db, (tx) => estimatePosition(tx, vehicleId, at)),
+    ...createDownloadTasks(db, findPlace),
+    readCut: readCut.bind(null, db, findPlace),
+    estimatePosition: (vehicleId: string, at: number, sinceMs: number) =>
+      inOneSnapshot(db, (tx) => estimatePosition(tx, vehicleId, at, sinceMs)),
     readTheftPage: createTheftPageTask(db, findPlace),
     findPlace: async (point: Coordinates) => findPlace(point),
     findPlaces: async (points: Coordinates[]) => points.map(findPlace),
