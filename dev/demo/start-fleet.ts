@@ -25,6 +25,13 @@ function addVehicle(account: ApiClient, card: UnitCard, { name, plate }: DemoVeh
   });
 }
 
+/** The history arrives as backlog, whose alarms would otherwise still be open. */
+async function closePastAlarm(account: ApiClient, { serial }: UnitCard) {
+  const vehicles = await account.call("listVehicles");
+  const id = vehicles.find(({ unitSerial }) => unitSerial === serial)?.openAlarm?.id;
+  if (id) await account.call("closeAlarm", { id, body: { note: "Checked, and all is well." } });
+}
+
 function pastOf(vehicle: DemoVehicle, untilMs: number) {
   const fittings = { ...FULLY_FITTED, ...vehicle.fittings };
   const [road, random] = [townsOf(ROADS[vehicle.road]), seededRandom(vehicle.name)];
@@ -77,6 +84,7 @@ async function installUnit(
     unit.start();
     unit.radio.switchOff();
   }
+  await closePastAlarm(account, card);
   if (vehicle.scene) unit.firmware.act(vehicle.scene);
   return { name, card, unit, road, random };
 }
