@@ -14,7 +14,7 @@ const NOTE: FieldSpec = {
   label: "alarms.note",
   problem: "alarms.noteProblem",
   hint: "alarms.noteHint",
-  input: { autoCapitalize: "sentences", autoComplete: "off", autoCorrect: true },
+  input: { autoCapitalize: "sentences", autoComplete: "off", autoCorrect: true, multiline: true },
 };
 
 export function CloseAlarmScreen({ route }: RouteProps<"CloseAlarm">) {

@@ -11,6 +11,7 @@ import { useDirections } from "./hooks/use-directions";
 import { AlarmActions, AlarmCourse } from "./parts/alarm-response";
 import { LatestCommand } from "./parts/latest-command";
 import { NotLoaded } from "./parts/not-loaded";
+import { ValveAction } from "./parts/valve-action";
 import { VehicleScreen } from "./parts/vehicle-screen";
 import type { RouteProps } from "./routes";
 
@@ -18,6 +19,7 @@ function LoadedEvent({ event, vehicle }: { event: VehicleEvent; vehicle: KnownVe
   const navigation = useNavigation();
   const openDirections = useDirections();
   const sender = useCommandSender(vehicle);
+  const isGas = event.category === "gas";
   const alarmId = alarmIdOf(event, vehicle);
   const alarm = alarmId
     ? {
@@ -32,12 +34,14 @@ function LoadedEvent({ event, vehicle }: { event: VehicleEvent; vehicle: KnownVe
       <EventDetail
         event={event}
         vehicle={vehicle}
-        sender={sender}
+        valve={isGas && <ValveAction vehicle={vehicle} sender={sender} />}
         alarm={alarm}
         onDashboard={openDashboard}
         onDirections={openDirections}
       />
-      {isInAlarm(vehicle) && <LatestCommand vehicle={vehicle} refusal={sender.refusal} />}
+      {(isGas || isInAlarm(vehicle)) && (
+        <LatestCommand vehicle={vehicle} refusal={sender.refusal} />
+      )}
     </>
   );
 }

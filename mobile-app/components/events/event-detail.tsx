@@ -22,7 +22,6 @@ import type { KnownVehicle } from "@/domain/fleet";
 import { isInAlarm, positionOf } from "@/domain/vehicle-status";
 import { describeMoment, joinParts } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
-import type { CommandSender } from "../commands/command-sender";
 import { DirectionsButton } from "../map/directions-button";
 import { MapPanel } from "../map/map-panel";
 import { nameOfZoneId } from "../zones/zone-view";
@@ -32,14 +31,14 @@ import { eventLook } from "./event-view";
 type Props = {
   event: VehicleEvent;
   vehicle: KnownVehicle;
-  sender: CommandSender;
+  valve: ReactNode;
   /** For an event that belongs to an alarm. */
   alarm?: { actions: ReactNode; course: ReactNode };
   onDashboard(): void;
   onDirections(to: Coordinates): void;
 };
 
-export function EventDetail({ event, vehicle, sender, alarm, onDashboard, onDirections }: Props) {
+export function EventDetail({ event, vehicle, valve, alarm, onDashboard, onDirections }: Props) {
   const copy = useCopy();
   const { t, formats, language } = copy;
   const { pins, tones } = useColors();
@@ -72,9 +71,7 @@ export function EventDetail({ event, vehicle, sender, alarm, onDashboard, onDire
             {t("status.gasAdvice")}
           </AppText>
         )}
-        {event.category === "gas" && isInAlarm(vehicle) && vehicle.state?.gasValveOpen && (
-          <ActionButton icon="pipe-valve" {...sender.buttonFor("gas_close")} />
-        )}
+        {valve}
         {detail ? <AppText variant="strong">{detail}</AppText> : null}
         {until ? (
           <DetailRow label={t("temporaryMode.until")} value={formats.dayAndTime(until)} />

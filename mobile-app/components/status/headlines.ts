@@ -51,14 +51,19 @@ export function describeTaker({ t }: Copy, { openAlarm }: Pick<VehicleStatus, "o
 /** An alarm stays red when it gets old: nothing has said that it is over. */
 export function alarmHeadline(copy: Copy, status: VehicleStatus): Headline {
   const { t } = copy;
-  const { gasAlarm, panic } = status.state ?? {};
+  const { state, staleness } = status;
+  const { gasAlarm, panic } = state ?? {};
   const title = t(gasAlarm ? "status.gas" : panic ? "status.panic" : "status.alarm");
   const cause = describeAlarm(copy, status, title);
   return {
     tone: "alarm",
     icon: gasAlarm ? "exit-run" : "alarm-light",
     title,
-    detail: joinParts(cause, (!cause || status.staleness) && describeSeen(copy, status)),
+    detail: joinParts(
+      cause,
+      state && !state.alarm && !staleness && modeLook(copy, state).label,
+      (!cause || staleness) && describeSeen(copy, status),
+    ),
     advice: gasAlarm ? t("status.gasAdvice") : describeTaker(copy, status),
   };
 }

@@ -44,7 +44,7 @@ export function TextField({ label, icon, hint, problem, trailing, ...input }: Te
           autoCorrect={false}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
-          style={styles.input}
+          style={[styles.input, input.multiline && styles.tall]}
           {...input}
         />
         {trailing}
@@ -73,6 +73,7 @@ const STYLES = createThemedStyles((colors) => ({
   },
   focused: { borderColor: colors.text },
   wrong: { borderColor: colors.tones.caution.accent },
+  tall: { minHeight: SIZE.tile, paddingVertical: SPACING.md, textAlignVertical: "top" },
   input: {
     flex: 1,
     minWidth: 0,

@@ -23,6 +23,7 @@ export const alarms: typeof english = {
       panic_off: "Durch Beenden des Panikalarms",
       contact: "Wieder erreichbar, unbewegt",
     },
+    valveClosed: "Das Gasventil ist zu",
     whereNow: "Wo es jetzt ist",
     whereThen: "Wo es geschah",
     timeline: "Verlauf",

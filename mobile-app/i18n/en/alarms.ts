@@ -21,6 +21,7 @@ export const alarms = {
       panic_off: "With Stop panic",
       contact: "Back in contact, unmoved",
     },
+    valveClosed: "The gas valve is closed",
     whereNow: "Where it is now",
     whereThen: "Where it happened",
     timeline: "Timeline",
