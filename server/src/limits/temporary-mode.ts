@@ -5,7 +5,7 @@ import {
   type TemporaryMode,
   toInstant,
 } from "@vanwarden/contract";
-import type { VisibleVehicle } from "../access/vehicle-access";
+import { holdAccess, type VisibleVehicle } from "../access/vehicle-access";
 import { advanceCommands } from "../commands/command-store";
 import { only, type Queryable } from "../platform/database/database";
 import { forbidden, Refusal } from "../platform/http/refusal";
@@ -26,6 +26,7 @@ function endOf({ kind, until }: TemporaryMode, vehicle: VisibleVehicle, now: num
 }
 
 async function lockForSwitch(tx: Queryable, vehicle: VisibleVehicle): Promise<void> {
+  await holdAccess(tx, vehicle);
   await lockVehicle(tx, vehicle);
   const present = presentSpell(only(await lockUnitRecords(tx, [vehicle.unitSerial])).watch.memory);
   if (present && !permitsTemporaryMode(vehicle.role, present.kind)) throw forbidden();
