@@ -130,10 +130,15 @@ describe("a forgotten password", () => {
     const emails = [(await confirmed()).user.email, unconfirmed, "nobody@example.com"];
     const answers = new Map(emails.map((email) => [email, []]));
     for (const n of range(1, 7)) {
-      for (const email of emails) {
-        const both = [await forgot(email, `198.51.100.${n}`), await reset(email, confirmationCode)];
-        answers.get(email).push(...both.map(({ status, body }) => [status, body]));
-      }
+      await Promise.all(
+        emails.map(async (email) => {
+          const both = [
+            await forgot(email, `198.51.100.${n}`),
+            await reset(email, confirmationCode),
+          ];
+          answers.get(email).push(...both.map(({ status, body }) => [status, body]));
+        }),
+      );
       await allSent();
     }
     const [first, ...others] = answers.values();
@@ -147,7 +152,8 @@ describe("a forgotten password", () => {
 
   test("one network can ask for 100 codes an hour", async () => {
     const { email } = (await confirmed()).user;
-    for (const _ of range(1, 100)) await forgot(`${randomUUID()}@example.com`, "192.0.2.7");
+    const forUnknown = () => forgot(`${randomUUID()}@example.com`, "192.0.2.7");
+    for (const _ of range(1, 5)) await Promise.all(range(1, 20).map(forUnknown));
     expect((await forgot(email, "192.0.2.7")).status).toBe(204);
     await allSent();
     expect(mail.unreadOf(email)).toEqual([]);

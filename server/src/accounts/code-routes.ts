@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import { limitAttempt } from "../access/attempts";
 import type { Handlers } from "../access/handlers";
 import { openSession } from "../access/sessions";
@@ -10,6 +11,14 @@ import { codeAttempt, ignoreLimit, sendCode } from "./send-code";
 import { confirmEmail, readUser } from "./users";
 
 export type CodeRoute = "sendConfirmation" | "confirmEmail" | "forgotPassword" | "resetPassword";
+
+const EVEN_TIME_MS = 150;
+
+/** Writing an account's rows takes a little longer, which would show that it exists. */
+function inEvenTime<Result>(work: Promise<Result>): Promise<Result> {
+  const floor = sleep(EVEN_TIME_MS);
+  return work.finally(() => floor);
+}
 
 /** The same for a wrong, used, expired or spent code, and for an address without an account. */
 function refuseWrongCode(): never {
@@ -49,11 +58,12 @@ export function codeRoutes(
     },
 
     async forgotPassword({ body: { email }, address }) {
-      if (sendsMail) await send({ email, purpose: "reset" }, address).catch(ignoreLimit);
+      if (sendsMail)
+        await inEvenTime(send({ email, purpose: "reset" }, address)).catch(ignoreLimit);
     },
 
     async resetPassword({ body: { email, password, ...body }, address }) {
-      const code = await verifyCode({ email, purpose: "reset" }, body.code, address);
+      const code = await inEvenTime(verifyCode({ email, purpose: "reset" }, body.code, address));
       const hash = await hashing(codeAttempt(address), () => hashPassword(password));
       const { userId } = code;
       return redeem(code, async (tx) => {
