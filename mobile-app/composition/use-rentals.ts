@@ -1,7 +1,7 @@
 import { useInfiniteQuery, useQuery, useQueryClient } from "@tanstack/react-query";
 import { permits, type Rental } from "@vanwarden/contract";
 import { type Fleet, rentalEnded, rentalReceived } from "@/domain/fleet";
-import { failureCodeOf } from "@/domain/request-error";
+import { ignoreIfGone } from "@/domain/request-error";
 import { RETRY_EVERY_MS } from "./account-cache";
 import { KEYS } from "./query-keys";
 import { changeFleet, useFleetSelector } from "./use-fleet";
@@ -65,9 +65,7 @@ export function useRentalChanges() {
     },
 
     async remove(rental: Rental) {
-      await call("deleteRental", { id: rental.id }).catch((error) => {
-        if (failureCodeOf(error) !== "not_found") throw error;
-      });
+      await call("deleteRental", { id: rental.id }).catch(ignoreIfGone);
       changeFleet(client, [rentalEnded(rental)]);
       client.removeQueries({ queryKey: rentalKey(rental.vehicleId, rental.id) });
       refetchLists(rental.vehicleId);

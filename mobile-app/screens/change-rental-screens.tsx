@@ -10,7 +10,7 @@ export function ReturnRentalScreen({ route }: RouteProps<"ReturnRental">) {
   const navigation = useNavigation();
   const call = useServer();
   return (
-    <RentalFrame {...route.params} title={t("rentals.return")}>
+    <RentalFrame {...route.params} needs="rent_out" title={t("rentals.return")}>
       {(rental) => (
         <RentalForm
           vehicleId={rental.vehicleId}
@@ -32,7 +32,7 @@ export function CorrectRentalScreen({ route }: RouteProps<"CorrectRental">) {
   const navigation = useNavigation();
   const call = useServer();
   return (
-    <RentalFrame {...route.params} title={t("rentals.correctTitle")}>
+    <RentalFrame {...route.params} needs="rent_out" title={t("rentals.correctTitle")}>
       {(rental) => (
         <RentalForm
           vehicleId={rental.vehicleId}

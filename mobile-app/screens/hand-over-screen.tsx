@@ -13,7 +13,7 @@ export function HandOverScreen({ route }: RouteProps<"HandOver">) {
   const { vehicleId } = route.params;
   const kind = route.params.past ? "enterPast" : "handOver";
   return (
-    <VehicleScreen vehicleId={vehicleId} title={t(`rentals.${kind}`)}>
+    <VehicleScreen needs="rent_out" vehicleId={vehicleId} title={t(`rentals.${kind}`)}>
       {() => (
         <RentalForm
           vehicleId={vehicleId}

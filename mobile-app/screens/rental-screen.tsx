@@ -11,6 +11,7 @@ import { useCopy } from "@/i18n/use-copy";
 import { ExportButton } from "./parts/export-button";
 import { RentalCorrections } from "./parts/rental-corrections";
 import { RentalFrame } from "./parts/rental-frame";
+import { RenterInvitation } from "./parts/renter-invitation";
 import type { RouteProps } from "./routes";
 
 function RentalDetail({ rental, vehicle }: { rental: Rental; vehicle: KnownVehicle }) {
@@ -31,6 +32,7 @@ function RentalDetail({ rental, vehicle }: { rental: Rental; vehicle: KnownVehic
           />
         )}
       </RentalTimes>
+      {mayChange && status !== "returned" && <RenterInvitation rentalId={rental.id} />}
       {status !== "upcoming" && <StatementPanel rental={rental} />}
       {mayChange && <RentalCorrections rental={rental} />}
     </PageScroll>

@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import type { Rental } from "@vanwarden/contract";
+import type { Permission, Rental } from "@vanwarden/contract";
 import type { ReactNode } from "react";
 import { useRental } from "@/composition/use-rentals";
 import { EmptyState } from "@/design-system";
@@ -13,12 +13,13 @@ import { VehicleScreen } from "./vehicle-screen";
 type Props = OfRental & {
   /** The rental's reference, unless given. */
   title?: string;
+  needs?: Permission;
   trailing?(rental: Rental, vehicle: KnownVehicle): ReactNode;
   children(rental: Rental, vehicle: KnownVehicle): ReactNode;
 };
 
 /** The shell of every screen about one rental, with its loading and deleted states. */
-export function RentalFrame({ vehicleId, rentalId, title, trailing, children }: Props) {
+export function RentalFrame({ vehicleId, rentalId, title, needs, trailing, children }: Props) {
   const { t } = useCopy();
   const query = useRental(vehicleId, rentalId, useIsFocused());
   const isGone = failureCodeOf(query.error) === "not_found";
@@ -31,6 +32,7 @@ export function RentalFrame({ vehicleId, rentalId, title, trailing, children }: 
   return (
     <VehicleScreen
       vehicleId={vehicleId}
+      needs={needs}
       source={isGone ? undefined : query}
       title={title ?? rental?.reference ?? t("rentals.rental")}
       trailing={(vehicle) => rental && trailing?.(rental, vehicle)}
