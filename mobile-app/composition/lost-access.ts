@@ -1,6 +1,7 @@
 import type { QueryClient } from "@tanstack/react-query";
 import { hasNarrowed } from "@/domain/access";
 import type { Fleet } from "@/domain/fleet";
+import { forgetPositions } from "./erased-history";
 import { KEYS } from "./query-keys";
 
 /** Drops what was fetched about a vehicle once it may no longer be seen, however the phone learns that. */
@@ -13,6 +14,8 @@ export function forgetOnLostAccess(client: QueryClient, onForgotten: () => void)
     const [before, vehicles] = [known, readVehicles()];
     if (before === vehicles) return;
     known = vehicles;
+    for (const { id, erasedAt } of Object.values(vehicles))
+      if (erasedAt && before[id] && erasedAt !== before[id].erasedAt) forgetPositions(client, id);
     const lost = Object.values(before).filter((vehicle) => {
       const now = vehicles[vehicle.id];
       return !now || (now !== vehicle && hasNarrowed(vehicle, now));

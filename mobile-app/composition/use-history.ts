@@ -42,8 +42,8 @@ export function useEvent(vehicleId: string, id: string) {
   return useQuery({
     queryKey: KEYS.event(vehicleId, id),
     queryFn: () => call("readEvent", { id }),
-    // An event never changes, and a list has it whole.
-    staleTime: "static",
+    // Only an erasure changes an event, and a list has it whole.
+    staleTime: Number.POSITIVE_INFINITY,
     initialData: () =>
       client
         .getQueriesData<InfiniteData<EventPage>>({ queryKey: KEYS.events(vehicleId) })

@@ -15,6 +15,7 @@ const FIGURES: (keyof TripSummary)[] = [
   "maxKmh",
   "carried",
   "inProgress",
+  "positionsErased",
 ];
 
 /** Backlog can change a trip, or merge it into another, so this follows whichever covers its time. */
@@ -23,19 +24,21 @@ export function useTrip(vehicleId: string, tripId: string) {
   const read = (id: string) => call("readTrip", { id, query: { maxPoints: TRACK_POINTS } });
 
   // The list is cheap, and a long track is not.
-  async function follow(shown: Trip) {
+  async function follow(shown: Trip, isInvalid?: boolean) {
     const query = { from: toInstant(Date.parse(shown.startAt) + 1), to: shown.endAt };
     const { items } = await call("listTrips", { id: vehicleId, query });
     const current = items.find(({ id }) => id === shown.id) ?? items.at(-1);
     const isUnchanged = current && FIGURES.every((name) => current[name] === shown[name]);
-    return isUnchanged ? shown : read((current ?? shown).id);
+    const mayHaveLostMore = isInvalid && current?.positionsErased;
+    return isUnchanged && !mayHaveLostMore ? shown : read((current ?? shown).id);
   }
 
   return useQuery({
     queryKey: [...KEYS.vehicle(vehicleId), "trip", tripId],
     queryFn({ client, queryKey }) {
       const shown = client.getQueryData<Trip>(queryKey);
-      return shown ? follow(shown) : read(tripId);
+      const isInvalid = client.getQueryState(queryKey)?.isInvalidated;
+      return shown ? follow(shown, isInvalid) : read(tripId);
     },
     refetchInterval: 2 * RETRY_EVERY_MS,
   });

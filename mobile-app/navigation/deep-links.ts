@@ -26,6 +26,7 @@ export const DEEP_LINKS: LinkingOptions<RootRoutes> = {
       },
       AlertExceptions: "vehicles/:vehicleId/exceptions",
       RenameVehicle: "vehicles/:vehicleId/rename",
+      PositionHistory: "vehicles/:vehicleId/position-history",
       NewPin: "vehicles/:vehicleId/pin",
       Limits: "vehicles/:vehicleId/limits",
       TemporaryMode: "vehicles/:vehicleId/temporary-mode",

@@ -21,6 +21,7 @@ import { JoinScreen } from "@/screens/join-screen";
 import { LimitsScreen } from "@/screens/limits-screen";
 import { NewPinScreen } from "@/screens/new-pin-screen";
 import { PeopleScreen } from "@/screens/people-screen";
+import { PositionHistoryScreen } from "@/screens/position-history-screen";
 import { PositionLookupScreen } from "@/screens/position-lookup-screen";
 import { RenameVehicleScreen } from "@/screens/rename-vehicle-screen";
 import { RentalScreen } from "@/screens/rental-screen";
@@ -70,6 +71,7 @@ export function SignedInStack() {
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       <Stack.Screen name="AlertExceptions" component={AlertExceptionsScreen} />
       <Stack.Screen name="RenameVehicle" component={RenameVehicleScreen} />
+      <Stack.Screen name="PositionHistory" component={PositionHistoryScreen} />
       <Stack.Screen name="NewPin" component={NewPinScreen} />
       <Stack.Screen name="Limits" component={LimitsScreen} />
       <Stack.Screen name="TemporaryMode" component={TemporaryModeScreen} />

@@ -31,7 +31,7 @@ export function NewPinScreen({ route }: RouteProps<"NewPin">) {
   }
 
   return (
-    <VehicleScreen vehicleId={vehicleId} title={t("pin.title")}>
+    <VehicleScreen vehicleId={vehicleId} needs="renew_pin" title={t("pin.title")}>
       {(vehicle) => (
         <PageScroll>
           {pin ? (

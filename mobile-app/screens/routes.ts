@@ -36,6 +36,7 @@ export type RootRoutes = {
   People: OfVehicle;
   Invite: OfVehicle;
   NewPin: OfVehicle;
+  PositionHistory: OfVehicle;
   Limits: OfVehicle;
   TemporaryMode: OfVehicle;
   Apply: OfVehicle;

@@ -48,7 +48,9 @@ export function TripDetailScreen({ route }: RouteProps<"TripDetail">) {
       title={trip ? tripTitle(copy, trip) : t("trips.trip")}
       subtitle={trip && joinParts(formats.shortDay(trip.startAt), tripTimes(copy, trip))}
       trailing={({ name }) =>
-        trip && <ExportButton label={t("trips.exportGpx")} onExport={() => exportTrack(name)} />
+        Boolean(trip?.points.length) && (
+          <ExportButton label={t("trips.exportGpx")} onExport={() => exportTrack(name)} />
+        )
       }
     >
       {() => (trip ? <TripDetail key={trip.id} trip={trip} lookup={lookup} /> : withoutTrip)}

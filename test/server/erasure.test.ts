@@ -107,6 +107,9 @@ test("an erased rental leaves no coordinate or address anywhere, and everything 
     events.map((event) => (isInside(event.occurredAt) ? { id: event.id, ...erased } : event)),
   );
   expect(await van.lookUp(300)).toMatchObject({ status: "unknown", erased: true, lat: null });
+  expect(await van.account.call("exportTrips", { id: van.id })).toContain(",erased,erased,");
+  expect(await van.account.call("exportEvents", { id: van.id })).toContain(",erased,,,");
+  expect(await van.account.call("exportTrack", tracks[2])).toMatch(/erased.*<trkseg>\s<\/trkseg>/);
   for (const minute of [69, 561]) expect((await van.lookUp(minute)).status).toBe("driving");
 
   await van.send(withEvents(plan.reports()));
@@ -181,12 +184,12 @@ test("a long erasure goes on after a restart, and clears the checkpoints of the 
   const fixes = plan.samples().map((sample) => ({ ...sample, vehicleId: van.id }));
   while (fixes.length > 0) await postFixes(world.db, fixes.splice(0, 10_000), world.clock.now());
   await settle();
-  const [rental, figures] = [await van.rent(0, 369), await van.figures()];
+  const [rental, figures] = [await van.rent(0, 371), await van.figures()];
   const answer = van.account.attempt("eraseRentalPositions", { id: rental.id }).catch(() => {});
   await expect.poll(() => hasErasures(world.db), { interval: 5 }).toBe(true);
   await Promise.all([world.restart(), answer]);
   await settle();
-  expect(await columnsHolding(world.db, fixesBetween(plan, 0, 369))).toEqual([]);
+  expect(await columnsHolding(world.db, fixesBetween(plan, 0, 371))).toEqual([]);
   expect(await van.figures()).toEqual(figures);
 });
 

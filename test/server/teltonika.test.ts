@@ -1,6 +1,6 @@
 import { connect } from "node:net";
 import { setTimeout as sleep } from "node:timers/promises";
-import { HOUR_MS } from "@vanwarden/contract";
+import { DAY_MS, HOUR_MS } from "@vanwarden/contract";
 import { beforeAll, expect, test } from "vitest";
 import {
   encodeFrame,
@@ -8,6 +8,7 @@ import {
   encodeRecords,
   KEEP_ALIVE,
 } from "../../dev/tracker/teltonika-frames";
+import { packSeenRecords } from "../../server/src/state/seen-records";
 import { recordingLog } from "../support/log";
 import { range } from "../support/reports";
 import { openTeltonikaLink, randomImei, teltonikaVehicle } from "../support/trackers";

@@ -12,6 +12,7 @@ import {
   Column,
   DetailRow,
   IconBadge,
+  Notice,
   PageScroll,
   Panel,
   Row,
@@ -93,21 +94,30 @@ export function EventDetail({ event, vehicle, valve, alarm, onDashboard, onDirec
         onPress={onDashboard}
       />
       {alarm?.course}
-      <MapPanel
-        height={SIZE.smallMap}
-        pins={
-          position
-            ? [
-                {
-                  id: event.id,
-                  label: title,
-                  color: look.tone === "alarm" ? pins.alarm : pins.vehicle,
-                  ...position,
-                },
-              ]
-            : []
-        }
-      />
+      {event.snapshot.positionErased ? (
+        <Notice
+          tone="quiet"
+          icon="map-marker-off"
+          title={t("erased.position")}
+          detail={t("erased.moment")}
+        />
+      ) : (
+        <MapPanel
+          height={SIZE.smallMap}
+          pins={
+            position
+              ? [
+                  {
+                    id: event.id,
+                    label: title,
+                    color: look.tone === "alarm" ? pins.alarm : pins.vehicle,
+                    ...position,
+                  },
+                ]
+              : []
+          }
+        />
+      )}
       {position && fixAt && Date.parse(fixAt) < occurredMs && (
         <AppText muted centered>
           {t("map.from", {

@@ -15,7 +15,10 @@ export const EventRow = memo(function EventRow({ event, vehicleName, onOpen }: P
     eventAuthor(copy, event),
     describeDetail(event, language, formats.system),
     nameOfZoneId(copy, event.snapshot.zones, event.zoneId),
-    event.place ? formats.address(event.place) : event.lat === null && t("map.unavailable"),
+    event.place
+      ? formats.address(event.place)
+      : event.lat === null &&
+          t(event.snapshot.positionErased ? "erased.position" : "map.unavailable"),
   );
 
   return (

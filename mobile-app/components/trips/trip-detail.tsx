@@ -17,13 +17,15 @@ import { useCopy } from "@/i18n/use-copy";
 import { ChartPanel } from "../common/chart-panel";
 import { MapPanel } from "../map/map-panel";
 import { type Lookup, toSpeedChart, withLookup } from "./speed-chart";
-import { tripDurationMs } from "./trip-view";
+import { missingPlace, tripDurationMs } from "./trip-view";
 
 export function TripDetail({ trip, lookup }: { trip: Trip; lookup?: Lookup }) {
-  const { t, formats } = useCopy();
+  const copy = useCopy();
+  const { t, formats } = copy;
   const pinColors = useColors().pins;
   const points = useMemo(() => withLookup(trip.points, lookup), [trip.points, lookup]);
   const { symbol, fromMetric } = formats.conversions.kmh;
+  const hasTrack = trip.points.length > 0;
   const speeds = useMemo(() => toSpeedChart(points), [points]);
 
   // A time, not an index: the points of a trip under way are thinned anew as it grows.
@@ -60,21 +62,33 @@ export function TripDetail({ trip, lookup }: { trip: Trip; lookup?: Lookup }) {
           detail={t("trips.carriedDetail")}
         />
       )}
-      <MapPanel height={SIZE.map} pins={pins} track={{ points, color: pinColors.armed }} />
-      <ChartPanel
-        label={t("trips.speed", { symbol })}
-        readout={readout}
-        height={SIZE.smallChart}
-        tone="safe"
-        points={speeds}
-        fromX={Date.parse(trip.startAt)}
-        toX={Date.parse(trip.endAt)}
-        describeX={formats.time}
-        convertY={fromMetric}
-        describeY={formats.number}
-        chosen={chosen ? index : null}
-        onChoose={(next) => setDraggedTo(speeds[next]?.x)}
-      />
+      {trip.positionsErased && (
+        <Notice
+          tone="quiet"
+          icon="map-marker-off"
+          title={t("erased.positions")}
+          detail={t(hasTrack ? "erased.partOfTrack" : "erased.track")}
+        />
+      )}
+      {hasTrack && (
+        <>
+          <MapPanel height={SIZE.map} pins={pins} track={{ points, color: pinColors.armed }} />
+          <ChartPanel
+            label={t("trips.speed", { symbol })}
+            readout={readout}
+            height={SIZE.smallChart}
+            tone="safe"
+            points={speeds}
+            fromX={Date.parse(trip.startAt)}
+            toX={Date.parse(trip.endAt)}
+            describeX={formats.time}
+            convertY={fromMetric}
+            describeY={formats.number}
+            chosen={chosen ? index : null}
+            onChoose={(next) => setDraggedTo(speeds[next]?.x)}
+          />
+        </>
+      )}
       <Row stretch>
         <ValueTile label={t("trips.distance")} {...formats.km(trip.distanceKm)} />
         <ValueTile label={t("trips.duration")} {...formats.duration(tripDurationMs(trip))} />
@@ -86,11 +100,11 @@ export function TripDetail({ trip, lookup }: { trip: Trip; lookup?: Lookup }) {
       <Panel>
         <DetailRow
           label={t("trips.start")}
-          value={trip.startPlace ? formats.address(trip.startPlace) : t("trips.unknownPlace")}
+          value={trip.startPlace ? formats.address(trip.startPlace) : missingPlace(copy, trip)}
         />
         <DetailRow
           label={t("trips.end")}
-          value={trip.endPlace ? formats.address(trip.endPlace) : t("trips.unknownPlace")}
+          value={trip.endPlace ? formats.address(trip.endPlace) : missingPlace(copy, trip)}
         />
       </Panel>
     </PageScroll>

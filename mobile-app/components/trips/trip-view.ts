@@ -4,8 +4,14 @@ import type { Copy } from "@/i18n/copy";
 import { withUnit } from "@/i18n/formats";
 import { describeMoment } from "@/i18n/phrases";
 
-export function tripTitle({ t }: Copy, { startPlace, endPlace }: TripSummary): string {
-  return [startPlace, endPlace].map((place) => place?.town ?? t("trips.unknownPlace")).join(" → ");
+export function missingPlace({ t }: Copy, { positionsErased }: TripSummary): string {
+  return t(positionsErased ? "erased.place" : "trips.unknownPlace");
+}
+
+export function tripTitle(copy: Copy, trip: TripSummary): string {
+  const { startPlace, endPlace, positionsErased } = trip;
+  if (positionsErased && !startPlace && !endPlace) return copy.t("erased.positions");
+  return [startPlace, endPlace].map((place) => place?.town ?? missingPlace(copy, trip)).join(" → ");
 }
 
 export function tripTimes(copy: Copy, { startAt, endAt }: TripSummary): string {
@@ -33,8 +39,10 @@ export function describePastPosition({ t, formats }: Copy, found: RouteAnswer<"r
   };
   return {
     place,
-    headline: t(`lookup.${kind}`, { place, speed: withUnit(formats.kmh(found.kmh)) }),
-    detail: details[kind],
+    headline: found.erased
+      ? t("erased.position")
+      : t(`lookup.${kind}`, { place, speed: withUnit(formats.kmh(found.kmh)) }),
+    detail: found.erased ? t("erased.moment") : details[kind],
     speedRange:
       min.value === max.value ? null : t("lookup.range", { min: min.value, max: withUnit(max) }),
   };

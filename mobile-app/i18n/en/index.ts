@@ -7,6 +7,7 @@ import { commands } from "./commands";
 import { common } from "./common";
 import { dashboard } from "./dashboard";
 import { equipment } from "./equipment";
+import { erasure } from "./erasure";
 import { events } from "./events";
 import { failures } from "./failures";
 import { fields } from "./fields";
@@ -36,6 +37,7 @@ export const en = {
   ...common,
   ...dashboard,
   ...equipment,
+  ...erasure,
   ...events,
   ...failures,
   ...fields,

@@ -18,6 +18,13 @@ export function OwnerRows({ vehicle, onRemoved }: { vehicle: KnownVehicle; onRem
           onPress={() => navigation.navigate("ReportStolen", { vehicleId })}
         />
       )}
+      {permits(role, "erase") && (
+        <LinkRow
+          icon="map-clock-outline"
+          label={t("retention.title")}
+          onPress={() => navigation.navigate("PositionHistory", { vehicleId })}
+        />
+      )}
       {permits(role, "renew_pin") && (
         <LinkRow
           icon="form-textbox-password"

@@ -18,6 +18,7 @@ function RemovalDialog({ vehicle, onRemove, onClose }: DialogProps) {
   const { id, name, capabilities, pinUnconfirmed } = vehicle;
   const everything = { id, query: csvOptionsOf(formats) };
   const trips = useAction(() => share("exportTrips", everything, `${name} ${t("tabs.Trips")}`));
+  const events = useAction(() => share("exportEvents", everything, `${name} ${t("tabs.Events")}`));
   const remove = usePressGuard(id, { onPress: onRemove }, "");
 
   function openNewPin() {
@@ -35,6 +36,7 @@ function RemovalDialog({ vehicle, onRemove, onClose }: DialogProps) {
         {t(isTracker(capabilities) ? "tracker.removeDetail" : "settings.removeDetail")}
       </AppText>
       <LinkRow icon="export-variant" label={t("removal.exportTrips")} {...trips} />
+      <LinkRow icon="export-variant" label={t("removal.exportEvents")} {...events} />
       <AppText>{t(pinUnconfirmed ? "removal.unconfirmedPin" : "removal.pin")}</AppText>
       <LinkRow icon="form-textbox-password" label={t("pin.make")} onPress={openNewPin} />
     </Dialog>

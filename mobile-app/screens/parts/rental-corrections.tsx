@@ -5,6 +5,7 @@ import { useServer } from "@/composition/use-server";
 import { type ActionState, LinkRow, Panel, type Question, useConfirm } from "@/design-system";
 import { useCopy } from "@/i18n/use-copy";
 import { useAction } from "../hooks/use-action";
+import { RentalErasure } from "./rental-erasure";
 
 export function RentalCorrections({ rental }: { rental: Rental }) {
   const { t } = useCopy();
@@ -42,6 +43,7 @@ export function RentalCorrections({ rental }: { rental: Rental }) {
           })}
         />
       )}
+      <RentalErasure rental={rental} />
       <LinkRow
         icon="trash-can-outline"
         label={t("rentals.delete")}

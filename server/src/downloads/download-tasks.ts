@@ -62,7 +62,7 @@ export function createDownloadTasks(db: Database, findPlace: FindPlace) {
       chunks:
         request.format === "json"
           ? tripJson(toTripSummary(trip, now), takePages(pages))
-          : trackGpx(request.vehicle.name, takePages(pages)),
+          : trackGpx(request.vehicle.name, takePages(pages), trip.positionsErased),
       heldBytes: pages.reduce((bytes, page) => bytes + page.length, 0),
     };
   }

@@ -63,7 +63,11 @@ export function eventsCsv(db: Queryable, vehicle: VisibleVehicle, query: EventEx
     { en: "Detail", de: "Details", cell: (event) => describeDetail(event, language, query) },
     { en: "Source", de: "Auslöser", cell: ({ source }) => source && SOURCES[source][language] },
     { en: "Person", de: "Person", cell: (event) => event.by?.displayName },
-    { en: "Place", de: "Ort", cell: (event) => csv.address(event.place) },
+    {
+      en: "Place",
+      de: "Ort",
+      cell: (event) => csv.address(event.place, event.snapshot.positionErased),
+    },
     { en: "Latitude", de: "Breitengrad", cell: (event) => csv.figure(event.lat, 5) },
     { en: "Longitude", de: "Längengrad", cell: (event) => csv.figure(event.lon, 5) },
     { en: "Speed", de: "Tempo", measure: "kmh", decimals: 0, value: (event) => event.snapshot.kmh },

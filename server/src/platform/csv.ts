@@ -9,6 +9,7 @@ import {
 import { type Options, stringify } from "csv-stringify/sync";
 
 const YES = { en: "yes", de: "ja" };
+const ERASED = { en: "erased", de: "gelöscht" };
 const STARTS_A_FORMULA = /^[=+\-@\t\r＝＋－＠]/;
 
 /** A number, which may begin with a minus where text may not. */
@@ -58,7 +59,8 @@ export function createCsv(options: CsvOptions) {
     figure,
     time: (at: string | number) => times.format(new Date(at)),
     yes: (isSo: boolean) => (isSo ? YES[language] : ""),
-    address: (place: Place | null) => place && addressOf(place, language, options),
+    address: (place: Place | null, isErased?: true) =>
+      place ? addressOf(place, language, options) : isErased && ERASED[language],
 
     /** The headings, and then a chunk of text for each page of rows. */
     async *file<Row>(columns: CsvColumn<Row>[], pages: AsyncIterable<Row[]>) {
