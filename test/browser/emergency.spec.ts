@@ -119,7 +119,7 @@ test("'Arm anyway' names the change of mode, and asks again about a zone that op
   await expect(app.dialog).toContainText("Hood");
   expect((await vehicle.state()).armMode).toBe("stay_home");
   await app.tap("Arm anyway");
-  await expect(app.text("Armed")).toBeVisible();
+  await expect(app.button(/^Alarm.* · Armed/)).toBeVisible();
 });
 
 test("a question names its vehicle, and another's push closes it unanswered", async ({
