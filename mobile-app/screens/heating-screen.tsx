@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
-import { SECOND_MS, settingsInForce } from "@vanwarden/contract";
+import { permits, SECOND_MS, settingsInForce } from "@vanwarden/contract";
 import { HeaterControls } from "@/components/heater/heater-controls";
 import { describeNextStart } from "@/components/timers/timer-view";
 import { useHeaterTimers } from "@/composition/use-heater-timers";
@@ -43,7 +43,7 @@ function Heating({ vehicle }: { vehicle: KnownVehicle }) {
         sender={sender}
         nextStart={describeNextStart(copy, timers?.filter(({ skipCode }) => !skipCode) ?? [], now)}
         timers={<HeaterTimers vehicle={vehicle} timers={timers} hasFailed={isError} now={now} />}
-        onSettings={openSettings}
+        onSettings={permits(vehicle.role, "configure") ? openSettings : undefined}
       />
       <LatestCommand vehicle={vehicle} refusal={sender.refusal} />
     </>

@@ -1,5 +1,5 @@
 import { type RouteProp, StackActions, useNavigation, useRoute } from "@react-navigation/native";
-import type { Settings } from "@vanwarden/contract";
+import { permits, type Settings } from "@vanwarden/contract";
 import { useEffect, useRef, useState } from "react";
 import type { ScrollView } from "react-native";
 import { NotifyMatrixGroup } from "@/components/settings/notify-matrix";
@@ -7,9 +7,10 @@ import { SaveBar } from "@/components/settings/save-bar";
 import { UnitSettingsGroups } from "@/components/settings/unit-settings-groups";
 import { VehicleGroup } from "@/components/settings/vehicle-group";
 import { useSettings } from "@/composition/use-settings";
-import { PageScroll } from "@/design-system";
+import { LinkRow, PageScroll } from "@/design-system";
 import { categoriesOf } from "@/domain/abilities";
 import type { KnownVehicle } from "@/domain/fleet";
+import { useCopy } from "@/i18n/use-copy";
 import { useLeaveGuard } from "./hooks/use-leave-guard";
 import { useSettingsDraft } from "./hooks/use-settings-draft";
 import { useSettingsPhase } from "./hooks/use-settings-phase";
@@ -17,6 +18,7 @@ import { useSettingsSave } from "./hooks/use-settings-save";
 import { ApplyRow } from "./parts/apply-row";
 import { LimitRows } from "./parts/limit-rows";
 import { NotLoaded } from "./parts/not-loaded";
+import { OwnAccess } from "./parts/own-access";
 import { OwnerRows } from "./parts/owner-rows";
 import { RentalsRow } from "./parts/rental-link";
 import { VehicleScreen } from "./parts/vehicle-screen";
@@ -25,7 +27,9 @@ import type { OfVehicle, VehicleTabRoutes } from "./routes";
 type Props = { vehicle: KnownVehicle; settings: Settings; jumpTo: VehicleTabRoutes["Settings"] };
 
 function SettingsEditor({ vehicle, settings, jumpTo }: Props) {
+  const { t } = useCopy();
   const navigation = useNavigation();
+  const mayConfigure = permits(vehicle.role, "configure");
   const phase = useSettingsPhase(vehicle, settings);
   const { values, change, hasChanges, takeChange, discard } = useSettingsDraft(settings);
   const saving = useSettingsSave(settings, { hasChanges, takeChange });
@@ -46,15 +50,17 @@ function SettingsEditor({ vehicle, settings, jumpTo }: Props) {
     <>
       <PageScroll ref={scrollView}>
         <LimitRows vehicle={vehicle} />
-        <UnitSettingsGroups
-          values={values}
-          confirmed={phase === "confirmed" ? null : settings.confirmed}
-          offered={vehicle.capabilities.settings}
-          hasHeater={vehicle.heaterType !== "none"}
-          batteryV={vehicle.state?.batteryV ?? null}
-          onChange={change}
-          onHeaterLayout={({ nativeEvent }) => setHeaterY(nativeEvent.layout.y)}
-        />
+        {mayConfigure && (
+          <UnitSettingsGroups
+            values={values}
+            confirmed={phase === "confirmed" ? null : settings.confirmed}
+            offered={vehicle.capabilities.settings}
+            hasHeater={vehicle.heaterType !== "none"}
+            batteryV={vehicle.state?.batteryV ?? null}
+            onChange={change}
+            onHeaterLayout={({ nativeEvent }) => setHeaterY(nativeEvent.layout.y)}
+          />
+        )}
         <NotifyMatrixGroup
           categories={categoriesOf(vehicle)}
           levels={values}
@@ -63,15 +69,23 @@ function SettingsEditor({ vehicle, settings, jumpTo }: Props) {
           onChange={change}
         />
         <ApplyRow vehicle={vehicle} hasChanges={hasChanges} />
-        <VehicleGroup
-          unitSerial={vehicle.unitSerial}
-          onRename={() => navigation.navigate("RenameVehicle", { vehicleId: vehicle.id })}
-        >
-          <RentalsRow vehicle={vehicle} />
-          <OwnerRows vehicle={vehicle} onRemoved={leave} />
-        </VehicleGroup>
+        {mayConfigure && (
+          <VehicleGroup
+            unitSerial={vehicle.unitSerial}
+            onRename={() => navigation.navigate("RenameVehicle", { vehicleId: vehicle.id })}
+          >
+            <LinkRow
+              icon="account-multiple"
+              label={t("people.title")}
+              onPress={() => navigation.navigate("People", { vehicleId: vehicle.id })}
+            />
+            <RentalsRow vehicle={vehicle} />
+            <OwnerRows vehicle={vehicle} onRemoved={leave} />
+          </VehicleGroup>
+        )}
+        {vehicle.role !== "owner" && <OwnAccess vehicle={vehicle} onLeft={leave} />}
       </PageScroll>
-      <SaveBar phase={phase} hasChanges={hasChanges} {...saving} />
+      <SaveBar phase={mayConfigure ? phase : "confirmed"} hasChanges={hasChanges} {...saving} />
     </>
   );
 }

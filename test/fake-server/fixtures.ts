@@ -129,6 +129,19 @@ export function createFixtures(now = Date.now()) {
     requestedAt: null,
     updatedAt: at,
   };
+  const grant = {
+    id: randomUUID(),
+    role: "guest",
+    vehicleId,
+    vehicleName: vehicle.name,
+    owner: { id: user.id, displayName: user.displayName },
+    user: null,
+    from: at,
+    until: toInstant(now + HOUR_MS),
+    codeExpiresAt: toInstant(now + HOUR_MS),
+    note: null,
+  };
+  const invitation = { ...grant, code: "7KQ2-M9XD-4TWB" };
   const session = { token: "fixture-token-0123456789", user };
   const spread = { min: 12, mean: 12.5, max: 13 };
 
@@ -141,6 +154,10 @@ export function createFixtures(now = Date.now()) {
     changeProfile: user,
     registerDevice: { delivers: true },
     listGrants: [],
+    createGrant: invitation,
+    inviteRenter: invitation,
+    previewGrant: grant,
+    acceptGrant: grant,
     listVehicles: [vehicle],
     addVehicle: vehicle,
     changeVehicle: vehicle,

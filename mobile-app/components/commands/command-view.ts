@@ -20,6 +20,7 @@ const REASONS = new Map<string | null, CopyKey>([
   ["battery_low", "failures.battery_low"],
   ["zones_open", "failures.zones_open"],
   ["vehicle_removed", "failures.not_found"],
+  ["access_ended", "people.senderGone"],
   ["ignition_on", "commands.ignitionOn"],
 ]);
 

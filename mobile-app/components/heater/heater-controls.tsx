@@ -28,7 +28,7 @@ type Props = {
   sender: CommandSender;
   nextStart?: string;
   timers: ReactNode;
-  onSettings(): void;
+  onSettings?(): void;
 };
 
 export function HeaterControls(props: Props) {
@@ -76,9 +76,11 @@ export function HeaterControls(props: Props) {
         </AppText>
       </Panel>
       {props.timers}
-      <Panel rows>
-        <LinkRow icon="tune-variant" label={t("heater.settings")} onPress={onSettings} />
-      </Panel>
+      {onSettings && (
+        <Panel rows>
+          <LinkRow icon="tune-variant" label={t("heater.settings")} onPress={onSettings} />
+        </Panel>
+      )}
     </PageScroll>
   );
 }

@@ -36,6 +36,7 @@ export const people: typeof english = {
         detail: "Du erhältst keine Alarme mehr. Zurück kommst du nur mit einer neuen Einladung.",
       },
     },
+    senderGone: "Der Zugang der Person, die ihn gesendet hat, ist beendet.",
     own: "Dein Zugang",
     role: "Rolle",
     time: "Zeitraum",

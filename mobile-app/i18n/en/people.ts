@@ -34,6 +34,7 @@ export const people = {
         detail: "You will get no more alerts. To come back, you need a new invitation.",
       },
     },
+    senderGone: "The access of the person who sent it has ended.",
     own: "Your access",
     role: "Role",
     time: "Time",

@@ -12,9 +12,10 @@ import { type Caller, endSession, endSessionsOfUser, openSession } from "../acce
 import { eraseNow } from "../erasure/erase-history";
 import { removeVehiclesOfOwner } from "../erasure/remove-vehicles";
 import { endCodes } from "../mail/codes";
-import type { Context } from "../platform/context";
+import { endGrantsOfUser } from "../people/change-grants";
 import type { Queryable } from "../platform/database/database";
 import { Refusal } from "../platform/http/refusal";
+import type { StepContext } from "../state/step-unit";
 import { type CodeRoute, codeRoutes } from "./code-routes";
 import { createHashingQueue, hashPassword, storePassword, verifyPassword } from "./passwords";
 import { ignoreLimit, sendCode } from "./send-code";
@@ -35,7 +36,7 @@ function refuseWrongPassword(): never {
 }
 
 export function accountRoutes(
-  context: Context,
+  context: StepContext,
   sendsMail: boolean,
 ): Handlers<AccountRoute | CodeRoute> {
   const { db, clock } = context;
@@ -136,6 +137,7 @@ export function accountRoutes(
       const vehicleIds = await withOwnPassword(call, async (tx, { id, email }) => {
         // No vehicle can be added past this lock.
         await tx.query("SELECT FROM users WHERE id = $1 FOR UPDATE", [id]);
+        await endGrantsOfUser(tx, context, id);
         const removed = await removeVehiclesOfOwner(tx, id, clock.now());
         await endSessionsOfUser(tx, id);
         await clearAttempts(tx, email);

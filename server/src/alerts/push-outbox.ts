@@ -1,4 +1,5 @@
 import { DAY_MS, toInstant } from "@vanwarden/contract";
+import { roleAt } from "../access/vehicle-access";
 import type { Context } from "../platform/context";
 import { outboxOf } from "../platform/outbox";
 import { composePush, type OutboxRow } from "./compose-push";
@@ -46,7 +47,9 @@ export async function claimPushes({ db, clock }: Context, room: Room, inHand: nu
           'detail', p.detail, 'occurredAt', p.occurred_at, 'zone', CASE WHEN p.zone_kind IS NOT NULL
             THEN json_build_object('kind', p.zone_kind, 'label', p.zone_label) END
         ) FROM vehicles v WHERE v.id = p.vehicle_id) AS event
-     FROM leased p JOIN next USING (id) JOIN devices d ON d.id = p.device_id ORDER BY place`,
+     FROM leased p JOIN next USING (id) JOIN devices d ON d.id = p.device_id
+     WHERE p.vehicle_id IS NULL OR ${roleAt("$1", "p.user_id", "p.vehicle_id")} IS NOT NULL
+     ORDER BY place`,
     [
       toInstant(now),
       inHand,

@@ -27,3 +27,12 @@ export function cancelCommand({ db, clock }: Context, { id, query }: Call<"cance
     throw new Refusal("not_cancellable", "The command has gone to the unit, or has ended.");
   });
 }
+
+/** One that has gone to the unit is left to its result. */
+export function failUnsentCommandsOf(tx: Queryable, userId: string, vehicleIds: string[]) {
+  const sql = {
+    set: "status = 'failed', error = 'access_ended'",
+    where: "c.sent_by = $1 AND c.vehicle_id = ANY($2) AND c.dispatched_at IS NULL",
+  };
+  return advanceCommands(tx, sql, [userId, vehicleIds]);
+}

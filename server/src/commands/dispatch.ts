@@ -1,4 +1,5 @@
 import { COMMAND_TIMEOUT_MS, type Command, findRefusal, toInstant } from "@vanwarden/contract";
+import { roleAt } from "../access/vehicle-access";
 import type { Context } from "../platform/context";
 import type { Queryable } from "../platform/database/database";
 import type { StepContext } from "../state/step-unit";
@@ -15,6 +16,10 @@ import { readSituation } from "./situation";
 
 const VEHICLE_OF_UNIT = "SELECT id FROM vehicles WHERE unit_serial = $1";
 
+// A command from before senders were stored has none.
+const SENDER_HAS_ACCESS = `(c.sent_by IS NULL OR c.sent_by = v.owner_id
+  OR ${roleAt("$2", "c.sent_by", "c.vehicle_id")} IS NOT NULL)`;
+
 /** Lets a queued command go once a fresh state has come that takes it. Its 60 seconds start then. */
 async function releaseQueuedCommand(tx: Queryable, serial: string, stateMs: number, now: number) {
   await lockUnits(tx, [serial]);
@@ -23,7 +28,11 @@ async function releaseQueuedCommand(tx: Queryable, serial: string, stateMs: numb
 
   const refusal = findRefusal(command, await readSituation(tx, command.vehicleId));
   if (refusal) return failCommandsOfVehicles(tx, [command.vehicleId], refusal.code).then(() => []);
-  return advanceCommands(tx, { set: "dispatched_at = $2, expires_at = $3", where: "c.id = $1" }, [
+  const sql = {
+    set: "dispatched_at = $2, expires_at = $3",
+    where: `c.id = $1 AND ${SENDER_HAS_ACCESS}`,
+  };
+  return advanceCommands(tx, sql, [
     command.id,
     toInstant(now),
     toInstant(now + COMMAND_TIMEOUT_MS),
@@ -37,7 +46,8 @@ async function releaseQueuedCommand(tx: Queryable, serial: string, stateMs: numb
 export function dispatchCommand({ db, clock }: Context, serial: string, stateMs: number) {
   const sql = {
     set: "dispatched_at = coalesce(dispatched_at, $2)",
-    where: `v.unit_serial = $1 AND ${isInTime("$2")} AND (NOT queued OR dispatched_at IS NOT NULL)`,
+    where: `v.unit_serial = $1 AND ${isInTime("$2")} AND (NOT queued OR dispatched_at IS NOT NULL)
+      AND ${SENDER_HAS_ACCESS}`,
   };
   return db.transaction(async (tx): Promise<Command | undefined> => {
     const now = clock.now();

@@ -9,7 +9,12 @@ export function commandRoutes(
 ): Handlers<"sendCommand" | "readCommand" | "cancelCommand"> {
   const { db, clock } = context;
   return {
-    sendCommand: (call) => createCommand(context, call),
+    sendCommand(call) {
+      // Two people may choose the same key, and neither must get the other's command for it.
+      const { idempotencyKey: key, userId, vehicle } = call;
+      const idempotencyKey = key && vehicle.role !== "owner" ? `${userId} ${key}` : key;
+      return createCommand(context, { ...call, idempotencyKey });
+    },
 
     readCommand: ({ id }) => db.transaction((tx) => readCommand(tx, id, clock.now())),
 

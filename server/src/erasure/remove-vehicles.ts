@@ -22,6 +22,7 @@ export async function removeVehiclesOfUnits(tx: Queryable, serials: string[], no
 
   await tx.query(
     `WITH unsent AS (DELETE FROM pushes WHERE vehicle_id = ANY($1)),
+          ungranted AS (DELETE FROM grants WHERE vehicle_id = ANY($1)),
           unsorted AS (DELETE FROM new_spans WHERE vehicle_id = ANY($1))
      UPDATE vehicles SET removed = true, owner_id = NULL, unit_serial = NULL, name = '', plate = NULL
      WHERE id = ANY($1)`,

@@ -104,6 +104,10 @@ export function endGrantsOfUser(tx: Queryable, context: StepContext, userId: str
   return changeGrants(tx, context, "DELETE FROM grants WHERE user_id = $1", [userId]);
 }
 
+export async function endAllInvitations(tx: Queryable): Promise<number> {
+  return (await tx.query("DELETE FROM grants WHERE user_id IS NULL RETURNING id")).length;
+}
+
 /**
  * Follows up the next grant whose start or end has come. Access itself goes by the clock, and never
  * waits for this. True while there may be more.

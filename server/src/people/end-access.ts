@@ -1,3 +1,4 @@
+import { failUnsentCommandsOf } from "../commands/cancel-command";
 import { endFerriesOf } from "../limits/temporary-mode";
 import type { Queryable } from "../platform/database/database";
 import type { StepContext } from "../state/step-unit";
@@ -18,4 +19,5 @@ export async function endAccess(
   await deleteTimers(tx, "user_id = $1 AND vehicle_id = ANY($2)", [userId, vehicleIds]);
   await endLinksOfPerson(tx, userId, vehicleIds);
   await endFerriesOf(tx, context, userId, vehicleIds);
+  await failUnsentCommandsOf(tx, userId, vehicleIds);
 }
