@@ -33,15 +33,15 @@ export type CopyPlan = {
 
 const SETTING_NAMES = unitSettingsSchema.keyof().options;
 
-function takesSetting({ capabilities, heaterType }: EquippedVehicle, name: SettingName): boolean {
-  return (
-    capabilities.settings.includes(name) && !(heaterType === "none" && name.startsWith("heater"))
-  );
+function takesSetting({ capabilities }: EquippedVehicle, name: SettingName, hasHeater: boolean) {
+  return capabilities.settings.includes(name) && (hasHeater || !name.startsWith("heater"));
 }
 
 export function valuesToCopy(source: EquippedVehicle) {
   return {
-    settings: SETTING_NAMES.filter((name) => takesSetting(source, name)),
+    settings: SETTING_NAMES.filter((name) =>
+      takesSetting(source, name, source.heaterType !== "none"),
+    ),
     limits: LIMIT_NAMES.filter((name) => takesLimit(source.capabilities, name)),
     // Gas always pushes.
     alerts: categoriesOf(source).filter((category) => category !== "gas"),
@@ -71,15 +71,17 @@ function alertChange({ settings, chosen }: Template): SettingsChange {
 
 export function planCopy(
   template: Template,
-  target: EquippedVehicle & Pick<Vehicle, "role">,
+  target: EquippedVehicle & Pick<Vehicle, "role" | "state">,
 ): CopyPlan {
   const { chosen } = template;
   const mayConfigure = permits(target.role, "configure");
+  // A unit that has never reported has not told its fittings either.
+  const mayHaveHeater = target.heaterType !== "none" || target.state === null;
   const settings = SETTING_NAMES.filter((name) => chosen.has(name));
   const limits = LIMIT_NAMES.filter((name) => chosen.has(name));
   const skipped: ValueName[] = mayConfigure
     ? [
-        ...settings.filter((name) => !takesSetting(target, name)),
+        ...settings.filter((name) => !takesSetting(target, name, mayHaveHeater)),
         ...limits.filter(
           (name) => template.limits[name] !== null && !takesLimit(target.capabilities, name),
         ),

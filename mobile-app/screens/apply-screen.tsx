@@ -142,7 +142,7 @@ export function ApplyScreen({ route }: RouteProps<"Apply">) {
   const { vehicleId } = route.params;
   const [settings, limits] = [useSettings(vehicleId), useLimits(vehicleId)];
   return (
-    <VehicleScreen vehicleId={vehicleId} title={t("apply.title")} source={limits}>
+    <VehicleScreen vehicleId={vehicleId} title={t("apply.title")} needs="configure" source={limits}>
       {(vehicle) =>
         settings.data && limits.data ? (
           <ApplySteps source={vehicle} settings={settings.data} limits={limits.data} />

@@ -49,12 +49,12 @@ test("the desk's morning: trouble is on top with its reason, and its events are 
   await app.tap("Back");
   await expect(app.text("5 need attention")).toBeVisible();
 
-  // Four stand in one yard: the first tap zooms in, and the second lists them.
+  // Three stand in one yard: the first tap zooms in, and the second lists them.
   await app.tap("Show on a map");
   quiet.act((board) => disturb(board, "shock"));
-  await app.tap("4 vehicles · 1 in alarm");
+  await app.tap("3 vehicles · 1 in alarm");
   await expect(app.button(/^Van 3/)).toHaveCount(0);
-  await app.tap("4 vehicles · 1 in alarm");
+  await app.tap("3 vehicles · 1 in alarm");
   await app.tap(/^Van 1/);
   await expect(app.heading("Van 1")).toBeVisible();
 });

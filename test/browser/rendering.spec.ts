@@ -12,6 +12,7 @@ test("one update renders one card", async ({ fake }) => {
   await app.page.addInitScript({ path: PROBE });
   await app.page.goto(new URL(app.page.url()).origin);
   await expect(app.text("Armed")).toHaveCount(3);
+  await expect(app.text("Annecy, France")).toBeVisible();
   await expect.poll(() => fake.io.sockets.sockets.size).toBe(1);
 
   await app.page.evaluate("probe.countsRenders = true");

@@ -174,8 +174,8 @@ test("job 5: know who disarmed", async ({ world, desk }) => {
   const app = await desk();
   await app.tap(/Big Blue/);
   await app.tab("Events");
-  await expect(app.button(/^Disarmed with the fob/)).not.toContainText("From the app");
-  await app.tap(/^Disarmed \d.*From the app/);
+  await expect(app.button(/^Disarmed with the fob/)).not.toContainText("Test account");
+  await app.tap(/^Disarmed \d.*By Test account/);
   await expect(app.text("Command from the app")).toBeVisible();
 });
 
@@ -188,7 +188,7 @@ test("job 6: catch a flat battery in its chart", async ({ world, desk }) => {
   const app = await desk();
   await app.tap(/Big Blue/);
   await app.tap(/^Battery/);
-  const lowest = app.text("Lowest").locator("..");
+  const lowest = app.text("Lowest").locator("../..");
   await expect(lowest).toContainText("12.3 V");
   await app.tap(app.radio("7 days"));
   await expect(lowest).toContainText("11.4 V");

@@ -27,6 +27,7 @@ export function MapDrawing({
   const covered: Box[] = [
     scaleBar,
     controls,
+    ...pins.map((pin) => ({ ...toPixel(pin), halfWidth: 9, halfHeight: 9 })),
     ...buttons.map((marker) => ({ ...toPixel(marker), halfWidth: 24, halfHeight: 30 })),
   ];
 

@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS, NATIVE_CAPABILITIES, toInstant } from "@vanwarden/contract";
 import { expect, test } from "vitest";
 import { cardView } from "../fleet/card-view";
-import { arrangeFleet, summarizeAttention, toEntries } from "../fleet/fleet-view";
+import { arrangeFleet, summarizeAttention, toEntry } from "../fleet/fleet-view";
 import { copy } from "./english";
 
 const now = Date.UTC(2027, 0, 8, 8);
@@ -40,7 +40,7 @@ test("alarms come first, then each reason by its urgency, then the names", () =>
     van("s", {}, { settingsRefused: true }),
     van("a"),
   ];
-  const entries = toEntries(inOrder.toReversed(), now);
+  const entries = inOrder.toReversed().map((vehicle) => toEntry(vehicle, now));
   expect(arrangeFleet(entries, "").all).toEqual(inOrder.map(({ id }) => id));
   expect(summarizeAttention(copy, entries, true).label).toBe("8 need attention");
 });
@@ -51,7 +51,7 @@ test.each([
   ["rented until later", van("a", {}, { rental: { startAt: ago(DAY_MS), dueAt: ago(-HOUR_MS) } })],
   ["a guest's, with refused settings", van("a", {}, { settingsRefused: true, role: "guest" })],
 ])("a vehicle that is %s needs nobody", (_, vehicle) => {
-  const entries = toEntries([vehicle], now);
+  const entries = [toEntry(vehicle, now)];
   expect(summarizeAttention(copy, entries, true).label).toBe("Nothing needs attention");
   expect(summarizeAttention(copy, entries, false).label).toBe("Not live");
 });

@@ -7,7 +7,7 @@ import { createFixtures } from "../../../test/fake-server/fixtures";
 import { zonesWith } from "../../../test/support/reports";
 import { questionBefore } from "../commands/command-question";
 import { snapshotRows } from "../events/snapshot-view";
-import { toEntries } from "../fleet/fleet-view";
+import { toEntry } from "../fleet/fleet-view";
 import { gasHeadline } from "../gas/gas-view";
 import { heaterHeadline } from "../heater/heater-view";
 import { positionLook } from "../map/position-view";
@@ -50,10 +50,7 @@ test("a phone that stands still stays armed, but its position is marked as old",
   const status = statusOf(phone, {}, 3 * HOUR_MS);
   expect(securityHeadline(copy, status)).toMatchObject({ title: "Armed", detail: "seen 3 h ago" });
   expect(positionLook(copy, phone, status, {}).stale).toBe(true);
-  expect(toEntries({ phone, wired }, status.now).map(({ offline }) => offline)).toEqual([
-    false,
-    true,
-  ]);
+  expect([phone, wired].map((each) => toEntry(each, status.now).offline)).toEqual([false, true]);
 });
 
 test("only a phone that has been quiet for over a day asks to be checked", () => {

@@ -24,7 +24,7 @@ export function isOtherLimit(name: string): boolean {
 
 /** Why a vehicle may need someone, the most urgent first. */
 const TESTS = {
-  stolen: ({ stolen }) => stolen,
+  stolen: ({ stolen }, now) => stolen && now < Date.parse(stolen.expiresAt),
   limit: ({ state }, now) => exceededNow(state, now).some(isOtherLimit),
   silent: isSilent,
   battery: ({ state }) => state && batteryLook(state.batteryV, state.exceeded).isLow,

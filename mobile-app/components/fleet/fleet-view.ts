@@ -1,4 +1,4 @@
-import type { VehiclesById } from "@/domain/fleet";
+import type { KnownVehicle } from "@/domain/fleet";
 import { findByName, type Named } from "@/domain/name-search";
 import { countsAsOffline, isInAlarm } from "@/domain/vehicle-status";
 import type { Copy } from "@/i18n/copy";
@@ -16,15 +16,15 @@ export type FleetEntry = Named & {
   reason: (typeof REASONS)[number] | undefined;
 };
 
-export function toEntries(vehicles: VehiclesById, now: number): FleetEntry[] {
-  return Object.values(vehicles).map((vehicle) => ({
+export function toEntry(vehicle: KnownVehicle, now: number): FleetEntry {
+  return {
     id: vehicle.id,
     name: vehicle.name,
     plate: vehicle.plate,
     alarm: isInAlarm(vehicle),
     offline: countsAsOffline(vehicle, now),
     reason: reasonsForAttention(vehicle, now)[0],
-  }));
+  };
 }
 
 function rankOf({ alarm, reason }: FleetEntry): number {

@@ -8,6 +8,8 @@ import { DirectionsButton } from "./directions-button";
 import { MapPanel } from "./map-panel";
 import { positionLook } from "./position-view";
 
+const SPREAD = { justifyContent: "space-between", rowGap: SPACING.xs } as const;
+
 type Props = {
   vehicle: KnownVehicle;
   status: VehicleStatus;
@@ -31,21 +33,21 @@ export function LivePosition({ vehicle, status, track, onDirections }: Props) {
       {look && (
         <Panel stale={look.stale}>
           <Column gap="xs">
-            <Row wrap style={{ justifyContent: "space-between", rowGap: 0 }}>
+            <Row wrap style={SPREAD}>
               <AppText variant="title">{look.place}</AppText>
               <AppText variant="title">{look.speed}</AppText>
             </Row>
-            <AppText variant="mono" muted>
-              {joinParts(look.time, look.age)}
-            </AppText>
-            <Row wrap style={{ rowGap: SPACING.xs }}>
+            <Row wrap style={SPREAD}>
+              <AppText variant="mono" muted>
+                {look.time}
+              </AppText>
               <AppText variant="mono" muted selectable>
                 {copy.formats.coordinates(look.position)}
               </AppText>
-              <AppText variant="mono" muted>
-                {look.accuracy}
-              </AppText>
             </Row>
+            <AppText variant="mono" muted>
+              {joinParts(look.age, look.accuracy)}
+            </AppText>
           </Column>
           <DirectionsButton onPress={() => onDirections(look.position)} />
         </Panel>

@@ -17,9 +17,10 @@ const plan = (names, target) =>
     { role: "manager", heaterType: "original", capabilities: NATIVE_CAPABILITIES, ...target },
   );
 
-test("a vehicle without a heater gets the other settings", () => {
+test("a vehicle known to have no heater gets the other settings", () => {
   const { settings, skipped } = plan(["shockSens", "heaterTargetC"], { heaterType: "none" });
   expect([settings, skipped]).toEqual([{ shockSens: 5 }, ["heaterTargetC"]]);
+  expect(plan(["heaterTargetC"], { heaterType: "none", state: null }).skipped).toEqual([]);
 });
 
 test("a limit that a tracker can't measure is skipped, unless it is off", () => {

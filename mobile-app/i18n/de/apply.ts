@@ -21,8 +21,8 @@ export const apply: typeof english = {
     count: "{{n}} von {{total}}",
     stages: {
       sending: "Wird übertragen…",
-      open: "Ganz übernommen. Die übrigen stehen unten.",
-      done: "Übertragen und bestätigt",
+      open: "übertragen · die übrigen stehen unten",
+      done: "übertragen und bestätigt",
     },
     quoted: "„{{name}}“",
     cantTake: "Nicht ausgestattet für {{names}}.",

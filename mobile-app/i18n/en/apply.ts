@@ -14,8 +14,8 @@ export const apply = {
     count: "{{n}} of {{total}}",
     stages: {
       sending: "Applying…",
-      open: "Fully applied. The rest are below.",
-      done: "Applied and confirmed",
+      open: "applied · the others are below",
+      done: "applied and confirmed",
     },
     quoted: "“{{name}}”",
     cantTake: "Not equipped for {{names}}.",
