@@ -33,7 +33,7 @@ export async function readAlarm(db: Queryable, id: string, vehicle: Access): Pro
   const { summary, closing, takenBy } = await findAlarm(db, id, vehicle);
   const closedAt = closing ? toInstant(closing.atMs) : null;
   const [timeline, notes, [closer]] = await Promise.all([
-    readTimeline(db, vehicle.id, summary.openedAt, closedAt),
+    readTimeline(db, vehicle, summary.openedAt, closedAt),
     // Once a guest's part is closed, a further note is about what came before their time.
     db.query<Alarm["notes"][number]>(
       `SELECT text, ${personWithId("by_id")} AS by, written_at AS "writtenAt" FROM alarm_notes

@@ -1,22 +1,21 @@
-import { EVENT_CATEGORIES, type TimelineEntry } from "@vanwarden/contract";
+import type { TimelineEntry } from "@vanwarden/contract";
 import { personWithId } from "../access/person";
+import type { Access } from "../access/vehicle-access";
+import { HIDDEN_CODES } from "../events/read-events";
 import type { Queryable } from "../platform/database/database";
 
 const ENTRIES_PER_END = 10;
-const CATEGORIES = EVENT_CATEGORIES.filter((category) => category !== "service");
 
 function fromEnd(direction: "ASC" | "DESC", count: number): string {
-  const first = `ORDER BY occurred_at ${direction}, arrival ${direction} LIMIT ${count}`;
-  return `(SELECT id FROM unnest($2::text[]) AS wanted(name), LATERAL (
-    SELECT id, occurred_at, arrival FROM events
-    WHERE vehicle_id = $1 AND category = wanted.name AND occurred_at BETWEEN $3 AND $4 ${first}
-  ) AS e ${first})`;
+  return `(SELECT id FROM events
+    WHERE vehicle_id = $1 AND occurred_at BETWEEN $2 AND $3 AND code <> ALL($4::int[])
+    ORDER BY occurred_at ${direction}, arrival ${direction} LIMIT ${count})`;
 }
 
 /** How it began and how it stands, however many events lie between. */
 export async function readTimeline(
   db: Queryable,
-  vehicleId: string,
+  { id, role }: Access,
   from: string,
   to: string | null,
 ): Promise<TimelineEntry[]> {
@@ -30,7 +29,7 @@ export async function readTimeline(
        ${fromEnd("ASC", ENTRIES_PER_END + 1)} UNION ALL ${fromEnd("DESC", ENTRIES_PER_END)}
      ))
      ORDER BY occurred_at, arrival`,
-    [vehicleId, CATEGORIES, from, to ?? "infinity"],
+    [id, from, to ?? "infinity", HIDDEN_CODES.get(role)],
   );
   const hasGap = rows.length > 2 * ENTRIES_PER_END;
   if (hasGap) rows.splice(ENTRIES_PER_END, 1);

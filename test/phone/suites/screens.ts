@@ -29,7 +29,8 @@ test("every screen renders, exports reach the share sheet, and signing out leave
   await app.tap("Big Blue");
   await app.sees(/^All closed/);
   await app.visit("Heater", "Factory-fitted heater");
-  await app.visit("Gas", "No gas alarm");
+  await app.visit("Gas", "No gas alarm", () => app.tap("Call 112"));
+  expect(require("expo-linking").openURL).toHaveBeenCalledWith("tel:112");
   await app.visit("Additional zones", /Bike/);
   await app.visit("Battery", "Lowest", layOutChart);
 
