@@ -1,6 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { useForm, useStore } from "@tanstack/react-form";
-import { DEFAULT_SETTINGS, type HeaterTimer } from "@vanwarden/contract";
+import {
+  DEFAULT_SETTINGS,
+  type HeaterTimer,
+  type HeaterTimerChange,
+  type NewHeaterTimer,
+} from "@vanwarden/contract";
 import { useState } from "react";
 import { Keyboard } from "react-native";
 import { draftOf, readDraft } from "@/components/timers/timer-draft";
@@ -16,6 +21,7 @@ import {
   Notice,
   useConfirm,
 } from "@/design-system";
+import { differences, pick } from "@/domain/edits";
 import { newIdempotencyKey } from "@/domain/idempotency-key";
 import { describeFailure } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
@@ -38,6 +44,13 @@ function TimerForm({ vehicleId, timer }: OfVehicle & { timer?: HeaterTimer }) {
   const [idempotencyKey] = useState(newIdempotencyKey);
   const [failure, setFailure] = useState<string | null>(null);
 
+  /** What another phone has changed meanwhile is kept. An ended timer needs the new end that is shown. */
+  function editsOf(wanted: NewHeaterTimer): HeaterTimerChange {
+    const shown = readDraft(copy, defaultValues, now).timer;
+    if (!shown || !timer || Date.parse(timer.until) <= now) return wanted;
+    return pick(wanted, differences(wanted, shown));
+  }
+
   const form = useForm({
     defaultValues,
     async onSubmit({ value }): Promise<void> {
@@ -46,7 +59,7 @@ function TimerForm({ vehicleId, timer }: OfVehicle & { timer?: HeaterTimer }) {
       if (!wanted) return;
       Keyboard.dismiss();
       const saving = timer
-        ? change(timer.id, { ...wanted, enabled: true })
+        ? change(timer.id, { ...editsOf(wanted), enabled: true })
         : add(wanted, idempotencyKey);
       await saving.then(leave, (error) => setFailure(describeFailure(copy, error)));
     },

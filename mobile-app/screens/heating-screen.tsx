@@ -41,7 +41,7 @@ function Heating({ vehicle }: { vehicle: KnownVehicle }) {
         events={events}
         awaitsSettings={!isFetched}
         sender={sender}
-        nextStart={describeNextStart(copy, timers?.filter(({ skipCode }) => !skipCode) ?? [], now)}
+        nextStart={describeNextStart(copy, timers ?? [], now)}
         timers={<HeaterTimers vehicle={vehicle} timers={timers} hasFailed={isError} now={now} />}
         onSettings={permits(vehicle.role, "configure") ? openSettings : undefined}
       />

@@ -1,4 +1,4 @@
-import { permits, THEFT_LINK_DAYS } from "@vanwarden/contract";
+import { THEFT_LINK_DAYS } from "@vanwarden/contract";
 import { stolenMark } from "@/components/theft/theft-view";
 import { useAdapters } from "@/composition/adapters";
 import { useConnection } from "@/composition/connection";
@@ -8,7 +8,6 @@ import {
   ActionButton,
   AppText,
   DetailRow,
-  EmptyState,
   LinkRow,
   Notice,
   PageScroll,
@@ -118,14 +117,12 @@ function ReportStolen({ vehicle }: { vehicle: KnownVehicle }) {
 export function ReportStolenScreen({ route }: RouteProps<"ReportStolen">) {
   const { t } = useCopy();
   return (
-    <VehicleScreen vehicleId={route.params.vehicleId} title={t("theft.title")}>
-      {(vehicle) =>
-        permits(vehicle.role, "report_stolen") ? (
-          <ReportStolen vehicle={vehicle} />
-        ) : (
-          <EmptyState icon="lock-outline" title={t("failures.forbidden")} />
-        )
-      }
+    <VehicleScreen
+      vehicleId={route.params.vehicleId}
+      title={t("theft.title")}
+      needs="report_stolen"
+    >
+      {(vehicle) => <ReportStolen vehicle={vehicle} />}
     </VehicleScreen>
   );
 }

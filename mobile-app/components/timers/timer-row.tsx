@@ -7,6 +7,7 @@ import {
   Icon,
   Notice,
   Row,
+  SPACING,
   Tappable,
   Toggle,
   useColors,
@@ -31,7 +32,9 @@ export function TimerRow({ timer, now, isOwn, controls }: Props) {
   const { muted } = useColors();
   const { time, schedule, isOn, hasEnded, obstacle, isElsewhere } = describeTimer(copy, timer, now);
   const note = joinParts(
-    isOn ? describeNextStart(copy, [timer], now) : t(hasEnded ? "timers.ended" : "common.off"),
+    isOn
+      ? describeNextStart(copy, [{ ...timer, skipCode: null }], now)
+      : t(hasEnded ? "timers.ended" : "common.off"),
     !isOwn && t("timers.setBy", { name: timer.setBy.displayName }),
   );
   const summary = (
@@ -50,7 +53,7 @@ export function TimerRow({ timer, now, isOwn, controls }: Props) {
   );
 
   return (
-    <Column gap="sm">
+    <Column gap="sm" style={{ paddingBottom: SPACING.sm }}>
       {controls ? (
         <Row>
           <Tappable

@@ -3,7 +3,7 @@ import { startOfDay } from "@/domain/days";
 import { momentsOfLocalTime } from "@/domain/local-time";
 import type { Copy } from "@/i18n/copy";
 import { withUnit } from "@/i18n/formats";
-import { describeDay, joinParts } from "@/i18n/phrases";
+import { joinParts } from "@/i18n/phrases";
 
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
@@ -43,12 +43,21 @@ function describeWeekdays(copy: Copy, weekdays: number[]): string {
 /** By the phone's clock. A start in a saved list may have passed. */
 export function describeNextStart(copy: Copy, timers: HeaterTimer[], now: number) {
   const { t, formats } = copy;
-  const starts = timers.map(({ nextAt }) => Date.parse(nextAt ?? "")).filter((at) => at >= now);
-  if (starts.length === 0) return undefined;
-  const at = Math.min(...starts);
-  const day =
-    startOfDay(at) === startOfDay(now, 1) ? t("timers.tomorrow") : describeDay(copy, at, now);
-  return t("timers.next", { when: `${day}, ${formats.time(at)}` });
+  const [next] = timers
+    .map(({ nextAt, skipCode }) => ({ at: Date.parse(nextAt ?? ""), skipCode }))
+    .filter(({ at }) => at >= now)
+    .sort((a, b) => a.at - b.at);
+  if (!next) return undefined;
+
+  const { at, skipCode } = next;
+  const nearDays = {
+    [startOfDay(now)]: t("common.today"),
+    [startOfDay(now, 1)]: t("timers.tomorrow"),
+  };
+  const day = nearDays[startOfDay(at)] ?? `${formats.weekday(at)} ${formats.shortDay(at)}`;
+  return t(skipCode ? "timers.nextInDoubt" : "timers.next", {
+    when: `${day}, ${formats.time(at)}`,
+  });
 }
 
 export function describeTimer(copy: Copy, timer: HeaterTimer, now: number) {

@@ -9,6 +9,7 @@ export const timers: typeof english = {
     switch: "Timer um {{time}}",
     change: "Timer um {{time}} ändern",
     next: "Nächster Start: {{when}}",
+    nextInDoubt: "Fällt womöglich aus: {{when}}",
     tomorrow: "Morgen",
     everyDay: "Täglich",
     until: "bis {{day}}",

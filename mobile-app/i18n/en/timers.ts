@@ -7,6 +7,7 @@ export const timers = {
     switch: "Timer at {{time}}",
     change: "Change the timer at {{time}}",
     next: "Next start: {{when}}",
+    nextInDoubt: "May be skipped: {{when}}",
     tomorrow: "Tomorrow",
     everyDay: "Every day",
     until: "until {{day}}",

@@ -104,6 +104,7 @@ export function timerRoutes({ db, clock }: Context): Handlers<TimerRoute> {
         if (!timer.enabled) {
           await withdrawStarts(tx, [timer]);
           timer.commandId = null;
+          timer.spot = null;
         }
         // A start that is due just now is kept.
         const afterMs = timer.nextAt ? Math.min(now, Date.parse(timer.nextAt) - 1) : now;
