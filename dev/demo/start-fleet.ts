@@ -11,6 +11,7 @@ import { SimulatedUnit, type UnitOptions } from "../unit/simulated-unit";
 import { type DemoUnit, setOff } from "./demo-unit";
 import { liveThrough } from "./history";
 import { DEMO_LOGINS } from "./logins";
+import { inviteDemoPeople } from "./people";
 import { rentOut } from "./rentals";
 import { ROADS, townsOf } from "./roads";
 import { type DemoVehicle, demoVehicles, FEATURED_RENTALS } from "./vehicles";
@@ -129,5 +130,6 @@ export async function startFleet(site: Site, rentals: number): Promise<DemoUnit[
     setInterval(() => setOff(demo, "driven"), NEXT_DRIVE_EVERY_MS).unref();
   }
   await rentOut(accounts.rental, FEATURED_RENTALS);
+  await inviteDemoPeople(site.serverUrl, accounts);
   return fleet;
 }

@@ -48,14 +48,17 @@ async function launch() {
   );
   await bundled;
 
-  const { owner, rental, empty } = DEMO_LOGINS;
+  const { owner, partner, rental, staff, guest, empty } = DEMO_LOGINS;
   console.log(`
   App            http://${publicHost}:${ports.app}
   Unit console   http://${publicHost}:${ports.console}
   Server         http://${publicHost}:${ports.server}
 
   Owner          ${owner.email}
+  Their partner  ${partner.email}
   Rental company ${rental.email}
+  Its staff      ${staff.email}
+  Its guest      ${guest.email}
   Empty account  ${empty.email}
   Password       ${owner.password}
 

@@ -3,6 +3,7 @@ import { expect, test } from "vitest";
 import { apiClient } from "../../dev/tools/api-client";
 import { issueCards } from "../../dev/tools/local-server";
 import { newAccount, PASSWORD } from "../support/accounts";
+import { letIn, offerOf } from "../support/people";
 import { openPhone } from "../support/phone-socket";
 import { openLink } from "../support/raw-link";
 import { doorAlarm, range, withCodes } from "../support/reports";
@@ -37,6 +38,16 @@ test("everything crosses between two servers that started at once, and each push
   expect(await link.closed).toBe(4000);
 
   const elsewhere = apiClient(unitSide.url, account.token);
+  const guest = await letIn(
+    account,
+    await newAccount(phoneSide.url),
+    offerOf(Date, { id }, "guest"),
+  );
+  const guestPhone = await openPhone(phoneSide.url, guest.token);
+  await elsewhere.call("endGrant", guest.grant);
+  expect((await guest.attempt("readState", { id })).status).toBe(404);
+  await expect.poll(() => guestPhone.all("vehicle:removed")).toEqual([{ vehicleId: id }]);
+
   await elsewhere.call("removeVehicle", { id });
   await latest("vehicle:removed").toEqual({ vehicleId: id });
   await elsewhere.call("signOut");

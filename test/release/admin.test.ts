@@ -44,7 +44,7 @@ test("reset-password signs every phone out, clears failed attempts and prints a 
   expect([await signIn(PASSWORD), await signIn(password)]).toEqual([401, 200]);
 });
 
-test("after-restore ends sign-ins, pushes and open commands, resends settings, and says what is left", async () => {
+test("after-restore ends sign-ins, pushes, invitations and open commands, resends settings, and says what is left", async () => {
   const { account, card, id, link, command } = await world.vehicle();
   await account.call("registerDevice", { body: { token: "lost-phone", platform: "ios" } });
   const { type, version, ...values } = await link.next("settings");
@@ -53,6 +53,7 @@ test("after-restore ends sign-ins, pushes and open commands, resends settings, a
   await link.drop();
   world.clock.advance(HOUR_MS);
   const queued = (await command("heater_start", { minutes: 30 })).body;
+  await account.call("createGrant", { body: { role: "manager" } });
 
   expect(await admin("after-restore")).toMatch(/Open commands ended: 1\n.*sales and removals/s);
   expect((await account.attempt("readProfile")).status).toBe(401);
@@ -62,6 +63,7 @@ test("after-restore ends sign-ins, pushes and open commands, resends settings, a
   const again = apiClient(world.url, token);
   expect(await again.call("readCommand", queued)).toMatchObject({ status: "failed" });
   expect(await again.call("readSettings", { id })).toMatchObject({ status: "pending" });
+  expect(await again.call("listGrants")).toEqual([]);
   const back = await world.link(card);
   const resent = await back.next("settings");
   expect(resent).toMatchObject(values);

@@ -253,3 +253,12 @@ describe("for an offline vehicle", () => {
     expect(await vehicle.statusOf(body)).toBe("timeout");
   });
 });
+
+test("no unit can answer another's command", async () => {
+  const [vehicle, other] = [await world.vehicle(), await world.vehicle()];
+  const { body } = await vehicle.command("arm");
+  await vehicle.link.next("command");
+  other.link.send({ type: "result", id: body.id, ok: true });
+  await other.link.report();
+  expect(await vehicle.statusOf(body)).toBe("pending");
+});
