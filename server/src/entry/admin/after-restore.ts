@@ -34,6 +34,7 @@ Vehicles whose settings will be sent again: ${done.vehicles}
 
 Still to do:
 - Repeat the sales and removals since the dump. Former owners have those vehicles back until you run reset-unit for each. Give the new PIN to today's owner.
+- Positions erased and PINs replaced since the dump are back. Tell owners to repeat both in the app.
 - Passwords changed and accounts deleted since the dump are back too. Run reset-password for each.
 - People whose access was revoked since the dump have it back. Tell owners to check People.
 - Tell every user to sign in again. A signed-out phone gets no alarms. They must also switch their heater timers on, and report a stolen vehicle anew.`;
