@@ -26,13 +26,13 @@ export const erasure: typeof english = {
   retention: {
     title: "Positionsverlauf",
     intro:
-      "Du und deine Verwalter sehen, wo dieses Fahrzeug war. Gäste sehen nur ihre eigene Zeit.",
+      "Positionen geben Fahrten ihren Verlauf und Ereignissen ihren Ort. Teilst du das Fahrzeug, sehen Verwalter alle, Gäste nur ihre eigene Zeit.",
     keep: "Positionen aufbewahren",
     days: "{{n}} Tage",
     always: "Immer",
     alwaysDetail: "Nichts wird gelöscht, bis du das Fahrzeug entfernst.",
     limitedDetail:
       "Ältere Fahrtverläufe und Adressen werden täglich gelöscht. Zeiten, Strecken und Ereignisse bleiben.",
-    allVehicles: "Für alle {{n}} eigenen Fahrzeuge",
+    allVehicles: "Für alle eigenen Fahrzeuge ({{n}})",
   },
 };

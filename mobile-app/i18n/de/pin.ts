@@ -21,7 +21,7 @@ export const pin: typeof english = {
   removal: {
     exportTrips: "Erst Fahrten exportieren",
     exportEvents: "Erst Ereignisse exportieren",
-    pin: "Wer das Gerät als Nächstes hinzufügt, braucht die PIN auf der Karte. Erzeuge eine neue, wenn sie fehlt oder Vorbesitzer oder Mieter sie kennen könnten.",
+    pin: "Wer das Gerät als Nächstes hinzufügt, braucht die PIN auf der Karte. Erzeuge eine neue, wenn sie fehlt oder jemand anderes sie kennen könnte.",
     unconfirmedPin:
       "Die neue PIN steht vielleicht nicht auf der Karte, und ohne sie kann niemand das Gerät hinzufügen.",
     accountCards:

@@ -24,13 +24,13 @@ export const erasure = {
   retention: {
     title: "Position history",
     intro:
-      "You and your managers see where this vehicle has been. A guest sees only their own time.",
+      "Positions give trips their tracks and events their places. If you share this vehicle, managers see them all, and guests their own time.",
     keep: "Keep positions",
     days: "{{n}} days",
     always: "For ever",
     alwaysDetail: "Nothing is erased until you remove the vehicle.",
     limitedDetail:
       "Older tracks and addresses are erased each day. Times, distances and events stay.",
-    allVehicles: "For all {{n}} vehicles that you own",
+    allVehicles: "For all vehicles that you own ({{n}})",
   },
 };

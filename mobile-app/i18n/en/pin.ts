@@ -18,7 +18,7 @@ export const pin = {
   removal: {
     exportTrips: "Export trips first",
     exportEvents: "Export events first",
-    pin: "Whoever adds the unit next needs the PIN on its card. Make a new one if that is lost, or if an earlier owner or a renter may know it.",
+    pin: "Whoever adds the unit next needs the PIN on its card. Make a new one if that is lost, or if someone else may know it.",
     unconfirmedPin:
       "The unit's new PIN may not be on its card, and nobody can add the unit without it.",
     accountCards:

@@ -27,7 +27,7 @@ export function OwnerRows({ vehicle, onRemoved }: { vehicle: KnownVehicle; onRem
       )}
       {permits(role, "renew_pin") && (
         <LinkRow
-          icon="form-textbox-password"
+          icon="dialpad"
           label={t("pin.title")}
           onPress={() => navigation.navigate("NewPin", { vehicleId })}
         />

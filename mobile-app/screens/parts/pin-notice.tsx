@@ -12,7 +12,7 @@ export function PinNotice({ vehicle: { id, role, pinUnconfirmed } }: { vehicle: 
   return (
     <Notice
       tone="caution"
-      icon="form-textbox-password"
+      icon="dialpad"
       title={t("pin.unconfirmed")}
       detail={t("pin.unconfirmedDetail")}
       action={{

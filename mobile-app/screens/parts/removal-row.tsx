@@ -38,7 +38,7 @@ function RemovalDialog({ vehicle, onRemove, onClose }: DialogProps) {
       <LinkRow icon="export-variant" label={t("removal.exportTrips")} {...trips} />
       <LinkRow icon="export-variant" label={t("removal.exportEvents")} {...events} />
       <AppText>{t(pinUnconfirmed ? "removal.unconfirmedPin" : "removal.pin")}</AppText>
-      <LinkRow icon="form-textbox-password" label={t("pin.make")} onPress={openNewPin} />
+      <LinkRow icon="dialpad" label={t("pin.make")} onPress={openNewPin} />
     </Dialog>
   );
 }

@@ -49,6 +49,7 @@ export function asSeenBy(vehicle: StoredVehicle, viewer: Viewer): Vehicle {
     historyFrom: viewer.since ?? undefined,
     roleUntil: viewer.until ?? undefined,
     stolen,
+    erasedAt: (vehicle.erasedAt ?? "") > (viewer.since ?? "") ? vehicle.erasedAt : undefined,
     pinUnconfirmed: permits(viewer.role, "renew_pin") ? vehicle.pinUnconfirmed : undefined,
     state: vehicle.state && stateSeenBy(vehicle.state, viewer),
     openAlarm: alarmSeenBy(vehicle, viewer),
