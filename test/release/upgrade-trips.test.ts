@@ -6,6 +6,7 @@ import { apiClient } from "../../dev/tools/api-client";
 import { about } from "../support/about";
 import { itinerary } from "../support/itinerary";
 import { fixAt, reading } from "../support/reports";
+import { columnsHolding } from "../support/stored-values";
 import { setUpWorld } from "../support/world";
 import released from "./formats/1.json";
 
@@ -99,4 +100,25 @@ test("a late fix brings today's rules to its own trip alone, and its ignition to
   expect(trips.slice(1)).toMatchObject(
     others.map((trip) => ({ ...trip, points: trip.points.map(({ kmh, ...place }) => place) })),
   );
+});
+
+test("erasing the first half of a stored drive clears its checkpoints, and keeps its figures", async () => {
+  const { id } = released.vehicles.driving;
+  const read = async () => call("readTrip", (await call("listTrips", { id })).items[0]);
+  const { points, startAt, endAt, distanceKm, maxKmh } = await read();
+  const half = Math.floor(points.length / 2);
+  const body = { reference: "B-2", startAt, dueAt: endAt, returnedAt: points[half].t };
+  await call("eraseRentalPositions", await call("handOver", { id, body }));
+  expect(await read()).toMatchObject({
+    startAt,
+    distanceKm,
+    maxKmh,
+    points: points.slice(half + 1),
+  });
+
+  for (const other of await call("listVehicles"))
+    if (other.id !== id) await call("removeVehicle", other);
+  // The road runs due north, so only the latitude tells its points apart.
+  const erased = points.slice(1, half + 1).map(({ lat }) => ({ lat, lon: lat }));
+  expect(await columnsHolding(world.db, erased)).toEqual([]);
 });

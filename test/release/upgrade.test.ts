@@ -116,5 +116,13 @@ test("the trip under way carries on under its id, and the one before it stays as
 
 test("the half-erased vehicle is erased to the end, and its unit can be added again", async () => {
   await expect.poll(() => dump(world.db)).not.toContain(removed.id);
-  expect(await linkCard(await world.account(), removed.card)).toMatchObject({ state: null });
+  expect(await linkCard(await world.account(), removed.card)).toMatchObject({
+    state: null,
+    newPin: expect.any(String),
+  });
+});
+
+test("an owner from before keeps the PIN when adding the unit again", async () => {
+  await call("removeVehicle", unfiled);
+  expect(await linkCard({ call }, unfiled.card)).not.toHaveProperty("newPin");
 });

@@ -1,12 +1,11 @@
 import type { FindPlace } from "../geo/find-place";
 import type { Point } from "../geo/fix";
 import { only, type Queryable } from "../platform/database/database";
-import { resumeFinder } from "./checkpoint";
 import { readTrack } from "./read-track";
 import { readTrip, readTripsAround, type TripRow } from "./read-trips";
 import type { NewSpan, Rework } from "./rework";
 import { isNear } from "./rules/evidence";
-import { readCheckpointsBefore } from "./track-store";
+import { resumeBefore } from "./track-store";
 import { unpackFixes } from "./unpack-fixes";
 import { reworkSpans, reworkVehicles } from "./update-trips";
 import { writeTrips } from "./write-trips";
@@ -28,8 +27,7 @@ async function removeFixes(tx: Queryable, { vehicleId, fromMs, toMs }: NewSpan) 
     tx,
     [fromMs, toMs].map((ms) => ({ vehicleId, fromMs: ms, toMs: ms })),
   );
-  const checkpoints = await readCheckpointsBefore(tx, [{ vehicleId, atMs: toMs }]);
-  const { finder } = resumeFinder(checkpoints.get(vehicleId));
+  const { finder } = await resumeBefore(tx, vehicleId, toMs);
   const within = (time: string) => `vehicle_id = $1 AND ${time} >= $2 AND ${time} < $3`;
   const { wasOn } = only(
     await tx.query<{ wasOn: boolean | null }>(

@@ -1,11 +1,10 @@
 import { HOUR_MS } from "@vanwarden/contract";
 import { type Database, only, type Queryable } from "../platform/database/database";
-import { resumeFinder } from "./checkpoint";
 import { compressSamples, decompressSamples } from "./compressed-samples";
 import { holdTrips } from "./new-spans";
 import { coarsenDrift } from "./rules/coarsen";
 import type { Sample } from "./rules/fix-cleaner";
-import { readCheckpointsBefore, readPagesAfter } from "./track-store";
+import { readPagesAfter, resumeBefore } from "./track-store";
 
 // A pack grows until it has this many. A look-up reads one whole.
 const SAMPLES_PER_PACK = 2000;
@@ -14,16 +13,22 @@ export async function hasFixesToPack(db: Queryable): Promise<boolean> {
   return (await db.query("SELECT FROM unpacked_fixes WHERE due LIMIT 1")).length > 0;
 }
 
-/** Replaces the rows and checkpoints after `afterMs`, joining the pack that ends there if it has room. */
-async function writePack(tx: Queryable, vehicleId: string, afterMs: number, added: Sample[]) {
-  const [joined] = await tx.query<{ samples: Buffer }>(
+/** Takes out the pack that ends at `toMs`, if it has room for more. */
+async function reopenPack(tx: Queryable, vehicleId: string, toMs: number): Promise<Sample[]> {
+  const [pack] = await tx.query<{ samples: Buffer }>(
     `DELETE FROM fix_packs p USING track_checkpoints c
      WHERE p.vehicle_id = $1 AND p.to_ms = $2 AND sample_count < $3
        AND c.vehicle_id = $1 AND c.at_ms = $2 AND points = ''
      RETURNING samples`,
-    [vehicleId, afterMs, SAMPLES_PER_PACK],
+    [vehicleId, toMs, SAMPLES_PER_PACK],
   );
-  const samples = joined ? decompressSamples(joined.samples).concat(added) : added;
+  return pack ? decompressSamples(pack.samples) : [];
+}
+
+/** Replaces these samples' rows, and the checkpoints before the last. */
+async function writePack(tx: Queryable, vehicleId: string, exact: Sample[]) {
+  const { finder } = await resumeBefore(tx, vehicleId, only(exact).t);
+  const samples = coarsenDrift(finder, exact);
   const times = samples.map(({ t }) => t);
   const hourAt = (index: number) => Math.floor(Number(times[index]) / HOUR_MS);
   const heard = times.filter((_, index) => hourAt(index - 1) !== hourAt(index + 1));
@@ -46,8 +51,7 @@ async function packNext(tx: Queryable, vehicleId: string): Promise<number | null
   );
   if (!first) return null;
 
-  const checkpoints = await readCheckpointsBefore(tx, [{ vehicleId, ...first }]);
-  const { finder, atMs } = resumeFinder(checkpoints.get(vehicleId));
+  const { atMs } = await resumeBefore(tx, vehicleId, first.atMs);
   const { samples } = only(await readPagesAfter(tx, [{ vehicleId, atMs }], SAMPLES_PER_PACK));
   const [last] = await tx.query<{ atMs: number }>(
     `SELECT at_ms AS "atMs" FROM (
@@ -59,7 +63,7 @@ async function packNext(tx: Queryable, vehicleId: string): Promise<number | null
   if (!last) return first.atMs;
 
   const standing = samples.filter(({ t }) => t <= last.atMs);
-  await writePack(tx, vehicleId, atMs, coarsenDrift(finder, standing));
+  await writePack(tx, vehicleId, [...(await reopenPack(tx, vehicleId, atMs)), ...standing]);
   return last.atMs;
 }
 

@@ -1,19 +1,17 @@
 import type { Queryable } from "../platform/database/database";
 import { isErasedAt } from "../watch/erased-positions";
-import { resumeFinder } from "./checkpoint";
 import { readErasedSpans } from "./erased-spans";
 import { readTrack } from "./read-track";
 import { readTrips } from "./read-trips";
 import { findParking } from "./rules/parking";
 import { minuteOf, speedsInMinute, whereOnTrack } from "./rules/past-position";
-import { readCheckpointsBefore, readSamplesAfter } from "./track-store";
+import { readSamplesAfter, resumeBefore } from "./track-store";
 
 // A fix nearly always follows at once. This many reach across weeks of states without one.
 const MAX_SAMPLES = 20_000;
 
 async function readParking(tx: Queryable, vehicleId: string, at: number) {
-  const checkpoints = await readCheckpointsBefore(tx, [{ vehicleId, atMs: at }]);
-  const { finder, atMs } = resumeFinder(checkpoints.get(vehicleId));
+  const { finder, atMs } = await resumeBefore(tx, vehicleId, at);
   const parking = findParking(finder, at);
   let count = 0;
   for await (const samples of readSamplesAfter(tx, { vehicleId, atMs })) {

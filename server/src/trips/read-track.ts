@@ -1,15 +1,13 @@
 import type { Point } from "../geo/fix";
 import { only, type Queryable } from "../platform/database/database";
-import { resumeFinder } from "./checkpoint";
 import { unpackPoints } from "./packed-fixes";
 import type { TripRow } from "./read-trips";
 import { conclude, feed, UNSETTLED } from "./rules/trip-finder";
-import { readCheckpointsBefore, readPagesAfter, readSamplesAfter } from "./track-store";
+import { readPagesAfter, readSamplesAfter, resumeBefore } from "./track-store";
 
 /** The points since the last checkpoint are not stored, but found again from their few fixes. */
 async function readTail(tx: Queryable, vehicleId: string): Promise<Point[]> {
-  const checkpoints = await readCheckpointsBefore(tx, [{ vehicleId, atMs: UNSETTLED }]);
-  const { finder, atMs } = resumeFinder(checkpoints.get(vehicleId));
+  const { finder, atMs } = await resumeBefore(tx, vehicleId, UNSETTLED);
   const { samples } = only(await readPagesAfter(tx, [{ vehicleId, atMs }], UNSETTLED));
   return [...feed(finder, samples).points, ...conclude(finder).points];
 }

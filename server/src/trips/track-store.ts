@@ -1,5 +1,5 @@
 import { columnsOf, only, type Queryable } from "../platform/database/database";
-import type { Checkpoint, NewCheckpoint } from "./checkpoint";
+import { type Checkpoint, type NewCheckpoint, resumeFinder } from "./checkpoint";
 import { decompressSamples } from "./compressed-samples";
 import { PACKED_SAMPLES_SQL, packPoints, unpackSamples } from "./packed-fixes";
 import type { ReworkPage } from "./rework";
@@ -21,6 +21,11 @@ export async function readCheckpointsBefore(tx: Queryable, positions: Position[]
     columnsOf(positions, "vehicleId", "atMs"),
   );
   return new Map(rows.map((row) => [row.vehicleId, row]));
+}
+
+/** The finder as it was at the last checkpoint before `atMs`, and that checkpoint's time. */
+export async function resumeBefore(tx: Queryable, vehicleId: string, atMs: number) {
+  return resumeFinder((await readCheckpointsBefore(tx, [{ vehicleId, atMs }])).get(vehicleId));
 }
 
 type PageRow = {

@@ -1,6 +1,6 @@
 import { SECOND_MS } from "@vanwarden/contract";
 import type { Fix } from "../../geo/fix";
-import { isNear } from "./evidence";
+import { isNear, isRepeat } from "./evidence";
 import type { Sample } from "./fix-cleaner";
 import { feed, type TripFinder } from "./trip-finder";
 
@@ -8,7 +8,7 @@ import { feed, type TripFinder } from "./trip-finder";
 const FREQUENT_WITHIN_MS = 100 * SECOND_MS;
 const AT_MOST_EVERY_MS = 15 * SECOND_MS;
 // The rules look this far to each side of a fix.
-const MARGIN = { fixes: 6, ms: 30 * SECOND_MS };
+const MARGIN = { fixes: 6, ms: 45 * SECOND_MS };
 // As many as the app shows, which is about a metre.
 const DECIMALS = 5;
 
@@ -32,7 +32,8 @@ function findDrift(fixes: Fix[]): Set<Sample> {
 }
 
 function coarsen(samples: Sample[]): Sample[] {
-  const drift = findDrift(samples.filter((sample) => "lat" in sample));
+  const fixes = samples.filter((sample) => "lat" in sample);
+  const [drift, last] = [findDrift(fixes), fixes.at(-1)];
   const kept: Sample[] = [];
   let ignition: Sample["ignition"];
   for (const sample of samples) {
@@ -42,7 +43,10 @@ function coarsen(samples: Sample[]): Sample[] {
       kept.push(sample);
     else if (sample.t - Number(kept.at(-1)?.t) >= AT_MOST_EVERY_MS) {
       const { lat, lon, kmh } = sample;
-      kept.push({ ...sample, lat: rounded(lat), lon: rounded(lon), kmh: kmh && Math.floor(kmh) });
+      // The finder remembers since when the last position has been repeated.
+      const position =
+        last && isRepeat(sample, last) ? {} : { lat: rounded(lat), lon: rounded(lon) };
+      kept.push({ ...sample, ...position, kmh: kmh && Math.floor(kmh) });
     }
   }
   return kept;
