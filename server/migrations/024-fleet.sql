@@ -9,7 +9,9 @@ CREATE FUNCTION is_serious(code integer) RETURNS boolean LANGUAGE sql IMMUTABLE 
   END
 $$;
 
-CREATE INDEX ON events (vehicle_id, occurred_at, arrival);
+-- The condition always holds, and so only keeps the index from queries that don't ask for it. The
+-- planner would otherwise search a whole history with it for a category that has no events.
+CREATE INDEX ON events (vehicle_id, occurred_at, arrival) WHERE arrival > 0;
 CREATE INDEX ON events (vehicle_id, occurred_at, arrival) WHERE is_serious(code);
 
 CREATE INDEX ON vehicle_settings (vehicle_id) WHERE status = 'failed';

@@ -1,5 +1,7 @@
 import { HOUR_MS, isSerious, MINUTE_MS, toInstant } from "@vanwarden/contract";
 import { expect, test } from "vitest";
+import { readEventPage } from "../../server/src/events/read-events";
+import { readFleetEventPage } from "../../server/src/events/read-fleet-events";
 import { newVehicle } from "../support/accounts";
 import { range, withCodes } from "../support/reports";
 import { setUpWorld } from "../support/world";
@@ -51,6 +53,30 @@ test("pages over more vehicles than fit on one lose and repeat nothing", async (
   );
   expect(stored).toHaveLength(178);
   expect(await allEvents(account)).toMatchObject(stored);
+});
+
+test("no filter reads through a long history that has nothing for it", async () => {
+  const { id } = await world.unheardVehicle();
+  await world.db.query(
+    `INSERT INTO events (id, vehicle_id, occurred_at, code, category, snapshot, source)
+     SELECT gen_random_uuid(), $1, to_timestamp(n), 201, 'security', '{}', 'unit'
+     FROM generate_series(1, 10000) AS n`,
+    [id],
+  );
+  await world.db.query("ANALYZE events");
+  const plans = [];
+  const explaining = {
+    async query(sql, values) {
+      plans.push(await world.db.query(`EXPLAIN (ANALYZE, COSTS OFF, TIMING OFF) ${sql}`, values));
+      return [];
+    },
+  };
+  const access = { id, role: "owner", since: null };
+  for (const query of [{}, { include: "all" }, { category: "gas" }]) {
+    await readEventPage(explaining, access, query);
+    await readFleetEventPage(explaining, [access], query);
+  }
+  expect(JSON.stringify(plans)).not.toMatch(/(rows=|Filter: )\d{4}/);
 });
 
 test("a guest gets only the events of their own time", async () => {

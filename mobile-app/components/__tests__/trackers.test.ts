@@ -75,9 +75,7 @@ test("a tracker vouches only for the openings that are wired", () => {
 });
 
 test("a position without an accuracy claims none", () => {
-  expect(positionLook(copy, phone, statusOf(phone, { accuracyM: null }), {}).detail).toBe(
-    "just now",
-  );
+  expect(positionLook(copy, phone, statusOf(phone, { accuracyM: null }), {}).accuracy).toBe(false);
 });
 
 test("a silent tracker's mode is current, unless it is this phone that is cut off", () => {

@@ -1,5 +1,6 @@
 import { ERASED_POSITION, toInstant } from "@vanwarden/contract";
 import { only, type Queryable } from "../platform/database/database";
+import { OF_ANY_CATEGORY } from "./read-events";
 
 const EVENTS_PER_STEP = 2000;
 
@@ -15,12 +16,12 @@ export async function eraseEventPositions(tx: Queryable, span: Span, nextMs: num
     await tx.query<{ until: string | null }>(
       `WITH step AS (
          SELECT (SELECT occurred_at FROM events WHERE vehicle_id = $1 AND occurred_at >= $3
-                 ORDER BY occurred_at OFFSET $2 LIMIT 1) AS until
+                 AND ${OF_ANY_CATEGORY} ORDER BY occurred_at OFFSET $2 LIMIT 1) AS until
        ),
        erased AS (
          UPDATE events SET lat = NULL, lon = NULL, place = NULL, snapshot = snapshot::jsonb || $6
          WHERE vehicle_id = $1 AND occurred_at BETWEEN $3 AND coalesce((TABLE step), 'infinity')
-           AND (lat IS NOT NULL OR snapshot ->> 'lat' IS NOT NULL)
+           AND ${OF_ANY_CATEGORY} AND (lat IS NOT NULL OR snapshot ->> 'lat' IS NOT NULL)
            AND (${isWithin("occurred_at")} OR ${isWithin("(snapshot ->> 'fixAt')::timestamptz")})
        )
        TABLE step`,

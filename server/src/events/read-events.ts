@@ -19,6 +19,9 @@ export const EVENT_COLUMNS = `id, vehicle_id AS "vehicleId", code, category, zon
   command_id AS "commandId", lat, lon, place ->> 'en' AS address, place, snapshot, detail,
   source, ${personWithId("by_id")} AS by, alarm_id AS "alarmId", occurred_at AS "occurredAt"`;
 
+/** Always true. A query needs it to use the index by vehicle and time alone. */
+export const OF_ANY_CATEGORY = "arrival > 0";
+
 const CODES = Object.keys(EVENT_CATALOGUE).map(Number);
 
 /** The event codes that each role may not know of, as the text of an SQL array. */

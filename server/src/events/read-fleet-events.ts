@@ -2,14 +2,21 @@ import type { EventPage, RouteInput } from "@vanwarden/contract";
 import type { Access } from "../access/vehicle-access";
 import { columnsOf, type Queryable } from "../platform/database/database";
 import { PAGE_LIMIT } from "../platform/http/paging";
-import { EVENT_COLUMNS, HIDDEN_CODES, pageBound, toEventPage } from "./read-events";
+import {
+  EVENT_COLUMNS,
+  HIDDEN_CODES,
+  OF_ANY_CATEGORY,
+  pageBound,
+  toEventPage,
+} from "./read-events";
 
 const NEWEST_FIRST = "ORDER BY occurred_at DESC, arrival DESC";
 
 // Only a guest's vehicle has hidden codes, so for all others the index alone answers.
 const IS_NOT_HIDDEN = `(hidden = '{}' OR (
   SELECT code <> ALL(hidden::int[]) FROM events e
-  WHERE (e.vehicle_id, e.occurred_at, e.arrival) = (vehicle, events.occurred_at, events.arrival)))`;
+  WHERE ${OF_ANY_CATEGORY}
+    AND (e.vehicle_id, e.occurred_at, e.arrival) = (vehicle, events.occurred_at, events.arrival)))`;
 
 /**
  * Only the vehicles whose newest events would fill a page can have any on it. So this costs one look
@@ -21,7 +28,8 @@ export async function readFleetEventPage(
   query: RouteInput<"listFleetEvents">["query"],
 ): Promise<EventPage> {
   const { category, include, from = "-infinity" } = query;
-  const isWanted = category ? "category = $7" : include === "all" || "is_serious(code)";
+  const isIncluded = include === "all" ? OF_ANY_CATEGORY : "is_serious(code)";
+  const isWanted = category ? "category = $7" : isIncluded;
   const newestOfVehicle = (limit: number) => `LATERAL (
     SELECT occurred_at, arrival FROM events
     WHERE vehicle_id = vehicle AND ${isWanted}
@@ -43,7 +51,8 @@ export async function readFleetEventPage(
          ${NEWEST_FIRST} LIMIT ${PAGE_LIMIT}
        )
        SELECT ${EVENT_COLUMNS}, arrival
-       FROM page JOIN events USING (vehicle_id, occurred_at, arrival) ${NEWEST_FIRST}`,
+       FROM page JOIN events USING (vehicle_id, occurred_at, arrival)
+       WHERE events.${OF_ANY_CATEGORY} ${NEWEST_FIRST}`,
       [
         ...columnsOf(vehicles, "id", "since"),
         from,
