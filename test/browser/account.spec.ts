@@ -99,7 +99,7 @@ test("an open Account and an open trend follow changes made elsewhere", async ({
   vehicle.unit.firmware.board.reading.batteryV = 12.1;
   vehicle.unit.firmware.report(true);
   await expect(account.text("Alpine Rentals")).toBeVisible();
-  await expect(trend.page.getByText("Lowest").locator("..")).toContainText("12.1");
+  await expect(trend.page.getByText("Lowest").locator("../..")).toContainText("12.1");
 });
 
 test("the fleet map keeps its zoom behind a vehicle and the list", async ({ world, open }) => {
