@@ -30,9 +30,12 @@ async function lockDueUnits(tx: Queryable, now: number) {
        SELECT serial FROM units WHERE due_from_ms > $2
        ORDER BY due_from_ms DESC LIMIT $3 FOR NO KEY UPDATE SKIP LOCKED
      ), checks AS (
-       SELECT serial FROM units WHERE check_ms <= $1 OR check_ms > $4
-       LIMIT $3 FOR NO KEY UPDATE SKIP LOCKED
-     ) TABLE due UNION TABLE far UNION TABLE checks`,
+       SELECT serial FROM units WHERE check_ms <= $1
+       ORDER BY check_ms LIMIT $3 FOR NO KEY UPDATE SKIP LOCKED
+     ), far_checks AS (
+       SELECT serial FROM units WHERE check_ms > $4
+       ORDER BY check_ms DESC LIMIT $3 FOR NO KEY UPDATE SKIP LOCKED
+     ) TABLE due UNION TABLE far UNION TABLE checks UNION TABLE far_checks`,
     [now, now + FURTHEST_DEADLINE_MS, UNITS_PER_STEP, now + FURTHEST_CHECK_MS],
   );
   return lockUnitRecords(
