@@ -4,14 +4,14 @@ import { countrySchema } from "./country";
 import { BATTERY_LOW_V, voltageScale } from "./state";
 
 /** The battery's is for 12 V. */
-export const LIMIT_RANGES = {
+const LIMIT_RANGES = {
   interiorAboveC: { min: -30, max: 70 },
   interiorBelowC: { min: -30, max: 70 },
   batteryBelowV: { min: 9.5, max: 14.5 },
   speedAboveKmh: { min: 10, max: 250 },
   silentForMin: { min: 5, max: 7 * 24 * 60 },
 } as const;
-export type NumericLimit = keyof typeof LIMIT_RANGES;
+type NumericLimit = keyof typeof LIMIT_RANGES;
 
 function within(name: NumericLimit) {
   const { min, max } = LIMIT_RANGES[name];

@@ -27,7 +27,6 @@ type KnownEventType = EventType & { icon: Catalogue[keyof Catalogue]["icon"] };
 export const WATCH_CODES = {
   moved: 150,
   contactLost: 151,
-  batteryLow: 301,
   notWatched: 370,
 } as const;
 

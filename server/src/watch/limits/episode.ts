@@ -9,7 +9,7 @@ export type Episode = { side: Side; sinceMs: number; count: number; alerted?: tr
 export type Episodes = Readonly<Partial<Record<ExceededLimit, Episode>>>;
 
 /** So many readings in a row, over at least so long. */
-export type Run = { count: number; ms: number };
+type Run = { count: number; ms: number };
 
 export type EpisodeRule = { beyond: Run; clear: Run; near?: Run };
 
