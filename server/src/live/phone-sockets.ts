@@ -10,7 +10,7 @@ export const PHONE_SOCKET_PATH = "/socket.io/";
 const MAX_UNSENT_BYTES = 8 * 1024 * 1024;
 
 type Nothing = Record<string, never>;
-type PhoneSocket = Socket<Nothing, LiveMessages, Nothing, Caller & { token: string }>;
+type PhoneSocket = Socket<Nothing, LiveMessages, Nothing, Caller>;
 
 export type PhoneSockets = ReturnType<typeof openPhoneSockets>;
 
@@ -50,7 +50,7 @@ export function openPhoneSockets(context: Context, http: HttpServer, browserOrig
       const caller = typeof token === "string" ? await identify(context, token) : null;
       if (!caller) return next(new Error("unauthorized"));
       if (!live) return hangUp(socket);
-      socket.data = { ...caller, token };
+      socket.data = caller;
       next();
     } catch {
       hangUp(socket);
