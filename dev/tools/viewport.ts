@@ -15,14 +15,11 @@ export type Viewport = ReturnType<typeof viewportAt>;
 /** A Mercator view. `scale` is in pixels for each degree of longitude. */
 export function viewportAt(centre: Coordinates, scale: number, size: Size) {
   const metresPerPixel = (METRES_PER_DEGREE * Math.cos(centre.lat * RADIANS)) / scale;
-  const power = 10 ** Math.floor(Math.log10(metresPerPixel * 100));
-  const barM = power * ([5, 2].find((factor) => factor * power <= metresPerPixel * 100) ?? 1);
   return {
     ...size,
     centre,
     scale,
     metresPerPixel,
-    bar: { pixels: barM / metresPerPixel, label: barM < 1000 ? `${barM} m` : `${barM / 1000} km` },
     toPixel: ({ lat, lon }: Coordinates): Pixel => ({
       x: size.width / 2 + wrap(lon - centre.lon) * scale,
       y: size.height / 2 - (mercator(lat) - mercator(centre.lat)) * scale,

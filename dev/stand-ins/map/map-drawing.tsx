@@ -2,7 +2,9 @@ import type { Coordinates } from "@vanwarden/contract";
 import type { CSSProperties, ReactNode } from "react";
 import { SCHEMES, TYPOGRAPHY } from "@/design-system";
 import type { MapScene } from "@/domain/ports/map-scene";
+import { useCopy } from "@/i18n/use-copy";
 import type { Viewport } from "../../tools/viewport";
+import { scaleBarAt } from "./scale-bar";
 import { type Box, placeLabels } from "./town-labels";
 import { useBaseMap } from "./use-base-map";
 
@@ -19,7 +21,8 @@ export function MapDrawing({
   still,
 }: MapScene<ReactNode> & { view: Viewport }) {
   const { land, muted, panel } = SCHEMES[scheme];
-  const { width, height, bar, toPixel } = view;
+  const { width, height, toPixel } = view;
+  const bar = scaleBarAt(view.metresPerPixel, useCopy().formats);
   const base = useBaseMap(view);
   const buttons = markers?.shown ?? [];
   const scaleBar = { x: 0, y: height, halfWidth: 120, halfHeight: 44 };
