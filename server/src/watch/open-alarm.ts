@@ -105,14 +105,14 @@ function closeAsAsked(memory: WatchMemory, input: WatchInput, atMs: number) {
 
 /** The last rule of a step, which sees all of its events. Returns the alarm if it has changed. */
 export function followAlarm(
-  { state: { memory }, events, failure }: StepResult,
+  { state: { memory }, events, measurements, failure }: StepResult,
   input: WatchInput,
   config: WatchConfig,
 ): AlarmRecord | undefined {
   const before = memory.alarm;
   for (const batch of events) openOrJoin(memory, batch, config);
   if (!memory.alarm) return;
-  closeIfBackUnmoved(memory, config.now);
+  if (measurements.length > 0) closeIfBackUnmoved(memory, config.now);
   if (!failure) closeAsAsked(memory, input, config.now);
 
   const after = memory.alarm;
