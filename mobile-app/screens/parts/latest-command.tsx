@@ -2,13 +2,16 @@ import { View } from "react-native";
 import { FailedCommandNotice, OpenCommandNotice } from "@/components/commands/command-notice";
 import type { CommandSender } from "@/components/commands/command-sender";
 import { describeCommand, describeVoltages } from "@/components/commands/command-view";
+import { eventAuthor } from "@/components/events/event-view";
 import { useConnection } from "@/composition/connection";
+import { useSession } from "@/composition/session";
 import { useClockValue, useToday } from "@/composition/use-clock";
 import { useStopWaiting } from "@/composition/use-commands";
 import { useChangeFleet } from "@/composition/use-fleet";
 import { SPACING } from "@/design-system";
 import { isUnderWay, phaseOf } from "@/domain/command-phase";
 import { type KnownVehicle, outcomeDismissed } from "@/domain/fleet";
+import { joinParts } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
 import { useAction } from "../hooks/use-action";
 
@@ -18,6 +21,7 @@ type Props = { vehicle: KnownVehicle; refusal: CommandSender["refusal"] };
 export function LatestCommand({ vehicle, refusal }: Props) {
   const { command } = vehicle;
   const copy = useCopy();
+  const userId = useSession().account?.userId;
   const today = useToday();
   const changeFleet = useChangeFleet();
   const stopWaiting = useStopWaiting();
@@ -43,7 +47,12 @@ export function LatestCommand({ vehicle, refusal }: Props) {
     )
       return null;
 
-    const text = describeCommand(copy, command, phase, today);
+    const { title, detail } = describeCommand(copy, command, phase, today);
+    const author = eventAuthor(copy, {
+      source: command.fromTimer ? "timer" : undefined,
+      by: command.sentBy?.id === userId ? null : command.sentBy,
+    });
+    const text = { title, detail: joinParts(author, detail) };
     return isUnderWay(phase) ? (
       <OpenCommandNotice
         {...text}
