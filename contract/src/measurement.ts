@@ -20,7 +20,6 @@ function conversion(symbol: string, metricPerStep = 1, atMetricZero = 0) {
     toMetric: (value: number) => (value - atMetricZero) * metricPerStep,
   };
 }
-export type Conversion = ReturnType<typeof conversion>;
 
 const KM_PER_MILE = 1.609344;
 

@@ -35,7 +35,7 @@ test("a timer heats on a cold morning, but not once the van stands somewhere els
     world.clock.advance(MINUTE_MS);
   }
   await sleepUntilNextStart();
-  await expect(app.heading("Heating").or(app.text("Heating"))).toBeVisible();
+  await expect(app.text("Heating")).toBeVisible();
 
   await reportAfter(world, van, HOUR_MS);
   await expect(app.button("Start heater")).toBeVisible();

@@ -94,6 +94,7 @@ test("real requests and answers of every route fit the file", async () => {
   });
   const startMs = world.clock.now() - 3 * HOUR_MS;
   const midway = { id, query: { at: toInstant(startMs + 10 * MINUTE_MS) } };
+  await call("makeTheftLink", { id });
   await readAll({ vehicles: id });
   await call("readPastPosition", midway);
 
