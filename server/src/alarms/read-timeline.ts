@@ -1,7 +1,7 @@
 import type { TimelineEntry } from "@vanwarden/contract";
 import { personWithId } from "../access/person";
 import type { Access } from "../access/vehicle-access";
-import { HIDDEN_CODES } from "../events/read-events";
+import { HIDDEN_CODES, OF_ANY_CATEGORY } from "../events/read-events";
 import type { Queryable } from "../platform/database/database";
 
 const ENTRIES_PER_END = 10;
@@ -9,6 +9,7 @@ const ENTRIES_PER_END = 10;
 function fromEnd(direction: "ASC" | "DESC", count: number): string {
   return `(SELECT id FROM events
     WHERE vehicle_id = $1 AND occurred_at BETWEEN $2 AND $3 AND code <> ALL($4::int[])
+      AND ${OF_ANY_CATEGORY}
     ORDER BY occurred_at ${direction}, arrival ${direction} LIMIT ${count})`;
 }
 

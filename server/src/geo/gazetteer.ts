@@ -21,7 +21,7 @@ export type PackedTowns = {
   countriesOnMap: Uint16Array;
 };
 
-export type Town = Coordinates & { name: string; country: string; radiusKm: number };
+type Town = Coordinates & { name: string; country: string; radiusKm: number };
 
 /** The largest town that covers a point, or else the nearest. Its own side of a border goes first. */
 export type FindTown = (point: Coordinates) => Town | null;
