@@ -41,7 +41,7 @@ test("the desk's morning: trouble is on top with its reason, and its events are 
   await app.page.mouse.up();
 
   await app.tap("Events");
-  await expect(app.text("Nothing serious")).toBeVisible();
+  await expect(app.button(/^Rental overdue.*Van 3/)).toBeVisible();
   for (const code of [305, 521]) faulty.act((board) => board.note(code));
   await expect(app.button(/Van 2/)).toHaveText([/Heater flame went out/]);
   await app.tap(app.radio("Everything"));

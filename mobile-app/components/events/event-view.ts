@@ -1,4 +1,4 @@
-import { eventTypeOf, isUrgent, LIMIT_CODES, type VehicleEvent } from "@vanwarden/contract";
+import { eventTypeOf, isSerious, isUrgent, type VehicleEvent } from "@vanwarden/contract";
 import type { IconName, Tone } from "@/design-system";
 import type { Copy } from "@/i18n/copy";
 
@@ -8,7 +8,7 @@ export function eventLook({ code, category }: Pick<VehicleEvent, "code" | "categ
 } {
   const type = eventTypeOf(code);
   const urgentTone = type?.calm ? "caution" : "alarm";
-  const otherTone = Object.values<number>(LIMIT_CODES).includes(code) ? "caution" : "quiet";
+  const otherTone = isSerious(code) ? "caution" : "quiet";
   return { icon: type?.icon ?? "wrench", tone: isUrgent(category) ? urgentTone : otherTone };
 }
 
