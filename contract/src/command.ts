@@ -98,7 +98,7 @@ export const commandSchema = z.object({
     .string()
     .nullable()
     .describe(
-      "Why it failed: a refusal's code, `cancelled`, `rejected`, or the unit's own word. A timeout has `abandoned` if a user stopped waiting.",
+      "Why it failed: a refusal's code, `cancelled`, `access_ended`, `rejected`, or the unit's own word. A timeout has `abandoned` if a user stopped waiting.",
     ),
   queued: z.boolean().describe("It was sent while the vehicle was offline."),
   sentAt: instantSchema,

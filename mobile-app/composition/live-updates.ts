@@ -82,7 +82,8 @@ export function createLiveMessages(
     "state:update": (state) => enqueue(stateReceived(state)),
     "command:update": (command) => enqueue(commandReceived(command)),
     "vehicle:update"(vehicle) {
-      if (knownVehicles(client)[vehicle.id]?.role !== vehicle.role) refetchOwnGrants();
+      const { role, roleUntil } = knownVehicles(client)[vehicle.id] ?? {};
+      if (role !== vehicle.role || roleUntil !== vehicle.roleUntil) refetchOwnGrants();
       enqueue(vehicleReceived(vehicle));
       refreshAlarms(client, vehicle.id);
     },

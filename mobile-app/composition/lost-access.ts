@@ -1,5 +1,6 @@
 import type { QueryClient } from "@tanstack/react-query";
-import { hasNarrowed } from "@/domain/access";
+import type { Grant } from "@vanwarden/contract";
+import { covers, hasNarrowed } from "@/domain/access";
 import type { Fleet } from "@/domain/fleet";
 import { forgetPositions } from "./erased-history";
 import { KEYS } from "./query-keys";
@@ -28,6 +29,10 @@ export function forgetOnLostAccess(client: QueryClient, onForgotten: () => void)
       void client.resetQueries({ queryKey });
     }
     void client.resetQueries({ queryKey: KEYS.acrossVehicles });
+    client.setQueryData<Grant[]>(KEYS.ownGrants, (grants) =>
+      grants?.filter((grant) => !lost.some((vehicle) => covers(grant, vehicle))),
+    );
+    void client.invalidateQueries({ queryKey: KEYS.ownGrants });
     onForgotten();
   });
 }

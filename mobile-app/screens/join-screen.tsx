@@ -1,5 +1,5 @@
 import { type RouteProp, StackActions, useNavigation } from "@react-navigation/native";
-import { skipToken, useQuery, useQueryClient } from "@tanstack/react-query";
+import { skipToken, useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { findInvitationCode, type Grant } from "@vanwarden/contract";
 import { useState } from "react";
 import { z } from "zod";
@@ -10,11 +10,10 @@ import { useNow } from "@/composition/use-clock";
 import { knownVehicles } from "@/composition/use-fleet";
 import { useGrantChanges } from "@/composition/use-grants";
 import { useServer } from "@/composition/use-server";
-import { ActionButton, EmptyState, Notice } from "@/design-system";
+import { ActionButton, EmptyState, FormOutcome, Notice } from "@/design-system";
 import { failureCodeOf } from "@/domain/request-error";
 import { describeFailure } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
-import { useAction } from "./hooks/use-action";
 import { FormScreen } from "./parts/form-screen";
 import { TextForm } from "./parts/text-form";
 import type { RootRoutes } from "./routes";
@@ -25,6 +24,15 @@ const typedCodeSchema = z.object({
 
 type Offer = { code: string; grant: Grant };
 
+function Refused({ error }: { error: Error }) {
+  const copy = useCopy();
+  const words =
+    failureCodeOf(error) === "not_found"
+      ? { title: copy.t("join.unknown"), detail: copy.t("join.askAgain") }
+      : { title: describeFailure(copy, error) };
+  return <Notice tone="caution" icon="alert-circle-outline" {...words} />;
+}
+
 function Decision({ code, grant }: Offer) {
   const { t } = useCopy();
   const navigation = useNavigation();
@@ -32,23 +40,33 @@ function Decision({ code, grant }: Offer) {
   const now = useNow();
   const { accept } = useGrantChanges();
   const { vehicleId } = grant;
-  const joining = useAction(async () => {
-    await accept(code);
+
+  function showVehicle() {
     navigation.dispatch(StackActions.popTo("Home", { screen: "Vehicles" }));
     if (vehicleId && knownVehicles(client)[vehicleId])
       navigation.navigate("Vehicle", { vehicleId, screen: "Dashboard" });
-  });
+  }
+
+  const { mutate, isPending, error } = useMutation({ mutationFn: accept });
   return (
     <>
       <InvitationOffer grant={grant} now={now} />
-      <ActionButton label={t(grant.user ? "join.next" : "join.accept")} {...joining} />
+      {error && (
+        <FormOutcome>
+          <Refused error={error} />
+        </FormOutcome>
+      )}
+      <ActionButton
+        label={t(grant.user ? "join.next" : "join.accept")}
+        busy={isPending}
+        onPress={() => mutate(code, { onSuccess: showVehicle })}
+      />
     </>
   );
 }
 
 export function JoinScreen({ route }: { route: RouteProp<RootRoutes, "Join"> }) {
-  const copy = useCopy();
-  const { t } = copy;
+  const { t } = useCopy();
   const call = useServer();
   const linkedCode = route.params?.code;
   const lookUp = async (code: string): Promise<Offer> => ({
@@ -75,17 +93,9 @@ export function JoinScreen({ route }: { route: RouteProp<RootRoutes, "Join"> }) 
     );
   }
 
-  const isUnknown = failureCodeOf(linked.error) === "not_found";
   return (
     <FormScreen title={t("join.title")} intro={t("join.intro")}>
-      {linked.error && (
-        <Notice
-          tone="caution"
-          icon="alert-circle-outline"
-          title={isUnknown ? t("join.unknown") : describeFailure(copy, linked.error)}
-          detail={isUnknown ? t("join.askAgain") : undefined}
-        />
-      )}
+      {linked.error && <Refused error={linked.error} />}
       <TextForm
         schema={typedCodeSchema}
         fields={{ code: FIELDS.invitationCode }}

@@ -28,13 +28,6 @@ export function PeopleScreen({ route }: RouteProps<"People">) {
       {({ role }) =>
         grants && user ? (
           <PageScroll pull={pull}>
-            <PeopleList
-              owner={grants[0]?.owner ?? user}
-              grants={grants}
-              viewer={{ id: user.id, role }}
-              now={now}
-              {...ending}
-            />
             {permits(role, "invite_guests") && (
               <ActionButton
                 icon="account-plus"
@@ -42,6 +35,13 @@ export function PeopleScreen({ route }: RouteProps<"People">) {
                 onPress={() => navigation.navigate("Invite", { vehicleId })}
               />
             )}
+            <PeopleList
+              owner={grants[0]?.owner ?? user}
+              grants={grants}
+              viewer={{ id: user.id, role }}
+              now={now}
+              {...ending}
+            />
           </PageScroll>
         ) : (
           <NotLoaded error={people.error ?? profile.error} />

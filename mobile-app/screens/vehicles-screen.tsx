@@ -61,7 +61,7 @@ export function VehiclesScreen() {
           <EmptyState
             icon="rv-truck"
             title={t("fleet.empty")}
-            detail={t("fleet.emptyDetail")}
+            detail={waiting.length > 0 ? undefined : t("fleet.emptyDetail")}
             action={add}
           >
             <InvitationButton />

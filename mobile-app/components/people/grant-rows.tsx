@@ -1,18 +1,20 @@
 import type { Grant } from "@vanwarden/contract";
 import { DetailRow } from "@/design-system";
 import { useCopy } from "@/i18n/use-copy";
-import { describeSpan } from "./grant-view";
 
 /** A grant's terms, for the person who holds it or is offered it. */
 export function GrantRows({ grant, now }: { grant: Grant; now: number }) {
-  const copy = useCopy();
-  const { t } = copy;
-  const span = describeSpan(copy, grant, now);
+  const { t, formats } = useCopy();
+  const { owner, role, from, until } = grant;
+  const openEnd = t(role === "guest" ? "people.atReturn" : "people.noEnd");
   return (
     <>
-      <DetailRow label={t("people.roles.owner")} value={grant.owner.displayName} />
-      <DetailRow label={t("people.role")} value={t(`people.roles.${grant.role}`)} />
-      <DetailRow label={t("people.time")} value={span || t("people.noEnd")} />
+      <DetailRow label={t("people.roles.owner")} value={owner.displayName} />
+      <DetailRow label={t("people.role")} value={t(`people.roles.${role}`)} />
+      {Date.parse(from) > now && (
+        <DetailRow label={t("invite.start")} value={formats.dayAndTime(from)} />
+      )}
+      <DetailRow label={t("invite.end")} value={until ? formats.dayAndTime(until) : openEnd} />
     </>
   );
 }

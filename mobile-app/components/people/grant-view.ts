@@ -22,27 +22,19 @@ export function describeVehicles({ t }: Copy, { vehicleName, owner }: Grant): st
   return vehicleName ?? t("people.vehiclesOf", { owner: owner.displayName });
 }
 
-/** Empty for a grant that has begun and never ends. */
-export function describeSpan({ t, formats }: Copy, { role, from, until }: Grant, now: number) {
-  return joinParts(
-    Date.parse(from) > now && t("people.from", { time: formats.dayAndTime(from) }),
-    until
-      ? t("people.until", { time: formats.dayAndTime(until) })
-      : role === "guest" && t("people.untilReturn"),
-  );
-}
-
-export function describeGrant(copy: Copy, grant: Grant, now: number): string[] {
-  const { t, formats } = copy;
-  const { role, vehicleId, user, note, codeExpiresAt } = grant;
-  return [
+/** The role, and the start and end where they are still to come. */
+export function describeGrant({ t, formats }: Copy, grant: Grant, now: number): string[] {
+  const { role, vehicleId, user, note, from, until } = grant;
+  const lines = [
     joinParts(t(`people.roles.${role}`), !vehicleId && t("people.allVehicles"), user && note),
-    describeSpan(copy, grant, now),
-    codeExpiresAt ? t("people.codeUntil", { time: formats.dayAndTime(codeExpiresAt) }) : "",
-  ].filter(Boolean);
+  ];
+  if (Date.parse(from) > now) lines.push(t("people.from", { time: formats.dayAndTime(from) }));
+  if (until) lines.push(t("people.until", { time: formats.dayAndTime(until) }));
+  else if (role === "guest") lines.push(t("people.untilReturn"));
+  return lines;
 }
 
-export function describeCodeEnd({ formats }: Copy, { codeExpiresAt, from }: Invitation): string {
+export function describeCodeEnd({ formats }: Copy, { codeExpiresAt, from }: Grant): string {
   return formats.dayAndTime(codeExpiresAt ?? from);
 }
 

@@ -10,7 +10,7 @@ import {
   TitledPanel,
 } from "@/design-system";
 import { useCopy } from "@/i18n/use-copy";
-import { describeGrant, type Ending, endingOf } from "./grant-view";
+import { describeCodeEnd, describeGrant, type Ending, endingOf } from "./grant-view";
 
 const ICONS: Record<Role, IconName> = {
   owner: "key-variant",
@@ -55,13 +55,10 @@ export function PeopleList({ owner, grants, viewer, now, endingIds, onEnd }: Pro
     const { id, role, user, note } = grant;
     const name = user ? nameOf(user) : (note ?? t("people.unnamed"));
     const ending = endingOf(grant, viewer.id, viewer.role);
+    const lines = describeGrant(copy, grant, now);
+    if (!user) lines.push(t("people.codeUntil", { time: describeCodeEnd(copy, grant) }));
     return (
-      <PersonRow
-        key={id}
-        icon={user ? ICONS[role] : "email-outline"}
-        name={name}
-        lines={describeGrant(copy, grant, now)}
-      >
+      <PersonRow key={id} icon={user ? ICONS[role] : "email-outline"} name={name} lines={lines}>
         {ending && (
           <ActionButton
             shape="square"

@@ -14,7 +14,7 @@ export const people: typeof english = {
     from: "ab {{time}}",
     until: "bis {{time}}",
     untilReturn: "bis zur Rückgabe",
-    codeUntil: "Der Code gilt bis {{time}}.",
+    codeUntil: "Code bis {{time}}",
     end: {
       revoke: {
         action: "Entziehen",
@@ -39,7 +39,7 @@ export const people: typeof english = {
     senderGone: "Der Zugang der Person, die ihn gesendet hat, ist beendet.",
     own: "Dein Zugang",
     role: "Rolle",
-    time: "Zeitraum",
+    atReturn: "Bei der Rückgabe",
     noEnd: "Ohne Ende",
     appearsAt: "Erscheint hier am {{time}}.",
     noneYet: "Sie erscheinen hier, sobald es welche gibt.",

@@ -12,7 +12,7 @@ export const people = {
     from: "from {{time}}",
     until: "until {{time}}",
     untilReturn: "until the return",
-    codeUntil: "The code works until {{time}}.",
+    codeUntil: "Code until {{time}}",
     end: {
       revoke: {
         action: "Revoke",
@@ -37,7 +37,7 @@ export const people = {
     senderGone: "The access of the person who sent it has ended.",
     own: "Your access",
     role: "Role",
-    time: "Time",
+    atReturn: "At the return",
     noEnd: "No end",
     appearsAt: "Appears here on {{time}}.",
     noneYet: "They appear here once there are any.",

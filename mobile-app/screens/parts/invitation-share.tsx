@@ -1,7 +1,9 @@
 import type { Invitation } from "@vanwarden/contract";
-import { describeCodeEnd, invitationMessage } from "@/components/people/grant-view";
+import { describeCodeEnd, describeGrant, invitationMessage } from "@/components/people/grant-view";
 import { useAdapters } from "@/composition/adapters";
+import { useNow } from "@/composition/use-clock";
 import { ActionButton, AppText, Panel } from "@/design-system";
+import { joinParts } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
 import { useAction } from "../hooks/use-action";
 
@@ -10,6 +12,7 @@ export function InvitationShare({ invitation }: { invitation: Invitation }) {
   const copy = useCopy();
   const { t } = copy;
   const { shareSheet } = useAdapters();
+  const now = useNow();
   const sharing = useAction(() => shareSheet.shareText(invitationMessage(copy, invitation)));
   return (
     <Panel>
@@ -19,6 +22,7 @@ export function InvitationShare({ invitation }: { invitation: Invitation }) {
       <AppText variant="figure" centered selectable>
         {invitation.code}
       </AppText>
+      <AppText centered>{joinParts(...describeGrant(copy, invitation, now))}</AppText>
       <AppText variant="small" muted centered>
         {t("invite.shownOnce", { time: describeCodeEnd(copy, invitation) })}
       </AppText>
