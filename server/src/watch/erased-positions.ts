@@ -1,7 +1,8 @@
 import { ERASED_POSITION } from "@vanwarden/contract";
+import type { Fix } from "../geo/fix";
 import type { EventBatch } from "./event-batch";
 import type { StepResult } from "./watch-input";
-import type { AccurateFix, WatchState } from "./watch-state";
+import type { AccurateFix, WatchMemory, WatchState } from "./watch-state";
 
 /** The times of which no position may be kept, in order. Each ends just before `toMs`. */
 export type ErasedSpans = readonly { fromMs: number; toMs: number }[];
@@ -14,22 +15,27 @@ function unlessErased(spans: ErasedSpans, fix: AccurateFix | null | undefined) {
   return fix && !isErasedAt(spans, fix.t) ? fix : undefined;
 }
 
+/** So that a new field with a position can't be overlooked. */
+type FieldWithFix = {
+  [Name in keyof WatchMemory]-?: NonNullable<WatchMemory[Name]> extends Fix | readonly Fix[]
+    ? Name
+    : never;
+}[keyof WatchMemory];
+
 export function forgetErased(state: WatchState, spans: ErasedSpans): WatchState {
-  const { doubted, roughFix, backlogFix, guard } = state.memory;
-  const lastFix = unlessErased(spans, state.memory.lastFix) ?? null;
-  // An armed vehicle is guarded from where it stands now.
-  const anchor = guard?.anchor ? (unlessErased(spans, guard.anchor) ?? lastFix) : null;
-  return {
-    ...state,
-    memory: {
-      ...state.memory,
-      lastFix,
-      doubted: doubted.filter((fix) => unlessErased(spans, fix)),
-      roughFix: unlessErased(spans, roughFix),
-      backlogFix: unlessErased(spans, backlogFix),
-      guard: guard && { ...guard, anchor },
-    },
+  const { memory } = state;
+  const fixes: { [Name in FieldWithFix]: WatchMemory[Name] } = {
+    lastFix: unlessErased(spans, memory.lastFix) ?? null,
+    doubted: memory.doubted.filter((fix) => unlessErased(spans, fix)),
+    roughFix: unlessErased(spans, memory.roughFix),
+    backlogFix: unlessErased(spans, memory.backlogFix),
+    lostAt: unlessErased(spans, memory.lostAt),
   };
+  // An armed vehicle is guarded from where it stands now.
+  const anchor =
+    memory.guard?.anchor && (unlessErased(spans, memory.guard.anchor) ?? fixes.lastFix);
+  const guard = memory.guard && { ...memory.guard, anchor: anchor ?? null };
+  return { ...state, memory: { ...memory, ...fixes, guard } };
 }
 
 function eraseFromBatch(batch: EventBatch, spans: ErasedSpans): EventBatch {
