@@ -7,7 +7,8 @@ import type { Sample } from "./rules/fix-cleaner";
 import { readPagesAfter, resumeBefore } from "./track-store";
 
 // A pack grows until it has this many. A look-up reads one whole.
-const SAMPLES_PER_PACK = 2000;
+const SAMPLES_PER_PACK = 4000;
+const ROWS_PER_STEP = 2400;
 
 export async function hasFixesToPack(db: Queryable): Promise<boolean> {
   return (await db.query("SELECT FROM unpacked_fixes WHERE due LIMIT 1")).length > 0;
@@ -52,7 +53,7 @@ async function packNext(tx: Queryable, vehicleId: string): Promise<number | null
   if (!first) return null;
 
   const { atMs } = await resumeBefore(tx, vehicleId, first.atMs);
-  const { samples } = only(await readPagesAfter(tx, [{ vehicleId, atMs }], SAMPLES_PER_PACK));
+  const { samples } = only(await readPagesAfter(tx, [{ vehicleId, atMs }], ROWS_PER_STEP));
   const [last] = await tx.query<{ atMs: number }>(
     `SELECT at_ms AS "atMs" FROM (
        SELECT at_ms, bool_and(points = '') OVER (ORDER BY at_ms) AS stands FROM track_checkpoints

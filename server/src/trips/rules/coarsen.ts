@@ -1,6 +1,6 @@
 import { SECOND_MS } from "@vanwarden/contract";
 import type { Fix } from "../../geo/fix";
-import { isNear, isRepeat } from "./evidence";
+import { isNear, isRepeat, reportsRest } from "./evidence";
 import type { Sample } from "./fix-cleaner";
 import { feed, type TripFinder } from "./trip-finder";
 
@@ -46,7 +46,7 @@ function coarsen(samples: Sample[]): Sample[] {
       // The finder remembers since when the last position has been repeated.
       const position =
         last && isRepeat(sample, last) ? {} : { lat: rounded(lat), lon: rounded(lon) };
-      kept.push({ ...sample, ...position, kmh: kmh && Math.floor(kmh) });
+      kept.push({ ...sample, ...position, kmh: reportsRest(sample) ? 0 : kmh });
     }
   }
   return kept;
