@@ -111,7 +111,8 @@ export async function startFleet(site: Site, rentals: number): Promise<DemoUnit[
     rental: await registerAccount(site.serverUrl, DEMO_LOGINS.rental),
     empty: await registerAccount(site.serverUrl, DEMO_LOGINS.empty),
   };
-  const vehicles = demoVehicles(rentals);
+  // The silent one goes first: its earlier server would make armed vehicles seem silent too.
+  const vehicles = demoVehicles(rentals).sort((a, b) => Number(!a.silent) - Number(!b.silent));
   const cards = await issueCards(
     site.databaseUrl,
     vehicles.filter(({ tracker }) => !tracker).length + 1,
