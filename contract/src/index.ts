@@ -29,6 +29,7 @@ export * from "./rental";
 export * from "./route-types";
 export * from "./routes";
 export * from "./settings";
+export * from "./small-states";
 export * from "./state";
 export * from "./stepped-range";
 export * from "./temporary-mode";

@@ -1,3 +1,4 @@
+import { createStateListeners } from "@vanwarden/contract";
 import { io } from "socket.io-client";
 import type { LiveFeed } from "@/domain/ports/live-feed";
 
@@ -6,7 +7,7 @@ const RETRY_AFTER_REFUSAL_MS = 5000;
 export function createSocketFeed(serverUrl: string): LiveFeed {
   return (token, { messages, onConnected }) => {
     const socket = io(serverUrl, {
-      auth: { token },
+      auth: { token, smallStates: true },
       transports: ["websocket"],
       forceNew: true,
       reconnectionDelay: 500,
@@ -18,7 +19,10 @@ export function createSocketFeed(serverUrl: string): LiveFeed {
       if (!socket.active) retry = setTimeout(() => socket.connect(), RETRY_AFTER_REFUSAL_MS);
     }
 
-    for (const [name, listener] of Object.entries(messages)) socket.on(name, listener);
+    // A new connection begins with whole states, and a refetch.
+    const states = createStateListeners(messages["state:update"], () => socket.io.engine.close());
+    for (const [name, listener] of Object.entries({ ...messages, ...states }))
+      socket.on(name, listener);
     socket.on("connect", () => onConnected(true));
     socket.on("connect_error", keepTrying);
     socket.on("disconnect", () => {

@@ -4,7 +4,7 @@ import { expect, test } from "./support/fixtures";
 
 const PROBE = fileURLToPath(new URL("../../bench/page-probe.js", import.meta.url));
 
-test("one update renders one card", async ({ fake }) => {
+test("one update, whole or small, renders one card", async ({ fake }) => {
   const { listVehicles, addVehicle: vehicle, readState: state } = fake.fixtures;
   for (const name of ["Adria", "Tromsø"]) listVehicles.push({ ...vehicle, id: randomUUID(), name });
   // Such a page is not used again, so the probe goes with it.
@@ -16,7 +16,9 @@ test("one update renders one card", async ({ fake }) => {
   await expect.poll(() => fake.io.sockets.sockets.size).toBe(1);
 
   await app.page.evaluate("probe.countsRenders = true");
-  fake.io.emit("state:update", { ...state, revision: 2, armMode: "disarmed" });
+  fake.sendState({ ...state, revision: 2, armMode: "disarmed" });
   await expect(app.text("Disarmed")).toBeVisible();
+  fake.sendState({ ...state, revision: 3, armMode: "disarmed", batteryV: 14.2 });
+  await expect(app.text(/14\.2/)).toBeVisible();
   expect(await app.page.evaluate("[...new Set(probe.renderedCards)]")).toEqual([vehicle.id]);
 });

@@ -4,6 +4,7 @@ import { FAILURE_STATUS, ROUTES, successStatus } from "@vanwarden/contract";
 import cors from "cors";
 import express from "express";
 import { Server } from "socket.io";
+import { sendStates, withKey } from "../../server/src/live/send-states";
 import { finishRequests, listen } from "../../server/src/platform/http/listen";
 import { createFixtures } from "./fixtures";
 
@@ -15,6 +16,9 @@ export async function startFakeServer() {
   const api = express().use(cors());
   const http = createServer(api);
   const io = new Server(http, { allowRequest: (_, answer) => answer(null, !fake.refusesSockets) });
+  io.on("connection", ({ handshake, data }) => {
+    if (handshake.auth.smallStates) data.sentKeys = new Map();
+  });
 
   const fake = {
     io,
@@ -24,6 +28,11 @@ export async function startFakeServer() {
     refusesSockets: false,
     /** The names of the routes that were called. */
     calls: [],
+    /** Whole or small, as the real server would send it. */
+    sendState(state) {
+      for (const socket of io.sockets.sockets.values())
+        sendStates(socket, socket.data.sentKeys, [withKey(state)]);
+    },
     stop() {
       io.engine.close();
       return finishRequests(http, 0);

@@ -1,9 +1,9 @@
 import { io } from "socket.io-client";
 import { onTestFinished } from "vitest";
 
-export async function openPhone(url, token) {
+export async function openPhone(url, token, smallStates) {
   const socket = io(url, {
-    auth: { token },
+    auth: { token, smallStates },
     transports: ["websocket"],
     forceNew: true,
     reconnectionDelay: 100,

@@ -39,7 +39,7 @@ export function setUpWorld({ beforeStart, ...options } = {}) {
     databaseUrl: "",
     db: undefined,
     account: () => newAccount(world.url),
-    phone: ({ token }) => openPhone(world.url, token),
+    phone: ({ token, smallStates }) => openPhone(world.url, token, smallStates),
     link: (card, fittings) => openLink(world.url, card, { clock, fittings }),
     pushesOf: ({ id }) => pushes.filter(({ payload }) => payload.vehicleId === id),
     tripsSettled: () => tripsSettled(database.url),

@@ -17,6 +17,9 @@ export type VehicleMessage =
 /** For the phones of whoever may see the vehicle when the message is delivered. */
 export const toPhones = topic<VehicleMessage>("phones");
 
+/** The vehicles whose state has changed by mere measurements, of which a phone needs only the newest. */
+export const measured = topic<string[]>("measured");
+
 export type UnitMessage =
   | [kind: "claimed" | "outgoing", serial: string]
   | [kind: "connected", serial: string, epoch: number];

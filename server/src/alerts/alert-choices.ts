@@ -3,7 +3,7 @@ import {
   type AlertChoicesChange,
   DEFAULT_ALERT_CHOICES,
 } from "@vanwarden/contract";
-import { columnsOf, only, type Queryable } from "../platform/database/database";
+import { only, type Queryable } from "../platform/database/database";
 
 type Chooser = { vehicleId: string; userId: string };
 
@@ -15,13 +15,14 @@ export function choicesOf(row: string): string {
   ), '${JSON.stringify(DEFAULT_ALERT_CHOICES)}')`;
 }
 
-/** Reads these people's choices at once, and gives a function that looks them up. */
-export async function readChoices(db: Queryable, choosers: Chooser[]) {
+/** Reads everyone's choices on these vehicles, and gives a function that looks them up. */
+export async function readChoicesOn(db: Queryable, vehicleIds: string[]) {
   const keyOf = ({ vehicleId, userId }: Chooser) => `${vehicleId} ${userId}`;
-  const sql = `SELECT vehicle_id AS "vehicleId", user_id AS "userId", ${choicesOf("a")} AS choices
-    FROM unnest($1::uuid[], $2::uuid[]) AS a(vehicle_id, user_id)`;
-  const rows: (Chooser & { choices: AlertChoices })[] =
-    choosers.length > 0 ? await db.query(sql, columnsOf(choosers, "vehicleId", "userId")) : [];
+  const rows = await db.query<Chooser & { choices: AlertChoices }>(
+    `SELECT vehicle_id AS "vehicleId", user_id AS "userId", ${choicesOf("a")} AS choices
+     FROM alert_choices a WHERE vehicle_id = ANY($1)`,
+    [vehicleIds],
+  );
   const byKey = new Map(rows.map((row) => [keyOf(row), row.choices]));
   return (chooser: Chooser) => byKey.get(keyOf(chooser)) ?? DEFAULT_ALERT_CHOICES;
 }

@@ -2,7 +2,7 @@ import { createServer } from "node:http";
 import { UNIT_LINK_PATH } from "@vanwarden/contract";
 import { withAccessCheck } from "../access/check-access";
 import { identify } from "../access/sessions";
-import { signedOut, toPhones, toUnit } from "../access/topics";
+import { measured, signedOut, toPhones, toUnit } from "../access/topics";
 import { profileChanged } from "../accounts/users";
 import { pushesQueued } from "../alerts/add-pushes";
 import { wordAlarmMail } from "../alerts/alarm-mail-text";
@@ -64,12 +64,13 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     findPlace: (point) => workers.reports.run("findPlace", point),
   });
   const contexts = {
-    phones: withPool(5),
+    phones: withPool(4),
+    feed: withPool(1),
     attempts: withPool(2),
     units: withPool(3),
     jobs: withPool(2),
   };
-  for (const { db } of [contexts.phones, contexts.units]) await db.query("SELECT");
+  for (const { db } of [contexts.phones, contexts.feed, contexts.units]) await db.query("SELECT");
 
   const units = createConnectedUnits(
     createUnitServices(contexts.units, async (reports) => {
@@ -102,8 +103,10 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     }),
   );
   const phones = openPhoneSockets(contexts.phones, http, browserOrigins);
-  const feedPhones = createPhoneFeed(contexts.phones, phones, (ids) =>
-    readVehiclesByIds(contexts.phones, ids),
+  const feed = createPhoneFeed(
+    { urgent: contexts.feed, gathered: contexts.phones },
+    phones,
+    readVehiclesByIds,
   );
   const gateway = openNativeGateway(contexts.units, units);
   const teltonikaGateway = openTeltonikaGateway(contexts.units, units);
@@ -124,7 +127,8 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
 
   const listener = await subscribe(databaseUrl, log, {
     subscriptions: [
-      toPhones.subscription(feedPhones),
+      toPhones.subscription(feed.onMessage),
+      measured.subscription(feed.onMeasured),
       toUnit.subscription(units.onMessage),
       installationChanged.subscription(({ imei }) => teltonikaGateway.reload(imei)),
       pushesQueued.subscription(() => pushes?.wake()),

@@ -1,134 +1,110 @@
-import { asSeenBy, eventSeenBy, type StoredVehicle, stateSeenBy } from "../access/as-seen-by";
 import type { VehicleMessage } from "../access/topics";
 import { readAudiences } from "../access/vehicle-access";
-import { readChoices } from "../alerts/alert-choices";
-import { readEventsByIds } from "../events/read-events";
 import type { Context } from "../platform/context";
-import { readStatesByIds } from "../state/read-state";
+import { slicesOf } from "../platform/slices";
+import { createGatherer } from "./gatherer";
 import type { PhoneSockets } from "./phone-sockets";
+import { type ReadVehicles, readNews } from "./read-news";
+import { sendNews, sendToViewers } from "./send-news";
 
-const MESSAGES_PER_ROUND = 500;
+const PER_ROUND = 500;
+// So few take the thread a millisecond or two.
+const FEW = 40;
 const MAX_WAITING = 50_000;
 
-/** What is read by its id is the newest anyway, so it is sent at the first message that names it. */
-function withoutRepeats(messages: VehicleMessage[]): VehicleMessage[] {
-  const named = { state: new Set<string>(), vehicle: new Set<string>() };
-  return messages.filter(
-    ([kind, id]) =>
-      (kind !== "state" && kind !== "vehicle") || (!named[kind].has(id) && named[kind].add(id)),
-  );
-}
-
-async function load<Item>(
-  ids: string[],
-  read: (ids: string[]) => Promise<Item[]>,
-  idOf: (item: Item) => string,
-) {
-  const items = ids.length > 0 ? await read(ids) : [];
-  const byId = new Map(items.map((item) => [idOf(item), item]));
-  return (id: string, emit: (item: Item) => void) => {
-    const item = byId.get(id);
-    if (item) emit(item);
-  };
-}
-
-/** Passes vehicles' messages on to the phones that are connected to this process, in their order. */
+/**
+ * Passes vehicles' messages on to the phones that are connected to this process, in their order.
+ * Mere measurements are gathered, and take a lane of their own. A vehicle is in one lane at a time,
+ * so neither overtakes the other.
+ */
 export function createPhoneFeed(
-  { db, clock, log }: Context,
+  contexts: { urgent: Context; gathered: Context },
   phones: PhoneSockets,
-  readVehicles: (ids: string[]) => Promise<StoredVehicle[]>,
+  readVehicles: ReadVehicles,
 ) {
+  const { clock, log } = contexts.urgent;
   const waiting: VehicleMessage[] = [];
-  let sending = false;
+  let sending: VehicleMessage[] = [];
+  const due = new Set<string>();
+  let reading = new Set<string>();
 
-  async function address(messages: VehicleMessage[]) {
-    const audiences = await readAudiences(
-      db,
-      messages.map(([, vehicleId]) => vehicleId),
-      clock.now(),
-    );
-    return messages.flatMap((message) => {
-      const [kind, vehicleId, subject] = message;
-      const viewers = (audiences.get(vehicleId) ?? []).filter(
-        ({ userId }) => kind !== "access_changed" || userId === subject.userId,
-      );
-      const audience = kind === "access_ended" ? [subject] : viewers;
-      const userIds = audience.map(({ userId }) => userId).filter(phones.isConnected);
-      // socket.io would take no room for all rooms.
-      return userIds.length > 0 ? { message, viewers, userIds } : [];
-    });
-  }
-
-  async function send(messages: VehicleMessage[]) {
-    const deliveries = await address(withoutRepeats(messages));
-    const idsOf = (wanted: "state" | "event" | "vehicle" | "access_changed") =>
-      deliveries.flatMap(({ message: [kind, vehicleId, subject] }) => {
-        if (kind !== wanted) return [];
-        return kind === "event" ? subject : vehicleId;
-      });
-
-    const choosers = deliveries.flatMap(({ message: [kind, vehicleId], userIds }) =>
-      kind === "settings" ? userIds.map((userId) => ({ vehicleId, userId })) : [],
-    );
-
-    // Read after every message here was committed, so a state is never older than a result behind it.
-    const [withState, withEvent, withVehicle, choicesOf] = await Promise.all([
-      load(idsOf("state"), readStatesByIds.bind(null, db), ({ vehicleId }) => vehicleId),
-      load(idsOf("event"), readEventsByIds.bind(null, db), ({ id }) => id),
-      load([...idsOf("vehicle"), ...idsOf("access_changed")], readVehicles, ({ id }) => id),
-      readChoices(db, choosers),
-    ]);
-
-    for (const { message, viewers, userIds } of deliveries) {
-      const [kind, vehicleId, subject] = message;
-      const to = phones.of(userIds);
-      if (kind === "access_ended" && subject.command) to.emit("command:update", subject.command);
-      if (kind === "command") to.emit("command:update", subject);
-      else if (kind === "settings")
-        for (const userId of userIds)
-          phones
-            .of([userId])
-            .emit("settings:update", { ...subject, ...choicesOf({ vehicleId, userId }) });
-      else if (kind === "access_ended") to.emit("vehicle:removed", { vehicleId });
-      else if (kind === "event")
-        withEvent(subject, (event) => {
-          for (const viewer of viewers)
-            for (const seen of eventSeenBy(event, viewer))
-              phones.of([viewer.userId]).emit("event:new", seen);
-        });
-      else if (kind === "state")
-        withState(vehicleId, (state) => {
-          if (!state.alarmCause) to.emit("state:update", state);
-          else
-            for (const viewer of viewers)
-              phones.of([viewer.userId]).emit("state:update", stateSeenBy(state, viewer));
-        });
-      else
-        withVehicle(vehicleId, (vehicle) => {
-          for (const viewer of viewers)
-            phones.of([viewer.userId]).emit("vehicle:update", asSeenBy(vehicle, viewer));
-        });
+  /** Gives what starts the rounds, unless they are running. */
+  function createLane(hasWork: () => boolean, sendRound: () => Promise<void>) {
+    let isRunning = false;
+    async function drain() {
+      while (hasWork()) await sendRound().catch(giveUp);
+      isRunning = false;
     }
+    return () => {
+      if (!isRunning) queueMicrotask(drain);
+      isRunning = true;
+    };
   }
 
-  async function drain() {
+  function giveUp(err: unknown) {
+    log.warn({ err }, "Could not update phones; they will reconnect and refetch.");
+    waiting.length = 0;
+    due.clear();
+    phones.hangUpAll();
+  }
+
+  async function onlyWatched({ db }: Context, messages: VehicleMessage[]) {
+    const ids = messages.map(([, vehicleId]) => vehicleId);
+    const audiences = await readAudiences(db, ids, clock.now());
+    return messages.filter(
+      ([kind, vehicleId]) =>
+        kind === "access_ended" ||
+        audiences.get(vehicleId)?.some(({ userId }) => phones.isConnected(userId)),
+    );
+  }
+
+  async function sendWaiting() {
+    if (waiting.length > MAX_WAITING) throw new Error("The feed fell behind.");
+    sending = waiting.splice(0, PER_ROUND);
     try {
-      while (waiting.length > 0) {
-        if (waiting.length > MAX_WAITING) throw new Error("The feed fell behind.");
-        await send(waiting.splice(0, MESSAGES_PER_ROUND));
-      }
-    } catch (err) {
-      log.warn({ err }, "Could not update phones; they will reconnect and refetch.");
-      waiting.length = 0;
-      phones.hangUpAll();
+      const messages = sending.length > FEW ? await onlyWatched(contexts.urgent, sending) : sending;
+      sendNews(phones, await readNews(contexts.urgent, readVehicles, messages), messages);
+    } finally {
+      sending = [];
     }
-    sending = false;
   }
 
-  return (message: VehicleMessage) => {
+  async function sendDue() {
+    reading = new Set(due);
+    due.clear();
+    for (const [, id] of [...sending, ...waiting]) if (reading.delete(id)) gatherer.add(id);
+
+    const messages = [...reading].map((id): VehicleMessage => ["state", id]);
+    for (const round of slicesOf(messages, PER_ROUND))
+      for (const few of slicesOf(await onlyWatched(contexts.gathered, round), FEW)) {
+        const news = await readNews(contexts.gathered, readVehicles, few);
+        const states = [...news.states.values()].filter(({ vehicleId }) =>
+          reading.delete(vehicleId),
+        );
+        sendToViewers(phones, news, states);
+      }
+    reading.clear();
+  }
+
+  const wakeUrgent = createLane(() => waiting.length > 0, sendWaiting);
+  const wakeGathered = createLane(() => due.size > 0, sendDue);
+  const gatherer = createGatherer(clock, (id) => {
     if (!phones.hasAny()) return;
-    waiting.push(message);
-    if (!sending) queueMicrotask(drain);
-    sending = true;
+    due.add(id);
+    wakeGathered();
+  });
+
+  return {
+    onMessage(message: VehicleMessage) {
+      if (!phones.hasAny()) return;
+      const [, id] = message;
+      const wasGathered = [gatherer, due, reading].map((ids) => ids.delete(id)).includes(true);
+      if (wasGathered) waiting.push(["state", id]);
+      waiting.push(message);
+      wakeUrgent();
+    },
+    onMeasured(vehicleIds: string[]) {
+      if (phones.hasAny()) vehicleIds.forEach(gatherer.add);
+    },
   };
 }

@@ -1,8 +1,9 @@
 import type { Server as HttpServer } from "node:http";
-import type { LiveMessages } from "@vanwarden/contract";
+import type { LiveMessages, SmallStateMessages } from "@vanwarden/contract";
 import { Server, type Socket } from "socket.io";
 import { type Caller, identify } from "../access/sessions";
 import type { Context } from "../platform/context";
+import { type KeyedState, type SentKeys, sendStates } from "./send-states";
 
 export const PHONE_SOCKET_PATH = "/socket.io/";
 
@@ -10,7 +11,8 @@ export const PHONE_SOCKET_PATH = "/socket.io/";
 const MAX_UNSENT_BYTES = 8 * 1024 * 1024;
 
 type Nothing = Record<string, never>;
-type PhoneSocket = Socket<Nothing, LiveMessages, Nothing, Caller>;
+type Messages = Omit<LiveMessages, "state:update"> & SmallStateMessages;
+type PhoneSocket = Socket<Nothing, Messages, Nothing, Caller & { sentKeys?: SentKeys }>;
 
 export type PhoneSockets = ReturnType<typeof openPhoneSockets>;
 
@@ -31,7 +33,7 @@ function hangUpWhenNotReading(socket: PhoneSocket) {
 }
 
 export function openPhoneSockets(context: Context, http: HttpServer, browserOrigins: string[]) {
-  const io = new Server<Nothing, LiveMessages, Nothing, PhoneSocket["data"]>(http, {
+  const io = new Server<Nothing, Messages, Nothing, PhoneSocket["data"]>(http, {
     path: PHONE_SOCKET_PATH,
     serveClient: false,
     destroyUpgrade: false,
@@ -46,11 +48,11 @@ export function openPhoneSockets(context: Context, http: HttpServer, browserOrig
 
   io.use(async (socket, next) => {
     try {
-      const { token } = socket.handshake.auth;
+      const { token, smallStates } = socket.handshake.auth;
       const caller = typeof token === "string" ? await identify(context, token) : null;
       if (!caller) return next(new Error("unauthorized"));
       if (!live) return hangUp(socket);
-      socket.data = caller;
+      socket.data = { ...caller, sentKeys: smallStates === true ? new Map() : undefined };
       next();
     } catch {
       hangUp(socket);
@@ -68,12 +70,25 @@ export function openPhoneSockets(context: Context, http: HttpServer, browserOrig
   });
 
   const hangUpAll = () => io.sockets.sockets.forEach(hangUp);
+  const socketsOf = (userId: string) =>
+    [...(io.sockets.adapter.rooms.get(userId) ?? [])].flatMap(
+      (id) => io.sockets.sockets.get(id) ?? [],
+    );
 
   return {
     hangUpAll,
     isConnected: (userId: string) => io.sockets.adapter.rooms.has(userId),
     hasAny: () => io.sockets.sockets.size > 0,
     of: (userIds: string[]) => io.to(userIds),
+    sendStates(userId: string, states: KeyedState[]) {
+      for (const socket of socketsOf(userId)) sendStates(socket, socket.data.sentKeys, states);
+    },
+    sendRemoval(userId: string, vehicleId: string) {
+      for (const socket of socketsOf(userId)) {
+        socket.data.sentKeys?.delete(vehicleId);
+        socket.emit("vehicle:removed", { vehicleId });
+      }
+    },
     signOut: (sessionId: string) => io.in(sessionId).disconnectSockets(true),
     /** A connected phone believes that it is up to date, so none stays while changes may be missed. */
     setLive(isLive: boolean) {

@@ -1,5 +1,5 @@
 import type { Handlers } from "../access/handlers";
-import { readChoices } from "../alerts/alert-choices";
+import { readChoicesOn } from "../alerts/alert-choices";
 import type { Context } from "../platform/context";
 import { saveSettings } from "./change-settings";
 import { readSettings } from "./settings-store";
@@ -10,7 +10,7 @@ export function settingsRoutes(context: Context): Handlers<"readSettings" | "sav
       const chooser = { vehicleId: vehicle.id, userId };
       const [settings, choicesOf] = await Promise.all([
         readSettings(context.db, vehicle.id),
-        readChoices(context.db, [chooser]),
+        readChoicesOn(context.db, [vehicle.id]),
       ]);
       return { ...settings, ...choicesOf(chooser) };
     },

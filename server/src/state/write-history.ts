@@ -1,12 +1,17 @@
-import { toPhones, toUnit } from "../access/topics";
+import { measured, toPhones, toUnit } from "../access/topics";
 import type { VehicleAlarm } from "../events/store-alarms";
 import { type EventContext, storeEvents, type VehicleEvents } from "../events/store-events";
 import { publish } from "../platform/bus/publish";
 import type { BusMessage } from "../platform/bus/topic";
 import type { Queryable } from "../platform/database/database";
+import { slicesOf } from "../platform/slices";
 import { addTrendSamples, type TrendSample } from "../trends/trend-store";
 import { postFixes, type VehicleSample } from "../trips/fix-inbox";
+import { isUrgentChange } from "../watch/urgent-change";
 import type { Effects } from "./effects";
+
+// As many as fit into one notification.
+const IDS_PER_MESSAGE = 200;
 
 /** Stores what came with the new state of many vehicles, a statement for each kind, and tells phones. */
 export async function writeHistory(tx: Queryable, context: EventContext, written: Effects[]) {
@@ -15,6 +20,7 @@ export async function writeHistory(tx: Queryable, context: EventContext, written
   const batches: VehicleEvents[] = [];
   const changedAlarms: VehicleAlarm[] = [];
   const messages: BusMessage[] = [];
+  const measuredIds: string[] = [];
 
   for (const { before, after, measurements, events, alarms } of written) {
     const { vehicleId, revision } = after;
@@ -30,10 +36,13 @@ export async function writeHistory(tx: Queryable, context: EventContext, written
       batches.push({ ...batch, snapshot: { vehicleId, revision, ...batch.snapshot } });
     for (const alarm of alarms) changedAlarms.push({ ...alarm, vehicleId });
     if (alarms.length > 0) messages.push(toPhones.message(["vehicle", vehicleId]));
-    messages.push(toPhones.message(["state", vehicleId]));
+    if (events.length > 0 || isUrgentChange(before.watch, after.watch))
+      messages.push(toPhones.message(["state", vehicleId]));
+    else measuredIds.push(vehicleId);
     if (after.watch.memory.tracker?.orders !== before.watch.memory.tracker?.orders)
       messages.push(toUnit.message(["outgoing", after.serial]));
   }
+  messages.push(...slicesOf(measuredIds, IDS_PER_MESSAGE).map(measured.message));
 
   await postFixes(tx, fixes, context.now);
   await addTrendSamples(tx, samples);

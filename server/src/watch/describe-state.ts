@@ -9,18 +9,10 @@ import type { WatchMemory } from "./watch-state";
 
 export type StateDescription = Omit<VehicleState, "vehicleId" | "revision">;
 
-/** The state as phones get it: what the unit measured, with what the watch has concluded. */
-export function describeState(
-  memory: WatchMemory,
-  reported: Reading | null,
-  atMs: number,
-  fix = shownFix(memory),
-): StateDescription {
-  const reading = reported ?? UNKNOWN_READING;
-  const alarms = activeAlarms(reading, memory);
+export function describeFindings(memory: WatchMemory, reported: Reading | null) {
+  const alarms = activeAlarms(reported ?? UNKNOWN_READING, memory);
   const spell = presentSpell(memory);
   return {
-    ...reading,
     alarm: alarms.length > 0,
     alarmCause: alarms.map((kind) => memory.causes[kind]).find(Boolean) ?? null,
     moved: alarms.includes("moved"),
@@ -28,12 +20,24 @@ export function describeState(
     faults: openFaults(memory),
     exceeded: exceededLimits(memory.episodes),
     temporaryMode: spell && { kind: spell.kind, until: toInstant(spell.toMs) },
-    positionOnly: reported ? undefined : true,
+    positionOnly: reported ? undefined : (true as const),
+  };
+}
+
+/** The state as phones get it: what the unit measured, with what the watch has concluded. */
+export function describeState(
+  memory: WatchMemory,
+  reported: Reading | null,
+  atMs: number,
+  fix = shownFix(memory),
+): StateDescription {
+  // Several times as fast as a spread that is followed by more fields.
+  return Object.assign({}, reported ?? UNKNOWN_READING, describeFindings(memory, reported), {
     lat: fix?.lat ?? null,
     lon: fix?.lon ?? null,
     accuracyM: fix?.accuracyM ?? null,
     kmh: fix?.kmh ?? null,
     fixAt: fix && toInstant(fix.t),
     reportedAt: toInstant(atMs),
-  };
+  });
 }

@@ -11,6 +11,8 @@ export type Queryable = {
 export type Database = Queryable & {
   /** `work` runs again after a deadlock, so it must have no effect outside the database. */
   transaction<Result>(work: (tx: Queryable) => Promise<Result>): Promise<Result>;
+  /** Statements that `work` starts together take one round trip, and run in their order. */
+  together<Result>(work: (db: Queryable) => Promise<Result>): Promise<Result>;
   close(): Promise<void>;
 };
 
@@ -110,12 +112,23 @@ export function openDatabase(url: string, connections: number): Database {
     }
   }
 
+  async function connect() {
+    const client = await patiently(() => pool.connect()).catch(rethrow);
+    return { client, query: queryThrough((statement) => client.query(statement)) };
+  }
+
+  async function together<Result>(work: (db: Queryable) => Promise<Result>): Promise<Result> {
+    const { client, query } = await connect();
+    const result = work({ query, execute: query });
+    await result.then(() => client.release(), client.release);
+    return result;
+  }
+
   async function transaction<Result>(
     work: (tx: Queryable) => Promise<Result>,
     retries = DEADLOCK_RETRIES,
   ): Promise<Result> {
-    const client = await patiently(() => pool.connect()).catch(rethrow);
-    const query = queryThrough((statement) => client.query(statement));
+    const { client, query } = await connect();
     try {
       const result = await runAndCommit(query, work);
       client.release();
@@ -129,7 +142,7 @@ export function openDatabase(url: string, connections: number): Database {
   }
 
   const query = queryThrough((statement) => patiently(() => pool.query(statement)));
-  return { query, execute: query, transaction, close: () => pool.end() };
+  return { query, execute: query, transaction, together, close: () => pool.end() };
 }
 
 /** The row of a statement that always returns one. */
