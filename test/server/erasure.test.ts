@@ -10,9 +10,9 @@ import { setUpWorld } from "../support/world";
 const world = setUpWorld();
 let roads = 0;
 
-/** Each test has a road of its own, so that no other's coordinates are found. */
+/** Each test has a road of its own. Its coordinates are negative, so no time or distance looks like one. */
 function planFrom(daysAgo, unit) {
-  const origin = { lat: 45 + 2 * roads, lon: 2 + 3 * roads++ };
+  const origin = { lat: -21 - 2 * roads, lon: -49 - roads++ };
   return itinerary({ origin, bearing: 45, startMs: world.clock.now() - daysAgo * DAY_MS, ...unit });
 }
 
@@ -172,6 +172,19 @@ test("a drive that goes on after the erasure, and the next renter's late backlog
   expect(first.statement).toEqual(rentals[0].statement);
   const untouched = await (await vanWith(plan)).rent(10, 120);
   expect(next.statement.drivenKm).toBeCloseTo(untouched.statement.drivenKm, 6);
+});
+
+test("a silence that runs through erased rentals stays in every statement", async () => {
+  const plan = planFrom(1)
+    .park(20)
+    .park(150, { silent: true })
+    .drive(5, 60, { silent: true })
+    .park(60);
+  const van = await vanWith(plan);
+  const rentals = [await van.rent(10, 120), await van.rent(120, 150), await van.rent(150, 200)];
+  for (const rental of rentals.slice(0, 2)) await van.erase(rental);
+  expect(rentals.map(({ statement }) => statement.gaps.length)).toEqual([1, 1, 1]);
+  expect(await van.reread(rentals)).toMatchObject(rentals.map(({ statement }) => ({ statement })));
 });
 
 test("a long erasure goes on after a restart, and clears the checkpoints of the parked weeks after it", async () => {

@@ -11,7 +11,7 @@ function decode(bytes, column) {
 async function readColumns(db) {
   const columns = await db.query(
     `SELECT table_name AS table, column_name AS column, data_type = 'bytea' AS "isBytes"
-     FROM information_schema.columns WHERE table_schema = 'public'`,
+     FROM information_schema.columns WHERE table_schema = 'public' AND data_type NOT LIKE 'timestamp%'`,
   );
   const texts = new Map();
   for (const { table, column, isBytes } of columns) {
@@ -29,6 +29,8 @@ export async function columnsHolding(db, positions, words = []) {
   const wanted = new Set(positions.flatMap(({ lat, lon }) => [lat.toFixed(5), lon.toFixed(5)]));
   const holds = (text) =>
     words.some((word) => text.includes(word)) ||
-    text.match(/\d+\.\d{4,}(e[+-]?\d+)?/g)?.some((number) => wanted.has(Number(number).toFixed(5)));
+    text
+      .match(/-?\d+\.\d{4,}(e[+-]?\d+)?/g)
+      ?.some((number) => wanted.has(Number(number).toFixed(5)));
   return [...(await readColumns(db))].flatMap(([name, text]) => (holds(text) ? name : [])).sort();
 }

@@ -9,7 +9,7 @@ export const SILENT_AFTER_MS = 90 * MINUTE_MS;
 
 type Coverage = { reportedMs: number | null; silences: TimeSpan[] };
 
-const IS_REPORT = "boundary IS DISTINCT FROM 'erased'";
+const IS_REPORT = "num_nonnulls(lat, ignition) > 0 AND boundary IS DISTINCT FROM 'erased'";
 
 const heardInPackAfter = (vehicleId: string, ms: string) => `unnest((
   SELECT heard_ms FROM fix_packs p WHERE vehicle_id = ${vehicleId} AND p.to_ms > ${ms}
