@@ -112,8 +112,16 @@ for (const [colorScheme, locale, width] of [
 
       app = await open("/?push=denied");
       await inspect("vehicles", app.text(LONG_NAME));
-      await visit("fleet-map", words.fleet.showMap, words.modes.names.armed, words.fleet.showList);
+      await visit(
+        "fleet-map",
+        words.fleet.showMap,
+        words.modes.names.disarmed,
+        words.fleet.showList,
+      );
       await visit("add-vehicle", words.fleet.add, words.fields.serial);
+      const listed = await world.account.call("listVehicles");
+      const { openAlarm } = listed.find(({ id }) => id === silent.id);
+      await world.account.call("closeAlarm", { id: openAlarm.id, body: {} });
       await visit("dashboard-offline", /^Winter store/, words.status.offline);
       await visit("dashboard-position", /^Spare phone/, words.tracker.limits);
       await visit("dashboard-new", /^New/, words.status.newDetail);

@@ -26,10 +26,11 @@ export function MarkerDot({ kind }: { kind: MarkerKind }) {
   );
 }
 
+/** A long name is cut short here, and whole in the marker's label. */
 export function VehicleMarker({ name, kind }: { name: string; kind: MarkerKind }) {
   const styles = useThemedStyles(STYLES);
   return (
-    <View style={styles.named}>
+    <View aria-hidden style={styles.named}>
       <MarkerDot kind={kind} />
       <View style={styles.tag}>
         <AppText variant="tab" numberOfLines={1} ellipsizeMode="middle" allowFontScaling={false}>

@@ -1,3 +1,4 @@
+import { useWindowDimensions } from "react-native";
 import {
   AppText,
   Column,
@@ -79,6 +80,7 @@ export function VehicleCard({ vehicle, view, stale, onPress }: Props) {
   const { state, capabilities, plate } = vehicle;
   const { status, place, notes, figures, contact } = view;
   const isAlarmed = isInAlarm(vehicle);
+  const isNarrow = useWindowDimensions().width < SIZE.narrow;
 
   return (
     <Panel stale={stale} onPress={onPress} style={[styles.card, isAlarmed && styles.alarmed]}>
@@ -90,17 +92,17 @@ export function VehicleCard({ vehicle, view, stale, onPress }: Props) {
             {status && <Pill {...status} />}
           </Row>
         </Row>
-        <Row style={styles.whereabouts}>
+        <Column gap="xs" style={!isNarrow && styles.sideBySide}>
           {plate ? (
             <AppText variant="mono" muted style={styles.plate}>
               {plate}
             </AppText>
           ) : null}
-          <AppText variant="small" muted grow numberOfLines={1}>
+          <AppText variant="small" muted grow={!isNarrow} numberOfLines={1}>
             {/* The line keeps its height while the place is looked up. */}
             {place || "\u00a0"}
           </AppText>
-        </Row>
+        </Column>
       </Column>
       {notes.length > 0 && (
         <Column gap="xs">
@@ -143,7 +145,7 @@ const STYLES = createThemedStyles((colors) => ({
   alarmed: { borderColor: colors.tones.alarm.accent },
   top: { justifyContent: "space-between", rowGap: SPACING.sm },
   pills: { flexShrink: 1 },
-  whereabouts: { alignItems: "baseline" },
+  sideBySide: { flexDirection: "row", alignItems: "baseline", gap: SPACING.md },
   plate: { flexShrink: 0, maxWidth: "100%" },
   figures: { paddingVertical: SPACING.xs },
   foot: { rowGap: SPACING.xs, marginTop: "auto" },
