@@ -30,8 +30,11 @@ CREATE TABLE statements (
   worked_revision bigint NOT NULL DEFAULT 0,
   -- Since when the figures have waited to be worked out again.
   outdated_ms bigint,
+  -- No report before this time has changed since then.
+  changed_from_ms bigint,
   figures json,
-  legs json NOT NULL DEFAULT '[]'
+  legs json NOT NULL DEFAULT '[]',
+  blind_runs json NOT NULL DEFAULT '[]'
 ) WITH (fillfactor = 70, toast_tuple_target = 512);
 CREATE INDEX ON statements (outdated_ms) WHERE outdated_ms IS NOT NULL;
 

@@ -193,10 +193,12 @@ describe("the statement", () => {
     const blind = { fixes: false };
     const plan = itinerary({ startMs }).drive(10, 60).idle(4, blind).park(600, blind).park(46);
     await desk.send(plan.drive(30, 60, blind).drive(30, -60, blind).park(1200).reports());
-    expect((await desk.past(0, 1900)).statement).toMatchObject({
-      drivenKm: about(10),
-      gaps: [{ from: minute(660), to: minute(718) }],
-    });
+    const rental = await desk.past(0, 1900);
+    const gaps = [{ from: minute(660), to: minute(718) }];
+    expect(rental.statement).toMatchObject({ drivenKm: about(10), gaps });
+
+    await desk.send([{ at: minute(1899), state: reading() }]);
+    expect((await desk.read(rental)).statement).toMatchObject({ status: "final", gaps });
   });
 
   test("a running rental counts the trip under way", async () => {

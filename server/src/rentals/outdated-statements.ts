@@ -2,16 +2,19 @@ import { columnsOf, type Queryable } from "../platform/database/database";
 import type { NewSpan } from "../trips/rework";
 import { holdRentals } from "./locks";
 
-async function outdate(tx: Queryable, rentalIds: string, values: unknown[], now: number) {
+/** `changes` is SQL for rentals, each with the time from which it has changed. */
+async function outdate(tx: Queryable, changes: string, values: unknown[], now: number) {
   await tx.query(
-    `UPDATE statements SET revision = revision + 1, outdated_ms = coalesce(outdated_ms, $1)
-     WHERE rental_id = ANY(ARRAY(${rentalIds}))`,
+    `UPDATE statements SET revision = revision + 1, outdated_ms = coalesce(outdated_ms, $1),
+       changed_from_ms = least(changed_from_ms, from_ms)
+     FROM (SELECT id, min(ms) AS from_ms FROM (${changes}) AS change(id, ms) GROUP BY id) AS changed
+     WHERE rental_id = changed.id`,
     [now, ...values],
   );
 }
 
 export function outdateStatement(tx: Queryable, rentalId: string, now: number) {
-  return outdate(tx, "SELECT $2::uuid", [rentalId], now);
+  return outdate(tx, "SELECT $2::uuid, 0", [rentalId], now);
 }
 
 /** For the transaction that changes these vehicles' trips within these spans. */
@@ -22,7 +25,8 @@ export async function outdateStatementsWithin(tx: Queryable, spans: NewSpan[], n
   );
   await outdate(
     tx,
-    `SELECT r.id FROM unnest($2::uuid[], $3::bigint[], $4::bigint[]) AS span(id, from_ms, to_ms), LATERAL (
+    `SELECT r.id, from_ms
+     FROM unnest($2::uuid[], $3::bigint[], $4::bigint[]) AS span(id, from_ms, to_ms), LATERAL (
        SELECT id FROM rentals
        WHERE vehicle_id = span.id AND (returned_ms > from_ms) IS NOT FALSE AND start_ms <= to_ms
          AND start_ms >= coalesce(

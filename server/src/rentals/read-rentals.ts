@@ -112,16 +112,21 @@ export function readRentals(db: Queryable, vehicles: Access[], after: number[], 
   const rented = vehicles.filter(({ role }) => !permits(role, "rent_out"));
   const following = "(start_ms, arrival) < ($1, $2)";
   const inOrder = "ORDER BY start_ms DESC, arrival DESC";
-  const nextOf = (vehicleId: string, count: string) => `LATERAL (
+  const nextOf = (vehicleId: string, count: string, fromMs = "0") => `LATERAL (
     SELECT id, start_ms, arrival FROM rentals WHERE vehicle_id = ${vehicleId} AND ${following}
+      AND start_ms >= ${fromMs}
     ${inOrder} LIMIT ${count}) AS next`;
   return db.query<RentalRow>(
     `${SELECT_ROWS} WHERE r.id = ANY(ARRAY(
        SELECT id FROM (
          SELECT next.* FROM (
-           SELECT managed.id FROM unnest($4::uuid[]) AS managed(id), ${nextOf("managed.id", "1")}
-           ${inOrder} LIMIT $3
-         ) AS first, ${nextOf("first.id", "$3")}
+           SELECT id, CASE WHEN count(*) OVER () = $3 THEN min(start_ms) OVER () ELSE 0 END AS from_ms
+           FROM (
+             SELECT managed.id, start_ms
+             FROM unnest($4::uuid[]) AS managed(id), ${nextOf("managed.id", "1")}
+             ${inOrder} LIMIT $3
+           ) AS leading_vehicles
+         ) AS first, ${nextOf("first.id", "$3", "first.from_ms")}
          UNION ALL
          SELECT id, start_ms, arrival FROM rentals
          JOIN unnest($5::uuid[], $6::bigint[]) AS rented(vehicle_id, since_ms) USING (vehicle_id)

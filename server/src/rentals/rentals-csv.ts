@@ -5,7 +5,7 @@ import { type CsvColumn, createCsv } from "../platform/csv";
 import { askedFor, readRentals, sortKeyOf, toRental } from "./read-rentals";
 import { updateStatement } from "./update-statements";
 
-const RENTALS_PER_CHUNK = 250;
+const RENTALS_PER_CHUNK = 1000;
 
 const STATUSES = {
   updating: { en: "being worked out", de: "wird berechnet" },

@@ -1,4 +1,4 @@
-import { DEFAULT_SPEED_LIMIT_KMH, toInstant } from "@vanwarden/contract";
+import { DEFAULT_SPEED_LIMIT_KMH, HOUR_MS, toInstant } from "@vanwarden/contract";
 import { countryAt } from "../geo/country";
 import type { Database, Queryable } from "../platform/database/database";
 import { readErasedSpans } from "../trips/erased-spans";
@@ -6,12 +6,12 @@ import { readCoverage } from "../trips/read-coverage";
 import { readTrack } from "../trips/read-track";
 import { readTrips } from "../trips/read-trips";
 import type { TimeSpan } from "../trips/rules/ignition";
-import { clip, without } from "../trips/rules/spans";
+import { clip, merge, without } from "../trips/rules/spans";
 import { UNSETTLED } from "../trips/rules/trip-finder";
 import { inOneSnapshot } from "../trips/snapshot";
 import { readSamplesAfter } from "../trips/track-store";
 import { readOutdatedStatements } from "./outdated-statements";
-import { findBlindRuns } from "./rules/blind-runs";
+import { findBlindRuns, isLongRun } from "./rules/blind-runs";
 import { addUp, type Figures } from "./rules/figures";
 import { basisOf, type Leg, measureLeg, recallLeg } from "./rules/legs";
 import { silencesDespite } from "./rules/silences";
@@ -26,6 +26,8 @@ type Job = TimeSpan & {
   limitKmh: number | null;
   figures: Figures | null;
   legs: Leg[];
+  blindRuns: TimeSpan[];
+  changedFromMs: number;
 };
 
 async function readJob(tx: Queryable, rentalId: string): Promise<Job | undefined> {
@@ -34,7 +36,8 @@ async function readJob(tx: Queryable, rentalId: string): Promise<Job | undefined
             coalesce(r.returned_ms, ${UNSETTLED}) AS "toMs",
             CASE WHEN r.returned_ms IS NULL THEN ${speedLimitOf("r.vehicle_id")}
               ELSE r.speed_limit_kmh END AS "limitKmh",
-            s.revision, s.figures, s.legs
+            s.revision, s.figures, s.legs, s.blind_runs AS "blindRuns",
+            s.changed_from_ms AS "changedFromMs"
      FROM rentals r JOIN statements s ON s.rental_id = r.id
      WHERE r.id = $1 AND s.outdated_ms IS NOT NULL`,
     [rentalId],
@@ -62,32 +65,32 @@ async function findLegs(tx: Queryable, job: Job): Promise<Leg[]> {
   return legs;
 }
 
-/** It reads every report between the trips, and so is left until the return. */
-async function readBlindRuns(tx: Queryable, { vehicleId, fromMs, toMs }: Job, legs: Leg[]) {
-  const runs: TimeSpan[] = [];
-  for (const rest of toMs === UNSETTLED ? [] : without([{ fromMs, toMs }], legs)) {
-    const pages = readSamplesAfter(tx, { vehicleId, atMs: rest.fromMs });
-    runs.push(...(await findBlindRuns(pages, rest.toMs)));
-  }
-  return runs;
+/** This takes every report, so it waits for the return, and then reads again only from a change on. */
+async function readBlindRuns(tx: Queryable, job: Job, erased: TimeSpan[]) {
+  const { vehicleId, fromMs, toMs, changedFromMs } = job;
+  if (toMs === UNSETTLED) return [];
+  const atMs = Math.max(fromMs - 1, changedFromMs - 2 * HOUR_MS);
+  const known = clip(job.blindRuns, { fromMs, toMs: changedFromMs - HOUR_MS });
+  const found = await findBlindRuns(readSamplesAfter(tx, { vehicleId, atMs }), toMs);
+  // Backlog for an erased time is stored without its positions, and so only looks blind.
+  const knownErased = erased.flatMap((span) => clip(clip(job.blindRuns, job), span));
+  return merge([...known, ...knownErased, ...without(found, erased)]).filter(isLongRun);
 }
 
 async function workOut(tx: Queryable, job: Job) {
   const { vehicleId, limitKmh, figures: before, revision } = job;
   const legs = await findLegs(tx, job);
   const { silences, firstFix, reportedMs } = await readCoverage(tx, vehicleId, job);
-  const { done: erased } = await readErasedSpans(tx, vehicleId);
+  const { ordered, done: erased } = await readErasedSpans(tx, vehicleId);
+  const blindRuns = await readBlindRuns(tx, job, ordered);
   const country = firstFix && countryAt(firstFix);
   const figures = addUp(legs, {
     limitKmh,
     reportedMs: Math.max(reportedMs ?? 0, before?.reportedMs ?? 0),
-    silences: [
-      ...clip(silencesDespite(erased, silences, before?.gaps ?? []), job),
-      ...(await readBlindRuns(tx, job, legs)),
-    ],
+    silences: [...clip(silencesDespite(erased, silences, before?.gaps ?? []), job), ...blindRuns],
     parkedIn: country ? [country] : (clip(erased, job).length > 0 && before?.countries) || [],
   });
-  return { revision, figures, legs };
+  return { revision, figures, legs: JSON.stringify(legs), blindRuns: JSON.stringify(blindRuns) };
 }
 
 /** Runs on the trips thread. A change that comes meanwhile leaves the statement outdated. */
@@ -98,10 +101,11 @@ export async function updateStatement(db: Database, rentalId: string, now: numbe
   });
   if (!worked) return;
   await db.query(
-    `UPDATE statements SET worked_revision = $2, figures = $3, legs = $4,
+    `UPDATE statements SET worked_revision = $2, figures = $3, legs = $4, blind_runs = $6,
+       changed_from_ms = CASE WHEN revision > $2 THEN changed_from_ms END,
        outdated_ms = CASE WHEN revision > $2 THEN $5::bigint END
      WHERE rental_id = $1 AND worked_revision < $2`,
-    [rentalId, worked.revision, worked.figures, JSON.stringify(worked.legs), now],
+    [rentalId, worked.revision, worked.figures, worked.legs, now, worked.blindRuns],
   );
 }
 

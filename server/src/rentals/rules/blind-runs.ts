@@ -5,6 +5,8 @@ import type { TimeSpan } from "../../trips/rules/ignition";
 // Longer than it takes to leave a garage and find the satellites.
 const LONGEST_HARMLESS_MS = 10 * MINUTE_MS;
 
+export const isLongRun = ({ fromMs, toMs }: TimeSpan) => toMs - fromMs > LONGEST_HARMLESS_MS;
+
 /** When the engine ran without a position. A round trip with the antenna covered leaves no other trace. */
 export async function findBlindRuns(pages: AsyncIterable<Sample[]>, untilMs: number) {
   const runs: TimeSpan[] = [];
@@ -19,5 +21,5 @@ export async function findBlindRuns(pages: AsyncIterable<Sample[]>, untilMs: num
     }
     if (samples.some(({ t }) => t >= untilMs)) break;
   }
-  return runs.filter(({ fromMs, toMs }) => toMs - fromMs > LONGEST_HARMLESS_MS);
+  return runs.filter(isLongRun);
 }

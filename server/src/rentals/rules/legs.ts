@@ -30,7 +30,7 @@ export type Leg = TimeSpan & {
   gaps: TimeSpan[];
 };
 
-export function spanOfLeg({ startMs, endMs }: Trip, { fromMs, toMs }: TimeSpan): TimeSpan {
+function spanOfLeg({ startMs, endMs }: Trip, { fromMs, toMs }: TimeSpan): TimeSpan {
   return { fromMs: Math.max(startMs, fromMs), toMs: Math.min(endMs, toMs) };
 }
 
