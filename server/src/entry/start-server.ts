@@ -1,5 +1,5 @@
 import { createServer } from "node:http";
-import { UNIT_LINK_PATH } from "@vanwarden/contract";
+import { SECOND_MS, UNIT_LINK_PATH } from "@vanwarden/contract";
 import { withAccessCheck } from "../access/check-access";
 import { identify } from "../access/sessions";
 import { measured, signedOut, toPhones, toUnit } from "../access/topics";
@@ -18,6 +18,7 @@ import { openDatabase } from "../platform/database/database";
 import { migrate } from "../platform/database/migrate";
 import { createApi } from "../platform/http/create-api";
 import { finishRequests, listen } from "../platform/http/listen";
+import { startJob } from "../platform/jobs";
 import { openNativeGateway, refuseUpgrade } from "../protocols/native/gateway";
 import { createOsmandEndpoint } from "../protocols/osmand/endpoint";
 import { openTeltonikaGateway } from "../protocols/teltonika/gateway";
@@ -70,7 +71,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     units: withPool(3),
     jobs: withPool(2),
   };
-  for (const { db } of [contexts.phones, contexts.feed, contexts.units]) await db.query("SELECT");
+  for (const { db } of [contexts.phones, contexts.units]) await db.query("SELECT");
 
   const units = createConnectedUnits(
     createUnitServices(contexts.units, async (reports) => {
@@ -116,6 +117,9 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     deliversPushes: pushSender !== null,
     sendsMail: mailSender !== null,
   });
+  // An alarm must not be the first to find that this connection has died.
+  const checkFeed = () => contexts.feed.db.query("SELECT");
+  jobs.push(startJob(log, "read for phones", 10 * SECOND_MS, checkFeed));
 
   http.on("upgrade", (request, socket, head) => {
     const path = request.url?.split("?")[0];
@@ -138,7 +142,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     onLost: () => phones.setLive(false),
     async onListening() {
       teltonikaGateway.reload();
-      await units.catchUp();
+      await Promise.all([units.catchUp(), checkFeed()]);
       phones.setLive(true);
     },
   });
