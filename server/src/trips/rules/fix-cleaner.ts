@@ -12,7 +12,7 @@ import {
 import { newSpeedCheck, releaseSpeeds, type SpeedCheck } from "./speeds";
 
 /** No trip reaches across either. A cut lies at a frozen trip's end, and the other where fixes are gone. */
-export type Boundary = "cut" | "erased";
+type Boundary = "cut" | "erased";
 
 /** What a unit said about one moment: a fix, its ignition, or both. */
 export type Sample = (Fix | { t: number }) & { ignition?: Ignition; boundary?: Boundary };
