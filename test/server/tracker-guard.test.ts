@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS, NATIVE_CAPABILITIES } from "@vanwarden/contract";
+import { HOUR_MS, MINUTE_MS, NATIVE_CAPABILITIES, toInstant } from "@vanwarden/contract";
 import { expect, test } from "vitest";
 import { openTeltonikaLink, osmandVehicle, teltonikaVehicle } from "../support/trackers";
 import { setUpWorld } from "../support/world";
@@ -135,6 +135,38 @@ test("a start whose reply was lost is not sent again into a gas alarm", async ()
   await expect
     .poll(() => account.call("readCommand", { id }))
     .toMatchObject({ status: "failed", error: "gas_alarm" });
+});
+
+test("a heater that was on already is switched off and on, to give it its hold time", async () => {
+  const { link, command, statusOf, state, codes } = await parkedVehicle();
+  const started = (await command("heater_start", { minutes: 30 })).body;
+  for (const _ of [1, 2]) await expectSwitch(link, [HEATER_ON[0], "DOUT2:Already set to 1"]);
+  const { heaterEndsAt } = await state();
+  await expectSwitch(link, HEATER_OFF);
+  await link.report({ io: { 180: 0 } });
+  await expectSwitch(link, HEATER_ON);
+  await link.report({ io: { 180: 1 } });
+  expect([await statusOf(started), await codes()]).toEqual(["done", [501]]);
+  expect(await state()).toMatchObject({ heaterOn: true, heaterEndsAt });
+});
+
+test("older backlog moves an alarm to the time and place at which it began", async () => {
+  const { link, account, command, events } = await parkedVehicle();
+  await command("arm");
+  const atMs = world.clock.now() + MINUTE_MS;
+  world.clock.advance(9 * MINUTE_MS);
+  await link.report({ io: { [DOOR]: 1 } });
+  const [{ id }] = await events();
+  await link.report({ atMs, lat: 48.0003, io: { [DOOR]: 1 } });
+
+  const occurredAt = toInstant(atMs);
+  expect(await events()).toMatchObject([
+    { id, code: 101, occurredAt, lat: 48.0003 },
+    { code: 201 },
+  ]);
+  expect(await account.call("listVehicles")).toMatchObject([
+    { openAlarm: { eventId: id, openedAt: occurredAt }, state: { alarmCause: { occurredAt } } },
+  ]);
 });
 
 test("a frame resent after a restart tells nothing twice", async () => {

@@ -9,6 +9,8 @@ import { HEATER_EVENTS } from "./heater-events";
 import { SECURITY_EVENTS } from "./security-events";
 import { SERVICE_EVENTS } from "./service-events";
 
+export { TRACKER_CODES } from "./tracker-codes";
+
 export const EVENT_CATALOGUE = {
   ...ALARM_EVENTS,
   ...SECURITY_EVENTS,

@@ -1,6 +1,6 @@
 import { type Command, findRefusal } from "@vanwarden/contract";
 import type { Queryable } from "../platform/database/database";
-import type { StepContext } from "../state/step-unit";
+import { type StepContext, stepUnit } from "../state/step-unit";
 import { lockUnits } from "../state/unit-records";
 import type { OutputSwitch } from "../watch/tracker/equipment";
 import { switchFor } from "../watch/tracker/obey";
@@ -30,19 +30,29 @@ export function beginCommand(context: StepContext, serial: string, command: Comm
     const error = findRefusal(command, await readSituation(tx, vehicleId))?.code;
     const change = switchFor(command);
     if (error) await answerCommand(tx, serial, { id, status: "failed", error }, now);
-    else if (change) return change;
-    else await finish(tx, context, serial, command);
-    return null;
+    else if (!change) await finish(tx, context, serial, command);
+    else if (change.on) await stepUnit(tx, context, serial, { kind: "switching", change });
+    return error ? null : change;
   });
 }
 
-/** The output is switched, so the state follows even if the command has timed out meanwhile. */
-export function confirmCommand(context: StepContext, serial: string, command: Command) {
+/**
+ * The output is switched, so the state follows even if the command has timed out meanwhile.
+ * `toRenew` is its switch, if that found the output on already.
+ */
+export function confirmCommand(
+  context: StepContext,
+  serial: string,
+  command: Command,
+  toRenew: OutputSwitch | null,
+) {
   return context.db.transaction(async (tx) => {
     await lockUnits(tx, [serial]);
     const [vehicle] = await tx.query("SELECT id FROM vehicles WHERE id = $1 AND NOT removed", [
       command.vehicleId,
     ]);
-    if (vehicle) await finish(tx, context, serial, command);
+    if (!vehicle) return;
+    await finish(tx, context, serial, command);
+    if (toRenew) await stepUnit(tx, context, serial, { kind: "was_on_already", change: toRenew });
   });
 }

@@ -4,6 +4,7 @@ import type { AlarmRecord } from "../watch/alarm-record";
 import { withoutErased } from "../watch/erased-positions";
 import type { EventBatch } from "../watch/event-batch";
 import type { Atlas } from "../watch/limits/countries";
+import type { RedatedBatch } from "../watch/redated-events";
 import type { Listening } from "../watch/silence";
 import { step } from "../watch/step";
 import type { WatchInput } from "../watch/watch-input";
@@ -14,6 +15,7 @@ export type Effects = {
   before: Readonly<UnitRecord>;
   after: UnitRecord;
   events: EventBatch[];
+  redated?: RedatedBatch[];
   alarms: AlarmRecord[];
   measurements: Measurement[];
   /** Why a command was not carried out. */
@@ -34,11 +36,12 @@ export function applyInput(
   const { watch, handoverMs, tracker, limits, erased } = effects.after;
   const config = { now, outage, handoverMs, tracker, limits, atlas, newId: randomUUID };
   const result = step(watch, input, config);
-  const { state, events, alarm, measurements, failure } = erased
+  const { state, events, redated, alarm, measurements, failure } = erased
     ? withoutErased(result, erased)
     : result;
   effects.after.watch = state;
   effects.events.push(...events);
+  if (redated?.length) effects.redated = [...(effects.redated ?? []), ...redated];
   if (alarm) effects.alarms.push(alarm);
   effects.measurements.push(...measurements);
   effects.failure = failure;

@@ -14,9 +14,10 @@ const LONGEST_WAIT_MS = MINUTE_MS;
 /** The connection of a tracker, which sends records and switches its outputs one at a time. */
 export class ConnectedTracker extends Connection<TrackerChannel> implements TrackerSession {
   /** The ids of the orders and commands that went unconfirmed, until it is time to try again. */
-  private readonly resting = new Set<string>();
+  private readonly awaitingRetry = new Set<string>();
   private retryTimer: NodeJS.Timeout | undefined;
   private waitMs = FIRST_WAIT_MS;
+  private switchedOffForId: string | undefined;
 
   async store(records: TrackerRecord[]): Promise<void> {
     const { services, serial } = this;
@@ -34,23 +35,26 @@ export class ConnectedTracker extends Connection<TrackerChannel> implements Trac
 
   /** Sends one thing and looks again, because what is wanted may change while a switch takes its time. */
   protected async sendOutgoing() {
-    const { services, serial, resting } = this;
+    const { services, serial, awaitingRetry } = this;
     const { orders, hasCommand = false } = (await services.readOutgoing(serial)) ?? {};
     if (this.hasEnded) return;
 
     const now = services.context.clock.now();
-    const order = openOrders(orders ?? {}, now).find(({ id }) => !resting.has(id));
+    const order = openOrders(orders ?? {}, now).find(({ id }) => !awaitingRetry.has(id));
     if (order) {
       await this.sendOrder(order);
       return this.checkOutgoing();
     }
     const command = await this.takeCommand(hasCommand);
-    if (command && !resting.has(command.id)) await this.runCommand(command);
+    if (command && !awaitingRetry.has(command.id)) await this.runCommand(command);
   }
 
   private async sendOrder(order: Order) {
     const { context } = this.services;
-    if ((await this.channel.switchOutput(order.change)) !== "confirmed") return this.rest(order.id);
+    const { id, change } = order;
+    const outcome = await this.channel.switchOutput(change);
+    if (outcome === "refused" || outcome === "unanswered") return this.retryLater(id);
+    if (outcome === "on_already" && this.switchedOffForId !== id) return this.switchOffFor(order);
     this.waitMs = FIRST_WAIT_MS;
     await this.persist(() =>
       context.db.transaction((tx) =>
@@ -59,25 +63,33 @@ export class ConnectedTracker extends Connection<TrackerChannel> implements Trac
     );
   }
 
+  /** Only an output that is off is sure to take a hold time. The order goes again if it still stands. */
+  private async switchOffFor({ id, change: { output } }: Order) {
+    if ((await this.channel.switchOutput({ output, on: false })) === "unanswered")
+      this.retryLater(id);
+    else this.switchedOffForId = id;
+  }
+
   private async runCommand(command: Command) {
     const { context } = this.services;
     const change = await beginCommand(context, this.serial, command);
     if (!change) return;
 
     const outcome = await this.channel.switchOutput(change);
-    if (outcome === "unanswered") return this.rest(command.id);
+    if (outcome === "unanswered") return this.retryLater(command.id);
     this.waitMs = FIRST_WAIT_MS;
     if (outcome === "refused")
       return this.answerCommand({ id: command.id, status: "failed", error: "rejected" });
-    await this.persist(() => confirmCommand(context, this.serial, command));
+    const toRenew = outcome === "on_already" ? change : null;
+    await this.persist(() => confirmCommand(context, this.serial, command, toRenew));
   }
 
-  private rest(id: string) {
+  private retryLater(id: string) {
     if (this.hasEnded) return;
-    this.resting.add(id);
+    this.awaitingRetry.add(id);
     clearTimeout(this.retryTimer);
     this.retryTimer = setTimeout(() => {
-      this.resting.clear();
+      this.awaitingRetry.clear();
       this.checkOutgoing();
     }, this.waitMs);
     this.waitMs = Math.min(2 * this.waitMs, LONGEST_WAIT_MS);

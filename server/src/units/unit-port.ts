@@ -29,8 +29,11 @@ export type UnitSession = {
 
 export type UnitPort = { connect(serial: string, channel: UnitChannel): UnitSession };
 
-/** `unanswered`: no reply came in time or the link closed, so it may have been switched or not. */
-export type SwitchOutcome = "confirmed" | "refused" | "unanswered";
+/**
+ * `on_already`: it is on, but may not have taken the hold time.
+ * `unanswered`: no reply came in time or the link closed, so it may have been switched or not.
+ */
+export type SwitchOutcome = "confirmed" | "on_already" | "refused" | "unanswered";
 
 /** What a protocol does for the server, on one tracker's connection. */
 export type TrackerChannel = Pick<UnitChannel, "onReplaced"> & {

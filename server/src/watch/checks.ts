@@ -14,6 +14,8 @@ export const FURTHEST_CHECK_MS = CHECK_WITHIN_MS + MINUTE_MS;
 
 /** The part of limits, Ferry and Workshop that needs no reading. It goes before every other rule. */
 export function runChecks(watch: WatchState, input: WatchInput, config: WatchConfig, raise: Raise) {
+  // Its events would not be stored.
+  if (input.kind === "reconfigured") return;
   endSpellOnTime(watch, config, raise);
   if (input.kind === "temporary_mode") switchTemporaryMode(watch, input, config, raise);
   if (input.kind === "limits_changed") followChangedLimits(watch, input.names, config);

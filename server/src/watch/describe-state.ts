@@ -5,7 +5,7 @@ import { exceededLimits } from "./limits/episode";
 import { shownFix } from "./position";
 import { UNKNOWN_READING } from "./reading";
 import { presentSpell } from "./temporary/spells";
-import type { WatchMemory } from "./watch-state";
+import { type AccurateFix, newWatchState, type WatchMemory } from "./watch-state";
 
 export type StateDescription = Omit<VehicleState, "vehicleId" | "revision">;
 
@@ -40,4 +40,9 @@ export function describeState(
     fixAt: fix && toInstant(fix.t),
     reportedAt: toInstant(atMs),
   });
+}
+
+/** For backlog, of whose time the watch's present conclusions say nothing. */
+export function describePast(reading: Reading, atMs: number, fix: AccurateFix | null) {
+  return describeState(newWatchState().memory, reading, atMs, fix);
 }

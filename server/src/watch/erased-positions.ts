@@ -1,6 +1,7 @@
 import { ERASED_POSITION } from "@vanwarden/contract";
 import type { Fix } from "../geo/fix";
 import type { EventBatch } from "./event-batch";
+import type { RedatedBatch } from "./redated-events";
 import type { StepResult } from "./watch-input";
 import type { AccurateFix, WatchMemory, WatchState } from "./watch-state";
 
@@ -35,10 +36,14 @@ export function forgetErased(state: WatchState, spans: ErasedSpans): WatchState 
   const anchor =
     memory.guard?.anchor && (unlessErased(spans, memory.guard.anchor) ?? fixes.lastFix);
   const guard = memory.guard && { ...memory.guard, anchor: anchor ?? null };
-  return { ...state, memory: { ...memory, ...fixes, guard } };
+  const endedGuard = unlessErased(spans, memory.endedGuard?.anchor) && memory.endedGuard;
+  return { ...state, memory: { ...memory, ...fixes, guard, endedGuard } };
 }
 
-function eraseFromBatch(batch: EventBatch, spans: ErasedSpans): EventBatch {
+function eraseFromBatch<Batch extends EventBatch | RedatedBatch>(
+  batch: Batch,
+  spans: ErasedSpans,
+): Batch {
   const { position, snapshot, events } = batch;
   const times = [snapshot.fixAt, ...events.map(({ occurredAt }) => occurredAt)];
   if (!position || !times.some((at) => at && isErasedAt(spans, Date.parse(at)))) return batch;
@@ -51,6 +56,7 @@ export function withoutErased(result: StepResult, spans: ErasedSpans): StepResul
     ...result,
     state: forgetErased(result.state, spans),
     events: result.events.map((batch) => eraseFromBatch(batch, spans)),
+    redated: result.redated?.map((batch) => eraseFromBatch(batch, spans)),
     measurements: result.measurements.map((each) =>
       each.fix && isErasedAt(spans, each.fix.t) ? { ...each, fix: null } : each,
     ),

@@ -8,9 +8,9 @@ import {
   toInstant,
 } from "@vanwarden/contract";
 import { updateCauses } from "./alarms";
-import { describeState, type StateDescription } from "./describe-state";
+import { describePast, describeState, type StateDescription } from "./describe-state";
 import { UNKNOWN_READING } from "./reading";
-import { type AccurateFix, newWatchState, type WatchState } from "./watch-state";
+import type { AccurateFix, WatchState } from "./watch-state";
 
 /** `isRequested`: a person has set the limit behind it, so it alerts with sound. */
 type Particulars = { byId?: string; detail?: EventDetail; isRequested?: boolean };
@@ -75,7 +75,7 @@ export function recordEvents(
   if (events.length === 0) return [];
 
   const snapshot = pastReading
-    ? describeState(newWatchState().memory, pastReading, atMs, fix)
+    ? describePast(pastReading, atMs, fix)
     : describeState(watch.memory, reading, watch.reportedMs ?? atMs, fix);
   return [{ isUndated, position: fix, snapshot, events }];
 }

@@ -10,19 +10,23 @@ function mapValues<Value>(record: Record<string, Value>, change: (value: Value) 
 }
 
 function redateTracker(tracker: TrackerMemory, past: (ms: number) => number): TrackerMemory {
-  const { periods, spans, orders, panicEndsMs } = tracker;
+  const { periods, spans, orders, holdEndsMs, panicEndsMs } = tracker;
   return {
     ...tracker,
-    periods: periods.map((period) => {
-      return { ...period, sinceMs: past(period.sinceMs), modeSinceMs: past(period.modeSinceMs) };
+    periods: periods.map(({ modeSinceMs, ...period }) => {
+      return {
+        ...period,
+        sinceMs: past(period.sinceMs),
+        ...(modeSinceMs !== undefined && { modeSinceMs: past(modeSinceMs) }),
+      };
     }),
     spans: mapValues(spans, (ofContact) =>
-      ofContact.map(({ fromMs, toMs, judgedMs, ...span }) => {
-        const times = { fromMs: past(fromMs), toMs: past(toMs) };
-        return { ...span, ...times, judgedMs: judgedMs && past(judgedMs) };
+      ofContact.map(({ fromMs, toMs, seenMs, ...span }) => {
+        return { ...span, fromMs: past(fromMs), toMs: past(toMs) };
       }),
     ),
     readMs: {},
+    holdEndsMs: holdEndsMs && { ...holdEndsMs, siren: holdEndsMs.siren && past(holdEndsMs.siren) },
     orders: orders.siren?.change.on ? { heater: orders.heater } : orders,
     panicEndsMs: panicEndsMs && past(panicEndsMs),
   };
@@ -50,6 +54,7 @@ export function redateFuture(watch: WatchState, now: number): void {
       otherModeMs: past(guard.otherModeMs),
       anchor: pastFix(guard.anchor),
     },
+    endedGuard: undefined,
     batteryReadMs: past(memory.batteryReadMs),
     episodes:
       episodes && mapValues(episodes, (each) => each && { ...each, sinceMs: past(each.sinceMs) }),

@@ -1,10 +1,15 @@
 import { type ArmMode, GUARD_LIMITS, MINUTE_MS } from "@vanwarden/contract";
 import { apartM } from "../geo/distance";
 import { isGuardedFix } from "./temporary/spells";
-import type { AccurateFix, WatchMemory } from "./watch-state";
+import type { AccurateFix, Guard, GuardedMode, WatchMemory } from "./watch-state";
 
 const ANCHOR_WITHIN_MS = 10 * MINUTE_MS;
 const FIXES_TO_COUNT_AS_MOVED = 3;
+const STANDING_BELOW_KMH = 10;
+
+export function isStanding({ kmh }: AccurateFix): boolean {
+  return (kmh ?? 0) < STANDING_BELOW_KMH;
+}
 
 /** A change of mode ends the moved episode, and the new mode measures from where the vehicle is. */
 export function beginGuard(memory: WatchMemory, sinceMs: number, otherModeMs: number): void {
@@ -29,11 +34,13 @@ export function redateGuard(memory: WatchMemory, past: PastState, reportedMs: nu
   }
 }
 
-/** True when these good fixes start a moved episode. */
-export function detectMove(memory: WatchMemory, mode: ArmMode, fixes: AccurateFix[]): boolean {
-  if (!memory.guard || memory.guard.moved || mode === "disarmed") return false;
-
-  const guard = { ...memory.guard };
+export function measureFromAnchor(
+  memory: WatchMemory,
+  before: Guard,
+  mode: GuardedMode,
+  fixes: AccurateFix[],
+): Guard {
+  const guard = { ...before };
   if (guard.anchor && !isGuardedFix(memory, guard.anchor)) guard.anchor = null;
   for (const fix of fixes) {
     // A fix from before arming can arrive late.
@@ -43,6 +50,12 @@ export function detectMove(memory: WatchMemory, mode: ArmMode, fixes: AccurateFi
     guard.fixesBeyond = isBeyond ? guard.fixesBeyond + 1 : 0;
     guard.moved ||= guard.fixesBeyond >= FIXES_TO_COUNT_AS_MOVED;
   }
-  memory.guard = guard;
-  return guard.moved;
+  return guard;
+}
+
+/** True when these good fixes start a moved episode. */
+export function detectMove(memory: WatchMemory, mode: ArmMode, fixes: AccurateFix[]): boolean {
+  if (!memory.guard || memory.guard.moved || mode === "disarmed") return false;
+  memory.guard = measureFromAnchor(memory, memory.guard, mode, fixes);
+  return memory.guard.moved;
 }

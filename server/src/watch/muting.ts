@@ -5,12 +5,13 @@ import {
   isUrgent,
   LIMIT_CODES,
   type Reading,
+  SWELL_CODES,
 } from "@vanwarden/contract";
 import type { RaisedEvent } from "./event-batch";
 import { temporaryModeAt } from "./temporary/spells";
 import type { WatchMemory, WatchState } from "./watch-state";
 
-const [SHAKEN, TILTED] = [348, 349];
+const { shaken: SHAKEN, tilted: TILTED } = SWELL_CODES;
 
 /** As service events they open no alarm, and show nowhere as one. */
 const ON_A_FERRY: Partial<Record<number, number>> = {

@@ -18,6 +18,8 @@ import {
   openCauses,
 } from "./alarm-record";
 import type { EventBatch } from "./event-batch";
+import { isStanding } from "./movement";
+import { type RedatedBatch, redateCause } from "./redated-events";
 import type { StepResult, WatchConfig, WatchInput } from "./watch-input";
 import type { WatchMemory } from "./watch-state";
 
@@ -30,20 +32,19 @@ const OWN_CODES: number[] = Object.values(ALARM_CODES);
 // An alarm that someone took and forgot must not muffle the next break-in.
 const NEW_AFTER_QUIET_MS = 3 * HOUR_MS;
 const UNMOVED_WITHIN_M = GUARD_LIMITS.active_security.movedM;
-const STANDING_BELOW_KMH = 10;
 
 export function closesAlarms(type: CommandType): type is keyof typeof KINDS_CLOSED_BY {
   return type in KINDS_CLOSED_BY;
 }
+
+const byTime = (a: Cause, b: Cause) => Date.parse(a.occurredAt) - Date.parse(b.occurredAt);
 
 function withCause({ id, raisedMs: before, causes }: AlarmRecord, cause: Cause): AlarmRecord {
   const isOutweighed = (other: Cause) =>
     gravityOf(cause) < gravityOf(other) || cause.knownMs - other.knownMs > NEW_AFTER_QUIET_MS;
   const raisedMs = openCauses({ causes }).every(isOutweighed) ? cause.knownMs : before;
 
-  const all = [...causes, cause].sort(
-    (a, b) => Date.parse(a.occurredAt) - Date.parse(b.occurredAt),
-  );
+  const all = [...causes, cause].sort(byTime);
   const groups = all.map(({ code, closed, knownMs }) =>
     [causeKindOf(code), !closed, knownMs < raisedMs].join(),
   );
@@ -65,6 +66,19 @@ function openOrJoin(memory: WatchMemory, { events }: EventBatch, { now, newId }:
   }
 }
 
+function redateCauses(memory: WatchMemory, batch: RedatedBatch) {
+  const { alarm } = memory;
+  memory.causes = Object.fromEntries(
+    Object.entries(memory.causes).map(([kind, cause]) => [
+      kind,
+      cause && redateCause(cause, batch),
+    ]),
+  );
+  if (!alarm || alarm.causes.every((cause) => redateCause(cause, batch) === cause)) return;
+  const causes = alarm.causes.map((cause) => redateCause(cause, batch)).sort(byTime);
+  memory.alarm = { ...alarm, causes };
+}
+
 function isLostContact({ code }: Cause): boolean {
   return code === WATCH_CODES.contactLost;
 }
@@ -83,8 +97,7 @@ function closeIfBackUnmoved(memory: WatchMemory, now: number) {
   if (!lostAt || contactLost || !lastFix || now - lastFix.t > MINUTE_MS) return;
   memory.lostAt = undefined;
   const isThere = apartM(lostAt, lastFix) <= UNMOVED_WITHIN_M + lastFix.accuracyM;
-  if (isThere && (lastFix.kmh ?? 0) < STANDING_BELOW_KMH)
-    close(memory, { atMs: now, how: "contact" }, isLostContact);
+  if (isThere && isStanding(lastFix)) close(memory, { atMs: now, how: "contact" }, isLostContact);
 }
 
 function closeAsAsked(memory: WatchMemory, input: WatchInput, atMs: number) {
@@ -105,11 +118,12 @@ function closeAsAsked(memory: WatchMemory, input: WatchInput, atMs: number) {
 
 /** The last rule of a step, which sees all of its events. Returns the alarm if it has changed. */
 export function followAlarm(
-  { state: { memory }, events, measurements, failure }: StepResult,
+  { state: { memory }, events, redated, measurements, failure }: StepResult,
   input: WatchInput,
   config: WatchConfig,
 ): AlarmRecord | undefined {
   const before = memory.alarm;
+  if (redated) for (const batch of redated) redateCauses(memory, batch);
   for (const batch of events) openOrJoin(memory, batch, config);
   if (!memory.alarm) return;
   if (measurements.length > 0) closeIfBackUnmoved(memory, config.now);

@@ -4,7 +4,9 @@ import type { AlarmRecord } from "./alarm-record";
 import type { EventBatch, RaisedEvent } from "./event-batch";
 import type { Atlas } from "./limits/countries";
 import type { ChosenLimits } from "./limits/limit-check";
+import type { RedatedBatch } from "./redated-events";
 import type { Listening } from "./silence";
+import type { OutputSwitch } from "./tracker/equipment";
 import type { Order } from "./tracker/tracker-memory";
 import type { TrackerRecord } from "./tracker/tracker-record";
 import type { TrackerConfig } from "./tracker/tracker-step";
@@ -35,6 +37,8 @@ export type WatchInput =
   /** These two close no cause of an alarm from before `since`. */
   | { kind: "close_alarm"; byId: string; since: string | null }
   | { kind: "command"; command: Command; since: string | null }
+  /** A command's switch is about to be sent, or has found its output on. */
+  | { kind: "switching" | "was_on_already"; change: OutputSwitch }
   /** The tracker has confirmed a switch that the watch ordered. */
   | { kind: "switched"; order: Order };
 
@@ -53,6 +57,7 @@ export type StepResult = {
   /** With `dueMs`, the time of the next deadline. */
   state: WatchState;
   events: EventBatch[];
+  redated?: RedatedBatch[];
   /** What belongs in the vehicle's history. */
   measurements: Measurement[];
   /** The alarm, if this step has opened, changed or closed it. */

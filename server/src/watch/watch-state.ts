@@ -1,4 +1,4 @@
-import type { AlarmCause, Reading, TemporaryModeKind } from "@vanwarden/contract";
+import type { AlarmCause, ArmMode, Reading, TemporaryModeKind } from "@vanwarden/contract";
 import type { Fix } from "../geo/fix";
 import type { AlarmRecord } from "./alarm-record";
 import type { Episode, Episodes } from "./limits/episode";
@@ -11,14 +11,21 @@ export type AlarmKind = "gas" | "panic" | "moved" | "intrusion" | "contact";
 export type Temperatures = Partial<Pick<Reading, "engineTempC" | "interiorTempC" | "outsideTempC">>;
 
 /** The watch for movement during one arm mode. */
-type Guard = {
+export type Guard = {
   /** The earliest time known in this mode, and the latest known in another. Backlog narrows them. */
   sinceMs: number;
   otherModeMs: number;
   anchor: AccurateFix | null;
   fixesBeyond: number;
+  /** The same count for a tracker's fixes that come behind a newer one. */
+  lateFixesBeyond?: number;
   moved: boolean;
 };
+
+export type GuardedMode = Exclude<ArmMode, "disarmed">;
+
+/** `heardMs` is when the first record from after its end came. */
+type EndedGuard = Guard & { mode: GuardedMode; untilMs: number; heardMs?: number };
 
 /** A time on a ferry or in the workshop. While it lasts, `guestId` is the guest who set its end. */
 export type Spell = {
@@ -45,6 +52,8 @@ export type WatchMemory = {
   backlogFix?: AccurateFix;
   backlogC?: Readonly<{ atMs: number; believed: Temperatures; doubted?: Temperatures }>;
   guard: Readonly<Guard> | null;
+  /** That of a tracker's last mode, until its backlog has had time to come. */
+  endedGuard?: Readonly<EndedGuard>;
   /** When the latest report was stored, be it backlog. */
   heardMs: number;
   contactLost: boolean;

@@ -7,8 +7,8 @@ const MAX_OVERDUE = 8;
 /** Output 1, 2 or 3 goes on for `holdS`, or else off. */
 type Switch = { number: number; holdS?: number };
 
-/** `unchanged`: it was in that state already. */
-type Answer = SwitchOutcome | "unchanged";
+/** `on_for_good`: it went on, but says that it has no hold time. */
+type Answer = SwitchOutcome | "on_for_good";
 
 type OpenSwitch = Switch & { isSent: boolean; finish(answer: Answer): void };
 
@@ -26,6 +26,13 @@ function confirms(reply: string, { number, holdS }: Switch): boolean {
   return pattern.test(reply) && !/queued/i.test(reply);
 }
 
+function confirmationIn(reply: string, { number, holdS }: Switch): Answer {
+  const says = (words: string) =>
+    holdS !== undefined && new RegExp(`DOUT${number}: ?${words}`, "i").test(reply);
+  if (says("Already set")) return "on_already";
+  return says("(1|ON) Timeout: ?INFINITY") ? "on_for_good" : "confirmed";
+}
+
 /** Switches one tracker's outputs. Replies carry no id, so one command is open at a time. */
 export class OutputSwitcher {
   private open: OpenSwitch | null = null;
@@ -38,15 +45,9 @@ export class OutputSwitcher {
 
   async request(wanted: Switch): Promise<SwitchOutcome> {
     const answer = await this.ask(wanted);
-    return answer === "unchanged" ? "confirmed" : answer;
-  }
-
-  /** An output that is on already may keep its old hold time, so this switches it off and on. */
-  async requestAfresh(wanted: Switch): Promise<SwitchOutcome> {
-    const answer = await this.ask(wanted);
-    if (answer !== "unchanged") return answer;
-    const off = await this.request({ number: wanted.number });
-    return off === "unanswered" ? off : this.request(wanted);
+    if (answer !== "on_for_good") return answer;
+    await this.ask({ number: wanted.number });
+    return "refused";
   }
 
   private ask(wanted: Switch): Promise<Answer> {
@@ -78,8 +79,7 @@ export class OutputSwitcher {
   onReply(reply: string): void {
     const sent = this.open?.isSent ? this.open : null;
     const late = this.overdue.findIndex((earlier) => confirms(reply, earlier));
-    if (sent && confirms(reply, sent))
-      sent.finish(/already set/i.test(reply) ? "unchanged" : "confirmed");
+    if (sent && confirms(reply, sent)) sent.finish(confirmationIn(reply, sent));
     else if (late < 0) sent?.finish("refused");
     else this.overdue.splice(0, late + 1);
   }

@@ -63,12 +63,7 @@ export class TrackerConnection implements TrackerChannel {
   async switchOutput(change: OutputSwitch): Promise<SwitchOutcome> {
     const number = this.tracker?.wiring.outputs[change.output];
     if (!number) return "refused";
-    if (!change.on) return this.switcher.request({ number });
-    const wanted = { number, holdS: change.holdS };
-    // A burning heater is not interrupted. The server switches it off at its end as well.
-    return change.output === "siren"
-      ? this.switcher.requestAfresh(wanted)
-      : this.switcher.request(wanted);
+    return this.switcher.request({ number, holdS: change.on ? change.holdS : undefined });
   }
 
   onReplaced(): void {

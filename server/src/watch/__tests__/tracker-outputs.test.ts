@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from "@vanwarden/contract";
+import { HOUR_MS, MINUTE_MS, toInstant } from "@vanwarden/contract";
 import { describe, expect, test } from "vitest";
 import { armedTracker, door, trackedVan } from "./tracked-van";
 
@@ -105,3 +105,88 @@ describe("the heater", () => {
     expect(van.switches()).toEqual([HEATER_OFF]);
   });
 });
+
+describe("nothing is left on", () => {
+  const HEATER_ON = { output: "heater", on: true, holdS: 1800 };
+
+  test.each([
+    ["by SMS", null, 120],
+    ["by a start whose reply was lost", HEATER_ON, 30],
+  ])("a heater that was switched on %s is stopped in time", (_, change, minutes) => {
+    const van = trackedVan();
+    const startMs = van.now;
+    if (change) van.step({ kind: "switching", change });
+    van.send({ outputsOn: { heater: true }, agoMs: 10_000 });
+    while (van.state.dueMs) van.wait(van.state.dueMs - van.now);
+    expect([van.now - startMs, van.switches()]).toEqual([minutes * MINUTE_MS, [HEATER_OFF]]);
+  });
+
+  test("gas stops a heater whose start was never confirmed", () => {
+    const van = trackedVan();
+    van.step({ kind: "switching", change: HEATER_ON });
+    van.send({ gas: true });
+    expect([van.switches(), van.switches(), van.news()]).toEqual([
+      [HEATER_OFF, SIREN_ON],
+      [],
+      [601],
+    ]);
+  });
+
+  test("Disarm stops a siren whose Panic was never confirmed", () => {
+    const van = trackedVan();
+    van.step({ kind: "switching", change: { ...SIREN_ON, holdS: 180 } });
+    van.command("disarm");
+    expect(van.switches()).toEqual([SIREN_OFF]);
+  });
+
+  test("a siren that outlasts its hold time is switched off", () => {
+    const van = armedTracker();
+    van.send(door(true));
+    van.switches();
+    const switches = [10, 20, 30, 40, 50].map(() => {
+      van.send({ outputsOn: { siren: true } });
+      return van.switches();
+    });
+    expect(switches).toEqual([[], [], [], [], [SIREN_OFF]]);
+  });
+
+  test("the siren is switched off at the end of Panic", () => {
+    const van = trackedVan();
+    van.command("panic_on");
+    van.wait(3 * MINUTE_MS);
+    expect(van.switches()).toEqual([SIREN_OFF]);
+  });
+
+  test.each([
+    ["gets its hold time, and keeps its end", { outputsOn: { heater: false } }, 0, [HEATER_ON], []],
+    ["is not lit again in a gas alarm", { gas: true }, 0, [HEATER_OFF, SIREN_ON], [601, 531]],
+    ["is stopped if it takes no hold time", {}, MINUTE_MS, [HEATER_OFF], [502]],
+  ])("a heater that was on already %s", (_, signals, afterMs, switches, codes) => {
+    const van = trackedVan();
+    van.command("heater_start", { minutes: 30 });
+    van.step({ kind: "was_on_already", change: HEATER_ON });
+    const endsAt = codes.length === 0 ? van.shown().heaterEndsAt : null;
+    van.now += afterMs;
+    van.send(signals);
+    expect([van.switches(), van.news()]).toEqual([switches, [501, ...codes]]);
+    expect(van.shown().heaterEndsAt).toBe(endsAt);
+  });
+});
+
+test.each([[{ gas: true }], [door(true)]])(
+  "a mode that was queued before %j does not silence it",
+  (signals) => {
+    const van = armedTracker();
+    const command = {
+      id: "queued",
+      type: "stay_home",
+      params: {},
+      queued: true,
+      sentAt: toInstant(van.now),
+    };
+    van.send(signals);
+    van.step({ kind: "command", command });
+    expect(van.switches()).toEqual([SIREN_ON]);
+    expect(van.shown()).toMatchObject({ armMode: "stay_home", alarm: true });
+  },
+);

@@ -1,4 +1,4 @@
-import { DAY_MS, type TemporaryModeKind, toInstant } from "@vanwarden/contract";
+import { DAY_MS, TEMPORARY_MODE_CODES, toInstant } from "@vanwarden/contract";
 import type { RaisedEvent } from "../event-batch";
 import { setEpisode } from "../limits/limit-check";
 import { beginGuard } from "../movement";
@@ -9,10 +9,6 @@ import { presentSpell } from "./spells";
 
 export type Raise = (events: RaisedEvent[], when?: { atMs: number }) => void;
 
-const CODES: Record<TemporaryModeKind, { on: number; off: number }> = {
-  ferry: { on: 346, off: 347 },
-  workshop: { on: 344, off: 345 },
-};
 // For backlog, which a unit that has no roaming may bring weeks and several crossings later.
 const SPELLS_KEPT = 4;
 const KEPT_FOR_MS = 30 * DAY_MS;
@@ -32,7 +28,7 @@ function endSpell(watch: WatchState, config: WatchConfig, raise: Raise, byId?: s
   memory.spells = memory.spells?.with(-1, { kind, fromMs, toMs, isOver: true });
   if (memory.guard) beginGuard(memory, toMs, toMs);
   restartGuarding(watch, config);
-  raise([{ code: CODES[kind].off, byId }], { atMs: toMs });
+  raise([{ code: TEMPORARY_MODE_CODES[kind].off, byId }], { atMs: toMs });
 }
 
 export function endSpellOnTime(watch: WatchState, config: WatchConfig, raise: Raise): void {
@@ -60,5 +56,7 @@ export function switchTemporaryMode(
   memory.guard &&= { ...memory.guard, fixesBeyond: 0, moved: false };
   if (mode.kind === "workshop") memory.episodes = undefined;
   restartGuarding(watch, config);
-  raise([{ code: CODES[mode.kind].on, byId, detail: { until: toInstant(mode.toMs) } }]);
+  raise([
+    { code: TEMPORARY_MODE_CODES[mode.kind].on, byId, detail: { until: toInstant(mode.toMs) } },
+  ]);
 }

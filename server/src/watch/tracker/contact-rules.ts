@@ -1,12 +1,11 @@
-import { type EventCode, MINUTE_MS, zoneEventCodes } from "@vanwarden/contract";
+import { type EventCode, MINUTE_MS, TRACKER_CODES, zoneEventCodes } from "@vanwarden/contract";
 import type { Equipment } from "./equipment";
 import type { Period } from "./tracker-memory";
 import type { Contact, Signals } from "./tracker-record";
 
-/** The events that a contact raises when it comes on, when that is an alarm, and when it goes off. */
 type Meaning = {
   on?: EventCode;
-  alarm?: EventCode[];
+  alarm?: readonly EventCode[];
   off?: EventCode;
   /** When it is no alarm although the vehicle is armed. */
   isExempt?(period: Period): boolean;
@@ -20,23 +19,22 @@ export type ContactRule = Meaning & {
   read(signals: Signals): boolean | undefined;
 };
 
-const MEANINGS: [Contact, Meaning][] = [
-  ["ignition", { on: 401, alarm: [401, 107], off: 402 }],
-  ["gas", { on: 601, off: 611 }],
-  ["unplugged", { on: 307, alarm: [130], off: 308 }],
-  ["gsmJammed", { on: 133, alarm: [133] }],
-  ["gpsJammed", { on: 134, alarm: [134] }],
-  ["crash", { on: 710, alarm: [710], lapsesAfterMs: MINUTE_MS }],
-  ["alarmInput", { on: 704, alarm: [704], lapsesAfterMs: MINUTE_MS }],
-  // A tracker knows towing by its tilt, and in Stay Home people move about inside.
-  [
-    "towing",
-    { alarm: [121], isExempt: ({ mode }) => mode === "stay_home", lapsesAfterMs: 5 * MINUTE_MS },
-  ],
-];
+const { contacts: CODES } = TRACKER_CODES;
 
-const BUILT_IN_RULES = MEANINGS.map(
-  ([key, meaning]): ContactRule => ({ ...meaning, key, read: (signals) => signals[key] }),
+const MEANINGS: Record<Contact, Meaning> = {
+  ...CODES,
+  crash: { ...CODES.crash, lapsesAfterMs: MINUTE_MS },
+  alarmInput: { ...CODES.alarmInput, lapsesAfterMs: MINUTE_MS },
+  // A tracker knows towing by its tilt, and in Stay Home people move about inside.
+  towing: {
+    ...CODES.towing,
+    isExempt: ({ mode }) => mode === "stay_home",
+    lapsesAfterMs: 5 * MINUTE_MS,
+  },
+};
+
+const BUILT_IN_RULES = (Object.keys(MEANINGS) as Contact[]).map(
+  (key): ContactRule => ({ ...MEANINGS[key], key, read: (signals) => signals[key] }),
 );
 
 export function zoneKey(zoneId: string): string {

@@ -2,35 +2,67 @@ import type { ReportedEvent } from "@vanwarden/contract";
 import { type ContactRule, contactRules } from "./contact-rules";
 import type { DatedRecord } from "./date-records";
 import { periodAt } from "./periods";
-import { type Sample, trimSpans, withSample } from "./spans";
+import { readingAt } from "./reading-at";
+import { type Sample, type Span, trimSpans, withSamples } from "./spans";
 import type { TrackerMemory } from "./tracker-memory";
 import type { TrackerStep } from "./tracker-step";
 
-export type ContactChange = { atMs: number; events: ReportedEvent[]; isAlarm: boolean };
+/** With `toldMs`, its events were raised before, under that later time. */
+export type ContactChange = {
+  atMs: number;
+  events: ReportedEvent[];
+  isAlarm: boolean;
+  toldMs?: number;
+};
 
-/** Each span is judged by the mode in which it began, and raises its alarm at most once. */
-function followContact(tracker: TrackerMemory, rule: ContactRule, samples: Sample[]) {
-  const { key, zoneId, lapsesAfterMs } = rule;
+function isAlarmAt(tracker: TrackerMemory, rule: ContactRule, atMs: number): boolean {
+  const period = periodAt(tracker, atMs);
+  return Boolean(rule.alarm) && period.mode !== "disarmed" && !rule.isExempt?.(period);
+}
+
+/** That a contact is off from the start is no news. */
+function isNews({ on, untold, toldMs }: Span, index: number): boolean {
+  return untold ? on || index > 0 : toldMs !== undefined;
+}
+
+function fitIn(tracker: TrackerMemory, rule: ContactRule, samples: Sample[]): Span[] {
+  const { key, lapsesAfterMs } = rule;
   const isUnbroken = (fromMs: number, toMs: number) =>
     !lapsesAfterMs ||
     (toMs - fromMs <= lapsesAfterMs && periodAt(tracker, toMs).modeSinceMs <= fromMs);
 
-  const changes: ContactChange[] = [];
-  const spans = samples
-    .reduce((all, sample) => withSample(all, sample, isUnbroken), tracker.spans[key] ?? [])
-    .map((span, index) => {
-      const { on, fromMs, judgedMs, alarmed } = span;
-      // That a contact is off from the start is no news.
-      if (judgedMs === fromMs || alarmed || (index === 0 && !on)) return span;
+  return withSamples(tracker.spans[key] ?? [], samples, {
+    before: ({ on, toMs }, atMs) => !on || isUnbroken(toMs, atMs),
+    // Its events can move to an earlier time only if they would have been the same there.
+    after: ({ on, fromMs }, atMs) =>
+      !on ||
+      (isUnbroken(atMs, fromMs) &&
+        isAlarmAt(tracker, rule, atMs) === isAlarmAt(tracker, rule, fromMs)),
+  });
+}
 
-      const period = periodAt(tracker, fromMs);
-      const alarm = on && period.mode !== "disarmed" && !rule.isExempt?.(period) && rule.alarm;
-      const code = judgedMs === undefined && (on ? rule.on : rule.off);
-      const events = (alarm || (code ? [code] : [])).map((code) => ({ code, zoneId }));
-      if (events.length > 0) changes.push({ atMs: fromMs, events, isAlarm: Boolean(alarm) });
-      return { ...span, judgedMs: fromMs, alarmed: alarm ? true : undefined };
-    });
-  tracker.spans = { ...tracker.spans, [key]: trimSpans(spans, samples[0]?.atMs ?? 0) };
+/** Each span is judged by the mode in which it began, and raises its events once. */
+function followContact(step: TrackerStep, rule: ContactRule, samples: Sample[]): ContactChange[] {
+  const { tracker, reading } = step;
+  const { key, zoneId } = rule;
+  const spans = fitIn(tracker, rule, samples);
+  if (tracker.spans[key] && !spans.some(isNews)) {
+    tracker.spans = { ...tracker.spans, [key]: spans };
+    return [];
+  }
+
+  const changes: ContactChange[] = [];
+  const told = spans.map((each, index): Span => {
+    if (!isNews(each, index)) return each;
+    const { untold, toldMs, ...span } = each;
+    const isAlarm = span.on && isAlarmAt(tracker, rule, span.fromMs);
+    const codes = isAlarm ? rule.alarm : rule[span.on ? "on" : "off"];
+    const events = [codes ?? []].flat().map((code) => ({ code, zoneId }));
+    if (events.length > 0) changes.push({ atMs: span.fromMs, events, isAlarm, toldMs });
+    return isAlarm ? { ...span, alarmed: true } : span;
+  });
+  tracker.spans = { ...tracker.spans, [key]: trimSpans(told, samples) };
+  Object.assign(reading, readingAt(step));
   return changes;
 }
 
@@ -48,7 +80,7 @@ export function followContacts(step: TrackerStep, records: DatedRecord[]): Conta
       const on = rule.read(signals);
       if (on !== undefined) samples.push({ atMs: measurement.atMs, on });
     }
-    if (samples.length > 0) changes.push(...followContact(step.tracker, rule, samples));
+    if (samples.length > 0) changes.push(...followContact(step, rule, samples));
   }
   return changes.sort((a, b) => a.atMs - b.atMs);
 }

@@ -9,23 +9,16 @@ import type { StepResult, WatchConfig, WatchInput } from "../watch-input";
 import type { WatchState } from "../watch-state";
 import { applyRecords } from "./apply-records";
 import { dateRecords } from "./date-records";
-import { endHeaterOnTime, heaterEndsMs, setHeater, superviseHeater } from "./heater";
+import { endHeaterOnTime, heaterEndsMs, superviseHeater } from "./heater";
 import { obey } from "./obey";
-import { dropOrder } from "./orders";
 import { refit } from "./refit";
 import { endPanicOnTime } from "./siren";
-import { NEW_TRACKER_MEMORY, type Order } from "./tracker-memory";
+import { confirmOrder, noteSwitch, renewHold } from "./switches";
+import { NEW_TRACKER_MEMORY } from "./tracker-memory";
 import type { TrackerConfig, TrackerStep } from "./tracker-step";
 
 // A deadline further off than this is taken for a clock's mistake, and looked at all the time.
 const LONGEST_WAIT_MS = GUARD_LIMITS.armed.silenceMs;
-
-function confirmOrder(step: TrackerStep, { id, change, cause }: Order) {
-  if (step.tracker.orders[change.output]?.id !== id) return;
-  dropOrder(step.tracker, change.output);
-  if (change.output === "heater") setHeater(step, change.on, step.now);
-  if (cause) step.raise([{ code: cause }]);
-}
 
 function nextDeadline(step: TrackerStep): number | null {
   const { silenceDueMs, panicEndsMs } = step.tracker;
@@ -42,11 +35,15 @@ function apply(step: TrackerStep, input: WatchInput, handoverMs: number | null) 
   switch (input.kind) {
     case "records": {
       const records = dateRecords(step, input.records, handoverMs);
-      applyRecords(step, records);
-      return { measurements: records.map(({ measurement }) => measurement) };
+      const redated = applyRecords(step, records);
+      return { measurements: records.map(({ measurement }) => measurement), redated };
     }
     case "command":
       return { failure: obey(step, input.command) };
+    case "switching":
+      return void noteSwitch(step, input.change);
+    case "was_on_already":
+      return void renewHold(step, input.change);
     case "switched":
       return void confirmOrder(step, input.order);
     case "deadline":

@@ -1,13 +1,17 @@
-import { ARMS_INTO, type CommandRequest, OFFLINE_AFTER_MS } from "@vanwarden/contract";
+import {
+  ARMS_INTO,
+  type Command,
+  type CommandRequest,
+  MINUTE_MS,
+  OFFLINE_AFTER_MS,
+  TRACKER_CODES,
+  WATCH_CODES,
+} from "@vanwarden/contract";
 import type { OutputSwitch } from "./equipment";
-import { HEATER_CODES, setHeater } from "./heater";
+import { setHeater } from "./heater";
 import { setBypass, setMode } from "./modes";
-import { PANIC_HOLD_S, setPanic } from "./siren";
+import { PANIC_HOLD_S, setPanic, silenceSiren } from "./siren";
 import type { TrackerStep } from "./tracker-step";
-
-type TrackerCommand = CommandRequest & { id: string };
-
-const MODE_CODES = { armed: 201, disarmed: 202, active_security: 210, stay_home: 211 } as const;
 
 /** What the tracker must confirm before the command is done. Null when the server alone does it. */
 export function switchFor({ type, params }: CommandRequest): OutputSwitch | null {
@@ -25,9 +29,20 @@ export function switchFor({ type, params }: CommandRequest): OutputSwitch | null
   }
 }
 
+/** Choosing a mode, even the same one, ends an alarm. But not one that came while it was queued. */
+function endAlarm(step: TrackerStep, { queued, sentAt }: Command) {
+  const isAlarmNewer = step.watch.memory.alarm?.causes.some(
+    ({ code, knownMs }) => code !== WATCH_CODES.contactLost && knownMs > Date.parse(sentAt),
+  );
+  if (queued && isAlarmNewer) return;
+  step.reading.alarm = false;
+  silenceSiren(step);
+}
+
 /** Carries out a command whose switch, if it has one, is confirmed. Returns why not, if it can't. */
-export function obey(step: TrackerStep, { id, type, params }: TrackerCommand): string | undefined {
+export function obey(step: TrackerStep, command: Command): string | undefined {
   const { watch, reading, tracker, now } = step;
+  const { id, type, params } = command;
   const { zoneId, minutes } = params;
   const note = (code: number) => step.raise([{ code, zoneId, commandId: id }]);
   // A commit whose answer was lost is tried again.
@@ -36,25 +51,26 @@ export function obey(step: TrackerStep, { id, type, params }: TrackerCommand): s
 
   if (type === "panic_on" || type === "panic_off") {
     setPanic(step, type === "panic_on");
-    note(reading.panic ? 701 : 702);
+    note(TRACKER_CODES.panic[reading.panic ? "on" : "off"]);
   } else if (type === "heater_start" || type === "heater_stop") {
     const wasOn = reading.heaterOn;
-    setHeater(step, type === "heater_start", now, minutes);
-    if (reading.heaterOn) note(HEATER_CODES.started);
-    else if (wasOn) note(HEATER_CODES.stopped);
+    setHeater(step, now, type === "heater_start" ? now + Number(minutes) * MINUTE_MS : undefined);
+    if (reading.heaterOn) note(TRACKER_CODES.heater.started);
+    else if (wasOn) note(TRACKER_CODES.heater.stopped);
   } else if (zoneId) {
     setBypass(step, zoneId, type === "zone_off");
-    note(type === "zone_on" ? 240 : 241);
+    note(TRACKER_CODES.bypass[type === "zone_on" ? "ended" : "begun"]);
   } else {
     const mode = type === "disarm" ? "disarmed" : ARMS_INTO[type];
     if (!mode) return "not_fitted";
     const isRunning = reading.ignition && now - (watch.reportedMs ?? 0) <= OFFLINE_AFTER_MS;
     // The present mode, sent again, silences the siren, also with the ignition forced on.
     if (isRunning && mode !== "disarmed" && mode !== reading.armMode) {
-      note(213);
+      note(TRACKER_CODES.armingRefused);
       return "ignition_on";
     }
     setMode(step, mode);
-    note(MODE_CODES[mode]);
+    endAlarm(step, command);
+    note(TRACKER_CODES.modes[mode]);
   }
 }

@@ -1,15 +1,30 @@
 import type { Period, TrackerMemory } from "./tracker-memory";
+import type { TrackerStep } from "./tracker-step";
 
-// A tracker that is out of signal can't be armed, so few periods pass before its backlog comes.
 const PERIODS_KEPT = 10;
-
-const NEVER_ARMED: Period = { sinceMs: 0, mode: "disarmed", modeSinceMs: 0, bypassed: [] };
+// Those that no record has reached yet, since the backlog will be judged by them.
+const MOST_KEPT_OUT_OF_SIGNAL = 100;
 
 export function periodAt({ periods }: TrackerMemory, atMs = Number.POSITIVE_INFINITY): Period {
-  return periods.findLast(({ sinceMs }) => sinceMs <= atMs) ?? NEVER_ARMED;
+  const stored = periods.findLast(({ sinceMs }) => sinceMs <= atMs);
+  return {
+    sinceMs: 0,
+    mode: "disarmed",
+    modeSinceMs: stored?.sinceMs ?? 0,
+    bypassed: [],
+    ...stored,
+  };
 }
 
-export function beginPeriod(tracker: TrackerMemory, change: Partial<Period>, now: number): void {
-  const period = { ...periodAt(tracker), ...change, sinceMs: now };
-  tracker.periods = [...tracker.periods, period].slice(-PERIODS_KEPT);
+export function beginPeriod({ tracker, watch, now }: TrackerStep, change: Partial<Period>): void {
+  const { mode, modeSinceMs, bypassed } = { ...periodAt(tracker), ...change };
+  const period = {
+    sinceMs: now,
+    mode,
+    ...(modeSinceMs !== now && { modeSinceMs }),
+    ...(bypassed.length > 0 && { bypassed }),
+  };
+  const periods = [...tracker.periods, period].slice(-MOST_KEPT_OUT_OF_SIGNAL);
+  const unreached = periods.filter(({ sinceMs }) => sinceMs > (watch.reportedMs ?? 0));
+  tracker.periods = periods.slice(-Math.max(PERIODS_KEPT, unreached.length + 1));
 }

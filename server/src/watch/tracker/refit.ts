@@ -1,7 +1,6 @@
 import { contactRules } from "./contact-rules";
 import { setHeater } from "./heater";
 import { TEMPERATURES } from "./levels";
-import { dropOrder } from "./orders";
 import { readingAt } from "./reading-at";
 import { setPanic } from "./siren";
 import type { TrackerStep } from "./tracker-step";
@@ -16,10 +15,6 @@ export function refit(step: TrackerStep): void {
   Object.assign(reading, readingAt(step));
 
   for (const name of TEMPERATURES) if (!config.measures.includes(name)) reading[name] = null;
-  if (!config.outputs.includes("heater")) setHeater(step, false, now);
-  if (!config.outputs.includes("siren")) {
-    setPanic(step, false);
-    dropOrder(tracker, "siren");
-    tracker.sirenMayBeOn = false;
-  }
+  if (!config.outputs.includes("heater")) setHeater(step, now);
+  if (!config.outputs.includes("siren")) setPanic(step, false);
 }

@@ -11,8 +11,8 @@ export type Order = { id: string; change: OutputSwitch; expiresMs?: number; caus
 
 /** What the watch keeps for a tracker, and a native unit keeps by itself. */
 export type TrackerMemory = {
-  /** Oldest first. */
-  periods: readonly Period[];
+  /** Oldest first, without the fields that say nothing. */
+  periods: readonly (Pick<Period, "sinceMs" | "mode"> & Partial<Period>)[];
   /** The recent past of each contact and zone, into which a late record can be fitted. */
   spans: Readonly<Record<string, Span[]>>;
   /** When each value of the reading was taken. */
@@ -20,7 +20,8 @@ export type TrackerMemory = {
   /** When a record with a possible time last arrived. */
   clockRightMs?: number;
   orders: Readonly<Partial<Record<Output, Order>>>;
-  sirenMayBeOn?: boolean;
+  /** For an output that may be on: when it should go off by itself. */
+  holdEndsMs?: Readonly<Partial<Record<Output, number>>>;
   panicEndsMs?: number;
   lastCommandId?: string;
   /** The watch's `dueMs` is the earliest of this, the heater's end and the end of Panic. */

@@ -14,7 +14,9 @@ function openSwitcher() {
 test.each([
   [ON, "DOUT1:IGNORED DOUT2:ON Timeout:1800s", "confirmed"],
   [ON, "DOUT1:0 Timeout:3s DOUT2:1 Timeout:1800s", "confirmed"],
-  [ON, "DOUT2:Already set to 1", "confirmed"],
+  [ON, "DOUT2:Already set to 1", "on_already"],
+  [ON, "DOUT1:Already set to 0 DOUT2:1 Timeout:1800s", "confirmed"],
+  [OFF, "DOUT2:Already set to 0", "confirmed"],
   [OFF, "DOUT2:OFF Timeout:INFINITY", "confirmed"],
   [OFF, "DOUT2:Already set to 1", "refused"],
   [ON, "DOUT1:1 Timeout:30s DOUT2:IGNORED", "refused"],
@@ -55,11 +57,10 @@ test("a reply that comes too late is not taken for the next command's", async ()
   ]);
 });
 
-test("an output that is on already can be given its hold time afresh", async () => {
+test("an output that goes on without its hold time is switched off again", async () => {
   const { switcher, sent } = openSwitcher();
-  const switched = switcher.requestAfresh(ON);
-  for (const reply of ["DOUT2:Already set to 1", "DOUT2:0", "DOUT2:1 Timeout:1800s"])
+  const switched = switcher.request(ON);
+  for (const reply of ["DOUT2:1 Timeout:INFINITY", "DOUT2:0 Timeout:INFINITY"])
     await setImmediate(switcher.onReply(reply));
-  expect(await switched).toBe("confirmed");
-  expect(sent).toEqual(["setdigout ?1? ? 1800 ?", "setdigout ?0?", "setdigout ?1? ? 1800 ?"]);
+  expect([await switched, sent]).toEqual(["refused", ["setdigout ?1? ? 1800 ?", "setdigout ?0?"]]);
 });
