@@ -1,8 +1,6 @@
 import {
   type ArmMode,
   type Capabilities,
-  EVENT_CATEGORIES,
-  type EventCategory,
   type Fittings,
   isDoneAtOnce,
   type Vehicle,
@@ -35,20 +33,4 @@ export function offersArming(vehicle: Pick<Vehicle, "state" | "capabilities">): 
 /** A native unit has spare inputs, so it offers additional zones even before one is wired. */
 export function offersAdditionalZones({ capabilities, additionalZones }: EquippedVehicle): boolean {
   return !isTracker(capabilities) || additionalZones.length > 0;
-}
-
-/** The categories in which this vehicle can have events. */
-export function categoriesOf(vehicle: EquippedVehicle): readonly EventCategory[] {
-  const { capabilities } = vehicle;
-  if (!isTracker(capabilities)) return EVENT_CATEGORIES;
-  const isPossible: Record<EventCategory, boolean> = {
-    alarm: true,
-    security: true,
-    service: true,
-    engine: capabilities.measures.includes("ignition"),
-    heater: vehicle.heaterType !== "none",
-    gas: vehicle.hasGasSensor,
-    emergency: !sendsOnlyPositions(capabilities),
-  };
-  return EVENT_CATEGORIES.filter((category) => isPossible[category]);
 }

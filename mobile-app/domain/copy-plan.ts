@@ -14,7 +14,8 @@ import {
   unitSettingsSchema,
   type Vehicle,
 } from "@vanwarden/contract";
-import { categoriesOf, type EquippedVehicle } from "./abilities";
+import type { EquippedVehicle } from "./abilities";
+import { categoriesOf } from "./event-codes";
 
 export type SettingName = keyof UnitSettings;
 /** A category stands for its alert level together with its exceptions. */

@@ -1,46 +1,66 @@
 import {
+  ALARM_CODES,
   categoryOfCode,
   EVENT_CATALOGUE,
+  EVENT_CATEGORIES,
+  type EventCategory,
+  LIMIT_CODES,
+  LIMIT_NAMES,
   mayKnowOf,
+  RENTAL_OVERDUE,
+  SWELL_CODES,
+  TEMPORARY_MODE_CODES,
+  TIMER_CODES,
+  TRACKER_CODES,
+  takesLimit,
   type Vehicle,
+  WATCH_CODES,
   zoneEventCodes,
 } from "@vanwarden/contract";
-import { type EquippedVehicle, isTracker, sendsOnlyPositions } from "./abilities";
-
-type WiredVehicle = EquippedVehicle & Pick<Vehicle, "state" | "role">;
+import { type EquippedVehicle, isTracker, modesOf, sendsOnlyPositions } from "./abilities";
 
 const ALL_CODES = Object.keys(EVENT_CATALOGUE).map(Number);
-const TIMER_CODES = ALL_CODES.filter((code) => code >= 540 && code < 560);
 
-/** The server raises a tracker's events, from what is wired to it. */
-function trackerCodes(vehicle: WiredVehicle): number[] {
-  const { capabilities, state, additionalZones } = vehicle;
+function codesIn(table: number | boolean | object): number[] {
+  return typeof table === "number" ? [table] : Object.values(table).flatMap(codesIn);
+}
+
+/** The server raises a tracker's events by these tables, from what is wired to it. */
+function trackerCodes(vehicle: EquippedVehicle): number[] {
+  const { capabilities, additionalZones, heaterType, hasGasSensor } = vehicle;
   const { measures, staysConnected, hasSiren } = capabilities;
-  const groups: [isPossible: boolean, codes: number[]][] = [
-    [true, [150, 201, 202, 210, 215, 216, 344, 345, 346, 347, 365, 366, 390, 412]],
-    [staysConnected, [151, 370]],
-    [!sendsOnlyPositions(capabilities), [121, 130, 133, 134, 211, 307, 308, 349, 704, 710]],
-    [measures.includes("ignition"), [107, 213, 401, 402]],
-    [measures.includes("batteryV"), [301]],
-    [measures.includes("interiorTempC"), [360, 361, 362]],
-    [additionalZones.length > 0, [240, 241]],
-    [vehicle.heaterType !== "none", [501, 502, 503, 523, 531, ...TIMER_CODES]],
-    [vehicle.hasGasSensor, [601, 611]],
-    [hasSiren, [701, 702]],
-  ];
-  return [
-    ...groups.flatMap(([isPossible, codes]) => (isPossible ? codes : [])),
-    ...(state?.zones ?? []).flatMap(({ kind }) => Object.values(zoneEventCodes(kind))),
-  ];
+  const { modes, armingRefused, bypass, heater, panic, contacts } = TRACKER_CODES;
+  const { ignition, gas, ...detectors } = contacts;
+  return codesIn([
+    [ALARM_CODES, TEMPORARY_MODE_CODES, RENTAL_OVERDUE, modes.disarmed],
+    modesOf(capabilities).map((mode) => modes[mode]),
+    LIMIT_NAMES.map((name) => takesLimit(capabilities, name) && LIMIT_CODES[name]),
+    measures.includes("interiorTempC") && LIMIT_CODES.interiorProbe,
+    staysConnected ? WATCH_CODES : WATCH_CODES.moved,
+    !sendsOnlyPositions(capabilities) && [detectors, SWELL_CODES.tilted],
+    measures.includes("ignition") && [ignition, armingRefused],
+    additionalZones.length > 0 && bypass,
+    heaterType !== "none" && [heater, TIMER_CODES],
+    hasGasSensor && gas,
+    hasSiren && panic,
+  ]);
 }
 
 /** The event types that this vehicle can have, in the catalogue's order. */
-export function eventCodesOf(vehicle: WiredVehicle): number[] {
+export function eventCodesOf(vehicle: EquippedVehicle & Pick<Vehicle, "state" | "role">): number[] {
   const known = ALL_CODES.filter((code) => mayKnowOf(vehicle.role, code));
   if (isTracker(vehicle.capabilities)) {
-    const possible = trackerCodes(vehicle);
+    const ofZones = codesIn(vehicle.state?.zones.map(({ kind }) => zoneEventCodes(kind)) ?? []);
+    const possible = [...trackerCodes(vehicle), ...ofZones];
     return known.filter((code) => possible.includes(code));
   }
   const missing = [vehicle.heaterType === "none" && "heater", !vehicle.hasGasSensor && "gas"];
   return known.filter((code) => !missing.includes(categoryOfCode(code)));
+}
+
+/** The categories in which this vehicle can have events. */
+export function categoriesOf(vehicle: EquippedVehicle): readonly EventCategory[] {
+  if (!isTracker(vehicle.capabilities)) return EVENT_CATEGORIES;
+  const possible = trackerCodes(vehicle).map(categoryOfCode);
+  return EVENT_CATEGORIES.filter((category) => possible.includes(category));
 }

@@ -8,7 +8,7 @@ import { UnitSettingsGroups } from "@/components/settings/unit-settings-groups";
 import { VehicleGroup } from "@/components/settings/vehicle-group";
 import { useSettings } from "@/composition/use-settings";
 import { LinkRow, PageScroll } from "@/design-system";
-import { categoriesOf } from "@/domain/abilities";
+import { categoriesOf } from "@/domain/event-codes";
 import type { KnownVehicle } from "@/domain/fleet";
 import { useCopy } from "@/i18n/use-copy";
 import { useLeaveGuard } from "./hooks/use-leave-guard";

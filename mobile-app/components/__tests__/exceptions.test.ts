@@ -11,7 +11,13 @@ const phone = {
   ...bare,
   additionalZones: [],
   state: { zones: [] },
-  capabilities: { guardedBy: "server", measures: [], settings: [] },
+  capabilities: {
+    guardedBy: "server",
+    staysConnected: false,
+    hasSiren: false,
+    measures: [],
+    settings: [],
+  },
 };
 
 test("a vehicle offers only the event types that it can have", () => {

@@ -1,6 +1,7 @@
 import { DAY_MS, EVENT_CATEGORIES, HOUR_MS } from "@vanwarden/contract";
 import { expect, test } from "vitest";
-import { categoriesOf, modesOf, offersAdditionalZones, offersArming } from "@/domain/abilities";
+import { modesOf, offersAdditionalZones, offersArming } from "@/domain/abilities";
+import { categoriesOf } from "@/domain/event-codes";
 import { commandReceived } from "@/domain/fleet";
 import { isLongQuiet, stalenessOf } from "@/domain/vehicle-status";
 import { createFixtures } from "../../../test/fake-server/fixtures";
@@ -144,7 +145,7 @@ test("a snapshot lists only what the vehicle senses", () => {
 });
 
 test("a tracker offers no filter, notification or zone screen that would stay empty", () => {
-  expect(categoriesOf(phone)).toEqual(["alarm", "security", "service"]);
+  expect(categoriesOf(phone)).toEqual(["alarm", "security", "service", "engine"]);
   expect(categoriesOf(unwired)).toEqual(["alarm", "security", "service", "engine", "emergency"]);
   expect(categoriesOf(wired)).toEqual(EVENT_CATEGORIES);
   expect([wired, unwired].map(offersAdditionalZones)).toEqual([true, false]);
