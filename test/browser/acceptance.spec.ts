@@ -132,7 +132,7 @@ test("acceptance 8: the alarm filter lists only alarm events, newest first", asy
   const rows = app.button(/\d\d:\d\d/);
   await expect(rows).toHaveCount(5);
   await app.tap(app.radio("Alarm"));
-  await expect(rows).toHaveText([/Door opened while armed/, /Tilt alarm/, /Shock alarm/]);
+  await expect(rows).toHaveText([/Door opened while armed/, /Tilt or towing alarm/, /Shock alarm/]);
 });
 
 test("acceptance 9: a speed threshold of 100 km/h lists only faster trips", async ({

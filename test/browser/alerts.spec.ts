@@ -49,7 +49,7 @@ test("without a push token the app says so, and announces an alarm itself", asyn
   await expect(app.text("Alerts won't reach a closed app")).toBeVisible();
   await expect(async () => {
     vehicle.act((board) => disturb(board, "tilt"));
-    await expect(app.toast).toHaveText("Big Blue · Tilt alarm", { timeout: 1000 });
+    await expect(app.toast).toHaveText("Big Blue · Tilt or towing alarm", { timeout: 1000 });
   }).toPass();
 });
 

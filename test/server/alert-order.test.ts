@@ -76,5 +76,5 @@ test("alarms pushed while the clock ran two hours ahead don't throttle the next"
   world.clock.advance(-2 * HOUR_MS);
   await vehicle.link.report(withCodes(120, 121));
   expect(await vehicle.messages()).toHaveLength(5);
-  expect(await vehicle.keptForOfflinePhone()).toBe("Tilt alarm");
+  expect(await vehicle.keptForOfflinePhone()).toBe("Tilt or towing alarm");
 });

@@ -86,7 +86,7 @@ test("one code is pushed three times a minute, but gas and emergency are never h
   await vehicle.link.report(withCodes(120, 120, 601, 601, 701, 701));
   await vehicle.link.report(withCodes(120, 120, 120, 601, 601, 701, 701, 121));
   expect(
-    await Promise.all(["Shock alarm", "Gas alarm", "Panic on", "Tilt alarm"].map(count)),
+    await Promise.all(["Shock alarm", "Gas alarm", "Panic on", "Tilt or towing alarm"].map(count)),
   ).toEqual([3, 4, 4, 1]);
 
   world.clock.advance(MINUTE_MS);

@@ -31,7 +31,7 @@ test("fresh alarms go first, whatever came before them", async () => {
   await link.report(withCodes(601, 121));
   expect(messages(await take())).toEqual([
     "Gas alarm",
-    "Tilt alarm",
+    "Tilt or towing alarm",
     "Gas alarm",
     "Gas alarm",
     "Gas level rising",
@@ -45,7 +45,7 @@ test("room that is kept for new alarms goes to nothing else", async () => {
   const { link } = await watched();
   await link.report(withCodes(305, 610, 601, 601, 121));
   const taken = await claimPushes(world, { forAny: 0, inAll: 10 }, []);
-  expect(messages(taken)).toEqual(["Gas alarm", "Tilt alarm"]);
+  expect(messages(taken)).toEqual(["Gas alarm", "Tilt or towing alarm"]);
 });
 
 test("accounts take turns, on the first try and after an outage", async () => {
@@ -120,7 +120,11 @@ test("pushes that were queued, leased or put off while the clock ran ahead go on
   await settlePushes(world, await take(1), ["failed"]);
   world.clock.advance(-2 * HOUR_MS);
 
-  expect(messages(await take()).sort()).toEqual(["Gas alarm", "Shock alarm", "Tilt alarm"]);
+  expect(messages(await take()).sort()).toEqual([
+    "Gas alarm",
+    "Shock alarm",
+    "Tilt or towing alarm",
+  ]);
   expect(await take()).toEqual([]);
 });
 

@@ -32,7 +32,7 @@ export const ALARM_EVENTS = {
     de: "Bremspedal im scharfen Zustand betätigt",
   },
   120: { icon: "vibrate", en: "Shock alarm", de: "Erschütterungsalarm" },
-  121: { icon: "angle-acute", en: "Tilt alarm", de: "Neigungsalarm" },
+  121: { icon: "angle-acute", en: "Tilt or towing alarm", de: "Neigungs- oder Abschleppalarm" },
   130: {
     icon: "power-plug-off",
     en: "Power cut while armed",
