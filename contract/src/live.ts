@@ -11,7 +11,7 @@ export type LiveMessages = {
   "event:new": (event: VehicleEvent) => void;
   "command:update": (command: Command) => void;
   "settings:update": (settings: Settings) => void;
-  /** A vehicle was added or renamed, or its unit reported other fittings. */
+  /** A vehicle was added, or something other than its state has changed, such as its limits. */
   "vehicle:update": (vehicle: Vehicle) => void;
   "profile:update": (user: User) => void;
   "vehicle:removed": (removed: { vehicleId: string }) => void;

@@ -86,6 +86,7 @@ export function createLiveMessages(
       if (role !== vehicle.role || roleUntil !== vehicle.roleUntil) refetchOwnGrants();
       enqueue(vehicleReceived(vehicle));
       refreshAlarms(client, vehicle.id);
+      void client.invalidateQueries({ queryKey: KEYS.limits(vehicle.id) });
     },
     "settings:update"(settings) {
       storeSettings(client, settings);

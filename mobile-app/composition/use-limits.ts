@@ -9,8 +9,6 @@ export function useLimits(id: string) {
   return useQuery({
     queryKey: KEYS.limits(id),
     queryFn: () => call("readLimits", { id }),
-    // No live message tells of another phone's change.
-    refetchOnMount: "always",
   });
 }
 

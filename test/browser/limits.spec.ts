@@ -80,7 +80,10 @@ test("a ferry is crossed in Stay Home with the gas closed, and no alarm", async 
   expect(await vehicle.codes({ category: "alarm" })).toEqual([]);
 });
 
-test("allowed countries are found by code or in either language", async ({ world, open }) => {
+test("allowed countries are found in either language, and follow another phone", async ({
+  world,
+  open,
+}) => {
   const { id, path } = await world.tracker("osmand");
   const app = await open(`${path}/limits`);
   const limit = (name) => app.page.getByRole("switch", { name });
@@ -97,4 +100,7 @@ test("allowed countries are found by code or in either language", async ({ world
   await app.tap("Save");
   await expect(app.toast).toHaveText("Saved");
   expect((await world.account.call("readLimits", { id })).countries).toEqual(["AT", "CH"]);
+
+  await world.account.call("saveLimits", { id, body: { countries: null } });
+  await expect(limit("It leaves the allowed countries")).not.toBeChecked();
 });

@@ -6,7 +6,9 @@ import {
   takesLimit,
   temperatureLimitsCross,
 } from "@vanwarden/contract";
+import { toPhones } from "../access/topics";
 import type { VisibleVehicle } from "../access/vehicle-access";
+import { publish } from "../platform/bus/publish";
 import type { Queryable } from "../platform/database/database";
 import { found, Refusal } from "../platform/http/refusal";
 import { type StepContext, stepUnit } from "../state/step-unit";
@@ -50,6 +52,7 @@ export function saveLimits(context: StepContext, vehicle: VisibleVehicle, wanted
       change,
     ]);
     await stepUnit(tx, context, vehicle.unitSerial, { kind: "limits_changed", names: changed });
+    await publish(tx, [toPhones.message(["vehicle", vehicle.id])]);
     return limits;
   });
 }
