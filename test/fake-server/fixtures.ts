@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import {
+  DEFAULT_LIMITS,
   DEFAULT_SETTINGS,
   HOUR_MS,
   MINUTE_MS,
@@ -142,6 +143,25 @@ export function createFixtures(now = Date.now()) {
     note: null,
   };
   const invitation = { ...grant, code: "7KQ2-M9XD-4TWB" };
+  const timer = {
+    id: randomUUID(),
+    vehicleId,
+    time: "07:00",
+    weekdays: [1],
+    timeZone: "UTC",
+    minutes: 30,
+    until: grant.until,
+    enabled: false,
+    setBy: grant.owner,
+    nextAt: null,
+    skipCode: null,
+  };
+  const theftLink = {
+    path: "/stolen/fixture",
+    reportedAt: at,
+    reportedBy: grant.owner,
+    expiresAt: grant.until,
+  };
   const session = { token: "fixture-token-0123456789", user };
   const spread = { min: 12, mean: 12.5, max: 13 };
 
@@ -153,6 +173,14 @@ export function createFixtures(now = Date.now()) {
     readProfile: user,
     changeProfile: user,
     registerDevice: { delivers: true },
+    readLimits: DEFAULT_LIMITS,
+    saveLimits: DEFAULT_LIMITS,
+    startTemporaryMode: { kind: "ferry", until: grant.until },
+    listHeaterTimers: [],
+    addHeaterTimer: timer,
+    changeHeaterTimer: timer,
+    makeTheftLink: theftLink,
+    readTheftLink: theftLink,
     listGrants: [],
     createGrant: invitation,
     inviteRenter: invitation,

@@ -146,4 +146,4 @@ test("real requests and answers of every route fit the file", async () => {
     Object.keys(operations).filter((name) => !tried.has(name)),
     "routes left out",
   ).toEqual([]);
-});
+}, 90_000);
