@@ -41,9 +41,12 @@ export async function readFleetEventPage(
   return toEventPage(
     await db.query(
       `WITH leading_vehicles AS (
-         SELECT vehicle, since, hidden
+         SELECT vehicle, hidden,
+           -- Nothing older than the last of those newest events can be on the page.
+           greatest(since, nth_value(occurred_at, ${PAGE_LIMIT}) OVER whole_fleet) AS since
          FROM unnest($1::uuid[], $2::timestamptz[], $6::text[]) AS seen(vehicle, since, hidden),
            ${newestOfVehicle(1)}
+         WINDOW whole_fleet AS (${NEWEST_FIRST} ROWS BETWEEN UNBOUNDED PRECEDING AND UNBOUNDED FOLLOWING)
          ${NEWEST_FIRST} LIMIT ${PAGE_LIMIT}
        ), page AS (
          SELECT vehicle AS vehicle_id, occurred_at, arrival
