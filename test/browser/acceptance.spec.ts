@@ -169,7 +169,7 @@ test("acceptance 11: a door on an armed vehicle pushes an alert that opens its e
 
   await app.tap("Notification: Big Blue, Door opened while armed · Side door");
   await expect(app.heading("Door opened while armed")).toBeVisible();
-  await expect(app.text("Annecy, France")).toBeVisible();
+  await expect(app.text("Annecy, France").last()).toBeVisible();
   await expect(app.text("Triggered")).toBeVisible();
   await expect(app.page).toHaveURL(new RegExp((await vehicle.events())[0].id));
 });
