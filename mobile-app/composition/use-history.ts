@@ -5,7 +5,13 @@ import {
   useQuery,
   useQueryClient,
 } from "@tanstack/react-query";
-import { type EventPage, type EventQuery, type TripFilter, toInstant } from "@vanwarden/contract";
+import {
+  type EventPage,
+  type EventQuery,
+  MINUTE_MS,
+  type TripFilter,
+  toInstant,
+} from "@vanwarden/contract";
 import type { EventFilter } from "@/domain/event-pages";
 import { RETRY_EVERY_MS } from "./account-cache";
 import { KEYS } from "./query-keys";
@@ -42,8 +48,8 @@ export function useEvent(vehicleId: string, id: string) {
   return useQuery({
     queryKey: KEYS.event(vehicleId, id),
     queryFn: () => call("readEvent", { id }),
-    // Only an erasure changes an event, and a list has it whole.
-    staleTime: Number.POSITIVE_INFINITY,
+    // A list has it whole, but older backlog or an erasure may change it later.
+    staleTime: MINUTE_MS,
     initialData: () =>
       client
         .getQueriesData<InfiniteData<EventPage>>({ queryKey: KEYS.events(vehicleId) })
