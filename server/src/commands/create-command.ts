@@ -18,7 +18,7 @@ import type { Queryable } from "../platform/database/database";
 import { Refusal } from "../platform/http/refusal";
 import type { StepContext } from "../state/step-unit";
 import { lockVehicle } from "../state/unit-records";
-import { switchFor } from "../watch/tracker/obey";
+import { switchFor } from "../watch/tracker/switches";
 import { applyCommand } from "./apply-command";
 import { displaceCommand } from "./cancel-command";
 import {

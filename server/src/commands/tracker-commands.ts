@@ -3,7 +3,7 @@ import type { Queryable } from "../platform/database/database";
 import { type StepContext, stepUnit } from "../state/step-unit";
 import { lockUnits } from "../state/unit-records";
 import type { OutputSwitch } from "../watch/tracker/equipment";
-import { switchFor } from "../watch/tracker/obey";
+import { switchFor } from "../watch/tracker/switches";
 import { applyCommand } from "./apply-command";
 import { readOpenCommands } from "./command-store";
 import { answerCommand } from "./dispatch";

@@ -11,7 +11,7 @@ import { only, type Queryable } from "../platform/database/database";
 import { forbidden, Refusal } from "../platform/http/refusal";
 import { type StepContext, stepUnit } from "../state/step-unit";
 import { lockUnitRecords, lockVehicle } from "../state/unit-records";
-import { presentSpell } from "../watch/temporary/spells";
+import { presentTemporaryMode } from "../watch/temporary/mode-at";
 
 /** A guest's ends with their access at the latest. */
 function endOf({ kind, until }: TemporaryMode, vehicle: VisibleVehicle, now: number): number {
@@ -28,7 +28,9 @@ function endOf({ kind, until }: TemporaryMode, vehicle: VisibleVehicle, now: num
 async function lockForSwitch(tx: Queryable, vehicle: VisibleVehicle): Promise<void> {
   await holdAccess(tx, vehicle);
   await lockVehicle(tx, vehicle);
-  const present = presentSpell(only(await lockUnitRecords(tx, [vehicle.unitSerial])).watch.memory);
+  const present = presentTemporaryMode(
+    only(await lockUnitRecords(tx, [vehicle.unitSerial])).watch.memory,
+  );
   if (present && !permitsTemporaryMode(vehicle.role, present.kind)) throw forbidden();
 }
 
@@ -79,7 +81,7 @@ export async function endFerriesOf(
 ): Promise<void> {
   const units = await tx.query<{ serial: string }>(
     `SELECT u.serial FROM vehicles v JOIN units u ON u.serial = v.unit_serial
-     WHERE v.id = ANY($2) AND u.watch -> 'spells' -> -1 ->> 'guestId' = $1
+     WHERE v.id = ANY($2) AND u.watch -> 'temporaryModes' -> -1 ->> 'guestId' = $1
      ORDER BY u.serial FOR NO KEY UPDATE OF u`,
     [guestId, vehicleIds],
   );

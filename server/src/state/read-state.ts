@@ -1,7 +1,8 @@
 import type { VehicleState } from "@vanwarden/contract";
 import type { Queryable } from "../platform/database/database";
 import { describeState } from "../watch/describe-state";
-import { type StoredMemory, upgradeMemory, type WatchState } from "../watch/watch-state";
+import { type StoredMemory, upgradeMemory } from "../watch/upgrade-memory";
+import type { WatchState } from "../watch/watch-state";
 
 export type StoredState = Pick<WatchState, "reading" | "reportedMs"> & {
   vehicleId: string;

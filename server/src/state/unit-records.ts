@@ -4,7 +4,8 @@ import { found } from "../platform/http/refusal";
 import type { ErasedSpans } from "../watch/erased-positions";
 import type { ChosenLimits } from "../watch/limits/limit-check";
 import type { TrackerConfig } from "../watch/tracker/tracker-step";
-import { newWatchState, upgradeMemory, type WatchState } from "../watch/watch-state";
+import { upgradeMemory } from "../watch/upgrade-memory";
+import { newWatchState, type WatchState } from "../watch/watch-state";
 import { STATE_COLUMNS, type StoredState } from "./read-state";
 
 /** A unit's row with its vehicle, which is all that a step of the watch reads. */

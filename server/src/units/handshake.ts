@@ -2,7 +2,7 @@ import type { Fittings } from "@vanwarden/contract";
 import { toPhones, toUnit } from "../access/topics";
 import { publish } from "../platform/bus/publish";
 import type { Context } from "../platform/context";
-import { beginConnections } from "../state/change-state";
+import { beginConnections } from "../state/connections";
 
 /** A tracker names no fittings, which follow from its wiring. */
 type Hello = { serial: string; fittings?: Fittings };

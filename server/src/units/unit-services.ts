@@ -2,7 +2,7 @@ import { batchEach, createBatcher } from "../platform/database/batcher";
 import { BadData } from "../platform/database/errors";
 import { createFailureLog } from "../platform/process/failure-log";
 import { recordSettingsAnswers } from "../settings/change-settings";
-import { endConnections } from "../state/change-state";
+import { endConnections } from "../state/connections";
 import { toTrackerReport } from "../state/seen-records";
 import type { StepContext } from "../state/step-unit";
 import { REPORT_LANES, type ReportOutcome, type UnitReport } from "../state/unit-report";

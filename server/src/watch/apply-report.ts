@@ -1,6 +1,5 @@
 import { type Reading, WATCH_CODES } from "@vanwarden/contract";
 import type { Measurement } from "./admission";
-import { currentVoltage } from "./battery";
 import { fromUnit, type Occurrence } from "./event-batch";
 import { followFaults } from "./faults";
 import { checkBattery } from "./limits/battery";
@@ -9,7 +8,7 @@ import { checkTravel } from "./limits/travel";
 import { beginGuard, detectMove, redateGuard } from "./movement";
 import { muteAlarmFlag, muteEvents } from "./muting";
 import { followPosition, lastKnownFix, shownFix } from "./position";
-import { toReading, UNKNOWN_READING } from "./reading";
+import { currentVoltage, toReading, UNKNOWN_READING } from "./reading";
 import { renewContact } from "./silence";
 import { filterTemperatures } from "./temperatures";
 import type { WatchConfig } from "./watch-input";

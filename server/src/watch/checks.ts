@@ -2,8 +2,8 @@ import { HOUR_MS, MINUTE_MS } from "@vanwarden/contract";
 import { followChangedLimits } from "./limits/changed-limits";
 import { type LimitCheck, setEpisode } from "./limits/limit-check";
 import { checkLongSilence, nextSilenceCheck } from "./limits/long-silence";
-import { presentSpell } from "./temporary/spells";
-import { endSpellOnTime, type Raise, switchTemporaryMode } from "./temporary/switch-mode";
+import { presentTemporaryMode } from "./temporary/mode-at";
+import { endTemporaryModeOnTime, type Raise, switchTemporaryMode } from "./temporary/switch-mode";
 import type { WatchConfig, WatchInput } from "./watch-input";
 import type { WatchState } from "./watch-state";
 
@@ -16,7 +16,7 @@ export const FURTHEST_CHECK_MS = CHECK_WITHIN_MS + MINUTE_MS;
 export function runChecks(watch: WatchState, input: WatchInput, config: WatchConfig, raise: Raise) {
   // Its events would not be stored.
   if (input.kind === "reconfigured") return;
-  endSpellOnTime(watch, config, raise);
+  endTemporaryModeOnTime(watch, config, raise);
   if (input.kind === "temporary_mode") switchTemporaryMode(watch, input, config, raise);
   if (input.kind === "limits_changed") followChangedLimits(watch, input.names, config);
   if (input.kind === "report" || input.kind === "records") setEpisode(watch.memory, "silentForMin");
@@ -30,7 +30,7 @@ export function runChecks(watch: WatchState, input: WatchInput, config: WatchCon
 export function planCheck({ memory, checkMs }: WatchState, config: WatchConfig): number | null {
   const { now, limits } = config;
   const wantedMs =
-    presentSpell(memory)?.toMs ?? nextSilenceCheck({ memory, limits, events: [] }, config);
+    presentTemporaryMode(memory)?.toMs ?? nextSilenceCheck({ memory, limits, events: [] }, config);
   if (wantedMs === null) return null;
   const isPlanned = checkMs !== null && checkMs > now && checkMs <= now + FURTHEST_CHECK_MS;
   return Math.min(wantedMs, isPlanned ? checkMs : now + CHECK_WITHIN_MS);

@@ -4,14 +4,14 @@ import { openFaults } from "./faults";
 import { exceededLimits } from "./limits/episode";
 import { shownFix } from "./position";
 import { UNKNOWN_READING } from "./reading";
-import { presentSpell } from "./temporary/spells";
+import { presentTemporaryMode } from "./temporary/mode-at";
 import { type AccurateFix, newWatchState, type WatchMemory } from "./watch-state";
 
 export type StateDescription = Omit<VehicleState, "vehicleId" | "revision">;
 
 export function describeFindings(memory: WatchMemory, reported: Reading | null) {
   const alarms = activeAlarms(reported ?? UNKNOWN_READING, memory);
-  const spell = presentSpell(memory);
+  const span = presentTemporaryMode(memory);
   return {
     alarm: alarms.length > 0,
     alarmCause: alarms.map((kind) => memory.causes[kind]).find(Boolean) ?? null,
@@ -19,7 +19,7 @@ export function describeFindings(memory: WatchMemory, reported: Reading | null) 
     contactLost: memory.contactLost,
     faults: openFaults(memory),
     exceeded: exceededLimits(memory.episodes),
-    temporaryMode: spell && { kind: spell.kind, until: toInstant(spell.toMs) },
+    temporaryMode: span && { kind: span.kind, until: toInstant(span.toMs) },
     positionOnly: reported ? undefined : (true as const),
   };
 }

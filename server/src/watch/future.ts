@@ -40,7 +40,7 @@ export function redateFuture(watch: WatchState, now: number): void {
 
   const past = (ms: number) => Math.min(ms, now - CLOCK_TOLERANCE_MS);
   const pastFix = (fix: AccurateFix | null) => fix && { ...fix, t: past(fix.t) };
-  const { guard, causes, parts, inherited, episodes, spells, tracker } = memory;
+  const { guard, causes, parts, inherited, episodes, temporaryModes, tracker } = memory;
   watch.reportedMs &&= past(watch.reportedMs);
   watch.memory = {
     ...memory,
@@ -59,10 +59,10 @@ export function redateFuture(watch: WatchState, now: number): void {
     episodes:
       episodes && mapValues(episodes, (each) => each && { ...each, sinceMs: past(each.sinceMs) }),
     toldUntilMs: undefined,
-    spells: spells?.map(({ fromMs, toMs, ...spell }) => ({
-      ...spell,
+    temporaryModes: temporaryModes?.map(({ fromMs, toMs, ...span }) => ({
+      ...span,
       fromMs: past(fromMs),
-      toMs: spell.isOver ? past(toMs) : past(fromMs) + toMs - fromMs,
+      toMs: span.isOver ? past(toMs) : past(fromMs) + toMs - fromMs,
     })),
     causes: mapValues(
       causes,

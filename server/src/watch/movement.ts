@@ -1,6 +1,6 @@
 import { type ArmMode, GUARD_LIMITS, MINUTE_MS } from "@vanwarden/contract";
 import { apartM } from "../geo/distance";
-import { isGuardedFix } from "./temporary/spells";
+import { isGuardedFix } from "./temporary/mode-at";
 import type { AccurateFix, Guard, GuardedMode, WatchMemory } from "./watch-state";
 
 const ANCHOR_WITHIN_MS = 10 * MINUTE_MS;

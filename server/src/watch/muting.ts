@@ -8,7 +8,7 @@ import {
   SWELL_CODES,
 } from "@vanwarden/contract";
 import type { RaisedEvent } from "./event-batch";
-import { temporaryModeAt } from "./temporary/spells";
+import { temporaryModeAt } from "./temporary/mode-at";
 import type { WatchMemory, WatchState } from "./watch-state";
 
 const { shaken: SHAKEN, tilted: TILTED } = SWELL_CODES;
@@ -31,7 +31,7 @@ export function muteEvents(
   events: RaisedEvent[],
   atMs: number,
 ): RaisedEvent[] {
-  if (!memory.spells && !memory.episodes) return events;
+  if (!memory.temporaryModes && !memory.episodes) return events;
   const mode = temporaryModeAt(memory, atMs);
   return events.map((event) => {
     const code = mode === "ferry" ? ON_A_FERRY[event.code] : undefined;
@@ -49,7 +49,7 @@ type Report = { events: RaisedEvent[]; reading: Reading | undefined; isBacklog: 
  */
 export function muteAlarmFlag(watch: WatchState, { events, reading, isBacklog }: Report): void {
   const { memory } = watch;
-  if (!memory.spells && !memory.alarmFlag) return;
+  if (!memory.temporaryModes && !memory.alarmFlag) return;
 
   const isTakenBack = reading && !isBacklog && !reading.alarm;
   if (isTakenBack) memory.alarmFlag = undefined;

@@ -1,4 +1,7 @@
-import type { Reading, ReportedState } from "@vanwarden/contract";
+import { MINUTE_MS, type Reading, type ReportedState } from "@vanwarden/contract";
+import type { WatchMemory } from "./watch-state";
+
+const VOLTAGE_STANDS_FOR_MS = 5 * MINUTE_MS;
 
 /** What is assumed of a vehicle that has told us nothing: above all, not that it is armed. */
 export const UNKNOWN_READING: Reading = {
@@ -34,4 +37,14 @@ export function toReading(state: ReportedState, previous: Reading | null): Readi
     gasValveOpen: state.gasValveOpen === undefined ? before.gasValveOpen : state.gasValveOpen,
     zones: state.zones ?? before.zones.map((zone) => ({ ...zone, state: "unknown" })),
   };
+}
+
+/** The voltage to show: the one reported or, for a while, the one before it. */
+export function currentVoltage(
+  memory: WatchMemory,
+  { reported, before }: { reported: number | undefined; before: number | null },
+  atMs: number,
+): number | null {
+  if (reported !== undefined) memory.batteryReadMs = atMs;
+  return reported ?? (atMs - memory.batteryReadMs > VOLTAGE_STANDS_FOR_MS ? null : before);
 }

@@ -1,5 +1,5 @@
 import { DAY_MS, GUARD_LIMITS, type ReportedEvent, WATCH_CODES } from "@vanwarden/contract";
-import { presentSpell } from "./temporary/spells";
+import { presentTemporaryMode } from "./temporary/mode-at";
 import type { WatchState } from "./watch-state";
 
 /** A time during which no server could listen. */
@@ -12,7 +12,7 @@ export const RECONNECT_MS = 30_000;
 
 function silenceLimitOf({ reading, memory }: WatchState): number | null {
   const mode = reading?.armMode ?? "disarmed";
-  return mode === "disarmed" || presentSpell(memory) ? null : GUARD_LIMITS[mode].silenceMs;
+  return mode === "disarmed" || presentTemporaryMode(memory) ? null : GUARD_LIMITS[mode].silenceMs;
 }
 
 /** A unit that was on schedule gets its full time again. One that was already late keeps its silence. */

@@ -10,7 +10,7 @@ import type { OutputSwitch } from "./tracker/equipment";
 import type { Order } from "./tracker/tracker-memory";
 import type { TrackerRecord } from "./tracker/tracker-record";
 import type { TrackerConfig } from "./tracker/tracker-step";
-import type { Spell, WatchState } from "./watch-state";
+import type { TemporaryModeSpan, WatchState } from "./watch-state";
 
 export type WatchChange =
   /** The unit was added to an account while its connection was number `epoch`. */
@@ -22,7 +22,7 @@ export type WatchChange =
 /** A null `mode` ends the present one. */
 export type TemporaryModeInput = {
   kind: "temporary_mode";
-  mode: Pick<Spell, "kind" | "toMs" | "guestId"> | null;
+  mode: Pick<TemporaryModeSpan, "kind" | "toMs" | "guestId"> | null;
   byId?: string;
 };
 

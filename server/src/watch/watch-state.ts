@@ -1,7 +1,7 @@
 import type { AlarmCause, ArmMode, Reading, TemporaryModeKind } from "@vanwarden/contract";
 import type { Fix } from "../geo/fix";
 import type { AlarmRecord } from "./alarm-record";
-import type { Episode, Episodes } from "./limits/episode";
+import type { Episodes } from "./limits/episode";
 import type { TrackerMemory } from "./tracker/tracker-memory";
 
 export type AccurateFix = Fix & { accuracyM: number };
@@ -28,7 +28,7 @@ export type GuardedMode = Exclude<ArmMode, "disarmed">;
 type EndedGuard = Guard & { mode: GuardedMode; untilMs: number; heardMs?: number };
 
 /** A time on a ferry or in the workshop. While it lasts, `guestId` is the guest who set its end. */
-export type Spell = {
+export type TemporaryModeSpan = {
   kind: TemporaryModeKind;
   fromMs: number;
   toMs: number;
@@ -65,7 +65,7 @@ export type WatchMemory = {
   lateRuns?: Readonly<{ atMs: number; episodes: Episodes }>;
   toldUntilMs?: Readonly<Partial<Record<keyof Episodes, number>>>;
   /** Oldest first. Past ones are kept for a while, to judge backlog by. */
-  spells?: readonly Spell[];
+  temporaryModes?: readonly TemporaryModeSpan[];
   /** Why a native unit's `alarm` is set, for as long as a ferry may be the reason. */
   alarmFlag?: "muted" | "real";
   causes: Readonly<Partial<Record<AlarmKind, AlarmCause>>>;
@@ -108,26 +108,4 @@ export function newWatchState(): WatchState {
       causes: {},
     },
   };
-}
-
-type Version1 = Omit<WatchMemory, "version" | "lastFix" | "heardMs"> & {
-  version?: never;
-  pin: AccurateFix | null;
-  batteryLowSinceMs: number | null;
-  batteryWarned: boolean;
-};
-
-export type StoredMemory = WatchMemory | Version1;
-
-export function upgradeMemory(stored: StoredMemory, reportedMs: number | null): WatchMemory {
-  if (stored.version === 2) return stored;
-  const { pin, batteryLowSinceMs, batteryWarned, ...unchanged } = stored;
-  const battery: Episode = {
-    side: batteryLowSinceMs === null ? "near" : "beyond",
-    sinceMs: batteryLowSinceMs ?? 0,
-    count: 1,
-    alerted: batteryWarned || undefined,
-  };
-  const episodes = batteryWarned || batteryLowSinceMs ? { batteryBelowV: battery } : undefined;
-  return { ...unchanged, version: 2, lastFix: pin, heardMs: reportedMs ?? 0, episodes };
 }

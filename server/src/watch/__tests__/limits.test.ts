@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from "@vanwarden/contract";
 import { describe, expect, test } from "vitest";
-import { upgradeMemory } from "../watch-state";
+import { upgradeMemory } from "../upgrade-memory";
 import { PHONE, trackedVan } from "./tracked-van";
 import { north, watchedVan } from "./watched-van";
 

@@ -1,6 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from "@vanwarden/contract";
 import { describe, expect, test } from "vitest";
-import { newWatchState, upgradeMemory } from "../watch-state";
+import { upgradeMemory } from "../upgrade-memory";
+import { newWatchState } from "../watch-state";
 import { armedVan, north } from "./watched-van";
 
 const tow = (van) => [600, 900, 1200, 1500].map((metres) => van.report({ fix: north(metres) }));

@@ -187,5 +187,5 @@ test("a repeated request records nothing, and another kind ends the first", () =
     van.setTemporaryMode(kind, hours * HOUR_MS);
   expect(van.codes).toEqual([346, 346, 347, 344, 345]);
   van.report({}, 31 * DAY_MS);
-  expect(van.state.memory.spells).toBeUndefined();
+  expect(van.state.memory.temporaryModes).toBeUndefined();
 });

@@ -5,7 +5,7 @@ import {
   type Limits,
 } from "@vanwarden/contract";
 import type { RaisedEvent } from "../event-batch";
-import { temporaryModeAt } from "../temporary/spells";
+import { temporaryModeAt } from "../temporary/mode-at";
 import type { WatchMemory } from "../watch-state";
 import { type Episode, type EpisodeRule, nextEpisode, type Side } from "./episode";
 

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from "@vanwarden/contract";
 import type { Listening } from "../silence";
-import { presentSpell } from "../temporary/spells";
+import { presentTemporaryMode } from "../temporary/mode-at";
 import { followLimit, type LimitCheck, setEpisode } from "./limit-check";
 
 const RULE = { beyond: { count: 1, ms: 0 }, clear: { count: 1, ms: 0 } };
@@ -9,11 +9,12 @@ const RETURN_WITHIN_MS = 5 * MINUTE_MS;
 
 /** A time during which we could not listen, or Ferry or Workshop was on, does not count. */
 function alertsAt({ memory, limits }: LimitCheck, { outage }: Listening): number | null {
-  const { heardMs, episodes, spells } = memory;
+  const { heardMs, episodes, temporaryModes } = memory;
   const episode = episodes?.silentForMin;
-  if (!limits?.silentForMin || !heardMs || episode?.alerted || presentSpell(memory)) return null;
+  if (!limits?.silentForMin || !heardMs || episode?.alerted || presentTemporaryMode(memory))
+    return null;
 
-  const sinceMs = Math.max(heardMs, spells?.at(-1)?.toMs ?? 0);
+  const sinceMs = Math.max(heardMs, temporaryModes?.at(-1)?.toMs ?? 0);
   const missed = outage && outage.toMs > sinceMs ? outage : null;
   const missedMs = missed ? missed.toMs - Math.max(missed.fromMs, sinceMs) : 0;
   const excusedMs = Math.max(missed?.toMs ?? 0, episode?.sinceMs ?? 0);

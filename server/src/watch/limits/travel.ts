@@ -1,5 +1,5 @@
 import type { Fix } from "../../geo/fix";
-import { temporaryModeAt } from "../temporary/spells";
+import { temporaryModeAt } from "../temporary/mode-at";
 import { type Atlas, checkCountry } from "./countries";
 import { checkLateFix, noteEndedEpisodes } from "./late-fixes";
 import type { LimitCheck } from "./limit-check";

@@ -5,12 +5,12 @@ import { beginGuard } from "../movement";
 import { restartSilence } from "../silence";
 import type { TemporaryModeInput, WatchConfig } from "../watch-input";
 import type { WatchState } from "../watch-state";
-import { presentSpell } from "./spells";
+import { presentTemporaryMode } from "./mode-at";
 
 export type Raise = (events: RaisedEvent[], when?: { atMs: number }) => void;
 
 // For backlog, which a unit that has no roaming may bring weeks and several crossings later.
-const SPELLS_KEPT = 4;
+const MODES_KEPT = 4;
 const KEPT_FOR_MS = 30 * DAY_MS;
 
 function restartGuarding(watch: WatchState, { now, tracker }: WatchConfig) {
@@ -19,23 +19,23 @@ function restartGuarding(watch: WatchState, { now, tracker }: WatchConfig) {
   if (tracker?.staysConnected ?? true) restartSilence(watch, now);
 }
 
-function endSpell(watch: WatchState, config: WatchConfig, raise: Raise, byId?: string) {
+function endPresentMode(watch: WatchState, config: WatchConfig, raise: Raise, byId?: string) {
   const { memory } = watch;
-  const spell = presentSpell(memory);
-  if (!spell) return;
-  const { kind, fromMs } = spell;
-  const toMs = Math.min(spell.toMs, config.now);
-  memory.spells = memory.spells?.with(-1, { kind, fromMs, toMs, isOver: true });
+  const span = presentTemporaryMode(memory);
+  if (!span) return;
+  const { kind, fromMs } = span;
+  const toMs = Math.min(span.toMs, config.now);
+  memory.temporaryModes = memory.temporaryModes?.with(-1, { kind, fromMs, toMs, isOver: true });
   if (memory.guard) beginGuard(memory, toMs, toMs);
   restartGuarding(watch, config);
   raise([{ code: TEMPORARY_MODE_CODES[kind].off, byId }], { atMs: toMs });
 }
 
-export function endSpellOnTime(watch: WatchState, config: WatchConfig, raise: Raise): void {
-  const last = watch.memory.spells?.at(-1);
+export function endTemporaryModeOnTime(watch: WatchState, config: WatchConfig, raise: Raise): void {
+  const last = watch.memory.temporaryModes?.at(-1);
   if (!last || last.toMs > config.now) return;
-  endSpell(watch, config, raise);
-  if (config.now - last.toMs > KEPT_FOR_MS) watch.memory.spells = undefined;
+  endPresentMode(watch, config, raise);
+  if (config.now - last.toMs > KEPT_FOR_MS) watch.memory.temporaryModes = undefined;
 }
 
 export function switchTemporaryMode(
@@ -45,13 +45,13 @@ export function switchTemporaryMode(
   raise: Raise,
 ): void {
   const { memory } = watch;
-  if (presentSpell(memory)?.kind !== mode?.kind) endSpell(watch, config, raise, byId);
-  const present = presentSpell(memory);
+  if (presentTemporaryMode(memory)?.kind !== mode?.kind) endPresentMode(watch, config, raise, byId);
+  const present = presentTemporaryMode(memory);
   if (!mode || mode.toMs === present?.toMs) return;
 
-  const spell = { ...mode, fromMs: present?.fromMs ?? config.now };
-  const past = memory.spells?.filter(({ isOver }) => isOver) ?? [];
-  memory.spells = [...past, spell].slice(-SPELLS_KEPT);
+  const span = { ...mode, fromMs: present?.fromMs ?? config.now };
+  const past = memory.temporaryModes?.filter(({ isOver }) => isOver) ?? [];
+  memory.temporaryModes = [...past, span].slice(-MODES_KEPT);
   // Whoever remembers it only once the ferry has left has already had that alarm.
   memory.guard &&= { ...memory.guard, fixesBeyond: 0, moved: false };
   if (mode.kind === "workshop") memory.episodes = undefined;

@@ -7,11 +7,11 @@ import { UNKNOWN_READING } from "../reading";
 import { judgeSilence } from "../silence";
 import type { StepResult, WatchConfig, WatchInput } from "../watch-input";
 import type { WatchState } from "../watch-state";
+import { applyEquipment } from "./apply-equipment";
 import { applyRecords } from "./apply-records";
+import { carryOut } from "./carry-out";
 import { dateRecords } from "./date-records";
 import { endHeaterOnTime, heaterEndsMs, superviseHeater } from "./heater";
-import { obey } from "./obey";
-import { refit } from "./refit";
 import { endPanicOnTime } from "./siren";
 import { confirmOrder, noteSwitch, renewHold } from "./switches";
 import { NEW_TRACKER_MEMORY } from "./tracker-memory";
@@ -39,7 +39,7 @@ function apply(step: TrackerStep, input: WatchInput, handoverMs: number | null) 
       return { measurements: records.map(({ measurement }) => measurement), redated };
     }
     case "command":
-      return { failure: obey(step, input.command) };
+      return { failure: carryOut(step, input.command) };
     case "switching":
       return void noteSwitch(step, input.change);
     case "was_on_already":
@@ -54,7 +54,7 @@ function apply(step: TrackerStep, input: WatchInput, handoverMs: number | null) 
     case "limits_changed":
       return;
     default:
-      return void refit(step);
+      return void applyEquipment(step);
   }
 }
 

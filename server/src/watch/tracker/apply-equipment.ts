@@ -6,7 +6,7 @@ import { setPanic } from "./siren";
 import type { TrackerStep } from "./tracker-step";
 
 /** Takes in what is wired now, and forgets what is not, since no record will ever correct that. */
-export function refit(step: TrackerStep): void {
+export function applyEquipment(step: TrackerStep): void {
   const { config, reading, tracker, now } = step;
   const wired = contactRules(config).filter(({ key }) => key !== "gas" || config.hasGasContact);
   tracker.spans = Object.fromEntries(

@@ -1,33 +1,15 @@
 import {
   ARMS_INTO,
   type Command,
-  type CommandRequest,
   MINUTE_MS,
   OFFLINE_AFTER_MS,
   TRACKER_CODES,
   WATCH_CODES,
 } from "@vanwarden/contract";
-import type { OutputSwitch } from "./equipment";
 import { setHeater } from "./heater";
 import { setBypass, setMode } from "./modes";
-import { PANIC_HOLD_S, setPanic, silenceSiren } from "./siren";
+import { setPanic, silenceSiren } from "./siren";
 import type { TrackerStep } from "./tracker-step";
-
-/** What the tracker must confirm before the command is done. Null when the server alone does it. */
-export function switchFor({ type, params }: CommandRequest): OutputSwitch | null {
-  switch (type) {
-    case "panic_on":
-      return { output: "siren", on: true, holdS: PANIC_HOLD_S };
-    case "panic_off":
-      return { output: "siren", on: false };
-    case "heater_start":
-      return { output: "heater", on: true, holdS: Number(params.minutes) * 60 };
-    case "heater_stop":
-      return { output: "heater", on: false };
-    default:
-      return null;
-  }
-}
 
 /** Choosing a mode, even the same one, ends an alarm. But not one that came while it was queued. */
 function endAlarm(step: TrackerStep, { queued, sentAt }: Command) {
@@ -40,7 +22,7 @@ function endAlarm(step: TrackerStep, { queued, sentAt }: Command) {
 }
 
 /** Carries out a command whose switch, if it has one, is confirmed. Returns why not, if it can't. */
-export function obey(step: TrackerStep, command: Command): string | undefined {
+export function carryOut(step: TrackerStep, command: Command): string | undefined {
   const { watch, reading, tracker, now } = step;
   const { id, type, params } = command;
   const { zoneId, minutes } = params;
