@@ -37,7 +37,7 @@ export type SwitchOutcome = "confirmed" | "on_already" | "refused" | "unanswered
 
 /** What a protocol does for the server, on one tracker's connection. */
 export type TrackerChannel = Pick<UnitChannel, "onReplaced"> & {
-  /** Called for one switch at a time. It always resolves. */
+  /** Called for one switch of each output at a time. It always resolves. */
   switchOutput(change: OutputSwitch): Promise<SwitchOutcome>;
 };
 

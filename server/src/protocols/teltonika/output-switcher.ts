@@ -33,9 +33,10 @@ function confirmationIn(reply: string, { number, holdS }: Switch): Answer {
   return says("(1|ON) Timeout: ?INFINITY") ? "on_for_good" : "confirmed";
 }
 
-/** Switches one tracker's outputs. Replies carry no id, so one command is open at a time. */
+/** Switches one tracker's outputs. Replies carry no id, so each output has one command open at most. */
 export class OutputSwitcher {
-  private open: OpenSwitch | null = null;
+  /** Oldest first. */
+  private open: OpenSwitch[] = [];
   /** Sent and given up on. Their replies may still come, and refuse nothing that was sent since. */
   private overdue: Switch[] = [];
   private isHeld = true;
@@ -53,13 +54,14 @@ export class OutputSwitcher {
   private ask(wanted: Switch): Promise<Answer> {
     if (this.hasEnded) return Promise.resolve("unanswered");
     return new Promise((resolve) => {
-      const timer = setTimeout(() => this.giveUp(), REPLY_WITHIN_MS);
+      const timer = setTimeout(() => this.giveUp(asked), REPLY_WITHIN_MS);
       const finish = (answer: Answer) => {
         clearTimeout(timer);
-        this.open = null;
+        this.open = this.open.filter((other) => other !== asked);
         resolve(answer);
       };
-      this.open = { ...wanted, isSent: false, finish };
+      const asked: OpenSwitch = { ...wanted, isSent: false, finish };
+      this.open.push(asked);
       if (!this.isHeld) this.release();
     });
   }
@@ -71,26 +73,29 @@ export class OutputSwitcher {
 
   release(): void {
     this.isHeld = false;
-    if (!this.open || this.open.isSent) return;
-    this.open.isSent = true;
-    this.send(toCommand(this.open));
+    for (const unsent of this.open.filter(({ isSent }) => !isSent)) {
+      unsent.isSent = true;
+      this.send(toCommand(unsent));
+    }
   }
 
+  /** A device answers in order, so a reply that confirms nothing refuses the oldest command. */
   onReply(reply: string): void {
-    const sent = this.open?.isSent ? this.open : null;
+    const sent = this.open.filter(({ isSent }) => isSent);
+    const confirmed = sent.find((each) => confirms(reply, each));
     const late = this.overdue.findIndex((earlier) => confirms(reply, earlier));
-    if (sent && confirms(reply, sent)) sent.finish(confirmationIn(reply, sent));
-    else if (late < 0) sent?.finish("refused");
+    if (confirmed) confirmed.finish(confirmationIn(reply, confirmed));
+    else if (late < 0) sent[0]?.finish("refused");
     else this.overdue.splice(0, late + 1);
   }
 
   end(): void {
     this.hasEnded = true;
-    this.giveUp();
+    for (const each of this.open) this.giveUp(each);
   }
 
-  private giveUp() {
-    if (this.open?.isSent) this.overdue = [...this.overdue, this.open].slice(-MAX_OVERDUE);
-    this.open?.finish("unanswered");
+  private giveUp(asked: OpenSwitch) {
+    if (asked.isSent) this.overdue = [...this.overdue, asked].slice(-MAX_OVERDUE);
+    asked.finish("unanswered");
   }
 }

@@ -64,3 +64,18 @@ test("an output that goes on without its hold time is switched off again", async
     await setImmediate(switcher.onReply(reply));
   expect([await switched, sent]).toEqual(["refused", ["setdigout ?1? ? 1800 ?", "setdigout ?0?"]]);
 });
+
+test.each([
+  [["DOUT1:1 Timeout:180s DOUT2:IGNORED"], ["unanswered", "confirmed"]],
+  [["DOUT1:IGNORED DOUT2:1 Timeout:1800s"], ["confirmed", "unanswered"]],
+  [
+    ["DOUT2 Is disabled from CFG", "DOUT1:1 Timeout:180s"],
+    ["refused", "confirmed"],
+  ],
+])("with a switch open for each of two outputs, %j gives %j", async (replies, outcomes) => {
+  const { switcher } = openSwitcher();
+  const both = [switcher.request(ON), switcher.request({ number: 1, holdS: 180 })];
+  for (const reply of replies) switcher.onReply(reply);
+  switcher.end();
+  expect(await Promise.all(both)).toEqual(outcomes);
+});
