@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS, TIMER_CODES, toInstant } from "@vanwarden/contract";
 import { afterEach, expect, onTestFinished, test } from "vitest";
 import { startLocalServer } from "../../dev/tools/local-server";
-import { fixAt, reading } from "../support/reports";
+import { fixAt, reading, withCodes } from "../support/reports";
 import { teltonikaVehicle } from "../support/trackers";
 import { setUpWorld } from "../support/world";
 
@@ -160,15 +160,26 @@ test("a start that is refused, unanswered or never reaches the unit is told, and
   refusing.link.send({ type: "result", id, ok: false, error: "no_fuel" });
   await expectSkip(refusing, "refused");
 
+  await expectSkip(cutOff, "offline");
+  expect(await startsOf(cutOff)).toEqual([]);
+
   await mute.link.next("command");
-  await expect.poll(() => startsOf(cutOff)).toHaveLength(1);
+  const link = await world.link(mute.card);
+  await link.report({ state: reading() });
   clock.advance(61 * SECOND_MS);
   await expectSkip(mute, "unconfirmed");
-  await expectSkip(cutOff, "offline");
-  const link = await world.link(cutOff.card);
-  await link.report({ state: reading() });
-  await cutOff.command("arm");
+  await mute.command("arm");
   expect(await link.next("command")).toMatchObject({ command: "arm" });
+});
+
+test("after a gas alarm, no timer lights the heater until a person has closed it", async () => {
+  const vehicle = await parked();
+  const { link, account } = vehicle;
+  await link.report(withCodes(603, 611));
+  goTo((await addTimer(vehicle)).nextAt);
+  await expectSkip(vehicle, "gas_alarm");
+  await account.call("closeAlarm", (await account.call("listVehicles"))[0].openAlarm);
+  expect(await timersOf(vehicle)).toMatchObject([{ skipCode: null }]);
 });
 
 test("a person's command displaces a timer's, unless it is refused itself", async () => {
@@ -191,6 +202,21 @@ test("a tracker's heater is switched by a timer", async () => {
   await expect.poll(() => vehicle.link.commands).toEqual(["setdigout ?1? ? 1800 ?"]);
   vehicle.link.reply("DOUT2:1 Timeout:1800s");
   await expect.poll(vehicle.events).toMatchObject([{ code: 501, source: "timer" }]);
+});
+
+test("Panic overtakes a tracker's unanswered start, whose late reply still counts", async () => {
+  const vehicle = await teltonikaVehicle(world, { wiring: { outputs: { siren: 1, heater: 2 } } });
+  const { link, command, statusOf, state } = vehicle;
+  await link.report({ io: { 66: 12_600 } });
+  goTo((await addTimer(vehicle)).nextAt);
+  await expect.poll(() => link.commands).toHaveLength(1);
+
+  const panic = (await command("panic_on")).body;
+  await expect.poll(() => link.commands[1], { timeout: 8000 }).toBe("setdigout 1?? 180 ? ?");
+  link.reply("DOUT2:1 Timeout:1800s");
+  link.reply("DOUT1:1 Timeout:180s");
+  await expect.poll(state).toMatchObject({ heaterOn: true, panic: true });
+  expect([await statusOf(panic), link.commands.length]).toEqual(["done", 2]);
 });
 
 test("a guest sees every timer and changes only their own, and each person's end with their access", async () => {

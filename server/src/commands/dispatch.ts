@@ -41,13 +41,13 @@ async function releaseQueuedCommand(tx: Queryable, serial: string, stateMs: numb
 
 /**
  * The command that may go to this unit now, marked as gone so that nobody withdraws it any more.
- * `stateMs` is when its latest live state was stored.
+ * `stateMs` is when its latest live state was stored. A timer's start never goes a second time.
  */
 export function dispatchCommand({ db, clock }: Context, serial: string, stateMs: number) {
   const sql = {
     set: "dispatched_at = coalesce(dispatched_at, $2)",
     where: `v.unit_serial = $1 AND ${isInTime("$2")} AND (NOT queued OR dispatched_at IS NOT NULL)
-      AND ${SENDER_HAS_ACCESS}`,
+      AND (NOT from_timer OR dispatched_at IS NULL) AND ${SENDER_HAS_ACCESS}`,
   };
   return db.transaction(async (tx): Promise<Command | undefined> => {
     const now = clock.now();

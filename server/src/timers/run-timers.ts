@@ -11,7 +11,7 @@ import { readSituation } from "../commands/situation";
 import type { Queryable } from "../platform/database/database";
 import { recordEvent, type StepContext } from "../state/step-unit";
 import { lockUnits } from "../state/unit-records";
-import { readRivalCommands, sendStart } from "./start-command";
+import { readOtherCommands, sendStart } from "./start-command";
 import { judgeOutcome, judgeStart, LATEST_START_MS } from "./start-rules";
 import { deleteTimers, readTimers, type StoredTimer, saveTimer } from "./timer-store";
 
@@ -21,7 +21,7 @@ const CLOCK_SLACK_MS = MINUTE_MS;
 type Waiting = { id: string; vehicleId: string; serial: string };
 type Run = { tx: Queryable; context: StepContext; timer: StoredTimer; serial: string; now: number };
 
-function tellWhyNot({ tx, context, timer, serial }: Run, reason: SkipReason) {
+function recordSkip({ tx, context, timer, serial }: Run, reason: SkipReason) {
   const code = TIMER_CODES[reason];
   return recordEvent(tx, context, serial, { code, source: "timer", byId: timer.setBy.id });
 }
@@ -34,7 +34,7 @@ async function followCommand(run: Run, commandId: string) {
   if (isOpenCommand(command) || mayStillRun) return;
 
   const reason = judgeOutcome(command, (await readSituation(tx, timer.vehicleId)).reading);
-  if (reason) await tellWhyNot(run, reason);
+  if (reason) await recordSkip(run, reason);
   await tx.query("UPDATE heater_timers SET command_id = NULL WHERE id = $1", [timer.id]);
 }
 
@@ -51,7 +51,7 @@ async function startOrSkip(run: Run, dueAt: string, serverStartedMs: number) {
   if (!access) return deleteTimers(tx, "id = $1", [timer.id]);
 
   await timeOutCommands(tx, now, vehicleId);
-  const commands = await readRivalCommands(tx, vehicleId, dueAt, now);
+  const commands = await readOtherCommands(tx, vehicleId, dueAt, now);
   const situation = await readSituation(tx, vehicleId);
   const verdict = judgeStart({ dueMs, spot, situation, commands, serverStartedMs }, now);
   if (verdict === "wait") return;
@@ -59,7 +59,7 @@ async function startOrSkip(run: Run, dueAt: string, serverStartedMs: number) {
   let commandId = null;
   if (verdict === "start")
     commandId = await sendStart(tx, serial, timer, dueMs + LATEST_START_MS, now);
-  else await tellWhyNot(run, verdict);
+  else await recordSkip(run, verdict);
   // After days without a server, one event tells of them all, and today's start may still be in time.
   await saveTimer(tx, { ...timer, commandId, lastDueAt: dueAt }, now, now - LATEST_START_MS);
 }

@@ -4,7 +4,7 @@ import { announceCommand, newCommand } from "../commands/create-command";
 import type { Queryable } from "../platform/database/database";
 
 /** The commands that are open, or were sent since a start became due. */
-export function readRivalCommands(tx: Queryable, vehicleId: string, dueAt: string, now: number) {
+export function readOtherCommands(tx: Queryable, vehicleId: string, dueAt: string, now: number) {
   return tx.query<Pick<Command, "type" | "status" | "fromTimer">>(
     `SELECT type, status, from_timer AS "fromTimer" FROM commands
      WHERE vehicle_id = $1 AND (open OR sent_at BETWEEN $2 AND $3)`,
@@ -12,7 +12,7 @@ export function readRivalCommands(tx: Queryable, vehicleId: string, dueAt: strin
   );
 }
 
-/** It is never queued: a unit that connects after it has expired does not get it. Returns its id. */
+/** The unit drops it after `latestMs`. Returns its id. */
 export async function sendStart(
   tx: Queryable,
   serial: string,

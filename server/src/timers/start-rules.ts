@@ -2,6 +2,7 @@ import {
   type Command,
   type Coordinates,
   categoryOfCode,
+  causeKindOf,
   findRefusal,
   isOffline,
   isOpenCommand,
@@ -12,6 +13,7 @@ import {
 } from "@vanwarden/contract";
 import type { Situation } from "../commands/situation";
 import { apartM } from "../geo/distance";
+import { openCauses } from "../watch/alarm-record";
 
 export const LATEST_START_MS = 5 * MINUTE_MS;
 /** How long a start waits for a command or a run of the heater to end. */
@@ -30,12 +32,14 @@ export function findObstacle(
   situation: Situation,
   now: number,
 ): SkipReason | null {
-  const { reading } = situation;
+  const { reading, openAlarm = { causes: [] } } = situation;
   const refusal = findRefusal({ type: "heater_start", params: {} }, situation)?.code;
   // An old voltage or gas reading is no reason, but a ferry explains the silence.
   const isMeasured = !refusal || refusal === "battery_low" || refusal === "gas_alarm";
   if (isMeasured && isOffline(reading, now)) return "offline";
   if (refusal && refusal !== "zones_open") return refusal;
+  // The sensor may be quiet again, but nobody has looked for the leak yet.
+  if (openCauses(openAlarm).some(({ code }) => causeKindOf(code) === "gas")) return "gas_alarm";
   if (reading?.faults?.some((code) => categoryOfCode(code) === "heater")) return "fault";
 
   const here = spotOf(reading);
@@ -56,7 +60,8 @@ export function judgeStart(start: DueStart, now: number): "start" | "wait" | Ski
   const { dueMs, spot, situation, commands, serverStartedMs } = start;
   if (now >= dueMs + LATEST_START_MS) return "missed";
 
-  const obstacle = findObstacle(spot, situation, now);
+  // Without a link the start would be queued, and the unit might come back in a garage.
+  const obstacle = findObstacle(spot, situation, now) ?? (situation.isConnected ? null : "offline");
   // A vehicle is not offline for the time that there was no server.
   const mayReturn = Math.abs(now - serverStartedMs) < UNITS_RETURN_WITHIN_MS;
   if (obstacle) return obstacle === "offline" && mayReturn ? "wait" : obstacle;

@@ -75,7 +75,8 @@ export async function deleteTimers(tx: Queryable, condition: string, values: unk
 /** After a restore: someone may have switched any of them off since the dump, for a garage. */
 export async function switchAllTimersOff(tx: Queryable): Promise<number> {
   const timers = await tx.query(
-    "UPDATE heater_timers SET enabled = false, next_at = NULL, command_id = NULL WHERE enabled RETURNING id",
+    `UPDATE heater_timers SET enabled = false, spot = NULL, next_at = NULL, command_id = NULL
+     WHERE enabled RETURNING id`,
   );
   return timers.length;
 }

@@ -7,9 +7,9 @@ const after = (seconds) => toInstant(DUE + seconds * SECOND_MS);
 const north = (metres) => ({ lat: 48 + metres / 111_200, lon: 11 });
 const until = after(3600);
 
-function verdict({ state, lateS = 0, heaterType = "original", ...start }) {
+function verdict({ state, lateS = 0, heaterType = "original", isConnected = true, ...start }) {
   const reading = { ...north(0), batteryV: 12.6, zones: [], reportedAt: after(-60), ...state };
-  const situation = { fittings: { heaterType }, heaterCutoffV: 11.8, reading };
+  const situation = { fittings: { heaterType }, heaterCutoffV: 11.8, reading, isConnected };
   return judgeStart(
     {
       dueMs: DUE,
@@ -33,6 +33,8 @@ test.each([
   ["no_position", { spot: null }],
   ["offline", { state: { ...silent, batteryV: 11 } }],
   ["wait", { state: silent, serverStartedMs: DUE - 5000 }],
+  ["offline", { isConnected: false }],
+  ["wait", { isConnected: false, serverStartedMs: DUE - 5000 }],
   ["battery_low", { state: { batteryV: 11.7 } }],
   ["gas_alarm", { state: { gasAlarm: true } }],
   ["on_ferry", { state: { ...silent, temporaryMode: { kind: "ferry", until } } }],
