@@ -40,6 +40,11 @@ test("the build runs from a copy outside the checkout, with only its own depende
   }
 });
 
+test("only the worker threads load the country borders", async () => {
+  expect(await readFile("server/dist/worker.js", "utf8")).toContain("country-coder");
+  expect(await readFile("server/dist/main.js", "utf8")).not.toContain("country-coder");
+});
+
 test("a missing or wrong setting stops the server with one sentence that names it", async () => {
   const site = await openSite();
   for (const [name, value] of [
