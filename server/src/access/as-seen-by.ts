@@ -44,10 +44,10 @@ export function eventSeenBy(event: VehicleEvent, viewer: Viewer): VehicleEvent[]
 export function asSeenBy(vehicle: StoredVehicle, viewer: Viewer): Vehicle {
   const stolen = permits(viewer.role, "report_stolen") ? vehicle.stolen : undefined;
   return {
-    ...vehicle,
     role: viewer.role,
     historyFrom: viewer.since ?? undefined,
     roleUntil: viewer.until ?? undefined,
+    ...vehicle,
     stolen,
     erasedAt: (vehicle.erasedAt ?? "") > (viewer.since ?? "") ? vehicle.erasedAt : undefined,
     pinUnconfirmed: permits(viewer.role, "renew_pin") ? vehicle.pinUnconfirmed : undefined,

@@ -7,6 +7,7 @@ import type {
   RouteWith,
 } from "@vanwarden/contract";
 import type { Download } from "../platform/http/create-api";
+import type { EncodedJson } from "../platform/http/send-json";
 import type { TextStream } from "../platform/http/streams";
 import type { Caller } from "./sessions";
 import type { Access, VisibleVehicle } from "./vehicle-access";
@@ -25,7 +26,7 @@ export type Call<Name extends RouteName> = RouteInput<Name> & {
 
 type Answer<Name extends RouteName> = Name extends DownloadRoute
   ? Download
-  : RouteAnswer<Name> | TextStream;
+  : RouteAnswer<Name> | EncodedJson | TextStream;
 
 export type Handlers<Names extends RouteName = RouteName> = {
   [Name in Names]: (call: Call<Name>) => Promise<Answer<Name>>;

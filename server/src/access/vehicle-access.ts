@@ -47,11 +47,13 @@ export function sinceMsOf({ since }: Viewer): number {
 
 const ACCESS_COLUMNS = `a.vehicle_id AS id, a.user_id AS "userId", a.role, a.since, a.until`;
 
+/** The oldest vehicle first. */
 export function readAccessOfUser(db: Queryable, userId: string, now: number): Promise<Access[]> {
-  return db.query(`SELECT ${ACCESS_COLUMNS} FROM ${accessAt("$2")} a WHERE user_id = $1`, [
-    userId,
-    toInstant(now),
-  ]);
+  return db.query(
+    `SELECT ${ACCESS_COLUMNS} FROM ${accessAt("$2")} a WHERE user_id = $1
+     ORDER BY (SELECT created_at FROM vehicles WHERE id = a.vehicle_id), a.vehicle_id`,
+    [userId, toInstant(now)],
+  );
 }
 
 /** The vehicle to which this thing belongs, or no row when the user has no role on it. */

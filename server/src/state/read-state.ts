@@ -20,7 +20,7 @@ export function toVehicleState(stored: StoredState): VehicleState | null {
   const { vehicleId, revision, reading, reportedMs } = stored;
   if (reportedMs === null) return null;
   const description = describeState(upgradeMemory(stored.memory, reportedMs), reading, reportedMs);
-  return reading || description.fixAt ? Object.assign(description, { vehicleId, revision }) : null;
+  return reading || description.fixAt ? { vehicleId, revision, ...description } : null;
 }
 
 export async function readStatesByIds(db: Queryable, ids: string[]): Promise<VehicleState[]> {

@@ -5,10 +5,14 @@ import { openAlarmOf } from "../alarms/read-alarm";
 import { openCommandOf, parseCommand } from "../commands/command-store";
 import type { Clock } from "../platform/context";
 import type { Queryable } from "../platform/database/database";
+import type { EncodedJson } from "../platform/http/send-json";
+import { slicesOf } from "../platform/slices";
 import { OPEN_RENTAL, type StoredOpenRental, toOpenRental } from "../rentals/open-rental";
 import { STATE_COLUMNS, STATE_TABLES, type StoredState, toVehicleState } from "../state/read-state";
 import { capabilitiesOf } from "../watch/tracker/capabilities";
 import type { Equipment } from "../watch/tracker/equipment";
+
+const VEHICLES_PER_READ = 250;
 
 type Reader = { db: Queryable; clock: Clock };
 
@@ -45,15 +49,15 @@ export async function readVehiclesByIds(
      WHERE v.id = ANY($1)`,
     [ids, toInstant(clock.now())],
   );
-  // Sorted here, so that we can parse the first rows while the database finds the rest.
-  rows.sort((a, b) => (a.createdAt < b.createdAt ? -1 : 1));
   return rows.map((row) => ({
     id: row.vehicleId,
     userId: row.userId,
     unitSerial: row.unitSerial,
     name: row.name,
     plate: row.plate,
-    ...row.fittings,
+    hasGasSensor: row.fittings.hasGasSensor,
+    hasOutsideTemp: row.fittings.hasOutsideTemp,
+    heaterType: row.fittings.heaterType,
     capabilities: capabilitiesOf(row.equipment),
     additionalZones: additionalZonesOf(row.reading?.zones ?? []),
     createdAt: row.createdAt,
@@ -70,10 +74,20 @@ export async function readVehiclesByIds(
 }
 
 export async function readVisibleVehicles(reader: Reader, access: Access[]): Promise<Vehicle[]> {
-  const viewers = new Map(access.map((each) => [each.id, each]));
-  const vehicles = await readVehiclesByIds(reader, [...viewers.keys()]);
-  return vehicles.flatMap((vehicle) => {
-    const viewer = viewers.get(vehicle.id);
-    return viewer ? asSeenBy(vehicle, viewer) : [];
+  const ids = access.map(({ id }) => id);
+  const vehicles = new Map((await readVehiclesByIds(reader, ids)).map((each) => [each.id, each]));
+  return access.flatMap((viewer) => {
+    const vehicle = vehicles.get(viewer.id);
+    return vehicle ? asSeenBy(vehicle, viewer) : [];
   });
+}
+
+/** Each slice leaves the heap before the next is read, and an alarm can pass between two. */
+export async function listVisibleVehicles(reader: Reader, access: Access[]): Promise<EncodedJson> {
+  const parts: Buffer[] = [];
+  for (const slice of slicesOf(access, VEHICLES_PER_READ)) {
+    const items = JSON.stringify(await readVisibleVehicles(reader, slice)).slice(1, -1);
+    if (items) parts.push(Buffer.from(","), Buffer.from(items));
+  }
+  return Buffer.concat([Buffer.from("["), ...parts.slice(1), Buffer.from("]")]);
 }

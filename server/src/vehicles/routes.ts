@@ -11,7 +11,7 @@ import { readStatesByIds } from "../state/read-state";
 import { lockVehicle } from "../state/unit-records";
 import { claimUnit } from "./claim-unit";
 import { confirmPin, renewPin } from "./pins";
-import { readVisibleVehicles } from "./read-vehicles";
+import { listVisibleVehicles, readVisibleVehicles } from "./read-vehicles";
 
 type VehicleRoute =
   | "listVehicles"
@@ -26,7 +26,7 @@ type VehicleRoute =
 export function vehicleRoutes(context: Context, attempts: Context): Handlers<VehicleRoute> {
   const { db, clock } = context;
   return {
-    listVehicles: ({ vehicles }) => readVisibleVehicles(context, vehicles),
+    listVehicles: ({ vehicles }) => listVisibleVehicles(context, vehicles),
 
     addVehicle: ({ userId, body }) => claimUnit(attempts, userId, body),
 

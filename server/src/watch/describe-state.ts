@@ -31,15 +31,17 @@ export function describeState(
   atMs: number,
   fix = shownFix(memory),
 ): StateDescription {
-  // Several times as fast as a spread that is followed by more fields.
-  return Object.assign({}, reported ?? UNKNOWN_READING, describeFindings(memory, reported), {
+  // V8 takes ten times as long over an object that begins with a spread and then adds fields.
+  return {
     lat: fix?.lat ?? null,
     lon: fix?.lon ?? null,
     accuracyM: fix?.accuracyM ?? null,
     kmh: fix?.kmh ?? null,
     fixAt: fix && toInstant(fix.t),
     reportedAt: toInstant(atMs),
-  });
+    ...(reported ?? UNKNOWN_READING),
+    ...describeFindings(memory, reported),
+  };
 }
 
 /** For backlog, of whose time the watch's present conclusions say nothing. */

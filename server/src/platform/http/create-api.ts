@@ -8,6 +8,7 @@ import { createFailureLog } from "../process/failure-log";
 import { answerFailure, MAX_BODY_KIB } from "./answer-failure";
 import { networkOf } from "./network";
 import { notFound, parseInput, Refusal } from "./refusal";
+import { sendJson } from "./send-json";
 import { createStreamSender, TextStream } from "./streams";
 
 export type Download = { filename: string; text: TextStream };
@@ -75,7 +76,7 @@ export function createApi<Caller>(options: ApiOptions<Caller>): Express {
       outage.succeeded();
       response.status(successStatus(spec));
       if (answer instanceof TextStream) return sendStream(response.type("json"), answer);
-      if (spec.answer) return void response.json(answer);
+      if (spec.answer) return sendJson(response, answer);
       if (!spec.download) return void response.end();
 
       const { filename, text } = answer as Download;
