@@ -26,3 +26,20 @@ CREATE TABLE alarm_notes (
 
 ALTER TABLE events ADD alarm_id uuid;
 ALTER TABLE pushes ADD is_reminder boolean NOT NULL DEFAULT false;
+
+-- An alarm that is sounding now is open. Its reminders count as over, until a further cause joins it.
+INSERT INTO alarms (id, vehicle_id, open, causes, raised_ms, reminders)
+SELECT gen_random_uuid(), v.id, true,
+  json_agg(cause::jsonb || jsonb_build_object('knownMs', at_ms) ORDER BY at_ms), min(at_ms),
+  '{"fromMs": 0, "repeats": 3, "mailedTo": []}'
+FROM vehicles v JOIN units u ON u.serial = v.unit_serial,
+  json_each(u.watch -> 'causes') AS sounding(kind, cause),
+  CAST(extract(epoch FROM (cause ->> 'occurredAt')::timestamptz) * 1000 AS bigint) AS at_ms
+GROUP BY v.id;
+
+UPDATE units u SET watch = u.watch::jsonb || jsonb_build_object(
+  'alarm', jsonb_build_object('id', a.id, 'raisedMs', a.raised_ms, 'causes', a.causes))
+FROM alarms a JOIN vehicles v ON v.id = a.vehicle_id WHERE u.serial = v.unit_serial;
+
+UPDATE events e SET alarm_id = a.id FROM alarms a, json_array_elements(a.causes) AS cause
+WHERE e.id = (cause ->> 'eventId')::uuid;

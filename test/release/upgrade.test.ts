@@ -61,6 +61,13 @@ test("the unsent push goes, once", async () => {
   ]);
 });
 
+test("the alarm that is sounding is open, and no other", async () => {
+  const [event] = await list("listEvents", alarmed);
+  const open = (await call("listVehicles")).flatMap(({ openAlarm }) => openAlarm ?? []);
+  expect(open).toMatchObject([{ id: event.alarmId, eventId: event.id, code: 101 }]);
+  expect(await call("readAlarm", open[0])).toMatchObject({ openedAt: event.occurredAt });
+});
+
 test("synced settings count as confirmed, and pending ones don't", async () => {
   expect(await call("readSettings", alarmed)).toMatchObject({ confirmed: { heaterCutoffV: 11.8 } });
   const pending = await call("readSettings", offline);
@@ -99,6 +106,10 @@ test("the van in alarm is still watched from where it was armed, and since its b
   }
   const codes = (await list("listEvents", alarmed)).map(({ code }) => code);
   expect(codes).toEqual([150, 301, 101]);
+
+  const [moved, , door] = await list("listEvents", alarmed);
+  expect(moved.alarmId).toBe(door.alarmId);
+  expect(await call("closeAlarm", { id: door.alarmId })).toMatchObject({ closedWith: "close" });
 });
 
 test("the trip under way carries on under its id, and the one before it stays as it was", async () => {
