@@ -135,12 +135,16 @@ test("an earlier alarm is hidden from a guest, whose Disarm leaves it, until gas
   await carryOut(vehicle, 202);
 
   await vehicle.link.report(withCodes(601));
+  await guest.call("takeAlarm", { id });
   const closed = await guest.call("closeAlarm", { id, body: { note: "Hob" } });
-  expect(closed).toMatchObject({ note: "Hob", timeline: [{ code: 601 }, { code: 216 }] });
+  expect(closed).toMatchObject({
+    note: "Hob",
+    timeline: [601, 215, 216].map((code) => ({ code })),
+  });
   expect(await alarmOf(guest)).toBeNull();
-  expect(await alarmOf(vehicle.account)).toMatchObject({ id, code: 101 });
+  await expect.poll(() => alarmOf(vehicle.account)).toMatchObject({ id, code: 101, takenBy: null });
   await vehicle.account.call("closeAlarm", { id, body: { note: "The renter before" } });
-  expect(await guest.call("readAlarm", { id })).toEqual(closed);
+  expect(await guest.call("readAlarm", { id })).toEqual({ ...closed, takenBy: null });
 });
 
 test("a long timeline gives its start and its end", async () => {
@@ -211,6 +215,16 @@ test("two servers repeat and mail once, by each person's choices and present acc
   expect(await countsAfter(60)).toBe("5+1 0+0 4+1 3+0");
   expect(pushesTo(owner).at(-1).message).toBe("Shock alarm · 15 minutes ago");
   expect(mailsTo(choosy)[0].subject).toBe("Big Blue: Door opened while armed");
+});
+
+test("a cause that someone has set to silent doesn't mute the repeats of another", async () => {
+  const { id, account, link } = await world.vehicle();
+  await addPhone(account);
+  await account.call("saveSettings", { id, body: { notifyExceptions: { 120: "silent" } } });
+  await link.report(withCodes(120, 101, 120));
+  await after(0);
+  await after(2 * MINUTE_MS);
+  expect(pushesTo(account)[3]).toMatchObject({ message: "Door opened while armed", silent: false });
 });
 
 test("mail goes at once without a token or with a dead one, also for backlog", async () => {

@@ -46,7 +46,7 @@ function pushesFor(recipient: Recipient, alerts: Map<string, Alert[]>, now: numb
       had.push(alert);
       return { ...alert, userId, silent: level === "silent" };
     });
-    return heard[0]?.isReminder ? heard[0] : heard;
+    return heard[0]?.isReminder ? (heard.find(({ silent }) => !silent) ?? heard[0]) : heard;
   });
   return fanOut(wanted, recipient).reverse();
 }
@@ -84,7 +84,7 @@ export async function queuePushes(tx: Queryable, batches: EventBatch<VehicleStat
   return pushed;
 }
 
-/** Pushes stored events again. Of each vehicle's, a person gets the first that they want to hear of. */
+/** Pushes stored events again. Of each vehicle's, a person gets the first of their loudest. */
 export async function repeatPushes(tx: Queryable, eventIds: string[], now: number): Promise<void> {
   if (eventIds.length === 0) return;
   const events = await readStoredAlerts(tx, eventIds);

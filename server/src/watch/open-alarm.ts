@@ -3,12 +3,11 @@ import {
   type CauseKind,
   type CommandType,
   causeKindOf,
-  GUARD_LIMITS,
+  eventTypeOf,
   HOUR_MS,
-  MINUTE_MS,
+  SECOND_MS,
   WATCH_CODES,
 } from "@vanwarden/contract";
-import { apartM } from "../geo/distance";
 import {
   type AlarmRecord,
   type Cause,
@@ -17,8 +16,8 @@ import {
   isSince,
   openCauses,
 } from "./alarm-record";
+import { awaitReturn, isBackUnmoved, stopAwaitingReturn } from "./back-unmoved";
 import type { EventBatch } from "./event-batch";
-import { isStanding } from "./movement";
 import { type RedatedBatch, redateCause } from "./redated-events";
 import type { StepResult, WatchConfig, WatchInput } from "./watch-input";
 import type { WatchMemory } from "./watch-state";
@@ -31,7 +30,8 @@ const OWN_CODES: number[] = Object.values(ALARM_CODES);
 
 // An alarm that someone took and forgot must not muffle the next break-in.
 const NEW_AFTER_QUIET_MS = 3 * HOUR_MS;
-const UNMOVED_WITHIN_M = GUARD_LIMITS.active_security.movedM;
+// An event this much older than a command may have crossed it on the way.
+const CROSSING_MS = 10 * SECOND_MS;
 
 export function closesAlarms(type: CommandType): type is keyof typeof KINDS_CLOSED_BY {
   return type in KINDS_CLOSED_BY;
@@ -45,8 +45,9 @@ function withCause({ id, raisedMs: before, causes }: AlarmRecord, cause: Cause):
   const raisedMs = openCauses({ causes }).every(isOutweighed) ? cause.knownMs : before;
 
   const all = [...causes, cause].sort(byTime);
+  // By code, since a person may have chosen to hear of one and not of another.
   const groups = all.map(({ code, closed, knownMs }) =>
-    [causeKindOf(code), !closed, knownMs < raisedMs].join(),
+    [eventTypeOf(code) ? code : causeKindOf(code), !closed, knownMs < raisedMs].join(),
   );
   const ends = groups.flatMap((group) => [groups.indexOf(group), groups.lastIndexOf(group)]);
   return { id, raisedMs, causes: all.filter((_, index) => ends.includes(index)) };
@@ -61,8 +62,10 @@ function openOrJoin(memory: WatchMemory, { events }: EventBatch, { now, newId }:
     const alarm = memory.alarm ?? { id: newId(), raisedMs: now, causes: [] };
     memory.alarm = withCause(alarm, { eventId, code, zoneId, occurredAt, knownMs: now });
     event.alarmId = alarm.id;
-    if (code === WATCH_CODES.contactLost && !openCauses(alarm).some(isLostContact))
-      memory.lostAt = memory.lastFix ?? undefined;
+    if (code !== WATCH_CODES.contactLost) continue;
+    if (openCauses(alarm).some(isLostContact))
+      memory.awaited &&= { ...memory.awaited, backMs: undefined };
+    else awaitReturn(memory);
   }
 }
 
@@ -88,16 +91,7 @@ function close(memory: WatchMemory, closed: Closing, isMeant: (cause: Cause) => 
   if (!alarm || !openCauses(alarm).some(isMeant)) return;
   const causes = alarm.causes.map((cause) => (isMeant(cause) ? { closed, ...cause } : cause));
   memory.alarm = { ...alarm, causes };
-  if (!openCauses({ causes }).some(isLostContact)) memory.lostAt = undefined;
-}
-
-/** The first fresh fix decides. Being heard again says nothing of where the vehicle is. */
-function closeIfBackUnmoved(memory: WatchMemory, now: number) {
-  const { lostAt, lastFix, contactLost } = memory;
-  if (!lostAt || contactLost || !lastFix || now - lastFix.t > MINUTE_MS) return;
-  memory.lostAt = undefined;
-  const isThere = apartM(lostAt, lastFix) <= UNMOVED_WITHIN_M + lastFix.accuracyM;
-  if (isThere && isStanding(lastFix)) close(memory, { atMs: now, how: "contact" }, isLostContact);
+  if (!openCauses({ causes }).some(isLostContact)) stopAwaitingReturn(memory);
 }
 
 function closeAsAsked(memory: WatchMemory, input: WatchInput, atMs: number) {
@@ -106,13 +100,14 @@ function closeAsAsked(memory: WatchMemory, input: WatchInput, atMs: number) {
   if (input.kind === "close_alarm")
     return close(memory, { atMs, how: "close", byId: input.byId }, isSeen);
 
-  const { type, sentAt, sentBy } = input.command;
+  const { type, sentAt, sentBy, queued } = input.command;
   if (!closesAlarms(type)) return;
-  // A command may have been queued, and its sender can't have meant what came to light later.
+  // Its sender can't have meant what came to light later, unless they set it off just then.
+  const sentMs = Date.parse(sentAt);
+  const isKnown = ({ knownMs, occurredAt }: Cause) =>
+    knownMs <= sentMs || (!queued && Date.parse(occurredAt) >= sentMs - CROSSING_MS);
   const isMeant = (cause: Cause) =>
-    KINDS_CLOSED_BY[type].includes(causeKindOf(cause.code)) &&
-    cause.knownMs <= Date.parse(sentAt) &&
-    isSeen(cause);
+    KINDS_CLOSED_BY[type].includes(causeKindOf(cause.code)) && isKnown(cause) && isSeen(cause);
   close(memory, { atMs, how: type, byId: sentBy?.id }, isMeant);
 }
 
@@ -126,7 +121,8 @@ export function followAlarm(
   if (redated) for (const batch of redated) redateCauses(memory, batch);
   for (const batch of events) openOrJoin(memory, batch, config);
   if (!memory.alarm) return;
-  if (measurements.length > 0) closeIfBackUnmoved(memory, config.now);
+  if (measurements.some((each) => isBackUnmoved(memory, each)))
+    close(memory, { atMs: config.now, how: "contact" }, isLostContact);
   if (!failure) closeAsAsked(memory, input, config.now);
 
   const after = memory.alarm;

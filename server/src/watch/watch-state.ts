@@ -71,8 +71,9 @@ export type WatchMemory = {
   causes: Readonly<Partial<Record<AlarmKind, AlarmCause>>>;
   /** Absent unless one is open. */
   alarm?: Readonly<AlarmRecord>;
-  /** Where it was when contact was lost, until a fresh fix shows whether it still is. */
+  /** Where it was when contact was lost, and what shows so far whether it still is. */
   lostAt?: AccurateFix;
+  awaited?: Readonly<{ fixesAway: number; isUnderRoof: boolean; backMs?: number }>;
   /** When each part that can fail was last known to work, or to have this fault. */
   parts?: Readonly<Record<string, { atMs: number; fault?: number }>>;
   /** While the last owner's backlog may still come: since when this connection has sent none. */

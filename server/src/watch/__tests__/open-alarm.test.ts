@@ -8,8 +8,8 @@ function openAlarm({ state: { memory } }, since = null) {
   return seen && !seen.closing ? seen.summary : null;
 }
 
-function done(van, type, { sentMs = van.now, since = null } = {}) {
-  const command = { type, params: {}, sentAt: toInstant(sentMs), sentBy: { id: "owner" } };
+function done(van, type, { sentMs = van.now, since = null, queued = false } = {}) {
+  const command = { type, params: {}, queued, sentAt: toInstant(sentMs), sentBy: { id: "owner" } };
   return van.step({ kind: "command", command, since }, 1000);
 }
 
@@ -52,11 +52,23 @@ test("a queued Disarm leaves what its sender could not know, even if it happened
   van.report({ codes: [120] });
   const sentMs = van.now + 5 * MINUTE_MS;
   van.report({ codes: [101], isBacklog: true, agoMs: 4 * MINUTE_MS }, 8 * MINUTE_MS);
-  done(van, "disarm", { sentMs });
+  done(van, "disarm", { sentMs, queued: true });
   expect(openAlarm(van).code).toBe(101);
   const { alarm } = done(van, "disarm");
   expect(alarmSince(alarm, null).closing).toEqual({ atMs: van.now, how: "disarm", byId: "owner" });
   expect(van.state.memory.alarm).toBeUndefined();
+});
+
+test.each([
+  ["on its way", false, 0, false],
+  ["queued", true, 0, true],
+  ["on its way, and the backlog is old", false, 5 * MINUTE_MS, true],
+])("a door comes to light while Disarm is %s", (_, queued, agoMs, staysOpen) => {
+  const van = armedVan();
+  const sentMs = van.now;
+  van.report({ codes: [101], isBacklog: agoMs > 0, agoMs }, 1000);
+  done(van, "disarm", { sentMs, queued });
+  expect(openAlarm(van) !== null).toBe(staysOpen);
 });
 
 test("a guest sees and closes only what happened in their time", () => {
@@ -83,17 +95,28 @@ test("a graver cause, or one after hours of quiet, raises it anew", () => {
   expect(openAlarm(van).code).toBe(104);
 });
 
-test("a flapping sensor doesn't grow what is remembered", () => {
+test("a flapping sensor neither grows what is remembered, nor crowds out a door", () => {
   const van = armedVan();
-  for (let n = 0; n < 50; n++) van.report({ codes: [101, 120] });
-  expect(van.state.memory.alarm.causes).toHaveLength(2);
+  for (let n = 0; n < 50; n++) van.report({ codes: [120, n === 25 ? 101 : 170 + (n % 30)] });
+  const codes = van.state.memory.alarm.causes.map(({ code }) => code);
+  expect(codes).toEqual([120, 170, 101, 120, 189]);
 });
+
+const fixes = (...metres) => metres.map((each) => ({ fix: north(each) }));
+const outing = [8, 6, 4].map((minutes) => ({
+  fix: north(2000),
+  isBacklog: true,
+  agoMs: minutes * MINUTE_MS,
+}));
 
 test.each([
   ["where it stood", [{}, { fix: north(40) }], false],
   ["without a fix", [{ state: { armMode: "armed" } }], true],
   ["only by backlog", [{ fix: north(0), isBacklog: true, agoMs: 1000 }], true],
-  ["elsewhere, and then where it stood", [{ fix: north(400) }, { fix: north(0) }], true],
+  ["with two poor fixes first", fixes(400, 300, 0), false],
+  ["elsewhere, and later where it stood", fixes(400, 400, 400, 0), true],
+  ["with a fix that took 90 seconds", [{ fix: north(0), agoMs: 90_000 }], false],
+  ["after an outing with the fob", [{ state: {}, codes: [204] }, ...outing, ...fixes(0)], true],
   ["driving off", [{ fix: { ...north(40), kmh: 30 } }], true],
   ["with a forced door", [{ fix: north(0), codes: [101] }], true],
 ])("lost contact, and the van is heard again %s", (_, reports, staysOpen) => {
@@ -109,4 +132,20 @@ test("lost contact stays open if nobody knows where the van stood", () => {
   van.wait(11 * MINUTE_MS);
   van.report({ fix: north(0) });
   expect(openAlarm(van).code).toBe(151);
+});
+
+test.each([
+  ["still without one", {}, {}, false],
+  ["with the engine running", { ignition: true }, {}, true],
+  ["and then finds one elsewhere", {}, { fix: north(9000) }, true],
+  ["and then finds a rough one", {}, { fix: north(9000, 800) }, true],
+])("a van under a roof has no fix, and is heard again %s", (_, change, later, staysOpen) => {
+  const van = armedVan();
+  const state = { armMode: "armed", ...change };
+  for (const _ of [1, 2, 3]) van.report({}, 5 * MINUTE_MS);
+  van.wait(11 * MINUTE_MS);
+  van.report({ state });
+  expect(openAlarm(van).code).toBe(151);
+  for (const report of [later, {}, {}]) van.report({ state, ...report });
+  expect(openAlarm(van) !== null).toBe(staysOpen);
 });
