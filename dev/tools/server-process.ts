@@ -15,6 +15,8 @@ export async function spawnServer(settings: Record<string, string>, main = BUILT
       TELTONIKA_HOST: "",
       TELTONIKA_PORT: "",
       PUSH_RELAY_URL: "",
+      SMTP_URL: "",
+      MAIL_FROM: "",
       TRUST_PROXY: "",
       LOG_LEVEL: "info",
       ...settings,

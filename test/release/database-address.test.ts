@@ -1,16 +1,13 @@
 import { once } from "node:events";
-import { writeFile } from "node:fs/promises";
 import { connect, createServer } from "node:net";
-import { join } from "node:path";
 import { pipeline } from "node:stream";
 import { TLSSocket } from "node:tls";
-import { generate } from "selfsigned";
 import { expect, onTestFinished, test } from "vitest";
 import { checkConnection } from "../../server/src/platform/database/check-connection";
 import { listen } from "../../server/src/platform/http/listen";
 import { readEnvironment } from "../../server/src/platform/process/environment";
+import { privateCertificate } from "../support/certificate";
 import { startDatabaseProxy } from "../support/database-proxy";
-import { scratchFolder } from "../support/scratch";
 import { openSite } from "../support/site";
 
 const check = async (DATABASE_URL) =>
@@ -31,14 +28,8 @@ async function behind(site, greet) {
   return url.href;
 }
 
-async function withPrivateCertificate(site, ip = "127.0.0.1") {
-  const { cert, private: key } = await generate([{ name: "commonName", value: "Private" }], {
-    keyType: "ec",
-    algorithm: "sha256",
-    extensions: [{ name: "subjectAltName", altNames: [{ type: 7, ip }] }],
-  });
-  const file = join(await scratchFolder(), "authority.pem");
-  await writeFile(file, cert);
+async function withPrivateCertificate(site, ip) {
+  const { cert, key, file } = await privateCertificate(ip);
   const url = await behind(site, (client) => {
     client.write("S");
     return new TLSSocket(client, { isServer: true, cert, key });

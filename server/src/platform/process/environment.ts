@@ -2,7 +2,7 @@ import express from "express";
 import { z } from "zod";
 import { isLoopback } from "../address-ranges";
 import { toDriverAddress } from "../database/address";
-import { mailFromSchema, smtpUrlSchema } from "./mail-settings";
+import { defaultMailFrom, mailFromSchema, smtpUrlSchema } from "./mail-settings";
 import { OperatorError } from "./operator-error";
 
 function isProxyList(value: string): boolean {
@@ -69,8 +69,8 @@ export function readEnvironment(variables: NodeJS.ProcessEnv) {
     const [issue] = parsed.error.issues;
     askFor(issue?.path[0] as Name, issue?.code === "custom" ? issue.params?.rule : undefined);
   }
-  if (parsed.data.SMTP_URL && !parsed.data.MAIL_FROM) askFor("MAIL_FROM");
+  const { SMTP_URL, MAIL_FROM = SMTP_URL && defaultMailFrom(SMTP_URL) } = parsed.data;
   // Phones reach a server on loopback only through a proxy on the same machine.
   const { HOST, TRUST_PROXY = isLoopback(HOST) ? 1 : 0 } = parsed.data;
-  return { ...parsed.data, TRUST_PROXY };
+  return { ...parsed.data, MAIL_FROM, TRUST_PROXY };
 }

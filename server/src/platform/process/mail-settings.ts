@@ -1,9 +1,11 @@
+import { hostname } from "node:os";
 import { emailSchema } from "@vanwarden/contract";
 import parseAddresses from "nodemailer/lib/addressparser";
 import { z } from "zod";
 import { isLoopback } from "../address-ranges";
 
 const IMPLICIT_TLS_PORT = "465";
+const SENDER_NAME = "Vanwarden";
 
 function decoded(text: string): string | null {
   try {
@@ -34,15 +36,16 @@ function readSmtpUrl(text: string) {
   const host = url.hostname.replace(/^\[|\]$/g, "");
   if (isPlain && user && !isLoopback(host))
     return "an address without ?ignoreTLS=true, which would send its password unencrypted";
-  // Nothing leaves the machine, and a local server's certificate is usually its own work.
-  const ignoreTLS = isPlain || isLoopback(host);
+  // On loopback nothing leaves the machine, so STARTTLS is optional and any certificate will do.
+  const isLocal = isLoopback(host) && !secure;
   return {
     host,
     port: Number(url.port) || undefined,
     auth: user ? { user, pass } : undefined,
     secure,
-    ignoreTLS,
-    requireTLS: !ignoreTLS,
+    ignoreTLS: isPlain,
+    requireTLS: !isPlain && !isLocal,
+    tls: { rejectUnauthorized: !isLocal },
   };
 }
 
@@ -61,5 +64,11 @@ export const mailFromSchema = z
   .string()
   .transform((text): unknown => parseAddresses(text))
   .pipe(z.tuple([z.object({ name: z.string(), address: emailSchema })]))
-  .transform(([{ name, address }]) => ({ name: name || "Vanwarden", address }));
+  .transform(([{ name, address }]) => ({ name: name || SENDER_NAME, address }));
 export type MailFrom = z.infer<typeof mailFromSchema>;
+
+/** Most providers take mail only from the address that logs in. */
+export function defaultMailFrom({ auth }: SmtpServer): MailFrom {
+  const address = emailSchema.safeParse(auth?.user).data ?? `vanwarden@${hostname()}`;
+  return { name: SENDER_NAME, address };
+}
