@@ -23,13 +23,13 @@ test("the database and the contract call the same codes serious", async () => {
   expect(rows.map(({ code }) => code)).toEqual(range(0, 9999).filter(isSerious));
 });
 
-test("the fleet's events are the serious ones by default, and never a stranger's", async () => {
+test("the fleet's events can be narrowed to the serious ones, and are never a stranger's", async () => {
   const [own, strangers] = await Promise.all([world.vehicle(), world.vehicle()]);
   await strangers.link.report(withCodes(101));
   await own.link.report(withCodes(120, 160, 203, 520, 699));
 
-  expect(await codesOf(own.account)).toEqual([699, 520, 120]);
-  expect(await codesOf(own.account, { include: "all" })).toEqual([699, 520, 203, 160, 120]);
+  expect(await codesOf(own.account, { include: "serious" })).toEqual([699, 520, 120]);
+  expect(await codesOf(own.account)).toEqual([699, 520, 203, 160, 120]);
   expect(await codesOf(own.account, { category: "alarm" })).toEqual([160, 120]);
   expect(await codesOf(await world.account())).toEqual([]);
 });
@@ -72,7 +72,7 @@ test("no filter reads through a long history that has nothing for it", async () 
     },
   };
   const access = { id, role: "owner", since: null };
-  for (const query of [{}, { include: "all" }, { category: "gas" }]) {
+  for (const query of [{}, { include: "serious" }, { category: "gas" }]) {
     await readEventPage(explaining, access, query);
     await readFleetEventPage(explaining, [access], query);
   }

@@ -16,8 +16,8 @@ export const FLEET_ROUTES = {
     summary: "List the events of all of the caller's vehicles, newest first",
     needs: "history",
     query: eventQuerySchema.safeExtend({
-      include: optionalParam(z.enum(["serious", "all"])).describe(
-        "The default, `serious`, is alarms, limits and faults. A `category` is always listed whole.",
+      include: optionalParam(z.enum(["all", "serious"])).describe(
+        "`all` by default. `serious` is alarms, limits and faults. A `category` is always listed whole.",
       ),
     }),
     answer: eventPageSchema,

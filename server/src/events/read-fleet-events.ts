@@ -28,7 +28,7 @@ export async function readFleetEventPage(
   query: RouteInput<"listFleetEvents">["query"],
 ): Promise<EventPage> {
   const { category, include, from = "-infinity" } = query;
-  const isIncluded = include === "all" ? OF_ANY_CATEGORY : "is_serious(code)";
+  const isIncluded = include === "serious" ? "is_serious(code)" : OF_ANY_CATEGORY;
   const isWanted = category ? "category = $7" : isIncluded;
   const newestOfVehicle = (limit: number) => `LATERAL (
     SELECT occurred_at, arrival FROM events
