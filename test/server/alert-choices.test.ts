@@ -26,7 +26,7 @@ async function shared() {
   return { ...vehicle, owner: await withPhone(vehicle.account), guest: await withPhone(guest) };
 }
 
-test("a guest saves their own alerts, and nothing at all beside a unit's setting", async () => {
+test("a guest saves their own alerts, and nothing at all beside a change for the unit", async () => {
   const { owner, guest } = await shared();
   const { version } = await owner.read();
   expect((await guest.save({ shockSens: 1, notify: { heater: "off" } })).status).toBe(403);
@@ -36,6 +36,20 @@ test("a guest saves their own alerts, and nothing at all beside a unit's setting
   expect((await guest.save({ notify: { alarm: "off" } })).body).toMatchObject({ notify, version });
   expect(await guest.read()).toMatchObject({ notify });
   expect(await owner.read()).toMatchObject(DEFAULT_ALERT_CHOICES);
+});
+
+test("a guest may send the unit's settings back unchanged beside their own alerts", async () => {
+  const { guest } = await shared();
+  const settings = await guest.read();
+  const notify = { ...settings.notify, heater: "off" };
+  const { version, requestedAt } = settings;
+  expect((await guest.save({ ...settings, notify })).body).toMatchObject({
+    notify,
+    version,
+    requestedAt,
+  });
+  expect((await guest.save({ ...settings, tiltSens: 1 })).status).toBe(403);
+  expect((await guest.save({ tiltSens: settings.tiltSens })).status).toBe(403);
 });
 
 test("each settings:update carries its receiver's own choices", async () => {

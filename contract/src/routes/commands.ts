@@ -17,7 +17,15 @@ export const COMMAND_ROUTES = {
     repeatable: true,
     answer: commandSchema,
     creates: true,
-    failures: ["command_pending", "not_fitted", "gas_alarm", "battery_low", "zones_open"],
+    failures: [
+      "command_pending",
+      "not_fitted",
+      "gas_alarm",
+      "on_ferry",
+      "in_workshop",
+      "battery_low",
+      "zones_open",
+    ],
   },
   readCommand: {
     method: "get",

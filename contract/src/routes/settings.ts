@@ -12,7 +12,7 @@ export const SETTINGS_ROUTES = {
   saveSettings: {
     method: "put",
     path: "/vehicles/:id/settings",
-    summary: "Save the caller's alert choices and, unless a guest, the unit's settings",
+    summary: "Save the caller's alert choices, and the unit's settings, which a guest can't change",
     needs: "watch",
     body: settingsChangeSchema,
     answer: settingsSchema,

@@ -1,7 +1,9 @@
+import { isDeepStrictEqual } from "node:util";
 import {
   concernsUnit,
   DEFAULT_SETTINGS,
   permits,
+  type Role,
   type SettingsChange,
   type UnitSettings,
   unitSettingsSchema,
@@ -54,16 +56,25 @@ export async function createSettings(
   await writeSettings(tx, [{ ...sync, vehicleId: id }], now);
 }
 
+/** A guest's program may send the whole Settings back with their alert choices. */
+function permittedChange(role: Role, change: SettingsChange, present: UnitSettings) {
+  const { notify, notifyExceptions, ...unitChange } = change;
+  if (permits(role, "configure")) return unitChange;
+  const keepsUnitSettings = isDeepStrictEqual({ ...present, ...unitChange }, present);
+  if (!keepsUnitSettings || !(notify || notifyExceptions)) throw forbidden();
+  return {};
+}
+
 export function saveSettings(
   { db, clock }: Context,
   vehicle: VisibleVehicle,
-  { notify, notifyExceptions, ...unitChange }: SettingsChange,
+  change: SettingsChange,
 ) {
   const { id: vehicleId, userId, role, unitSerial } = vehicle;
-  if (concernsUnit(unitChange) && !permits(role, "configure")) throw forbidden();
   return db.transaction(async (tx) => {
     await lockVehicle(tx, vehicle);
     const before = only(await lockSettings(tx, [unitSerial]));
+    const unitChange = permittedChange(role, change, before.requested);
     const now = clock.now();
 
     async function askUnit(values: UnitSettings) {
@@ -79,7 +90,7 @@ export function saveSettings(
       : before;
     const isHeldHere = concernsUnit(unitChange) && (await isTracker(tx, unitSerial));
     const sync = isHeldHere ? confirmed(asked) : asked;
-    const choices = await changeChoices(tx, { vehicleId, userId }, { notify, notifyExceptions });
+    const choices = await changeChoices(tx, { vehicleId, userId }, change);
     // Also for choices alone, since phones go by the settings' time.
     const settings = only(await writeSettings(tx, [{ ...before, ...sync }], now));
     if (isHeldHere) await changeState(tx, [unitSerial], { kind: "reconfigured" }, now);
