@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS, toInstant } from "@vanwarden/contract";
 import { beforeAll, describe, expect, test } from "vitest";
-import { doorAlarm, driveAt, reading, withCodes } from "../support/reports";
+import { doorAlarm, driveAt, fixAt, reading, withCodes } from "../support/reports";
 import { setUpWorld } from "../support/world";
 
 const world = setUpWorld();
@@ -99,9 +99,36 @@ test("a guest sees that an alarm is on, but no earlier event, not even one that 
   });
   expect([state.alarm, items.map(({ code }) => code)]).toEqual([true, [301]]);
   const everything = [state, items, phone.heard, await guest.call("listVehicles")];
-  everything.push(await guest.call("listFleetEvents", { query: { include: "all" } }));
+  everything.push(await guest.call("listFleetEvents"));
   expect(JSON.stringify(everything)).not.toContain(before.id);
   expect((await guest.attempt("readEvent", before)).status).toBe(404);
+});
+
+test("a guest sees where the vehicle stands as their time begins, but no older position", async () => {
+  const vehicle = await world.vehicle({ fix: fixAt(47.654) });
+  world.clock.advance(MINUTE_MS);
+  const prompt = await world.person(vehicle, "guest");
+  expect((await prompt.call("readState", vehicle)).lat).toBe(47.654);
+
+  world.clock.advance(HOUR_MS);
+  const guest = await world.person(vehicle, "guest");
+  const phone = await world.phone(guest);
+  await vehicle.link.report(doorAlarm());
+  await expect.poll(() => phone.all("event:new")).toHaveLength(1);
+  const [event] = await vehicle.events();
+  const everything = [phone.heard, await guest.call("readEvent", event)];
+  for (const route of [
+    "readState",
+    "listVehicles",
+    "listEvents",
+    "listFleetEvents",
+    "exportEvents",
+  ])
+    everything.push(await guest.call(route, vehicle));
+  expect(JSON.stringify(everything)).not.toMatch(new RegExp(`47\\.654[0,]|${event.place.town}`));
+
+  await vehicle.link.report({ state: reading(), fix: fixAt(47.654) });
+  expect((await guest.call("readState", vehicle)).lat).toBe(47.654);
 });
 
 test("a guest sees an earlier command only while it is open, and can't fetch it by its key", async () => {

@@ -275,6 +275,16 @@ describe("an alarm's mail", () => {
     expect(text).toContain(`Place: ${(await vehicle.events())[0].address}`);
   });
 
+  test("a guest's names no place from before their time", async () => {
+    const vehicle = await world.vehicle({ fix: fixAt(48.24) });
+    const owner = await mail.confirm(vehicle.account);
+    world.clock.advance(HOUR_MS);
+    const guest = await mail.confirm(await world.person(vehicle, "guest"));
+    await vehicle.link.report(doorAlarm());
+    expect((await mail.next(owner.user.email)).text).toContain("Place: ");
+    expect((await mail.next(guest.user.email)).text).not.toContain("Place: ");
+  });
+
   test("one that waits is dropped when its person's access ends", async () => {
     const vehicle = await world.vehicle();
     const until = world.clock.now() + MINUTE_MS;

@@ -1,5 +1,6 @@
 import {
   mayKnowOf,
+  OFFLINE_AFTER_MS,
   type OpenAlarm,
   type OpenRental,
   permits,
@@ -29,16 +30,29 @@ function alarmSeenBy({ openAlarm }: StoredVehicle, { since }: Viewer): OpenAlarm
   return seen && !seen.closing ? { ...seen.summary, takenBy: openAlarm.takenBy } : null;
 }
 
+const NO_POSITION = { lat: null, lon: null, accuracyM: null, kmh: null, fixAt: null };
+const NO_PLACE = { lat: null, lon: null, address: null, place: null };
+
+/** A position that was no longer live at the viewer's start may show where someone else has been. */
+export function isEarlierPosition(
+  { fixAt }: Pick<VehicleState, "fixAt">,
+  { since }: Pick<Viewer, "since">,
+): boolean {
+  return Boolean(since && fixAt && Date.parse(fixAt) < Date.parse(since) - OFFLINE_AFTER_MS);
+}
+
 /** An alarm that is still on shows, but not what raised it before the viewer's time. */
-export function stateSeenBy(state: VehicleState, { since }: Viewer): VehicleState {
-  const isEarlier = since && state.alarmCause && state.alarmCause.occurredAt < since;
-  return isEarlier ? { ...state, alarmCause: null } : state;
+export function stateSeenBy(whole: VehicleState, viewer: Viewer): VehicleState {
+  const state = isEarlierPosition(whole, viewer) ? { ...whole, ...NO_POSITION } : whole;
+  const hasEarlierCause = state.alarmCause && state.alarmCause.occurredAt < (viewer.since ?? "");
+  return hasEarlierCause ? { ...state, alarmCause: null } : state;
 }
 
 /** Empty when the viewer may not know of it. */
 export function eventSeenBy(event: VehicleEvent, viewer: Viewer): VehicleEvent[] {
   if (event.occurredAt < (viewer.since ?? "") || !mayKnowOf(viewer.role, event.code)) return [];
-  return [{ ...event, snapshot: stateSeenBy(event.snapshot, viewer) }];
+  const seen = { ...event, snapshot: stateSeenBy(event.snapshot, viewer) };
+  return [isEarlierPosition(event.snapshot, viewer) ? { ...seen, ...NO_PLACE } : seen];
 }
 
 export function asSeenBy(vehicle: StoredVehicle, viewer: Viewer): Vehicle {

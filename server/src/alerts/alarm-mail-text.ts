@@ -1,4 +1,5 @@
 import { addressOf } from "@vanwarden/contract";
+import { isEarlierPosition } from "../access/as-seen-by";
 import type { Reader } from "../mail/mail-outbox";
 import type { MailContent } from "../mail/mail-sender";
 import type { Queryable } from "../platform/database/database";
@@ -31,9 +32,10 @@ export async function wordAlarmMail(
   reader: Reader,
 ): Promise<MailContent | null> {
   const [alert] = await readStoredAlerts(db, [eventId]);
-  if (!alert) return null;
+  if (!alert || alert.occurredAt < (reader.since ?? "")) return null;
   const { language } = reader;
-  const { vehicleName, plate, place } = alert;
+  const { vehicleName, plate } = alert;
+  const place = isEarlierPosition(alert, reader) ? null : alert.place;
   const words = WORDS[language];
   const occurredMs = Date.parse(alert.occurredAt);
   const cause = pushMessage(alert, occurredMs, language, reader);

@@ -1,5 +1,5 @@
 import { type Language, type MeasurementSystem, toInstant } from "@vanwarden/contract";
-import { accessAt } from "../access/vehicle-access";
+import { accessAt, type Viewer } from "../access/vehicle-access";
 import type { Context } from "../platform/context";
 import type { Queryable } from "../platform/database/database";
 import { outboxOf } from "../platform/outbox";
@@ -22,7 +22,7 @@ export async function addMails(tx: Queryable, mails: NewMail[], now: number, ret
   );
 }
 
-export type Reader = MeasurementSystem & { language: Language };
+export type Reader = MeasurementSystem & Pick<Viewer, "since"> & { language: Language };
 
 export type ClaimedMail = Reader & {
   id: number;
@@ -34,18 +34,20 @@ export type ClaimedMail = Reader & {
 /** Leases the next mail: new ones first, and alarms before codes. */
 export async function claimMail({ db, clock }: Context, inHand: number[]) {
   const [mail] = await db.query<ClaimedMail>(
-    `UPDATE mails m SET ${mailOutbox.lease("$1")} FROM users u
-     WHERE u.id = m.user_id AND m.id = (
-       SELECT id FROM mails WHERE ${mailOutbox.isDue("$1")} AND id <> ALL($2)
-       ORDER BY attempts, code_id IS NOT NULL, id LIMIT 1 FOR UPDATE SKIP LOCKED
+    `WITH leased AS (
+       UPDATE mails SET ${mailOutbox.lease("$1")} WHERE id = (
+         SELECT id FROM mails WHERE ${mailOutbox.isDue("$1")} AND id <> ALL($2)
+         ORDER BY attempts, code_id IS NOT NULL, id LIMIT 1 FOR UPDATE SKIP LOCKED
+       ) RETURNING *
      )
-     RETURNING m.id, m.email AS "to", u.language, u.distance_in AS "distanceIn",
+     SELECT m.id, m.email AS "to", u.language, u.distance_in AS "distanceIn",
        u.temperature_in AS "temperatureIn", m.event_id AS "eventId", m.code_id AS "codeId",
-       (SELECT purpose FROM mail_codes WHERE id = m.code_id),
-       u.email = m.email AND (m.vehicle_id IS NULL OR EXISTS (
-         SELECT FROM ${accessAt("$1")} a WHERE a.vehicle_id = m.vehicle_id AND a.user_id = m.user_id
-           AND (a.since > m.queued_at) IS NOT TRUE
-       )) AS "isWanted"`,
+       (SELECT purpose FROM mail_codes WHERE id = m.code_id), a.since,
+       u.email = m.email AND (m.vehicle_id IS NULL OR a.role IS NOT NULL) AS "isWanted"
+     FROM leased m JOIN users u ON u.id = m.user_id LEFT JOIN LATERAL (
+       SELECT role, since FROM ${accessAt("$1")} access
+       WHERE access.vehicle_id = m.vehicle_id AND access.user_id = m.user_id LIMIT 1
+     ) a ON true`,
     [toInstant(clock.now()), inHand],
   );
   return mail;
