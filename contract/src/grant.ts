@@ -41,7 +41,7 @@ export const newGrantSchema = z
   .object({
     role: grantRoleSchema,
     vehicleId: z.uuid().nullish().describe("Without it: all of the caller's own vehicles."),
-    from: instantSchema.nullish().describe("Now, unless given. At most a week ago."),
+    from: instantSchema.nullish().describe("Now, unless given. The code expires a week later."),
     until: instantSchema.nullish().describe("Cut to the end of the caller's own access."),
     note: typedLine(0, 80).nullish(),
   })
@@ -53,10 +53,9 @@ export const newGrantSchema = z
   });
 export type NewGrant = z.infer<typeof newGrantSchema>;
 
-export type SpanProblem = "starts_too_early" | "ends_before_start" | "ends_in_past";
+export type SpanProblem = "ends_before_start" | "ends_in_past";
 
 export function findSpanProblem(fromMs: number, untilMs: number, now: number): SpanProblem | null {
-  if (fromMs + INVITATION_LIFE_MS <= now) return "starts_too_early";
   if (untilMs <= now) return "ends_in_past";
   return untilMs <= fromMs ? "ends_before_start" : null;
 }

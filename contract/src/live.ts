@@ -13,6 +13,8 @@ export type LiveMessages = {
   "settings:update": (settings: Settings) => void;
   /** A vehicle was added, or something other than its state has changed, such as its limits. */
   "vehicle:update": (vehicle: Vehicle) => void;
+  /** For an owner and their managers: someone was invited, has joined, or has another time. */
+  "grants:update": () => void;
   "profile:update": (user: User) => void;
   "vehicle:removed": (removed: { vehicleId: string }) => void;
 };

@@ -11,6 +11,7 @@ import {
 } from "@/domain/fleet";
 import { KEYS } from "./query-keys";
 import { changeFleet, knownVehicles } from "./use-fleet";
+import { refetchGrants } from "./use-grants";
 import { storeSettings } from "./use-settings";
 
 // The first change shows at once. A stream of them is drawn ten times a second.
@@ -92,6 +93,7 @@ export function createLiveMessages(
       storeSettings(client, settings);
       enqueue(settingsReceived(settings));
     },
+    "grants:update": () => void refetchGrants(client),
     "profile:update": (user) =>
       nowAndAfterFetch(client.getQueryCache().find({ queryKey: KEYS.profile }), () =>
         client.setQueryData(KEYS.profile, user),

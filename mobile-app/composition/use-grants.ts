@@ -1,18 +1,21 @@
-import { useQuery, useQueryClient } from "@tanstack/react-query";
-import type { Grant, NewGrant } from "@vanwarden/contract";
-import { ignoreIfGone } from "@/domain/request-error";
-import { RETRY_EVERY_MS } from "./account-cache";
+import { type Query, type QueryClient, useQuery, useQueryClient } from "@tanstack/react-query";
+import type { Grant, Invitation, NewGrant } from "@vanwarden/contract";
+import { failureCodeOf, ignoreIfGone } from "@/domain/request-error";
 import { KEYS } from "./query-keys";
 import { useServer } from "./use-server";
 
-/** No message announces other people's grants, so they are asked for again while somebody is looking. */
+const LISTS = { predicate: ({ queryKey }: Query) => queryKey.at(-1) === KEYS.ownGrants.at(-1) };
+
+export function refetchGrants(client: QueryClient) {
+  return client.invalidateQueries(LISTS);
+}
+
 export function usePeople(vehicleId: string, isWatched: boolean) {
   const call = useServer();
   return useQuery({
     queryKey: KEYS.grants(vehicleId),
     queryFn: () => call("listGrants", { query: { vehicleId } }),
     enabled: isWatched,
-    refetchInterval: RETRY_EVERY_MS,
   });
 }
 
@@ -27,27 +30,33 @@ export function useOwnGrants() {
 export function useGrantChanges() {
   const call = useServer();
   const client = useQueryClient();
-  const lists = {
-    predicate: ({ queryKey }: { queryKey: readonly unknown[] }) =>
-      queryKey.at(-1) === KEYS.ownGrants.at(-1),
-  };
-  const followOwnAccess = () =>
-    Promise.all([client.invalidateQueries(lists), client.refetchQueries({ queryKey: KEYS.fleet })]);
+  const refetchOwnAccess = () =>
+    Promise.all([refetchGrants(client), client.refetchQueries({ queryKey: KEYS.fleet })]);
 
   async function end({ id }: Grant) {
     await call("endGrant", { id }).catch(ignoreIfGone);
-    await client.cancelQueries(lists);
-    client.setQueriesData<Grant[]>(lists, (grants) => grants?.filter((grant) => grant.id !== id));
+    await client.cancelQueries(LISTS);
+    client.setQueriesData<Grant[]>(LISTS, (grants) => grants?.filter((grant) => grant.id !== id));
+    // A manager's unused invitations have ended too.
+    void refetchGrants(client);
   }
 
   return {
     async invite(body: NewGrant, idempotencyKey: string) {
       const invitation = await call("createGrant", { body, idempotencyKey });
-      void client.invalidateQueries(lists);
+      void refetchGrants(client);
       return invitation;
     },
-    accept: (code: string) => call("acceptGrant", { body: { code } }).then(followOwnAccess),
+    async accept({ id, code }: Pick<Invitation, "id" | "code">) {
+      await call("acceptGrant", { body: { code } }).catch(async (error) => {
+        if (failureCodeOf(error) !== "not_found") throw error;
+        // An earlier try, whose answer was lost, may have used the code.
+        const own = await call("listGrants", { query: { mine: "true" } });
+        if (!own.some((grant) => grant.id === id)) throw error;
+      });
+      await refetchOwnAccess();
+    },
     revoke: (grants: Grant[]) => Promise.all(grants.map(end)),
-    leave: (grants: Grant[]) => Promise.all(grants.map(end)).then(followOwnAccess),
+    leave: (grants: Grant[]) => Promise.all(grants.map(end)).then(refetchOwnAccess),
   };
 }

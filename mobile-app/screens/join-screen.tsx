@@ -57,9 +57,9 @@ function Decision({ code, grant }: Offer) {
         </FormOutcome>
       )}
       <ActionButton
-        label={t(grant.user ? "join.next" : "join.accept")}
+        label={t("join.accept")}
         busy={isPending}
-        onPress={() => mutate(code, { onSuccess: showVehicle })}
+        onPress={() => mutate({ code, id: grant.id }, { onSuccess: showVehicle })}
       />
     </>
   );

@@ -13,13 +13,13 @@ CREATE TABLE grants (
   invited_by uuid REFERENCES users ON DELETE SET NULL,
   idempotency_key text,
   note text,
-  -- Kept after use, for a retry by the same person.
+  -- Null once it is used.
   code_hash bytea UNIQUE,
   code_expires_at timestamptz,
   -- When phones and what its person has under way were last brought into line with it.
-  followed_at timestamptz,
+  applied_at timestamptz,
   due_at timestamptz GENERATED ALWAYS AS (
-    CASE WHEN followed_at < starts_at THEN starts_at WHEN followed_at < ends_at THEN ends_at END
+    CASE WHEN applied_at < starts_at THEN starts_at WHEN applied_at < ends_at THEN ends_at END
   ) STORED,
   CHECK (role = 'manager' OR vehicle_id IS NOT NULL)
 );

@@ -51,7 +51,10 @@ test("a link survives a restart and a new account, and revoking empties the gues
   await savedOn(guest).not.toContain(van.id);
 });
 
-test("a typed code waits for its start, and its holder can leave", async ({ world, launch }) => {
+test("a typed code outlasts a lost answer, waits for its start, and can be left", async ({
+  world,
+  launch,
+}) => {
   const van = await world.vehicle();
   const body = offerOf(world.clock, van, "manager", { from: world.clock.now() + MINUTE_MS });
   const { code } = await world.account.call("createGrant", { body });
@@ -59,6 +62,10 @@ test("a typed code waits for its start, and its holder can leave", async ({ worl
   await phone.tap("I have an invitation");
   await phone.fill({ "Invitation code": code.toLowerCase().replaceAll("-", " ") });
   await phone.tap("Continue");
+  const loseAnswer = (route) => route.fetch().then(() => route.abort());
+  await phone.page.route("**/grants/accept", loseAnswer, { times: 1 });
+  await phone.tap("Join");
+  await expect(phone.text(/^The server can't be reached. Check/)).toBeVisible();
   await phone.tap("Join");
   await expect(phone.text(/^Appears here on/)).toBeVisible();
 

@@ -52,6 +52,7 @@ const VEHICLE_MESSAGES = [
   ...["state:update", "event:new", "command:update", "settings:update"],
   ...["vehicle:update", "vehicle:removed"],
 ];
+const STAFF_MESSAGES = ["grants:update"];
 const ACCOUNT_MESSAGES = ["profile:update"];
 
 const OUTSIDERS = ["guestBefore", "guestAfter", "revoked", "stranger"];
@@ -121,10 +122,16 @@ test("every route but the open ones needs a token, and no answer may be cached",
     await expect(world.phone({ token })).rejects.toThrow("unauthorized");
 });
 
+test("whoever may not call a route learns that before any mistake in their input", async () => {
+  const { id } = await vehicleWith(["guest"]);
+  const statusOf = async (who) => (await people[who].attempt("handOver", { id, body: {} })).status;
+  expect(await Promise.all(["owner", "guest", "stranger"].map(statusOf))).toEqual([400, 403, 404]);
+});
+
 test("every socket message reaches those with a role now, and nobody else", async () => {
   const declared = readFileSync(new URL("../../contract/src/live.ts", import.meta.url), "utf8");
   expect(declared.match(/(?<=^ {2}"?)[\w:]+(?="?: \()/gm).sort()).toEqual(
-    [...VEHICLE_MESSAGES, ...ACCOUNT_MESSAGES].sort(),
+    [...VEHICLE_MESSAGES, ...STAFF_MESSAGES, ...ACCOUNT_MESSAGES].sort(),
   );
 
   const { id, link, command } = await vehicleWith(Object.keys(people));
@@ -137,6 +144,7 @@ test("every socket message reaches those with a role now, and nobody else", asyn
 
   await link.report(doorAlarm());
   await command("disarm");
+  await people.owner.call("createGrant", { body: offerOf(world.clock, { id }, "guest") });
   await people.owner.call("saveSettings", { id, body: { shockSens: 2 } });
   await people.owner.call("changeVehicle", { id, body: { name: "Secret" } });
   await expect.poll(() => phones.owner.all("vehicle:update").at(-1)?.name).toBe("Secret");
@@ -146,6 +154,7 @@ test("every socket message reaches those with a role now, and nobody else", asyn
   for (const [who, { heard, all }] of Object.entries(phones)) {
     await people[who].call("changeProfile", { body: { displayName: who } });
     const wanted = [...ACCOUNT_MESSAGES, ...(OUTSIDERS.includes(who) ? [] : VEHICLE_MESSAGES)];
+    if (who === "owner" || who === "manager") wanted.push(...STAFF_MESSAGES);
     await expect
       .poll(() => new Set(heard.map(({ name }) => name)), { message: who })
       .toEqual(new Set(wanted));

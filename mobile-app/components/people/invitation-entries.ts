@@ -3,6 +3,7 @@ import {
   findSpanProblem,
   type GrantRole,
   HOUR_MS,
+  INVITATION_LIFE_MS,
   type NewGrant,
   newGrantSchema,
   toInstant,
@@ -64,10 +65,12 @@ export function readInvitation(
   const fromMs = entries.starts === "later" ? readMoment("from") : undefined;
   const untilMs = hasEnd(entries) ? readMoment("until") : undefined;
 
+  // Its code would have expired already.
+  if (fromMs && fromMs + INVITATION_LIFE_MS <= now)
+    problems.from = { day: t("invite.problems.starts_too_early") };
   const ofSpan = findSpanProblem(fromMs ?? now, untilMs ?? Infinity, now);
   if (ofSpan) {
-    const field = ofSpan === "starts_too_early" ? "from" : "until";
-    problems[field] = { day: t(`invite.problems.${ofSpan}`) };
+    problems.until = { day: t(`invite.problems.${ofSpan}`) };
   } else if (untilMs && untilMs > ownEndOf(vehicle)) {
     const time = formats.dayAndTime(ownEndOf(vehicle));
     problems.until = { day: t("invite.problems.pastOwnEnd", { time }) };

@@ -18,7 +18,7 @@ export function InvitationOffer({ grant, now }: { grant: Grant; now: number }) {
         </Row>
         <GrantRows grant={grant} now={now} />
       </Panel>
-      <AppText muted>{t(grant.user ? "join.accepted" : `join.rights.${grant.role}`)}</AppText>
+      <AppText muted>{t(`join.rights.${grant.role}`)}</AppText>
       <Notice
         tone="quiet"
         icon="eye-outline"

@@ -101,6 +101,5 @@ export const people: typeof english = {
     watchedDetail:
       "Seine Verwalter ebenso, auch während du es nutzt und danach. Dazu gehören das Tempo und dein Name bei deinen Befehlen.",
     accept: "Beitreten",
-    accepted: "Du hast diese Einladung angenommen.",
   },
 };

@@ -99,6 +99,5 @@ export const people = {
     watchedDetail:
       "So do their managers, also while you use it and afterwards. That includes its speed, and your name with your commands.",
     accept: "Join",
-    accepted: "You have accepted this invitation.",
   },
 };

@@ -43,11 +43,15 @@ function accessIn(visible: { vehicle?: Access; vehicles?: Access[] } | null): Ac
 
 /** The one access check. No handler runs until the caller has what its route declares. */
 export function withAccessCheck(context: Context, handlers: Handlers) {
-  return async (route: RouteName, input: Input, caller: Caller | null): Promise<unknown> => {
-    const check = () => caller && findVisible(context, ROUTES[route], caller.userId, input.id);
+  return async (
+    route: RouteName,
+    { id, parse }: Input,
+    caller: Caller | null,
+  ): Promise<unknown> => {
+    const check = () => caller && findVisible(context, ROUTES[route], caller.userId, id);
     const visible = await check();
     const handle = handlers[route] as (call: object) => Promise<unknown>;
-    const answer = await handle({ ...input, ...caller, ...visible });
+    const answer = await handle({ id, ...parse(), ...caller, ...visible });
 
     const granted = accessIn(visible).filter(({ role }) => role !== "owner");
     if (granted.length === 0) return answer;

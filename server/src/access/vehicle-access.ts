@@ -76,8 +76,7 @@ export function readAccessThrough(
 /** Refuses if the access has ended since its check, and makes its end wait for the commit. */
 export async function holdAccess(tx: Queryable, { grantId }: VisibleVehicle): Promise<void> {
   if (!grantId) return;
-  const held =
-    "SELECT FROM grants WHERE id = $1 AND (followed_at < ends_at) IS NOT FALSE FOR SHARE";
+  const held = "SELECT FROM grants WHERE id = $1 AND (applied_at < ends_at) IS NOT FALSE FOR SHARE";
   found(await tx.query(held, [grantId]));
 }
 

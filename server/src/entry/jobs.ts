@@ -10,7 +10,7 @@ import { hasErasures } from "../erasure/erase-positions";
 import { expirePositions } from "../erasure/retention";
 import { dropExpiredCodes } from "../mail/codes";
 import { mailOutbox } from "../mail/mail-outbox";
-import { dropOldGrants, followDueGrant } from "../people/change-grants";
+import { applyDueGrant, dropOldGrants } from "../people/change-grants";
 import { type Job, startJob } from "../platform/jobs";
 import { hasOutdatedStatements } from "../rentals/outdated-statements";
 import { alertOverdueRental } from "../rentals/overdue";
@@ -59,7 +59,7 @@ export function startJobs(
       1000,
       async () => (await hasFixesToPack(db)) && workers.trips.run("packFixes"),
     ),
-    startJob(log, "begin and end grants", 500, () => followDueGrant(context)),
+    startJob(log, "begin and end grants", 500, () => applyDueGrant(context)),
     startJob(
       log,
       "erase positions",

@@ -17,13 +17,11 @@ async function withInvitation(
   use?: (tx: Queryable, id: string) => Promise<void>,
 ): Promise<Grant> {
   const grant = await limitAttempt(context, invitationAttempt(userId, address), async (tx) => {
-    // Whoever lost the answer tries again, and finds the code that they have used.
     const [invitation] = await tx.query<{ id: string; isOwn: boolean }>(
       `SELECT id, $2 IN (owner_id, invited_by) AS "isOwn" FROM grants invitation
-       WHERE code_hash = $1 AND ${GOOD_UNTIL} > $3 AND coalesce(
-         user_id = $2,
+       WHERE code_hash = $1 AND ${GOOD_UNTIL} > $3 AND (
          invited_by = owner_id
-           OR ${roleAt("$3", "invitation.invited_by", "invitation.vehicle_id")} = 'manager'
+         OR ${roleAt("$3", "invitation.invited_by", "invitation.vehicle_id")} = 'manager'
        ) FOR NO KEY UPDATE`,
       [fingerprint(findInvitationCode(body.code) ?? ""), userId, toInstant(context.clock.now())],
     );

@@ -1,45 +1,14 @@
-import { DAY_MS, permits, toInstant } from "@vanwarden/contract";
-import { toPhones } from "../access/topics";
-import { readAccessOfUser } from "../access/vehicle-access";
-import { publish } from "../platform/bus/publish";
-import type { Queryable } from "../platform/database/database";
+import { DAY_MS, toInstant } from "@vanwarden/contract";
+import { only, type Queryable } from "../platform/database/database";
 import type { StepContext } from "../state/step-unit";
-import { endAccess } from "./end-access";
+import { announceGrants, type GrantScope } from "./announce-grants";
+import { applyAccess } from "./apply-access";
 import { GOOD_UNTIL } from "./read-grants";
 
 // An end that was entered wrongly can be moved for this long.
 const KEEP_ENDED_MS = 30 * DAY_MS;
 
-/** Brings everything into line with the role that the person has now, which another grant may give. */
-async function followAccess(
-  tx: Queryable,
-  context: StepContext,
-  userId: string,
-  vehicleIds: string[],
-) {
-  // Two of their grants that end at once must not each count on the other.
-  await tx.query("SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE", [userId]);
-  const access = await readAccessOfUser(tx, userId, context.clock.now());
-  await tx.query(
-    `DELETE FROM grants
-     WHERE invited_by = $1 AND user_id IS NULL AND vehicle_id = ANY($2) AND vehicle_id <> ALL($3)`,
-    [
-      userId,
-      vehicleIds,
-      access.filter(({ role }) => permits(role, "invite_guests")).map(({ id }) => id),
-    ],
-  );
-
-  const held = new Set(access.map(({ id }) => id));
-  const lost = vehicleIds.filter((id) => !held.has(id));
-  if (lost.length > 0) await endAccess(tx, context, userId, lost);
-  await publish(
-    tx,
-    vehicleIds.map((id) =>
-      toPhones.message([held.has(id) ? "access_changed" : "access_ended", id, { userId }]),
-    ),
-  );
-}
+const SCOPE_COLUMNS = `owner_id AS "ownerId", vehicle_id AS "vehicleId"`;
 
 /** The only way that a held grant changes. `statement` updates or deletes rows of `grants`. */
 async function changeGrants(
@@ -48,17 +17,18 @@ async function changeGrants(
   statement: string,
   values: unknown[],
 ): Promise<void> {
-  const people = await tx.query<{ userId: string; vehicleIds: string[] }>(
+  const changed = await tx.query<GrantScope & { userId: string | null; vehicleIds: string[] }>(
     `WITH changed AS (${statement} RETURNING user_id, owner_id, vehicle_id)
-     SELECT user_id AS "userId", array_agg(DISTINCT covered.id) AS "vehicleIds"
-     FROM changed g, LATERAL (
+     SELECT user_id AS "userId", ${SCOPE_COLUMNS}, ARRAY(
        SELECT id FROM vehicles WHERE id = g.vehicle_id UNION ALL
        SELECT id FROM vehicles WHERE g.vehicle_id IS NULL AND owner_id = g.owner_id
-     ) covered
-     WHERE user_id IS NOT NULL GROUP BY user_id ORDER BY user_id`,
+     ) AS "vehicleIds"
+     FROM changed g ORDER BY user_id`,
     values,
   );
-  for (const { userId, vehicleIds } of people) await followAccess(tx, context, userId, vehicleIds);
+  for (const { userId, vehicleIds } of changed)
+    if (userId) await applyAccess(tx, context, userId, vehicleIds);
+  await announceGrants(tx, changed, context.clock.now());
 }
 
 /** `assignments` read their values from $3 on. */
@@ -72,18 +42,21 @@ function updateGrants(
   return changeGrants(
     tx,
     context,
-    `UPDATE grants SET ${["followed_at = $2", ...assignments].join(", ")} WHERE id = ANY($1)`,
+    `UPDATE grants SET ${["applied_at = $2", ...assignments].join(", ")} WHERE id = ANY($1)`,
     [ids, toInstant(context.clock.now()), ...values],
   );
 }
 
+/** Uses up the invitation's code. */
 export async function giveGrant(tx: Queryable, context: StepContext, id: string, userId: string) {
-  const [given] = await tx.query<{ hasBegun: boolean }>(
-    `UPDATE grants SET user_id = $2, followed_at = $3 WHERE id = $1
-     RETURNING starts_at <= $3 AS "hasBegun"`,
-    [id, userId, toInstant(context.clock.now())],
+  const now = context.clock.now();
+  const given = await tx.query<GrantScope & { hasBegun: boolean }>(
+    `UPDATE grants SET user_id = $2, code_hash = NULL, applied_at = $3 WHERE id = $1
+     RETURNING ${SCOPE_COLUMNS}, starts_at <= $3 AS "hasBegun"`,
+    [id, userId, toInstant(now)],
   );
-  if (given?.hasBegun) await updateGrants(tx, context, [id]);
+  if (only(given).hasBegun) await updateGrants(tx, context, [id]);
+  else await announceGrants(tx, given, now);
 }
 
 export function moveGrants(
@@ -109,10 +82,10 @@ export async function endAllInvitations(tx: Queryable): Promise<number> {
 }
 
 /**
- * Follows up the next grant whose start or end has come. Access itself goes by the clock, and never
+ * Applies the next grant whose start or end has come. Access itself goes by the clock, and never
  * waits for this. True while there may be more.
  */
-export async function followDueGrant(context: StepContext): Promise<boolean> {
+export async function applyDueGrant(context: StepContext): Promise<boolean> {
   const findNext = (db: Queryable) =>
     db.query<{ id: string }>(
       "SELECT id FROM grants WHERE due_at <= $1 ORDER BY due_at LIMIT 1 FOR NO KEY UPDATE SKIP LOCKED",

@@ -12,6 +12,7 @@ import {
 import { fingerprint } from "../platform/crypto";
 import type { Queryable } from "../platform/database/database";
 import { Refusal } from "../platform/http/refusal";
+import { announceGrants } from "./announce-grants";
 import { GOOD_UNTIL, readGrant } from "./read-grants";
 
 type Offer = {
@@ -67,9 +68,10 @@ export async function createInvitation(
       toInstant(now),
     ],
   );
-  if (created) return { ...(await readGrant(tx, created.id)), note, code };
-  throw new Refusal(
-    "too_many_grants",
-    `A vehicle can have ${GRANTS_PER_VEHICLE} people and invitations.`,
-  );
+  if (!created) {
+    const message = `A vehicle can have ${GRANTS_PER_VEHICLE} people and invitations.`;
+    throw new Refusal("too_many_grants", message);
+  }
+  await announceGrants(tx, [offer], now);
+  return { ...(await readGrant(tx, created.id)), note, code };
 }

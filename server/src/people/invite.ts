@@ -3,13 +3,12 @@ import { requirePermission } from "../access/check-access";
 import type { Call } from "../access/handlers";
 import { holdAccess } from "../access/vehicle-access";
 import type { Context } from "../platform/context";
-import { Refusal } from "../platform/http/refusal";
+import { invalidField, Refusal } from "../platform/http/refusal";
 import { createInvitation } from "./create-invitation";
 
-const SPAN_PROBLEMS: Record<SpanProblem, [field: string, problem: string]> = {
-  starts_too_early: ["from", "must be less than a week ago, or the code would have expired"],
-  ends_before_start: ["until", "must lie after from"],
-  ends_in_past: ["until", "must lie in the future"],
+const SPAN_PROBLEMS: Record<SpanProblem, string> = {
+  ends_before_start: "must lie after from",
+  ends_in_past: "must lie in the future",
 };
 
 export async function invite(
@@ -26,10 +25,7 @@ export async function invite(
   const fromMs = from ? Date.parse(from) : now;
   const wantedMs = until ? Date.parse(until) : Infinity;
   const problem = findSpanProblem(fromMs, wantedMs, now);
-  if (problem) {
-    const [field, text] = SPAN_PROBLEMS[problem];
-    throw new Refusal("invalid", `${field}: ${text}`, { fields: { [field]: text } });
-  }
+  if (problem) throw invalidField("until", SPAN_PROBLEMS[problem]);
   const untilMs = Math.min(wantedMs, vehicle?.until ? Date.parse(vehicle.until) : Infinity);
   if (untilMs <= fromMs) throw new Refusal("forbidden", "Your own access ends before that start.");
 

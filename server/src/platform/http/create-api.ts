@@ -33,11 +33,14 @@ function readInput(spec: RouteSpec, request: Request) {
   if (!id.success) throw notFound();
   return {
     id: id.data,
-    address: networkOf(request.ip),
-    body: spec.body && parseInput(spec.body, request.body),
-    query: spec.query && parseInput(spec.query, request.query),
-    idempotencyKey:
-      spec.repeatable && parseInput(keyHeaderSchema, request.headers)["idempotency-key"],
+    /** Called after the access check, so that 404 and 403 go before 400. */
+    parse: () => ({
+      address: networkOf(request.ip),
+      body: spec.body && parseInput(spec.body, request.body),
+      query: spec.query && parseInput(spec.query, request.query),
+      idempotencyKey:
+        spec.repeatable && parseInput(keyHeaderSchema, request.headers)["idempotency-key"],
+    }),
   };
 }
 

@@ -1,12 +1,12 @@
 import { PAGE_SIZE } from "@vanwarden/contract";
-import { Refusal } from "./refusal";
+import { invalidField } from "./refusal";
 
 /** A cursor holds the sort key of the last row served, so that new rows shift nothing. */
 export function readCursor(cursor: string | undefined, length: number): number[] {
   if (cursor === undefined) return [];
   const parts = cursor.split("_");
   if (parts.length !== length || !parts.every((part) => /^\d{1,14}$/.test(part))) {
-    throw new Refusal("invalid", "cursor: must be the nextCursor of an earlier page");
+    throw invalidField("cursor", "must be the nextCursor of an earlier page");
   }
   return parts.map(Number);
 }

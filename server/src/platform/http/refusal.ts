@@ -19,6 +19,10 @@ export function forbidden(): Refusal {
   return new Refusal("forbidden", "Your role on this vehicle does not allow that.");
 }
 
+export function invalidField(field: string, problem: string): Refusal {
+  return new Refusal("invalid", `${field}: ${problem}`, { fields: { [field]: problem } });
+}
+
 export function found<Row>([row]: Row[]): Row {
   if (row === undefined) throw notFound();
   return row;
