@@ -13,9 +13,9 @@ export const DEFAULT_SPEED_LIMIT_KMH = 130;
 
 const statementSchema = z.object({
   status: z
-    .enum(["updating", "running", "awaiting_unit", "final"])
+    .enum(["updating", "running", "awaiting_unit", "estimated", "final"])
     .describe(
-      "`updating` while new reports are being worked in, and `awaiting_unit` until the unit has reported up to the return. Backlog that fills a gap changes even a `final` one.",
+      "`updating` while new reports are being worked in, `awaiting_unit` until the unit has reported up to the return, and `estimated` if its times were set after the positions had been erased. Backlog that fills a gap changes even a `final` one.",
     ),
   drivenKm: z.number(),
   carriedKm: z.number().describe("On a ferry, a train or a tow truck. It is never excess."),

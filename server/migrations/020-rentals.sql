@@ -34,7 +34,8 @@ CREATE TABLE statements (
   changed_from_ms bigint,
   figures json,
   legs json NOT NULL DEFAULT '[]',
-  blind_runs json NOT NULL DEFAULT '[]'
+  -- Those that the reports show. Each leg adds its own.
+  gaps json NOT NULL DEFAULT '[]'
 ) WITH (fillfactor = 70, toast_tuple_target = 512);
 CREATE INDEX ON statements (outdated_ms) WHERE outdated_ms IS NOT NULL;
 

@@ -6,8 +6,6 @@ CREATE TABLE fix_packs (
   from_ms bigint NOT NULL,
   to_ms bigint NOT NULL,
   sample_count integer NOT NULL,
-  -- The first and last sample of each hour, by which SQL can find a silence.
-  heard_ms bigint[] NOT NULL,
   samples bytea NOT NULL,
   PRIMARY KEY (vehicle_id, to_ms)
 );

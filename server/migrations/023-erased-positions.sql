@@ -28,6 +28,8 @@ CREATE INDEX ON erasures (vehicle_id);
 ALTER TABLE fixes ADD boundary text;
 
 ALTER TABLE trips
-  -- Its fixes no longer give its figures, so no trip work may change it.
+  -- Its fixes no longer give its figures, so trip work may only add to it.
   ADD frozen boolean NOT NULL DEFAULT false,
+  -- For a frozen trip with some track left: the part of its distance that this track lacks for good.
+  ADD erased_km double precision,
   ADD positions_erased boolean NOT NULL DEFAULT false;

@@ -174,6 +174,50 @@ test("a drive that goes on after the erasure, and the next renter's late backlog
   expect(next.statement.drivenKm).toBeCloseTo(untouched.statement.drivenKm, 6);
 });
 
+test("the next renter's late backlog counts also inside the trip that the erasure crosses", async () => {
+  const plan = planFrom(1).drive(20, 60).drive(35, 140).drive(15, -60).drive(20, 60).park(30);
+  const isLate = ({ at }) => at > toInstant(plan.at(5)) && at < toInstant(plan.at(55));
+  const van = await vanWith(
+    plan,
+    plan.reports().filter((report) => !isLate(report)),
+  );
+  const rentals = [await van.rent(0, 10), await van.rent(10, 90)];
+  await van.erase(rentals[0]);
+  expect(await van.reread(rentals)).toMatchObject(rentals.map(({ statement }) => ({ statement })));
+  await van.send(plan.reports().filter(isLate).reverse());
+
+  const [first, next] = await van.reread(rentals);
+  expect(first.statement).toEqual(rentals[0].statement);
+  expect(next.statement).toMatchObject({
+    status: "final",
+    drivenKm: expect.closeTo(80, 0),
+    maxKmh: 140,
+    speeding: { times: 1 },
+    gaps: [],
+  });
+  expect(await van.trips()).toMatchObject([
+    { distanceKm: expect.closeTo(first.statement.drivenKm + next.statement.drivenKm), maxKmh: 140 },
+  ]);
+});
+
+test("a cut through erased positions is an estimate, and undoing it brings the statement back", async () => {
+  const plan = planFrom(1).drive(35, 140).park(30).drive(35, 140).drive(30, 60).park(30);
+  const van = await vanWith(plan);
+  const [erased, next] = [await van.rent(0, 50), await van.rent(50, 110)];
+  await van.erase(erased);
+  const correct = async ({ id }, body) =>
+    (await van.account.call("correctRental", { id, body })).statement;
+
+  expect(await correct(erased, { returnedAt: van.at(10) })).toMatchObject({ status: "estimated" });
+  expect(await correct(erased, { returnedAt: van.at(50) })).toEqual(erased.statement);
+  expect(await correct(next, { startAt: van.at(70) })).toMatchObject({
+    status: "final",
+    drivenKm: expect.closeTo(20, 0),
+    maxKmh: 60,
+    speeding: { times: 0 },
+  });
+});
+
 test("a silence that runs through erased rentals stays in every statement", async () => {
   const plan = planFrom(1)
     .park(20)
@@ -181,7 +225,7 @@ test("a silence that runs through erased rentals stays in every statement", asyn
     .drive(5, 60, { silent: true })
     .park(60);
   const van = await vanWith(plan);
-  const rentals = [await van.rent(10, 120), await van.rent(120, 150), await van.rent(150, 200)];
+  const rentals = [await van.rent(10, 100), await van.rent(100, 140), await van.rent(140, 200)];
   for (const rental of rentals.slice(0, 2)) await van.erase(rental);
   expect(rentals.map(({ statement }) => statement.gaps.length)).toEqual([1, 1, 1]);
   expect(await van.reread(rentals)).toMatchObject(rentals.map(({ statement }) => ({ statement })));

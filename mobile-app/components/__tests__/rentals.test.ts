@@ -68,4 +68,7 @@ test("a shared statement carries its reservations", () => {
   expect(text).toMatch(/Driven: 42\.0\skm\nIncluded: 30\.0\skm\nExcess: 12\.0\skm/);
   expect(text).toMatch(/Over 130\skm\/h \(default\): Never\nCountries: France\nAlarms: None/);
   expect(text).toMatch(/not yet reported up to the return.*\n\nThe record has gaps/);
+
+  const estimated = { ...rental, statement: { ...statement, status: "estimated" } };
+  expect(statementText(copy, estimated, { name: "Adria 3" })).toMatch(/\n\nEstimated\. .*erased/);
 });

@@ -61,6 +61,13 @@ function progressNotice({ t, formats }: Copy, rental: Rental): NoticeProps | nul
     return { tone: "quiet", icon: "timer-sand", title: t("statement.running"), detail: lastReport };
   if (status === "final") return null;
   const title = t(`statement.${status}`);
+  if (status === "estimated")
+    return {
+      tone: "caution",
+      icon: "map-marker-off",
+      title,
+      detail: t("statement.estimatedDetail"),
+    };
   return status === "updating"
     ? { tone: "quiet", icon: "busy", title, detail: t("statement.updatingDetail") }
     : {

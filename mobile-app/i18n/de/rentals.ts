@@ -76,6 +76,9 @@ export const rentals: typeof english = {
     updatingDetail: "Diese Zahlen können sich gleich noch ändern.",
     awaiting_unit: "Das Gerät hat noch nicht bis zur Rückgabe gemeldet",
     awaitingDetail: "Die Zahlen folgen, sobald es das tut.",
+    estimated: "Geschätzt",
+    estimatedDetail:
+      "Die Zeiten wurden erst nach dem Löschen der Positionen festgelegt. Eine geteilte Fahrt zählt anteilig nach Zeit, und Tempoverstöße und Länder können fehlen.",
     neverReported: "Es hat sich noch nicht gemeldet.",
     gapsMark: "Lücken",
     gaps: "Die Aufzeichnung hat Lücken",

@@ -72,6 +72,9 @@ export const rentals = {
     updatingDetail: "These figures may change in a moment.",
     awaiting_unit: "The unit has not yet reported up to the return",
     awaitingDetail: "The figures follow when it does.",
+    estimated: "Estimated",
+    estimatedDetail:
+      "Its times were set after the positions had been erased. A trip that they cut is shared by time, and speeding and countries may be missing.",
     neverReported: "It has not reported yet.",
     gapsMark: "Gaps",
     gaps: "The record has gaps",

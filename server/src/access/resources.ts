@@ -12,9 +12,11 @@ export const VEHICLE_ID_OF = {
 /** The first part of a path whose `:id` belongs to a vehicle. */
 export type Resource = keyof typeof VEHICLE_ID_OF;
 
-/** SQL for whether that thing reaches into the time from `a.since`. Left out where its routes decide. */
+/** SQL for whether the guest with the access `a` may know of that thing. Left out where its routes decide. */
 export const IS_SINCE: Partial<Record<Resource, string>> = {
   commands:
     "(SELECT open OR greatest(sent_at, dispatched_at) >= a.since FROM commands WHERE id = $2)",
+  rentals: `EXISTS (SELECT FROM grants
+    WHERE rental_id = $2 AND user_id = a.user_id AND starts_at >= a.since)`,
   trips: "(SELECT end_ms > extract(epoch FROM a.since) * 1000 FROM trips WHERE id = $2)",
 };

@@ -17,7 +17,10 @@ export function outdateStatement(tx: Queryable, rentalId: string, now: number) {
   return outdate(tx, "SELECT $2::uuid, 0", [rentalId], now);
 }
 
-/** For the transaction that changes these vehicles' trips within these spans. */
+/**
+ * For the transaction that changes these vehicles' trips within these spans. The first report after a
+ * return counts too, since it ends the rental's last silence.
+ */
 export async function outdateStatementsWithin(tx: Queryable, spans: NewSpan[], now: number) {
   await holdRentals(
     tx,
@@ -28,7 +31,9 @@ export async function outdateStatementsWithin(tx: Queryable, spans: NewSpan[], n
     `SELECT r.id, from_ms
      FROM unnest($2::uuid[], $3::bigint[], $4::bigint[]) AS span(id, from_ms, to_ms), LATERAL (
        SELECT id FROM rentals
-       WHERE vehicle_id = span.id AND (returned_ms > from_ms) IS NOT FALSE AND start_ms <= to_ms
+       WHERE vehicle_id = span.id AND start_ms <= to_ms
+         AND ((returned_ms > from_ms) IS NOT FALSE OR returned_ms > (
+           SELECT (figures ->> 'reportedMs')::bigint FROM statements WHERE rental_id = rentals.id))
          AND start_ms >= coalesce(
            (SELECT max(start_ms) FROM rentals WHERE vehicle_id = span.id AND start_ms <= from_ms), 0)
        ORDER BY start_ms

@@ -7,12 +7,12 @@ import {
   type Rental,
   toInstant,
 } from "@vanwarden/contract";
-import type { Access } from "../access/vehicle-access";
+import { type Access, sinceMsOf } from "../access/vehicle-access";
 import type { Queryable } from "../platform/database/database";
 import { found } from "../platform/http/refusal";
 import { isErasedBetween } from "../trips/erased-spans";
-import { workedInUntil } from "../trips/read-coverage";
 import { UNSETTLED } from "../trips/rules/trip-finder";
+import { workedInUntil } from "../trips/worked-in-until";
 import { AWAITS_TRIP_WORK } from "./outdated-statements";
 import { type StatementFacts, toStatement } from "./rules/figures";
 
@@ -60,13 +60,6 @@ const SELECT_ROWS = `SELECT ${RECORD_COLUMNS}, r.arrival,
 const rentalsOfGuest = (userId: string) =>
   `SELECT rental_id FROM grants WHERE user_id = ${userId} AND rental_id IS NOT NULL`;
 
-/** SQL for whether the rental `r` is for the eyes of the viewer, whose `viewerValues` are $1 and $2. */
-const IS_VISIBLE = `($1::uuid IS NULL OR r.start_ms >= $2 AND r.id IN (${rentalsOfGuest("$1")}))`;
-
-function viewerValues({ role, userId, since }: Access) {
-  return [permits(role, "rent_out") ? null : userId, since ? Date.parse(since) : 0];
-}
-
 export function toPeriod({ id, reference, startMs, dueMs, returnedMs }: RentalRecord) {
   const returnedAt = returnedMs === null ? null : toInstant(returnedMs);
   return { id, reference, startAt: toInstant(startMs), dueAt: toInstant(dueMs), returnedAt };
@@ -77,21 +70,22 @@ export function toRental(row: RentalRow): Rental {
   return { ...toPeriod(row), vehicleId, includedKm, positionsErased, statement: toStatement(row) };
 }
 
-export function readRental(db: Queryable, viewer: Access, id: string): Promise<RentalRow> {
-  return db
-    .query<RentalRow>(`${SELECT_ROWS} WHERE r.id = $3 AND ${IS_VISIBLE}`, [
-      ...viewerValues(viewer),
-      id,
-    ])
-    .then(found);
+export function readRental(db: Queryable, id: string): Promise<RentalRow> {
+  return db.query<RentalRow>(`${SELECT_ROWS} WHERE r.id = $1`, [id]).then(found);
 }
 
 export async function readRentalAt(db: Queryable, vehicle: Access, atMs: number) {
   const [rental = null] = await db.query<{ id: string; reference: string }>(
     `SELECT id, reference FROM (
        SELECT * FROM rentals WHERE vehicle_id = $3 AND start_ms <= $4 ORDER BY start_ms DESC LIMIT 1
-     ) AS r WHERE (returned_ms > $4) IS NOT FALSE AND ${IS_VISIBLE}`,
-    [...viewerValues(vehicle), vehicle.id, atMs],
+     ) AS r WHERE (returned_ms > $4) IS NOT FALSE
+       AND ($1::uuid IS NULL OR start_ms >= $2 AND id IN (${rentalsOfGuest("$1")}))`,
+    [
+      permits(vehicle.role, "rent_out") ? null : vehicle.userId,
+      sinceMsOf(vehicle),
+      vehicle.id,
+      atMs,
+    ],
   );
   return rental;
 }
@@ -139,7 +133,7 @@ export function readRentals(db: Queryable, vehicles: Access[], after: number[], 
       limit,
       managed.map(({ id }) => id),
       rented.map(({ id }) => id),
-      rented.map((access) => viewerValues(access)[1]),
+      rented.map(sinceMsOf),
       rented[0]?.userId,
     ],
   );

@@ -11,6 +11,7 @@ const STATUSES = {
   updating: { en: "being worked out", de: "wird berechnet" },
   running: { en: "running", de: "läuft" },
   awaiting_unit: { en: "awaiting the unit", de: "wartet auf das Gerät" },
+  estimated: { en: "estimated", de: "geschätzt" },
   final: { en: "final", de: "endgültig" },
 };
 

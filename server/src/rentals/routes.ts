@@ -37,10 +37,10 @@ export function rentalRoutes(context: StepContext, tasks: StatementTasks): Handl
   const inTurn = createFairQueue(1);
 
   async function readUpToDate({ id, vehicle }: OfRental) {
-    const stored = await readRental(db, vehicle, id);
+    const stored = await readRental(db, id);
     if (!stored.isOutdated) return toRental(stored);
     await inTurn(vehicle.userId, () => tasks.updateStatement(id, clock.now()));
-    return toRental(await readRental(db, vehicle, id));
+    return toRental(await readRental(db, id));
   }
 
   function withRental<Result>(

@@ -5,6 +5,7 @@ import { readTrack } from "./read-track";
 import { readTrip, readTripsAround, type TripRow } from "./read-trips";
 import type { NewSpan, Rework } from "./rework";
 import { isNear } from "./rules/evidence";
+import { lengthKm, odometerOf } from "./rules/odometer";
 import { resumeBefore } from "./track-store";
 import { unpackFixes } from "./unpack-fixes";
 import { reworkSpans, reworkVehicles } from "./update-trips";
@@ -15,11 +16,10 @@ const FIXES_PER_STEP = 20_000;
 const FREEZE = "frozen = true, open_until_ms = NULL";
 
 /** A trip that crosses an end of the erased span, or lies next to it. */
-type Edge = { trip: TripRow; first?: Point; last?: Point };
+type Edge = { trip: TripRow; track: Point[] };
 
 async function readEdge(tx: Queryable, trip: TripRow): Promise<Edge> {
-  const track = await readTrack(tx, trip);
-  return { trip, first: track[0], last: track.at(-1) };
+  return { trip, track: await readTrack(tx, trip) };
 }
 
 async function removeFixes(tx: Queryable, { vehicleId, fromMs, toMs }: NewSpan) {
@@ -80,13 +80,22 @@ async function cutAt(tx: Queryable, findPlace: FindPlace, vehicleId: string, tim
 }
 
 /** A trip that bridged a gap can begin or end at an erased position, although its time lies outside. */
-async function eraseLostEnds(tx: Queryable, before: Edge, { trip, first, last }: Edge) {
+async function eraseLostEnds(tx: Queryable, before: Edge, { trip, track }: Edge) {
   const stays = (was?: Point, is?: Point) => Boolean(was && is && isNear(was, is));
   await tx.query(
     `UPDATE trips SET positions_erased = true,
        start_place = CASE WHEN $2 THEN start_place END, end_place = CASE WHEN $3 THEN end_place END
      WHERE id = $1 AND NOT ($2 AND $3)`,
-    [trip.id, stays(before.first, first), stays(before.last, last)],
+    [trip.id, stays(before.track[0], track[0]), stays(before.track.at(-1), track.at(-1))],
+  );
+}
+
+/** Leaves out a gap beside the erased span, whose backlog may yet come. */
+async function noteErasedKm(tx: Queryable, before: Edge, { trip, track }: Edge, span: NewSpan) {
+  const odometer = odometerOf(trip, before.track);
+  await tx.query(
+    "UPDATE trips SET erased_km = least(coalesce(erased_km, 0) + $2, distance_km - $3) WHERE id = $1",
+    [trip.id, odometer(span.toMs) - odometer(span.fromMs), lengthKm(track)],
   );
 }
 
@@ -118,7 +127,9 @@ export async function eraseTrack(tx: Queryable, findPlace: FindPlace, left: NewS
     if (!trip.frozen) continue;
     const outside = [trip.startMs, trip.endMs].filter((ms) => ms < left.fromMs || ms >= toMs);
     if (!edge.trip.frozen) await cutAt(tx, findPlace, vehicleId, outside);
-    await eraseLostEnds(tx, edge, await readEdge(tx, trip));
+    const after = await readEdge(tx, trip);
+    await eraseLostEnds(tx, edge, after);
+    await noteErasedKm(tx, edge, after, span);
   }
   return span.fromMs;
 }

@@ -1,4 +1,3 @@
-import { HOUR_MS } from "@vanwarden/contract";
 import { type Database, only, type Queryable } from "../platform/database/database";
 import { compressSamples, decompressSamples } from "./compressed-samples";
 import { holdTrips } from "./new-spans";
@@ -26,21 +25,15 @@ async function reopenPack(tx: Queryable, vehicleId: string, toMs: number): Promi
   return pack ? decompressSamples(pack.samples) : [];
 }
 
-const isReport = (sample: Sample) =>
-  ("lat" in sample || typeof sample.ignition === "boolean") && sample.boundary !== "erased";
-
 /** Replaces these samples' rows, and the checkpoints before the last. */
 async function writePack(tx: Queryable, vehicleId: string, exact: Sample[]) {
   const { finder } = await resumeBefore(tx, vehicleId, only(exact).t);
   const samples = coarsenDrift(finder, exact);
-  const times = samples.filter(isReport).map(({ t }) => t);
-  const hourAt = (index: number) => Math.floor(Number(times[index]) / HOUR_MS);
-  const heard = times.filter((_, index) => hourAt(index - 1) !== hourAt(index + 1));
   await tx.query(
     `WITH packed AS (DELETE FROM fixes WHERE vehicle_id = $1 AND at_ms BETWEEN $2 AND $3),
      inside AS (DELETE FROM track_checkpoints WHERE vehicle_id = $1 AND at_ms >= $2 AND at_ms < $3)
-     INSERT INTO fix_packs VALUES ($1, $2, $3, $4, $5, $6)`,
-    [vehicleId, samples[0]?.t, samples.at(-1)?.t, samples.length, heard, compressSamples(samples)],
+     INSERT INTO fix_packs VALUES ($1, $2, $3, $4, $5)`,
+    [vehicleId, samples[0]?.t, samples.at(-1)?.t, samples.length, compressSamples(samples)],
   );
 }
 

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { FindPlace } from "../geo/find-place";
 import { columnsOf, type Queryable } from "../platform/database/database";
+import { growFrozenTrip } from "./frozen-trips";
 import type { Rework } from "./rework";
 import { type KnownTrip, keepFigures, keepIds, overlaps } from "./rules/keep-ids";
 
@@ -9,6 +10,7 @@ type StoredTrip = KnownTrip & {
   isRedone: boolean;
   predatesIgnition: boolean;
   frozen: boolean;
+  mayGrow: boolean;
   settledMs: number;
 };
 
@@ -19,6 +21,7 @@ function readReworkedTrips(tx: Queryable, reworks: Rework[]): Promise<StoredTrip
        AS redone(id, earliest_ms, from_ms, to_ms), LATERAL (
          SELECT id, vehicle_id AS "vehicleId", start_ms AS "startMs", end_ms AS "endMs",
                 predates_ignition AS "predatesIgnition", frozen, settled_ms AS "settledMs",
+                erased_km IS NOT NULL AS "mayGrow",
                 start_ms >= earliest_ms AND settled_ms > from_ms AND settled_ms <= to_ms AS "isRedone"
          FROM trips WHERE vehicle_id = redone.id AND start_ms <= to_ms AND start_ms >= coalesce(
            (SELECT max(start_ms) FROM trips WHERE vehicle_id = redone.id AND start_ms < earliest_ms), 0)
@@ -40,7 +43,7 @@ function resettle({ trips, finder, resumedAtMs, reachedMs }: Rework, trip: Store
 }
 
 function changesOf(rework: Rework, stored: StoredTrip[]) {
-  const { vehicleId } = rework.span;
+  const { vehicleId, fromMs, toMs } = rework.span;
   const frozen = stored.filter((trip) => trip.vehicleId === vehicleId && trip.frozen);
   const own = stored.filter((trip) => trip.vehicleId === vehicleId && !trip.frozen);
   const others = rework.trips.filter((each) => !frozen.some((trip) => overlaps(trip, each)));
@@ -53,12 +56,11 @@ function changesOf(rework: Rework, stored: StoredTrip[]) {
     ...trips.flatMap(({ start, end }) => [start.t, end.t]),
   ];
   return {
-    span: {
-      vehicleId,
-      fromMs: Math.min(rework.span.fromMs, ...times),
-      toMs: Math.max(rework.span.toMs, ...times),
-    },
+    span: { vehicleId, fromMs: Math.min(fromMs, ...times), toMs: Math.max(toMs, ...times) },
     goneIds,
+    grown: frozen
+      .filter(({ mayGrow, startMs, endMs }) => mayGrow && startMs < toMs && endMs > fromMs)
+      .map(({ id }) => ({ id, span: rework.span })),
     trips: trips.map((trip) => ({ ...trip, vehicleId })),
     resettled: kept
       .filter((trip) => trip.isRedone)
@@ -76,6 +78,7 @@ export async function writeTrips(tx: Queryable, findPlace: FindPlace, reworks: R
   const changes = reworks.map((rework) => changesOf(rework, stored));
   const goneIds = changes.flatMap((each) => each.goneIds);
   const resettled = changes.flatMap((each) => each.resettled);
+  const grown = changes.flatMap((each) => each.grown);
   const rows = changes
     .flatMap((each) => each.trips)
     .map((trip) => ({
@@ -95,7 +98,7 @@ export async function writeTrips(tx: Queryable, findPlace: FindPlace, reworks: R
       end_place: findPlace(trip.end),
     }));
   const spans = changes.map(({ span }) => span);
-  if (rows.length + goneIds.length + resettled.length === 0) return spans;
+  if (rows.length + goneIds.length + resettled.length + grown.length === 0) return spans;
 
   await tx.query(
     `WITH gone AS (DELETE FROM trips WHERE id = ANY($2)),
@@ -112,5 +115,6 @@ export async function writeTrips(tx: Queryable, findPlace: FindPlace, reworks: R
        start_place = excluded.start_place, end_place = excluded.end_place`,
     [JSON.stringify(rows), goneIds, ...columnsOf(resettled, "id", "settledMs")],
   );
+  for (const { id, span } of grown) await growFrozenTrip(tx, id, span);
   return spans;
 }

@@ -15,17 +15,17 @@ export type Figures = {
   /** Null is the default. */
   limitKmh: number | null;
   reportedMs: number | null;
+  isEstimate: boolean;
 };
 
-type Circumstances = Pick<Figures, "limitKmh" | "reportedMs"> & {
-  silences: TimeSpan[];
+type Circumstances = Pick<Figures, "limitKmh" | "reportedMs" | "gaps"> & {
   /** For a vehicle whose trips name none. */
   parkedIn: string[];
 };
 
 const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
 
-export function addUp(legs: Leg[], { silences, parkedIn, ...rest }: Circumstances): Figures {
+export function addUp(legs: Leg[], { gaps, parkedIn, ...rest }: Circumstances): Figures {
   const driven = legs.filter(({ carried }) => !carried);
   const countries = [...new Set(legs.flatMap((leg) => leg.countries))];
   return {
@@ -37,12 +37,13 @@ export function addUp(legs: Leg[], { silences, parkedIn, ...rest }: Circumstance
       ms: sum(driven.map(({ speeding }) => speeding.ms)),
     },
     countries: countries.length > 0 ? countries : parkedIn,
-    gaps: merge([...silences, ...legs.flatMap(({ gaps }) => gaps)]),
+    gaps: merge([...gaps, ...legs.flatMap((leg) => leg.gaps)]),
+    isEstimate: legs.some(({ isEstimate }) => isEstimate),
     ...rest,
   };
 }
 
-const NO_FIGURES = addUp([], { silences: [], parkedIn: [], limitKmh: null, reportedMs: null });
+const NO_FIGURES = addUp([], { gaps: [], parkedIn: [], limitKmh: null, reportedMs: null });
 
 export type StatementFacts = Pick<Statement, "alarms"> & {
   figures: Figures | null;
@@ -53,14 +54,16 @@ export type StatementFacts = Pick<Statement, "alarms"> & {
   reportedMs: number | null;
 };
 
-function statusOf({ isOutdated, returnedMs }: StatementFacts, reportedMs: number) {
+function statusOf({ isOutdated, returnedMs, figures }: StatementFacts, reportedMs: number) {
   if (isOutdated) return "updating";
   if (returnedMs === null) return "running";
-  return reportedMs < returnedMs ? "awaiting_unit" : "final";
+  if (reportedMs < returnedMs) return "awaiting_unit";
+  return figures?.isEstimate ? "estimated" : "final";
 }
 
 export function toStatement(facts: StatementFacts): Statement {
-  const { speeding, limitKmh, gaps, reportedMs, ...figures } = facts.figures ?? NO_FIGURES;
+  const { speeding, limitKmh, gaps, reportedMs, isEstimate, ...figures } =
+    facts.figures ?? NO_FIGURES;
   const latestMs = Math.max(reportedMs ?? 0, facts.reportedMs ?? 0);
   return {
     status: statusOf(facts, latestMs),

@@ -4,7 +4,7 @@ import type { Point } from "../../geo/fix";
 import type { TripRow } from "../../trips/read-trips";
 import { ORDINARY_GAP_MS } from "../../trips/rules/evidence";
 import type { TimeSpan } from "../../trips/rules/ignition";
-import { odometerOf } from "../../trips/rules/odometer";
+import { lengthKm, odometerOf } from "../../trips/rules/odometer";
 import { clip } from "../../trips/rules/spans";
 import { countriesAlong } from "./countries";
 import { findSpeeding, type Speeding } from "./speeding";
@@ -28,6 +28,9 @@ export type Leg = TimeSpan & {
   countries: string[];
   /** Stretches without a position, which count as a straight line. */
   gaps: TimeSpan[];
+  pointCount: number;
+  /** It was cut after its positions had been erased. */
+  isEstimate?: true;
 };
 
 function spanOfLeg({ startMs, endMs }: Trip, { fromMs, toMs }: TimeSpan): TimeSpan {
@@ -47,13 +50,16 @@ function unseenStretches(track: Point[]): TimeSpan[] {
   });
 }
 
+const pointsWithin = (track: Point[], { fromMs, toMs }: TimeSpan) =>
+  track.filter(({ t }) => t >= fromMs && t < toMs);
+
 export function measureLeg(trip: Trip, track: Point[], terms: Terms): Leg {
   const { carried } = trip;
   const span = spanOfLeg(trip, terms);
   const { fromMs, toMs } = span;
   const odometer = odometerOf(trip, track);
   const km = odometer(toMs) - odometer(fromMs);
-  const own = track.filter(({ t }) => t >= terms.fromMs && t < terms.toMs);
+  const own = pointsWithin(track, terms);
   const isWhole = fromMs === trip.startMs && toMs === trip.endMs;
   const averageKmh = km / ((toMs - fromMs) / HOUR_MS);
   const ownKmh = own.reduce((top, { kmh }) => Math.max(top, kmh), 0) || averageKmh;
@@ -69,13 +75,28 @@ export function measureLeg(trip: Trip, track: Point[], terms: Terms): Leg {
     speeding: findSpeeding(own, terms.limitKmh),
     countries: countriesAlong(carried ? ends : own),
     gaps: carried ? [] : clip(unseenStretches(track), span),
+    pointCount: own.length,
   };
 }
 
-/** For a trip whose positions are erased. Only the distance can follow a new cut, by its share of time. */
-export function recallLeg(known: Leg | undefined, measured: Leg): Leg {
-  if (!known) return { ...measured, gaps: [] };
-  const { fromMs, toMs, km, basis } = measured;
-  if (known.fromMs === fromMs && known.toMs === toMs) return { ...known, basis };
-  return { ...known, fromMs, toMs, km, basis, gaps: clip(known.gaps, measured) };
+/** For a trip that an erasure has touched. `known` is its leg as it was last measured. */
+export function measureFrozenLeg(
+  trip: Trip,
+  track: Point[],
+  terms: Terms,
+  { known, erased }: { known: Leg | undefined; erased: TimeSpan[] },
+): Leg {
+  const leg = measureLeg(trip, track, terms);
+  const isCutAnew = known?.fromMs !== leg.fromMs || known.toMs !== leg.toMs;
+
+  if (clip(erased, leg).length > 0) {
+    if (!isCutAnew) return known;
+    // Nobody is charged with speeding that may lie outside their time.
+    const hasGrown = known && leg.fromMs <= known.fromMs && leg.toMs >= known.toMs;
+    return { ...(hasGrown ? known : { ...leg, gaps: [] }), km: leg.km, isEstimate: true };
+  }
+  if (isCutAnew) return leg;
+  return leg.pointCount > known.pointCount
+    ? { ...leg, km: Math.max(known.km, lengthKm(pointsWithin(track, terms))) }
+    : { ...known, speeding: leg.speeding };
 }

@@ -1,4 +1,4 @@
-import { SECOND_MS } from "@vanwarden/contract";
+import { type Coordinates, SECOND_MS } from "@vanwarden/contract";
 import type { Fix } from "../../geo/fix";
 import { isNear, isRepeat, reportsRest } from "./evidence";
 import type { Sample } from "./fix-cleaner";
@@ -6,13 +6,15 @@ import { feed, type TripFinder } from "./trip-finder";
 
 // Sparser fixes take little room as they are, and backlog may yet bring a drive between them.
 const FREQUENT_WITHIN_MS = 100 * SECOND_MS;
-const AT_MOST_EVERY_MS = 15 * SECOND_MS;
 // The rules look this far to each side of a fix.
 const MARGIN = { fixes: 6, ms: 45 * SECOND_MS };
-// As many as the app shows, which is about a metre.
-const DECIMALS = 5;
+// About a centimetre, which is as fine as receivers report.
+export const STEPS_PER_DEGREE = 1e7;
 
-const rounded = (degrees: number) => Number(degrees.toFixed(DECIMALS));
+export function toWholeSteps({ lat, lon }: Coordinates): Coordinates {
+  const rounded = (degrees: number) => Math.round(degrees * STEPS_PER_DEGREE) / STEPS_PER_DEGREE;
+  return { lat: rounded(lat), lon: rounded(lon) };
+}
 
 /** The frequent fixes on one spot that lie well clear of any gap, stray or end. */
 function findDrift(fixes: Fix[]): Set<Sample> {
@@ -34,27 +36,18 @@ function findDrift(fixes: Fix[]): Set<Sample> {
 function coarsen(samples: Sample[]): Sample[] {
   const fixes = samples.filter((sample) => "lat" in sample);
   const [drift, last] = [findDrift(fixes), fixes.at(-1)];
-  const kept: Sample[] = [];
-  let ignition: Sample["ignition"];
-  for (const sample of samples) {
-    const isSwitched = sample.ignition !== undefined && sample.ignition !== ignition;
-    if (isSwitched) ignition = sample.ignition;
-    if (!("lat" in sample) || !drift.has(sample) || isSwitched || sample.boundary)
-      kept.push(sample);
-    else if (sample.t - Number(kept.at(-1)?.t) >= AT_MOST_EVERY_MS) {
-      const { lat, lon, kmh } = sample;
-      // The finder remembers since when the last position has been repeated.
-      const position =
-        last && isRepeat(sample, last) ? {} : { lat: rounded(lat), lon: rounded(lon) };
-      kept.push({ ...sample, ...position, kmh: reportsRest(sample) ? 0 : kmh });
-    }
-  }
-  return kept;
+  return samples.map((sample) => {
+    // A fix that version 1.0.0 stored may be the track of a trip that today's rules don't find.
+    if (!("lat" in sample) || !drift.has(sample) || sample.ignition === null) return sample;
+    // The finder remembers since when the last position has been repeated.
+    const position = last && isRepeat(sample, last) ? {} : toWholeSteps(sample);
+    return { ...sample, ...position, kmh: reportsRest(sample) ? 0 : sample.kmh };
+  });
 }
 
 /**
- * Rounds and thins a receiver's drift, which would not compress. If the trip finder would notice the
- * difference, the samples stay as they are.
+ * Drops what no answer shows and would not compress: the speed of drift, and digits below a centimetre.
+ * If the trip finder would notice, the samples stay as they are.
  */
 export function coarsenDrift(finder: TripFinder, samples: Sample[]): Sample[] {
   const coarse = coarsen(samples);

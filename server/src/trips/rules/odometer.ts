@@ -4,6 +4,10 @@ import type { Point } from "../../geo/fix";
 type Mark = { t: number; km: number };
 type Trip = { startMs: number; endMs: number; distanceKm: number };
 
+export function lengthKm(track: Point[]): number {
+  return track.reduce((m, to, index) => m + geodesicM(track[index - 1] ?? to, to), 0) / 1000;
+}
+
 /** Where positions were erased, the distance that the track lacks is spread over the time that it lacks. */
 function marksOf({ startMs, endMs, distanceKm }: Trip, track: Point[]): Mark[] {
   let km = 0;

@@ -1,6 +1,7 @@
 import { DAY_MS, MINUTE_MS } from "@vanwarden/contract";
 import { apartM } from "../../geo/distance";
-import { impliedKmh, type Point } from "../../geo/fix";
+import { type Fix, impliedKmh, type Point } from "../../geo/fix";
+import { toWholeSteps } from "./coarsen";
 import { isNear, isRepeat, ORDINARY_GAP_MS, reportsRest, reportsTravel } from "./evidence";
 import { cleanInto, type Sample } from "./fix-cleaner";
 import { type IgnitionLog, ignitionAt, stayedOff, timeOnMs, wasEverOff } from "./ignition";
@@ -37,7 +38,7 @@ function seemsFrozen(repeats: Repeats, ignition: IgnitionLog): boolean {
   return !isNear(last, next) && impliedKmh(last, next) > CATCHING_UP_FACTOR * next.kmh;
 }
 
-function stayedBetween(before: Point, after: Point, ignition: IgnitionLog): boolean {
+export function stayedBetween(before: Fix, after: Fix, ignition: IgnitionLog): boolean {
   if (apartM(before, after) >= TRIP_BEYOND_M) return false;
   if (after.t - before.t <= ORDINARY_GAP_MS) return true;
   const [fromMs, toMs] = [before.t + PARKING_TAKES_MS, after.t - PARKING_TAKES_MS];
@@ -87,8 +88,8 @@ export function findParking(finder: TripFinder, at: number) {
       const stood =
         (after && stayedBetween(before, after, ignition)) ||
         stillStands(before, after, at, ignition);
-      const { lat, lon, t } = before;
-      return stood ? { status: "parked", lat, lon, kmh: 0, fixMs: t } : null;
+      // Rounded, so that the answer is the same once the fix has been packed.
+      return stood ? { status: "parked", ...toWholeSteps(before), kmh: 0, fixMs: before.t } : null;
     },
   };
 }

@@ -1,4 +1,4 @@
-import type { TimeSpan } from "../../trips/rules/ignition";
+import type { TimeSpan } from "./ignition";
 
 /** The parts of these spans that lie within another. */
 export function clip(spans: TimeSpan[], within: TimeSpan): TimeSpan[] {

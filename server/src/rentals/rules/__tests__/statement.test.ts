@@ -25,7 +25,7 @@ function figuresOf(plan, fromMinute = -1, toMinute = 1e6, limitKmh = 130) {
   const legs = tripsOf(plan)
     .filter(({ startMs, endMs }) => startMs < terms.toMs && endMs > terms.fromMs)
     .map((trip) => measureLeg(trip, trip.track, terms));
-  return addUp(legs, { silences: [], parkedIn: [] });
+  return addUp(legs, { gaps: [], parkedIn: [] });
 }
 
 test.each(Object.entries(UNITS))("a trip is cut at the exact time, %s", (_name, unit) => {
