@@ -20,10 +20,12 @@ const WAIT = { times: 50, everyMs: 100 };
 export async function beginErasure(tx: Queryable, serial: string, span: TimeSpan, now: number) {
   const effects = noEffects(only(await lockUnitRecords(tx, [serial])));
   const { vehicleId, erased, watch } = effects.before;
-  if (!vehicleId) return;
+  if (!vehicleId || span.fromMs >= span.toMs) return;
   // A clock that ran ahead must not keep today's positions out.
   const before = clip([...(erased ?? [])], { fromMs: 0, toMs: now + MINUTE_MS });
-  const spans = merge([...before, span].filter(({ fromMs, toMs }) => fromMs < toMs));
+  const spans = merge([...before, span]);
+  // Version 1.0.0 could give a late event a later position, so all events that have one are looked at.
+  const eventsFromMs = before[0]?.fromMs === 0 ? before[0].toMs : 0;
 
   effects.after.watch = forgetErased(watch, spans);
   await writeState(tx, [effects]);
@@ -31,9 +33,14 @@ export async function beginErasure(tx: Queryable, serial: string, span: TimeSpan
   await tx.query(
     `WITH noted AS (UPDATE vehicles SET erased_spans = $2 WHERE id = $1)
      INSERT INTO erasures (vehicle_id, from_ms, to_ms, track_before_ms, events_from_ms, inbox_id)
-     SELECT $1, from_ms, to_ms, to_ms, from_ms, (SELECT max(id) FROM fix_inbox)
+     SELECT $1, from_ms, to_ms, to_ms, $5, (SELECT max(id) FROM fix_inbox)
      FROM unnest($3::bigint[], $4::bigint[]) AS span(from_ms, to_ms)`,
-    [vehicleId, JSON.stringify(spans), ...columnsOf(without([span], before), "fromMs", "toMs")],
+    [
+      vehicleId,
+      JSON.stringify(spans),
+      ...columnsOf(without([span], before), "fromMs", "toMs"),
+      eventsFromMs,
+    ],
   );
   await publish(tx, [toPhones.message(["state", vehicleId])]);
 }
