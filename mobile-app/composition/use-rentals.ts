@@ -3,9 +3,9 @@ import { permits, type Rental } from "@vanwarden/contract";
 import { type Fleet, rentalEnded, rentalReceived } from "@/domain/fleet";
 import { ignoreIfGone } from "@/domain/request-error";
 import { RETRY_EVERY_MS } from "./account-cache";
+import { PAGED } from "./paging";
 import { KEYS } from "./query-keys";
 import { changeFleet, useFleetSelector } from "./use-fleet";
-import { PAGED } from "./use-history";
 import { useServer } from "./use-server";
 
 const listKey = (vehicleId?: string) =>

@@ -14,8 +14,8 @@ import { FleetEventsScreen } from "@/screens/fleet-events-screen";
 import { ForgotPasswordScreen } from "@/screens/forgot-password-screen";
 import { GasScreen } from "@/screens/gas-screen";
 import { HandOverScreen } from "@/screens/hand-over-screen";
+import { HeaterScreen } from "@/screens/heater-screen";
 import { HeaterTimerScreen } from "@/screens/heater-timer-screen";
-import { HeatingScreen } from "@/screens/heating-screen";
 import { InviteScreen } from "@/screens/invite-screen";
 import { JoinScreen } from "@/screens/join-screen";
 import { LimitsScreen } from "@/screens/limits-screen";
@@ -78,7 +78,7 @@ export function SignedInStack() {
       <Stack.Screen name="Apply" component={ApplyScreen} />
       <Stack.Screen name="People" component={PeopleScreen} />
       <Stack.Screen name="Invite" component={InviteScreen} />
-      <Stack.Screen name="Heater" component={HeatingScreen} />
+      <Stack.Screen name="Heater" component={HeaterScreen} />
       <Stack.Screen name="HeaterTimer" component={HeaterTimerScreen} />
       <Stack.Screen name="ReportStolen" component={ReportStolenScreen} />
       <Stack.Screen name="Gas" component={GasScreen} />

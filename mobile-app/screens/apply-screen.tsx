@@ -10,11 +10,11 @@ import { useFleetSelector, useFleetSnapshot } from "@/composition/use-fleet";
 import { useLimits } from "@/composition/use-limits";
 import { useSettings } from "@/composition/use-settings";
 import { ActionButton, Column, GuardedButton, SPACING, useConfirm } from "@/design-system";
-import { planCopy, type ValueName } from "@/domain/copy-plan";
+import { planFor, type ValueName } from "@/domain/apply-plan";
 import type { KnownVehicle } from "@/domain/fleet";
 import { findByName } from "@/domain/name-search";
 import { useCopy } from "@/i18n/use-copy";
-import { useCopyProgress } from "./hooks/use-copy-progress";
+import { useApplyProgress } from "./hooks/use-apply-progress";
 import { NotLoaded } from "./parts/not-loaded";
 import { VehicleScreen } from "./parts/vehicle-screen";
 import type { RouteProps } from "./routes";
@@ -48,12 +48,12 @@ function ApplySteps({
   const isLive = useConnection() === "live";
   const fleet = useFleetSnapshot();
   const others = useOtherVehicles(source.id) ?? [];
-  const { start, ...progress } = useCopyProgress();
+  const { start, ...progress } = useApplyProgress();
   const [step, setStep] = useState<"values" | "vehicles" | "progress">("values");
   const [chosen, setChosen] = useState<ReadonlySet<ValueName>>(new Set());
   const [targetIds, setTargetIds] = useState<ReadonlySet<string>>(new Set());
   const targets = others.filter(({ id }) => targetIds.has(id));
-  const planFor = (id: string) => fleet[id] && planCopy({ ...values, chosen }, fleet[id]);
+  const planOf = (id: string) => fleet[id] && planFor({ ...values, chosen }, fleet[id]);
 
   usePreventRemove(step === "vehicles" || progress.unsent > 0, async ({ data: { action } }) => {
     if (step === "vehicles" && ["GO_BACK", "POP"].includes(action.type)) return setStep("values");
@@ -69,7 +69,7 @@ function ApplySteps({
     setStep("progress");
     start(
       findByName(targets, "").flatMap(({ id, name }) => {
-        const plan = planFor(id);
+        const plan = planOf(id);
         return plan ? { id, name, plan } : [];
       }),
     );
@@ -96,7 +96,7 @@ function ApplySteps({
         <VehiclePicker
           vehicles={others}
           noteOn={(id) => {
-            const plan = planFor(id);
+            const plan = planOf(id);
             return plan && describeSkipped(copy, plan);
           }}
           chosen={targetIds}

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { VehicleEvent } from "@vanwarden/contract";
 import { alarmIdOf } from "@/components/alarms/alarm-view";
 import { EventDetail } from "@/components/events/event-detail";
-import { useEvent } from "@/composition/use-history";
+import { useEvent } from "@/composition/use-events";
 import type { KnownVehicle } from "@/domain/fleet";
 import { isInAlarm } from "@/domain/vehicle-status";
 import { useCopy } from "@/i18n/use-copy";

@@ -4,7 +4,7 @@ import { useState } from "react";
 import { MomentForm } from "@/components/trips/moment-form";
 import { PastPosition } from "@/components/trips/past-position";
 import { useConnection } from "@/composition/connection";
-import { usePastPosition } from "@/composition/use-history";
+import { usePastPosition } from "@/composition/use-trips";
 import { AppText, FormScroll } from "@/design-system";
 import { useCopy } from "@/i18n/use-copy";
 import { useDirections } from "./hooks/use-directions";

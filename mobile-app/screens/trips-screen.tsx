@@ -5,7 +5,7 @@ import { TripFilters } from "@/components/trips/trip-filters";
 import { TripRow } from "@/components/trips/trip-row";
 import { useToday } from "@/composition/use-clock";
 import { useExport } from "@/composition/use-export";
-import { useTrips } from "@/composition/use-history";
+import { useTrips } from "@/composition/use-trips";
 import { EmptyState } from "@/design-system";
 import { csvOptionsOf, withUnit } from "@/i18n/formats";
 import { useCopy } from "@/i18n/use-copy";

@@ -1,5 +1,5 @@
 import type { IconName } from "@/design-system";
-import type { CopyJob } from "@/domain/copy-plan";
+import type { ApplyJob } from "@/domain/apply-plan";
 import { failureCodeOf } from "@/domain/request-error";
 import type { SettingsPhase } from "@/domain/settings-phase";
 import type { Copy } from "@/i18n/copy";
@@ -7,7 +7,7 @@ import { describeFailure } from "@/i18n/phrases";
 import { describeSkipped } from "./value-view";
 
 /** `phase` is that of the unit's settings, and `confirmed` where none were sent. */
-export type TrackedJob = CopyJob & { phase: SettingsPhase };
+export type TrackedJob = ApplyJob & { phase: SettingsPhase };
 
 type Trouble = { icon: IconName; text: string; canRetry?: true };
 

@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { AppText, CheckRow, PageScroll, Panel, SPACING, useColors } from "@/design-system";
 import type { EquippedVehicle } from "@/domain/abilities";
-import { type Template, type ValueName, valuesToCopy } from "@/domain/copy-plan";
+import { type Template, type ValueName, valuesToApply } from "@/domain/apply-plan";
 import { useCopy } from "@/i18n/use-copy";
 import { checkboxFor, type Selection } from "./selection";
 import { describeValue } from "./value-view";
@@ -11,7 +11,7 @@ type Props = Template & Selection<ValueName> & { source: EquippedVehicle };
 export function ValuePicker({ source, ...template }: Props) {
   const copy = useCopy();
   const { divider } = useColors();
-  const groups = valuesToCopy(source);
+  const groups = valuesToApply(source);
 
   return (
     <PageScroll>

@@ -1,6 +1,6 @@
 import { categoryOfCode, countryName } from "@vanwarden/contract";
 import type { Quantity } from "@/design-system";
-import type { CopyPlan, Template, ValueName } from "@/domain/copy-plan";
+import type { ApplyPlan, Template, ValueName } from "@/domain/apply-plan";
 import type { Copy } from "@/i18n/copy";
 import { withUnit } from "@/i18n/formats";
 import { joinParts } from "@/i18n/phrases";
@@ -71,7 +71,7 @@ export function describeValue(copy: Copy, template: Template, name: ValueName) {
   return { label: nameValue(copy, name), value: showValue(copy, template, name) };
 }
 
-export function describeSkipped(copy: Copy, { skipped, isGuest }: CopyPlan): string | undefined {
+export function describeSkipped(copy: Copy, { skipped, isGuest }: ApplyPlan): string | undefined {
   if (skipped.length === 0) return undefined;
   if (isGuest) return copy.t("apply.guest");
   const names = skipped.map((name) => copy.t("apply.quoted", { name: nameValue(copy, name) }));

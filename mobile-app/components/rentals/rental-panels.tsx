@@ -2,7 +2,7 @@ import type { Rental } from "@vanwarden/contract";
 import type { ReactNode } from "react";
 import { DetailRow, LevelBar, Notice, Panel, Pill, Row, TitledPanel } from "@/design-system";
 import { useCopy } from "@/i18n/use-copy";
-import { StatRow } from "../trips/stat-row";
+import { StatRow } from "../common/stat-row";
 import { rentalMark } from "./rental-view";
 import { conductLines, distanceStats, reservationsOf, timeLines } from "./statement-view";
 

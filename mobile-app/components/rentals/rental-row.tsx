@@ -1,7 +1,7 @@
 import type { Rental } from "@vanwarden/contract";
 import { AppText, Column, Panel, Pill, Row } from "@/design-system";
 import { useCopy } from "@/i18n/use-copy";
-import { StatRow } from "../trips/stat-row";
+import { StatRow } from "../common/stat-row";
 import { rentalMark } from "./rental-view";
 import { distanceStats } from "./statement-view";
 

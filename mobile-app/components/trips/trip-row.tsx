@@ -2,7 +2,7 @@ import type { TripSummary } from "@vanwarden/contract";
 import { memo } from "react";
 import { AppText, Column, Panel, Pill, Row } from "@/design-system";
 import { useCopy } from "@/i18n/use-copy";
-import { StatRow } from "./stat-row";
+import { StatRow } from "../common/stat-row";
 import { tripDurationMs, tripTimes, tripTitle } from "./trip-view";
 
 type Props = { trip: TripSummary; onOpen(tripId: string): void };

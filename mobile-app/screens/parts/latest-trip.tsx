@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { TripRow } from "@/components/trips/trip-row";
 import { useToday } from "@/composition/use-clock";
-import { useTrips } from "@/composition/use-history";
+import { useTrips } from "@/composition/use-trips";
 import { GroupHeading } from "@/design-system";
 import { describeDay, joinParts } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";

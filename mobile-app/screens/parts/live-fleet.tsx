@@ -1,19 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo, type ReactNode, useCallback, useContext, useRef, useState } from "react";
-import { cardView } from "@/components/fleet/card-view";
-import { type CardProps, FleetList } from "@/components/fleet/fleet-list";
+import { type ReactNode, useCallback, useRef, useState } from "react";
+import { FleetList } from "@/components/fleet/fleet-list";
 import { FleetMap } from "@/components/fleet/fleet-map";
-import { VehicleCard } from "@/components/fleet/vehicle-card";
 import { useConnection } from "@/composition/connection";
-import { useClockView, useNow } from "@/composition/use-clock";
-import { useFleetSnapshot, useVehicle } from "@/composition/use-fleet";
-import { usePlaceLookUp } from "@/composition/use-place-look-up";
+import { useNow } from "@/composition/use-clock";
+import { useFleetSnapshot } from "@/composition/use-fleet";
 import { useRefresh } from "@/composition/use-refresh";
-import { ActionButton, AppText, InViewContext, Row } from "@/design-system";
-import type { KnownVehicle } from "@/domain/fleet";
+import { ActionButton, AppText, Row } from "@/design-system";
 import type { ChosenFrame, MapFrame } from "@/domain/ports/map-scene";
 import { useCopy } from "@/i18n/use-copy";
-import { useStaleness } from "../hooks/use-staleness";
+import { LiveCard } from "./live-card";
 
 // Hundreds of pins are redrawn at this pace, not on every update.
 const REDRAW_EVERY_MS = 2000;
@@ -25,35 +21,6 @@ function useOpenVehicle() {
     [navigation],
   );
 }
-
-type AgingProps = { vehicle: KnownVehicle; isDetailed: boolean; onPress(): void };
-
-function AgingCard({ vehicle, isDetailed, onPress }: AgingProps) {
-  const copy = useCopy();
-  const staleness = useStaleness(vehicle);
-  const view = useClockView((now) =>
-    cardView(copy, vehicle, { ...vehicle, staleness, now }, isDetailed),
-  );
-  return <VehicleCard vehicle={vehicle} view={view} stale={staleness !== null} onPress={onPress} />;
-}
-
-/** Apart from the card, so that covering the list renders no card. */
-function PlaceLookUp({ vehicle }: { vehicle: KnownVehicle }) {
-  usePlaceLookUp(vehicle, useContext(InViewContext));
-  return null;
-}
-
-/** Follows its own vehicle, so that an update renders no other card. */
-const LiveCard = memo(function LiveCard({ id, isDetailed, onOpen }: CardProps) {
-  const vehicle = useVehicle(id);
-  if (!vehicle) return null;
-  return (
-    <>
-      <AgingCard vehicle={vehicle} isDetailed={isDetailed} onPress={() => onOpen(id)} />
-      <PlaceLookUp vehicle={vehicle} />
-    </>
-  );
-});
 
 type ListProps = { ids: string[]; columns: number; header?: ReactNode; isDetailed?: boolean };
 

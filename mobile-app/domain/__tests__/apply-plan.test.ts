@@ -5,10 +5,10 @@ import {
   settingsChangeSchema,
 } from "@vanwarden/contract";
 import { expect, test } from "vitest";
-import { planCopy } from "../copy-plan";
+import { planFor } from "../apply-plan";
 
 const plan = (names, target) =>
-  planCopy(
+  planFor(
     {
       settings: { ...DEFAULT_SETTINGS, notifyExceptions: { 305: "push", 401: "push" } },
       limits: { ...DEFAULT_LIMITS, interiorBelowC: 4, speedAboveKmh: 110 },

@@ -25,7 +25,7 @@ export type ValueName = SettingName | LimitName | EventCategory;
 export type Template = { settings: Settings; limits: Limits; chosen: ReadonlySet<ValueName> };
 
 /** What one vehicle is sent, and what it can't take. Sending it twice does no harm. */
-export type CopyPlan = {
+export type ApplyPlan = {
   settings: SettingsChange;
   limits: Partial<Limits>;
   skipped: ValueName[];
@@ -38,7 +38,7 @@ function takesSetting({ capabilities }: EquippedVehicle, name: SettingName, hasH
   return capabilities.settings.includes(name) && (hasHeater || !name.startsWith("heater"));
 }
 
-export function valuesToCopy(source: EquippedVehicle) {
+export function valuesToApply(source: EquippedVehicle) {
   return {
     settings: SETTING_NAMES.filter((name) =>
       takesSetting(source, name, source.heaterType !== "none"),
@@ -70,10 +70,10 @@ function alertChange({ settings, chosen }: Template): SettingsChange {
   };
 }
 
-export function planCopy(
+export function planFor(
   template: Template,
   target: EquippedVehicle & Pick<Vehicle, "role" | "state">,
-): CopyPlan {
+): ApplyPlan {
   const { chosen } = template;
   const mayConfigure = permits(target.role, "configure");
   // A unit that has never reported has not told its fittings either.
@@ -99,7 +99,7 @@ export function planCopy(
 }
 
 /** How far one vehicle's plan has got. `limitsCross` says that a temperature limit was left out. */
-export type CopyJob = { id: string; name: string; plan: CopyPlan } & (
+export type ApplyJob = { id: string; name: string; plan: ApplyPlan } & (
   | { stage: "queued" | "unsent" }
   | { stage: "failed"; error: unknown }
   | { stage: "sent"; limitsCross: boolean }

@@ -6,7 +6,7 @@ import {
   temperatureLimitsCross,
 } from "@vanwarden/contract";
 import { useEffect, useRef, useState } from "react";
-import type { CopyJob } from "@/domain/copy-plan";
+import type { ApplyJob } from "@/domain/apply-plan";
 import { isAnswerLost } from "@/domain/request-error";
 import { RETRY_EVERY_MS } from "./account-cache";
 import { useAdapters } from "./adapters";
@@ -21,19 +21,19 @@ const AT_ONCE = 3;
 const hasAny = (values: object) => Object.keys(values).length > 0;
 
 /** Sends each vehicle its values, for as long as the screen is open and the server answers. */
-export function useCopyRun() {
+export function useApplyRun() {
   const call = useServer();
   const client = useQueryClient();
   const { backend } = useAdapters();
-  const [jobs, setJobs] = useState<CopyJob[]>([]);
-  const queue = useRef<CopyJob[]>([]);
+  const [jobs, setJobs] = useState<ApplyJob[]>([]);
+  const queue = useRef<ApplyJob[]>([]);
   useEffect(() => () => void queue.current.splice(0), []);
 
   const settingsOf = (id: string) => client.getQueryData<Settings>(KEYS.settings(id));
-  const update = (changed: CopyJob[]) =>
+  const update = (changed: ApplyJob[]) =>
     setJobs((known) => [...new Map([...known, ...changed].map((job) => [job.id, job])).values()]);
 
-  async function send(job: CopyJob): Promise<CopyJob> {
+  async function send(job: ApplyJob): Promise<ApplyJob> {
     const { id, plan } = job;
     const { interiorAboveC, interiorBelowC, ...otherLimits } = plan.limits;
     const limitsCross =
@@ -81,8 +81,8 @@ export function useCopyRun() {
   return {
     jobs,
     settingsOf,
-    start(some: Omit<CopyJob, "stage">[]) {
-      const queued = some.map((job): CopyJob => ({ ...job, stage: "queued" }));
+    start(some: Omit<ApplyJob, "stage">[]) {
+      const queued = some.map((job): ApplyJob => ({ ...job, stage: "queued" }));
       update(queued);
       queue.current = [...queued];
       for (let worker = 0; worker < AT_ONCE; worker++) void work();

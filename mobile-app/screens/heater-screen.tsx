@@ -2,8 +2,8 @@ import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { permits, SECOND_MS, settingsInForce } from "@vanwarden/contract";
 import { HeaterControls } from "@/components/heater/heater-controls";
 import { describeNextStart } from "@/components/timers/timer-view";
+import { useEvents } from "@/composition/use-events";
 import { useHeaterTimers } from "@/composition/use-heater-timers";
-import { useEvents } from "@/composition/use-history";
 import { useSettings } from "@/composition/use-settings";
 import { EmptyState } from "@/design-system";
 import type { KnownVehicle } from "@/domain/fleet";
@@ -15,7 +15,7 @@ import { LatestCommand } from "./parts/latest-command";
 import { VehicleScreen } from "./parts/vehicle-screen";
 import type { RouteProps } from "./routes";
 
-function Heating({ vehicle }: { vehicle: KnownVehicle }) {
+function Heater({ vehicle }: { vehicle: KnownVehicle }) {
   const copy = useCopy();
   const navigation = useNavigation();
   const { data: saved, isFetched } = useSettings(vehicle.id);
@@ -50,7 +50,7 @@ function Heating({ vehicle }: { vehicle: KnownVehicle }) {
   );
 }
 
-export function HeatingScreen({ route }: RouteProps<"Heater">) {
+export function HeaterScreen({ route }: RouteProps<"Heater">) {
   const { t } = useCopy();
 
   return (
@@ -59,7 +59,7 @@ export function HeatingScreen({ route }: RouteProps<"Heater">) {
         vehicle.heaterType === "none" ? (
           <EmptyState icon="fire-off" title={t("heater.types.none")} />
         ) : (
-          <Heating vehicle={vehicle} />
+          <Heater vehicle={vehicle} />
         )
       }
     </VehicleScreen>

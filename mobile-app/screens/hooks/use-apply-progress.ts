@@ -1,23 +1,23 @@
 import { concernsUnit } from "@vanwarden/contract";
 import { progressOf } from "@/components/apply/progress-view";
 import { useConnection } from "@/composition/connection";
+import { useApplyRun } from "@/composition/use-apply-run";
 import { useNow } from "@/composition/use-clock";
-import { useCopyRun } from "@/composition/use-copy-run";
 import { useFleetSnapshot } from "@/composition/use-fleet";
-import type { CopyJob } from "@/domain/copy-plan";
+import type { ApplyJob } from "@/domain/apply-plan";
 import { settingsPhaseOf } from "@/domain/settings-phase";
 import { isUnitSilent, stalenessOf } from "@/domain/vehicle-status";
 import { useCopy } from "@/i18n/use-copy";
 
 /** Looks at the units' answers once a second, however many come. */
-export function useCopyProgress() {
+export function useApplyProgress() {
   const copy = useCopy();
-  const { jobs, settingsOf, start } = useCopyRun();
+  const { jobs, settingsOf, start } = useApplyRun();
   const isLive = useConnection() === "live";
   const vehicles = useFleetSnapshot();
   const now = useNow(jobs.length > 0 ? 1000 : undefined);
 
-  function phaseOf({ id, plan }: CopyJob) {
+  function phaseOf({ id, plan }: ApplyJob) {
     const [vehicle, settings] = [vehicles[id], settingsOf(id)];
     if (!concernsUnit(plan.settings)) return "confirmed";
     if (!vehicle || !settings) return "unconfirmed";

@@ -1,0 +1,4 @@
+export const PAGED = {
+  initialPageParam: "",
+  getNextPageParam: ({ nextCursor }: { nextCursor: string | null }) => nextCursor,
+};
