@@ -11,6 +11,7 @@ import { isAnswerLost } from "@/domain/request-error";
 import { RETRY_EVERY_MS } from "./account-cache";
 import { useAdapters } from "./adapters";
 import { KEYS } from "./query-keys";
+import { storeAnswer } from "./store-answer";
 import { knownVehicles } from "./use-fleet";
 import { useServer } from "./use-server";
 import { storeSettings } from "./use-settings";
@@ -42,7 +43,7 @@ export function useApplyRun() {
     const limits = limitsCross ? otherLimits : plan.limits;
 
     if (hasAny(limits))
-      client.setQueryData(KEYS.limits(id), await call("saveLimits", { id, body: limits }));
+      await storeAnswer(client, KEYS.limits(id), await call("saveLimits", { id, body: limits }));
     if (hasAny(plan.settings))
       storeSettings(client, await call("saveSettings", { id, body: plan.settings }));
     return { ...job, stage: "sent", limitsCross };
@@ -63,7 +64,7 @@ export function useApplyRun() {
 
   // The socket brings the units' answers. This fetches those that it missed.
   useQuery({
-    queryKey: ["copy confirmations"],
+    queryKey: KEYS.awaitedSettings,
     async queryFn({ signal }) {
       for (const { id, stage, plan } of jobs) {
         const mayHaveAnswered = !isOffline(knownVehicles(client)[id]?.state ?? null, backend.now());

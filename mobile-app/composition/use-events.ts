@@ -39,8 +39,8 @@ export function useEvent(vehicleId: string, id: string) {
     // A list has it whole, but older backlog or an erasure may change it later.
     staleTime: MINUTE_MS,
     initialData: () =>
-      client
-        .getQueriesData<InfiniteData<EventPage>>({ queryKey: KEYS.events(vehicleId) })
+      [KEYS.events(vehicleId), KEYS.fleetEvents]
+        .flatMap((queryKey) => client.getQueriesData<InfiniteData<EventPage>>({ queryKey }))
         .flatMap(([, list]) => list?.pages.flatMap(({ items }) => items) ?? [])
         .find((event) => event.id === id),
   });

@@ -1,17 +1,16 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 import type { HeaterTimer, HeaterTimerChange, NewHeaterTimer } from "@vanwarden/contract";
-import { failureCodeOf } from "@/domain/request-error";
+import { ignoreIfGone } from "@/domain/request-error";
 import { RETRY_EVERY_MS } from "./account-cache";
 import { KEYS } from "./query-keys";
+import { storeAnswer } from "./store-answer";
 import { useServer } from "./use-server";
-
-const keyOf = (vehicleId: string) => [...KEYS.vehicle(vehicleId), "timers"];
 
 /** No message announces a change to them, so they are asked for again while somebody is looking. */
 export function useHeaterTimers(id: string, isWatched = false) {
   const call = useServer();
   return useQuery({
-    queryKey: keyOf(id),
+    queryKey: KEYS.timers(id),
     queryFn: () => call("listHeaterTimers", { id }),
     ...(isWatched && { refetchInterval: RETRY_EVERY_MS }),
   });
@@ -20,12 +19,9 @@ export function useHeaterTimers(id: string, isWatched = false) {
 export function useChangeTimers(vehicleId: string) {
   const call = useServer();
   const client = useQueryClient();
-  const queryKey = keyOf(vehicleId);
 
-  async function store(id: string, timer: HeaterTimer | null) {
-    // A list that is on its way may be older.
-    await client.cancelQueries({ queryKey });
-    client.setQueryData<HeaterTimer[]>(queryKey, (timers = []) =>
+  function store(id: string, timer: HeaterTimer | null) {
+    return storeAnswer<HeaterTimer[]>(client, KEYS.timers(vehicleId), (timers = []) =>
       timers
         .filter((other) => other.id !== id)
         .concat(timer ?? [])
@@ -42,9 +38,7 @@ export function useChangeTimers(vehicleId: string) {
       await store(id, await call("changeHeaterTimer", { id, body }));
     },
     async remove(id: string) {
-      await call("deleteHeaterTimer", { id }).catch((error) => {
-        if (failureCodeOf(error) !== "not_found") throw error;
-      });
+      await call("deleteHeaterTimer", { id }).catch(ignoreIfGone);
       await store(id, null);
     },
   };

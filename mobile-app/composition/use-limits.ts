@@ -1,6 +1,7 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 import type { Limits, TemporaryMode } from "@vanwarden/contract";
 import { KEYS } from "./query-keys";
+import { storeAnswer } from "./store-answer";
 import { refetchFleet } from "./use-fleet";
 import { useServer } from "./use-server";
 
@@ -16,9 +17,7 @@ export function useSaveLimits(id: string) {
   const call = useServer();
   const client = useQueryClient();
   return async (body: Partial<Limits>) => {
-    const saved = await call("saveLimits", { id, body });
-    await client.cancelQueries({ queryKey: KEYS.limits(id) });
-    client.setQueryData(KEYS.limits(id), saved);
+    await storeAnswer(client, KEYS.limits(id), await call("saveLimits", { id, body }));
   };
 }
 

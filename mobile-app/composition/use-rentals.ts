@@ -3,33 +3,29 @@ import { permits, type Rental } from "@vanwarden/contract";
 import { type Fleet, rentalEnded, rentalReceived } from "@/domain/fleet";
 import { ignoreIfGone } from "@/domain/request-error";
 import { RETRY_EVERY_MS } from "./account-cache";
-import { PAGED } from "./paging";
+import { PAGED, pollInterval } from "./paging";
 import { KEYS } from "./query-keys";
+import { storeAnswer } from "./store-answer";
 import { changeFleet, useFleetSelector } from "./use-fleet";
 import { useServer } from "./use-server";
-
-const listKey = (vehicleId?: string) =>
-  vehicleId ? [...KEYS.vehicle(vehicleId), "rentals"] : [...KEYS.vehicle("all"), "fleetRentals"];
-
-const rentalKey = (vehicleId: string, id: string) => [...KEYS.vehicle(vehicleId), "rental", id];
 
 /** Of one vehicle, or of all. No message announces a statement, so it is asked for while it is looked at. */
 export function useRentals(vehicleId: string | undefined, isWatched: boolean) {
   const call = useServer();
   return useInfiniteQuery({
-    queryKey: listKey(vehicleId),
+    queryKey: vehicleId ? KEYS.rentals(vehicleId) : KEYS.fleetRentals,
     queryFn: ({ pageParam }) =>
       call("listRentals", { query: { vehicleId, cursor: pageParam || undefined } }),
     ...PAGED,
     enabled: isWatched,
-    refetchInterval: ({ state }) => RETRY_EVERY_MS * (state.data?.pages.length ?? 1),
+    refetchInterval: pollInterval,
   });
 }
 
 export function useRental(vehicleId: string, id: string, isWatched: boolean) {
   const call = useServer();
   return useQuery({
-    queryKey: rentalKey(vehicleId, id),
+    queryKey: KEYS.rental(vehicleId, id),
     queryFn: () => call("readRental", { id }),
     enabled: isWatched,
     refetchInterval: RETRY_EVERY_MS,
@@ -50,15 +46,13 @@ export function useRentalChanges() {
   const call = useServer();
 
   function refetchLists(vehicleId: string) {
-    for (const queryKey of [listKey(vehicleId), listKey()])
+    for (const queryKey of [KEYS.rentals(vehicleId), KEYS.fleetRentals])
       void client.invalidateQueries({ queryKey });
   }
 
   return {
     async store(rental: Rental) {
-      const queryKey = rentalKey(rental.vehicleId, rental.id);
-      await client.cancelQueries({ queryKey });
-      client.setQueryData(queryKey, rental);
+      await storeAnswer(client, KEYS.rental(rental.vehicleId, rental.id), rental);
       changeFleet(client, [rentalReceived(rental)]);
       refetchLists(rental.vehicleId);
       return rental;
@@ -67,7 +61,7 @@ export function useRentalChanges() {
     async remove(rental: Rental) {
       await call("deleteRental", { id: rental.id }).catch(ignoreIfGone);
       changeFleet(client, [rentalEnded(rental)]);
-      client.removeQueries({ queryKey: rentalKey(rental.vehicleId, rental.id) });
+      client.removeQueries({ queryKey: KEYS.rental(rental.vehicleId, rental.id) });
       refetchLists(rental.vehicleId);
     },
   };

@@ -5,14 +5,11 @@ import { KEYS } from "./query-keys";
 import { useChangeFleet } from "./use-fleet";
 import { useServer } from "./use-server";
 
-// By its time, so that a link that has been replaced is never shown.
-const keyOf = (id: string, reportedAt: string) => [...KEYS.vehicle(id), "theft-link", reportedAt];
-
 export function useTheftLink(id: string, reportedAt: string) {
   const call = useServer();
   const { backend } = useAdapters();
   return useQuery({
-    queryKey: keyOf(id, reportedAt),
+    queryKey: KEYS.theftLink(id, reportedAt),
     queryFn: () => call("readTheftLink", { id }),
     select: (link) => ({ ...link, url: backend.urlOf(link.path) }),
   });
@@ -26,7 +23,7 @@ export function useChangeTheftLink(id: string) {
     async make() {
       const link = await call("makeTheftLink", { id });
       const { reportedAt, expiresAt } = link;
-      client.setQueryData(keyOf(id, reportedAt), link);
+      client.setQueryData(KEYS.theftLink(id, reportedAt), link);
       changeFleet(theftReported(id, { reportedAt, expiresAt }));
     },
     async end() {

@@ -12,7 +12,7 @@ export function useTrends(id: string, days: number) {
   const { backend } = useAdapters();
   const reportedMs = Date.parse(useVehicle(id)?.state?.reportedAt ?? "");
   return useQuery({
-    queryKey: [...KEYS.vehicle(id), "trends", days],
+    queryKey: KEYS.trends(id, days),
     async queryFn() {
       const toMs = backend.now();
       const fromMs = toMs - days * DAY_MS;

@@ -16,7 +16,7 @@ export function useTripUnderWay(id: string, status: VehicleStatus, isWatched: bo
   const isMoving = liveSpeed(status) !== null;
 
   const { data: trip } = useQuery({
-    queryKey: [...KEYS.vehicle(id), "trip under way"],
+    queryKey: KEYS.tripUnderWay(id),
     async queryFn() {
       const { items } = await call("listTrips", { id, query: { from: toInstant(now - DAY_MS) } });
       const [latest] = items;

@@ -34,7 +34,7 @@ export function useTrip(vehicleId: string, tripId: string) {
   }
 
   return useQuery({
-    queryKey: [...KEYS.vehicle(vehicleId), "trip", tripId],
+    queryKey: KEYS.trip(vehicleId, tripId),
     queryFn({ client, queryKey }) {
       const shown = client.getQueryData<Trip>(queryKey);
       const isInvalid = client.getQueryState(queryKey)?.isInvalidated;

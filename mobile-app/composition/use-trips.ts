@@ -1,7 +1,6 @@
 import { skipToken, useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { type TripFilter, toInstant } from "@vanwarden/contract";
-import { RETRY_EVERY_MS } from "./account-cache";
-import { PAGED } from "./paging";
+import { PAGED, pollInterval } from "./paging";
 import { KEYS } from "./query-keys";
 import { useServer } from "./use-server";
 
@@ -9,19 +8,19 @@ import { useServer } from "./use-server";
 export function useTrips(id: string, filter: TripFilter, isWatched: boolean) {
   const call = useServer();
   return useInfiniteQuery({
-    queryKey: [...KEYS.vehicle(id), "trips", filter],
+    queryKey: [...KEYS.trips(id), filter],
     queryFn: ({ pageParam }) =>
       call("listTrips", { id, query: { ...filter, cursor: pageParam || undefined } }),
     ...PAGED,
     enabled: isWatched,
-    refetchInterval: ({ state }) => RETRY_EVERY_MS * (state.data?.pages.length ?? 1),
+    refetchInterval: pollInterval,
   });
 }
 
 export function usePastPosition(id: string, atMs: number | null) {
   const call = useServer();
   return useQuery({
-    queryKey: [...KEYS.vehicle(id), "position", atMs],
+    queryKey: KEYS.position(id, atMs),
     queryFn:
       atMs === null
         ? skipToken

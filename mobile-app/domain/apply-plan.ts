@@ -15,6 +15,7 @@ import {
   type Vehicle,
 } from "@vanwarden/contract";
 import type { EquippedVehicle } from "./abilities";
+import { pick } from "./edits";
 import { categoriesOf } from "./event-codes";
 
 export type SettingName = keyof UnitSettings;
@@ -47,12 +48,6 @@ export function valuesToApply(source: EquippedVehicle) {
     // Gas always pushes.
     alerts: categoriesOf(source).filter((category) => category !== "gas"),
   };
-}
-
-function pick<Values, Name extends keyof Values>(values: Values, names: Name[]) {
-  return Object.fromEntries(names.map((name) => [name, values[name]])) as Partial<
-    Pick<Values, Name>
-  >;
 }
 
 /** Names every code of the chosen categories, so that the other vehicle's own exceptions end. */

@@ -19,7 +19,11 @@ export function isAnswerLost(error: unknown): boolean {
   return ["unreachable", "unavailable"].includes(failureCodeOf(error));
 }
 
+export function isNotFound(error: unknown): boolean {
+  return failureCodeOf(error) === "not_found";
+}
+
 /** For a deletion: the thing is gone already, as after a try whose answer was lost. */
 export function ignoreIfGone(error: unknown): void {
-  if (failureCodeOf(error) !== "not_found") throw error;
+  if (!isNotFound(error)) throw error;
 }

@@ -4,7 +4,14 @@ import { useState } from "react";
 import { LimitsForm } from "@/components/limits/limits-form";
 import { useConnection } from "@/composition/connection";
 import { useLimits, useSaveLimits } from "@/composition/use-limits";
-import { ActionButton, Column, FormScroll, Notice, SPACING, useSnackbar } from "@/design-system";
+import {
+  ActionButton,
+  Column,
+  FormScroll,
+  ProblemNotice,
+  SPACING,
+  useSnackbar,
+} from "@/design-system";
 import { differences, pick } from "@/domain/edits";
 import type { KnownVehicle } from "@/domain/fleet";
 import { describeFailure } from "@/i18n/phrases";
@@ -51,7 +58,7 @@ function LimitsEditor({ vehicle, saved }: { vehicle: KnownVehicle; saved: Limits
       </FormScroll>
       {(hasChanges || problem) && (
         <Column gap="sm" style={{ paddingBottom: SPACING.md }}>
-          {problem ? <Notice tone="caution" icon="alert-circle-outline" title={problem} /> : null}
+          {problem ? <ProblemNotice title={problem} /> : null}
           <ActionButton
             label={t("common.save")}
             busy={isPending}

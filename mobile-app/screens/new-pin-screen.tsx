@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useConnection } from "@/composition/connection";
 import { useServer } from "@/composition/use-server";
-import { ActionButton, AppText, Notice, PageScroll, useConfirm } from "@/design-system";
+import { ActionButton, AppText, PageScroll, ProblemNotice } from "@/design-system";
 import { isAnswerLost } from "@/domain/request-error";
 import { useCopy } from "@/i18n/use-copy";
 import { useAction } from "./hooks/use-action";
@@ -14,21 +14,17 @@ export function NewPinScreen({ route }: RouteProps<"NewPin">) {
   const { t } = useCopy();
   const navigation = useNavigation();
   const call = useServer();
-  const confirm = useConfirm();
   const isLive = useConnection() === "live";
   const { vehicleId } = route.params;
   const [{ pin, isLost }, setOutcome] = useState<{ pin?: string; isLost?: true }>({});
-  const renewal = useAction(() =>
-    call("renewPin", { id: vehicleId }).then(setOutcome, (error) => {
-      if (isAnswerLost(error)) setOutcome({ isLost: true });
-      throw error;
-    }),
+  const renewal = useAction(
+    () =>
+      call("renewPin", { id: vehicleId }).then(setOutcome, (error) => {
+        if (isAnswerLost(error)) setOutcome({ isLost: true });
+        throw error;
+      }),
+    { title: t("pin.question"), body: t("pin.questionDetail"), confirmLabel: t("pin.make") },
   );
-
-  async function askToRenew() {
-    const question = { title: t("pin.question"), body: t("pin.questionDetail") };
-    if (await confirm({ ...question, confirmLabel: t("pin.make") })) renewal.onPress();
-  }
 
   return (
     <VehicleScreen vehicleId={vehicleId} needs="renew_pin" title={t("pin.title")}>
@@ -39,20 +35,8 @@ export function NewPinScreen({ route }: RouteProps<"NewPin">) {
           ) : (
             <>
               <AppText muted>{t("pin.intro")}</AppText>
-              {isLost && (
-                <Notice
-                  tone="caution"
-                  icon="alert-circle-outline"
-                  title={t("pin.lost")}
-                  detail={t("pin.lostDetail")}
-                />
-              )}
-              <ActionButton
-                label={t("pin.make")}
-                disabled={!isLive}
-                busy={renewal.busy}
-                onPress={askToRenew}
-              />
+              {isLost && <ProblemNotice title={t("pin.lost")} detail={t("pin.lostDetail")} />}
+              <ActionButton label={t("pin.make")} disabled={!isLive} {...renewal} />
             </>
           )}
         </PageScroll>

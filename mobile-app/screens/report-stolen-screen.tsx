@@ -13,7 +13,6 @@ import {
   PageScroll,
   Panel,
   TitledPanel,
-  useConfirm,
   useSnackbar,
 } from "@/design-system";
 import type { KnownVehicle } from "@/domain/fleet";
@@ -65,21 +64,18 @@ function ActiveLink({ vehicle, reportedAt }: { vehicle: KnownVehicle; reportedAt
 
 function LinkActions({ vehicleId }: OfVehicle) {
   const { t } = useCopy();
-  const confirm = useConfirm();
   const showSnackbar = useSnackbar();
   const { make, end } = useChangeTheftLink(vehicleId);
-  const agreesTo = (action: "replace" | "end") =>
-    confirm({
-      title: t(`theft.${action}Question`),
-      body: t(`theft.${action}Detail`, DAYS),
-      confirmLabel: t(`theft.${action}`),
-    });
-  const replacing = useAction(async () => (await agreesTo("replace")) && make());
+  const questionOn = (action: "replace" | "end") => ({
+    title: t(`theft.${action}Question`),
+    body: t(`theft.${action}Detail`, DAYS),
+    confirmLabel: t(`theft.${action}`),
+  });
+  const replacing = useAction(make, questionOn("replace"));
   const ending = useAction(async () => {
-    if (!(await agreesTo("end"))) return;
     await end();
     showSnackbar({ text: t("theft.ended") });
-  });
+  }, questionOn("end"));
   return (
     <Panel rows>
       <LinkRow icon="autorenew" label={t("theft.replace")} {...replacing} />

@@ -5,7 +5,7 @@ import { useExport } from "@/composition/use-export";
 import { useTrip } from "@/composition/use-trip";
 import { usePastPosition } from "@/composition/use-trips";
 import { EmptyState } from "@/design-system";
-import { failureCodeOf } from "@/domain/request-error";
+import { isNotFound } from "@/domain/request-error";
 import { joinParts } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
 import { ExportButton } from "./parts/export-button";
@@ -18,7 +18,7 @@ export function TripDetailScreen({ route }: RouteProps<"TripDetail">) {
   const { t, formats } = copy;
   const { vehicleId, tripId, at } = route.params;
   const query = useTrip(vehicleId, tripId);
-  const isGone = query.error !== null && failureCodeOf(query.error) === "not_found";
+  const isGone = isNotFound(query.error);
   const trip = isGone ? undefined : query.data;
   const { data: found } = usePastPosition(vehicleId, at ? Date.parse(at) : null);
   const lookup = useMemo(() => (at && found ? { at, found } : undefined), [at, found]);

@@ -1,4 +1,10 @@
-import { type ActionState, Notice, type NoticeProps, usePressGuard } from "@/design-system";
+import {
+  type ActionState,
+  Notice,
+  type NoticeProps,
+  ProblemNotice,
+  usePressGuard,
+} from "@/design-system";
 import { useCopy } from "@/i18n/use-copy";
 
 type Text = Pick<NoticeProps, "title" | "detail">;
@@ -20,12 +26,5 @@ export function OpenCommandNotice({ id, isQueued, stop, ...text }: OpenProps) {
 
 export function FailedCommandNotice({ onDismiss, ...text }: Text & { onDismiss(): void }) {
   const { t } = useCopy();
-  return (
-    <Notice
-      {...text}
-      tone="caution"
-      icon="alert-circle-outline"
-      action={{ label: t("common.ok"), onPress: onDismiss }}
-    />
-  );
+  return <ProblemNotice {...text} action={{ label: t("common.ok"), onPress: onDismiss }} />;
 }

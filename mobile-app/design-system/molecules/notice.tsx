@@ -45,6 +45,12 @@ export function Notice({ title, detail, tone, icon, action, secondAction }: Noti
   );
 }
 
+export type Problem = Pick<NoticeProps, "title" | "detail" | "action">;
+
+export function ProblemNotice(problem: Problem) {
+  return <Notice tone="caution" icon="alert-circle-outline" {...problem} />;
+}
+
 const styles = StyleSheet.create({
   notice: {
     minHeight: SIZE.button,

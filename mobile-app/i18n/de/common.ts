@@ -15,6 +15,7 @@ export const common: typeof english = {
     more: "{{label}}: mehr",
     today: "Heute",
     yesterday: "Gestern",
+    checkEntries: "Prüfe die markierten Angaben.",
     clearFilters: "Filter zurücksetzen",
     notLoaded: "Das konnte nicht geladen werden",
   },

@@ -39,7 +39,6 @@ export const timers: typeof english = {
     lastDayProblem: "Gib einen Tag von heute bis {{day}} ein.",
     onlyHere:
       "Er startet nur im Umkreis von {{distance}} um den Ort, an dem das Fahrzeug beim Speichern oder Einschalten steht. Fällt ein Start aus, sagt dir eine Mitteilung, warum.",
-    checkEntries: "Prüfe die markierten Angaben.",
     saveAndSwitchOn: "Speichern und einschalten",
     delete: "Timer löschen",
     deleteQuestion: "Diesen Timer löschen?",

@@ -13,6 +13,7 @@ export const common = {
     more: "{{label}}: more",
     today: "Today",
     yesterday: "Yesterday",
+    checkEntries: "Check the marked entries.",
     clearFilters: "Clear filters",
     notLoaded: "This couldn't be loaded",
   },

@@ -37,7 +37,6 @@ export const timers = {
     lastDayProblem: "Enter a day from today to {{day}}.",
     onlyHere:
       "It starts only within {{distance}} of where the vehicle stands when you save it or switch it on. If a start is skipped, a push tells you why.",
-    checkEntries: "Check the marked entries.",
     saveAndSwitchOn: "Save and switch on",
     delete: "Delete timer",
     deleteQuestion: "Delete this timer?",

@@ -1,7 +1,6 @@
-import { useMutation } from "@tanstack/react-query";
 import type { Rental, RentalChange } from "@vanwarden/contract";
 import { useState } from "react";
-import { Keyboard } from "react-native";
+import { SubmitButton } from "@/components/forms/submit-button";
 import {
   defaultEntries,
   type RentalEntries,
@@ -12,13 +11,12 @@ import { RentalFields } from "@/components/rentals/rental-fields";
 import { describeOverlap } from "@/components/rentals/rental-view";
 import { useNow } from "@/composition/use-clock";
 import { useRentalChanges, useRentals } from "@/composition/use-rentals";
-import { ActionButton, AppText, FormOutcome, FormScroll, Notice } from "@/design-system";
+import { AppText, FormScroll } from "@/design-system";
 import { newIdempotencyKey } from "@/domain/idempotency-key";
-import { isAnswerLost, RequestError } from "@/domain/request-error";
+import { RequestError } from "@/domain/request-error";
 import type { Copy } from "@/i18n/copy";
-import { describeFailure } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
-import { useLeaveGuard } from "../hooks/use-leave-guard";
+import { useSubmit } from "../hooks/use-submit";
 
 type Props = {
   vehicleId: string;
@@ -32,8 +30,7 @@ type Props = {
 
 function adviceOn(copy: Copy, error: unknown) {
   const other = error instanceof RequestError && error.failure?.rental;
-  if (other) return describeOverlap(copy, other);
-  return isAnswerLost(error) ? copy.t("advice.lostAnswer") : undefined;
+  return other ? describeOverlap(copy, other) : undefined;
 }
 
 const newDraft = (edits: Partial<RentalEntries>) => ({ edits, key: newIdempotencyKey() });
@@ -45,25 +42,14 @@ export function RentalForm({ vehicleId, task, intro, submitLabel, onSubmit, onDo
   const known = useRentals(vehicleId, true).data?.pages.flatMap(({ items }) => items) ?? [];
   const neighbours = known.filter(({ id }) => id !== task.rental?.id);
   const [{ edits, key }, setDraft] = useState(() => newDraft({}));
-  const [wasSent, setWasSent] = useState(false);
   const { change, problems, hasReturn } = readEntries(copy, { ...task, neighbours }, edits, now);
-  const allowLeave = useLeaveGuard(Object.keys(edits).length > 0);
-
-  const { mutate, isPending, error } = useMutation({
-    mutationFn: () => onSubmit(change, key).then(store),
+  const { wasTried, button } = useSubmit({
+    request: Object.keys(problems).length === 0 ? change : undefined,
+    hasChanges: Object.keys(edits).length > 0,
+    send: (request) => onSubmit(request, key).then(store),
+    adviceOn: (error) => adviceOn(copy, error),
+    onDone,
   });
-
-  function send() {
-    setWasSent(true);
-    if (Object.keys(problems).length > 0) return;
-    Keyboard.dismiss();
-    mutate(undefined, {
-      onSuccess(rental) {
-        allowLeave();
-        onDone(rental);
-      },
-    });
-  }
 
   return (
     <FormScroll>
@@ -71,21 +57,11 @@ export function RentalForm({ vehicleId, task, intro, submitLabel, onSubmit, onDo
       <RentalFields
         kind={task.kind}
         entries={{ ...defaultEntries(copy, task, now), ...edits }}
-        problems={wasSent ? problems : {}}
+        problems={wasTried ? problems : {}}
         hasReturn={hasReturn}
         onEdit={(edit) => setDraft((draft) => newDraft({ ...draft.edits, ...edit }))}
       />
-      {error && (
-        <FormOutcome>
-          <Notice
-            tone="caution"
-            icon="alert-circle-outline"
-            title={describeFailure(copy, error)}
-            detail={adviceOn(copy, error)}
-          />
-        </FormOutcome>
-      )}
-      <ActionButton label={submitLabel} busy={isPending} onPress={send} />
+      <SubmitButton label={submitLabel} {...button} />
     </FormScroll>
   );
 }

@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { useRental } from "@/composition/use-rentals";
 import { EmptyState } from "@/design-system";
 import type { KnownVehicle } from "@/domain/fleet";
-import { failureCodeOf } from "@/domain/request-error";
+import { isNotFound } from "@/domain/request-error";
 import { useCopy } from "@/i18n/use-copy";
 import type { OfRental } from "../routes";
 import { NotLoaded } from "./not-loaded";
@@ -22,7 +22,7 @@ type Props = OfRental & {
 export function RentalFrame({ vehicleId, rentalId, title, needs, trailing, children }: Props) {
   const { t } = useCopy();
   const query = useRental(vehicleId, rentalId, useIsFocused());
-  const isGone = failureCodeOf(query.error) === "not_found";
+  const isGone = isNotFound(query.error);
   const rental = isGone ? undefined : query.data;
   const withoutRental = isGone ? (
     <EmptyState icon="key-variant" title={t("rentals.gone")} />

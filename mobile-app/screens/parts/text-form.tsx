@@ -4,7 +4,8 @@ import { Keyboard, type TextInput } from "react-native";
 import type { z } from "zod";
 import type { FieldSpec } from "@/components/forms/fields";
 import { FormInput } from "@/components/forms/form-input";
-import { ActionButton, FormOutcome, Notice, type Tone } from "@/design-system";
+import { SubmitButton } from "@/components/forms/submit-button";
+import type { Problem, Tone } from "@/design-system";
 import { differences, pick } from "@/domain/edits";
 import { failureCodeOf, type RequestError } from "@/domain/request-error";
 import type { CopyKey } from "@/i18n/copy";
@@ -43,7 +44,7 @@ export function TextForm<Values, Result>({
   const copy = useCopy();
   const specs = Object.entries<FieldSpec>(fields);
   const inputs = useRef<(TextInput | null)[]>([]);
-  const [failure, setFailure] = useState<{ title: string; detail?: string } | null>(null);
+  const [failure, setFailure] = useState<Problem | null>(null);
   const saved = Object.fromEntries(specs.map(([name]) => [name, stored?.[name] ?? ""]));
   const [defaultValues] = useState(saved);
 
@@ -107,12 +108,7 @@ export function TextForm<Values, Result>({
           )}
         </form.Field>
       ))}
-      {failure !== null && (
-        <FormOutcome>
-          <Notice tone="caution" icon="alert-circle-outline" {...failure} />
-        </FormOutcome>
-      )}
-      <ActionButton {...submit} busy={isSubmitting} onPress={send} />
+      <SubmitButton problem={failure} {...submit} busy={isSubmitting} onPress={send} />
     </>
   );
 }
