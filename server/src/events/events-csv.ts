@@ -11,7 +11,7 @@ import {
 import type { VisibleVehicle } from "../access/vehicle-access";
 import { type CsvColumn, createCsv } from "../platform/csv";
 import type { Queryable } from "../platform/database/database";
-import { readEventPage } from "./read-events";
+import { readAllEvents } from "./read-events";
 
 type Names<Key extends string> = Record<Key, Record<Language, string>>;
 
@@ -35,15 +35,6 @@ const SOURCES: Names<EventSource> = {
 };
 
 export function eventsCsv(db: Queryable, vehicle: VisibleVehicle, query: EventExport) {
-  async function* pages() {
-    let cursor: string | undefined;
-    do {
-      const page = await readEventPage(db, vehicle, { ...query, cursor });
-      cursor = page.nextCursor ?? undefined;
-      yield page.items;
-    } while (cursor);
-  }
-
   const csv = createCsv(query);
   const { language } = csv;
   function nameOfZone({ snapshot, zoneId }: VehicleEvent) {
@@ -79,5 +70,5 @@ export function eventsCsv(db: Queryable, vehicle: VisibleVehicle, query: EventEx
       cell: (event) => csv.figure(event.snapshot.batteryV, 1),
     },
   ];
-  return csv.file(columns, pages());
+  return csv.file(columns, readAllEvents(db, vehicle, query));
 }

@@ -1,6 +1,5 @@
 import {
   EVENT_CATALOGUE,
-  EVENT_CATEGORIES,
   type EventPage,
   type EventQuery,
   mayKnowOf,
@@ -13,7 +12,7 @@ import { eventSeenBy } from "../access/as-seen-by";
 import { personWithId } from "../access/person";
 import type { Access } from "../access/vehicle-access";
 import type { Queryable } from "../platform/database/database";
-import { PAGE_LIMIT, readCursor, toPage } from "../platform/http/paging";
+import { PAGE_LIMIT, readCursor, toCursor, toPage } from "../platform/http/paging";
 
 export const EVENT_COLUMNS = `id, vehicle_id AS "vehicleId", code, category, zone_id AS "zoneId",
   command_id AS "commandId", lat, lon, place ->> 'en' AS address, place, snapshot, detail,
@@ -21,6 +20,8 @@ export const EVENT_COLUMNS = `id, vehicle_id AS "vehicleId", code, category, zon
 
 /** Always true. A query needs it to use the index by vehicle and time alone. */
 export const OF_ANY_CATEGORY = "arrival > 0";
+
+const EVENTS_PER_CHUNK = 1000;
 
 const CODES = Object.keys(EVENT_CATALOGUE).map(Number);
 
@@ -35,6 +36,8 @@ export function readEventsByIds(db: Queryable, ids: string[]): Promise<VehicleEv
 
 type EventRow = VehicleEvent & { arrival: number };
 
+const sortKeyOf = ({ occurredAt, arrival }: EventRow) => [Date.parse(occurredAt), arrival];
+
 /** The time and arrival before which a page's events lie. */
 export function pageBound({ cursor, to = "infinity" }: EventQuery) {
   const [cursorMs, cursorArrival] = readCursor(cursor, 2);
@@ -44,11 +47,7 @@ export function pageBound({ cursor, to = "infinity" }: EventQuery) {
 
 export function toEventPage(rows: EventRow[], access: Access[]): EventPage {
   const viewers = new Map(access.map((each) => [each.id, each]));
-  const page = toPage(
-    rows,
-    ({ arrival, ...event }) => event,
-    (row) => [Date.parse(row.occurredAt), row.arrival],
-  );
+  const page = toPage(rows, ({ arrival, ...event }) => event, sortKeyOf);
   const items = page.items.flatMap((event) => {
     const viewer = viewers.get(event.vehicleId);
     return viewer ? eventSeenBy(event, viewer) : [];
@@ -56,32 +55,40 @@ export function toEventPage(rows: EventRow[], access: Access[]): EventPage {
   return { ...page, items };
 }
 
+function readNewest(db: Queryable, vehicle: Access, query: EventQuery, limit: number) {
+  const { category, from = "-infinity" } = query;
+  return db.query<EventRow>(
+    `SELECT ${EVENT_COLUMNS}, arrival FROM events
+     WHERE vehicle_id = $1 AND ${category ? "category = $7" : OF_ANY_CATEGORY}
+       AND code <> ALL($2::int[]) AND occurred_at >= greatest($3::timestamptz, $4)
+       AND (occurred_at, arrival) < ($5, $6)
+     ORDER BY occurred_at DESC, arrival DESC LIMIT ${limit}`,
+    [
+      vehicle.id,
+      HIDDEN_CODES.get(vehicle.role),
+      from,
+      vehicle.since,
+      ...pageBound(query),
+      ...(category ? [category] : []),
+    ],
+  );
+}
+
 export async function readEventPage(
   db: Queryable,
   vehicle: Access,
   query: EventQuery,
 ): Promise<EventPage> {
-  const { category, from = "-infinity" } = query;
+  return toEventPage(await readNewest(db, vehicle, query, PAGE_LIMIT), [vehicle]);
+}
 
-  // A page from each category, merged: one index serves every filter at the same small cost.
-  const rows = await db.query<EventRow>(
-    `SELECT ${EVENT_COLUMNS}, arrival FROM (
-       SELECT newest.* FROM unnest($2::text[]) AS wanted(name), LATERAL (
-         SELECT * FROM events
-         WHERE vehicle_id = $1 AND category = wanted.name AND code <> ALL($6::int[])
-           AND occurred_at >= greatest($3::timestamptz, $7) AND (occurred_at, arrival) < ($4, $5)
-         ORDER BY occurred_at DESC, arrival DESC LIMIT ${PAGE_LIMIT}
-       ) AS newest
-       ORDER BY occurred_at DESC, arrival DESC LIMIT ${PAGE_LIMIT}
-     ) AS page`,
-    [
-      vehicle.id,
-      category ? [category] : EVENT_CATEGORIES,
-      from,
-      ...pageBound(query),
-      HIDDEN_CODES.get(vehicle.role),
-      vehicle.since,
-    ],
-  );
-  return toEventPage(rows, [vehicle]);
+/** Newest first, in chunks. */
+export async function* readAllEvents(db: Queryable, vehicle: Access, filter: EventQuery) {
+  let cursor: string | undefined;
+  do {
+    const rows = await readNewest(db, vehicle, { ...filter, cursor }, EVENTS_PER_CHUNK);
+    const last = rows[EVENTS_PER_CHUNK - 1];
+    cursor = last && toCursor(sortKeyOf(last));
+    yield rows.flatMap((row) => eventSeenBy(row, vehicle));
+  } while (cursor);
 }

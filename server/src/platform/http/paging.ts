@@ -11,6 +11,8 @@ export function readCursor(cursor: string | undefined, length: number): number[]
   return parts.map(Number);
 }
 
+export const toCursor = (sortKey: number[]) => sortKey.join("_");
+
 /** One row more than a page tells whether another page follows. */
 export const PAGE_LIMIT = PAGE_SIZE + 1;
 
@@ -22,6 +24,6 @@ export function toPage<Row, Item>(
   const last = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
   return {
     items: rows.slice(0, PAGE_SIZE).map(toItem),
-    nextCursor: last ? sortKey(last).join("_") : null,
+    nextCursor: last ? toCursor(sortKey(last)) : null,
   };
 }
