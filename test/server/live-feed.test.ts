@@ -7,6 +7,7 @@ import { subscribe } from "../../server/src/platform/bus/subscribe";
 import { readVehiclesByIds } from "../../server/src/vehicles/read-vehicles";
 import { startFakeServer } from "../fake-server/fake-server";
 import { recordingLog } from "../support/log";
+import { letIn, offerOf } from "../support/people";
 import { doorAlarm, fixAt, range, reading, zonesWith } from "../support/reports";
 import { setUpWorld } from "../support/world";
 
@@ -60,6 +61,26 @@ test("a guest's state stays trimmed when it comes small", async () => {
       .poll(() => owner.states.at(-1))
       .toMatchObject({ ...shown, alarmCause: { code: 101 } });
   }
+});
+
+test("small states stop with the access, and a new role begins with a whole one", async () => {
+  const vehicle = await world.vehicle();
+  const manager = await world.person(vehicle, "manager");
+  const phone = await world.phone({ ...manager, smallStates: true });
+  const owner = await openApp(world.url, vehicle.account.token);
+  async function move(n) {
+    await vehicle.link.report(position(n));
+    await expect.poll(() => owner.states.at(-1)?.lat).toBe(position(n).fix.lat);
+  }
+
+  for (const n of [1, 2]) await move(n);
+  await vehicle.account.call("endGrant", manager.grant);
+  await move(3);
+  await letIn(vehicle.account, manager, offerOf(world.clock, vehicle, "manager"));
+  await move(4);
+  await expect
+    .poll(() => phone.heard.map(({ name }) => name).filter((name) => /^state|removed/.test(name)))
+    .toEqual(["state:update", "state:small", "vehicle:removed", "state:update"]);
 });
 
 test("the app connects anew when a small state fits none that it has", async () => {
