@@ -9,8 +9,8 @@ import { slicesOf } from "../platform/slices";
 import { addTrendSamples, type TrendSample } from "../trends/trend-store";
 import { postFixes, type VehicleSample } from "../trips/fix-inbox";
 import type { EventBatch } from "../watch/event-batch";
-import { isUrgentChange } from "../watch/urgent-change";
 import type { Effects } from "./effects";
+import { isUrgentChange } from "./urgent-change";
 
 // As many as fit into one notification.
 const IDS_PER_MESSAGE = 200;

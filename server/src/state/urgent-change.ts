@@ -1,7 +1,7 @@
 import { MEASURED_FIELDS, readingSchema } from "@vanwarden/contract";
 import equal from "fast-deep-equal";
-import { describeFindings } from "./describe-state";
-import type { WatchState } from "./watch-state";
+import { describeFindings } from "../watch/describe-state";
+import type { WatchState } from "../watch/watch-state";
 
 const MAY_WAIT = new Set<string>(MEASURED_FIELDS.filter((field) => field !== "gasPpm"));
 const URGENT_FIELDS = readingSchema.keyof().options.filter((field) => !MAY_WAIT.has(field));
