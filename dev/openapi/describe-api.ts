@@ -8,7 +8,7 @@ export const OPENAPI_FILE = new URL("../../docs/openapi.json", import.meta.url);
 
 const INTRODUCTION = `Times are ISO 8601 with an offset, and are answered in UTC. \`from\` is inclusive and \`to\` exclusive. Ignore fields that you don't know. What the caller may not see answers 404, and what their role does not allow 403.
 
-Live updates come over socket.io on the same address, with \`auth: {token}\`. \`state:update\`, \`event:new\`, \`command:update\`, \`settings:update\`, \`vehicle:update\` and \`profile:update\` each carry the whole VehicleState, Event, Command, Settings, Vehicle or User, and \`vehicle:removed\` carries \`{vehicleId}\`. \`grants:update\` carries nothing, and tells an owner or manager to list the grants again. Missed messages are not replayed, so refetch on every connect.`;
+Live updates come over socket.io on the same address, with \`auth: {token}\`. \`state:update\`, \`event:new\`, \`command:update\`, \`settings:update\`, \`vehicle:update\` and \`profile:update\` each carry the whole VehicleState, Event, Command, Settings, Vehicle or User, and \`vehicle:removed\` carries \`{vehicleId}\`. \`grants:update\` carries nothing, and tells an owner or manager to list the grants again. Missed messages are not replayed, so refetch on every connect. docs/live-updates.md says which states may wait, and how to get them small.`;
 
 const json = (schema: z.ZodType) => ({ "application/json": { schema: toJsonSchema(schema) } });
 
