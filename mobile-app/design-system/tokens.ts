@@ -83,7 +83,6 @@ export const SIZE = {
   wide: 1200,
   dialog: 420,
   narrow: 360,
-  short: 760,
   map: 280,
   smallMap: 200,
   previewMap: 160,

@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { takesCommand } from "@vanwarden/contract";
 import { useEffect, useRef } from "react";
-import { type ScrollView, useWindowDimensions, View } from "react-native";
+import { type ScrollView, View } from "react-native";
 import { EquipmentButtons } from "@/components/dashboard/equipment-buttons";
 import { FaultRows } from "@/components/dashboard/fault-rows";
 import { LongQuietRow } from "@/components/dashboard/long-quiet-row";
@@ -21,7 +21,7 @@ import { stolenMark } from "@/components/theft/theft-view";
 import { useAdapters } from "@/composition/adapters";
 import { usePlaceLookUp } from "@/composition/use-place-look-up";
 import { useRefresh } from "@/composition/use-refresh";
-import { PageScroll, Panel, SIZE, SPACING, StatusRow } from "@/design-system";
+import { Column, PageScroll, Panel, SPACING, StatusRow } from "@/design-system";
 import { isTracker, offersArming, sendsOnlyPositions } from "@/domain/abilities";
 import type { KnownVehicle } from "@/domain/fleet";
 import { alarmCauseOf, sensedState } from "@/domain/vehicle-status";
@@ -67,10 +67,6 @@ function Dashboard({ vehicle }: { vehicle: KnownVehicle }) {
   const openEquipment = (screen: "Heater" | "Zones" | "Gas") =>
     navigation.navigate(screen, { vehicleId });
 
-  // On a short screen, Disarm goes before the tiles, so that it needs no scrolling.
-  const isShort = useWindowDimensions().height < SIZE.short;
-  const modeButtons = offersArming(vehicle) && <ModeButtons status={status} sender={sender} />;
-
   function openAlarm() {
     if (eventId) navigation.navigate("EventDetail", { vehicleId, eventId });
     else if (state?.gasAlarm) navigation.navigate("Gas", { vehicleId });
@@ -112,14 +108,12 @@ function Dashboard({ vehicle }: { vehicle: KnownVehicle }) {
           <RentalLink vehicle={vehicle} />
         </Panel>
         <AlertDeliveryNotice onlyTrouble />
-        {isShort && modeButtons}
         <SensorTiles
           reading={state}
           vehicle={vehicle}
           stale={stale}
           onOpen={(measure) => navigation.navigate("Trend", { vehicleId, measure })}
         />
-        {!isShort && modeButtons}
         <EquipmentButtons
           vehicle={vehicle}
           status={status}
@@ -131,16 +125,20 @@ function Dashboard({ vehicle }: { vehicle: KnownVehicle }) {
         {sendsOnlyPositions(capabilities) && <LatestTrip vehicleId={vehicleId} />}
         <ModeGuide capabilities={capabilities} />
       </PageScroll>
+      {/* Whatever comes and goes above, Disarm and Panic stay in view and in their place. */}
       <View style={{ paddingBottom: SPACING.md }}>
         <LatestCommand vehicle={vehicle} refusal={sender.refusal} />
-        {takesCommand(vehicle, "panic_on") && (
-          <PanicButton
-            isOn={state?.panic ?? false}
-            endsByItself={isTracker(capabilities)}
-            sender={sender}
-            onTouch={() => haptics("touch")}
-          />
-        )}
+        <Column>
+          {offersArming(vehicle) && <ModeButtons status={status} sender={sender} />}
+          {takesCommand(vehicle, "panic_on") && (
+            <PanicButton
+              isOn={state?.panic ?? false}
+              endsByItself={isTracker(capabilities)}
+              sender={sender}
+              onTouch={() => haptics("touch")}
+            />
+          )}
+        </Column>
       </View>
     </>
   );
