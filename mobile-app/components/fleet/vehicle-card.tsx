@@ -1,4 +1,3 @@
-import { useWindowDimensions } from "react-native";
 import {
   AppText,
   Column,
@@ -80,11 +79,10 @@ export function VehicleCard({ vehicle, view, stale, onPress }: Props) {
   const { state, capabilities, plate } = vehicle;
   const { status, place, notes, figures, contact } = view;
   const isAlarmed = isInAlarm(vehicle);
-  const isNarrow = useWindowDimensions().width < SIZE.narrow;
 
   return (
     <Panel stale={stale} onPress={onPress} style={[styles.card, isAlarmed && styles.alarmed]}>
-      <Column gap="xs">
+      <Column gap="sm">
         <Row wrap style={styles.top}>
           <AppText variant="title">{vehicle.name}</AppText>
           <Row wrap gap="sm" style={styles.pills}>
@@ -92,17 +90,17 @@ export function VehicleCard({ vehicle, view, stale, onPress }: Props) {
             {status && <Pill {...status} />}
           </Row>
         </Row>
-        <Column gap="xs" style={!isNarrow && styles.sideBySide}>
+        <Row wrap style={styles.plateAndPlace}>
           {plate ? (
-            <AppText variant="mono" muted style={styles.plate}>
+            <AppText variant="mono" muted>
               {plate}
             </AppText>
           ) : null}
-          <AppText variant="small" muted grow={!isNarrow} numberOfLines={1}>
+          <AppText variant="small" muted>
             {/* The line keeps its height while the place is looked up. */}
             {place || "\u00a0"}
           </AppText>
-        </Column>
+        </Row>
       </Column>
       {notes.length > 0 && (
         <Column gap="xs">
@@ -145,8 +143,7 @@ const STYLES = createThemedStyles((colors) => ({
   alarmed: { borderColor: colors.tones.alarm.accent },
   top: { justifyContent: "space-between", rowGap: SPACING.sm },
   pills: { flexShrink: 1 },
-  sideBySide: { flexDirection: "row", alignItems: "baseline", gap: SPACING.md },
-  plate: { flexShrink: 0, maxWidth: "100%" },
+  plateAndPlace: { alignItems: "baseline", rowGap: SPACING.xs },
   figures: { paddingVertical: SPACING.xs },
   foot: { rowGap: SPACING.xs, marginTop: "auto" },
   contact: { marginLeft: "auto" },
