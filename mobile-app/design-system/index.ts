@@ -10,6 +10,7 @@ export * from "./atoms/quantity-text";
 export * from "./atoms/spinner";
 export * from "./atoms/stripes";
 export * from "./atoms/tappable";
+export * from "./atoms/text-button";
 export * from "./atoms/toggle";
 export * from "./fonts";
 export { nearestIndex } from "./molecules/chart-geometry";

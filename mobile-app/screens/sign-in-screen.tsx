@@ -7,7 +7,16 @@ import { useAdapters } from "@/composition/adapters";
 import { useOpenedInvitation } from "@/composition/opened-invitation";
 import { useSession } from "@/composition/session";
 import { useSendsMail } from "@/composition/use-mail";
-import { ActionButton, AppText, Column, FormScroll, Notice, Page, SPACING } from "@/design-system";
+import {
+  ActionButton,
+  AppText,
+  Column,
+  FormScroll,
+  Notice,
+  Page,
+  SPACING,
+  TextButton,
+} from "@/design-system";
 import { useCopy } from "@/i18n/use-copy";
 import { TextForm } from "./parts/text-form";
 
@@ -58,8 +67,8 @@ export function SignInScreen() {
           onPress={() => navigation.navigate("CreateAccount")}
         />
         {sendsMail ? (
-          <ActionButton
-            tone="plain"
+          <TextButton
+            icon="help-circle-outline"
             label={t("mail.forgot.title")}
             onPress={() => navigation.navigate("ForgotPassword", { email: triedEmail.current })}
           />

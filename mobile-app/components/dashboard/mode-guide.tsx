@@ -1,6 +1,6 @@
 import type { Capabilities } from "@vanwarden/contract";
 import { useState } from "react";
-import { AppText, Dialog, ICON_SIZE, Icon, Row, Tappable, useColors } from "@/design-system";
+import { AppText, Dialog, Icon, Row, TextButton } from "@/design-system";
 import { modesOf } from "@/domain/abilities";
 import { useCopy } from "@/i18n/use-copy";
 import { explainMode, MODE_LOOKS } from "../status/vehicle-view";
@@ -36,21 +36,14 @@ function GuideDialog({ capabilities, onClose }: Props & { onClose(): void }) {
 
 export function ModeGuide({ capabilities }: Props) {
   const { t } = useCopy();
-  const { muted } = useColors();
   const [isOpen, setOpen] = useState(false);
   return (
     <>
-      <Tappable
+      <TextButton
+        icon="help-circle-outline"
+        label={t("modes.title")}
         onPress={() => setOpen(true)}
-        style={{ alignSelf: "center", justifyContent: "center" }}
-      >
-        <Row gap="sm">
-          <Icon name="help-circle-outline" size={ICON_SIZE.small} color={muted} />
-          <AppText variant="control" muted>
-            {t("modes.title")}
-          </AppText>
-        </Row>
-      </Tappable>
+      />
       {isOpen && <GuideDialog capabilities={capabilities} onClose={() => setOpen(false)} />}
     </>
   );

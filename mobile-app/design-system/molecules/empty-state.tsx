@@ -13,6 +13,7 @@ type Props = {
   title: string;
   detail?: string;
   action?: ActionProps;
+  /** Further actions. */
   children?: ReactNode;
 };
 
@@ -35,8 +36,12 @@ export function EmptyState({ icon, title, detail, action, children }: Props) {
           </AppText>
         ) : null}
       </Column>
-      {action && <ActionButton {...action} />}
-      {children}
+      {action && (
+        <Column>
+          <ActionButton {...action} />
+          {children}
+        </Column>
+      )}
     </Column>
   );
 }
