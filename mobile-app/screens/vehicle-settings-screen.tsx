@@ -5,29 +5,24 @@ import type { ScrollView } from "react-native";
 import { NotifyMatrixGroup } from "@/components/settings/notify-matrix";
 import { SaveBar } from "@/components/settings/save-bar";
 import { UnitSettingsGroups } from "@/components/settings/unit-settings-groups";
-import { VehicleGroup } from "@/components/settings/vehicle-group";
 import { useSettings } from "@/composition/use-settings";
-import { LinkRow, PageScroll } from "@/design-system";
+import { PageScroll } from "@/design-system";
 import { categoriesOf } from "@/domain/event-codes";
 import type { KnownVehicle } from "@/domain/fleet";
-import { useCopy } from "@/i18n/use-copy";
 import { useLeaveGuard } from "./hooks/use-leave-guard";
 import { useSettingsDraft } from "./hooks/use-settings-draft";
 import { useSettingsPhase } from "./hooks/use-settings-phase";
 import { useSettingsSave } from "./hooks/use-settings-save";
 import { ApplyRow } from "./parts/apply-row";
-import { LimitRows } from "./parts/limit-rows";
 import { NotLoaded } from "./parts/not-loaded";
 import { OwnAccess } from "./parts/own-access";
-import { OwnerRows } from "./parts/owner-rows";
-import { RentalsRow } from "./parts/rental-link";
+import { EverydayLinks, VehicleLinks } from "./parts/settings-links";
 import { VehicleScreen } from "./parts/vehicle-screen";
 import type { OfVehicle, VehicleTabRoutes } from "./routes";
 
 type Props = { vehicle: KnownVehicle; settings: Settings; jumpTo: VehicleTabRoutes["Settings"] };
 
 function SettingsEditor({ vehicle, settings, jumpTo }: Props) {
-  const { t } = useCopy();
   const navigation = useNavigation();
   const mayConfigure = permits(vehicle.role, "configure");
   const phase = useSettingsPhase(vehicle, settings);
@@ -49,7 +44,7 @@ function SettingsEditor({ vehicle, settings, jumpTo }: Props) {
   return (
     <>
       <PageScroll ref={scrollView}>
-        <LimitRows vehicle={vehicle} />
+        <EverydayLinks vehicle={vehicle} />
         {mayConfigure && (
           <UnitSettingsGroups
             values={values}
@@ -69,20 +64,7 @@ function SettingsEditor({ vehicle, settings, jumpTo }: Props) {
           onChange={change}
         />
         <ApplyRow vehicle={vehicle} hasChanges={hasChanges} />
-        {mayConfigure && (
-          <VehicleGroup
-            unitSerial={vehicle.unitSerial}
-            onRename={() => navigation.navigate("RenameVehicle", { vehicleId: vehicle.id })}
-          >
-            <LinkRow
-              icon="account-multiple"
-              label={t("people.title")}
-              onPress={() => navigation.navigate("People", { vehicleId: vehicle.id })}
-            />
-            <RentalsRow vehicle={vehicle} />
-            <OwnerRows vehicle={vehicle} onRemoved={leave} />
-          </VehicleGroup>
-        )}
+        {mayConfigure && <VehicleLinks vehicle={vehicle} onRemoved={leave} />}
         {vehicle.role !== "owner" && <OwnAccess vehicle={vehicle} onLeft={leave} />}
       </PageScroll>
       <SaveBar phase={mayConfigure ? phase : "confirmed"} hasChanges={hasChanges} {...saving} />

@@ -5,7 +5,7 @@ import { Column } from "../atoms/layout";
 import { Panel } from "../atoms/panel";
 import { SPACING } from "../tokens";
 
-type Props = Pick<ViewProps, "onLayout"> & { title: string; children: ReactNode };
+type Props = Pick<ViewProps, "onLayout"> & { title: string; rows?: boolean; children: ReactNode };
 
 export function GroupHeading({ title }: { title: string }) {
   return (
@@ -20,11 +20,11 @@ export function GroupHeading({ title }: { title: string }) {
   );
 }
 
-export function TitledPanel({ title, children, onLayout }: Props) {
+export function TitledPanel({ title, rows, children, onLayout }: Props) {
   return (
     <Column gap="sm" onLayout={onLayout}>
       <GroupHeading title={title} />
-      <Panel>{children}</Panel>
+      <Panel rows={rows}>{children}</Panel>
     </Column>
   );
 }

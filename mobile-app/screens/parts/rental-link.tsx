@@ -3,7 +3,7 @@ import { type OpenRental, permits } from "@vanwarden/contract";
 import { rentalMark } from "@/components/rentals/rental-view";
 import { useNow } from "@/composition/use-clock";
 import { useRentsOut } from "@/composition/use-rentals";
-import { LinkRow, StatusRow } from "@/design-system";
+import { StatusRow } from "@/design-system";
 import type { KnownVehicle } from "@/domain/fleet";
 import { useCopy } from "@/i18n/use-copy";
 
@@ -31,21 +31,6 @@ export function RentalLink({
         icon="key-variant"
         label={t("rentals.handOver")}
         onPress={() => navigation.navigate("HandOver", { vehicleId })}
-      />
-    )
-  );
-}
-
-/** The way from the Settings tab, for whoever looks for it. */
-export function RentalsRow({ vehicle }: { vehicle: KnownVehicle }) {
-  const { t } = useCopy();
-  const navigation = useNavigation();
-  return (
-    permits(vehicle.role, "rent_out") && (
-      <LinkRow
-        icon="key-variant"
-        label={t("rentals.title")}
-        onPress={() => navigation.navigate("Rentals", { vehicleId: vehicle.id })}
       />
     )
   );
