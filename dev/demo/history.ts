@@ -37,8 +37,8 @@ type HistoryPlan = {
   random: Random;
 };
 
-/** Lives through past days on the real firmware. Returns its reports, and how it ended up. */
-export function liveThrough({ fittings, road, days, untilMs, random }: HistoryPlan) {
+/** Runs past days on the real firmware. Returns its reports, and how it ended up. */
+export function simulateHistory({ fittings, road, days, untilMs, random }: HistoryPlan) {
   let now = (Math.floor(untilMs / DAY_MS) - days) * DAY_MS;
   const reports: Measurement[] = [];
   const firmware = new Firmware(

@@ -9,7 +9,7 @@ import { parkedFix } from "../unit/drive";
 import { FULLY_FITTED } from "../unit/motor-home";
 import { SimulatedUnit, type UnitOptions } from "../unit/simulated-unit";
 import { type DemoUnit, setOff } from "./demo-unit";
-import { liveThrough } from "./history";
+import { simulateHistory } from "./history";
 import { DEMO_LOGINS } from "./logins";
 import { inviteDemoPeople } from "./people";
 import { rentOut } from "./rentals";
@@ -37,7 +37,7 @@ function pastOf(vehicle: DemoVehicle, untilMs: number) {
   const fittings = { ...FULLY_FITTED, ...vehicle.fittings };
   const [road, random] = [townsOf(ROADS[vehicle.road]), seededRandom(vehicle.name)];
   const days = vehicle.historyDays ?? HISTORY_DAYS;
-  return { fittings, road, random, ...liveThrough({ fittings, road, days, untilMs, random }) };
+  return { fittings, road, random, ...simulateHistory({ fittings, road, days, untilMs, random }) };
 }
 
 async function installTracker(

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from "@vanwarden/contract";
 import axeCore from "axe-core";
-import { liveThrough } from "../../dev/demo/history";
+import { simulateHistory } from "../../dev/demo/history";
 import { ROADS, townsOf } from "../../dev/demo/roads";
 import { seededRandom } from "../../dev/tools/random";
 import { setGasLeak } from "../../dev/unit/appliances";
@@ -61,7 +61,7 @@ for (const [colorScheme, locale, width] of [
       launch,
     }, info) => {
       test.slow();
-      const past = liveThrough({
+      const past = simulateHistory({
         fittings: FULLY_FITTED,
         road: townsOf(ROADS.blackForest),
         days: 5,

@@ -74,7 +74,7 @@ export function invitationAttempt(userId: string, address: string): Attempt {
   };
 }
 
-export async function refuseWhenSpent(db: Queryable, attempt: Attempt, now: number) {
+export async function refuseOverLimit(db: Queryable, attempt: Attempt, now: number) {
   for (const { per, attempts, withinMs } of attempt.limits) {
     const [oldest] = await db.query<{ failedAt: string }>(
       `SELECT failed_at AS "failedAt" FROM failed_attempts
@@ -109,7 +109,7 @@ export async function countAttempt<Result>(
       fingerprint(attempt[party]).readBigInt64BE(),
     ]);
   }
-  await refuseWhenSpent(tx, attempt, now);
+  await refuseOverLimit(tx, attempt, now);
 
   const result = await check(tx);
   if (result === null || attempt.countsSuccess) {
@@ -145,7 +145,7 @@ export async function dropOldAttempts({ db, clock }: Context): Promise<void> {
 }
 
 /** Clears the counts of everyone who guessed at this, as its owner will have after losing the card. */
-export async function clearAttemptsAround(tx: Queryable, subject: string): Promise<void> {
+export async function clearAttemptsOfGuessers(tx: Queryable, subject: string): Promise<void> {
   await tx.query(
     "DELETE FROM failed_attempts WHERE source IN (SELECT source FROM failed_attempts WHERE subject = $1)",
     [fingerprint(subject)],

@@ -2,7 +2,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { limitAttempt } from "../access/attempts";
 import type { Handlers } from "../access/handlers";
 import { openSession } from "../access/sessions";
-import { type CodeTarget, redeemCode, type StoredCode, spendTry } from "../mail/codes";
+import { type CodeTarget, countTry, redeemCode, type StoredCode } from "../mail/codes";
 import type { Context } from "../platform/context";
 import type { Queryable } from "../platform/database/database";
 import { Refusal } from "../platform/http/refusal";
@@ -12,11 +12,11 @@ import { confirmEmail, readUser } from "./users";
 
 export type CodeRoute = "sendConfirmation" | "confirmEmail" | "forgotPassword" | "resetPassword";
 
-const EVEN_TIME_MS = 150;
+const MINIMUM_DURATION_MS = 150;
 
 /** Writing an account's rows takes a little longer, which would show that it exists. */
-function inEvenTime<Result>(work: Promise<Result>): Promise<Result> {
-  const floor = sleep(EVEN_TIME_MS);
+function withMinimumDuration<Result>(work: Promise<Result>): Promise<Result> {
+  const floor = sleep(MINIMUM_DURATION_MS);
   return work.finally(() => floor);
 }
 
@@ -37,7 +37,7 @@ export function codeRoutes(
 
   async function verifyCode(target: CodeTarget, code: string, address: string) {
     const attempt = codeAttempt(address);
-    const stored = await limitAttempt(context, attempt, (tx) => spendTry(tx, target, clock.now()));
+    const stored = await limitAttempt(context, attempt, (tx) => countTry(tx, target, clock.now()));
     return (await hashing(attempt, () => ifMatching(stored, code))) ?? refuseWrongCode();
   }
 
@@ -59,11 +59,13 @@ export function codeRoutes(
 
     async forgotPassword({ body: { email }, address }) {
       if (sendsMail)
-        await inEvenTime(send({ email, purpose: "reset" }, address)).catch(ignoreLimit);
+        await withMinimumDuration(send({ email, purpose: "reset" }, address)).catch(ignoreLimit);
     },
 
     async resetPassword({ body: { email, password, ...body }, address }) {
-      const code = await inEvenTime(verifyCode({ email, purpose: "reset" }, body.code, address));
+      const code = await withMinimumDuration(
+        verifyCode({ email, purpose: "reset" }, body.code, address),
+      );
       const hash = await hashing(codeAttempt(address), () => hashPassword(password));
       const { userId } = code;
       return redeem(code, async (tx) => {

@@ -1,6 +1,6 @@
 import { hash, verify } from "@node-rs/argon2";
 import type { User } from "@vanwarden/contract";
-import { type Attempt, clearAttempts, refuseWhenSpent } from "../access/attempts";
+import { type Attempt, clearAttempts, refuseOverLimit } from "../access/attempts";
 import { endSessionsOfUser } from "../access/sessions";
 import { endCodes } from "../mail/codes";
 import type { Context } from "../platform/context";
@@ -62,5 +62,5 @@ export type HashingQueue = ReturnType<typeof createHashingQueue>;
 export function createHashingQueue({ db, clock }: Context) {
   const inTurn = createFairQueue(HASHES_AT_ONCE);
   return <Result>(attempt: Attempt, hashing: () => Promise<Result>) =>
-    inTurn(attempt.source, () => refuseWhenSpent(db, attempt, clock.now()).then(hashing));
+    inTurn(attempt.source, () => refuseOverLimit(db, attempt, clock.now()).then(hashing));
 }

@@ -44,7 +44,7 @@ export async function drawCode(db: Queryable, id: number): Promise<string | null
 }
 
 /** Counts a try before anything is compared, so that parallel guesses get no more of them. */
-export async function spendTry(tx: Queryable, { email, purpose }: CodeTarget, now: number) {
+export async function countTry(tx: Queryable, { email, purpose }: CodeTarget, now: number) {
   const [stored] = await tx.query<StoredCode>(
     `UPDATE mail_codes SET tries = tries + 1
      WHERE user_id = (SELECT id FROM users WHERE email = $1) AND email = $1 AND purpose = $2

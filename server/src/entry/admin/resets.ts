@@ -1,6 +1,6 @@
 import { randomBytes } from "node:crypto";
 import { emailSchema, unitSerialSchema } from "@vanwarden/contract";
-import { clearAttempts, clearAttemptsAround } from "../../access/attempts";
+import { clearAttempts, clearAttemptsOfGuessers } from "../../access/attempts";
 import { hashPassword, replacePassword } from "../../accounts/passwords";
 import { findUser } from "../../accounts/users";
 import { eraseNow } from "../../erasure/erase-history";
@@ -15,7 +15,7 @@ export async function resetUnit(db: Database, typedSerial: string): Promise<stri
   const { pin, removed } = await db.transaction(async (tx) => {
     const pin = await replacePin(tx, serial);
     if (!pin) throw new OperatorError(`No unit has the serial ${typedSerial}.`);
-    await clearAttemptsAround(tx, serial);
+    await clearAttemptsOfGuessers(tx, serial);
     return { pin, removed: await removeVehiclesOfUnits(tx, [serial], Date.now()) };
   });
   await eraseNow(db, removed);

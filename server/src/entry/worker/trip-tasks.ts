@@ -13,17 +13,17 @@ import { estimatePosition } from "../../trips/read-past-position";
 import { inOneSnapshot } from "../../trips/snapshot";
 import { updateTrips } from "../../trips/update-trips";
 
-const LONGEST_REST_MS = 2000;
+const LONGEST_PAUSE_MS = 2000;
 
 /** Each round costs something for every vehicle, so the longer one takes, the longer the next waits. */
-function withRests(round: (now: number) => Promise<boolean>) {
-  let restsUntil = 0;
+function withPauses(round: (now: number) => Promise<boolean>) {
+  let pausedUntil = 0;
   return async (now: number) => {
     const startedAt = performance.now();
-    if (startedAt < restsUntil) return false;
+    if (startedAt < pausedUntil) return false;
     const more = await round(now);
     const endedAt = performance.now();
-    if (!more) restsUntil = endedAt + Math.min(LONGEST_REST_MS, 5 * (endedAt - startedAt));
+    if (!more) pausedUntil = endedAt + Math.min(LONGEST_PAUSE_MS, 5 * (endedAt - startedAt));
     return more;
   };
 }
@@ -33,7 +33,7 @@ export function createTripTasks(databaseUrl: string, findPlace: FindPlace) {
   // Two for updates, and one each for downloads, look-ups, statements and theft pages, which come in turn.
   const db = openDatabase(databaseUrl, 6);
   return {
-    updateTrips: withRests((now) =>
+    updateTrips: withPauses((now) =>
       updateTrips(db, findPlace, (tx, spans) => outdateStatementsWithin(tx, spans, now)),
     ),
     updateStatement: updateStatement.bind(null, db),

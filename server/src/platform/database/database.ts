@@ -101,19 +101,19 @@ export function openDatabase(url: string, connections: number): Database {
   pool.on("connect", (client) => client.on("error", () => {}));
 
   /** When the database refuses a further connection, waits for one that the pool already has. */
-  async function patiently<Result>(use: () => Promise<Result>, waitedMs = 0): Promise<Result> {
+  async function retryWhileFull<Result>(use: () => Promise<Result>, waitedMs = 0): Promise<Result> {
     try {
       return await use();
     } catch (error) {
       const canWait = pool.totalCount > 0 && waitedMs < ANSWER_WITHIN_MS;
       if (!canWait || !isOutOfConnections(error)) throw error;
       await sleep(CONNECTION_RETRY_MS);
-      return patiently(use, waitedMs + CONNECTION_RETRY_MS);
+      return retryWhileFull(use, waitedMs + CONNECTION_RETRY_MS);
     }
   }
 
   async function connect() {
-    const client = await patiently(() => pool.connect()).catch(rethrow);
+    const client = await retryWhileFull(() => pool.connect()).catch(rethrow);
     return { client, query: queryThrough((statement) => client.query(statement)) };
   }
 
@@ -141,7 +141,7 @@ export function openDatabase(url: string, connections: number): Database {
     }
   }
 
-  const query = queryThrough((statement) => patiently(() => pool.query(statement)));
+  const query = queryThrough((statement) => retryWhileFull(() => pool.query(statement)));
   return { query, execute: query, transaction, together, close: () => pool.end() };
 }
 
