@@ -4,7 +4,7 @@ import { toPhones } from "../access/topics";
 import { withdrawReminders } from "../alerts/withdraw-reminders";
 import { publish } from "../platform/bus/publish";
 import type { Queryable } from "../platform/database/database";
-import { Refusal } from "../platform/http/refusal";
+import { invalidField } from "../platform/http/refusal";
 import { recordEvent, type StepContext, stepUnit } from "../state/step-unit";
 import { lockVehicle } from "../state/unit-records";
 import { findAlarm, readAlarm } from "./read-alarm";
@@ -38,7 +38,7 @@ async function close(tx: Queryable, context: StepContext, call: Call<"closeAlarm
       [id, userId, body.note, toInstant(context.clock.now())],
     );
     if (earlier.length >= NOTES_PER_PERSON)
-      throw new Refusal("invalid", `note: an alarm takes ${NOTES_PER_PERSON} from each person`);
+      throw invalidField("note", `an alarm takes ${NOTES_PER_PERSON} from each person`);
   }
   const input = { kind: "close_alarm", byId: userId, since: vehicle.since } as const;
   if (!closing) await stepUnit(tx, context, vehicle.unitSerial, input);

@@ -15,7 +15,7 @@ import type { Call } from "../access/handlers";
 import { toPhones, toUnit } from "../access/topics";
 import { publish } from "../platform/bus/publish";
 import type { Queryable } from "../platform/database/database";
-import { Refusal } from "../platform/http/refusal";
+import { invalidField, Refusal } from "../platform/http/refusal";
 import type { StepContext } from "../state/step-unit";
 import { lockVehicle } from "../state/unit-records";
 import { switchFor } from "../watch/tracker/switches";
@@ -113,7 +113,7 @@ export function createCommand(
     }
 
     if (query.notAfter && now > Date.parse(query.notAfter)) {
-      throw new Refusal("invalid", "notAfter: the request arrived too late");
+      throw invalidField("notAfter", "the request arrived too late");
     }
     const refusal = findRefusal(request, situation);
     if (refusal) throw new Refusal(refusal.code, REFUSAL_MESSAGES[refusal.code], refusal);

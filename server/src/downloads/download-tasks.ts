@@ -6,6 +6,7 @@ import type { FindPlace } from "../geo/find-place";
 import type { Point } from "../geo/fix";
 import type { Database } from "../platform/database/database";
 import { Refusal } from "../platform/http/refusal";
+import { slicesOf } from "../platform/slices";
 import { rentalsCsv } from "../rentals/rentals-csv";
 import { readCut, readPartSince } from "../trips/cut-trips";
 import { packPoints, unpackPoints } from "../trips/packed-fixes";
@@ -29,9 +30,7 @@ export type DownloadTasks = ReturnType<typeof createDownloadTasks>;
 
 /** Packed, a track waits for a slow reader in far less memory. */
 function packPages(track: Point[]): Buffer[] {
-  return Array.from({ length: Math.ceil(track.length / POINTS_PER_CHUNK) }, (_, n) =>
-    packPoints(track.slice(n * POINTS_PER_CHUNK, (n + 1) * POINTS_PER_CHUNK)),
-  );
+  return slicesOf(track, POINTS_PER_CHUNK).map(packPoints);
 }
 
 function* takePages(pages: Buffer[]) {

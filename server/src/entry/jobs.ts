@@ -11,6 +11,7 @@ import { expirePositions } from "../erasure/retention";
 import { dropExpiredCodes } from "../mail/codes";
 import { mailOutbox } from "../mail/mail-outbox";
 import { applyDueGrant, dropOldGrants } from "../people/change-grants";
+import type { Queryable } from "../platform/database/database";
 import { type Job, startJob } from "../platform/jobs";
 import { hasOutdatedStatements } from "../rentals/outdated-statements";
 import { alertOverdueRental } from "../rentals/overdue";
@@ -31,41 +32,35 @@ export function startJobs(
   channels: Channels,
 ): Job[] {
   const { db, clock, log } = context;
+
+  /** Asks here first, since the thread starts only with its first task. */
+  const onTripsThread = (
+    name: string,
+    everyMs: number,
+    hasWork: (db: Queryable) => Promise<boolean>,
+    task: "updateTrips" | "updateStatements" | "packFixes" | "erasePositions",
+  ) =>
+    startJob(
+      log,
+      name,
+      everyMs,
+      async () => (await hasWork(db)) && workers.trips.run(task, clock.now()),
+    );
+
   return [
     startJob(log, "time out commands", 500, () => timeOutAllCommands(context)),
     startJob(log, "watch for silence", 500, async () =>
       workers.reports.run("runDeadlines", await pulse.beat()),
     ),
-    startJob(
-      log,
-      "update trips",
-      500,
-      async () => (await hasTripWork(db)) && workers.trips.run("updateTrips", clock.now()),
-    ),
-    startJob(
-      log,
-      "update statements",
-      500,
-      async () =>
-        (await hasOutdatedStatements(db)) && workers.trips.run("updateStatements", clock.now()),
-    ),
+    onTripsThread("update trips", 500, hasTripWork, "updateTrips"),
+    onTripsThread("update statements", 500, hasOutdatedStatements, "updateStatements"),
     startJob(log, "alert of overdue rentals", 1000, () => alertOverdueRental(context)),
     startJob(log, "run heater timers", 500, createTimerJob(context)),
     startJob(log, "remind of open alarms", 500, () => sendReminders(context, channels)),
     startJob(log, "release taken alarms", 1000, () => releaseAlarms(context)),
-    startJob(
-      log,
-      "pack fixes",
-      1000,
-      async () => (await hasFixesToPack(db)) && workers.trips.run("packFixes"),
-    ),
+    onTripsThread("pack fixes", 1000, hasFixesToPack, "packFixes"),
     startJob(log, "begin and end grants", 500, () => applyDueGrant(context)),
-    startJob(
-      log,
-      "erase positions",
-      300,
-      async () => (await hasErasures(db)) && workers.trips.run("erasePositions", clock.now()),
-    ),
+    onTripsThread("erase positions", 300, hasErasures, "erasePositions"),
     startJob(log, "pack seen records", 5000, () => packSeenRecords(context)),
     startJob(log, "expire positions", 1000, () => expirePositions(context)),
     startJob(log, "erase removed vehicles", 5000, () => eraseRemovedVehicles(db)),

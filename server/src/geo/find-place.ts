@@ -1,4 +1,4 @@
-import type { Coordinates, Language, Place } from "@vanwarden/contract";
+import { type Coordinates, countryName, type Language, type Place } from "@vanwarden/contract";
 import type { Logger } from "pino";
 import { apartM, bearingDegrees } from "./distance";
 import type { FindTown } from "./gazetteer";
@@ -7,16 +7,8 @@ import type { FindTown } from "./gazetteer";
 export type FindPlace = (point: Coordinates) => Place | null;
 
 const WORDING = {
-  en: {
-    compass: ["N", "NE", "E", "SE", "S", "SW", "W", "NW"],
-    of: "of",
-    countries: new Intl.DisplayNames("en", { type: "region" }),
-  },
-  de: {
-    compass: ["N", "NO", "O", "SO", "S", "SW", "W", "NW"],
-    of: "von",
-    countries: new Intl.DisplayNames("de", { type: "region" }),
-  },
+  en: { compass: ["N", "NE", "E", "SE", "S", "SW", "W", "NW"], of: "of" },
+  de: { compass: ["N", "NO", "O", "SO", "S", "SW", "W", "NW"], of: "von" },
 };
 
 function describe(point: Coordinates, findTown: FindTown): Place | null {
@@ -28,9 +20,9 @@ function describe(point: Coordinates, findTown: FindTown): Place | null {
   const inTown = km < Math.max(1, town.radiusKm);
 
   const addressIn = (language: Language) => {
-    const { compass, of, countries } = WORDING[language];
+    const { compass, of } = WORDING[language];
     const spot = inTown ? town.name : `${Math.round(km)} km ${compass[octant]} ${of} ${town.name}`;
-    return `${spot}, ${countries.of(town.country)}`;
+    return `${spot}, ${countryName(town.country, language)}`;
   };
   return { town: town.name, en: addressIn("en"), de: addressIn("de"), country: town.country };
 }

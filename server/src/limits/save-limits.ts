@@ -10,7 +10,7 @@ import { toPhones } from "../access/topics";
 import type { VisibleVehicle } from "../access/vehicle-access";
 import { publish } from "../platform/bus/publish";
 import type { Queryable } from "../platform/database/database";
-import { found, Refusal } from "../platform/http/refusal";
+import { found, invalidField, Refusal } from "../platform/http/refusal";
 import { type StepContext, stepUnit } from "../state/step-unit";
 import { lockVehicle } from "../state/unit-records";
 import { capabilitiesOf } from "../watch/tracker/capabilities";
@@ -42,8 +42,7 @@ export function saveLimits(context: StepContext, vehicle: VisibleVehicle, wanted
     if (unmeasured)
       throw new Refusal("not_fitted", `${unmeasured}: the unit does not measure that.`);
     if (temperatureLimitsCross(limits)) {
-      const fields = { interiorBelowC: "must be lower than interiorAboveC" };
-      throw new Refusal("invalid", `interiorBelowC: ${fields.interiorBelowC}`, { fields });
+      throw invalidField("interiorBelowC", "must be lower than interiorAboveC");
     }
     if (changed.length === 0) return limits;
 

@@ -8,7 +8,7 @@ import {
 import { holdAccess, type VisibleVehicle } from "../access/vehicle-access";
 import { advanceCommands } from "../commands/command-store";
 import { only, type Queryable } from "../platform/database/database";
-import { forbidden, Refusal } from "../platform/http/refusal";
+import { forbidden, invalidField } from "../platform/http/refusal";
 import { type StepContext, stepUnit } from "../state/step-unit";
 import { lockUnitRecords, lockVehicle } from "../state/unit-records";
 import { presentTemporaryMode } from "../watch/temporary/mode-at";
@@ -17,8 +17,7 @@ import { presentTemporaryMode } from "../watch/temporary/mode-at";
 function endOf({ kind, until }: TemporaryMode, vehicle: VisibleVehicle, now: number): number {
   const [toMs, longestMs] = [Date.parse(until), LONGEST_TEMPORARY_MODE_MS[kind]];
   if (toMs <= now || toMs > now + longestMs) {
-    const fields = { until: `must be within the next ${longestMs / DAY_MS} days` };
-    throw new Refusal("invalid", `until: ${fields.until}`, { fields });
+    throw invalidField("until", `must be within the next ${longestMs / DAY_MS} days`);
   }
   return vehicle.role === "guest" && vehicle.until
     ? Math.min(toMs, Date.parse(vehicle.until))

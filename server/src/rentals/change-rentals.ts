@@ -9,7 +9,7 @@ import { toPhones } from "../access/topics";
 import type { VisibleVehicle } from "../access/vehicle-access";
 import { publish } from "../platform/bus/publish";
 import type { Queryable } from "../platform/database/database";
-import { found, Refusal } from "../platform/http/refusal";
+import { found, invalidField, Refusal } from "../platform/http/refusal";
 import type { StepContext } from "../state/step-unit";
 import { lockRentals } from "./locks";
 import { outdateStatement } from "./outdated-statements";
@@ -49,10 +49,7 @@ async function findOverlap(tx: Queryable, { id, vehicleId, startMs, returnedMs }
 async function check(tx: Queryable, rental: RentalRecord, now: number) {
   const [wrong] = rentalTimeProblems(rental, now);
   if (wrong) {
-    const problem = PROBLEMS[wrong.problem];
-    throw new Refusal("invalid", `${wrong.field}: ${problem}`, {
-      fields: { [wrong.field]: problem },
-    });
+    throw invalidField(wrong.field, PROBLEMS[wrong.problem]);
   }
   const other = await findOverlap(tx, rental);
   if (other) {

@@ -13,7 +13,7 @@ import type { Viewer } from "../access/vehicle-access";
 import { readSituation, type Situation } from "../commands/situation";
 import type { Context } from "../platform/context";
 import type { Queryable } from "../platform/database/database";
-import { forbidden, found, Refusal } from "../platform/http/refusal";
+import { forbidden, found, invalidField, Refusal } from "../platform/http/refusal";
 import { lockVehicle } from "../state/unit-records";
 import { findObstacle, spotOf } from "./start-rules";
 import {
@@ -36,8 +36,7 @@ function toHeaterTimer(stored: StoredTimer, situation: Situation, now: number): 
 function checkEnd(until: string, access: Viewer, now: number): string {
   const untilMs = Date.parse(until);
   if (untilMs <= now || untilMs > now + TIMER_LIMITS.days * DAY_MS) {
-    const problem = `must lie within the next ${TIMER_LIMITS.days} days`;
-    throw new Refusal("invalid", `until: ${problem}`, { fields: { until: problem } });
+    throw invalidField("until", `must lie within the next ${TIMER_LIMITS.days} days`);
   }
   return toInstant(Math.min(untilMs, Date.parse(access.until ?? until)));
 }
