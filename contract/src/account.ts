@@ -3,6 +3,7 @@ import { LANGUAGES, languageTagSchema } from "./language";
 import { METRIC, measurementSystemSchema } from "./measurement";
 import { cardDigits, typedLine } from "./text";
 import { instantSchema } from "./time";
+import { timeZoneSchema } from "./time-zone";
 
 const PASSWORD_LENGTH = { min: 10, max: 200 } as const;
 
@@ -46,6 +47,7 @@ export const userSchema = z.object({
   emailConfirmed: z.boolean().default(false),
   displayName: z.string(),
   language: z.enum(LANGUAGES).default("en"),
+  timeZone: z.string().default("UTC"),
   distanceIn: distanceIn.default(METRIC.distanceIn),
   temperatureIn: temperatureIn.default(METRIC.temperatureIn),
   createdAt: instantSchema,
@@ -71,6 +73,7 @@ export const profileChangeSchema = z
     email: emailSchema,
     displayName,
     language,
+    timeZone: timeZoneSchema.describe("For the times in mail."),
     distanceIn: distanceIn.describe("For pushes, mail and the app. Answers stay metric."),
     temperatureIn,
     password: givenPassword.describe("Needed to change the email."),

@@ -18,16 +18,18 @@ export function useSendsMail(): boolean {
   return data?.sendsMail ?? false;
 }
 
-/** Mail comes in the language of the phone that was used last. A failure is mended at the next start. */
-export function MailLanguageSync() {
-  const { language } = useCopy();
+/** Mail takes the language and time zone of the phone used last. A failure is mended at the next start. */
+export function MailLocaleSync() {
+  const { language, formats } = useCopy();
+  const { timeZone } = formats;
   const client = useQueryClient();
   const changeProfile = useChangeProfile();
   const sendsMail = useSendsMail();
   const isDue = useConnection() === "live" && sendsMail;
   useEffect(() => {
-    if (isDue && client.getQueryData<User>(KEYS.profile)?.language !== language)
-      changeProfile({ language }).catch(() => {});
-  }, [isDue, language, client, changeProfile]);
+    const known = client.getQueryData<User>(KEYS.profile);
+    if (isDue && (known?.language !== language || known.timeZone !== timeZone))
+      changeProfile({ language, timeZone }).catch(() => {});
+  }, [isDue, language, timeZone, client, changeProfile]);
   return null;
 }

@@ -8,7 +8,7 @@ import { MeasurementProvider } from "@/composition/measurement";
 import type { Account } from "@/composition/session";
 import { useAlertDelivery, usePushListeners } from "@/composition/use-alert-delivery";
 import { knownVehicles } from "@/composition/use-fleet";
-import { MailLanguageSync } from "@/composition/use-mail";
+import { MailLocaleSync } from "@/composition/use-mail";
 import { useSnackbar } from "@/design-system";
 import { joinParts } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
@@ -39,7 +39,7 @@ function Connected({ account, children }: Props) {
     <ConnectionProvider account={account} onEvent={announceAlarm}>
       <CommandMonitor />
       <AccessExpiry />
-      <MailLanguageSync />
+      <MailLocaleSync />
       {children}
     </ConnectionProvider>
   );

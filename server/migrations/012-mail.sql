@@ -2,6 +2,7 @@
 
 ALTER TABLE users
   ADD email_confirmed boolean NOT NULL DEFAULT false,
+  ADD time_zone text NOT NULL DEFAULT 'UTC',
   ADD language text NOT NULL DEFAULT 'en';
 
 UPDATE users SET language = latest.language

@@ -22,6 +22,7 @@ export function createFixtures(now = Date.now()) {
     displayName: "Fixture account",
     emailConfirmed: false,
     language: "en",
+    timeZone: "UTC",
     distanceIn: "km",
     temperatureIn: "celsius",
     createdAt: at,

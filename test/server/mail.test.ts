@@ -285,6 +285,14 @@ describe("an alarm's mail", () => {
     expect((await mail.next(guest.user.email)).text).not.toContain("Place: ");
   });
 
+  test("its time is in the person's zone", async () => {
+    const vehicle = await world.vehicle();
+    const { email } = (await mail.confirm(vehicle.account)).user;
+    await vehicle.account.call("changeProfile", { body: { timeZone: "Asia/Kolkata" } });
+    await alarm(vehicle);
+    expect((await mail.next(email)).text).toMatch(/^Time: .* GMT\+5:30$/m);
+  });
+
   test("one that waits is dropped when its person's access ends", async () => {
     const vehicle = await world.vehicle();
     const until = world.clock.now() + MINUTE_MS;

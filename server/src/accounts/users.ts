@@ -12,7 +12,7 @@ type NewUser = Omit<Registration, "password"> & { passwordHash: string };
 export const profileChanged = topic<User>("profile");
 
 const USER_COLUMNS = `id, email, display_name AS "displayName", created_at AS "createdAt",
-  email_confirmed AS "emailConfirmed", language,
+  email_confirmed AS "emailConfirmed", language, time_zone AS "timeZone",
   distance_in AS "distanceIn", temperature_in AS "temperatureIn"`;
 
 function refuseTakenEmail(error: unknown): never {
@@ -72,8 +72,16 @@ export function updateProfile(tx: Queryable, id: string, change: ProfileChange):
     id,
     `email = coalesce($2, email), email_confirmed = email_confirmed AND email = coalesce($2, email),
      display_name = coalesce($3, display_name), language = coalesce($4, language),
-     distance_in = coalesce($5, distance_in), temperature_in = coalesce($6, temperature_in)`,
-    [change.email, change.displayName, change.language, change.distanceIn, change.temperatureIn],
+     distance_in = coalesce($5, distance_in), temperature_in = coalesce($6, temperature_in),
+     time_zone = coalesce($7, time_zone)`,
+    [
+      change.email,
+      change.displayName,
+      change.language,
+      change.distanceIn,
+      change.temperatureIn,
+      change.timeZone,
+    ],
   );
 }
 

@@ -33,13 +33,17 @@ export async function wordAlarmMail(
 ): Promise<MailContent | null> {
   const [alert] = await readStoredAlerts(db, [eventId]);
   if (!alert || alert.occurredAt < (reader.since ?? "")) return null;
-  const { language } = reader;
+  const { language, timeZone } = reader;
   const { vehicleName, plate } = alert;
   const place = isEarlierPosition(alert, reader) ? null : alert.place;
   const words = WORDS[language];
   const occurredMs = Date.parse(alert.occurredAt);
   const cause = pushMessage(alert, occurredMs, language, reader);
-  const time = new Intl.DateTimeFormat(language, { dateStyle: "medium", timeStyle: "long" });
+  const time = new Intl.DateTimeFormat(language, {
+    timeZone,
+    dateStyle: "medium",
+    timeStyle: "long",
+  });
   const facts = [
     `${words.vehicle}: ${plate ? `${vehicleName} (${plate})` : vehicleName}`,
     `${words.time}: ${time.format(occurredMs)}`,

@@ -22,7 +22,8 @@ export async function addMails(tx: Queryable, mails: NewMail[], now: number, ret
   );
 }
 
-export type Reader = MeasurementSystem & Pick<Viewer, "since"> & { language: Language };
+export type Reader = MeasurementSystem &
+  Pick<Viewer, "since"> & { language: Language; timeZone: string };
 
 export type ClaimedMail = Reader & {
   id: number;
@@ -40,7 +41,8 @@ export async function claimMail({ db, clock }: Context, inHand: number[]) {
          ORDER BY attempts, code_id IS NOT NULL, id LIMIT 1 FOR UPDATE SKIP LOCKED
        ) RETURNING *
      )
-     SELECT m.id, m.email AS "to", u.language, u.distance_in AS "distanceIn",
+     SELECT m.id, m.email AS "to", u.language, u.time_zone AS "timeZone",
+       u.distance_in AS "distanceIn",
        u.temperature_in AS "temperatureIn", m.event_id AS "eventId", m.code_id AS "codeId",
        (SELECT purpose FROM mail_codes WHERE id = m.code_id), a.since,
        u.email = m.email AND (m.vehicle_id IS NULL OR a.role IS NOT NULL) AS "isWanted"
