@@ -12,6 +12,6 @@ export const theftLinkSchema = theftReportSchema.extend({
     .describe(
       "Of a page on this server that needs no token. Each sign-in has its own path to it, which also ends with that person's access.",
     ),
-  reportedBy: personSchema,
+  reportedBy: personSchema.nullable().describe("Null once their account is deleted."),
 });
 export type TheftLink = z.infer<typeof theftLinkSchema>;

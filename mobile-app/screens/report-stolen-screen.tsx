@@ -57,7 +57,9 @@ function ActiveLink({ vehicle, reportedAt }: { vehicle: KnownVehicle; reportedAt
         {t("theft.shows")}
       </AppText>
       <DetailRow label={t("theft.reportedAt")} value={formats.dayAndTime(reportedAt)} />
-      {link && <DetailRow label={t("theft.reportedBy")} value={link.reportedBy.displayName} />}
+      {link?.reportedBy && (
+        <DetailRow label={t("theft.reportedBy")} value={link.reportedBy.displayName} />
+      )}
     </TitledPanel>
   );
 }

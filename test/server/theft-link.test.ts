@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, toInstant } from "@vanwarden/contract";
 import { expect, test } from "vitest";
 import { afterRestore } from "../../server/src/entry/admin/after-restore";
+import { PASSWORD } from "../support/accounts";
 import { dump } from "../support/dump";
 import { recordingLog } from "../support/log";
 import { driveAt, fixAt, reading } from "../support/reports";
@@ -73,6 +74,19 @@ test("the trail begins with the link, and stays small however long the drive", a
   expect((await trailOf(link)).length).toBeLessThan(402);
 });
 
+test("the trail starts where the vehicle stood, and lists where it has been since", async () => {
+  const vehicle = await world.vehicle({ fix: fixAt(47.9) });
+  const moveTo = (lat) => {
+    clock.advance(10 * MINUTE_MS);
+    return vehicle.link.report({ fix: fixAt(lat) });
+  };
+  await moveTo(48);
+  const link = await report(vehicle);
+  await moveTo(48.1);
+  await world.tripsSettled();
+  expect((await pageOf(link)).match(/4\d\.\d{5}/g)).toEqual(["48.10000", "48.00000"]);
+});
+
 test("a link stops when it is replaced or ended, after seven days, and with its vehicle", async () => {
   const vehicle = await world.vehicle();
   const { id, account } = vehicle;
@@ -96,27 +110,25 @@ test("a link stops when it is replaced or ended, after seven days, and with its 
   expect(await statusesOf(fourth)).toEqual([404]);
 });
 
-test("a guest is not told, and a former manager keeps no link", async () => {
+test("a guest is not told, and a former manager's link ends but not the owner's", async () => {
   const vehicle = await world.vehicle();
   const { id, account } = vehicle;
   const guest = await world.person(vehicle, "guest", { until: clock.now() + DAY_MS });
-  const [reader, maker] = [
+  const [leaver, maker] = [
     await world.person(vehicle, "manager"),
     await world.person(vehicle, "manager"),
   ];
-  await report(vehicle, maker);
+  const alone = await report(vehicle, maker);
   expect((await guest.call("listVehicles"))[0]).not.toHaveProperty("stolen");
-
-  const links = [
-    await reader.call("readTheftLink", { id }),
-    await account.call("readTheftLink", { id }),
-  ];
-  expect(await statusesOf(...links)).toEqual([200, 200]);
-  await account.call("endGrant", { id: reader.grant.id });
-  expect(await statusesOf(...links)).toEqual([404, 200]);
   await account.call("endGrant", { id: maker.grant.id });
-  expect(await statusesOf(...links)).toEqual([404, 404]);
+  expect(await statusesOf(alone)).toEqual([404]);
   expect((await account.call("listVehicles"))[0]).not.toHaveProperty("stolen");
+
+  const links = [await report(vehicle, leaver), await account.call("readTheftLink", { id })];
+  expect(await statusesOf(...links)).toEqual([200, 200]);
+  await leaver.call("deleteAccount", { body: { password: PASSWORD } });
+  expect(await statusesOf(...links)).toEqual([404, 200]);
+  expect(await account.call("readTheftLink", { id })).toEqual({ ...links[1], reportedBy: null });
 });
 
 test("events export by their filters, metric unless asked, with text that stays text", async () => {

@@ -13,7 +13,9 @@ export const THEFT_PATH = "/stolen";
 
 export async function insertReport(tx: Queryable, vehicleId: string, userId: string, now: number) {
   await tx.query(
-    "INSERT INTO theft_reports (vehicle_id, user_id, reported_at, expires_at) VALUES ($1, $2, $3, $4)",
+    `INSERT INTO theft_reports (vehicle_id, user_id, reported_at, expires_at, start_fix_ms)
+     SELECT v.id, $2, $3, $4, (watch #>> '{lastFix,t}')::bigint
+     FROM vehicles v JOIN units ON serial = unit_serial WHERE v.id = $1`,
     [vehicleId, userId, toInstant(now), toInstant(now + THEFT_LINK_DAYS * DAY_MS)],
   );
   await publish(tx, [toPhones.message(["vehicle", vehicleId])]);
@@ -61,12 +63,13 @@ export function dropExpiredReports({ db, clock }: Context) {
   return endReports(db, "expires_at <= $1", [toInstant(clock.now())]);
 }
 
-/** Ends the reports that a person made, and the links that they were given to those of others. */
+/** A report ends with its last link. Until then, the police may be using someone else's. */
 export async function endLinksOfPerson(tx: Queryable, userId: string, vehicleIds: string[]) {
-  await endReports(tx, "user_id = $1 AND vehicle_id = ANY($2)", [userId, vehicleIds]);
   await tx.query(
     `DELETE FROM theft_links l USING theft_reports r
      WHERE r.id = l.report_id AND l.user_id = $1 AND r.vehicle_id = ANY($2)`,
     [userId, vehicleIds],
   );
+  const hasLink = "EXISTS (SELECT FROM theft_links WHERE report_id = theft_reports.id)";
+  await endReports(tx, `vehicle_id = ANY($1) AND NOT ${hasLink}`, [vehicleIds]);
 }

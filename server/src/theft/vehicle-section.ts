@@ -8,6 +8,8 @@ import {
   SECOND_MS,
 } from "@vanwarden/contract";
 import escapeHtml from "escape-html";
+import type { Point } from "../geo/fix";
+import { thinTrack } from "../trips/rules/thin-track";
 import { inBoth, WORDS, type Wording } from "./page-words";
 import { drawTrail } from "./trail-drawing";
 
@@ -23,9 +25,10 @@ type LastPosition = Coordinates & {
   kmh: number | null;
   accuracyM: number | null;
   place: Place | null;
-  trail: Coordinates[];
+  trail: Point[];
 };
 
+const LISTED_POINTS = 10;
 const AGES = { en: new Intl.RelativeTimeFormat("en"), de: new Intl.RelativeTimeFormat("de") };
 
 function describeAge(ms: number): Wording {
@@ -47,9 +50,13 @@ function describeSpeed(kmh: number): string {
   return `${Math.round(kmh)} km/h <small>${miles.value} ${miles.symbol}</small>`;
 }
 
-function describePosition({ lat, lon, accuracyM }: LastPosition): string {
+function describePoint({ lat, lon }: Coordinates): string {
+  return `<code>${lat.toFixed(5)}, ${lon.toFixed(5)}</code>`;
+}
+
+function describePosition({ accuracyM, ...point }: LastPosition): string {
   const accuracy = accuracyM === null ? "" : ` <small>± ${Math.ceil(accuracyM)} m</small>`;
-  return `<code>${lat.toFixed(5)}, ${lon.toFixed(5)}</code>${accuracy}`;
+  return describePoint(point) + accuracy;
 }
 
 /** The values are HTML. A row without one is left out. */
@@ -72,10 +79,19 @@ function ageSection(last: LastPosition | null, language: Language, now: number):
     : `<section>${heading}</section>`;
 }
 
+/** The drawing has no map under it, so these say where and when. */
+function listPoints(trail: Point[]): string {
+  const rows = thinTrack(trail, LISTED_POINTS).map(
+    (point) => `<p>${describePoint(point)} <small>${inUtc(point.t)}</small></p>`,
+  );
+  return rows.reverse().join("\n");
+}
+
 function trailSection(since: string, last: LastPosition, language: Language): string {
   const drawing = drawTrail(last.trail, last);
   return `<section>${list(language, [[WORDS.trail, inUtc(since)]])}
-${drawing ?? ""}<p id="drawing">${inBoth(drawing ? WORDS.drawing : WORDS.noTrail, language)}</p></section>`;
+${drawing ?? ""}<p id="drawing">${inBoth(drawing ? WORDS.drawing : WORDS.noTrail, language)}</p>
+${drawing ? listPoints(last.trail) : ""}</section>`;
 }
 
 /** All that a link shows of a vehicle. */
