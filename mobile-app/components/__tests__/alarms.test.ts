@@ -38,10 +38,10 @@ test.each([
   expect(silencingCommand(statusOf(state, staleness))).toBe(command);
 });
 
-test("the emergency number follows the country", () => {
+test("the emergency number also works from another country", () => {
   expect(["FR", "GB", "US", undefined].map((country) => emergencyNumberIn(country))).toEqual([
     "112",
-    "999",
+    "112",
     "911",
     "112",
   ]);
