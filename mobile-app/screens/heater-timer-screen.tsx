@@ -1,19 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
-import {
-  DEFAULT_SETTINGS,
-  type HeaterTimer,
-  type HeaterTimerChange,
-  type NewHeaterTimer,
-} from "@vanwarden/contract";
+import { DEFAULT_SETTINGS, type HeaterTimer } from "@vanwarden/contract";
 import { useState } from "react";
 import { SubmitButton } from "@/components/forms/submit-button";
-import { draftOf, readDraft } from "@/components/timers/timer-draft";
+import { changeOf, draftOf, readDraft } from "@/components/timers/timer-draft";
 import { TimerFields } from "@/components/timers/timer-fields";
 import { useNow } from "@/composition/use-clock";
 import { useChangeTimers, useHeaterTimers } from "@/composition/use-heater-timers";
 import { useSettings } from "@/composition/use-settings";
 import { ActionButton, EmptyState, FormScroll } from "@/design-system";
-import { differences, pick } from "@/domain/edits";
 import { newIdempotencyKey } from "@/domain/idempotency-key";
 import { useCopy } from "@/i18n/use-copy";
 import { useAction } from "./hooks/use-action";
@@ -35,18 +29,13 @@ function TimerForm({ vehicleId, timer }: OfVehicle & { timer?: HeaterTimer }) {
   // Saving again after a lost answer must not add a second timer.
   const [idempotencyKey] = useState(newIdempotencyKey);
 
-  /** What another phone has changed meanwhile is kept. An ended timer needs the new end that is shown. */
-  function editsOf(wanted: NewHeaterTimer): HeaterTimerChange {
-    const shown = readDraft(copy, opened, now).timer;
-    if (!shown || !timer || Date.parse(timer.until) <= now) return wanted;
-    return pick(wanted, differences(wanted, shown));
-  }
-
   const { wasTried, allowLeave, button } = useSubmit({
     request,
     hasChanges: JSON.stringify(draft) !== JSON.stringify(opened),
     send: (wanted) =>
-      timer ? change(timer.id, { ...editsOf(wanted), enabled: true }) : add(wanted, idempotencyKey),
+      timer
+        ? change(timer.id, changeOf(timer, readDraft(copy, opened, now).timer, wanted, now))
+        : add(wanted, idempotencyKey),
     onDone: navigation.goBack,
   });
 

@@ -1,7 +1,7 @@
 import { DAY_MS, TIMER_CODES } from "@vanwarden/contract";
 import { expect, test } from "vitest";
 import { commandReceived } from "@/domain/fleet";
-import { draftOf, readDraft } from "../timers/timer-draft";
+import { changeOf, draftOf, readDraft } from "../timers/timer-draft";
 import { describeNextStart, describeTimer } from "../timers/timer-view";
 import { copy } from "./english";
 
@@ -55,4 +55,14 @@ test("a timer's command is not waited for, so it disables no button", () => {
     vehicles,
   );
   expect(vehicles.van.command).toBeNull();
+});
+
+test.each([
+  [true, 9, { minutes: 45 }],
+  [false, 9, { minutes: 45, enabled: true }],
+  [true, 7, { time: "07:00", minutes: 45, enabled: true }],
+])("saving switches a timer on only if it was off or over: %s, %i", (enabled, lastDay, change) => {
+  const shown = { time: "07:00", minutes: 30 };
+  const saved = { ...shown, enabled, until: local(lastDay) };
+  expect(changeOf(saved, shown, { ...shown, minutes: 45 }, now)).toEqual(change);
 });

@@ -1,6 +1,7 @@
 import {
   DAY_MS,
   type HeaterTimer,
+  type HeaterTimerChange,
   MINUTE_MS,
   type NewHeaterTimer,
   SECOND_MS,
@@ -8,6 +9,7 @@ import {
   toInstant,
 } from "@vanwarden/contract";
 import { startOfDay } from "@/domain/days";
+import { differences, pick } from "@/domain/edits";
 import { parseTimeOfDay } from "@/domain/typed-moment";
 import type { Copy } from "@/i18n/copy";
 import { readMomentText } from "../dates/moment-text";
@@ -62,4 +64,19 @@ export function readDraft(copy: Copy, { lastDay, ...draft }: TimerDraft, now: nu
 
   const [hours, minutes] = typedTime.map((part) => String(part).padStart(2, "0"));
   return { problems, timer: { ...draft, time: `${hours}:${minutes}`, until: toInstant(untilMs) } };
+}
+
+/**
+ * Only the edits, so that another phone's are kept. A timer that is on is not switched on again, which
+ * would tie it to where the vehicle stands now, perhaps in a garage.
+ */
+export function changeOf(
+  timer: HeaterTimer,
+  shown: NewHeaterTimer | undefined,
+  wanted: NewHeaterTimer,
+  now: number,
+): HeaterTimerChange {
+  if (Date.parse(timer.until) <= now) return { ...wanted, enabled: true };
+  const edits = shown ? pick(wanted, differences(wanted, shown)) : wanted;
+  return timer.enabled ? edits : { ...edits, enabled: true };
 }

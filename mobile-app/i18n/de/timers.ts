@@ -21,7 +21,7 @@ export const timers: typeof english = {
     obstacles: {
       offline: "Wenn das Fahrzeug dann noch offline ist.",
       battery_low: "Wenn die Batterie dann noch zu schwach ist.",
-      gas_alarm: "Solange der Gasalarm anhält.",
+      gas_alarm: "Bis der Gasalarm vorbei und abgeschlossen ist.",
       on_ferry: "Solange „Fähre“ an ist.",
       in_workshop: "Solange „Werkstatt“ an ist.",
       fault: "Die Heizung hatte eine Störung. Starte sie einmal von Hand, um das aufzuheben.",
@@ -38,7 +38,7 @@ export const timers: typeof english = {
     lastDayHint: "Jeder Timer endet, damit keiner vergessen wird: spätestens am {{day}}.",
     lastDayProblem: "Gib einen Tag von heute bis {{day}} ein.",
     onlyHere:
-      "Er startet nur im Umkreis von {{distance}} um den Ort, an dem das Fahrzeug beim Speichern oder Einschalten steht. Fällt ein Start aus, sagt dir eine Mitteilung, warum.",
+      "Er startet nur im Umkreis von {{distance}} um den Ort, an dem das Fahrzeug beim Anlegen oder Einschalten steht. Fällt ein Start aus, sagt dir eine Mitteilung, warum.",
     saveAndSwitchOn: "Speichern und einschalten",
     delete: "Timer löschen",
     deleteQuestion: "Diesen Timer löschen?",

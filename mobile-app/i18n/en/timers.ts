@@ -19,7 +19,7 @@ export const timers = {
     obstacles: {
       offline: "If the vehicle is still offline then.",
       battery_low: "If the battery is still too low then.",
-      gas_alarm: "While the gas alarm lasts.",
+      gas_alarm: "Until the gas alarm is over and closed.",
       on_ferry: "While Ferry is on.",
       in_workshop: "While Workshop is on.",
       fault: "The heater has had a fault. Start it once by hand to clear that.",
@@ -36,7 +36,7 @@ export const timers = {
     lastDayHint: "Every timer ends, so that none is forgotten. {{day}} is the latest.",
     lastDayProblem: "Enter a day from today to {{day}}.",
     onlyHere:
-      "It starts only within {{distance}} of where the vehicle stands when you save it or switch it on. If a start is skipped, a push tells you why.",
+      "It starts only within {{distance}} of where the vehicle stands when you add it or switch it on. If a start is skipped, a push tells you why.",
     saveAndSwitchOn: "Save and switch on",
     delete: "Delete timer",
     deleteQuestion: "Delete this timer?",
