@@ -6,15 +6,23 @@ import { isDriving, positionOf, type VehicleStatus } from "./vehicle-status";
 const METRES_PER_DEGREE = 111_200;
 // A place is given to the kilometre, and so stands while the next one is on its way.
 const PLACE_HOLDS_M = 1000;
-const ASK_AGAIN_M = { driving: 500, standing: 50 };
+const SAME_SPOT_M = 50;
+const ASK_AGAIN_M = { driving: 500, standing: SAME_SPOT_M };
 
 type Located = Pick<KnownVehicle, "state" | "lookedUp">;
 
+function metresBetween(from: Coordinates | null | undefined, to: Coordinates | null | undefined) {
+  if (!from || !to) return Number.POSITIVE_INFINITY;
+  const east = (from.lon - to.lon) * narrowingAt(from.lat);
+  return Math.hypot(from.lat - to.lat, east) * METRES_PER_DEGREE;
+}
+
 function metresFromLookUp({ state, lookedUp }: Located): number {
-  const position = state && positionOf(state);
-  if (!position || !lookedUp) return Number.POSITIVE_INFINITY;
-  const east = (position.lon - lookedUp.lon) * narrowingAt(position.lat);
-  return Math.hypot(position.lat - lookedUp.lat, east) * METRES_PER_DEGREE;
+  return metresBetween(state && positionOf(state), lookedUp);
+}
+
+export function standsAt({ state }: Located, position: Coordinates | null): boolean {
+  return metresBetween(state && positionOf(state), position) <= SAME_SPOT_M;
 }
 
 /** Null where no town is near, and undefined until the present position has been looked up. */

@@ -24,7 +24,7 @@ function LoadedEvent({ event, vehicle }: { event: VehicleEvent; vehicle: KnownVe
   const alarm = alarmId
     ? {
         actions: <AlarmActions alarmId={alarmId} vehicle={vehicle} sender={sender} />,
-        course: <AlarmCourse alarmId={alarmId} vehicle={vehicle} />,
+        course: <AlarmCourse alarmId={alarmId} vehicle={vehicle} event={event} />,
       }
     : undefined;
   const openDashboard = () =>

@@ -1,6 +1,6 @@
 import { MINUTE_MS, toInstant } from "@vanwarden/contract";
 import { expect, test } from "vitest";
-import { liveSpeed, needsLookUp, placeOf } from "../whereabouts";
+import { liveSpeed, needsLookUp, placeOf, standsAt } from "../whereabouts";
 
 const place = { town: "Annecy" };
 const movedBy = (metres, kmh) => ({
@@ -29,4 +29,10 @@ test("a speed is live only while its fix is fresh and the phone is in touch", ()
   expect(liveSpeed(status)).toBe(80);
   expect(liveSpeed({ ...status, now: MINUTE_MS })).toBeNull();
   expect(liveSpeed({ ...status, staleness: "unconfirmed" })).toBeNull();
+});
+
+test("a vehicle stands at a spot despite its fix's drift, and never at an unknown one", () => {
+  const spot = { lat: 45.9, lon: 6.1 };
+  expect([20, 200].map((metres) => standsAt(movedBy(metres, 0), spot))).toEqual([true, false]);
+  expect(standsAt(movedBy(0, 0), null)).toBe(false);
 });

@@ -1,14 +1,17 @@
 import { useNavigation } from "@react-navigation/native";
+import type { VehicleEvent } from "@vanwarden/contract";
 import { AlarmTimeline } from "@/components/alarms/alarm-timeline";
 import { describeClosing, silencingCommand } from "@/components/alarms/alarm-view";
 import { PresentPosition } from "@/components/alarms/present-position";
 import type { CommandSender } from "@/components/commands/command-sender";
 import { describeTaker } from "@/components/status/headlines";
+import { MODE_LOOKS } from "@/components/status/vehicle-view";
 import { useConnection } from "@/composition/connection";
 import { useAlarm, useAlarmChanges } from "@/composition/use-alarm";
-import { ActionButton, GroupHeading, Notice } from "@/design-system";
+import { ActionButton, GroupHeading, Notice, Row } from "@/design-system";
 import type { KnownVehicle } from "@/domain/fleet";
 import { failureCodeOf } from "@/domain/request-error";
+import { positionOf } from "@/domain/vehicle-status";
 import { describeFailure } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
 import { useAction } from "../hooks/use-action";
@@ -53,29 +56,43 @@ export function AlarmActions({ alarmId, vehicle, sender }: Props & { sender: Com
           detail={describeClosing(copy, alarm, status.now)}
         />
       )}
-      {(isOpen || vehicle.state?.alarm) && <CallButton vehicle={vehicle} />}
       {silence && (
-        <ActionButton
-          {...sender.buttonFor(silence, { force: true })}
-          icon="volume-off"
-          tone="plain"
-          label={t("alarms.silence")}
-        />
+        <Row stretch>
+          <ActionButton
+            {...sender.buttonFor("disarm")}
+            shape="tile"
+            icon={MODE_LOOKS.disarmed.icon}
+            tone="plain"
+          />
+          <ActionButton
+            {...sender.buttonFor(silence, { force: true })}
+            shape="tile"
+            icon="volume-off"
+            tone="plain"
+            label={t("alarms.silence")}
+          />
+        </Row>
       )}
-      {isOpen && (
-        <ActionButton
-          icon="check"
-          tone="plain"
-          label={t("alarms.close")}
-          disabled={!isLive}
-          onPress={() => navigation.navigate("CloseAlarm", { vehicleId: vehicle.id, alarmId })}
-        />
+      {(isOpen || vehicle.state?.alarm) && (
+        <Row stretch>
+          <CallButton vehicle={vehicle} shape="tile" />
+          {isOpen && (
+            <ActionButton
+              shape="tile"
+              icon="check"
+              tone="plain"
+              label={t("alarms.close")}
+              disabled={!isLive}
+              onPress={() => navigation.navigate("CloseAlarm", { vehicleId: vehicle.id, alarmId })}
+            />
+          )}
+        </Row>
       )}
     </>
   );
 }
 
-export function AlarmCourse({ alarmId, vehicle }: Props) {
+export function AlarmCourse({ alarmId, vehicle, event }: Props & { event: VehicleEvent }) {
   const copy = useCopy();
   const { t } = copy;
   const navigation = useNavigation();
@@ -90,7 +107,12 @@ export function AlarmCourse({ alarmId, vehicle }: Props) {
   return (
     <>
       {vehicle.openAlarm?.id === alarmId && (
-        <PresentPosition vehicle={vehicle} status={status} onDirections={openDirections} />
+        <PresentPosition
+          vehicle={vehicle}
+          status={status}
+          eventPosition={positionOf(event)}
+          onDirections={openDirections}
+        />
       )}
       {alarm ? (
         <AlarmTimeline alarm={alarm} now={status.now} onEvents={openEvents} />

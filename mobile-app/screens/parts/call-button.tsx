@@ -7,7 +7,7 @@ import type { KnownVehicle } from "@/domain/fleet";
 import { useCopy } from "@/i18n/use-copy";
 
 /** Opens the dialer with the emergency number of the country where the vehicle was last seen. */
-export function CallButton({ vehicle }: { vehicle: KnownVehicle }) {
+export function CallButton({ vehicle, shape }: { vehicle: KnownVehicle; shape?: "tile" }) {
   const { t } = useCopy();
   const { systemLinks } = useAdapters();
   const showSnackbar = useSnackbar();
@@ -19,6 +19,7 @@ export function CallButton({ vehicle }: { vehicle: KnownVehicle }) {
       .catch(() => showSnackbar({ text: t("alarms.noDialer", { number }) }));
   return (
     <ActionButton
+      shape={shape}
       icon="phone"
       tone={vehicle.state?.gasAlarm ? "alarm" : "plain"}
       label={t("alarms.call", { number })}
