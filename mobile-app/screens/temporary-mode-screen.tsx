@@ -62,6 +62,15 @@ function TemporaryModeControls({ vehicle, state }: { vehicle: KnownVehicle; stat
         {present && (
           <LeavingChecklist kind={kind} vehicle={vehicle} state={state} sender={sender} />
         )}
+        {present && kinds.includes(kind) && (
+          <GuardedButton
+            {...end}
+            disabled={disabled}
+            icon="stop-circle-outline"
+            tone="plain"
+            label={t(`temporaryMode.${kind}.end`)}
+          />
+        )}
         {!present && kinds.length > 1 && (
           <SegmentedButtons
             label={t("temporaryMode.title")}
@@ -85,15 +94,6 @@ function TemporaryModeControls({ vehicle, state }: { vehicle: KnownVehicle; stat
               tone={present ? "quiet" : "strong"}
               label={t(present ? "temporaryMode.moveEnd" : `temporaryMode.${kind}.start`)}
             />
-            {present && (
-              <GuardedButton
-                {...end}
-                disabled={disabled}
-                icon="stop-circle-outline"
-                tone="quiet"
-                label={t(`temporaryMode.${kind}.end`)}
-              />
-            )}
           </Panel>
         )}
         <ModeEffects kind={kind} hasHeater={vehicle.heaterType !== "none"} />

@@ -22,31 +22,38 @@ export function WeekdayField({ value, problem, onChange }: Props) {
   const toggle = (day: number) =>
     onChange(WEEKDAYS.filter((each) => value.includes(each) !== (each === day)));
 
+  function renderDay(day: number) {
+    const isChosen = value.includes(day);
+    const { fill, on } = isChosen ? tones.strong : tones.plain;
+    return (
+      <Tappable
+        key={day}
+        role="checkbox"
+        aria-label={weekdayName(copy, day)}
+        aria-checked={isChosen}
+        onPress={() => toggle(day)}
+        style={[styles.day, { backgroundColor: fill }]}
+      >
+        <AppText variant="control" color={on}>
+          {weekdayName(copy, day)}
+        </AppText>
+        <Icon name={isChosen ? "check" : "minus"} size={ICON_SIZE.small} color={on} />
+      </Tappable>
+    );
+  }
+
   return (
     <Column gap="sm" role="group" aria-label={label}>
       <AppText variant="label" muted>
         {label}
       </AppText>
-      <Row wrap gap="sm">
-        {WEEKDAYS.map((day) => {
-          const isChosen = value.includes(day);
-          const { fill, on } = isChosen ? tones.strong : tones.plain;
-          return (
-            <Tappable
-              key={day}
-              role="checkbox"
-              aria-label={weekdayName(copy, day)}
-              aria-checked={isChosen}
-              onPress={() => toggle(day)}
-              style={[styles.day, { backgroundColor: fill }]}
-            >
-              <AppText variant="control" color={on}>
-                {weekdayName(copy, day)}
-              </AppText>
-              <Icon name={isChosen ? "check" : "minus"} size={ICON_SIZE.small} color={on} />
-            </Tappable>
-          );
-        })}
+      {/* Where seven don't fit in a line, the weekend goes below as a whole. */}
+      <Row wrap gap="xs">
+        {[WEEKDAYS.slice(0, 5), WEEKDAYS.slice(5)].map((days) => (
+          <Row key={days[0]} gap="xs" style={{ flexGrow: days.length }}>
+            {days.map(renderDay)}
+          </Row>
+        ))}
       </Row>
       {problem ? (
         <AppText role="alert" variant="control" color={tones.caution.accent}>
@@ -59,6 +66,7 @@ export function WeekdayField({ value, problem, onChange }: Props) {
 
 const styles = StyleSheet.create({
   day: {
+    flexGrow: 1,
     alignItems: "center",
     justifyContent: "center",
     padding: SPACING.sm,
