@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS, toInstant } from "@vanwarden/contract";
 import type { ApiClient } from "../tools/api-client";
 
-const INCLUDED_KM_PER_DAY = 60;
+const INCLUDED_KM_PER_DAY = 120;
 const FIRST_BOOKING = 2401;
 
 /** In days from today. */
