@@ -69,7 +69,7 @@ export const HEATER_EVENTS = {
   547: {
     icon: "timer-off-outline",
     en: "Heater timer skipped: position unknown",
-    de: "Heiztimer ausgelassen: Standort unbekannt",
+    de: "Heiztimer ausgelassen: Position unbekannt",
   },
   548: {
     icon: "timer-off-outline",

@@ -6,7 +6,7 @@ export const alarms: typeof english = {
     taken: "{{name}} kümmert sich",
     silence: "Sirene aus, scharf bleiben",
     call: "{{number}} anrufen",
-    noDialer: "Dieses Gerät kann nicht telefonieren. Wähle {{number}} auf einem Telefon.",
+    noDialer: "Anrufen geht hier nicht. Wähle {{number}} auf einem Telefon.",
     close: "Alarm abschließen",
     closeIntro:
       "Damit enden die Erinnerungen für alle. Der Alarm bleibt samt Notiz in den Ereignissen.",

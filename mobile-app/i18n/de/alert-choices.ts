@@ -3,9 +3,9 @@ import type { alertChoices as english } from "../en/alert-choices";
 export const alertChoices: typeof english = {
   alertChoices: {
     holds: {
-      alarm: "Einbruch, Stöße, Abschleppen und Kontaktverlust im scharfen Zustand",
-      security: "Scharf schalten, Entschärfen und Türen im Alltag",
-      service: "Batterie, Empfang, Hitze, Frost und Störungen",
+      alarm: "Einbruch, Erschütterung, Abschleppen und Funkstille, solange es scharf ist",
+      security: "Scharf, unscharf und Türen im Alltag",
+      service: "Batterie, Empfang, Hitze, Frost, Störung",
       engine: "Zündung, Tempo und Fahrweise",
       heater: "Starts, Stopps, Timer und Störungen",
       gas: "Gasaustritt, Ventil und Sensor",
@@ -15,10 +15,10 @@ export const alertChoices: typeof english = {
     exceptions: "Ausnahmen",
     counted: "Ausnahmen ({{n}})",
     intro:
-      "Ein Ereignis folgt seiner Kategorie, und ein eingestellter Grenzwert meldet mit Ton. Tippe auf ein Ereignis, um das zu ändern.",
+      "Ereignisse folgen ihrer Kategorie, gesetzte Grenzwerte melden mit Ton. Tippe auf ein Ereignis, um das zu ändern.",
     search: "Ereignis suchen",
     yours: "Deine Ausnahmen",
-    usual: "Normal",
+    usual: "Standard",
     noMatch: "Kein Ereignis passt",
     noMatchDetail: "Hier steht nur, was bei diesem Fahrzeug vorkommen kann.",
   },

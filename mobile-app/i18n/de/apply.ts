@@ -4,8 +4,7 @@ export const apply: typeof english = {
   apply: {
     title: "Auf andere Fahrzeuge übertragen",
     saveFirst: "Speichere zuerst deine Änderungen.",
-    intro:
-      "Wähle, was übertragen wird. Alles andere bleibt bei den anderen Fahrzeugen, wie es ist.",
+    intro: "Wähle, was übertragen wird. Alles andere bleibt, wie es ist.",
     groups: {
       settings: "Sensoren und Heizung",
       limits: "Grenzwerte",
@@ -28,7 +27,7 @@ export const apply: typeof english = {
     cantTake: "Nicht ausgestattet für {{names}}.",
     guest: "Als Gast kannst du nur deine eigenen Mitteilungen ändern.",
     limitsCross:
-      "Die Temperaturgrenze wurde ausgelassen, weil sie der anderen dieses Fahrzeugs widerspräche.",
+      "Die Temperatur wurde ausgelassen: Sie passt nicht zum anderen Grenzwert dieses Fahrzeugs.",
     refused: "Das Gerät hat die Einstellungen abgelehnt und behält seine bisherigen.",
     unsent: "Nicht gesendet, weil die Verbindung abgerissen ist.",
     noAccess: "Du darfst dieses Fahrzeug nicht mehr ändern.",

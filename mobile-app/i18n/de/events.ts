@@ -20,7 +20,7 @@ export const events: typeof english = {
     source: "Auslöser",
     sources: {
       command: "Befehl aus der App",
-      timer: "Heizungstimer",
+      timer: "Heiztimer",
       person: "Aktion in der App",
       fob: "Handsender",
       unit: "Das Gerät selbst",

@@ -11,7 +11,7 @@ export const failures: typeof english = {
     unauthorized: "Du wurdest abgemeldet. Melde dich wieder an, um weiter Alarme zu erhalten.",
     wrong_password: "Das Passwort ist falsch.",
     wrong_code: "Der Code ist falsch oder gilt nicht mehr.",
-    forbidden: "Diese Rolle erlaubt das bei diesem Fahrzeug nicht.",
+    forbidden: "Deine Rolle erlaubt das bei diesem Fahrzeug nicht.",
     not_found: "Das ist nicht mehr in deinem Konto.",
     email_taken: "Zu dieser E-Mail gibt es schon ein Konto.",
     already_linked: "Dieses Gerät gehört schon zu einem Konto. Es muss dort erst entfernt werden.",

@@ -10,9 +10,8 @@ export const mail: typeof english = {
     tooMany: "Es wurden zu viele Codes gesendet. Versuche es in {{wait}} wieder.",
     confirm: {
       notice: "E-Mail bestätigen",
-      why: "Dann erreichen dich Alarme auch per E-Mail, und du kannst dein Passwort zurücksetzen.",
-      intro:
-        "Gib den Code ein, der an {{email}} ging. Hast du keinen aus den letzten 30 Minuten, sende einen neuen.",
+      why: "Für Alarme per E-Mail und ein vergessenes Passwort.",
+      intro: "Gib den Code ein, der an {{email}} ging. Er gilt 30 Minuten.",
       action: "Bestätigen",
       done: "Deine E-Mail ist bestätigt",
     },
@@ -23,9 +22,9 @@ export const mail: typeof english = {
       lockAdvice: "Oder wähle „Passwort vergessen“. Ein neues gilt sofort.",
     },
     reset: {
-      title: "Passwort erneuern",
+      title: "Passwort zurücksetzen",
       intro:
-        "Ist {{email}} die bestätigte E-Mail eines Kontos, ist ein Code unterwegs. Alle anderen Telefone werden danach abgemeldet.",
+        "Wenn {{email}} zu einem Konto gehört und bestätigt ist, kommt gleich ein Code. Alle anderen Telefone werden danach abgemeldet.",
       askedAgain: "Neuer Code angefordert. Pro Stunde gibt es höchstens fünf.",
       noMail:
         "Keine E-Mail? Sieh im Spam-Ordner nach. Hast du deine Adresse nie bestätigt, bekommst du ein neues Passwort von der Firma, die deinen Vanwarden-Dienst betreibt.",

@@ -21,7 +21,7 @@ export const people: typeof english = {
         label: "Zugang für {{name}} entziehen",
         question: "Zugang für {{name}} entziehen?",
         detail:
-          "Er endet sofort, samt Meldungen, Timern, wartenden Befehlen und offenen Einladungen dieser Person.",
+          "Er endet sofort, samt Mitteilungen, Timern, wartenden Befehlen und offenen Einladungen dieser Person.",
       },
       withdraw: {
         action: "Zurückziehen",
@@ -30,8 +30,8 @@ export const people: typeof english = {
         detail: "Ihr Code gilt dann nicht mehr.",
       },
       leave: {
-        action: "Verlassen",
-        label: "Verlassen",
+        action: "Austreten",
+        label: "Austreten",
         question: "Deinen Zugang aufgeben?",
         detail: "Du erhältst keine Alarme mehr. Zurück kommst du nur mit einer neuen Einladung.",
       },
@@ -99,7 +99,7 @@ export const people: typeof english = {
     },
     watched: "Der Eigentümer sieht Position und Fahrten des Fahrzeugs",
     watchedDetail:
-      "Seine Verwalter ebenso, auch während du es nutzt und danach. Dazu gehören das Tempo und dein Name bei deinen Befehlen.",
+      "Das gilt auch für Verwalter, während deiner Zeit und danach. Sie sehen außerdem das Tempo und welche Befehle von dir kamen.",
     accept: "Beitreten",
   },
 };

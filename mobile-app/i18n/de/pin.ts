@@ -25,6 +25,6 @@ export const pin: typeof english = {
     unconfirmedPin:
       "Die neue PIN steht vielleicht nicht auf der Karte, und ohne sie kann niemand das Gerät hinzufügen.",
     accountCards:
-      "Wer ein Gerät als Nächstes hinzufügt, braucht die PIN auf dessen Karte. Exporte und eine neue PIN findest du vorher in den Einstellungen des Fahrzeugs.",
+      "Wer ein Gerät als Nächstes hinzufügt, braucht die PIN auf dessen Karte. Exporte und eine neue PIN findest du vorher in den Optionen des Fahrzeugs.",
   },
 };

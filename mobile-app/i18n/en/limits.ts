@@ -67,7 +67,7 @@ export const limits = {
     },
     noHeater: "The heater can't be started.",
     heaterRuns: "The heater is still running.",
-    afterwards: "Afterwards the watch starts afresh from where the vehicle is.",
+    afterwards: "Afterwards the vehicle is guarded where it then stands.",
     duration: "Duration",
     ends: "Until {{time}}",
     until: "Until",

@@ -8,9 +8,8 @@ export const mail = {
     tooMany: "Too many codes were sent. Try again in {{wait}}.",
     confirm: {
       notice: "Confirm your email",
-      why: "Then alarms can reach you by mail, and you can reset your password.",
-      intro:
-        "Enter the code that was mailed to {{email}}. If you have none from the last 30 minutes, send a new one.",
+      why: "To get alarms by email, and to reset a forgotten password.",
+      intro: "Enter the code that was sent to {{email}}. It lasts 30 minutes.",
       action: "Confirm",
       done: "Your email is confirmed",
     },
@@ -26,7 +25,7 @@ export const mail = {
         "If {{email}} is the confirmed email of an account, a code is on its way. Resetting signs every other phone out.",
       askedAgain: "Asked for a new code. At most five are sent in an hour.",
       noMail:
-        "No mail? Look in your spam folder. If you never confirmed your email, ask the company that runs your Vanwarden service for a new password.",
+        "No email? Look in your spam folder. If you never confirmed your address, ask the company that runs your Vanwarden service for a new password.",
     },
   },
 };

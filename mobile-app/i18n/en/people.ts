@@ -97,7 +97,7 @@ export const people = {
     },
     watched: "The owner sees the vehicle's position and trips",
     watchedDetail:
-      "So do their managers, also while you use it and afterwards. That includes its speed, and your name with your commands.",
+      "So do their managers, during your time and afterwards. They also see its speed, and which commands were yours.",
     accept: "Join",
   },
 };
