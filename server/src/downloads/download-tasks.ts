@@ -8,8 +8,8 @@ import type { Database } from "../platform/database/database";
 import { Refusal } from "../platform/http/refusal";
 import { slicesOf } from "../platform/slices";
 import { rentalsCsv } from "../rentals/rentals-csv";
+import { decodePoints, encodePoints } from "../trips/binary-fixes";
 import { readCut, readPartSince } from "../trips/cut-trips";
-import { packPoints, unpackPoints } from "../trips/packed-fixes";
 import { readTrip, toTripSummary } from "../trips/read-trips";
 import { thinTrack } from "../trips/rules/thin-track";
 import { inOneSnapshot } from "../trips/snapshot";
@@ -28,14 +28,14 @@ export type DownloadRequest =
 
 export type DownloadTasks = ReturnType<typeof createDownloadTasks>;
 
-/** Packed, a track waits for a slow reader in far less memory. */
-function packPages(track: Point[]): Buffer[] {
-  return slicesOf(track, POINTS_PER_CHUNK).map(packPoints);
+/** As bytes, a track waits for a slow reader in far less memory. */
+function encodePages(track: Point[]): Buffer[] {
+  return slicesOf(track, POINTS_PER_CHUNK).map(encodePoints);
 }
 
 function* takePages(pages: Buffer[]) {
   for (let page = pages.shift(); page; page = pages.shift())
-    yield toTrackPoints(unpackPoints(page));
+    yield toTrackPoints(decodePoints(page));
 }
 
 /** Runs on the trips thread, which makes the text of big answers one chunk at a time. */
@@ -56,7 +56,7 @@ export function createDownloadTasks(db: Database, findPlace: FindPlace) {
     const { trip, track } = await inOneSnapshot(db, async (tx) =>
       readPartSince(tx, findPlace, await readTrip(tx, request.tripId), sinceMsOf(request.vehicle)),
     );
-    const pages = packPages(thinTrack(track, maxPoints ?? track.length));
+    const pages = encodePages(thinTrack(track, maxPoints ?? track.length));
     return {
       chunks:
         request.format === "json"

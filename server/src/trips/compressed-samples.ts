@@ -1,5 +1,5 @@
 import { brotliCompressSync, brotliDecompressSync, constants } from "node:zlib";
-import { flagsOf, toSample } from "./packed-fixes";
+import { flagsOf, toSample } from "./binary-fixes";
 import { STEPS_PER_DEGREE } from "./rules/coarsen";
 import type { Sample } from "./rules/fix-cleaner";
 

@@ -1,6 +1,6 @@
 import type { Point } from "../geo/fix";
 import { only, type Queryable } from "../platform/database/database";
-import { unpackPoints } from "./packed-fixes";
+import { decodePoints } from "./binary-fixes";
 import type { TripRow } from "./read-trips";
 import { conclude, feed, UNSETTLED } from "./rules/trip-finder";
 import { readPagesAfter, readSamplesAfter, resumeBefore } from "./track-store";
@@ -27,9 +27,9 @@ async function readRawTrack(tx: Queryable, { vehicleId, startMs, endMs }: TripRo
 
 /** Needs the snapshot that `trip` was read in, or a growing trip would not match its points. */
 export async function readTrack(tx: Queryable, trip: TripRow): Promise<Point[]> {
-  const { packed, lastMs } = only(
-    await tx.query<{ packed: Buffer; lastMs: number }>(
-      `SELECT coalesce(string_agg(points, '' ORDER BY at_ms), '') AS packed,
+  const { bytes, lastMs } = only(
+    await tx.query<{ bytes: Buffer; lastMs: number }>(
+      `SELECT coalesce(string_agg(points, '' ORDER BY at_ms), '') AS bytes,
               coalesce(max(at_ms), 0) AS "lastMs"
        FROM track_checkpoints WHERE vehicle_id = $1 AND at_ms >= $2 AND at_ms <= coalesce(
          (SELECT min(at_ms) FROM track_checkpoints WHERE vehicle_id = $1 AND at_ms >= $3), $3)`,
@@ -37,7 +37,7 @@ export async function readTrack(tx: Queryable, trip: TripRow): Promise<Point[]> 
     ),
   );
   const tail = lastMs < trip.settledMs ? await readTail(tx, trip.vehicleId) : [];
-  const track = unpackPoints(packed)
+  const track = decodePoints(bytes)
     .concat(tail)
     .filter(({ t }) => t >= trip.startMs && t <= trip.endMs);
   return track.length > 1 ? track : readRawTrack(tx, trip);

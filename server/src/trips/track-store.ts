@@ -1,7 +1,7 @@
 import { columnsOf, only, type Queryable } from "../platform/database/database";
+import { decodeSamples, ENCODED_SAMPLES_SQL, encodePoints } from "./binary-fixes";
 import { type Checkpoint, type NewCheckpoint, resumeFinder } from "./checkpoint";
 import { decompressSamples } from "./compressed-samples";
-import { PACKED_SAMPLES_SQL, packPoints, unpackSamples } from "./packed-fixes";
 import type { ReworkPage } from "./rework";
 import { UNSETTLED } from "./rules/trip-finder";
 
@@ -53,7 +53,7 @@ export async function readPagesAfter(
        SELECT * FROM fix_packs WHERE vehicle_id = wanted.id AND to_ms > wanted.at_ms
        ORDER BY to_ms LIMIT 1
      ) AS pack ON true, LATERAL (
-       SELECT ${PACKED_SAMPLES_SQL} AS rows, max(at_ms) AS last_ms FROM (
+       SELECT ${ENCODED_SAMPLES_SQL} AS rows, max(at_ms) AS last_ms FROM (
          SELECT * FROM fixes WHERE vehicle_id = wanted.id AND at_ms > wanted.at_ms
            AND at_ms < coalesce(pack.from_ms, ${UNSETTLED})
          ORDER BY at_ms LIMIT $3
@@ -65,7 +65,7 @@ export async function readPagesAfter(
   return pages.map(({ atMs, rows, pack, isBeforePack, checkpoints }) => {
     const samples = pack
       ? decompressSamples(pack).filter(({ t }) => t > atMs)
-      : unpackSamples(rows);
+      : decodeSamples(rows);
     const isLast = !isBeforePack && samples.length < size;
     return { samples, checkpoints: checkpoints ?? [], isPack: pack !== null, isLast };
   });
@@ -88,7 +88,7 @@ export async function writeCheckpoints(tx: Queryable, checkpoints: NewCheckpoint
   if (checkpoints.length === 0) return;
   const rows = checkpoints.map((each) => ({
     ...each,
-    points: packPoints(each.points).toString("base64"),
+    points: encodePoints(each.points).toString("base64"),
   }));
   await tx.query(
     `WITH given AS (

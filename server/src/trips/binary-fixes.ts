@@ -8,27 +8,27 @@ const IGNITION = [false, true, undefined, null];
 const BOUNDARY = [undefined, "cut", "erased"] as const;
 const SAMPLE_BYTES = FIX_BYTES + 2;
 
-/** Has PostgreSQL pack rows of `fixes`, which spares printing and parsing each number. */
-export const PACKED_SAMPLES_SQL = `coalesce(string_agg(
+/** Has PostgreSQL encode rows of `fixes`, which spares printing and parsing each number. */
+export const ENCODED_SAMPLES_SQL = `coalesce(string_agg(
   float8send(at_ms) || float8send(coalesce(lat, 'NaN')) || float8send(coalesce(lon, 'NaN'))
     || float8send(coalesce(kmh, -1))
     || int2send((coalesce(ignition::int, 2 + predates_ignition::int)
       + CASE boundary WHEN 'cut' THEN 4 WHEN 'erased' THEN 8 ELSE 0 END)::int2),
   '' ORDER BY at_ms), '')`;
 
-export function packPoints(points: Point[]): Buffer {
-  const packed = Buffer.allocUnsafe(points.length * FIX_BYTES);
+export function encodePoints(points: Point[]): Buffer {
+  const bytes = Buffer.allocUnsafe(points.length * FIX_BYTES);
   let offset = 0;
   for (const { t, lat, lon, kmh } of points) {
-    for (const value of [t, lat, lon, kmh]) offset = packed.writeDoubleBE(value, offset);
+    for (const value of [t, lat, lon, kmh]) offset = bytes.writeDoubleBE(value, offset);
   }
-  return packed;
+  return bytes;
 }
 
-function unpack<Item>(packed: Buffer, size: number, read: (view: DataView, at: number) => Item) {
-  const view = new DataView(packed.buffer, packed.byteOffset, packed.length);
+function decode<Item>(bytes: Buffer, size: number, read: (view: DataView, at: number) => Item) {
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
   const items: Item[] = [];
-  for (let at = 0; at < packed.length; at += size) items.push(read(view, at));
+  for (let at = 0; at < bytes.length; at += size) items.push(read(view, at));
   return items;
 }
 
@@ -41,8 +41,8 @@ function readPoint(view: DataView, at: number): Point {
   };
 }
 
-export function unpackPoints(packed: Buffer): Point[] {
-  return unpack(packed, FIX_BYTES, readPoint);
+export function decodePoints(bytes: Buffer): Point[] {
+  return decode(bytes, FIX_BYTES, readPoint);
 }
 
 export function flagsOf({ ignition, boundary }: Sample): number {
@@ -56,8 +56,8 @@ export function toSample({ t, lat, lon, kmh }: Point, flags: number): Sample {
     : { t, lat, lon, kmh: kmh >= 0 ? kmh : null, ignition, boundary };
 }
 
-export function unpackSamples(packed: Buffer): Sample[] {
-  return unpack(packed, SAMPLE_BYTES, (view, at) =>
+export function decodeSamples(bytes: Buffer): Sample[] {
+  return decode(bytes, SAMPLE_BYTES, (view, at) =>
     toSample(readPoint(view, at), view.getInt16(at + FIX_BYTES)),
   );
 }
