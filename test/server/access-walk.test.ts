@@ -34,18 +34,22 @@ const OF_A_VEHICLE = [
       ...["changeVehicle", "saveSettings", "saveLimits", "createGrant"],
       ...["changeHeaterTimer", "deleteHeaterTimer"],
       ...["makeTheftLink", "readTheftLink", "endTheftLink"],
-      ...["handOver", "inviteRenter", "returnRental", "correctRental", "deleteRental"],
+      "handOver",
     ],
   },
   {
     // Other people's grants and rentals.
     expected: { manager: "yes", guest: 404 },
-    routes: ["endGrant", "listRentals", "exportRentals", "readRental"],
+    routes: [
+      ...["endGrant", "listRentals", "exportRentals", "readRental"],
+      ...["inviteRenter", "returnRental", "correctRental", "deleteRental"],
+    ],
   },
   {
     expected: { manager: 403, guest: 403 },
-    routes: ["removeVehicle", "renewPin", "confirmPin", "setRetention", "eraseRentalPositions"],
+    routes: ["removeVehicle", "renewPin", "confirmPin", "setRetention"],
   },
+  { expected: { manager: 403, guest: 404 }, routes: ["eraseRentalPositions"] },
 ].flatMap(({ expected, routes }) => routes.map((name) => [name, expected]));
 
 const VEHICLE_MESSAGES = [
