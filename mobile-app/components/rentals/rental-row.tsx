@@ -23,7 +23,10 @@ export function RentalRow({ rental, vehicleName, now, onPress }: Props) {
       </Column>
       <Row wrap gap="sm">
         <Pill {...rentalMark(copy, rental, now)} />
-        {rental.returnedAt !== null && status !== "final" && (
+        {status === "estimated" && (
+          <Pill icon="map-marker-off" tone="caution" label={t("statement.estimated")} />
+        )}
+        {rental.returnedAt !== null && (status === "updating" || status === "awaiting_unit") && (
           <Pill icon="timer-sand" tone="caution" label={t("statement.provisional")} />
         )}
         {gaps.length > 0 && (
