@@ -5,7 +5,7 @@ import type { Sample } from "./fix-cleaner";
 import { feed, type TripFinder } from "./trip-finder";
 
 // Sparser fixes take little room as they are, and backlog may yet bring a drive between them.
-const FREQUENT_WITHIN_MS = 100 * SECOND_MS;
+export const FREQUENT_WITHIN_MS = 100 * SECOND_MS;
 // The rules look this far to each side of a fix.
 const MARGIN = { fixes: 6, ms: 45 * SECOND_MS };
 // About a centimetre, which is as fine as receivers report.

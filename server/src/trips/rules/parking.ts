@@ -1,7 +1,7 @@
 import { DAY_MS, MINUTE_MS } from "@vanwarden/contract";
 import { apartM } from "../../geo/distance";
 import { type Fix, impliedKmh, type Point } from "../../geo/fix";
-import { toWholeSteps } from "./coarsen";
+import { FREQUENT_WITHIN_MS, toWholeSteps } from "./coarsen";
 import { isNear, isRepeat, ORDINARY_GAP_MS, reportsRest, reportsTravel } from "./evidence";
 import { cleanInto, type Sample } from "./fix-cleaner";
 import { type IgnitionLog, ignitionAt, stayedOff, timeOnMs, wasEverOff } from "./ignition";
@@ -61,6 +61,7 @@ export function findParking(finder: TripFinder, at: number) {
   let before = splitter.last;
   let after: Point | null = null;
   let hasSpeeds = typeof finder.outliers.held?.kmh === "number";
+  let predatesIgnition = false;
   const repeats: Repeats = { sinceMs: splitter.repeatedSinceMs, last: before, next: null };
   const cleaner = cleanInto(finder, (point) => {
     if (point.t <= at) before = point;
@@ -78,6 +79,7 @@ export function findParking(finder: TripFinder, at: number) {
           before = repeats.last = null;
         }
         hasSpeeds ||= "kmh" in sample && sample.kmh !== null;
+        predatesIgnition ||= sample.ignition === null;
         cleaner.take(sample, before);
         return after && (hasSpeeds || repeats.next || !mayBeFrozen(repeats, ignition));
       }),
@@ -88,8 +90,10 @@ export function findParking(finder: TripFinder, at: number) {
       const stood =
         (after && stayedBetween(before, after, ignition)) ||
         stillStands(before, after, at, ignition);
-      // Rounded, so that the answer is the same once the fix has been packed.
-      return stood ? { status: "parked", ...toWholeSteps(before), kmh: 0, fixMs: before.t } : null;
+      // Rounded where packing may do so, which then changes no answer.
+      const isFrequent = after && after.t - before.t < FREQUENT_WITHIN_MS;
+      const { lat, lon } = isFrequent && !predatesIgnition ? toWholeSteps(before) : before;
+      return stood ? { status: "parked", lat, lon, kmh: 0, fixMs: before.t } : null;
     },
   };
 }

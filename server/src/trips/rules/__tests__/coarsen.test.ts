@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
 import { itinerary } from "../../../../../test/support/itinerary";
 import { coarsenDrift } from "../coarsen";
+import { findParking } from "../parking";
 import { feed, newTripFinder } from "../trip-finder";
 
 function coarsenAfterAnHour(plan) {
@@ -12,8 +13,24 @@ function coarsenAfterAnHour(plan) {
       samples.findIndex(({ t }) => t >= plan.at(60)),
     ),
   );
-  return { exact: samples, coarse: coarsenDrift(finder, samples) };
+  return { finder, exact: samples, coarse: coarsenDrift(finder, samples) };
 }
+
+function parkingAt(at, finder, samples) {
+  const parking = findParking(structuredClone(finder), at);
+  parking.take(samples);
+  return parking.conclude();
+}
+
+test('"Where was it?" gives the very same answers afterwards', () => {
+  const { finder, exact, coarse } = coarsenAfterAnHour(
+    itinerary({ noiseM: 8 }).park(90, { everyS: 20 }),
+  );
+  const answers = (samples) => exact.map(({ t }) => parkingAt(t + 7000, finder, samples));
+  expect(coarse).not.toEqual(exact);
+  expect(answers(exact)).not.toContain(null);
+  expect(answers(coarse)).toEqual(answers(exact));
+});
 
 const isRounded = ({ lat }) => lat === Number(lat.toFixed(7));
 
@@ -31,8 +48,9 @@ test.each([{}, { speeds: false }])("drift keeps every fix, to a centimetre: %o",
 test("fixes that version 1.0.0 stored stay exactly as they are", () => {
   const plan = itinerary({ noiseM: 8 }).park(90, { everyS: 20 });
   for (const sample of plan.samples()) sample.ignition = null;
-  const { exact, coarse } = coarsenAfterAnHour(plan);
+  const { finder, exact, coarse } = coarsenAfterAnHour(plan);
   expect(coarse).toEqual(exact);
+  expect(parkingAt(exact[40].t, finder, coarse).lat).toBe(exact[40].lat);
 });
 
 test("fixes that come every two minutes stay exactly as they are", () => {
