@@ -158,6 +158,19 @@ test("the last position goes from the state, a timer, later events and a trip th
   expect(await other.figures()).toEqual(figures);
 });
 
+test("an earlier event loses the later position that version 1.0.0 gave it", async () => {
+  const plan = planFrom(1).drive(10, 60).park(20);
+  const van = await vanWith(plan, [{ at: toInstant(plan.at(-60)), events: [{ code: 201 }] }]);
+  const [{ lat, lon, t }] = fixesBetween(plan, 5, 6);
+  await world.db.query("UPDATE events SET snapshot = snapshot::jsonb || $2 WHERE vehicle_id = $1", [
+    van.id,
+    { lat, lon, fixAt: toInstant(t) },
+  ]);
+  expect(await columnsHolding(world.db, [{ lat, lon }])).toEqual(["events.snapshot"]);
+  await van.erase(await van.rent(0, 30));
+  expect(await columnsHolding(world.db, [{ lat, lon }])).toEqual([]);
+});
+
 test("a drive that goes on after the erasure, and the next renter's late backlog, still count", async () => {
   const plan = planFrom(1).drive(30, 60).park(60).drive(10, 60).park(30);
   const sentBy = (minute) => plan.reports().filter(({ at }) => at <= toInstant(plan.at(minute)));
