@@ -1,9 +1,11 @@
+import { DAY_MS } from "@vanwarden/contract";
 import type { Database, Queryable } from "../platform/database/database";
 import { readErasedSpans } from "../trips/erased-spans";
+import type { NewSpan } from "../trips/rework";
 import { UNSETTLED } from "../trips/rules/trip-finder";
 import { inOneSnapshot } from "../trips/snapshot";
 import { workedInUntil } from "../trips/worked-in-until";
-import { readOutdatedStatements } from "./outdated-statements";
+import { outdateStatementsWithin, readOutdatedStatements } from "./outdated-statements";
 import { speedLimitOf } from "./speed-limit";
 import { type StatementJob, workOutStatement } from "./work-out-statement";
 
@@ -52,4 +54,17 @@ export async function updateStatements(db: Database, now: number): Promise<boole
     await updateStatement(db, id, now).catch((error) => failures.push(error));
   if (failures.length > 0) throw failures[0];
   return due[STATEMENTS_PER_ROUND - 1]?.isReturned ?? false;
+}
+
+/** Works out the statements in and around a span while its positions are still there. */
+export async function keepStatements(db: Database, span: NewSpan, now: number): Promise<void> {
+  await db.transaction((tx) =>
+    outdateStatementsWithin(tx, [{ ...span, fromMs: span.fromMs - DAY_MS }], now),
+  );
+  const outdated = await db.query<{ id: string }>(
+    `SELECT id FROM statements JOIN rentals ON id = rental_id
+     WHERE outdated_ms IS NOT NULL AND vehicle_id = $1`,
+    [span.vehicleId],
+  );
+  for (const { id } of outdated) await updateStatement(db, id, now);
 }

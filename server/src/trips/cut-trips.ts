@@ -1,11 +1,10 @@
-import { HOUR_MS } from "@vanwarden/contract";
 import type { Access } from "../access/vehicle-access";
 import type { FindPlace } from "../geo/find-place";
 import type { Point } from "../geo/fix";
 import type { Database, Queryable } from "../platform/database/database";
 import { readTrack } from "./read-track";
 import { type Cut, readTrips, type TripRow } from "./read-trips";
-import { odometerOf } from "./rules/odometer";
+import { cutTrip } from "./rules/odometer";
 import { inOneSnapshot } from "./snapshot";
 
 /** A trip and its track, as if nothing had happened before `sinceMs`. Needs one snapshot. */
@@ -18,13 +17,12 @@ export async function readPartSince(
   const wholeTrack = await readTrack(tx, whole);
   if (whole.startMs >= sinceMs) return { trip: whole, track: wholeTrack };
 
-  const track = wholeTrack.filter(({ t }) => t >= sinceMs);
-  const distanceKm = whole.distanceKm - odometerOf(whole, wholeTrack)(sinceMs);
-  const averageKmh = distanceKm / ((whole.endMs - sinceMs) / HOUR_MS);
-  const topKmh = track.reduce((top, { kmh }) => Math.max(top, kmh), 0) || averageKmh;
-  const startPlace = track[0] ? findPlace(track[0]) : null;
-  const maxKmh = Math.min(whole.maxKmh, topKmh);
-  return { trip: { ...whole, startMs: sinceMs, startPlace, distanceKm, maxKmh }, track };
+  const { points, km, maxKmh } = cutTrip(whole, wholeTrack, { fromMs: sinceMs, toMs: Infinity });
+  const startPlace = points[0] ? findPlace(points[0]) : null;
+  return {
+    trip: { ...whole, startMs: sinceMs, startPlace, distanceKm: km, maxKmh },
+    track: points,
+  };
 }
 
 /** Undefined for someone who sees all of the history. */

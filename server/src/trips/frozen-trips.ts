@@ -2,7 +2,7 @@ import type { Queryable } from "../platform/database/database";
 import { readTrack } from "./read-track";
 import { readTrip } from "./read-trips";
 import type { TimeSpan } from "./rules/ignition";
-import { lengthKm } from "./rules/odometer";
+import { lengthKm, topKmh } from "./rules/odometer";
 
 // Less than this is rounding.
 const LEAST_GROWTH_KM = 0.001;
@@ -15,6 +15,6 @@ export async function growFrozenTrip(tx: Queryable, id: string, { fromMs, toMs }
     `UPDATE trips SET max_kmh = greatest(max_kmh, $3), distance_km = CASE
        WHEN erased_km + $2 > distance_km + ${LEAST_GROWTH_KM} THEN erased_km + $2 ELSE distance_km END
      WHERE id = $1`,
-    [id, lengthKm(track), late.reduce((top, { kmh }) => Math.max(top, kmh), 0)],
+    [id, lengthKm(track), topKmh(late)],
   );
 }

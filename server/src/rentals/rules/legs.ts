@@ -1,10 +1,9 @@
-import { HOUR_MS } from "@vanwarden/contract";
 import { apartM } from "../../geo/distance";
 import type { Point } from "../../geo/fix";
 import type { TripRow } from "../../trips/read-trips";
 import { ORDINARY_GAP_MS } from "../../trips/rules/evidence";
 import type { TimeSpan } from "../../trips/rules/ignition";
-import { lengthKm, odometerOf } from "../../trips/rules/odometer";
+import { cutTrip, lengthKm } from "../../trips/rules/odometer";
 import { clip } from "../../trips/rules/spans";
 import { countriesAlong } from "./countries";
 import { findSpeeding, type Speeding } from "./speeding";
@@ -50,19 +49,10 @@ function unseenStretches(track: Point[]): TimeSpan[] {
   });
 }
 
-const pointsWithin = (track: Point[], { fromMs, toMs }: TimeSpan) =>
-  track.filter(({ t }) => t >= fromMs && t < toMs);
-
 export function measureLeg(trip: Trip, track: Point[], terms: Terms): Leg {
   const { carried } = trip;
   const span = spanOfLeg(trip, terms);
-  const { fromMs, toMs } = span;
-  const odometer = odometerOf(trip, track);
-  const km = odometer(toMs) - odometer(fromMs);
-  const own = pointsWithin(track, terms);
-  const isWhole = fromMs === trip.startMs && toMs === trip.endMs;
-  const averageKmh = km / ((toMs - fromMs) / HOUR_MS);
-  const ownKmh = own.reduce((top, { kmh }) => Math.max(top, kmh), 0) || averageKmh;
+  const { points: own, km, maxKmh } = cutTrip(trip, track, terms);
   // A ferry crosses the waters of countries that nobody visits.
   const ends = own.filter(({ t }) => t === trip.startMs || t === trip.endMs);
   return {
@@ -71,7 +61,7 @@ export function measureLeg(trip: Trip, track: Point[], terms: Terms): Leg {
     basis: basisOf(trip, terms),
     carried,
     km,
-    maxKmh: isWhole ? trip.maxKmh : Math.min(trip.maxKmh, ownKmh),
+    maxKmh,
     speeding: findSpeeding(own, terms.limitKmh),
     countries: countriesAlong(carried ? ends : own),
     gaps: carried ? [] : clip(unseenStretches(track), span),
@@ -97,6 +87,6 @@ export function measureFrozenLeg(
   }
   if (isCutAnew) return leg;
   return leg.pointCount > known.pointCount
-    ? { ...leg, km: Math.max(known.km, lengthKm(pointsWithin(track, terms))) }
+    ? { ...leg, km: Math.max(known.km, lengthKm(cutTrip(trip, track, terms).points)) }
     : { ...known, speeding: leg.speeding };
 }

@@ -1,11 +1,17 @@
+import { HOUR_MS } from "@vanwarden/contract";
 import { geodesicM } from "../../geo/distance";
 import type { Point } from "../../geo/fix";
+import type { TimeSpan } from "./ignition";
 
 type Mark = { t: number; km: number };
 type Trip = { startMs: number; endMs: number; distanceKm: number };
 
 export function lengthKm(track: Point[]): number {
   return track.reduce((m, to, index) => m + geodesicM(track[index - 1] ?? to, to), 0) / 1000;
+}
+
+export function topKmh(track: Point[]): number {
+  return track.reduce((top, { kmh }) => Math.max(top, kmh), 0);
 }
 
 /** Where positions were erased, the distance that the track lacks is spread over the time that it lacks. */
@@ -36,4 +42,15 @@ export function odometerOf(trip: Trip, track: Point[]): (atMs: number) => number
     const after = marks.find(({ t }) => t > atMs) ?? end;
     return before.km + ((after.km - before.km) * (atMs - before.t)) / (after.t - before.t);
   };
+}
+
+/** The part of a trip that lies within a span. Without a point of its own, its top speed is its average. */
+export function cutTrip(trip: Trip & { maxKmh: number }, track: Point[], span: TimeSpan) {
+  const [fromMs, toMs] = [Math.max(trip.startMs, span.fromMs), Math.min(trip.endMs, span.toMs)];
+  const points = track.filter(({ t }) => t >= span.fromMs && t < span.toMs);
+  const odometer = odometerOf(trip, track);
+  const km = odometer(toMs) - odometer(fromMs);
+  const isWhole = fromMs === trip.startMs && toMs === trip.endMs;
+  const ownKmh = isWhole ? trip.maxKmh : topKmh(points) || km / ((toMs - fromMs) / HOUR_MS);
+  return { points, km, maxKmh: Math.min(trip.maxKmh, ownKmh) };
 }
