@@ -1,6 +1,7 @@
 import { rename, writeFile } from "node:fs/promises";
 import { fileURLToPath } from "node:url";
 import { build } from "esbuild";
+import manifest from "../package.json" with { type: "json" };
 import { COASTS_FILE, GAZETTEER_FILE } from "../src/paths";
 import { packCoasts } from "./pack-coasts";
 import { packTowns } from "./pack-towns";
@@ -22,7 +23,8 @@ export async function buildServer(): Promise<void> {
     },
     outdir: "dist",
     bundle: true,
-    packages: "external",
+    // Every thread loads zod, which as a package is a hundred files.
+    external: Object.keys(manifest.dependencies).filter((name) => name !== "zod"),
     platform: "node",
     format: "esm",
     target: "node20",

@@ -1,4 +1,4 @@
-import { workerData } from "piscina";
+import { workerData } from "node:worker_threads";
 import { createFindPlace } from "../../geo/find-place";
 import { loadGazetteer } from "../../geo/gazetteer";
 import { DatabaseUnavailable, isBadData } from "../../platform/database/errors";
