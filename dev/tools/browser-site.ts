@@ -34,7 +34,7 @@ export async function serveBrowserApp() {
 
     /** Wipes the page's storage and points it at a server, signed in if a session is given. */
     async prepare(page: Page, serverUrl: string, session?: Session) {
-      await page.goto(`${url}/blank`);
+      if (page.url() !== `${url}/blank`) await page.goto(`${url}/blank`);
       const signIn = session && {
         "sign-in": JSON.stringify({ token: session.token, userId: session.user.id }),
       };

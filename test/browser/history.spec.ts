@@ -1,7 +1,11 @@
 import { DAY_MS, MINUTE_MS, toInstant } from "@vanwarden/contract";
+import { tripsSettled } from "../../dev/tools/trips-settled";
 import { moveZone } from "../../dev/unit/security";
+import { openDatabase } from "../../server/src/platform/database/database";
+import { postFixes } from "../../server/src/trips/fix-inbox";
 import { fixAt, range, withCodes } from "../support/reports";
 import { expect, test } from "./support/fixtures";
+import { typed } from "./support/times";
 
 test("events scroll endlessly under day headings, and new ones arrive live", async ({
   world,
@@ -30,17 +34,8 @@ test("a day picked in the calendar filters by the phone's own midnight", async (
   world,
   open,
 }) => {
-  const now = new Date();
-  const lastMonth = (day, hour) =>
-    toInstant(
-      Date.UTC(
-        now.getUTCFullYear(),
-        Number(now.toLocaleDateString("en", { month: "numeric", timeZone: "Europe/Berlin" })) - 2,
-        day,
-        hour,
-        30,
-      ),
-    );
+  const [, month, year] = typed(Date.now())[0].split(".").map(Number);
+  const lastMonth = (day, hour) => toInstant(Date.UTC(year, month - 2, day, hour, 30));
   const history = [
     [901, 14, 21],
     [902, 14, 23],
@@ -84,17 +79,20 @@ test("a 30,000-point trip shows its true top speed, and dragging its chart moves
   world,
   open,
 }) => {
+  const { id, path } = await world.vehicle({ fix: null });
   const start = Date.now() - DAY_MS;
   let along = 0;
-  const history = range(0, 29_999).map((n) => {
+  const fixes = range(0, 29_999).map((n) => {
     const kmh = 80 + Math.max(0, 39 - Math.abs(n - 17_777));
     along += kmh / 80;
-    return {
-      at: toInstant(start + n * 1000),
-      fix: fixAt(46 + along * 0.0002, 11 + Math.sin(along / 3000) * 0.2, kmh),
-    };
+    const [lat, lon] = [46 + along * 0.0002, 11 + Math.sin(along / 3000) * 0.2];
+    return { vehicleId: id, t: start + n * 1000, lat, lon, kmh };
   });
-  const app = await open(`${(await world.vehicle({ history, fix: null })).path}/trips`);
+  const db = openDatabase(world.databaseUrl, 1);
+  while (fixes.length > 0) await postFixes(db, fixes.splice(0, 10_000), Date.now());
+  await db.close();
+  await tripsSettled(world.databaseUrl);
+  const app = await open(`${path}/trips`);
   await app.tap(/→/);
   await expect(app.text("119 km/h")).toBeVisible();
   await expect(app.text("Average")).toBeVisible();

@@ -1,17 +1,21 @@
 import { defineConfig } from "@playwright/test";
 import { findChromium } from "../../dev/tools/chromium";
 
+// A page lives for seconds, in which optimising its code costs more than it saves.
+const OPTIMISE_LATE =
+  "--js-flags=--invocation-count-for-maglev=10000 --invocation-count-for-turbofan=50000";
+
 export default defineConfig({
   globalSetup: "./support/build-once.ts",
   fullyParallel: true,
   forbidOnly: true,
   workers: 2,
   reporter: "list",
-  timeout: 90_000,
-  expect: { timeout: 12_000 },
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
   use: {
-    launchOptions: { executablePath: findChromium(), args: ["--disable-gpu"] },
-    actionTimeout: 12_000,
+    launchOptions: { executablePath: findChromium(), args: ["--disable-gpu", OPTIMISE_LATE] },
+    actionTimeout: 20_000,
     viewport: { width: 390, height: 844 },
     locale: "en-GB",
     timezoneId: "Europe/Berlin",

@@ -7,10 +7,10 @@ const PROBE = fileURLToPath(new URL("../../bench/page-probe.js", import.meta.url
 test("one update, whole or small, renders one card", async ({ fake }) => {
   const { listVehicles, addVehicle: vehicle, readState: state } = fake.fixtures;
   for (const name of ["Adria", "Tromsø"]) listVehicles.push({ ...vehicle, id: randomUUID(), name });
-  // Such a page is not used again, so the probe goes with it.
-  const app = await fake.open("/blank", { ownClock: true });
-  await app.page.addInitScript({ path: PROBE });
+  const app = await fake.open("/blank");
+  const probe = await app.page.addInitScript({ path: PROBE });
   await app.page.goto(new URL(app.page.url()).origin);
+  await probe.dispose();
   await expect(app.text("Armed")).toHaveCount(3);
   await expect(app.text("Annecy, France")).toBeVisible();
   await expect.poll(() => fake.io.sockets.sockets.size).toBe(1);

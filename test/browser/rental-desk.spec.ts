@@ -1,10 +1,10 @@
-import { readFile } from "node:fs/promises";
-import { DAY_MS, HOUR_MS, MINUTE_MS, toInstant } from "@vanwarden/contract";
+import { HOUR_MS, MINUTE_MS, toInstant } from "@vanwarden/contract";
 import { parse } from "csv-parse/sync";
 import { disturb, pressFob } from "../../dev/unit/security";
 import { newVehicle } from "../support/accounts";
 import { driveAt, fixAt, range, reading } from "../support/reports";
 import { test as base, expect } from "./support/fixtures";
+import { RECENT_MORNING_MS as morning, typed } from "./support/times";
 
 /** Every job starts at the vehicle list, and may take four taps. */
 const test = base.extend({
@@ -38,12 +38,6 @@ const namesInOrder = (app) =>
         .map((card) => card.querySelector("[dir=auto]").textContent),
     );
 
-async function download(app, button) {
-  const [file] = await Promise.all([app.page.waitForEvent("download"), app.tap(button)]);
-  return readFile(await file.path(), "utf8");
-}
-
-const morning = Math.floor(Date.now() / DAY_MS - 3) * DAY_MS + 8 * HOUR_MS;
 const twoTrips = {
   fix: null,
   history: [
@@ -121,9 +115,7 @@ test("job 3: answer a speeding fine", async ({ world, desk }) => {
     [25, /^Parked at .*Germany$/],
     [10.5, "Driving at 120 km/h"],
   ]) {
-    const [day, time] = new Date(morning + minutes * 60_000)
-      .toLocaleString("de", { timeZone: "Europe/Berlin" })
-      .split(", ");
+    const [day, time] = typed(morning + minutes * MINUTE_MS);
     await app.fill({ Date: day, Time: time });
     await app.field("Time").press("Enter");
     await expect(app.text(answer)).toBeVisible();
@@ -139,7 +131,7 @@ test("job 4: bill a rental from the filtered trips as CSV", async ({ world, desk
   await app.tab("Trips");
   await app.fill({ "At least km": "12,5 km" });
   await expect(app.text(/^1 trip ·/)).toBeVisible();
-  expect(parse(await download(app, "Export as CSV"), { columns: true, bom: true })).toMatchObject([
+  expect(parse(await app.download("Export as CSV"), { columns: true, bom: true })).toMatchObject([
     { Vehicle: "'=1+1", "Distance (km)": "40.00", "Time zone": "Europe/Berlin" },
   ]);
 });
@@ -159,7 +151,7 @@ test("job 4: hand over one trip as GPX", async ({ world, desk }) => {
         gpx.querySelectorAll("trkpt").length,
       ];
     },
-    await download(app, "Export as GPX"),
+    await app.download("Export as GPX"),
   );
   expect(read).toEqual(["http://www.topografix.com/GPX/1/1", "<b>&", 21]);
 });

@@ -1,10 +1,8 @@
-import { readFile } from "node:fs/promises";
-import { DAY_MS, HOUR_MS, toInstant } from "@vanwarden/contract";
+import { toInstant } from "@vanwarden/contract";
 import { itinerary } from "../support/itinerary";
 import { expect, test } from "./support/fixtures";
+import { RECENT_MORNING_MS as startMs, typed } from "./support/times";
 
-const startMs = Math.floor(Date.now() / DAY_MS - 3) * DAY_MS + 8 * HOUR_MS;
-const typed = (ms) => new Date(ms).toLocaleString("de", { timeZone: "Europe/Berlin" }).split(", ");
 const shared = (app) => app.button(/^Notification: Shared/);
 
 test("a first rental takes looking for, and then a few taps each way", async ({ world, open }) => {
@@ -69,9 +67,7 @@ test("a return entered late is billed to that minute, shared, exported and named
   await app.tap("Back");
   await app.tab("Settings");
   await app.tap("Rentals");
-  const download = app.page.waitForEvent("download");
-  await app.tap("Export rentals as CSV");
-  expect(await readFile(await (await download).path(), "utf8")).toMatch(/B-5,.*,40.00,25.00,15.00/);
+  expect(await app.download("Export rentals as CSV")).toMatch(/B-5,.*,40.00,25.00,15.00/);
 
   await app.tap("Back");
   await app.tab("Trips");

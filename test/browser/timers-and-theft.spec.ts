@@ -1,12 +1,8 @@
-import { readFile } from "node:fs/promises";
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "@vanwarden/contract";
 import { driveAt, fixAt } from "../support/reports";
 import { expect, test } from "./support/fixtures";
 
-async function exported(app) {
-  const [file] = await Promise.all([app.page.waitForEvent("download"), app.tap("Export as CSV")]);
-  return readFile(await file.path(), "utf8");
-}
+const exported = (app) => app.download("Export as CSV");
 
 async function reportAfter(world, { unit }, ms, fix = unit.fix) {
   world.clock.advance(ms);
@@ -83,7 +79,11 @@ test("the police follow a stolen van by its link, until the owner ends it", asyn
   await app.tap("End link");
   await app.tap(app.dialog.getByRole("button", { name: "End link" }));
   await expect(app.button("Make a link for the police")).toBeVisible();
-  await expect(police.getByText("This link is not valid")).toBeVisible({ timeout: 25_000 });
+  // Lets the time until the page reloads itself pass at once.
+  const tools = await police.context().newCDPSession(police);
+  const policy = "pauseIfNetworkFetchesPending";
+  await tools.send("Emulation.setVirtualTimePolicy", { policy, budget: 25 * SECOND_MS });
+  await expect(police.getByText("This link is not valid")).toBeVisible();
   expect([...loaded]).toEqual([url]);
 });
 

@@ -1,10 +1,7 @@
-import { readFile } from "node:fs/promises";
-import { DAY_MS, HOUR_MS } from "@vanwarden/contract";
 import { tripsSettled } from "../../dev/tools/trips-settled";
 import { itinerary } from "../support/itinerary";
 import { expect, test } from "./support/fixtures";
-
-const startMs = Math.floor(Date.now() / DAY_MS - 3) * DAY_MS + 8 * HOUR_MS;
+import { RECENT_MORNING_MS as startMs, typed } from "./support/times";
 
 async function sendBacklog(world, { unit }, reports) {
   unit.radio.addBacklog(reports);
@@ -42,9 +39,7 @@ test("a look-up gives the new answer after backlog, and a long trip shows that s
   const vehicle = await world.vehicle({ fix: null });
   const app = await open(`${vehicle.path}/trips`);
   await app.tap("Where was it?");
-  const [day, time] = new Date(plan.at(181))
-    .toLocaleString("de", { timeZone: "Europe/Berlin" })
-    .split(", ");
+  const [day, time] = typed(plan.at(181));
   await app.fill({ Date: day, Time: time });
   await app.tap("Look up");
   await expect(app.text("No data for this moment")).toBeVisible();
@@ -76,7 +71,6 @@ test("an open trip follows the one that backlog merges it into, and exports it",
   await expect(app.text("20.0 km")).toBeVisible();
 
   await sendBacklog(world, vehicle, reports.slice(21, 40));
-  const [file] = await Promise.all([app.page.waitForEvent("download"), app.tap("Export as GPX")]);
-  expect((await readFile(await file.path(), "utf8")).match(/<trkpt/g)).toHaveLength(61);
+  expect((await app.download("Export as GPX")).match(/<trkpt/g)).toHaveLength(61);
   await expect(app.text("60.0 km")).toBeVisible();
 });

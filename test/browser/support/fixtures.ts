@@ -16,7 +16,7 @@ import { asPhone } from "./phone";
 const NETWORK_NOISE = /Failed to load resource|WebSocket connection/;
 
 // A page that has compiled the app before starts it in a third of the time.
-const sparePages = new Map();
+const sparePages = {};
 
 export { expect };
 
@@ -110,12 +110,13 @@ export const test = base.extend({
 
   /** Starts the app on a wiped phone. Anything that it writes to the console fails the test. */
   async launch({ browser, site, locale, colorScheme, viewport }, provide) {
-    const kind = JSON.stringify([locale, colorScheme, viewport]);
-    const spares = sparePages.get(kind) ?? [];
     const [used, complaints] = [[], []];
     await provide(async (serverUrl, session, path = "/", { ownClock = false } = {}) => {
-      const page = (!ownClock && spares.pop()) || (await browser.newPage());
-      used.push({ page, ownClock });
+      // A page can neither change its locale nor get the real clock back.
+      const kind = [locale, ownClock].join();
+      const page = sparePages[kind]?.pop() ?? (await browser.newPage());
+      used.push({ page, kind });
+      await Promise.all([page.setViewportSize(viewport), page.emulateMedia({ colorScheme })]);
       await site.prepare(page, serverUrl, session);
       page.on("pageerror", (error) => complaints.push(error.stack));
       page.on("console", (line) => {
@@ -126,15 +127,13 @@ export const test = base.extend({
       await page.goto(site.url + path);
       return Object.assign(asPhone(page), { complaints });
     });
-    for (const { page, ownClock } of used) {
+    for (const { page, kind } of used) {
       await page.context().setOffline(false);
       // A screen that is still closing goes back in the history, which aborts this.
       await expect(() => page.goto(`${site.url}/blank`)).toPass();
       page.removeAllListeners("console").removeAllListeners("pageerror");
-      if (ownClock) await page.close();
-      else spares.push(page);
+      sparePages[kind] = [...(sparePages[kind] ?? []), page];
     }
-    sparePages.set(kind, spares);
     expect(complaints).toEqual([]);
   },
 

@@ -1,3 +1,4 @@
+import { readFile } from "node:fs/promises";
 import { PASSWORD } from "../../support/accounts";
 
 /** The app as a user handles it. Covered screens stay in the page, so only what is visible counts. */
@@ -23,6 +24,10 @@ export function asPhone(page) {
     tab: (name) => phone.tap(byRole("tab")(name)),
     async fill(values) {
       for (const [label, value] of Object.entries(values)) await field(label).fill(value);
+    },
+    async download(target) {
+      const [file] = await Promise.all([page.waitForEvent("download"), phone.tap(target)]);
+      return readFile(await file.path(), "utf8");
     },
     async signIn(email, password = PASSWORD) {
       await phone.fill({ Email: email, Password: password });
