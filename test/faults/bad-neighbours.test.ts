@@ -25,7 +25,7 @@ test("a flooding unit is slowed down, loses nothing, and holds up nobody", async
   expect(await site.db.query("SELECT count(*) FROM events WHERE code = 401")).toEqual([
     { count: 8000 },
   ]);
-}, 90_000);
+});
 
 test("what a unit sends faster than it can be stored waits on its side, not in the server", async () => {
   const site = await openSite();
@@ -60,7 +60,7 @@ test("a phone that stops reading is dropped, while the account's other phone hea
   deaf.on("message", () => heard++).resume();
   await once(deaf, "close");
   expect(heard).toBeLessThan(1200);
-}, 90_000);
+});
 
 test("a vehicle whose trips can't be worked out holds up nobody else's", async () => {
   const site = await openSite();

@@ -3,12 +3,17 @@ import { request } from "node:http";
 import { DEFAULT_SETTINGS, failureSchema, ROUTES, vehicleStateSchema } from "@vanwarden/contract";
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { tripsSettled } from "../../dev/tools/trips-settled";
 import { PASSWORD } from "../support/accounts";
+import { recordingLog } from "../support/log";
 import { doorAlarm, fixAt } from "../support/reports";
+import { ROUTE_SAMPLES } from "../support/route-samples";
 import { openSite } from "../support/site";
+import { setUpWorld } from "../support/world";
 
 const SEED = 20270107;
+
+const { log, lines: warnings } = recordingLog("warn");
+const world = setUpWorld({ log });
 
 const junk = fc.oneof(
   fc.jsonValue({ maxDepth: 2, stringUnit: "binary" }),
@@ -61,38 +66,43 @@ const SOUND_BODIES = {
   saveSettings: DEFAULT_SETTINGS,
 };
 
-test("junk on any route gets a clear refusal, never a 500", async () => {
-  const site = await openSite();
-  const { account, id } = await site.vehicle(await site.server());
+const text = junk.map((value) =>
+  typeof value === "string" ? value.toWellFormed() : JSON.stringify(value),
+);
 
-  for (const [name, spec] of Object.entries(ROUTES).filter(([each]) => each !== "signOut")) {
-    const parameters = Object.keys(spec.query?.shape ?? { unknown: 0 });
-    const text = junk.map((value) =>
-      typeof value === "string" ? value.toWellFormed() : JSON.stringify(value),
-    );
+test.each(Object.entries(ROUTES).filter(([name]) => name !== "signOut"))(
+  "junk on %s gets a clear refusal, never a 500",
+  async (name, spec) => {
+    const vehicle = await world.vehicle();
+    const sample = (await ROUTE_SAMPLES[name]?.({ world, vehicle })) ?? {};
+    const unsetFields = Object.keys(spec.body?.shape ?? {}).map((field) => [field, undefined]);
+    const sound = {
+      ...Object.fromEntries(unsetFields),
+      ...(SOUND_BODIES[name] ?? sample.body ?? login),
+    };
+    const parameter = fc.constantFrom(...Object.keys(spec.query?.shape ?? { unknown: 0 }));
     const input = fc.record({
-      id:
-        name === "removeVehicle" ? text : fc.oneof({ weight: 5, arbitrary: fc.constant(id) }, text),
-      query: fc.dictionary(fc.constantFrom(...parameters), text, { maxKeys: 2 }),
+      id: fc.oneof({ weight: 5, arbitrary: fc.constant(sample.id) }, text),
+      query: fc
+        .dictionary(parameter, text, { maxKeys: 2 })
+        .map((query) => ({ ...sample.query, ...query })),
       body: spec.body
-        ? fc.oneof(junk, { weight: 4, arbitrary: spoiled(SOUND_BODIES[name] ?? login) })
+        ? fc.oneof(junk, { weight: 4, arbitrary: spoiled(sound) })
         : fc.constant(undefined),
     });
     await fc.assert(
       fc.asyncProperty(input, async (sent) => {
-        const { status, body } = await account.attempt(name, sent);
-        expect(status, name).toBeLessThan(500);
+        const { status, body } = await vehicle.account.attempt(name, sent);
+        expect(status, warnings.at(-1)).toBeLessThan(500);
         if (status >= 400) expect(failureSchema.parse(body).message).not.toBe("");
       }),
-      { seed: SEED, numRuns: 50 },
+      { seed: SEED, numRuns: spec.body || spec.query ? 50 : 10 },
     );
-  }
-}, 90_000);
+  },
+);
 
 test("junk in any part of a frame keeps the link up, and never costs an event beside it", async () => {
-  const site = await openSite();
-  const server = await site.server();
-  const vehicle = await site.vehicle(server);
+  const vehicle = await world.withPhone(world.vehicle());
   const { state } = doorAlarm();
   const sound = {
     at: new Date().toISOString(),
@@ -124,13 +134,13 @@ test("junk in any part of a frame keeps the link up, and never costs an event be
     }),
     { seed: SEED, numRuns: 500 },
   );
-  await tripsSettled(site.databaseUrl);
-  expect(await site.db.query("SELECT FROM events WHERE code = 201")).toHaveLength(500);
-  expect(server.output()).not.toMatch(/"level":(40|50)/);
-}, 90_000);
+  await world.tripsSettled();
+  expect(await world.db.query("SELECT FROM events WHERE code = 201")).toHaveLength(500);
+  expect(warnings).toEqual([]);
+});
 
 test("broken JSON gets 400, and an oversized body 413 before it has been sent", async () => {
-  const { url } = await (await openSite()).server();
+  const { url } = world;
   const broken = await fetch(`${url}/auth/login`, { method: "POST", body: '{"email":' });
   expect([broken.status, (await broken.json()).code]).toEqual([400, "invalid"]);
   expect((await fetch(`${url}/events/%E0%A4%A`)).status).toBe(400);

@@ -1,4 +1,5 @@
 import { expect, test } from "vitest";
+import { registerPhone } from "../support/accounts";
 import { doorAlarm, withCodes } from "../support/reports";
 import { openSite } from "../support/site";
 
@@ -6,8 +7,7 @@ async function setUp(settings) {
   const site = await openSite();
   const server = await site.server(settings);
   const vehicle = await site.vehicle(server);
-  const register = (token, platform) =>
-    vehicle.account.call("registerDevice", { body: { token, platform } });
+  const register = (token, platform) => registerPhone(vehicle.account, token, { platform });
   const tokens = (entries) =>
     entries.map((entry) => entry.tokens[0].replace(`-${vehicle.id}`, "")).sort();
   return { site, relay: site.relay, server, vehicle, register, tokens };
@@ -85,7 +85,7 @@ test("a push still arrives when the server is killed between the commit and the 
 
   relay.mode = "up";
   await site.server();
-  await expect.poll(() => relay.delivered, { timeout: 20_000 }).toHaveLength(1);
+  await expect.poll(() => relay.delivered).toHaveLength(1);
 });
 
 test("a push outlasts a restart and a relay outage, which is logged once", async () => {
@@ -145,9 +145,7 @@ test("waiting pushes end with the vehicle's removal, and don't follow a token to
   expect(await site.db.query("SELECT FROM pushes")).toHaveLength(2);
 
   await vehicle.account.call("removeVehicle", { id: vehicle.id });
-  await vehicle.account.call("registerDevice", {
-    body: { token: `phone-${other.id}`, platform: "android" },
-  });
+  await registerPhone(vehicle.account, `phone-${other.id}`, { platform: "android" });
   expect(await site.db.query("SELECT FROM pushes")).toEqual([]);
 });
 

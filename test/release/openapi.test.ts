@@ -23,6 +23,18 @@ const mail = await startMail();
 afterAll(mail.stop);
 const world = setUpWorld({ mailSender: mail.sender });
 
+async function checkedAttempt(client, name, input = {}) {
+  const answer = await client.attempt(name, input);
+  expect([...requestMismatches(name, input), ...answerMismatches(name, answer)], name).toEqual([]);
+  return answer;
+}
+
+async function checkedCall(client, name, input) {
+  const { status, body } = await checkedAttempt(client, name, input);
+  expect(status, `${name}: ${body?.message}`).toBeLessThan(300);
+  return body;
+}
+
 test("docs/openapi.json is what `npm run openapi` makes of the contract", () => {
   expect(published).toEqual(describeApi());
 });
@@ -41,24 +53,15 @@ test("the file takes the emails and cutoffs that the server takes, and not just 
   expect([109, 126].flatMap(save)).toHaveLength(2);
 });
 
-test("real requests and answers of every route fit the file", async () => {
+test("the requests and answers of an account's life fit the file", async () => {
   const tried = new Set();
   let client = apiClient(world.url);
 
-  async function attempt(name, input = {}) {
-    const answer = await client.attempt(name, input);
-    expect([...requestMismatches(name, input), ...answerMismatches(name, answer)], name).toEqual(
-      [],
-    );
-    return answer;
-  }
-  async function call(name, input) {
-    const { status, body } = await attempt(name, input);
-    expect(status, `${name}: ${body?.message}`).toBeLessThan(300);
+  function call(name, input) {
     tried.add(name);
-    return body;
+    return checkedCall(client, name, input);
   }
-  const refusalOf = async (name, input) => (await attempt(name, input)).body.code;
+  const refusalOf = async (name, input) => (await checkedAttempt(client, name, input)).body.code;
 
   /** Every GET that needs no more than one of these ids, which go by the first part of the path. */
   async function readAll(ids) {
@@ -136,14 +139,13 @@ test("real requests and answers of every route fit the file", async () => {
   await call("changePassword", { body: { password: PASSWORD, newPassword: `${PASSWORD}!` } });
   await call("deleteAccount", { body: { password: `${PASSWORD}!` } });
 
-  for (const [name, sample] of Object.entries(ROUTE_SAMPLES)) {
-    const vehicle = await world.vehicle();
-    client = vehicle.account;
-    await call(name, await sample({ world, vehicle }));
-  }
-
   expect(
-    Object.keys(operations).filter((name) => !tried.has(name)),
+    Object.keys(operations).filter((name) => !tried.has(name) && !ROUTE_SAMPLES[name]),
     "routes left out",
   ).toEqual([]);
 }, 90_000);
+
+test.each(Object.entries(ROUTE_SAMPLES))("the sample of %s fits the file", async (name, sample) => {
+  const vehicle = await world.vehicle();
+  await checkedCall(vehicle.account, name, await sample({ world, vehicle }));
+});

@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS, toInstant } from "@vanwarden/contract";
 import { afterAll, expect, onTestFinished, test } from "vitest";
 import { startLocalServer } from "../../dev/tools/local-server";
-import { PASSWORD } from "../support/accounts";
+import { PASSWORD, registerPhone } from "../support/accounts";
 import { startMail } from "../support/mail";
 import { doorAlarm, fixAt, range, reading, withCodes } from "../support/reports";
 import { teltonikaVehicle } from "../support/trackers";
@@ -23,16 +23,11 @@ const asPerson = ({ user: { id, displayName } }) => ({ id, displayName });
 const pushesTo = ({ user }) => pushes.filter(({ token }) => token === user.id);
 const mailsTo = ({ user }) =>
   mail.unreadOf(user.email).filter(({ subject }) => subject.startsWith("Big Blue"));
-const addPhone = (account, prefix = "") =>
-  account.call("registerDevice", {
-    body: { token: prefix + account.user.id, platform: "android" },
-  });
+const addPhone = (account, prefix = "") => registerPhone(account, prefix + account.user.id);
 
 async function after(ms) {
   world.clock.advance(ms);
-  const waiting = `SELECT FROM alarms WHERE due_ms <= $1
-    UNION ALL SELECT FROM pushes UNION ALL SELECT FROM mails`;
-  await expect.poll(() => world.db.query(waiting, [world.clock.now()])).toEqual([]);
+  await world.allSent();
 }
 
 async function carryOut({ link }, code) {

@@ -1,17 +1,14 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS, toInstant } from "@vanwarden/contract";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@vanwarden/contract";
 import { expect, test } from "vitest";
 import { newVehicle } from "../support/accounts";
 import { range, withCodes } from "../support/reports";
 import { setUpWorld } from "../support/world";
 
 const world = setUpWorld();
-const ago = (ageMs, code) => ({ ...withCodes(code), at: toInstant(world.clock.now() - ageMs) });
-const allSent = () => expect.poll(() => world.db.query("SELECT FROM pushes")).toEqual([]);
+const ago = (ageMs, code) => ({ ...withCodes(code), at: world.clock.instantIn(-ageMs) });
 
 async function watched() {
-  const vehicle = await world.vehicle();
-  await vehicle.account.call("registerDevice", { body: { token: vehicle.id, platform: "ios" } });
-  const pushes = () => allSent().then(() => world.pushesOf(vehicle));
+  const { pushes, ...vehicle } = await world.withPhone(world.vehicle());
   return {
     ...vehicle,
     messages: async () => (await pushes()).map(({ message }) => message),
@@ -64,7 +61,7 @@ test("an old alarm waits for an offline phone, but not in place of a newer one o
 
   const second = await newVehicle(vehicle.account, world.databaseUrl);
   await (await world.link(second.card)).backlog([ago(10 * MINUTE_MS, 121)]);
-  await allSent();
+  await world.allSent();
   expect(world.pushesOf(second)).toMatchObject([{ urgent: true, holdForS: 0 }]);
 });
 
@@ -72,7 +69,7 @@ test("alarms pushed while the clock ran two hours ahead don't throttle the next"
   const vehicle = await watched();
   world.clock.advance(2 * HOUR_MS);
   await vehicle.link.report(withCodes(120, 120, 120));
-  await allSent();
+  await world.allSent();
   world.clock.advance(-2 * HOUR_MS);
   await vehicle.link.report(withCodes(120, 121));
   expect(await vehicle.messages()).toHaveLength(5);

@@ -1,23 +1,16 @@
 import { DAY_MS, DEFAULT_SETTINGS, HOUR_MS, MINUTE_MS, toInstant } from "@vanwarden/contract";
 import { expect, test } from "vitest";
 import { apiClient } from "../../dev/tools/api-client";
-import { PASSWORD } from "../support/accounts";
+import { PASSWORD, registerPhone } from "../support/accounts";
 import { doorAlarm, fixAt, reading, withCodes } from "../support/reports";
 import { setUpWorld } from "../support/world";
 
 const world = setUpWorld();
-const register = (account, token, language) =>
-  account.call("registerDevice", { body: { token, platform: "ios", language } });
-
-async function watched(options) {
-  const vehicle = await world.vehicle(options);
-  await register(vehicle.account, vehicle.id);
-  return { ...vehicle, pushes: () => world.jobsDone().then(() => world.pushesOf(vehicle)) };
-}
+const watched = (options) => world.withPhone(world.vehicle(options));
 
 test("a push names the vehicle and what happened, in the phone's language", async () => {
   const vehicle = await watched();
-  await register(vehicle.account, "german-phone", "de-AT");
+  await registerPhone(vehicle.account, "german-phone", { language: "de-AT" });
   await vehicle.link.report(doorAlarm());
 
   const payload = {
@@ -101,9 +94,9 @@ test("two phones that each register twice get one push each for a repeated repor
   });
   const second = apiClient(world.url, token);
   await Promise.all([
-    register(vehicle.account, vehicle.id),
-    register(second, "second"),
-    register(second, "second"),
+    registerPhone(vehicle.account, vehicle.id),
+    registerPhone(second, "second"),
+    registerPhone(second, "second"),
   ]);
 
   await vehicle.link.report({ ...doorAlarm(), seq: 7 });
@@ -114,14 +107,14 @@ test("two phones that each register twice get one push each for a repeated repor
 
 test("a push token belongs to the sign-in that last registered it, until that signs out", async () => {
   const [first, second] = [await watched(), await world.vehicle()];
-  await register(second.account, first.id);
+  await registerPhone(second.account, first.id);
   await Promise.all([first.link.report(doorAlarm()), second.link.report(doorAlarm())]);
   expect(await first.pushes()).toEqual([]);
   expect(world.pushesOf(second)).toHaveLength(1);
 
   await second.account.call("signOut");
   await second.link.report(doorAlarm());
-  await world.jobsDone();
+  await world.allSent();
   expect(world.pushesOf(second)).toHaveLength(1);
 });
 

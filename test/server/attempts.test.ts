@@ -5,6 +5,7 @@ import { apiClient } from "../../dev/tools/api-client";
 import { issueCards } from "../../dev/tools/local-server";
 import { readEnvironment } from "../../server/src/platform/process/environment";
 import { linkCard, PASSWORD } from "../support/accounts";
+import { waitingFor } from "../support/locks";
 import { range } from "../support/reports";
 import { setUpWorld } from "../support/world";
 
@@ -131,9 +132,7 @@ test("a password that changes between its check and the sign-in lets nobody in",
   await world.db.transaction(async (tx) => {
     await tx.query("UPDATE users SET password_hash = 'changed' WHERE id = $1", [id]);
     answer = signIn(email);
-    const waiting =
-      "SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))";
-    await expect.poll(() => tx.query(waiting)).toHaveLength(1);
+    await expect.poll(() => waitingFor(tx)).toHaveLength(1);
   });
   expect(await answer).toBe(401);
 });

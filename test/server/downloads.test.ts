@@ -1,6 +1,7 @@
 import { DAY_MS, toInstant } from "@vanwarden/contract";
 import { beforeAll, expect, test } from "vitest";
 import { postFixes } from "../../server/src/trips/fix-inbox";
+import { waitingFor } from "../support/locks";
 import { range } from "../support/reports";
 import { setUpWorld } from "../support/world";
 
@@ -58,9 +59,7 @@ test("while 50 reads of a track wait for the database, commands and the live fee
   await world.db.transaction(async (tx) => {
     await tx.query("LOCK track_checkpoints");
     answers = Promise.all(range(1, 50).map((n) => reads[n % reads.length]()));
-    const waiting =
-      "SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))";
-    await expect.poll(() => tx.query(waiting)).toHaveLength(2);
+    await expect.poll(() => waitingFor(tx)).toHaveLength(2);
 
     expect((await command("panic_on")).status).toBe(201);
     await link.next("command");

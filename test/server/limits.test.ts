@@ -1,25 +1,19 @@
-import { DAY_MS, DEFAULT_LIMITS, HOUR_MS, MINUTE_MS, toInstant } from "@vanwarden/contract";
+import { DAY_MS, DEFAULT_LIMITS, HOUR_MS, MINUTE_MS } from "@vanwarden/contract";
 import { expect, test } from "vitest";
 import { doorAlarm, fixAt, reading } from "../support/reports";
 import { osmandVehicle, teltonikaVehicle } from "../support/trackers";
 import { setUpWorld } from "../support/world";
 
 const world = setUpWorld();
-const inMs = (ms) => toInstant(world.clock.now() + ms);
+const { instantIn } = world.clock;
 const save = ({ id, account }, body) => account.attempt("saveLimits", { id, body });
-const start = ({ id, account }, kind, until = inMs(2 * HOUR_MS)) =>
+const start = ({ id, account }, kind, until = instantIn(2 * HOUR_MS)) =>
   account.attempt("startTemporaryMode", { id, body: { kind, until } });
 const end = ({ id, account }) => account.attempt("endTemporaryMode", { id });
 const guestOf = async (vehicle, until) => ({
   id: vehicle.id,
   account: await world.person(vehicle, "guest", { until: Date.parse(until) }),
 });
-
-async function withPhone(added) {
-  const vehicle = await added;
-  await vehicle.account.call("registerDevice", { body: { token: vehicle.id, platform: "ios" } });
-  return { ...vehicle, pushes: () => world.jobsDone().then(() => world.pushesOf(vehicle)) };
-}
 
 async function everyMinute(count, report) {
   for (let n = 1; n <= count; n++) {
@@ -56,7 +50,7 @@ test("limits are saved in parts, and what can't work is refused with its cause",
 });
 
 test("a limit that was set sounds in the person's units, and the default sent back with it stays silent", async () => {
-  const vehicle = await withPhone(world.vehicle());
+  const vehicle = await world.withPhone(world.vehicle());
   await vehicle.account.call("changeProfile", { body: { temperatureIn: "fahrenheit" } });
   await save(vehicle, { ...DEFAULT_LIMITS, interiorAboveC: 29.44 });
   await everyMinute(12, (n) =>
@@ -74,12 +68,12 @@ test("a limit that was set sounds in the person's units, and the default sent ba
 
 test("a Teltonika's probe alerts for frost, and a phone for its speed and its country", async () => {
   const tracker = await teltonikaVehicle(world, { wiring: { temperatures: { interior: 72 } } });
-  const phone = await withPhone(osmandVehicle(world));
+  const phone = await world.withPhone(osmandVehicle(world));
   await save(tracker, { interiorBelowC: 4 });
   await save(phone, { speedAboveKmh: 100, countries: ["AT"] });
   await everyMinute(3, async (n) => {
     await tracker.link.report({ io: { 72: 15 } });
-    await phone.report({ lat: 48 + n * 0.02, lon: 11, speed: 72, timestamp: inMs(0) });
+    await phone.report({ lat: 48 + n * 0.02, lon: 11, speed: 72, timestamp: instantIn(0) });
   });
   expect(await tracker.events()).toMatchObject([{ code: 360, detail: { value: 1.5, limit: 4 } }]);
   expect(await phone.pushes()).toMatchObject([
@@ -89,13 +83,13 @@ test("a Teltonika's probe alerts for frost, and a phone for its speed and its co
 });
 
 test("a disarmed vehicle's silence alerts, but not for the time without a server", async () => {
-  const vehicle = await withPhone(world.vehicle());
+  const vehicle = await world.withPhone(world.vehicle());
   await save(vehicle, { silentForMin: 120 });
   await world.jobsDone();
   await world.restart(5 * HOUR_MS);
-  world.clock.advance(HOUR_MS);
+  await world.after(HOUR_MS);
   expect(await vehicle.pushes()).toEqual([]);
-  world.clock.advance(HOUR_MS + MINUTE_MS);
+  await world.after(HOUR_MS + MINUTE_MS);
   expect(await vehicle.pushes()).toMatchObject([
     { message: "Silent for too long · 7 h, limit 2 h", silent: false },
   ]);
@@ -105,7 +99,7 @@ test("a shock on a ferry neither pushes nor opens an alarm, but a door does both
   const vehicle = await world.vehicle({ state: { armMode: "armed" }, fix: fixAt(54.5) });
   const openAlarm = async () => (await vehicle.account.call("listVehicles", {}))[0].openAlarm;
   await start(vehicle, "ferry");
-  const { pushes } = await withPhone(vehicle);
+  const { pushes } = await world.withPhone(vehicle);
   await everyMinute(4, (n) =>
     vehicle.link.report({
       state: reading({ armMode: "armed", alarm: true }),
@@ -113,7 +107,7 @@ test("a shock on a ferry neither pushes nor opens an alarm, but a door does both
       events: [{ code: 120 }],
     }),
   );
-  world.clock.advance(HOUR_MS);
+  await world.after(HOUR_MS);
   expect([await pushes(), await openAlarm(), (await vehicle.state()).alarm]).toEqual([
     [],
     null,
@@ -130,11 +124,11 @@ test("Workshop is recorded by name, fails a queued heater start, and ends once a
   await vehicle.link.drop();
   world.clock.advance(HOUR_MS);
   const { id } = (await vehicle.command("heater_start", { minutes: 30 })).body;
-  for (const until of [inMs(-1000), inMs(31 * DAY_MS)])
+  for (const until of [instantIn(-1000), instantIn(31 * DAY_MS)])
     expect((await start(vehicle, "workshop", until)).status).toBe(400);
-  expect((await start(vehicle, "ferry", inMs(5 * DAY_MS))).status).toBe(400);
+  expect((await start(vehicle, "ferry", instantIn(5 * DAY_MS))).status).toBe(400);
 
-  const until = inMs(5 * DAY_MS);
+  const until = instantIn(5 * DAY_MS);
   for (const _ of ["sent", "repeated"])
     expect((await start(vehicle, "workshop", until)).body).toEqual({ kind: "workshop", until });
   expect(await vehicle.account.call("readCommand", { id })).toMatchObject({
@@ -154,7 +148,7 @@ test("Workshop is recorded by name, fails a queued heater start, and ends once a
 
 test("a guest may use Ferry, but neither start, replace nor end Workshop, nor set limits", async () => {
   const vehicle = await world.vehicle();
-  const guest = await guestOf(vehicle, inMs(DAY_MS));
+  const guest = await guestOf(vehicle, instantIn(DAY_MS));
   const statuses = async (...calls) => (await Promise.all(calls)).map(({ status }) => status);
   expect(await statuses(await start(guest, "ferry"), end(guest))).toEqual([200, 204]);
   expect(await statuses(start(guest, "workshop"), save(guest, { countries: null }))).toEqual([
@@ -166,7 +160,7 @@ test("a guest may use Ferry, but neither start, replace nor end Workshop, nor se
 
 test("a guest's Ferry ends with their access, and the owner's doesn't", async () => {
   const vehicle = await world.vehicle();
-  const until = inMs(HOUR_MS);
+  const until = instantIn(HOUR_MS);
   const revoke = ({ account: { grant } }) => vehicle.account.call("endGrant", { id: grant.id });
   const guest = await guestOf(vehicle, until);
   expect((await start(guest, "ferry")).body.until).toBe(until);

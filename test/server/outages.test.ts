@@ -6,11 +6,6 @@ import { setUpWorld } from "../support/world";
 
 const world = setUpWorld();
 
-async function after(ms) {
-  world.clock.advance(ms);
-  await world.jobsDone();
-}
-
 async function connect(van) {
   van.link = await world.link(van.card);
   await van.link.report({ state: reading({ armMode: van.armMode }), fix: fixAt(van.lat) });
@@ -27,18 +22,18 @@ test("when the proxy is down, only vans that may be jammed lose contact", async 
 
   await Promise.all([returning, stolen, ...depot, ...parked].map(({ link }) => link.drop()));
   await expect.poll(() => world.db.query("SELECT FROM units WHERE connected")).toEqual([]);
-  await after(95_000);
-  await after(10 * MINUTE_MS);
+  await world.after(95_000);
+  await world.after(10 * MINUTE_MS);
   expect(await codes()).toEqual([[370], [370], [151], [151]]);
   expect(await returning.state()).toMatchObject({ alarm: false });
 
   await Promise.all([returning, ...parked].map(connect));
-  await after(0);
-  await after(0);
-  await after(70_000);
+  await world.after(0);
+  await world.after(0);
+  await world.after(70_000);
   await returning.link.report();
   expect(await stolen.codes()).toEqual([370]);
-  await after(21_000);
+  await world.after(21_000);
   expect(await codes()).toEqual([[370], [151, 370], [151], [151]]);
 });
 
@@ -47,7 +42,7 @@ test("after the server's clock ran two hours ahead, the position follows and a t
   const at = toInstant(world.clock.now() + 1);
   world.clock.advance(2 * HOUR_MS);
   await vehicle.link.report({ at, fix: fixAt(48) });
-  await after(-2 * HOUR_MS);
+  await world.after(-2 * HOUR_MS);
 
   for (const lat of [48.006, 48.007, 48.008]) {
     world.clock.advance(MINUTE_MS);

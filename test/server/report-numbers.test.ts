@@ -1,15 +1,17 @@
-import { DAY_MS, HOUR_MS, toInstant } from "@vanwarden/contract";
-import { pino } from "pino";
+import { DAY_MS, HOUR_MS } from "@vanwarden/contract";
 import { expect, test } from "vitest";
+import { recordingLog } from "../support/log";
 import { withCodes } from "../support/reports";
 import { setUpWorld } from "../support/world";
 
-const logged = [];
-const log = pino({ level: "warn" }, { write: (line) => logged.push(JSON.parse(line)) });
+const { log, lines } = recordingLog("warn");
 const world = setUpWorld({ log });
-const inMs = (ms) => toInstant(world.clock.now() + ms);
+const { instantIn } = world.clock;
 const logOf = ({ card }) =>
-  logged.filter(({ serial }) => serial === card.serial).map(({ msg }) => msg);
+  lines
+    .map((line) => JSON.parse(line))
+    .filter(({ serial }) => serial === card.serial)
+    .map(({ msg }) => msg);
 
 async function reconnect({ link, card }) {
   await link.drop();
@@ -23,9 +25,9 @@ test.each([1, 5000])(
     const vehicle = await world.vehicle();
     await vehicle.link.report({ seq: last });
     const link = await reconnect(vehicle);
-    const alarm = { ...withCodes(101), seq: 1, at: inMs(0) };
+    const alarm = { ...withCodes(101), seq: 1, at: instantIn(0) };
     await link.report(alarm);
-    await link.backlog([{ ...withCodes(102), at: inMs(-HOUR_MS) }]);
+    await link.backlog([{ ...withCodes(102), at: instantIn(-HOUR_MS) }]);
     await link.report(alarm);
 
     expect(await vehicle.codes()).toEqual([101, 102]);
@@ -37,14 +39,18 @@ test("a counter that wraps loses nothing, not even backlog, and each side of the
   const vehicle = await world.vehicle();
   const { link } = vehicle;
   link.post({ ...withCodes(101), seq: 2 ** 32 - 1 });
-  link.post({ ...withCodes(102), seq: 0, backlog: true, at: inMs(-HOUR_MS) });
+  link.post({ ...withCodes(102), seq: 0, backlog: true, at: instantIn(-HOUR_MS) });
   await expect.poll(() => link.received("ack").map(({ seq }) => seq)).toEqual([2 ** 32 - 1, 0]);
   expect(await vehicle.codes()).toEqual([101, 102]);
 });
 
 test("reports that come again after a reconnect are stored once, also from a clock that is ahead", async () => {
   const vehicle = await world.vehicle();
-  const reports = [2, 3].map((seq) => ({ ...withCodes(99 + seq), seq, at: inMs(HOUR_MS + seq) }));
+  const reports = [2, 3].map((seq) => ({
+    ...withCodes(99 + seq),
+    seq,
+    at: instantIn(HOUR_MS + seq),
+  }));
   for (const report of reports) await vehicle.link.report(report);
   const link = await reconnect(vehicle);
   for (const report of reports) await link.report(report);
@@ -54,7 +60,7 @@ test("reports that come again after a reconnect are stored once, also from a clo
 
 test("one report from the future doesn't hide a later restart", async () => {
   const vehicle = await world.vehicle();
-  await vehicle.link.report({ seq: 50, at: inMs(400 * DAY_MS) });
+  await vehicle.link.report({ seq: 50, at: instantIn(400 * DAY_MS) });
   await vehicle.link.report({ ...withCodes(601), seq: 1 });
   expect(await vehicle.codes()).toEqual([601]);
 });
@@ -72,7 +78,7 @@ test.each([
   ["from both sides of a wrap", [2 ** 32 - 1, 1], [0, 2]],
 ])("reports that come again %s are stored once", async (_, ...sent) => {
   const vehicle = await world.vehicle();
-  const reports = sent.map(([seq, ms], n) => ({ ...withCodes(101 + n), seq, at: inMs(ms) }));
+  const reports = sent.map(([seq, ms], n) => ({ ...withCodes(101 + n), seq, at: instantIn(ms) }));
   for (const report of reports) await vehicle.link.report(report);
   const link = await reconnect(vehicle);
   for (const report of reports) await link.report(report);

@@ -1,28 +1,29 @@
 import { HOUR_MS } from "@vanwarden/contract";
 import { expect, test } from "vitest";
 import { apiClient } from "../../dev/tools/api-client";
-import { PASSWORD } from "../support/accounts";
+import { PASSWORD, registerPhone } from "../support/accounts";
 import { setUpWorld } from "../support/world";
 
 const sent = [];
 const world = setUpWorld({
   pushSender: async (pushes) => pushes.map((push) => sent.push(push) && "sent"),
 });
-const register = (account, token, language) =>
-  account.call("registerDevice", { body: { token, platform: "ios", language } });
 
 test("a test alert goes to this sign-in alone, as loudly as an alarm, and is never held", async () => {
   const account = await world.account();
   const body = { email: account.user.email, password: PASSWORD };
-  await register(apiClient(world.url, (await account.call("signIn", { body })).token), "partner");
+  await registerPhone(
+    apiClient(world.url, (await account.call("signIn", { body })).token),
+    "partner",
+  );
   expect(await account.attempt("sendTestAlert")).toMatchObject({
     status: 409,
     body: { code: "no_push_token" },
   });
 
-  await register(account, "mine", "de");
+  await registerPhone(account, "mine", { language: "de" });
   await account.call("sendTestAlert");
-  await world.jobsDone();
+  await world.allSent();
   expect(sent).toMatchObject([
     {
       token: "mine",
@@ -37,7 +38,7 @@ test("a test alert goes to this sign-in alone, as loudly as an alarm, and is nev
 
 test("a sign-in gets one every ten seconds, also when it asks twice at once or the clock ran ahead", async () => {
   const account = await world.account();
-  await register(account, "eager");
+  await registerPhone(account, "eager");
   const answers = await Promise.all([1, 2].map(() => account.attempt("sendTestAlert")));
   expect(answers.sort((a, b) => a.status - b.status)).toMatchObject([
     { status: 204 },

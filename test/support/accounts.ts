@@ -16,6 +16,9 @@ export const newAccount = (url) =>
     { "X-Forwarded-For": `203.0.113.${randomInt(256)}` },
   );
 
+export const registerPhone = (account, token, device = {}) =>
+  account.call("registerDevice", { body: { token, platform: "ios", ...device } });
+
 export const linkCard = (account, { serial, pin }, names = {}) =>
   account.call("addVehicle", { body: { unitSerial: serial, pin, name: "Big Blue", ...names } });
 

@@ -1,3 +1,4 @@
+import { hash } from "node:crypto";
 import { readFileSync } from "node:fs";
 import Ajv from "ajv/dist/2020";
 import addFormats from "ajv-formats";
@@ -15,8 +16,9 @@ const ajv = addFormats(new Ajv({ strict: true, allErrors: true, keywords: ["comp
 
 function mismatch(what, schema, value) {
   if (!schema) return [`${what} is not described`];
-  const fits = ajv.validate({ ...schema, components: published.components }, value);
-  return fits ? [] : [ajv.errorsText(ajv.errors, { dataVar: what })];
+  const key = hash("sha1", JSON.stringify(schema));
+  if (!ajv.getSchema(key)) ajv.addSchema({ ...schema, components: published.components }, key);
+  return ajv.validate(key, value) ? [] : [ajv.errorsText(ajv.errors, { dataVar: what })];
 }
 
 /** What docs/openapi.json holds against a request. */

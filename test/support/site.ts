@@ -3,7 +3,7 @@ import { throwAwayDatabase } from "../../dev/tools/databases";
 import { spawnServer } from "../../dev/tools/server-process";
 import { SimulatedUnit } from "../../dev/unit/simulated-unit";
 import { openDatabase } from "../../server/src/platform/database/database";
-import { newAccount, newVehicle } from "./accounts";
+import { newAccount, newVehicle, registerPhone } from "./accounts";
 import { openLink } from "./raw-link";
 import { startRelay } from "./relay";
 import { reading } from "./reports";
@@ -33,9 +33,7 @@ export async function openSite() {
     /** An online vehicle whose owner has a phone registered for pushes. */
     async vehicle(server, unitServer = server) {
       const vehicle = await newVehicle(await newAccount(server.url), database.url);
-      await vehicle.account.call("registerDevice", {
-        body: { token: `phone-${vehicle.id}`, platform: "android" },
-      });
+      await registerPhone(vehicle.account, `phone-${vehicle.id}`, { platform: "android" });
       const link = await openLink(unitServer.url, vehicle.card);
       await link.report({ state: reading() });
       return { ...vehicle, link };

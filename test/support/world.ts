@@ -4,12 +4,19 @@ import { throwAwayDatabase } from "../../dev/tools/databases";
 import { startLocalServer } from "../../dev/tools/local-server";
 import { tripsSettled } from "../../dev/tools/trips-settled";
 import { openDatabase } from "../../server/src/platform/database/database";
-import { newAccount, newVehicle } from "./accounts";
+import { newAccount, newVehicle, registerPhone } from "./accounts";
 import { adjustableClock } from "./clock";
 import { letIn, offerOf } from "./people";
 import { openPhone } from "./phone-socket";
 import { openLink } from "./raw-link";
 import { reading } from "./reports";
+
+const ALL_SENT = `NOT EXISTS (SELECT FROM alarms WHERE due_ms <= $1)
+  AND NOT EXISTS (SELECT FROM pushes WHERE expires_at > to_timestamp($1 / 1000.0))
+  AND NOT EXISTS (SELECT FROM mails WHERE expires_at > to_timestamp($1 / 1000.0))`;
+const DEADLINES_MET = `EXISTS (SELECT FROM service_pulse WHERE beat_ms > $1)
+  AND NOT EXISTS (SELECT FROM units WHERE due_ms <= $1 OR check_ms <= $1)
+  AND NOT EXISTS (SELECT FROM grants WHERE due_at <= to_timestamp($1 / 1000.0))`;
 
 /** For one test file: the real server on its own database, with a clock and a push sender handed in. */
 export function setUpWorld({ beforeStart, ...options } = {}) {
@@ -31,6 +38,11 @@ export function setUpWorld({ beforeStart, ...options } = {}) {
       pushSender,
       ...options,
     });
+
+  async function until(condition) {
+    const now = clock.now();
+    while ((await world.db.query(`SELECT WHERE ${condition}`, [now])).length === 0) await sleep(20);
+  }
 
   const world = {
     clock,
@@ -58,13 +70,22 @@ export function setUpWorld({ beforeStart, ...options } = {}) {
       return { ...vehicle, link };
     },
 
-    /** Resolves once the silence watch has run at the present time, and every push has gone. */
-    async jobsDone() {
-      const now = clock.now();
-      const done = `SELECT FROM service_pulse WHERE beat_ms > $1 AND NOT EXISTS (SELECT FROM pushes)
-        AND NOT EXISTS (SELECT FROM units WHERE due_ms <= $1 OR check_ms <= $1)
-        AND NOT EXISTS (SELECT FROM grants WHERE due_at <= to_timestamp($1 / 1000.0))`;
-      while ((await world.db.query(done, [now])).length === 0) await sleep(20);
+    /** Gives its owner a phone. `pushes` waits for those that are due, and gives all so far. */
+    async withPhone(added) {
+      const vehicle = await added;
+      await registerPhone(vehicle.account, vehicle.id);
+      return { ...vehicle, pushes: () => world.allSent().then(() => world.pushesOf(vehicle)) };
+    },
+
+    /** Resolves once every push and mail that is due has gone, an open alarm's repeats included. */
+    allSent: () => until(ALL_SENT),
+
+    /** As `allSent`, after the silence watch has run at the present time. */
+    jobsDone: () => until(`${DEADLINES_MET} AND ${ALL_SENT}`),
+
+    after(ms) {
+      clock.advance(ms);
+      return world.jobsDone();
     },
 
     async restart(downMs = 0) {
