@@ -2,7 +2,9 @@ import { randomBytes } from "node:crypto";
 import { existsSync } from "node:fs";
 import { userInfo } from "node:os";
 import pg from "pg";
+import { type Database, openDatabase } from "../../server/src/platform/database/database";
 import { reasonOf } from "../../server/src/platform/database/errors";
+import { createFairQueue } from "../../server/src/platform/fair-queue";
 import { readEnvironment } from "../../server/src/platform/process/environment";
 import { OperatorError } from "../../server/src/platform/process/operator-error";
 
@@ -55,4 +57,14 @@ export async function throwAwayDatabase() {
     url: await recreateDatabase(name),
     drop: () => administer(`DROP DATABASE ${name} WITH (FORCE)`),
   };
+}
+
+const inTurn = createFairQueue(1);
+
+/** On a connection of its own. Callers take turns, so that a crowd of them can't use up PostgreSQL's. */
+export function withDatabase<Result>(url: string, work: (db: Database) => Promise<Result>) {
+  return inTurn(url, () => {
+    const db = openDatabase(url, 1);
+    return work(db).finally(db.close);
+  });
 }

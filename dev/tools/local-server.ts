@@ -1,9 +1,9 @@
 import { addOsmand, addTeltonika } from "../../server/src/entry/admin/trackers";
 import { type ServerOptions, startServer } from "../../server/src/entry/start-server";
-import { openDatabase } from "../../server/src/platform/database/database";
 import { createLog } from "../../server/src/platform/process/log";
 import { wiringSchema } from "../../server/src/protocols/teltonika/wiring";
 import { registerUnits, type UnitCard } from "../../server/src/units/registry";
+import { withDatabase } from "./databases";
 
 /** The real server inside this process, on a free loopback port unless told otherwise. */
 export async function startLocalServer(options: Partial<ServerOptions> & { databaseUrl: string }) {
@@ -27,8 +27,7 @@ export async function startLocalServer(options: Partial<ServerOptions> & { datab
 }
 
 export function issueCards(databaseUrl: string, count: number): Promise<UnitCard[]> {
-  const db = openDatabase(databaseUrl, 1);
-  return registerUnits(db, count).finally(db.close);
+  return withDatabase(databaseUrl, (db) => registerUnits(db, count));
 }
 
 type NewTracker =
@@ -42,8 +41,7 @@ type NewTracker =
 
 /** Registers a tracker as `admin add-tracker` does. */
 export function issueTracker(databaseUrl: string, tracker: NewTracker): Promise<UnitCard> {
-  const db = openDatabase(databaseUrl, 1);
-  if (tracker.protocol === "osmand") return addOsmand(db).finally(db.close);
+  if (tracker.protocol === "osmand") return withDatabase(databaseUrl, addOsmand);
   const wiring = wiringSchema.parse(tracker.wiring ?? {});
-  return addTeltonika(db, tracker.imei, { ...tracker, wiring }).finally(db.close);
+  return withDatabase(databaseUrl, (db) => addTeltonika(db, tracker.imei, { ...tracker, wiring }));
 }

@@ -1,7 +1,7 @@
 import { DAY_MS, MINUTE_MS, toInstant } from "@vanwarden/contract";
+import { withDatabase } from "../../dev/tools/databases";
 import { tripsSettled } from "../../dev/tools/trips-settled";
 import { moveZone } from "../../dev/unit/security";
-import { openDatabase } from "../../server/src/platform/database/database";
 import { postFixes } from "../../server/src/trips/fix-inbox";
 import { fixAt, range, withCodes } from "../support/reports";
 import { expect, test } from "./support/fixtures";
@@ -88,9 +88,10 @@ test("a 30,000-point trip shows its true top speed, and dragging its chart moves
     const [lat, lon] = [46 + along * 0.0002, 11 + Math.sin(along / 3000) * 0.2];
     return { vehicleId: id, t: start + n * 1000, lat, lon, kmh };
   });
-  const db = openDatabase(world.databaseUrl, 1);
-  while (fixes.length > 0) await postFixes(db, fixes.splice(0, 10_000), Date.now());
-  await db.close();
+  while (fixes.length > 0)
+    await withDatabase(world.databaseUrl, (db) =>
+      postFixes(db, fixes.splice(0, 10_000), Date.now()),
+    );
   await tripsSettled(world.databaseUrl);
   const app = await open(`${path}/trips`);
   await app.tap(/→/);

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { newAccount, newVehicle } from "../support/accounts";
+import { newAccount, newVehicles } from "../support/accounts";
 import { openLink } from "../support/raw-link";
 import { range, reading, withCodes } from "../support/reports";
 import { openSite } from "../support/site";
@@ -14,8 +14,8 @@ test("an alarm and a command's result go before others' backlog, even from behin
   await commanded.link.next("command");
   const account = await newAccount(server.url);
   const others = [];
-  for (const _ of range(1, 120))
-    others.push(await openLink(server.url, (await newVehicle(account, site.databaseUrl)).card));
+  for (const { card } of await newVehicles(account, site.databaseUrl, 120))
+    others.push(await openLink(server.url, card));
 
   const state = reading();
   process.kill(server.pid, "SIGSTOP");
@@ -30,8 +30,8 @@ test("an alarm and a command's result go before others' backlog, even from behin
   await Promise.all([...alarms, result]);
   expect(finished()).toBeLessThan(20);
   expect(await commanded.statusOf(command)).toBe("done");
-  await expect.poll(finished, { timeout: 30_000 }).toBe(120);
+  await expect.poll(finished).toBe(120);
   expect(await site.db.query("SELECT sum(battery_count) FROM trend_hours")).toEqual([
     { sum: 122 * 120 + 5 },
   ]);
-}, 60_000);
+});

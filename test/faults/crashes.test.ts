@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { expect, test } from "vitest";
-import { newAccount, newVehicle } from "../support/accounts";
+import { newAccount, newVehicles } from "../support/accounts";
 import { doorAlarm, range } from "../support/reports";
 import { openSite } from "../support/site";
 
@@ -8,9 +8,8 @@ test("kill -9 under load loses and doubles no report", async () => {
   const site = await openSite();
   let server = await site.server();
   const account = await newAccount(server.url);
-  const units = [];
-  for (const _ of range(1, 25))
-    units.push(site.unit(server, (await newVehicle(account, site.databaseUrl)).card));
+  const vehicles = await newVehicles(account, site.databaseUrl, 25);
+  const units = vehicles.map(({ card }) => site.unit(server, card));
 
   let rounds = 0;
   const load = setInterval(() => {
@@ -36,7 +35,7 @@ test("kill -9 under load loses and doubles no report", async () => {
 
   await Promise.all(units.map((unit) => unit.settled()));
   expect(await stored()).toEqual({ rows: rounds * 25, kinds: rounds * 25 });
-}, 90_000);
+});
 
 test("commands that were open at a kill -9 still finish or time out", async () => {
   const site = await openSite();

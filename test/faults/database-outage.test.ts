@@ -5,8 +5,6 @@ import { openPhone } from "../support/phone-socket";
 import { doorAlarm, withCodes } from "../support/reports";
 import { openSite } from "../support/site";
 
-const eventually = (read) => expect.poll(read, { timeout: 30_000, interval: 100 });
-
 test.each(["cut", "stall"])(
   "a server whose database connections %s says so, loses nothing and recovers",
   async (fault) => {
@@ -29,17 +27,16 @@ test.each(["cut", "stall"])(
     const answers = await Promise.all([account.attempt("health"), account.attempt("listVehicles")]);
     expect(answers).toMatchObject(Array(2).fill({ status: 503, body: { code: "unavailable" } }));
     // A phone that stayed connected would take what it shows for live.
-    await eventually(() => phone.socket.connected).toBe(false);
+    await expect.poll(() => phone.socket.connected).toBe(false);
     expect(link.received("ack")).toEqual([]);
 
     proxy.mend();
     expect(await link.next("ack")).toMatchObject({ seq });
     expect(await link.next("command")).toMatchObject({ id: missed.id });
-    await eventually(() => vehicle.codes()).toEqual([101]);
-    await eventually(() => site.relay.delivered).toHaveLength(1);
-    await eventually(() => phone.socket.connected).toBe(true);
+    await expect.poll(() => vehicle.codes()).toEqual([101]);
+    await expect.poll(() => site.relay.delivered).toHaveLength(1);
+    await expect.poll(() => phone.socket.connected).toBe(true);
     await link.report(withCodes(202));
-    await eventually(() => phone.all("event:new").at(-1)).toMatchObject({ code: 202 });
+    await expect.poll(() => phone.all("event:new").at(-1)).toMatchObject({ code: 202 });
   },
-  90_000,
 );

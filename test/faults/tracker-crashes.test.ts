@@ -46,4 +46,4 @@ test("kill -9 loses no acknowledged Teltonika record, and doubles none that is r
     await sendNext(tracker, await openTeltonikaLink(server, tracker.imei));
   expect(await eventsBeyondAcknowledged()).toEqual(trackers.map(() => 0));
   expect(await server.stop("SIGTERM")).toBe(0);
-}, 60_000);
+});

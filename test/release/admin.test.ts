@@ -2,7 +2,7 @@ import { HOUR_MS } from "@vanwarden/contract";
 import { parse } from "csv-parse/sync";
 import { expect, test } from "vitest";
 import { apiClient } from "../../dev/tools/api-client";
-import { linkCard, PASSWORD } from "../support/accounts";
+import { linkCard, PASSWORD, registerPhone } from "../support/accounts";
 import { runAdmin } from "../support/admin";
 import { range } from "../support/reports";
 import { setUpWorld } from "../support/world";
@@ -46,7 +46,7 @@ test("reset-password signs every phone out, clears failed attempts and prints a 
 
 test("after-restore ends sign-ins, pushes, invitations and open commands, resends settings, and says what is left", async () => {
   const { account, card, id, link, command } = await world.vehicle();
-  await account.call("registerDevice", { body: { token: "lost-phone", platform: "ios" } });
+  await registerPhone(account, "lost-phone");
   const { type, version, ...values } = await link.next("settings");
   link.send({ type: "settings_result", version, ok: true });
   await expect.poll(() => account.call("readSettings", { id })).toMatchObject({ status: "synced" });

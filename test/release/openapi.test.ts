@@ -143,7 +143,7 @@ test("the requests and answers of an account's life fit the file", async () => {
     Object.keys(operations).filter((name) => !tried.has(name) && !ROUTE_SAMPLES[name]),
     "routes left out",
   ).toEqual([]);
-}, 90_000);
+});
 
 test.each(Object.entries(ROUTE_SAMPLES))("the sample of %s fits the file", async (name, sample) => {
   const vehicle = await world.vehicle();

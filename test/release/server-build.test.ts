@@ -60,4 +60,4 @@ test("a missing or wrong setting stops the server with one sentence that names i
       new RegExp(`^[^\\n]*${name}[^\\n]*\\.\\n$`),
     );
   }
-}, 90_000);
+});

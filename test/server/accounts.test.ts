@@ -1,7 +1,7 @@
 import { DAY_MS } from "@vanwarden/contract";
 import { expect, test } from "vitest";
 import { apiClient } from "../../dev/tools/api-client";
-import { linkCard, PASSWORD } from "../support/accounts";
+import { linkCard, PASSWORD, registerPhone } from "../support/accounts";
 import { dump } from "../support/dump";
 import { doorAlarm, driveAt, range } from "../support/reports";
 import { setUpWorld } from "../support/world";
@@ -127,7 +127,7 @@ test("the name changes freely, and the email only with the password", async () =
 
 test("deleting an account erases all its data and frees its unit", async () => {
   const { account, link, id, card } = await world.vehicle();
-  await account.call("registerDevice", { body: { token: "doomed-phone", platform: "ios" } });
+  await registerPhone(account, "doomed-phone");
   await link.report(doorAlarm());
   await link.backlog(driveAt(80, world.clock.now() - DAY_MS, 60));
   await world.tripsSettled();

@@ -1,5 +1,6 @@
 import { DEFAULT_ALERT_CHOICES, HOUR_MS, toInstant } from "@vanwarden/contract";
 import { expect, test } from "vitest";
+import { registerPhone } from "../support/accounts";
 import { withCodes } from "../support/reports";
 import { setUpWorld } from "../support/world";
 
@@ -10,7 +11,7 @@ async function shared() {
   const { id } = vehicle;
   async function withPhone(account) {
     const token = account.user.id;
-    await account.call("registerDevice", { body: { token, platform: "ios" } });
+    await registerPhone(account, token);
     return {
       account,
       read: () => account.call("readSettings", { id }),

@@ -2,7 +2,7 @@ import { HOUR_MS, isSerious, MINUTE_MS, toInstant } from "@vanwarden/contract";
 import { expect, test } from "vitest";
 import { readEventPage } from "../../server/src/events/read-events";
 import { readFleetEventPage } from "../../server/src/events/read-fleet-events";
-import { newVehicle } from "../support/accounts";
+import { newVehicles } from "../support/accounts";
 import { range, withCodes } from "../support/reports";
 import { setUpWorld } from "../support/world";
 
@@ -36,9 +36,7 @@ test("the fleet's events can be narrowed to the serious ones, and are never a st
 
 test("pages over more vehicles than fit on one lose and repeat nothing", async () => {
   const account = await world.account();
-  const vehicles = await Promise.all(
-    range(1, 55).map(() => newVehicle(account, world.databaseUrl)),
-  );
+  const vehicles = await newVehicles(account, world.databaseUrl, 55);
   // One vehicle alone fills a page, and many events share their time.
   await world.db.query(
     `INSERT INTO events (id, vehicle_id, occurred_at, code, category, snapshot, source)

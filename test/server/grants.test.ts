@@ -10,7 +10,7 @@ import { beforeAll, describe, expect, onTestFinished, test } from "vitest";
 import { withAccessCheck } from "../../server/src/access/check-access";
 import { openDatabase } from "../../server/src/platform/database/database";
 import { TextStream } from "../../server/src/platform/http/streams";
-import { addVehicle, newVehicle, PASSWORD } from "../support/accounts";
+import { addVehicle, newVehicle, PASSWORD, registerPhone } from "../support/accounts";
 import { letIn, offerOf } from "../support/people";
 import { doorAlarm, range, reading } from "../support/reports";
 import { setUpWorld } from "../support/world";
@@ -299,8 +299,8 @@ describe("when access ends", () => {
   test("by time, a push that waited for the relay is not sent", async () => {
     const vehicle = await world.vehicle();
     const guest = await world.person(vehicle, "guest", { until: clock.now() + MINUTE_MS });
-    await guest.call("registerDevice", { body: { token: "guest", platform: "ios" } });
-    await vehicle.account.call("registerDevice", { body: { token: "owner", platform: "ios" } });
+    await registerPhone(guest, "guest");
+    await registerPhone(vehicle.account, "owner");
     relay.isDown = true;
     await vehicle.link.report(doorAlarm());
     await expect.poll(() => relay.tried).toContain("guest");
@@ -316,7 +316,7 @@ describe("when access ends", () => {
   test("a manager who stays on as a guest gets no waiting push from before that time", async () => {
     const vehicle = await world.vehicle();
     const manager = await world.person(vehicle, "manager");
-    await manager.call("registerDevice", { body: { token: "manager", platform: "ios" } });
+    await registerPhone(manager, "manager");
     relay.isDown = true;
     await vehicle.link.report(doorAlarm());
     await expect.poll(() => relay.tried).toContain("manager");

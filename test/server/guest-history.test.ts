@@ -1,5 +1,6 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS, toInstant } from "@vanwarden/contract";
 import { beforeAll, describe, expect, test } from "vitest";
+import { registerPhone } from "../support/accounts";
 import { doorAlarm, driveAt, fixAt, reading, withCodes } from "../support/reports";
 import { setUpWorld } from "../support/world";
 
@@ -82,7 +83,7 @@ test("a guest sees that an alarm is on, but no earlier event, not even one that 
   const [before] = await vehicle.events();
   world.clock.advance(SECOND_MS);
   const guest = await world.person(vehicle, "guest");
-  await guest.call("registerDevice", { body: { token: "guest", platform: "ios" } });
+  await registerPhone(guest, "guest");
   const phone = await world.phone(guest);
 
   await vehicle.link.backlog([{ ...withCodes(601), at: toInstant(world.clock.now() - MINUTE_MS) }]);

@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS, TIMER_CODES, toInstant } from "@vanwarden/contract";
 import { afterEach, expect, onTestFinished, test } from "vitest";
 import { startLocalServer } from "../../dev/tools/local-server";
+import { registerPhone } from "../support/accounts";
 import { fixAt, reading, withCodes } from "../support/reports";
 import { teltonikaVehicle } from "../support/trackers";
 import { setUpWorld } from "../support/world";
@@ -126,7 +127,7 @@ test("a skip sounds for whoever set the timer, and a move stops it until it is s
     until: clock.now() + 5 * DAY_MS,
   });
   for (const [token, person] of Object.entries({ owner: account, guest }))
-    await person.call("registerDevice", { body: { token, platform: "android" } });
+    await registerPhone(person, token);
   await guest.call("saveSettings", { id, body: { notify: { heater: "off" } } });
   const timer = await addTimer(vehicle, {}, guest);
 

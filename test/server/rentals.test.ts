@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, rentalSchema, toInstant } from "@vanwarden/
 import { parse } from "csv-parse/sync";
 import { describe, expect, test } from "vitest";
 import { about } from "../support/about";
-import { newVehicle } from "../support/accounts";
+import { newVehicle, registerPhone } from "../support/accounts";
 import { itinerary } from "../support/itinerary";
 import { doorAlarm, range, reading, withCodes } from "../support/reports";
 import { setUpWorld } from "../support/world";
@@ -345,8 +345,7 @@ describe("guests", () => {
       manager: await world.person(desk, "manager"),
       guest: await world.person(desk, "guest"),
     };
-    for (const [token, account] of Object.entries(people))
-      await account.call("registerDevice", { body: { token, platform: "ios", language: "en" } });
+    for (const [token, account] of Object.entries(people)) await registerPhone(account, token);
     const phone = await world.phone(people.guest);
     const raised = expect.poll(() => desk.codes());
 

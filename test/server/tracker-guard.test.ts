@@ -1,5 +1,6 @@
 import { HOUR_MS, MINUTE_MS, NATIVE_CAPABILITIES, toInstant } from "@vanwarden/contract";
 import { expect, test } from "vitest";
+import { registerPhone } from "../support/accounts";
 import { openTeltonikaLink, osmandVehicle, teltonikaVehicle } from "../support/trackers";
 import { setUpWorld } from "../support/world";
 
@@ -41,7 +42,7 @@ function loseSignal({ link }) {
 test("a door gives a push and the siren, which a Disarm out of signal ends as soon as it can", async () => {
   const vehicle = await parkedVehicle();
   const { link, account, command, state } = vehicle;
-  await account.call("registerDevice", { body: { token: "guarded", platform: "android" } });
+  await registerPhone(account, "guarded");
   const arm = (await command("arm")).body;
   expect(arm).toMatchObject({ status: "done", queued: false });
   expect(await account.call("readCommand", { id: arm.id })).toEqual(arm);

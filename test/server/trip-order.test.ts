@@ -111,4 +111,4 @@ test("any order, batching or repetition of fixes and ignition gives the same tri
     { seed: 20270107, numRuns: 80 },
   );
   expect(tripsCompared).toBeGreaterThan(80);
-}, 120_000);
+});

@@ -27,6 +27,14 @@ export async function newVehicle(account, databaseUrl, names) {
   return addVehicle(account, card, names);
 }
 
+/** One after another, since an account's attempts queue for a lock that has a time limit. */
+export async function newVehicles(account, databaseUrl, count) {
+  const vehicles = [];
+  for (const card of await issueCards(databaseUrl, count))
+    vehicles.push(await addVehicle(account, card));
+  return vehicles;
+}
+
 export async function addVehicle(account, card, names = {}) {
   const { id } = await linkCard(account, card, names);
   const list =
