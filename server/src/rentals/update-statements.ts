@@ -26,7 +26,9 @@ async function readJob(tx: Queryable, rentalId: string) {
      WHERE r.id = $1 AND s.outdated_ms IS NOT NULL`,
     [rentalId],
   );
-  return job && { ...job, erased: (await readErasedSpans(tx, job.vehicleId)).done };
+  if (!job) return undefined;
+  const { ordered, done } = await readErasedSpans(tx, job.vehicleId);
+  return { ...job, erased: done, erasesUntilMs: ordered.at(-1)?.toMs };
 }
 
 /** Runs on the trips thread. A change that comes meanwhile leaves the statement outdated. */

@@ -13,6 +13,8 @@ export const LONGEST_RUN_WITHOUT_FIX_MS = 10 * MINUTE_MS;
 export type GapSearch = TimeSpan & {
   gaps: TimeSpan[];
   erased: TimeSpan[];
+  /** Where the latest erasure ends, also one that has yet to run. No backlog can fill a gap in it. */
+  erasesUntilMs?: number;
   /** False for a phone, which reports only while it moves. */
   staysConnected: boolean;
 };
@@ -27,7 +29,7 @@ export function findGaps(
   { finder, atMs }: { finder: TripFinder; atMs: number },
   search: GapSearch,
 ) {
-  const { fromMs, toMs, erased, staysConnected } = search;
+  const { fromMs, toMs, erased, erasesUntilMs = 0, staysConnected } = search;
   const gaps = clip(search.gaps, { fromMs, toMs: atMs });
   // These can't be found again, so each stays until a late fix falls into it.
   let besideErased = search.gaps.filter((gap) => erased.some((span) => touch(gap, span)));
@@ -71,7 +73,7 @@ export function findGaps(
       }),
 
     conclude(): TimeSpan[] {
-      const endMs = toMs === UNSETTLED ? heardMs : toMs;
+      const endMs = toMs === UNSETTLED ? Math.max(heardMs, erasesUntilMs) : toMs;
       endSilence(endMs);
       endTimeWithoutFix(endMs);
       return merge([...gaps, ...besideErased]);

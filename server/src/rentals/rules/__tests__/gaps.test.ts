@@ -82,3 +82,14 @@ test("a phone's silence is a gap only if it ends elsewhere, or lasts over a day"
     [700, 2200],
   ]);
 });
+
+test("a running rental that is erased during a silence keeps that gap", () => {
+  const plan = itinerary().park(10);
+  const erasesUntilMs = plan.at(100);
+  expect(gapsOf(plan)).toEqual([]);
+  const gaps = gapsOf(plan, { erasesUntilMs });
+
+  const left = itinerary().park(110, silent).park(10);
+  const erased = [{ fromMs: plan.at(0), toMs: erasesUntilMs }];
+  expect(minutesOf(left, { gaps, erased, erasesUntilMs })).toEqual([[10, 100]]);
+});
