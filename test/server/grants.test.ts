@@ -281,6 +281,31 @@ describe("when access ends", () => {
     expect(await vehicle.account.call("listGrants")).toEqual([]);
   });
 
+  test("a command that is being stored just then does not stay queued", async () => {
+    const vehicle = await world.unheardVehicle();
+    const guest = await world.person(vehicle, "guest");
+    const db = openDatabase(world.databaseUrl, 1);
+    onTestFinished(db.close);
+    const blocked = () =>
+      world.db.query(
+        "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
+      );
+
+    const requests = await db.transaction(async (tx) => {
+      await tx.query("SELECT FROM units WHERE serial = $1 FOR UPDATE", [vehicle.card.serial]);
+      const sending = guest.call("sendCommand", { id: vehicle.id, body: { type: "arm" } });
+      await expect.poll(blocked).toHaveLength(1);
+      let isRevoked = false;
+      const revoking = vehicle.account.call("endGrant", guest.grant).then(() => {
+        isRevoked = true;
+      });
+      await expect.poll(async () => isRevoked || (await blocked()).length > 1).toBe(true);
+      return [sending, revoking];
+    });
+    const [command] = await Promise.all(requests);
+    expect(await vehicle.account.call("readCommand", command)).toMatchObject(ENDED);
+  });
+
   test("by time, a queued command does not go to a unit that returns just then", async () => {
     const until = clock.now() + MINUTE_MS;
     const { vehicle, person, read } = await withQueuedCommand("guest", { until });

@@ -13,6 +13,7 @@ import {
 } from "@vanwarden/contract";
 import type { Call } from "../access/handlers";
 import { toPhones, toUnit } from "../access/topics";
+import { holdAccess } from "../access/vehicle-access";
 import { publish } from "../platform/bus/publish";
 import type { Queryable } from "../platform/database/database";
 import { invalidField, Refusal } from "../platform/http/refusal";
@@ -92,6 +93,7 @@ export function createCommand(
   const { db, clock } = context;
   const { id: vehicleId, unitSerial } = vehicle;
   return db.transaction(async (tx): Promise<Command> => {
+    await holdAccess(tx, vehicle);
     await lockVehicle(tx, vehicle);
     const now = clock.now();
     await timeOutCommands(tx, now, vehicleId);

@@ -9,7 +9,7 @@ import {
   toInstant,
 } from "@vanwarden/contract";
 import type { Call, Handlers } from "../access/handlers";
-import type { Viewer } from "../access/vehicle-access";
+import { holdAccess, type Viewer } from "../access/vehicle-access";
 import { readSituation, type Situation } from "../commands/situation";
 import type { Context } from "../platform/context";
 import type { Queryable } from "../platform/database/database";
@@ -67,6 +67,7 @@ export function timerRoutes({ db, clock }: Context): Handlers<TimerRoute> {
 
     addHeaterTimer: ({ vehicle, userId, body, idempotencyKey }) =>
       db.transaction(async (tx) => {
+        await holdAccess(tx, vehicle);
         await lockVehicle(tx, vehicle);
         const now = clock.now();
         const until = checkEnd(body.until, vehicle, now);
