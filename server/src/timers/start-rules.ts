@@ -9,6 +9,7 @@ import {
   MINUTE_MS,
   type SkipReason,
   TIMER_LIMITS,
+  TRACKER_CODES,
   type VehicleState,
 } from "@vanwarden/contract";
 import type { Situation } from "../commands/situation";
@@ -26,6 +27,11 @@ export function spotOf(state: VehicleState | null) {
   return lat === null || lon === null ? null : { lat, lon, fixAt };
 }
 
+/** A stop for low voltage is over once the battery is above its cutoff again. */
+function isHeaterFault(code: number): boolean {
+  return categoryOfCode(code) === "heater" && code !== TRACKER_CODES.heater.low;
+}
+
 /** What stands in the way of a timer that was switched on at `spot`, and won't pass by itself. */
 export function findObstacle(
   spot: Coordinates | null,
@@ -40,7 +46,7 @@ export function findObstacle(
   if (refusal && refusal !== "zones_open") return refusal;
   // The sensor may be quiet again, but nobody has looked for the leak yet.
   if (openCauses(openAlarm).some(({ code }) => causeKindOf(code) === "gas")) return "gas_alarm";
-  if (reading?.faults?.some((code) => categoryOfCode(code) === "heater")) return "fault";
+  if (reading?.faults?.some(isHeaterFault)) return "fault";
 
   const here = spotOf(reading);
   if (!here || !spot) return "no_position";

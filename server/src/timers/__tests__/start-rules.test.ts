@@ -41,6 +41,8 @@ test.each([
   ["in_workshop", { state: { temporaryMode: { kind: "workshop", until } } }],
   ["fault", { state: { faults: [529] } }],
   ["start", { state: { faults: [631] } }],
+  ["start", { state: { faults: [523] } }],
+  ["battery_low", { state: { faults: [523], batteryV: 11.7 } }],
   ["not_fitted", { heaterType: "none" }],
   ["start", { lateS: 299 }],
   ["missed", { lateS: 300 }],
