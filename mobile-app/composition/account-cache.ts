@@ -6,7 +6,7 @@ import {
 } from "@tanstack/react-query-persist-client";
 import { AppState } from "react-native";
 import type { TextStore } from "@/domain/ports/text-store";
-import { failureCodeOf } from "@/domain/request-error";
+import { isNotFound } from "@/domain/request-error";
 import { forgetOnLostAccess } from "./lost-access";
 import { KEYS } from "./query-keys";
 import { isSavedKind, parseAnswers, serializeAnswers } from "./saved-answers";
@@ -30,7 +30,7 @@ export function createQueryClient() {
         gcTime: Number.POSITIVE_INFINITY,
         refetchOnWindowFocus: false,
         refetchInterval: ({ state }) =>
-          state.error !== null && failureCodeOf(state.error) !== "not_found" && RETRY_EVERY_MS,
+          state.error !== null && !isNotFound(state.error) && RETRY_EVERY_MS,
       },
       // Otherwise a disarm pressed offline would be held, and sent when the network returns.
       mutations: { networkMode: "always", retry: false },

@@ -4,6 +4,7 @@ import { commandSchema, placeSchema, ROUTES, vehicleSchema } from "@vanwarden/co
 import { z } from "zod";
 import type { Fleet } from "@/domain/fleet";
 import { withMissingFields } from "./missing-fields";
+import { packFleet, unpackFleet } from "./packed-fleet";
 import { KEYS } from "./query-keys";
 
 const knownVehicleSchema = vehicleSchema.omit({ openCommand: true }).extend({
@@ -51,13 +52,23 @@ export function isSavedKind(queryKey: QueryKey): boolean {
   return schemaOf(queryKey) !== undefined;
 }
 
+function withFleet<From>(saved: PersistedClient, convert: (fleet: From) => unknown) {
+  const queries = saved.clientState.queries.map((query) =>
+    query.queryKey[0] === KEYS.fleet[0]
+      ? { ...query, state: { ...query.state, data: convert(query.state.data as From) } }
+      : query,
+  );
+  return { ...saved, clientState: { queries, mutations: [] } };
+}
+
 export function serializeAnswers(saved: PersistedClient): string {
-  return JSON.stringify({ ...saved, shapes: SHAPES });
+  return JSON.stringify({ ...withFleet(saved, packFleet), shapes: SHAPES });
 }
 
 /** What another version of the app saved is brought into shape, or else left to be fetched anew. */
 export function parseAnswers(text: string): PersistedClient {
-  const { shapes, ...saved }: PersistedClient & { shapes?: string } = JSON.parse(text);
+  const { shapes, ...packed }: PersistedClient & { shapes?: string } = JSON.parse(text);
+  const saved = withFleet(packed, unpackFleet);
   if (shapes === SHAPES) return saved;
 
   const queries = saved.clientState.queries.flatMap((query) => {

@@ -27,6 +27,24 @@ test("what this very app saved is read back without a check", () => {
   expect(parseAnswers(serializeAnswers(saved))).toEqual(saved);
 });
 
+test("a fleet's zones are saved once, and each vehicle gets its own back", () => {
+  const saved = savedByRelease();
+  const [{ state }] = saved.clientState.queries;
+  const [van] = Object.values(state.data.vehicles);
+  const zones = van.state.zones.map((zone) => ({ ...zone, state: "unknown" }));
+  const vehicles = {
+    a: { ...van, id: "a" },
+    b: structuredClone({ ...van, id: "b" }),
+    c: { ...van, id: "c", state: { ...van.state, zones } },
+    d: { ...van, id: "d", state: null },
+  };
+  state.data = { vehicles, heardAt: 1 };
+
+  const text = serializeAnswers(saved);
+  expect(JSON.parse(text).clientState.queries[0].state.data.parts).toHaveLength(4);
+  expect(parseAnswers(text)).toEqual(saved);
+});
+
 test("new fields read as null or empty at any depth, and no other value is made up", () => {
   const part = z.object({ faults: z.array(z.int()), note: z.string().nullable(), on: z.boolean() });
   const schema = z.record(z.string(), z.object({ parts: z.array(part.nullable()) }));
