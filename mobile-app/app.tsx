@@ -13,13 +13,13 @@ export function App({ adapters }: { adapters: Adapters }) {
       <GestureHandlerRootView>
         <SafeAreaProvider>
           <KeyboardProvider>
-            <PreferencesProvider>
-              <SessionProvider>
+            <SessionProvider>
+              <PreferencesProvider>
                 <OpenedInvitationProvider>
                   <Root />
                 </OpenedInvitationProvider>
-              </SessionProvider>
-            </PreferencesProvider>
+              </PreferencesProvider>
+            </SessionProvider>
           </KeyboardProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

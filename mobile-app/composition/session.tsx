@@ -13,6 +13,8 @@ export type Account = SignIn & { cache: AccountCache; restored: boolean };
 
 type SessionControl = {
   account: Account | null;
+  /** The saved sign-in and its data are still being read. */
+  isRestoring: boolean;
   /** The server ended the last sign-in, not the user. */
   wasRevoked: boolean;
   begin(session: Session): Promise<void>;
@@ -57,6 +59,7 @@ export function SessionProvider({ children }: { children: ReactNode }) {
   const control = useMemo(
     (): SessionControl => ({
       account: account ?? null,
+      isRestoring: account === undefined,
       wasRevoked,
       async begin({ token, user }) {
         const signIn = { token, userId: user.id };
@@ -85,5 +88,5 @@ export function SessionProvider({ children }: { children: ReactNode }) {
     [account, wasRevoked, signIns, cache, shareSheet, clearNotifications],
   );
 
-  return account === undefined ? null : <SessionContext value={control}>{children}</SessionContext>;
+  return <SessionContext value={control}>{children}</SessionContext>;
 }

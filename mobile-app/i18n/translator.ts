@@ -3,7 +3,15 @@ import { createInstance } from "i18next";
 import { de } from "./de";
 import { en } from "./en";
 
-export const DICTIONARIES = { en, de };
+// Getters, so that only the language in use is loaded.
+export const DICTIONARIES = {
+  get en() {
+    return en;
+  },
+  get de() {
+    return de;
+  },
+};
 
 export function createTranslator(language: Language) {
   const translator = createInstance();

@@ -9,8 +9,8 @@ const Tabs = createBottomTabNavigator<HomeTabRoutes>();
 export function HomeTabs() {
   return (
     <Tabs.Navigator screenOptions={useTabOptions()}>
-      <Tabs.Screen name="Vehicles" component={VehiclesScreen} />
-      <Tabs.Screen name="Account" component={AccountScreen} />
+      <Tabs.Screen name="Vehicles" getComponent={() => VehiclesScreen} />
+      <Tabs.Screen name="Account" getComponent={() => AccountScreen} />
     </Tabs.Navigator>
   );
 }

@@ -13,12 +13,13 @@ import { Navigator } from "./navigator";
 export function Root() {
   const { t } = useCopy();
   const { push, reportCrash, hideSplash } = useAdapters();
-  const { account } = useSession();
+  const { account, isRestoring } = useSession();
   // Held here, above sign-in, so that a tap is not lost while there is nowhere to go yet.
   const [tappedPush, setTappedPush] = useState<PushPayload | null>(null);
   useEffect(() => push.onOpen(setTappedPush), [push]);
   const [signedOutClient] = useState(createQueryClient);
   const [hasBack, setHasBack] = useState(false);
+  if (isRestoring) return null;
 
   function renderScreens(hasCrashed: boolean) {
     const screens = (

@@ -45,10 +45,10 @@ const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 export function SignedOutStack() {
   return (
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-      <Stack.Screen name="SignIn" component={SignInScreen} />
-      <Stack.Screen name="CreateAccount" component={CreateAccountScreen} />
-      <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
-      <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+      <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
+      <Stack.Screen name="CreateAccount" getComponent={() => CreateAccountScreen} />
+      <Stack.Screen name="ForgotPassword" getComponent={() => ForgotPasswordScreen} />
+      <Stack.Screen name="ResetPassword" getComponent={() => ResetPasswordScreen} />
     </Stack.Navigator>
   );
 }
@@ -56,44 +56,48 @@ export function SignedOutStack() {
 export function SignedInStack() {
   return (
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-      <Stack.Screen name="Home" component={HomeTabs} />
+      <Stack.Screen name="Home" getComponent={() => HomeTabs} />
       <Stack.Screen
         name="Vehicle"
-        component={VehicleTabs}
+        getComponent={() => VehicleTabs}
         getId={({ params }) => params.vehicleId}
       />
-      <Stack.Screen name="FleetEvents" component={FleetEventsScreen} />
-      <Stack.Screen name="AddVehicle" component={AddVehicleScreen} />
-      <Stack.Screen name="Join" component={JoinScreen} getId={({ params }) => params?.code} />
-      <Stack.Screen name="EditProfile" component={EditProfileScreen} />
-      <Stack.Screen name="ConfirmEmail" component={ConfirmEmailScreen} />
-      <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
-      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-      <Stack.Screen name="AlertExceptions" component={AlertExceptionsScreen} />
-      <Stack.Screen name="RenameVehicle" component={RenameVehicleScreen} />
-      <Stack.Screen name="PositionHistory" component={PositionHistoryScreen} />
-      <Stack.Screen name="NewPin" component={NewPinScreen} />
-      <Stack.Screen name="Limits" component={LimitsScreen} />
-      <Stack.Screen name="TemporaryMode" component={TemporaryModeScreen} />
-      <Stack.Screen name="Apply" component={ApplyScreen} />
-      <Stack.Screen name="People" component={PeopleScreen} />
-      <Stack.Screen name="Invite" component={InviteScreen} />
-      <Stack.Screen name="Heater" component={HeaterScreen} />
-      <Stack.Screen name="HeaterTimer" component={HeaterTimerScreen} />
-      <Stack.Screen name="ReportStolen" component={ReportStolenScreen} />
-      <Stack.Screen name="Gas" component={GasScreen} />
-      <Stack.Screen name="Zones" component={ZonesScreen} />
-      <Stack.Screen name="Trend" component={TrendScreen} />
-      <Stack.Screen name="EventDetail" component={EventDetailScreen} />
-      <Stack.Screen name="CloseAlarm" component={CloseAlarmScreen} />
-      <Stack.Screen name="TripDetail" component={TripDetailScreen} />
-      <Stack.Screen name="PositionLookup" component={PositionLookupScreen} />
-      <Stack.Screen name="FleetRentals" component={FleetRentalsScreen} />
-      <Stack.Screen name="Rentals" component={RentalsScreen} />
-      <Stack.Screen name="HandOver" component={HandOverScreen} />
-      <Stack.Screen name="Rental" component={RentalScreen} />
-      <Stack.Screen name="ReturnRental" component={ReturnRentalScreen} />
-      <Stack.Screen name="CorrectRental" component={CorrectRentalScreen} />
+      <Stack.Screen name="FleetEvents" getComponent={() => FleetEventsScreen} />
+      <Stack.Screen name="AddVehicle" getComponent={() => AddVehicleScreen} />
+      <Stack.Screen
+        name="Join"
+        getComponent={() => JoinScreen}
+        getId={({ params }) => params?.code}
+      />
+      <Stack.Screen name="EditProfile" getComponent={() => EditProfileScreen} />
+      <Stack.Screen name="ConfirmEmail" getComponent={() => ConfirmEmailScreen} />
+      <Stack.Screen name="ChangePassword" getComponent={() => ChangePasswordScreen} />
+      <Stack.Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
+      <Stack.Screen name="AlertExceptions" getComponent={() => AlertExceptionsScreen} />
+      <Stack.Screen name="RenameVehicle" getComponent={() => RenameVehicleScreen} />
+      <Stack.Screen name="PositionHistory" getComponent={() => PositionHistoryScreen} />
+      <Stack.Screen name="NewPin" getComponent={() => NewPinScreen} />
+      <Stack.Screen name="Limits" getComponent={() => LimitsScreen} />
+      <Stack.Screen name="TemporaryMode" getComponent={() => TemporaryModeScreen} />
+      <Stack.Screen name="Apply" getComponent={() => ApplyScreen} />
+      <Stack.Screen name="People" getComponent={() => PeopleScreen} />
+      <Stack.Screen name="Invite" getComponent={() => InviteScreen} />
+      <Stack.Screen name="Heater" getComponent={() => HeaterScreen} />
+      <Stack.Screen name="HeaterTimer" getComponent={() => HeaterTimerScreen} />
+      <Stack.Screen name="ReportStolen" getComponent={() => ReportStolenScreen} />
+      <Stack.Screen name="Gas" getComponent={() => GasScreen} />
+      <Stack.Screen name="Zones" getComponent={() => ZonesScreen} />
+      <Stack.Screen name="Trend" getComponent={() => TrendScreen} />
+      <Stack.Screen name="EventDetail" getComponent={() => EventDetailScreen} />
+      <Stack.Screen name="CloseAlarm" getComponent={() => CloseAlarmScreen} />
+      <Stack.Screen name="TripDetail" getComponent={() => TripDetailScreen} />
+      <Stack.Screen name="PositionLookup" getComponent={() => PositionLookupScreen} />
+      <Stack.Screen name="FleetRentals" getComponent={() => FleetRentalsScreen} />
+      <Stack.Screen name="Rentals" getComponent={() => RentalsScreen} />
+      <Stack.Screen name="HandOver" getComponent={() => HandOverScreen} />
+      <Stack.Screen name="Rental" getComponent={() => RentalScreen} />
+      <Stack.Screen name="ReturnRental" getComponent={() => ReturnRentalScreen} />
+      <Stack.Screen name="CorrectRental" getComponent={() => CorrectRentalScreen} />
     </Stack.Navigator>
   );
 }
