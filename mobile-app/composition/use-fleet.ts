@@ -47,6 +47,12 @@ export function useVehicle(id: string): KnownVehicle | null | undefined {
   return useFleetSelector(useCallback((fleet) => fleet.vehicles[id] ?? null, [id]));
 }
 
+const hasSeveral = ({ vehicles }: Fleet) => Object.keys(vehicles).length > 1;
+
+export function useHasSeveralVehicles(): boolean {
+  return useFleetSelector(hasSeveral) ?? false;
+}
+
 export function changeFleet(client: QueryClient, changes: FleetChange[], heardAt?: number): void {
   client.setQueryData<Fleet>(KEYS.fleet, (fleet) => {
     if (!fleet) return undefined;

@@ -73,3 +73,8 @@ export function alarmCauseOf({
 }: Pick<Vehicle, "state" | "openAlarm">): AlarmCause | null {
   return state?.alarmCause ?? openAlarm;
 }
+
+/** While its link for the police works. No message announces that one has run out. */
+export function theftReportOf({ stolen }: Pick<Vehicle, "stolen">, now: number) {
+  return stolen && now < Date.parse(stolen.expiresAt) ? stolen : null;
+}

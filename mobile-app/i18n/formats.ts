@@ -26,6 +26,8 @@ export function withUnit({ value, unit }: Measure): string {
   return unit ? `${value}\u00a0${unit}` : value;
 }
 
+export const timeZoneName = (timeZone: string) => timeZone.replaceAll("_", " ");
+
 const UNKNOWN: Measure = { value: "—" };
 
 /** Each is named for the metric value that it takes, and shows it in the person's system. */

@@ -10,8 +10,8 @@ import { useNow } from "@/composition/use-clock";
 import { knownVehicles } from "@/composition/use-fleet";
 import { useGrantChanges } from "@/composition/use-grants";
 import { useServer } from "@/composition/use-server";
-import { ActionButton, EmptyState, FormOutcome, Notice } from "@/design-system";
-import { failureCodeOf } from "@/domain/request-error";
+import { ActionButton, EmptyState, FormOutcome, ProblemNotice } from "@/design-system";
+import { isNotFound } from "@/domain/request-error";
 import { describeFailure } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
 import { FormScreen } from "./parts/form-screen";
@@ -26,11 +26,10 @@ type Offer = { code: string; grant: Grant };
 
 function Refused({ error }: { error: Error }) {
   const copy = useCopy();
-  const words =
-    failureCodeOf(error) === "not_found"
-      ? { title: copy.t("join.unknown"), detail: copy.t("join.askAgain") }
-      : { title: describeFailure(copy, error) };
-  return <Notice tone="caution" icon="alert-circle-outline" {...words} />;
+  const words = isNotFound(error)
+    ? { title: copy.t("join.unknown"), detail: copy.t("join.askAgain") }
+    : { title: describeFailure(copy, error) };
+  return <ProblemNotice {...words} />;
 }
 
 function Decision({ code, grant }: Offer) {

@@ -41,6 +41,12 @@ function LimitsEditor({ vehicle, saved }: { vehicle: KnownVehicle; saved: Limits
       showSnackbar({ text: t("common.saved") });
     },
   });
+  // A limit that is turned back follows other phones again, unless its other value is being saved.
+  const change = (edit: Partial<Limits>) =>
+    setEdits((before) => {
+      const all = { ...before, ...edit };
+      return isPending ? all : pick(all, differences(all, saved));
+    });
   const mistake =
     (temperatureLimitsCross(values) && t("limits.crossed")) ||
     (values.countries?.length === 0 && t("countries.none"));
@@ -49,12 +55,7 @@ function LimitsEditor({ vehicle, saved }: { vehicle: KnownVehicle; saved: Limits
   return (
     <>
       <FormScroll>
-        <LimitsForm
-          saved={saved}
-          values={values}
-          status={status}
-          onChange={(change) => setEdits((before) => ({ ...before, ...change }))}
-        />
+        <LimitsForm saved={saved} values={values} status={status} onChange={change} />
       </FormScroll>
       {(hasChanges || problem) && (
         <Column gap="sm" style={{ paddingBottom: SPACING.md }}>

@@ -6,6 +6,7 @@ import { PastPosition } from "@/components/trips/past-position";
 import { useConnection } from "@/composition/connection";
 import { usePastPosition } from "@/composition/use-trips";
 import { AppText, FormScroll } from "@/design-system";
+import { timeZoneName } from "@/i18n/formats";
 import { useCopy } from "@/i18n/use-copy";
 import { useDirections } from "./hooks/use-directions";
 import { NotLoaded } from "./parts/not-loaded";
@@ -41,9 +42,7 @@ export function PositionLookupScreen({ route }: RouteProps<"PositionLookup">) {
     <VehicleScreen vehicleId={vehicleId} title={t("lookup.title")}>
       {() => (
         <FormScroll>
-          <AppText muted>
-            {t("lookup.intro", { zone: formats.timeZone.replaceAll("_", " ") })}
-          </AppText>
+          <AppText muted>{t("lookup.intro", { zone: timeZoneName(formats.timeZone) })}</AppText>
           <MomentForm onLookUp={(asked) => setAsked({ moments: asked, count: count + 1 })} />
           {moments.map((at) => (
             <LookupResult key={`${count}/${at}`} vehicleId={vehicleId} at={at} />

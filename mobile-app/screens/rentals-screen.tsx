@@ -3,7 +3,7 @@ import { permits, type Rental } from "@vanwarden/contract";
 import { RentalRow } from "@/components/rentals/rental-row";
 import { useNow } from "@/composition/use-clock";
 import { useExport } from "@/composition/use-export";
-import { useFleetSnapshot } from "@/composition/use-fleet";
+import { useFleetSnapshot, useHasSeveralVehicles } from "@/composition/use-fleet";
 import { useRentals } from "@/composition/use-rentals";
 import { ActionButton, EmptyState, LinkRow, Panel } from "@/design-system";
 import { csvOptionsOf } from "@/i18n/formats";
@@ -71,7 +71,7 @@ export function RentalsScreen({ route }: RouteProps<"Rentals">) {
   const navigation = useNavigation();
   const { vehicleId } = route.params;
   const rentals = useRentals(vehicleId, useIsFocused());
-  const hasFleet = Object.keys(useFleetSnapshot()).length > 1;
+  const hasFleet = useHasSeveralVehicles();
   return (
     <VehicleScreen
       vehicleId={vehicleId}

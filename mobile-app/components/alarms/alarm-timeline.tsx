@@ -1,36 +1,9 @@
 import { type Alarm, eventTitle, type TimelineEntry, zoneName } from "@vanwarden/contract";
 import { Fragment } from "react";
-import {
-  AppText,
-  Column,
-  IconBadge,
-  type IconName,
-  LinkRow,
-  Row,
-  TitledPanel,
-  type Tone,
-} from "@/design-system";
+import { BadgeRow, LinkRow, TitledPanel } from "@/design-system";
 import { describeMoment, joinParts } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
 import { eventAuthor, eventLook } from "../events/event-view";
-
-type LineProps = { icon: IconName; tone: Tone; title: string; detail: string };
-
-function Line({ title, detail, ...look }: LineProps) {
-  return (
-    <Row accessible>
-      <IconBadge {...look} />
-      <Column gap="xs" grow>
-        <AppText variant="strong" selectable>
-          {title}
-        </AppText>
-        <AppText variant="small" muted>
-          {detail}
-        </AppText>
-      </Column>
-    </Row>
-  );
-}
 
 type Props = { alarm: Alarm; now: number; onEvents(): void };
 
@@ -51,7 +24,7 @@ export function AlarmTimeline({ alarm: { timeline, notes }, now, onEvents }: Pro
           {entry.followsGap && (
             <LinkRow icon="dots-vertical" label={t("alarms.gap")} onPress={onEvents} />
           )}
-          <Line
+          <BadgeRow
             {...eventLook(entry)}
             title={eventTitle(entry.code, language)}
             detail={describe(entry)}
@@ -59,7 +32,7 @@ export function AlarmTimeline({ alarm: { timeline, notes }, now, onEvents }: Pro
         </Fragment>
       ))}
       {notes.map(({ text, by, writtenAt }) => (
-        <Line
+        <BadgeRow
           key={writtenAt + text}
           icon="note-text-outline"
           tone="quiet"

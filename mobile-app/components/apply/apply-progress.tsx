@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { AppText, Column, IconBadge, LevelBar, Panel, Row, SPACING } from "@/design-system";
+import { BadgeRow, Column, LevelBar, Panel, SPACING } from "@/design-system";
 import { useCopy } from "@/i18n/use-copy";
 import { StatusBand } from "../status/status-band";
 import type { Progress } from "./progress-view";
@@ -33,15 +33,12 @@ export function ApplyProgress({ isSending, total, sent, done, open }: Progress) 
         maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item: { job, icon, text, canRetry } }) => (
           <Panel style={ROW}>
-            <Row accessible>
-              <IconBadge icon={icon} tone={canRetry ? "caution" : "quiet"} />
-              <Column gap="xs" grow>
-                <AppText variant="strong">{job.name}</AppText>
-                <AppText variant="small" muted>
-                  {text}
-                </AppText>
-              </Column>
-            </Row>
+            <BadgeRow
+              icon={icon}
+              tone={canRetry ? "caution" : "quiet"}
+              title={job.name}
+              detail={text}
+            />
           </Panel>
         )}
         showsVerticalScrollIndicator={false}

@@ -2,14 +2,17 @@ import { eventTypeOf, isSerious, isUrgent, type VehicleEvent } from "@vanwarden/
 import type { IconName, Tone } from "@/design-system";
 import type { Copy } from "@/i18n/copy";
 
+export function eventIcon(code: number): IconName {
+  return eventTypeOf(code)?.icon ?? "wrench";
+}
+
 export function eventLook({ code, category }: Pick<VehicleEvent, "code" | "category">): {
   icon: IconName;
   tone: Tone;
 } {
-  const type = eventTypeOf(code);
-  const urgentTone = type?.calm ? "caution" : "alarm";
+  const urgentTone = eventTypeOf(code)?.calm ? "caution" : "alarm";
   const otherTone = isSerious(code) ? "caution" : "quiet";
-  return { icon: type?.icon ?? "wrench", tone: isUrgent(category) ? urgentTone : otherTone };
+  return { icon: eventIcon(code), tone: isUrgent(category) ? urgentTone : otherTone };
 }
 
 /** Who is behind an event, for a list. Empty when it is the vehicle's own doing. */

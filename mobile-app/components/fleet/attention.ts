@@ -1,19 +1,19 @@
 import { rentalStatus } from "@vanwarden/contract";
 import type { KnownVehicle } from "@/domain/fleet";
-import { countsAsOffline, isLongQuiet } from "@/domain/vehicle-status";
+import { countsAsOffline, isLongQuiet, theftReportOf } from "@/domain/vehicle-status";
 import { exceededNow } from "../limits/limit-view";
 import { hasRefusedSettings } from "../status/marks";
 import { batteryLook } from "../status/vehicle-view";
 
 function isSilent(vehicle: KnownVehicle, now: number) {
-  const { state } = vehicle;
+  const { state, capabilities, openAlarm } = vehicle;
   // A car deck and a workshop are expected to have no signal.
   if (state?.temporaryMode) return false;
   return (
     countsAsOffline(vehicle, now) ||
     state?.contactLost ||
     state?.exceeded?.includes("silentForMin") ||
-    isLongQuiet({ ...vehicle, staleness: null, now })
+    isLongQuiet({ state, capabilities, openAlarm, staleness: null, now })
   );
 }
 
@@ -24,7 +24,7 @@ export function isOtherLimit(name: string): boolean {
 
 /** Why a vehicle may need someone, the most urgent first. */
 const TESTS = {
-  stolen: ({ stolen }, now) => stolen && now < Date.parse(stolen.expiresAt),
+  stolen: theftReportOf,
   limit: ({ state }, now) => exceededNow(state, now).some(isOtherLimit),
   silent: isSilent,
   battery: ({ state }) => state && batteryLook(state.batteryV, state.exceeded).isLow,

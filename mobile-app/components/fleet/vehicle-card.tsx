@@ -1,3 +1,5 @@
+import type { ExceededLimit } from "@vanwarden/contract";
+import { memo } from "react";
 import {
   AppText,
   Column,
@@ -25,11 +27,12 @@ import type { CardView } from "./card-view";
 
 type Props = { vehicle: KnownVehicle; view: CardView; stale: boolean; onPress(): void };
 
-function Battery({ state, stale }: Pick<KnownVehicle, "state"> & { stale: boolean }) {
+type BatteryProps = { volts: number | null; exceeded?: ExceededLimit[]; stale: boolean };
+
+const Battery = memo(function Battery({ volts, exceeded, stale }: BatteryProps) {
   const { t, formats } = useCopy();
   const { tones } = useColors();
-  const volts = state?.batteryV ?? null;
-  const battery = batteryLook(volts, state?.exceeded);
+  const battery = batteryLook(volts, exceeded);
   return (
     <>
       <LevelBar
@@ -42,7 +45,7 @@ function Battery({ state, stale }: Pick<KnownVehicle, "state"> & { stale: boolea
       </AppText>
     </>
   );
-}
+});
 
 function Note({ icon, label, tone }: Mark) {
   const color = useColors().tones[tone].accent;
@@ -117,7 +120,9 @@ export function VehicleCard({ vehicle, view, stale, onPress }: Props) {
         </Row>
       )}
       <Row wrap style={styles.foot}>
-        {capabilities.measures.includes("batteryV") && <Battery state={state} stale={stale} />}
+        {capabilities.measures.includes("batteryV") && (
+          <Battery volts={state?.batteryV ?? null} exceeded={state?.exceeded} stale={stale} />
+        )}
         {sendsOnlyPositions(capabilities) && (
           <Row gap="xs">
             <Icon name="map-marker" size={ICON_SIZE.small} />

@@ -1,6 +1,14 @@
 import type { VehicleState } from "@vanwarden/contract";
 import type { ReactNode } from "react";
-import { AppText, GuardedButton, Icon, PageScroll, Panel, Row, ValueTile } from "@/design-system";
+import {
+  AppText,
+  GuardedButton,
+  IconLine,
+  PageScroll,
+  Panel,
+  Row,
+  ValueTile,
+} from "@/design-system";
 import { sensedState, type VehicleStatus } from "@/domain/vehicle-status";
 import { useCopy } from "@/i18n/use-copy";
 import type { CommandSender } from "../commands/command-sender";
@@ -70,10 +78,7 @@ export function GasControls({ status, sender, callButton }: Props) {
         </Row>
       ) : (
         <Panel>
-          <Row>
-            <Icon name="smoke-detector" />
-            <AppText grow>{t("tracker.gasContact")}</AppText>
-          </Row>
+          <IconLine icon="smoke-detector" text={t("tracker.gasContact")} />
         </Panel>
       )}
       {state && valveIsOpen === null && (

@@ -1,6 +1,7 @@
-import { eventTitle, eventTypeOf, type VehicleState } from "@vanwarden/contract";
+import { eventTitle, type VehicleState } from "@vanwarden/contract";
 import { Notice } from "@/design-system";
 import { useCopy } from "@/i18n/use-copy";
+import { eventIcon } from "../events/event-view";
 import { gasFaults } from "./gas-view";
 
 export function GasFaultNotices({ state }: { state: VehicleState | null }) {
@@ -9,7 +10,7 @@ export function GasFaultNotices({ state }: { state: VehicleState | null }) {
     <Notice
       key={code}
       tone="caution"
-      icon={eventTypeOf(code)?.icon ?? "wrench"}
+      icon={eventIcon(code)}
       title={eventTitle(code, language)}
       detail={t(advice)}
     />

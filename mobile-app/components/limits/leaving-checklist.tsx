@@ -1,5 +1,5 @@
 import type { TemporaryModeKind, VehicleState } from "@vanwarden/contract";
-import { AppText, GuardedButton, Icon, type IconName, Row, TitledPanel } from "@/design-system";
+import { AppText, GuardedButton, IconLine, type IconName, TitledPanel } from "@/design-system";
 import type { EquippedVehicle } from "@/domain/abilities";
 import { leavingSteps } from "@/domain/leaving-steps";
 import { useCopy } from "@/i18n/use-copy";
@@ -28,19 +28,13 @@ export function LeavingChecklist({ kind, vehicle, state, sender }: Props) {
     <TitledPanel title={t("temporaryMode.beforeLeaving")}>
       {steps.map(({ type, isDone }) =>
         isDone ? (
-          <Row key={type}>
-            <Icon name="check-circle" />
-            <AppText grow>{t(`temporaryMode.done.${type}`)}</AppText>
-          </Row>
+          <IconLine key={type} icon="check-circle" text={t(`temporaryMode.done.${type}`)} />
         ) : (
           <GuardedButton key={type} icon={ICONS[type]} {...sender.buttonFor(type)} />
         ),
       )}
       {kind === "ferry" && !stepOf("gas_close") && (
-        <Row>
-          <Icon name="propane-tank" />
-          <AppText grow>{t("temporaryMode.gasByHand")}</AppText>
-        </Row>
+        <IconLine icon="propane-tank" text={t("temporaryMode.gasByHand")} />
       )}
       {stepOf("stay_home")?.isDone === false && (
         <AppText variant="small" muted>

@@ -1,14 +1,5 @@
 import type { Grant, Person, Role } from "@vanwarden/contract";
-import type { ReactNode } from "react";
-import {
-  ActionButton,
-  AppText,
-  Column,
-  IconBadge,
-  type IconName,
-  Row,
-  TitledPanel,
-} from "@/design-system";
+import { ActionButton, AppText, BadgeRow, type IconName, TitledPanel } from "@/design-system";
 import { useCopy } from "@/i18n/use-copy";
 import { describeCodeEnd, describeGrant, type Ending, endingOf } from "./grant-view";
 
@@ -17,23 +8,6 @@ const ICONS: Record<Role, IconName> = {
   manager: "account-cog",
   guest: "account-clock",
 };
-
-type RowProps = { icon: IconName; name: string; lines: string[]; children?: ReactNode };
-
-function PersonRow({ icon, name, lines, children }: RowProps) {
-  return (
-    <Row>
-      <IconBadge icon={icon} tone="quiet" />
-      <Column accessible gap="xs" grow>
-        <AppText variant="strong">{name}</AppText>
-        <AppText variant="small" muted>
-          {lines.join("\n")}
-        </AppText>
-      </Column>
-      {children}
-    </Row>
-  );
-}
 
 type Props = {
   owner: Person;
@@ -58,7 +32,13 @@ export function PeopleList({ owner, grants, viewer, now, endingIds, onEnd }: Pro
     const lines = describeGrant(copy, grant, now);
     if (!user) lines.push(t("people.codeUntil", { time: describeCodeEnd(copy, grant) }));
     return (
-      <PersonRow key={id} icon={user ? ICONS[role] : "email-outline"} name={name} lines={lines}>
+      <BadgeRow
+        key={id}
+        icon={user ? ICONS[role] : "email-outline"}
+        tone="quiet"
+        title={name}
+        detail={lines.join("\n")}
+      >
         {ending && (
           <ActionButton
             shape="square"
@@ -69,14 +49,19 @@ export function PeopleList({ owner, grants, viewer, now, endingIds, onEnd }: Pro
             onPress={() => onEnd(ending, [grant])}
           />
         )}
-      </PersonRow>
+      </BadgeRow>
     );
   }
 
   return (
     <>
       <TitledPanel title={t("people.withAccess")}>
-        <PersonRow icon={ICONS.owner} name={nameOf(owner)} lines={[t("people.roles.owner")]} />
+        <BadgeRow
+          icon={ICONS.owner}
+          tone="quiet"
+          title={nameOf(owner)}
+          detail={t("people.roles.owner")}
+        />
         {grants.filter(({ user }) => user).map(renderGrant)}
       </TitledPanel>
       {invitations.length > 0 && (

@@ -8,7 +8,7 @@ import {
 } from "@vanwarden/contract";
 import type { NoticeProps, Quantity } from "@/design-system";
 import type { Copy } from "@/i18n/copy";
-import { withUnit } from "@/i18n/formats";
+import { timeZoneName, withUnit } from "@/i18n/formats";
 import { joinParts } from "@/i18n/phrases";
 
 const GAPS_LISTED = 3;
@@ -108,7 +108,7 @@ export function statementText(
     [write([t("statement.title"), rental.reference]), joinParts(name, plate)],
     [
       ...timeLines(copy, rental).map(write),
-      t("statement.zone", { zone: formats.timeZone.replaceAll("_", " ") }),
+      t("statement.zone", { zone: timeZoneName(formats.timeZone) }),
     ],
     [...distances, ...conductLines(copy, rental.statement)].map(write),
     ...reservationsOf(copy, rental).map(({ title, detail }) => [`${title}. ${detail}`]),

@@ -1,4 +1,4 @@
-import { categoryOfCode, eventTitle, eventTypeOf, type NotifyLevel } from "@vanwarden/contract";
+import { categoryOfCode, eventTitle, type NotifyLevel } from "@vanwarden/contract";
 import {
   AppText,
   Column,
@@ -13,6 +13,7 @@ import {
 } from "@/design-system";
 import { joinParts } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
+import { eventIcon } from "../events/event-view";
 import { levelOptions } from "./level-options";
 
 const LEVEL_ICONS = { push: "bell-ring", silent: "volume-off", off: "bell-off" } as const;
@@ -42,7 +43,7 @@ export function ExceptionRow({ code, level, isOpen, onToggle, onChange }: Props)
         style={{ justifyContent: "center" }}
       >
         <Row>
-          <Icon name={eventTypeOf(code)?.icon ?? "wrench"} />
+          <Icon name={eventIcon(code)} />
           <AppText variant="strong" grow>
             {title}
           </AppText>

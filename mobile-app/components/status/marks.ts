@@ -1,14 +1,15 @@
-import { eventTitle, eventTypeOf, permits } from "@vanwarden/contract";
+import { eventTitle, permits } from "@vanwarden/contract";
 import type { IconName, Tone } from "@/design-system";
 import type { KnownVehicle } from "@/domain/fleet";
 import type { Copy } from "@/i18n/copy";
+import { eventIcon } from "../events/event-view";
 
 /** One fact about a vehicle, as its card and its Dashboard both show it. */
 export type Mark = { icon: IconName; label: string; tone: Tone };
 
 export function faultMark({ language }: Copy, code: number): Mark {
   return {
-    icon: eventTypeOf(code)?.icon ?? "wrench",
+    icon: eventIcon(code),
     label: eventTitle(code, language),
     tone: "caution",
   };

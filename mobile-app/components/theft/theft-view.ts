@@ -1,9 +1,10 @@
 import type { Vehicle } from "@vanwarden/contract";
+import { theftReportOf } from "@/domain/vehicle-status";
 import type { Copy } from "@/i18n/copy";
 
-/** Null without a link for the police. No message announces that one has run out. */
-export function stolenMark({ t, formats }: Copy, { stolen }: Pick<Vehicle, "stolen">, now: number) {
-  if (!stolen || now >= Date.parse(stolen.expiresAt)) return null;
+export function stolenMark({ t, formats }: Copy, vehicle: Pick<Vehicle, "stolen">, now: number) {
+  const stolen = theftReportOf(vehicle, now);
+  if (!stolen) return null;
   return {
     icon: "police-badge-outline",
     tone: "caution",

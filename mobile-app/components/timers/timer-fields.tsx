@@ -1,11 +1,11 @@
 import { HEATER_MINUTES, TIMER_LIMITS } from "@vanwarden/contract";
 import { AppText, Panel, SegmentedButtons, TextField } from "@/design-system";
-import { withUnit } from "@/i18n/formats";
+import { timeZoneName, withUnit } from "@/i18n/formats";
 import { useCopy } from "@/i18n/use-copy";
 import { DayField } from "../dates/day-field";
 import { NumberField } from "../forms/number-field";
 import { latestEnd, type TimerDraft, type TimerProblems } from "./timer-draft";
-import { zoneTitle } from "./timer-view";
+
 import { WeekdayField } from "./weekday-field";
 
 type Props = {
@@ -28,7 +28,7 @@ export function TimerFields({ draft, problems, savedZone, now, onChange }: Props
         keyboardType="numbers-and-punctuation"
         enterKeyHint="done"
         selectTextOnFocus
-        hint={t("timers.zoneHint", { zone: zoneTitle(draft.timeZone) })}
+        hint={t("timers.zoneHint", { zone: timeZoneName(draft.timeZone) })}
         problem={problems.time}
       />
       {savedZone !== formats.timeZone && (
@@ -39,7 +39,7 @@ export function TimerFields({ draft, problems, savedZone, now, onChange }: Props
           onChange={(zone) => onChange("timeZone", zone)}
           options={[savedZone, formats.timeZone].map((value) => ({
             value,
-            label: zoneTitle(value),
+            label: timeZoneName(value),
           }))}
         />
       )}

@@ -2,7 +2,7 @@ import { DAY_MS, type HeaterTimer, TIMER_CODES } from "@vanwarden/contract";
 import { startOfDay } from "@/domain/days";
 import { momentsOfLocalTime } from "@/domain/local-time";
 import type { Copy } from "@/i18n/copy";
-import { withUnit } from "@/i18n/formats";
+import { timeZoneName, withUnit } from "@/i18n/formats";
 import { joinParts } from "@/i18n/phrases";
 
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
@@ -30,8 +30,6 @@ export function timeOfDay({ formats }: Copy, time: string): string {
 export function weekdayName({ formats }: Copy, weekday: number): string {
   return formats.weekday(sampleMoment("12:00", weekday));
 }
-
-export const zoneTitle = (timeZone: string) => timeZone.replace(/_/g, " ");
 
 function describeWeekdays(copy: Copy, weekdays: number[]): string {
   if (weekdays.length === WEEKDAYS.length) return copy.t("timers.everyDay");
@@ -68,7 +66,7 @@ export function describeTimer(copy: Copy, timer: HeaterTimer, now: number) {
   return {
     time: timeOfDay(copy, timer.time),
     schedule: joinParts(
-      timer.timeZone !== formats.timeZone && zoneTitle(timer.timeZone),
+      timer.timeZone !== formats.timeZone && timeZoneName(timer.timeZone),
       describeWeekdays(copy, timer.weekdays),
       withUnit(formats.minutes(timer.minutes)),
       t("timers.until", { day: formats.shortDay(timer.until) }),

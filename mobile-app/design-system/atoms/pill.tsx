@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { useColors } from "../theme";
 import { ICON_SIZE, RADIUS, SPACING, type Tone } from "../tokens";
@@ -5,7 +6,9 @@ import { AppText } from "./app-text";
 import { Icon, type IconName } from "./icon";
 import { Row } from "./layout";
 
-export function Pill({ icon, label, tone }: { icon: IconName; label: string; tone: Tone }) {
+type Props = { icon: IconName; label: string; tone: Tone };
+
+export const Pill = memo(function Pill({ icon, label, tone }: Props) {
   const { fill, on } = useColors().tones[tone];
   return (
     <Row gap="sm" style={[styles.pill, { backgroundColor: fill }]}>
@@ -15,7 +18,7 @@ export function Pill({ icon, label, tone }: { icon: IconName; label: string; ton
       </AppText>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pill: {

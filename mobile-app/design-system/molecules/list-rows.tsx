@@ -1,9 +1,12 @@
+import type { ReactNode } from "react";
 import { AppText } from "../atoms/app-text";
 import { Icon, type IconName } from "../atoms/icon";
-import { Row } from "../atoms/layout";
+import { IconBadge } from "../atoms/icon-badge";
+import { Column, Row } from "../atoms/layout";
 import { Spinner } from "../atoms/spinner";
 import { Tappable } from "../atoms/tappable";
 import { useColors } from "../theme";
+import type { Tone } from "../tokens";
 
 type LinkProps = { icon: IconName; label: string; busy?: boolean; onPress(): void };
 
@@ -34,6 +37,40 @@ export function DetailRow({ label, value }: { label: string; value: string }) {
       <AppText variant="strong" selectable>
         {value}
       </AppText>
+    </Row>
+  );
+}
+
+export function IconLine({ icon, text }: { icon: IconName; text: string }) {
+  return (
+    <Row>
+      <Icon name={icon} />
+      <AppText grow>{text}</AppText>
+    </Row>
+  );
+}
+
+type BadgeProps = {
+  icon: IconName;
+  tone: Tone;
+  title: string;
+  detail: string;
+  children?: ReactNode;
+};
+
+export function BadgeRow({ title, detail, children, ...badge }: BadgeProps) {
+  return (
+    <Row>
+      <IconBadge {...badge} />
+      <Column accessible gap="xs" grow>
+        <AppText variant="strong" selectable>
+          {title}
+        </AppText>
+        <AppText variant="small" muted>
+          {detail}
+        </AppText>
+      </Column>
+      {children}
     </Row>
   );
 }

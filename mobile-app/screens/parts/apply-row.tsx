@@ -1,18 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
 import { permits } from "@vanwarden/contract";
-import { useFleetSelector } from "@/composition/use-fleet";
+import { useHasSeveralVehicles } from "@/composition/use-fleet";
 import { LinkRow, Panel, useSnackbar } from "@/design-system";
-import type { Fleet, KnownVehicle } from "@/domain/fleet";
+import type { KnownVehicle } from "@/domain/fleet";
 import { useCopy } from "@/i18n/use-copy";
-
-const hasSeveral = ({ vehicles }: Fleet) => Object.keys(vehicles).length > 1;
 
 /** Only saved values are copied, so it leads nowhere while there are others on the screen. */
 export function ApplyRow({ vehicle, hasChanges }: { vehicle: KnownVehicle; hasChanges: boolean }) {
   const { t } = useCopy();
   const navigation = useNavigation();
   const showSnackbar = useSnackbar();
-  if (!useFleetSelector(hasSeveral) || !permits(vehicle.role, "configure")) return null;
+  if (!useHasSeveralVehicles() || !permits(vehicle.role, "configure")) return null;
 
   return (
     <Panel rows>
