@@ -54,8 +54,9 @@ export async function launch(device, changes = {}) {
 
   const find = (name, isReady = (_node) => true) =>
     eventually(() => {
-      const found = [...screen.queryAllByText(name), ...screen.queryAllByLabelText(name)].at(-1);
-      if (found && isReady(found)) return found;
+      const found = screen.queryAllByLabelText(name).at(-1) ?? screen.queryAllByText(name).at(-1);
+      return found && isReady(found) ? found : Promise.reject();
+    }).catch(() => {
       const texts = screen.queryAllByText(/./).map(({ props }) => props.children);
       throw new Error(`No ${name} among: ${texts.join(" | ")}`);
     });

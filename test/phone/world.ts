@@ -5,6 +5,7 @@ import { issueCards, startLocalServer } from "../../dev/tools/local-server";
 import { tripsSettled } from "../../dev/tools/trips-settled";
 import { toRelayEntry } from "../../server/src/alerts/relay-entry";
 import { linkCard, newAccount, PASSWORD } from "../support/accounts";
+import { startMail } from "../support/mail";
 import { openLink } from "../support/raw-link";
 import { driveAt, fixAt, reading } from "../support/reports";
 
@@ -16,7 +17,9 @@ const inAnnecy = (report) => ({ ...report, fix: { ...report.fix, lon: 6.13 } });
 export async function startWorld() {
   const database = await throwAwayDatabase();
   const relayEntries = [];
+  const mail = await startMail();
   const server = await startLocalServer({
+    mailSender: mail.sender,
     databaseUrl: database.url,
     async pushSender(pushes) {
       relayEntries.push(...pushes.map((push) => toRelayEntry(push, APPLE_APP, Date.now())));
@@ -65,6 +68,7 @@ export async function startWorld() {
 
     async stop() {
       await server.stop();
+      await mail.stop();
       await database.drop();
     },
   };

@@ -35,6 +35,7 @@ test("a test alert opens nothing, and an alarm sounds and opens its event, also 
   device.emit("push", receivedWhileOpen(alarm));
   device.emit("tap", tappedInTray(alarm));
   await app.sees("The unit itself");
+  await app.visit("Close alarm", "Note (optional)");
 
   const signedOut = await launch(device, { launchTap: tappedInTray(alarm), keychain: new Map() });
   await signedOut.signIn(account);

@@ -10,6 +10,41 @@ async function sharedFile(mimeType) {
   return new (require("expo-file-system").File)(shareAsync.mock.lastCall[0]);
 }
 
+async function visitSettingsScreens(app) {
+  const share = jest.spyOn(require("react-native").Share, "share").mockResolvedValue({});
+  async function shares(button, text) {
+    await app.tap(button);
+    await eventually(() => expect(share.mock.lastCall[0].message).toContain(text));
+  }
+
+  await app.visit("Alert me when", "Pet inside");
+  await app.visit("Ferry and Workshop", "Start Ferry");
+  await app.visit("Exceptions", "Alarm · Push");
+  await app.visit("Apply to other vehicles", "Choose vehicles");
+  await app.visit("People", "With access", () =>
+    app.visit("Invite someone", "Create invitation", async () => {
+      await app.tap("Create invitation");
+      await shares("Share invitation", "vanwarden://");
+    }),
+  );
+  await app.visit("Rentals", "No rentals yet", async () => {
+    await app.tap("Hand over");
+    await app.type("Reference", "B-1");
+    await app.visit("Hand over", "Statement", async () => {
+      await shares("Share the statement", "B-1");
+      await app.visit("Return", "Confirm return");
+      await app.visit("Correct", "Reference");
+    });
+    await app.visit("All vehicles", "B-1");
+  });
+  await app.visit("Report stolen", "Call the police first", async () => {
+    await app.tap("Make a link for the police");
+    await shares("Share link", world.url);
+  });
+  await app.visit("Position history", "Keep positions");
+  await app.visit("New PIN", "Make a new PIN");
+}
+
 test("every screen renders, exports reach the share sheet, and signing out leaves no file", async () => {
   const app = await launch(newDevice());
   const layOutChart = () =>
@@ -21,14 +56,26 @@ test("every screen renders, exports reach the share sheet, and signing out leave
   expect(splash.hide).not.toHaveBeenCalled();
   await app.visit("Create account", "Your name or company");
   expect(splash.hide).toHaveBeenCalled();
+  await app.visit("Forgot password", "Send code", async () => {
+    await app.type("Email", "owner@example.com");
+    await app.visit("Send code", "Send a new code");
+  });
   const { account, parkedAt } = await world.owner();
+  await world.addParkedVehicles(account, 1);
   await app.signIn(account);
   await app.sees("FR-HB 207");
-  await app.visit("Add vehicle", "Unit serial");
+  await app.visit("Add vehicle", "Unit serial", () =>
+    app.visit("I have an invitation", "Invitation code"),
+  );
+  await app.visit("Events", "Nothing serious");
 
   await app.tap("Big Blue");
   await app.sees(/^All closed/);
-  await app.visit("Heater", "Factory-fitted heater");
+  await app.visit("Heater", "Factory-fitted heater", async () => {
+    await app.tap("Add a timer");
+    await app.tap("Save");
+    await app.sees(/^Every day/);
+  });
   await app.visit("Gas", "No gas alarm", () => app.tap("Call 112"));
   expect(require("expo-linking").openURL).toHaveBeenCalledWith("tel:112");
   await app.visit("Additional zones", /Bike/);
@@ -71,15 +118,17 @@ test("every screen renders, exports reach the share sheet, and signing out leave
   await app.tap("Settings");
   await app.sees("Shock sensor");
   await app.visit("Rename vehicle", "Plate (optional)");
+  await visitSettingsScreens(app);
   await app.tap("Back");
 
   await app.tap("Account");
   await app.sees("Notifications are on");
+  await app.visit("Confirm", "Send a new code");
   await app.visit("Edit profile", "Email");
   await app.visit("Change password", "New password");
   await app.visit("Delete account", "Delete everything");
   await app.tap("Sign out");
-  await app.sees(/^Forgot your password/);
+  await app.sees("Forgot password");
   expect(require("expo-notifications").dismissAllNotificationsAsync).toHaveBeenCalled();
   expect(require("expo-file-system").Paths.cache.list()).toEqual([]);
 });

@@ -13,7 +13,7 @@ test("a build without push keys or a map key still works, and says what it lacks
 test("a token that outlived a reinstall is erased, not used", async () => {
   const keychain = new Map([["sign-in", JSON.stringify({ token: "old", userId: "old" })]]);
   const app = await launch(newDevice({ keychain }));
-  await app.sees(/^Forgot your password/);
+  await app.sees("Forgot password");
   expect([...keychain]).toEqual([]);
 });
 
