@@ -1,4 +1,4 @@
-import { useSyncExternalStore } from "react";
+import { useMemo, useSyncExternalStore } from "react";
 import { startOfDay } from "@/domain/days";
 import { useAdapters } from "./adapters";
 
@@ -28,7 +28,8 @@ export function useClockValue<Value extends string | number | boolean | null>(
 
 /** The same for a small object, which counts as changed when its content has. */
 export function useClockView<View>(at: (now: number) => View): View {
-  return JSON.parse(useClockValue((now) => JSON.stringify(at(now))));
+  const text = useClockValue((now) => JSON.stringify(at(now)));
+  return useMemo(() => JSON.parse(text), [text]);
 }
 
 /** The server's time, rounded up to `stepMs` so that nothing looks fresher than it is. */

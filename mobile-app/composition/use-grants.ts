@@ -1,6 +1,6 @@
 import { type Query, type QueryClient, useQuery, useQueryClient } from "@tanstack/react-query";
 import type { Grant, Invitation, NewGrant } from "@vanwarden/contract";
-import { failureCodeOf, ignoreIfGone } from "@/domain/request-error";
+import { ignoreIfGone, isNotFound } from "@/domain/request-error";
 import { KEYS } from "./query-keys";
 import { useServer } from "./use-server";
 
@@ -49,7 +49,7 @@ export function useGrantChanges() {
     },
     async accept({ id, code }: Pick<Invitation, "id" | "code">) {
       await call("acceptGrant", { body: { code } }).catch(async (error) => {
-        if (failureCodeOf(error) !== "not_found") throw error;
+        if (!isNotFound(error)) throw error;
         // An earlier try, whose answer was lost, may have used the code.
         const own = await call("listGrants", { query: { mine: "true" } });
         if (!own.some((grant) => grant.id === id)) throw error;

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from "@vanwarden/contract";
+import { sendsOnlyPositions } from "@/domain/abilities";
 import type { KnownVehicle } from "@/domain/fleet";
 import { isInAlarm, sensedState, type VehicleStatus } from "@/domain/vehicle-status";
 import type { Copy } from "@/i18n/copy";
@@ -10,7 +11,7 @@ import { describePlace, describeSpeed, isFixOld } from "../map/position-view";
 import { rentalMark } from "../rentals/rental-view";
 import { describeAlarm, describeTaker } from "../status/headlines";
 import { faultMark, type Mark, refusedSettingsMark } from "../status/marks";
-import { describeLastMode, modeLook, STALE_ICON } from "../status/vehicle-view";
+import { batteryLook, describeLastMode, modeLook, STALE_ICON } from "../status/vehicle-view";
 import { stolenMark } from "../theft/theft-view";
 import { isOtherLimit, reasonsForAttention } from "./attention";
 
@@ -63,9 +64,20 @@ function cabinFigures(
   return present(...temperatures, vehicle.heaterType !== "none" && heater);
 }
 
+function batteryView({ t, formats }: Copy, { state, staleness }: VehicleStatus) {
+  const volts = state?.batteryV ?? null;
+  const { share, isLow, tone } = batteryLook(volts, state?.exceeded);
+  return {
+    share,
+    isLow,
+    tone: staleness && !isLow ? "quiet" : tone,
+    text: joinParts(withUnit(formats.volts(volts)), isLow && t("fleet.low")),
+  };
+}
+
 export type CardView = ReturnType<typeof cardView>;
 
-/** All on a card that depends on the time. Each reason for attention shows once, and in amber. */
+/** All that a card shows. Each reason for attention shows once, and in amber. */
 export function cardView(
   copy: Copy,
   vehicle: KnownVehicle,
@@ -85,6 +97,12 @@ export function cardView(
     describeAge(copy, state.fixAt, now);
 
   return {
+    name: vehicle.name,
+    plate: vehicle.plate,
+    stale: staleness !== null,
+    isAlarmed: isInAlarm(vehicle),
+    isPositionOnly: sendsOnlyPositions(vehicle.capabilities),
+    battery: vehicle.capabilities.measures.includes("batteryV") ? batteryView(copy, status) : null,
     status: statusMark(copy, status, isSilent),
     place: joinParts(fixAge, describePlace(copy, vehicle, status)),
     contact: joinParts(describeSpeed(copy, status), describeAge(copy, state?.reportedAt, now)),

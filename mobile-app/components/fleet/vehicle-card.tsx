@@ -1,4 +1,3 @@
-import type { ExceededLimit } from "@vanwarden/contract";
 import { memo } from "react";
 import {
   AppText,
@@ -15,33 +14,19 @@ import {
   useColors,
   useThemedStyles,
 } from "@/design-system";
-import { sendsOnlyPositions } from "@/domain/abilities";
-import type { KnownVehicle } from "@/domain/fleet";
-import { isInAlarm } from "@/domain/vehicle-status";
-import { withUnit } from "@/i18n/formats";
-import { joinParts } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
 import type { Mark } from "../status/marks";
-import { batteryLook } from "../status/vehicle-view";
 import type { CardView } from "./card-view";
 
-type Props = { vehicle: KnownVehicle; view: CardView; stale: boolean; onPress(): void };
+type Props = { view: CardView; onPress(): void };
 
-type BatteryProps = { volts: number | null; exceeded?: ExceededLimit[]; stale: boolean };
-
-const Battery = memo(function Battery({ volts, exceeded, stale }: BatteryProps) {
-  const { t, formats } = useCopy();
+const Battery = memo(function Battery(battery: NonNullable<CardView["battery"]>) {
   const { tones } = useColors();
-  const battery = batteryLook(volts, exceeded);
   return (
     <>
-      <LevelBar
-        width={SIZE.tile}
-        share={battery.share}
-        tone={stale && !battery.isLow ? "quiet" : battery.tone}
-      />
+      <LevelBar width={SIZE.tile} share={battery.share} tone={battery.tone} />
       <AppText variant="strong" color={battery.isLow ? tones.caution.accent : undefined}>
-        {joinParts(withUnit(formats.volts(volts)), battery.isLow && t("fleet.low"))}
+        {battery.text}
       </AppText>
     </>
   );
@@ -76,18 +61,16 @@ function Figure({ label, value, isActive }: CardView["figures"][number]) {
   );
 }
 
-export function VehicleCard({ vehicle, view, stale, onPress }: Props) {
+export const VehicleCard = memo(function VehicleCard({ view, onPress }: Props) {
   const { t } = useCopy();
   const styles = useThemedStyles(STYLES);
-  const { state, capabilities, plate } = vehicle;
-  const { status, place, notes, figures, contact } = view;
-  const isAlarmed = isInAlarm(vehicle);
+  const { name, plate, stale, isAlarmed, status, place, notes, figures, battery, contact } = view;
 
   return (
     <Panel stale={stale} onPress={onPress} style={[styles.card, isAlarmed && styles.alarmed]}>
       <Column gap="sm">
         <Row wrap style={styles.top}>
-          <AppText variant="title">{vehicle.name}</AppText>
+          <AppText variant="title">{name}</AppText>
           <Row wrap gap="sm" style={styles.pills}>
             {isAlarmed && <Pill icon="alarm-light" tone="alarm" label={t("status.alarm")} />}
             {status && <Pill {...status} />}
@@ -120,10 +103,8 @@ export function VehicleCard({ vehicle, view, stale, onPress }: Props) {
         </Row>
       )}
       <Row wrap style={styles.foot}>
-        {capabilities.measures.includes("batteryV") && (
-          <Battery volts={state?.batteryV ?? null} exceeded={state?.exceeded} stale={stale} />
-        )}
-        {sendsOnlyPositions(capabilities) && (
+        {battery && <Battery {...battery} />}
+        {view.isPositionOnly && (
           <Row gap="xs">
             <Icon name="map-marker" size={ICON_SIZE.small} />
             <AppText variant="strong">{t("status.positionOnly")}</AppText>
@@ -135,7 +116,7 @@ export function VehicleCard({ vehicle, view, stale, onPress }: Props) {
       </Row>
     </Panel>
   );
-}
+});
 
 const STYLES = createThemedStyles((colors) => ({
   card: {

@@ -1,4 +1,5 @@
-import { Text, type TextProps } from "react-native";
+import { memo } from "react";
+import { StyleSheet, Text, type TextProps } from "react-native";
 import { useColors } from "../theme";
 import { TYPOGRAPHY } from "../tokens";
 
@@ -10,19 +11,34 @@ type Props = TextProps & {
   grow?: boolean;
 };
 
-export function AppText({ variant = "body", color, muted, centered, grow, style, ...text }: Props) {
+export const AppText = memo(function AppText({
+  variant = "body",
+  color,
+  muted,
+  centered,
+  grow,
+  style,
+  ...text
+}: Props) {
   const colors = useColors();
   return (
     <Text
       maxFontSizeMultiplier={2}
       style={[
-        TYPOGRAPHY[variant],
+        styles[variant],
         { color: color ?? (muted ? colors.muted : colors.text) },
-        grow ? { flex: 1 } : { flexShrink: 1 },
-        centered && { textAlign: "center" },
+        grow ? styles.grows : styles.shrinks,
+        centered && styles.centered,
         style,
       ]}
       {...text}
     />
   );
-}
+});
+
+const styles = StyleSheet.create({
+  ...TYPOGRAPHY,
+  grows: { flex: 1 },
+  shrinks: { flexShrink: 1 },
+  centered: { textAlign: "center" },
+});

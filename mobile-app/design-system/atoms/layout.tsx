@@ -1,12 +1,10 @@
-import { View, type ViewProps } from "react-native";
+import { StyleSheet, View, type ViewProps } from "react-native";
 import { SPACING } from "../tokens";
 
 type Props = ViewProps & { gap?: keyof typeof SPACING; grow?: boolean };
 
-const GROW = { flex: 1, minWidth: 0 };
-
 export function Column({ gap = "md", grow, style, ...view }: Props) {
-  return <View style={[{ gap: SPACING[gap] }, grow && GROW, style]} {...view} />;
+  return <View style={[{ gap: SPACING[gap] }, grow && styles.grows, style]} {...view} />;
 }
 
 export function Row({
@@ -17,12 +15,15 @@ export function Row({
 }: Props & { wrap?: boolean; stretch?: boolean }) {
   return (
     <Column
-      style={[
-        { flexDirection: "row", alignItems: stretch ? "stretch" : "center" },
-        wrap && { flexWrap: "wrap" },
-        style,
-      ]}
+      style={[styles.row, !stretch && styles.centered, wrap && styles.wraps, style]}
       {...column}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  grows: { flex: 1, minWidth: 0 },
+  row: { flexDirection: "row" },
+  centered: { alignItems: "center" },
+  wraps: { flexWrap: "wrap" },
+});

@@ -1,4 +1,4 @@
-import { memo, useContext } from "react";
+import { memo, useCallback, useContext } from "react";
 import { cardView } from "@/components/fleet/card-view";
 import type { CardProps } from "@/components/fleet/fleet-list";
 import { VehicleCard } from "@/components/fleet/vehicle-card";
@@ -18,7 +18,7 @@ function AgingCard({ vehicle, isDetailed, onPress }: AgingProps) {
   const view = useClockView((now) =>
     cardView(copy, vehicle, { ...vehicle, staleness, now }, isDetailed),
   );
-  return <VehicleCard vehicle={vehicle} view={view} stale={staleness !== null} onPress={onPress} />;
+  return <VehicleCard view={view} onPress={onPress} />;
 }
 
 /** Apart from the card, so that covering the list renders no card. */
@@ -30,10 +30,11 @@ function PlaceLookUp({ vehicle }: { vehicle: KnownVehicle }) {
 /** Follows its own vehicle, so that an update renders no other card. */
 export const LiveCard = memo(function LiveCard({ id, isDetailed, onOpen }: CardProps) {
   const vehicle = useVehicle(id);
+  const open = useCallback(() => onOpen(id), [onOpen, id]);
   if (!vehicle) return null;
   return (
     <>
-      <AgingCard vehicle={vehicle} isDetailed={isDetailed} onPress={() => onOpen(id)} />
+      <AgingCard vehicle={vehicle} isDetailed={isDetailed} onPress={open} />
       <PlaceLookUp vehicle={vehicle} />
     </>
   );
