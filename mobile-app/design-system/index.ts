@@ -18,6 +18,7 @@ export * from "./molecules/check-row";
 export * from "./molecules/confirm";
 export * from "./molecules/dialog";
 export * from "./molecules/empty-state";
+export * from "./molecules/field";
 export * from "./molecules/guarded-button";
 export * from "./molecules/hold-button";
 export * from "./molecules/level-tile";

@@ -13,17 +13,20 @@ export function hasNarrowed(before: KnownVehicle, after: KnownVehicle): boolean 
   );
 }
 
-function endOf({ roleUntil }: KnownVehicle): number {
+export function accessEndOf({ roleUntil }: Pick<KnownVehicle, "roleUntil">): number {
   return roleUntil ? Date.parse(roleUntil) : Infinity;
 }
 
 export function nextAccessEnd(vehicles: VehiclesById): number {
-  return Object.values(vehicles).reduce((next, each) => Math.min(next, endOf(each)), Infinity);
+  return Object.values(vehicles).reduce(
+    (next, each) => Math.min(next, accessEndOf(each)),
+    Infinity,
+  );
 }
 
 export function accessRanOut(now: number): FleetChange {
   return (vehicles) => {
     for (const vehicle of Object.values(vehicles))
-      if (endOf(vehicle) <= now) delete vehicles[vehicle.id];
+      if (accessEndOf(vehicle) <= now) delete vehicles[vehicle.id];
   };
 }

@@ -8,12 +8,12 @@ import { MeasurementProvider } from "@/composition/measurement";
 import type { Account } from "@/composition/session";
 import { useAlertDelivery, usePushListeners } from "@/composition/use-alert-delivery";
 import { knownVehicles } from "@/composition/use-fleet";
-import { MailLocaleSync } from "@/composition/use-mail";
 import { useSnackbar } from "@/design-system";
 import { joinParts } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
 import { AccessExpiry } from "./access-expiry";
 import { CommandMonitor } from "./command-monitor";
+import { MailLocaleSync } from "./mail-locale-sync";
 
 type Props = { account: Account; children: ReactNode };
 

@@ -128,7 +128,7 @@ function ApplySteps({
         {!progress.isSending && (
           <ActionButton
             tone={canRetry ? "plain" : "strong"}
-            label={t("apply.close")}
+            label={t("common.done")}
             onPress={navigation.goBack}
           />
         )}

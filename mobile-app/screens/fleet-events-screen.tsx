@@ -53,7 +53,7 @@ export function FleetEventsScreen() {
   );
 
   return (
-    <Screen title={t("tabs.Events")} subtitle={t("fleet.events.ofAll")}>
+    <Screen title={t("tabs.Events")} subtitle={t("common.allVehicles")}>
       <ConnectionNotice source={events} />
       <SegmentedButtons
         label={t("fleet.filter")}

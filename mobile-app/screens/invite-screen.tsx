@@ -67,7 +67,7 @@ export function InviteScreen({ route }: RouteProps<"Invite">) {
         invitation ? (
           <PageScroll>
             <InvitationShare invitation={invitation} />
-            <ActionButton tone="plain" label={t("invite.done")} onPress={navigation.goBack} />
+            <ActionButton tone="plain" label={t("common.done")} onPress={navigation.goBack} />
           </PageScroll>
         ) : (
           <InvitationForm vehicle={vehicle} onDone={setInvitation} />

@@ -98,7 +98,7 @@ export function RentalsScreen({ route }: RouteProps<"Rentals">) {
             <Panel rows>
               <LinkRow
                 icon="rv-truck"
-                label={t("rentals.allVehicles")}
+                label={t("common.allVehicles")}
                 onPress={() => navigation.navigate("FleetRentals")}
               />
             </Panel>
@@ -116,7 +116,7 @@ export function FleetRentalsScreen() {
   return (
     <Screen
       title={t("rentals.title")}
-      subtitle={t("rentals.allVehicles")}
+      subtitle={t("common.allVehicles")}
       trailing={<ExportRentals rentals={rentals} />}
     >
       <ConnectionNotice source={rentals} />

@@ -12,6 +12,7 @@ import { TEMPORARY_MODE_ICONS, temporaryModeTitle } from "@/components/limits/li
 import { ModeEffects } from "@/components/limits/mode-effects";
 import { ModeEndField, USUAL_MINUTES } from "@/components/limits/mode-end-field";
 import { StatusBand } from "@/components/status/status-band";
+import { UnitOfflineNotice } from "@/components/status/unit-offline-notice";
 import { useConnection } from "@/composition/connection";
 import { useVehicle } from "@/composition/use-fleet";
 import { useSetTemporaryMode } from "@/composition/use-limits";
@@ -29,7 +30,8 @@ import type { RouteProps } from "./routes";
 function TemporaryModeControls({ vehicle, state }: { vehicle: KnownVehicle; state: VehicleState }) {
   const copy = useCopy();
   const { t } = copy;
-  const { now } = useVehicleStatus(vehicle);
+  const status = useVehicleStatus(vehicle);
+  const { now } = status;
   const sender = useCommandSender(vehicle);
   const disabled = useConnection() !== "live";
   const [chosenKind, setKind] = useState<TemporaryModeKind>("ferry");
@@ -59,6 +61,7 @@ function TemporaryModeControls({ vehicle, state }: { vehicle: KnownVehicle; stat
             />
           </Panel>
         )}
+        {present && <UnitOfflineNotice status={status} />}
         {present && (
           <LeavingChecklist kind={kind} vehicle={vehicle} state={state} sender={sender} />
         )}

@@ -1,10 +1,7 @@
 import { eventTypeOf, isSerious, isUrgent, type VehicleEvent } from "@vanwarden/contract";
 import type { IconName, Tone } from "@/design-system";
 import type { Copy } from "@/i18n/copy";
-
-export function eventIcon(code: number): IconName {
-  return eventTypeOf(code)?.icon ?? "wrench";
-}
+import { eventIcon } from "../status/marks";
 
 export function eventLook({ code, category }: Pick<VehicleEvent, "code" | "category">): {
   icon: IconName;

@@ -54,7 +54,7 @@ function cabinFigures(
   const leftMs = staleness ? null : heatingLeftMs(state, now);
   const whileOn =
     leftMs === null
-      ? t(staleness ? "fleet.heaterWasOn" : "common.on")
+      ? t(staleness ? "common.wasOn" : "common.on")
       : withUnit(formats.minutes(Math.ceil(leftMs / MINUTE_MS)));
   const heater = {
     label: t("heater.title"),

@@ -1,7 +1,7 @@
 import { eventTitle, type VehicleState } from "@vanwarden/contract";
 import { Notice } from "@/design-system";
 import { useCopy } from "@/i18n/use-copy";
-import { eventIcon } from "../events/event-view";
+import { eventIcon } from "../status/marks";
 import { gasFaults } from "./gas-view";
 
 export function GasFaultNotices({ state }: { state: VehicleState | null }) {

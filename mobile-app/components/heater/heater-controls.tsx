@@ -54,7 +54,7 @@ export function HeaterControls(props: Props) {
       <Panel>
         {!isOn && (
           <NumberField
-            label={t("heater.duration")}
+            label={t("common.duration")}
             range={HEATER_MINUTES}
             value={minutes}
             shown={formats.minutes(minutes)}

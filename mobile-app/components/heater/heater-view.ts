@@ -47,7 +47,7 @@ function countdown(ms: number): string {
 /** A tracker knows that its output is on, but not that the heater burns. */
 export function heaterWords(capabilities: Capabilities): Record<"isOn" | "wasOn", CopyKey> {
   return isTracker(capabilities)
-    ? { isOn: "tracker.heaterOn", wasOn: "tracker.heaterWasOn" }
+    ? { isOn: "tracker.heaterOn", wasOn: "common.wasOn" }
     : { isOn: "heater.heating", wasOn: "heater.wasOn" };
 }
 

@@ -26,7 +26,7 @@ export function ModeEndField({ kind, now, ...field }: Props) {
   const time = describeMoment(copy, now + field.minutes * MINUTE_MS, now);
   return (
     <DurationField
-      label={copy.t("temporaryMode.duration")}
+      label={copy.t("common.duration")}
       note={copy.t("temporaryMode.ends", { time })}
       steps={STEPS[kind]}
       {...field}

@@ -26,7 +26,7 @@ export function describeVehicles({ t }: Copy, { vehicleName, owner }: Grant): st
 export function describeGrant({ t, formats }: Copy, grant: Grant, now: number): string[] {
   const { role, vehicleId, user, note, from, until } = grant;
   const lines = [
-    joinParts(t(`people.roles.${role}`), !vehicleId && t("people.allVehicles"), user && note),
+    joinParts(t(`people.roles.${role}`), !vehicleId && t("common.allVehicles"), user && note),
   ];
   if (Date.parse(from) > now) lines.push(t("people.from", { time: formats.dayAndTime(from) }));
   if (until) lines.push(t("people.until", { time: formats.dayAndTime(until) }));

@@ -9,6 +9,7 @@ import {
   toInstant,
   type Vehicle,
 } from "@vanwarden/contract";
+import { accessEndOf } from "@/domain/access";
 import type { Copy } from "@/i18n/copy";
 import { type MomentText, readMomentText, toMomentText } from "../dates/moment-text";
 
@@ -30,8 +31,6 @@ export type InvitationProblems = {
 
 type Host = Pick<Vehicle, "id" | "roleUntil">;
 
-const ownEndOf = ({ roleUntil }: Host) => (roleUntil ? Date.parse(roleUntil) : Infinity);
-
 export const hasEnd = ({ role, ends }: InvitationEntries) => role === "guest" || ends === "later";
 
 export function defaultInvitation(copy: Copy, vehicle: Host, now: number): InvitationEntries {
@@ -42,7 +41,7 @@ export function defaultInvitation(copy: Copy, vehicle: Host, now: number): Invit
     starts: "now",
     ends: "never",
     from: toMomentText(copy, nextHour + DAY_MS),
-    until: toMomentText(copy, Math.min(nextHour + 7 * DAY_MS, ownEndOf(vehicle))),
+    until: toMomentText(copy, Math.min(nextHour + 7 * DAY_MS, accessEndOf(vehicle))),
     note: "",
   };
 }
@@ -71,8 +70,8 @@ export function readInvitation(
   const ofSpan = findSpanProblem(fromMs ?? now, untilMs ?? Infinity, now);
   if (ofSpan) {
     problems.until = { day: t(`invite.problems.${ofSpan}`) };
-  } else if (untilMs && untilMs > ownEndOf(vehicle)) {
-    const time = formats.dayAndTime(ownEndOf(vehicle));
+  } else if (untilMs && untilMs > accessEndOf(vehicle)) {
+    const time = formats.dayAndTime(accessEndOf(vehicle));
     problems.until = { day: t("invite.problems.pastOwnEnd", { time }) };
   }
   const { role, note } = entries;

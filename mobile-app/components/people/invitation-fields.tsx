@@ -1,5 +1,5 @@
 import type { ComponentProps } from "react";
-import { AppText, Column, SegmentedButtons, TextField } from "@/design-system";
+import { AppText, Field, SegmentedButtons, TextField } from "@/design-system";
 import { useCopy } from "@/i18n/use-copy";
 import { MomentFields } from "../dates/moment-fields";
 import { hasEnd, type InvitationEntries, type InvitationProblems } from "./invitation-entries";
@@ -10,17 +10,9 @@ type ChoiceProps<Value extends string> = ComponentProps<typeof SegmentedButtons<
 
 function Choice<Value extends string>({ hint, ...buttons }: ChoiceProps<Value>) {
   return (
-    <Column gap="sm">
-      <AppText variant="label" muted>
-        {buttons.label}
-      </AppText>
+    <Field label={buttons.label} hint={hint}>
       <SegmentedButtons {...buttons} />
-      {hint ? (
-        <AppText variant="small" muted>
-          {hint}
-        </AppText>
-      ) : null}
-    </Column>
+    </Field>
   );
 }
 
@@ -55,7 +47,7 @@ export function InvitationFields(props: Props) {
       )}
       {isManager && offersAllVehicles && (
         <Choice
-          label={t("invite.vehicles")}
+          label={t("tabs.Vehicles")}
           options={[
             { value: "one", label: t("invite.thisVehicle") },
             { value: "all", label: t("invite.allMine") },

@@ -41,7 +41,7 @@ export function conductLines({ t, formats, language }: Copy, statement: Statemen
     t("statement.times", { n: alarm.times, what: eventTitle(alarm.code, language) }),
   );
   return [
-    [t("statement.carried"), withUnit(formats.km(statement.carriedKm))],
+    [t("trips.carried"), withUnit(formats.km(statement.carriedKm))],
     [t("statement.top"), withUnit(formats.kmh(statement.maxKmh))],
     [
       t(isDefaultLimit ? "statement.speedingByDefault" : "statement.speeding", { limit }),

@@ -13,7 +13,7 @@ import {
 } from "@/design-system";
 import { joinParts } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
-import { eventIcon } from "../events/event-view";
+import { eventIcon } from "../status/marks";
 import { levelOptions } from "./level-options";
 
 const LEVEL_ICONS = { push: "bell-ring", silent: "volume-off", off: "bell-off" } as const;

@@ -1,11 +1,14 @@
-import { eventTitle, permits } from "@vanwarden/contract";
+import { eventTitle, eventTypeOf, permits } from "@vanwarden/contract";
 import type { IconName, Tone } from "@/design-system";
 import type { KnownVehicle } from "@/domain/fleet";
 import type { Copy } from "@/i18n/copy";
-import { eventIcon } from "../events/event-view";
 
 /** One fact about a vehicle, as its card and its Dashboard both show it. */
 export type Mark = { icon: IconName; label: string; tone: Tone };
+
+export function eventIcon(code: number): IconName {
+  return eventTypeOf(code)?.icon ?? "wrench";
+}
 
 export function faultMark({ language }: Copy, code: number): Mark {
   return {

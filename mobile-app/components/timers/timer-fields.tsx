@@ -50,7 +50,7 @@ export function TimerFields({ draft, problems, savedZone, now, onChange }: Props
       />
       <Panel>
         <NumberField
-          label={t("heater.duration")}
+          label={t("common.duration")}
           range={HEATER_MINUTES}
           value={draft.minutes}
           shown={formats.minutes(draft.minutes)}

@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 import {
   AppText,
-  Column,
+  Field,
   ICON_SIZE,
   Icon,
   RADIUS,
@@ -43,24 +43,16 @@ export function WeekdayField({ value, problem, onChange }: Props) {
   }
 
   return (
-    <Column gap="sm" role="group" aria-label={label}>
-      <AppText variant="label" muted>
-        {label}
-      </AppText>
+    <Field label={label} problem={problem}>
       {/* Where seven don't fit in a line, the weekend goes below as a whole. */}
-      <Row wrap gap="xs">
+      <Row wrap gap="xs" role="group" aria-label={label}>
         {[WEEKDAYS.slice(0, 5), WEEKDAYS.slice(5)].map((days) => (
           <Row key={days[0]} gap="xs" style={{ flexGrow: days.length }}>
             {days.map(renderDay)}
           </Row>
         ))}
       </Row>
-      {problem ? (
-        <AppText role="alert" variant="control" color={tones.caution.accent}>
-          {problem}
-        </AppText>
-      ) : null}
-    </Column>
+    </Field>
   );
 }
 

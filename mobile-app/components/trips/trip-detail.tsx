@@ -91,7 +91,7 @@ export function TripDetail({ trip, lookup }: { trip: Trip; lookup?: Lookup }) {
       )}
       <Row stretch>
         <ValueTile label={t("trips.distance")} {...formats.km(trip.distanceKm)} />
-        <ValueTile label={t("trips.duration")} {...formats.duration(tripDurationMs(trip))} />
+        <ValueTile label={t("common.duration")} {...formats.duration(tripDurationMs(trip))} />
       </Row>
       <Row stretch>
         <ValueTile label={t("trips.average")} {...formats.kmh(trip.avgKmh)} />

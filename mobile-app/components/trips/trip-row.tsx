@@ -27,7 +27,7 @@ export const TripRow = memo(function TripRow({ trip, onOpen }: Props) {
       <StatRow
         stats={[
           [t("trips.distance"), formats.km(trip.distanceKm)],
-          [t("trips.duration"), formats.duration(tripDurationMs(trip))],
+          [t("common.duration"), formats.duration(tripDurationMs(trip))],
           [t("trips.top"), formats.kmh(trip.maxKmh)],
         ]}
       />

@@ -1,11 +1,10 @@
 import { type ReactNode, type Ref, useState } from "react";
 import { TextInput, type TextInputProps } from "react-native";
-import { AppText } from "../atoms/app-text";
 import { Icon, type IconName } from "../atoms/icon";
-import { Column, Row } from "../atoms/layout";
+import { Row } from "../atoms/layout";
 import { createThemedStyles, useColors, useScheme, useThemedStyles } from "../theme";
 import { RADIUS, SIZE, SPACING, TYPOGRAPHY } from "../tokens";
-import { useAnnouncement } from "../use-announcement";
+import { Field } from "./field";
 
 export type TextFieldProps = TextInputProps & {
   label: string;
@@ -19,18 +18,12 @@ export type TextFieldProps = TextInputProps & {
 
 export function TextField({ label, icon, hint, problem, trailing, ...input }: TextFieldProps) {
   const styles = useThemedStyles(STYLES);
-  const { muted, tones } = useColors();
+  const { muted } = useColors();
   const scheme = useScheme();
   const [focused, setFocused] = useState(false);
-  useAnnouncement(problem);
 
   return (
-    <Column gap="sm">
-      {!icon && (
-        <AppText variant="label" muted>
-          {label}
-        </AppText>
-      )}
+    <Field label={icon ? undefined : label} hint={hint} problem={problem}>
       <Row
         gap="sm"
         style={[styles.box, focused && styles.focused, Boolean(problem) && styles.wrong]}
@@ -49,17 +42,7 @@ export function TextField({ label, icon, hint, problem, trailing, ...input }: Te
         />
         {trailing}
       </Row>
-      {problem ? (
-        <AppText role="alert" aria-live="polite" variant="control" color={tones.caution.accent}>
-          {problem}
-        </AppText>
-      ) : null}
-      {hint && !problem ? (
-        <AppText variant="small" muted>
-          {hint}
-        </AppText>
-      ) : null}
-    </Column>
+    </Field>
   );
 }
 

@@ -31,7 +31,6 @@ export const apply: typeof english = {
     refused: "Das Gerät hat die Einstellungen abgelehnt und behält seine bisherigen.",
     unsent: "Nicht gesendet, weil die Verbindung abgerissen ist.",
     noAccess: "Du darfst dieses Fahrzeug nicht mehr ändern.",
-    close: "Fertig",
     stop: {
       title: "Übertragen beenden?",
       body: "Einige Fahrzeuge haben die Werte noch nicht bekommen und behalten ihre eigenen.",

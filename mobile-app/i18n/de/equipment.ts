@@ -13,7 +13,6 @@ export const equipment: typeof english = {
     wasOn: "hat geheizt",
     wasOff: "war aus",
     target: "Ziel",
-    duration: "Dauer",
     settings: "Heizungseinstellungen",
     startedSince: "Seitdem wurde sie wieder gestartet.",
     garage: "Nie in einer geschlossenen Garage heizen: Die Abgase können tödlich sein.",

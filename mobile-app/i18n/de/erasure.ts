@@ -20,7 +20,6 @@ export const erasure: typeof english = {
     unreported:
       "Das Gerät hat diese Vermietung nicht vollständig gemeldet. Später gesendete Strecken zählen nicht mehr.",
     trips: "Betroffene Fahrten",
-    vehicles: "Fahrzeuge",
     confirm: "Endgültig löschen",
   },
   retention: {

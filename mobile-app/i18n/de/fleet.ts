@@ -21,7 +21,6 @@ export const fleet: typeof english = {
     showList: "Als Liste zeigen",
     unplaced: "Ohne Position: {{n}}",
     low: "schwach",
-    heaterWasOn: "war an",
     settingsRefused: "Einstellungen abgelehnt",
     attention: {
       one: "1 Fahrzeug prüfen",
@@ -30,7 +29,6 @@ export const fleet: typeof english = {
       noneElse: "Sonst nichts zu prüfen",
     },
     events: {
-      ofAll: "Alle Fahrzeuge",
       serious: "Wichtiges",
       all: "Alles",
       calm: "Nichts Wichtiges",

@@ -74,7 +74,6 @@ export const limits: typeof english = {
     noHeater: "Die Heizung lässt sich nicht starten.",
     heaterRuns: "Die Heizung läuft noch.",
     afterwards: "Danach wird das Fahrzeug dort überwacht, wo es dann steht.",
-    duration: "Dauer",
     ends: "Bis {{time}}",
     until: "Bis",
     moveEnd: "Neues Ende festlegen",

@@ -9,7 +9,6 @@ export const people: typeof english = {
     unnamed: "Einladung",
     alone: "Lade Familie, Mitarbeitende oder Gäste ein. Alle nutzen ihr eigenes Konto.",
     roles: { owner: "Eigentümer", manager: "Verwalter", guest: "Gast" },
-    allVehicles: "Alle Fahrzeuge",
     vehiclesOf: "Alle Fahrzeuge von {{owner}}",
     from: "ab {{time}}",
     until: "bis {{time}}",
@@ -52,7 +51,6 @@ export const people: typeof english = {
       manager:
         "Für Familie oder Mitarbeitende. Sieht den ganzen Verlauf, ändert Einstellungen und lädt Gäste ein. Kann weder das Fahrzeug entfernen noch die PIN ändern.",
     },
-    vehicles: "Fahrzeuge",
     thisVehicle: "Nur dieses",
     allMine: "Alle meine",
     laterOnes: "Auch die, die du später hinzufügst.",
@@ -78,7 +76,6 @@ export const people: typeof english = {
     code: "Einladungscode",
     shownOnce: "Er gilt einmal, bis {{time}}. Du siehst ihn nur jetzt.",
     share: "Einladung teilen",
-    done: "Fertig",
     message:
       "Du bist zu Vanwarden eingeladen: {{vehicles}}\n\nÖffne diesen Link auf deinem Telefon:\n{{link}}\n\nOder wähle in der App „Ich habe eine Einladung“ und gib {{code}} ein. Der Code gilt einmal, bis {{time}}.",
   },

@@ -4,7 +4,6 @@ export const rentals: typeof english = {
   rentals: {
     title: "Vermietungen",
     rental: "Vermietung",
-    allVehicles: "Alle Fahrzeuge",
     enterPast: "Vermietung nachtragen",
     empty: "Noch keine Vermietungen",
     emptyDetail: "Nach Übergabe und Rückgabe steht hier die Abrechnung.",
@@ -57,7 +56,6 @@ export const rentals: typeof english = {
     title: "Abrechnung",
     share: "Abrechnung teilen",
     driven: "Gefahren",
-    carried: "Transportiert",
     excess: "Darüber",
     top: "Spitze",
     speeding: "Über {{limit}}",

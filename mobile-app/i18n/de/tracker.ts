@@ -13,7 +13,6 @@ export const tracker: typeof english = {
     panicDetail: "Die Sirene ertönt 3 Minuten lang oder bis du sie abstellst.",
     heater: "Am Tracker angeschlossen",
     heaterOn: "Eingeschaltet",
-    heaterWasOn: "war an",
     heaterUnproven: "Der Tracker schaltet die Heizung nur. Ob sie brennt, erkennt er nicht.",
     gasContact:
       "Der Gaswarner meldet dem Tracker nur seinen Alarm, keine Messwerte und keine Störungen. Prüfe ihn mit seiner Testtaste.",

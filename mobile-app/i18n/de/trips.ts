@@ -22,7 +22,6 @@ export const trips: typeof english = {
     inProgress: "Unterwegs",
     unknownPlace: "Unbekannter Ort",
     distance: "Strecke",
-    duration: "Dauer",
     average: "Schnitt",
     top: "Spitze",
     speed: "Tempo · {{symbol}}",

@@ -24,7 +24,6 @@ export const apply = {
     refused: "The unit refused the settings, and keeps its earlier ones.",
     unsent: "Not sent, because the connection was lost.",
     noAccess: "You may no longer change this vehicle.",
-    close: "Done",
     stop: {
       title: "Stop applying?",
       body: "Some vehicles have not been sent the values yet, and will keep their own.",

@@ -11,7 +11,6 @@ export const equipment = {
     wasOn: "was heating",
     wasOff: "was off",
     target: "Target",
-    duration: "Duration",
     settings: "Heater settings",
     startedSince: "It has been started again since.",
     garage: "Never heat in a closed garage: the exhaust can kill.",

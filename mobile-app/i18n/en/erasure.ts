@@ -18,7 +18,6 @@ export const erasure = {
     unreported:
       "The unit has not reported all of this rental. Distance that it sends later will not count.",
     trips: "Trips affected",
-    vehicles: "Vehicles",
     confirm: "Erase for good",
   },
   retention: {

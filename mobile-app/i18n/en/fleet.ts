@@ -19,7 +19,6 @@ export const fleet = {
     showList: "Show as a list",
     unplaced: "Without a position: {{n}}",
     low: "low",
-    heaterWasOn: "was on",
     settingsRefused: "Settings refused",
     attention: {
       one: "1 needs attention",
@@ -28,7 +27,6 @@ export const fleet = {
       noneElse: "Nothing else needs attention",
     },
     events: {
-      ofAll: "All vehicles",
       serious: "Serious",
       all: "Everything",
       calm: "Nothing serious",

@@ -68,7 +68,6 @@ export const limits = {
     noHeater: "The heater can't be started.",
     heaterRuns: "The heater is still running.",
     afterwards: "Afterwards the vehicle is guarded where it then stands.",
-    duration: "Duration",
     ends: "Until {{time}}",
     until: "Until",
     moveEnd: "Set the new end",

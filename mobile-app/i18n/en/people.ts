@@ -7,7 +7,6 @@ export const people = {
     unnamed: "Invitation",
     alone: "Invite a partner, staff or a guest. Each signs in with their own account.",
     roles: { owner: "Owner", manager: "Manager", guest: "Guest" },
-    allVehicles: "All vehicles",
     vehiclesOf: "All vehicles of {{owner}}",
     from: "from {{time}}",
     until: "until {{time}}",
@@ -50,7 +49,6 @@ export const people = {
       manager:
         "For a partner or staff. Sees all history, changes settings and invites guests. Can't remove the vehicle or change its PIN.",
     },
-    vehicles: "Vehicles",
     thisVehicle: "This one",
     allMine: "All mine",
     laterOnes: "Also those that you add later.",
@@ -76,7 +74,6 @@ export const people = {
     code: "Invitation code",
     shownOnce: "It works once, until {{time}}. It is shown only now.",
     share: "Share invitation",
-    done: "Done",
     message:
       "You are invited to Vanwarden: {{vehicles}}\n\nOpen this link on your phone:\n{{link}}\n\nOr choose “I have an invitation” in the app, and enter {{code}}. The code works once, until {{time}}.",
   },

@@ -2,7 +2,6 @@ export const rentals = {
   rentals: {
     title: "Rentals",
     rental: "Rental",
-    allVehicles: "All vehicles",
     enterPast: "Enter a past rental",
     empty: "No rentals yet",
     emptyDetail: "Hand a vehicle over, and its return gives you a statement for the bill.",
@@ -53,7 +52,6 @@ export const rentals = {
     title: "Statement",
     share: "Share the statement",
     driven: "Driven",
-    carried: "Carried",
     excess: "Excess",
     top: "Top speed",
     speeding: "Over {{limit}}",

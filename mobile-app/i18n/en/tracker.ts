@@ -11,7 +11,6 @@ export const tracker = {
     panicDetail: "The siren sounds for 3 minutes, or until you stop it.",
     heater: "Wired to the tracker",
     heaterOn: "Switched on",
-    heaterWasOn: "was on",
     heaterUnproven: "The tracker only switches the heater, and can't tell whether it burns.",
     gasContact:
       "The gas detector tells the tracker when it sounds. It sends no reading and no faults, so test it with its own button.",

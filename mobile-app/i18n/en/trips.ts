@@ -20,7 +20,6 @@ export const trips = {
     inProgress: "Under way",
     unknownPlace: "Unknown place",
     distance: "Distance",
-    duration: "Duration",
     average: "Average",
     top: "Top speed",
     speed: "Speed · {{symbol}}",

@@ -16,7 +16,7 @@ export function useErasureQuestion() {
   const confirm = useConfirm();
 
   async function count({ vehicleIds: [id, ...others], range }: Erasure) {
-    if (!id || others.length > 0) return { label: t("erasure.vehicles"), n: others.length + 1 };
+    if (!id || others.length > 0) return { label: t("tabs.Vehicles"), n: others.length + 1 };
     const { totals } = await call("listTrips", { id, query: range });
     return { label: t("erasure.trips"), n: totals.trips };
   }
