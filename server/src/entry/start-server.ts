@@ -44,6 +44,8 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const { databaseUrl, clock, log, pushSender, mailSender, browserOrigins } = options;
   await migrate(databaseUrl);
   const workers = startWorkers(databaseUrl, log);
+  // A beat that waited for the thread to start would pass for an outage.
+  await workers.reports.run("connect");
   const pulse = createPulse(clock, (beat) => workers.reports.run("recordBeat", beat));
   // Before any unit can connect, so that the time without a server is on record first.
   await pulse.beat();

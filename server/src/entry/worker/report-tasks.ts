@@ -10,6 +10,7 @@ import { REPORT_LANES } from "../../state/unit-report";
 export function createReportTasks(databaseUrl: string, findPlace: FindPlace) {
   const db = openDatabase(databaseUrl, REPORT_LANES + 1);
   return {
+    connect: () => db.query("SELECT"),
     storeReports: createReportStore(db, findPlace),
     recordBeat: recordBeat.bind(null, db),
     runDeadlines: runDeadlines.bind(null, db, findPlace),
