@@ -7,6 +7,7 @@ export default defineConfig({
     include: ["**/*.test.ts"],
     exclude: ["**/node_modules/**", "test/phone/**"],
     globalSetup: "test/support/build-once.ts",
+    setupFiles: "test/support/before-each-file.ts",
     // Each worker runs servers of its own, and PostgreSQL allows 100 connections by default.
     maxWorkers: 3,
     isolate: false,

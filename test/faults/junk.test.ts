@@ -5,6 +5,7 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 import { PASSWORD } from "../support/accounts";
 import { recordingLog } from "../support/log";
+import { operations } from "../support/openapi";
 import { doorAlarm, fixAt } from "../support/reports";
 import { ROUTE_SAMPLES } from "../support/route-samples";
 import { openSite } from "../support/site";
@@ -75,7 +76,8 @@ test.each(Object.entries(ROUTES).filter(([name]) => name !== "signOut"))(
   async (name, spec) => {
     const vehicle = await world.vehicle();
     const sample = (await ROUTE_SAMPLES[name]?.({ world, vehicle })) ?? {};
-    const unsetFields = Object.keys(spec.body?.shape ?? {}).map((field) => [field, undefined]);
+    const described = operations[name].requestBody?.content["application/json"].schema;
+    const unsetFields = Object.keys(described?.properties ?? {}).map((field) => [field, undefined]);
     const sound = {
       ...Object.fromEntries(unsetFields),
       ...(SOUND_BODIES[name] ?? sample.body ?? login),
