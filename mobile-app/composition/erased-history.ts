@@ -8,6 +8,6 @@ export function forgetPositions(client: QueryClient, vehicleId: string): void {
   const predicate = ({ queryKey: [, , kind] }: Query) => WITH_POSITIONS.has(kind);
   for (const queryKey of [KEYS.vehicle(vehicleId), KEYS.acrossVehicles]) {
     client.removeQueries({ queryKey, predicate, type: "inactive" });
-    void client.invalidateQueries({ queryKey, predicate });
+    void client.resetQueries({ queryKey, predicate });
   }
 }

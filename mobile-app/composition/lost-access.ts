@@ -15,8 +15,12 @@ export function forgetOnLostAccess(client: QueryClient, onForgotten: () => void)
     const [before, vehicles] = [known, readVehicles()];
     if (before === vehicles) return;
     known = vehicles;
-    for (const { id, erasedAt } of Object.values(vehicles))
-      if (erasedAt && before[id] && erasedAt !== before[id].erasedAt) forgetPositions(client, id);
+    const erased = Object.values(vehicles).filter(
+      ({ id, erasedAt }) => erasedAt && before[id] && erasedAt !== before[id].erasedAt,
+    );
+    for (const { id } of erased) forgetPositions(client, id);
+    if (erased.length > 0) onForgotten();
+
     const lost = Object.values(before).filter((vehicle) => {
       const now = vehicles[vehicle.id];
       return !now || (now !== vehicle && hasNarrowed(vehicle, now));

@@ -61,7 +61,7 @@ function merge(
     ...received,
     state: newerState(known?.state, received.state),
     command: newerCommand(known?.command, openCommand),
-    lookedUp: known?.lookedUp,
+    lookedUp: known?.erasedAt === received.erasedAt ? known?.lookedUp : undefined,
   };
 }
 

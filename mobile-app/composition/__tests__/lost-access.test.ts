@@ -1,5 +1,6 @@
-import { QueryClient } from "@tanstack/react-query";
+import { QueryClient, QueryObserver } from "@tanstack/react-query";
 import { expect, test, vi } from "vitest";
+import { mergeListing } from "@/domain/fleet";
 import { forgetOnLostAccess } from "../lost-access";
 import { KEYS } from "../query-keys";
 
@@ -25,4 +26,20 @@ test.each([
   setVan(after);
   expect(lists.map((key) => !client.getQueryData(key))).toEqual([isForgotten, isForgotten]);
   expect(save).toHaveBeenCalledTimes(Number(isForgotten));
+});
+
+test("erased places go at once, also from a list that is shown and can't be fetched anew", () => {
+  const client = new QueryClient();
+  const van = { id: "van", ...manager, state: null, openCommand: null };
+  const vehicles = { van: { ...van, lookedUp: { place: "Dachau" } } };
+  client.setQueryData(KEYS.fleet, { vehicles });
+  const queryKey = KEYS.trips("van");
+  client.setQueryData(queryKey, "To Dachau");
+  new QueryObserver(client, { queryKey, queryFn: () => new Promise(() => {}) }).subscribe(() => {});
+  const saved = [];
+  forgetOnLostAccess(client, () => saved.push(JSON.stringify(client.getQueriesData({}))));
+
+  const listing = [{ ...van, erasedAt: "2027-01-01" }];
+  client.setQueryData(KEYS.fleet, { vehicles: mergeListing(vehicles, listing) });
+  expect(saved).toEqual([expect.not.stringContaining("Dachau")]);
 });
