@@ -24,7 +24,7 @@ type NewPush = FanOut &
 /** Puts each push into the outbox for each of its devices, and gives it its turn. */
 export async function addPushes(tx: Queryable, pushes: NewPush[], now: number, retryForMs: number) {
   if (pushes.length === 0) return;
-  await tx.query(
+  await tx.execute(
     `WITH wanted AS (
        SELECT push.*, d.id AS device_id, "isRepeat" OR EXISTS (
          SELECT FROM pushes p

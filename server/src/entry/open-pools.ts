@@ -1,5 +1,5 @@
 import type { Context } from "../platform/context";
-import { openDatabase } from "../platform/database/database";
+import { openDatabase, PLANNED_ONCE } from "../platform/database/database";
 import type { StepContext } from "../state/step-unit";
 import type { Workers } from "./worker/start-worker";
 
@@ -10,15 +10,15 @@ export function openPools(
   { databaseUrl, clock, log }: Omit<Context, "db"> & { databaseUrl: string },
   workers: Workers,
 ) {
-  const withPool = (size: number): StepContext => ({
-    db: openDatabase(databaseUrl, size),
+  const withPool = (size: number, settings?: string[]): StepContext => ({
+    db: openDatabase(databaseUrl, size, settings),
     clock,
     log,
     findPlace: (point) => workers.reports.run("findPlace", point),
   });
   return {
     phones: withPool(4),
-    feed: withPool(1),
+    feed: withPool(1, PLANNED_ONCE),
     attempts: withPool(2),
     units: withPool(3),
     jobs: withPool(2),

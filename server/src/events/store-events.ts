@@ -35,7 +35,7 @@ export async function storeEvents(
       pushedTo: pushed.get(event.eventId)?.deviceIds,
     })),
   }));
-  await tx.query(
+  await tx.execute(
     `WITH ${storeAlarms("$2")}
      INSERT INTO events (id, vehicle_id, occurred_at, code, category, zone_id, command_id, lat, lon,
                          place, snapshot, detail, pushed_at, pushed_late, source, by_id, alarm_id, pushed_to)

@@ -21,7 +21,7 @@ function backlogFrom(fixes: VehicleSample[], now: number): Record<string, number
 /** One row for a whole batch keeps the units' wait for their acknowledgement short. */
 export async function postFixes(tx: Queryable, fixes: VehicleSample[], now: number): Promise<void> {
   if (fixes.length === 0) return;
-  await tx.query("INSERT INTO fix_inbox (fixes, posted_ms, backlog_from) VALUES ($1, $2, $3)", [
+  await tx.execute("INSERT INTO fix_inbox (fixes, posted_ms, backlog_from) VALUES ($1, $2, $3)", [
     JSON.stringify(fixes),
     now,
     backlogFrom(fixes, now),

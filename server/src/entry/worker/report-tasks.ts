@@ -1,6 +1,6 @@
 import type { Coordinates } from "@vanwarden/contract";
 import type { FindPlace } from "../../geo/find-place";
-import { openDatabase } from "../../platform/database/database";
+import { openDatabase, PLANNED_ONCE } from "../../platform/database/database";
 import { runDeadlines } from "../../state/deadlines";
 import { recordBeat } from "../../state/pulse";
 import { createReportStore } from "../../state/store-reports";
@@ -8,7 +8,7 @@ import { REPORT_LANES } from "../../state/unit-report";
 
 /** The alarm's path. The pulse shares its connections, and so stops whenever they fail. */
 export function createReportTasks(databaseUrl: string, findPlace: FindPlace) {
-  const db = openDatabase(databaseUrl, REPORT_LANES + 1);
+  const db = openDatabase(databaseUrl, REPORT_LANES + 1, PLANNED_ONCE);
   return {
     connect: () => db.query("SELECT"),
     storeReports: createReportStore(db, findPlace),
