@@ -22,13 +22,13 @@ test("an answer that no longer fits, or is of an unknown kind, is dropped withou
 });
 
 test("what this very app saved is read back without a check", () => {
-  const saved = savedByRelease();
-  saved.clientState.queries[0].state.data.fromANewerServer = true;
+  const saved = parseAnswers(released["server-data"]);
+  saved.clientState.queries[1].state.data.fromANewerServer = true;
   expect(parseAnswers(serializeAnswers(saved))).toEqual(saved);
 });
 
 test("a fleet's zones are saved once, and each vehicle gets its own back", () => {
-  const saved = savedByRelease();
+  const saved = parseAnswers(released["server-data"]);
   const [{ state }] = saved.clientState.queries;
   const [van] = Object.values(state.data.vehicles);
   const zones = van.state.zones.map((zone) => ({ ...zone, state: "unknown" }));
