@@ -10,14 +10,13 @@ import { startServer } from "./start-server";
 const STOP_WITHIN_MS = 15_000;
 
 async function serve() {
-  limitHeapGrowth();
   const environment = readEnvironment(process.env);
   const { HOST: host, PUSH_RELAY_URL: url, TELTONIKA_HOST, TELTONIKA_PORT } = environment;
   const { SMTP_URL: server, MAIL_FROM: from } = environment;
   const log = createLog(environment.LOG_LEVEL);
   const app = { topic: environment.PUSH_IOS_TOPIC, sandbox: environment.PUSH_IOS_SANDBOX };
 
-  const { port, teltonikaPort, stop } = await startServer({
+  const { port, teltonikaPort, countUnits, stop } = await startServer({
     databaseUrl: environment.DATABASE_URL,
     host,
     port: environment.PORT,
@@ -31,6 +30,7 @@ async function serve() {
     mailSender: server && from ? await createSmtpSender({ server, from, log }) : null,
     browserOrigins: [],
   });
+  limitHeapGrowth(countUnits);
   const stopWanted = new Promise((resolve) => process.on("SIGTERM", resolve).on("SIGINT", resolve));
   if (!url) log.warn("PUSH_RELAY_URL is not set, so alerts won't reach a closed app.");
   if (from && !server) log.warn("MAIL_FROM is set but SMTP_URL is not, so no mail is sent.");

@@ -38,7 +38,12 @@ export type ServerOptions = Pick<Context, "clock" | "log"> & {
   browserOrigins: string[];
 };
 
-export type RunningServer = { port: number; teltonikaPort?: number; stop(): Promise<void> };
+export type RunningServer = {
+  port: number;
+  teltonikaPort?: number;
+  countUnits(): number;
+  stop(): Promise<void>;
+};
 
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
   const { databaseUrl, clock, log, pushSender, mailSender, browserOrigins } = options;
@@ -123,7 +128,8 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     const teltonikaPort =
       teltonika &&
       (await listen(units.teltonika.server, teltonika.host, teltonika.port, "TELTONIKA_"));
-    return { port: await listen(http, options.host, options.port), teltonikaPort, stop };
+    const port = await listen(http, options.host, options.port);
+    return { port, teltonikaPort, countUnits: units.connected.count, stop };
   } catch (error) {
     await stop();
     throw error;

@@ -8,6 +8,9 @@ type TasksOf<Name extends ThreadName> = ReturnType<(typeof THREADS)[Name]>;
 
 export type Workers = ReturnType<typeof startWorkers>;
 
+// More room means fewer collections, which matters little for work on history.
+const YOUNG_HEAP_MB = { reports: 24, trips: 12 };
+
 /** One more thread, which starts with its first task and is replaced if it dies. */
 function startWorker<Tasks extends Record<string, Task>>(settings: ThreadSettings, log: Logger) {
   const thread = new Piscina<TaskCall, TaskAnswer>({
@@ -20,7 +23,11 @@ function startWorker<Tasks extends Record<string, Task>>(settings: ThreadSetting
     concurrentTasksPerWorker: 64,
     // Its database connections need its event loop between tasks too.
     atomics: "disabled",
-    resourceLimits: { maxOldGenerationSizeMb: 512, maxYoungGenerationSizeMb: 48 },
+    resourceLimits: {
+      maxOldGenerationSizeMb: 512,
+      maxYoungGenerationSizeMb: YOUNG_HEAP_MB[settings.thread],
+    },
+    recordTiming: false,
   }).on("error", (err) => log.error({ err }, "A worker thread failed."));
 
   async function run<Name extends keyof Tasks>(

@@ -24,8 +24,7 @@ type Block = {
   count: number;
   bytes: number;
   frames: Received[];
-  /** A string, because a small Buffer would keep a large one from being freed. */
-  packed?: string;
+  packed?: ArrayBuffer;
 };
 
 /** Packed, a block is a line with each frame's time and length, and then their texts. */
@@ -39,12 +38,13 @@ function pack(block: Block) {
     ]),
   );
   const texts = block.frames.map(({ text }) => text).join("");
-  const packed = brotliCompressSync(`${index}\n${texts}`, QUICKLY).toString("latin1");
-  Object.assign(block, { frames: [], packed, bytes: packed.length });
+  // A copy, because a small Buffer would keep a large one from being freed.
+  const packed = new Uint8Array(brotliCompressSync(`${index}\n${texts}`, QUICKLY)).buffer;
+  Object.assign(block, { frames: [], packed, bytes: packed.byteLength });
 }
 
-function unpack(packed: string): Received[] {
-  const all = brotliDecompressSync(Buffer.from(packed, "latin1")).toString();
+function unpack(packed: ArrayBuffer): Received[] {
+  const all = brotliDecompressSync(packed).toString();
   let end = all.indexOf("\n") + 1;
   const index: [number, number][] = JSON.parse(all.slice(0, end));
   let arrivedMs = 0;
