@@ -21,7 +21,15 @@ import { stolenMark } from "@/components/theft/theft-view";
 import { useAdapters } from "@/composition/adapters";
 import { usePlaceLookUp } from "@/composition/use-place-look-up";
 import { useRefresh } from "@/composition/use-refresh";
-import { Column, PageScroll, Panel, SPACING, StatusRow } from "@/design-system";
+import {
+  Column,
+  createThemedStyles,
+  PageScroll,
+  Panel,
+  SPACING,
+  StatusRow,
+  useThemedStyles,
+} from "@/design-system";
 import { isTracker, offersArming, sendsOnlyPositions } from "@/domain/abilities";
 import type { KnownVehicle } from "@/domain/fleet";
 import { alarmCauseOf, sensedState } from "@/domain/vehicle-status";
@@ -44,6 +52,7 @@ function Signal({ vehicle }: { vehicle: KnownVehicle }) {
 
 function Dashboard({ vehicle }: { vehicle: KnownVehicle }) {
   const copy = useCopy();
+  const styles = useThemedStyles(STYLES);
   const navigation = useNavigation();
   const { haptics } = useAdapters();
   const pull = useRefresh();
@@ -78,16 +87,6 @@ function Dashboard({ vehicle }: { vehicle: KnownVehicle }) {
       <PageScroll ref={scrollView} pull={pull}>
         <Panel flush>
           <StatusBand {...securityHeadline(copy, status)} onPress={alarm ? openAlarm : undefined} />
-          {capabilities.hasZones ? (
-            <MotorHomePlan
-              zones={state?.zones ?? []}
-              stale={stale}
-              onPress={() => navigation.navigate("Zones", { vehicleId })}
-            />
-          ) : (
-            <PositionPreview vehicle={vehicle} status={status} />
-          )}
-          <PlaceRow vehicle={vehicle} status={status} onPress={() => openTab("Map")} />
           {stolen && (
             <StatusRow
               {...stolen}
@@ -105,6 +104,16 @@ function Dashboard({ vehicle }: { vehicle: KnownVehicle }) {
             role={vehicle.role}
             onChangeMode={() => navigation.navigate("TemporaryMode", { vehicleId })}
           />
+          {capabilities.hasZones ? (
+            <MotorHomePlan
+              zones={state?.zones ?? []}
+              stale={stale}
+              onPress={() => navigation.navigate("Zones", { vehicleId })}
+            />
+          ) : (
+            <PositionPreview vehicle={vehicle} status={status} />
+          )}
+          <PlaceRow vehicle={vehicle} status={status} onPress={() => openTab("Map")} />
           <RentalLink vehicle={vehicle} />
         </Panel>
         <AlertDeliveryNotice onlyTrouble />
@@ -126,7 +135,7 @@ function Dashboard({ vehicle }: { vehicle: KnownVehicle }) {
         <ModeGuide capabilities={capabilities} />
       </PageScroll>
       {/* Whatever comes and goes above, Disarm and Panic stay in view and in their place. */}
-      <View style={{ paddingBottom: SPACING.md }}>
+      <View style={styles.foot}>
         <LatestCommand vehicle={vehicle} refusal={sender.refusal} />
         <Column>
           {offersArming(vehicle) && <ModeButtons status={status} sender={sender} />}
@@ -151,3 +160,15 @@ export function DashboardScreen({ vehicleId }: OfVehicle) {
     </VehicleScreen>
   );
 }
+
+const STYLES = createThemedStyles((colors) => ({
+  // The content scrolls away under this line, which shows that there is more of it.
+  foot: {
+    marginTop: -SPACING.md,
+    marginHorizontal: -SPACING.lg,
+    paddingVertical: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+  },
+}));

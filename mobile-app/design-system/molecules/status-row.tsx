@@ -20,7 +20,7 @@ type Props = {
   onPress?(): void;
 };
 
-/** One fact at the foot of a flush panel. Only trouble is coloured, and announced. */
+/** One fact in a flush panel. Only trouble is coloured, and announced. */
 export function StatusRow({
   icon,
   label,
