@@ -12,7 +12,7 @@ import { useAdapters } from "./adapters";
 import { type SyncStatus, startLiveSync } from "./live-sync";
 import type { Account } from "./session";
 import { useFleetQuery } from "./use-fleet";
-import { useHasNetwork, useIsInForeground } from "./use-phone-state";
+import { useHasNetwork, useIsDrawn, useIsInForeground } from "./use-phone-state";
 
 /** Only under `live` may anything on screen be taken for the present. */
 export type Connection = "live" | "connecting" | "offline" | "unreachable";
@@ -30,6 +30,7 @@ export function ConnectionProvider({ account: { token, cache }, onEvent, childre
   const [status, setStatus] = useState<SyncStatus>("connecting");
   const hasNetwork = useHasNetwork();
   const inForeground = useIsInForeground(cache.save);
+  const isDrawn = useIsDrawn();
   const handleEvent = useEffectEvent(onEvent);
   useQuery({
     ...useFleetQuery(),
@@ -42,14 +43,14 @@ export function ConnectionProvider({ account: { token, cache }, onEvent, childre
   // It also tries while the system reports no network, which can be wrong after a resume.
   // biome-ignore lint/correctness/useExhaustiveDependencies: a change of network restarts it
   useEffect(() => {
-    if (!inForeground) return;
+    if (!inForeground || !isDrawn) return;
     return startLiveSync({
       client: cache.queryClient,
       listen: (listener) => liveFeed(token, listener),
       onStatus: setStatus,
       onEvent: (event) => handleEvent(event),
     });
-  }, [hasNetwork, inForeground, cache, liveFeed, token]);
+  }, [hasNetwork, inForeground, isDrawn, cache, liveFeed, token]);
 
   const shown = status === "checking" ? "live" : status;
   return (

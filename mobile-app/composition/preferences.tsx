@@ -2,14 +2,14 @@ import { LANGUAGES, languageOfTag } from "@vanwarden/contract";
 import { useCalendars, useLocales } from "expo-localization";
 import { StatusBar } from "expo-status-bar";
 import { createContext, type ReactNode, useEffect, useMemo, useState } from "react";
-import { I18nextProvider } from "react-i18next";
+import { useTranslation } from "react-i18next";
 import { useColorScheme } from "react-native";
 import { z } from "zod";
 import { SchemeContext, useFontsReady } from "@/design-system";
 import { phoneTimeZone } from "@/domain/local-time";
 import { createFormats } from "@/i18n/formats";
 import { createTranslator } from "@/i18n/translator";
-import { LocaleContext } from "@/i18n/use-copy";
+import { CopyContext } from "@/i18n/use-copy";
 import { useAdapters } from "./adapters";
 import { useRequiredContext } from "./required-context";
 import { useClockValue } from "./use-clock";
@@ -57,12 +57,15 @@ export function PreferencesProvider({ children }: { children: ReactNode }) {
   const scheme = choices.theme === "system" ? phoneScheme : choices.theme;
   const language = choices.language === "system" ? languageOfTag(languageTag) : choices.language;
   const translator = useMemo(() => createTranslator(language), [language]);
-  const locale = useMemo(
+  // Once for all components, since each call makes a translator and subscribes.
+  const { t } = useTranslation("translation", { i18n: translator });
+  const copy = useMemo(
     () => ({
+      t,
       language,
       formats: createFormats(language, languageTag, uses24hourClock, timeZone),
     }),
-    [language, languageTag, uses24hourClock, timeZone],
+    [t, language, languageTag, uses24hourClock, timeZone],
   );
   const preferences = useMemo(
     (): Preferences => ({
@@ -80,9 +83,7 @@ export function PreferencesProvider({ children }: { children: ReactNode }) {
     <PreferencesContext value={preferences}>
       <SchemeContext value={scheme}>
         <StatusBar style={scheme === "dark" ? "light" : "dark"} />
-        <I18nextProvider i18n={translator}>
-          <LocaleContext value={locale}>{children}</LocaleContext>
-        </I18nextProvider>
+        <CopyContext value={copy}>{children}</CopyContext>
       </SchemeContext>
     </PreferencesContext>
   );

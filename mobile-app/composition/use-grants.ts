@@ -24,6 +24,8 @@ export function useOwnGrants() {
   return useQuery({
     queryKey: KEYS.ownGrants,
     queryFn: () => call("listGrants", { query: { mine: "true" } }),
+    // Each connection fetches them, and so does each change of role.
+    refetchOnMount: false,
   });
 }
 

@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useDeferredValue, useEffect, useState } from "react";
 import { AppState } from "react-native";
 import { useAdapters } from "./adapters";
 
@@ -19,4 +19,9 @@ export function useIsInForeground(onLeave: () => void): boolean {
     return () => subscription.remove();
   }, [onLeave]);
   return inForeground;
+}
+
+/** False until the first frame is out, for work that the saved data need not wait for. */
+export function useIsDrawn(): boolean {
+  return useDeferredValue(true, false);
 }

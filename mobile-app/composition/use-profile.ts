@@ -8,6 +8,8 @@ export function useProfile() {
   return useQuery({
     queryKey: KEYS.profile,
     queryFn: () => call("readProfile", {}),
+    // Each connection fetches it, and a message brings each change.
+    refetchOnMount: false,
   });
 }
 

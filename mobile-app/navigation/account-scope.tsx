@@ -8,6 +8,7 @@ import { MeasurementProvider } from "@/composition/measurement";
 import type { Account } from "@/composition/session";
 import { useAlertDelivery, usePushListeners } from "@/composition/use-alert-delivery";
 import { knownVehicles } from "@/composition/use-fleet";
+import { useIsDrawn } from "@/composition/use-phone-state";
 import { useSnackbar } from "@/design-system";
 import { joinParts } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
@@ -22,6 +23,7 @@ function Connected({ account, children }: Props) {
   const { haptics } = useAdapters();
   const showSnackbar = useSnackbar();
   const delivery = useAlertDelivery();
+  const isDrawn = useIsDrawn();
   usePushListeners();
 
   // Where no push will come, the open app must speak up itself.
@@ -37,9 +39,13 @@ function Connected({ account, children }: Props) {
 
   return (
     <ConnectionProvider account={account} onEvent={announceAlarm}>
-      <CommandMonitor />
+      {isDrawn && (
+        <>
+          <CommandMonitor />
+          <MailLocaleSync />
+        </>
+      )}
       <AccessExpiry />
-      <MailLocaleSync />
       {children}
     </ConnectionProvider>
   );
