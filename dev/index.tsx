@@ -23,6 +23,8 @@ const { channel, onChange, openSettings } = createScriptedPush();
 
 const adapters: Adapters = {
   platform: "android",
+  // An exported bundle is named by its content. Under the dev server, any load may be a new build.
+  buildId: String(__DEV__ ? Date.now() : document.currentScript?.getAttribute("src")),
   backend: createHttpBackend(SERVER_URL),
   liveFeed: createSocketFeed(SERVER_URL),
   connectivity: browserConnectivity,

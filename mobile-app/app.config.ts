@@ -111,6 +111,7 @@ export default function appConfig(): ExpoConfig {
       ...(env.SENTRY_AUTH_TOKEN ? ["@sentry/react-native/expo"] : []),
     ],
     extra: {
+      builtAt: Date.now(),
       serverUrl: env.VANWARDEN_SERVER_URL,
       sentryDsn: env.VANWARDEN_SENTRY_DSN,
       hasAndroidMapKey: Boolean(env.VANWARDEN_ANDROID_MAP_KEY),

@@ -28,14 +28,19 @@ import { systemLinks } from "@/infrastructure/system-links";
 // Otherwise a blank frame shows while the fonts and the saved data load.
 void SplashScreen.preventAutoHideAsync();
 
-const build: { serverUrl?: string; sentryDsn?: string; hasAndroidMapKey?: boolean } =
-  Constants.expoConfig?.extra ?? {};
+const build: {
+  builtAt?: number;
+  serverUrl?: string;
+  sentryDsn?: string;
+  hasAndroidMapKey?: boolean;
+} = Constants.expoConfig?.extra ?? {};
 const reportCrash = startCrashReporter(build.sentryDsn);
 const serverUrl = checkServerAddress(build.serverUrl, !__DEV__);
 const platform = Platform.OS === "ios" ? "ios" : "android";
 
 const adapters: Adapters = {
   platform,
+  buildId: String(build.builtAt),
   backend: createHttpBackend(serverUrl),
   liveFeed: createSocketFeed(serverUrl),
   connectivity: createConnectivity(serverUrl),

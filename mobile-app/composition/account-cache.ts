@@ -7,9 +7,10 @@ import {
 import { AppState } from "react-native";
 import type { TextStore } from "@/domain/ports/text-store";
 import { isNotFound } from "@/domain/request-error";
+import { isSavedKind } from "./answer-shapes";
 import { forgetOnLostAccess } from "./lost-access";
 import { KEYS } from "./query-keys";
-import { isSavedKind, parseAnswers, serializeAnswers } from "./saved-answers";
+import { parseAnswers, serializeAnswers } from "./saved-answers";
 
 // Raise it only when saved data changes its meaning but not its shape: all is then fetched anew.
 const CACHE_FORMAT = 1;
@@ -57,7 +58,7 @@ function firstPageOnly(data: Partial<InfiniteData<unknown>>) {
 export type AccountCache = Awaited<ReturnType<typeof openAccountCache>>;
 
 /** One account's server data, restored from the last run and saved as it changes. */
-export async function openAccountCache(store: TextStore, userId: string) {
+export async function openAccountCache(store: TextStore, buildId: string, userId: string) {
   let erased = false;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let delayMs = SHORTEST_SAVE_DELAY_MS;
@@ -76,8 +77,8 @@ export async function openAccountCache(store: TextStore, userId: string) {
     storage,
     key: "server-data",
     throttleTime: 0,
-    serialize: serializeAnswers,
-    deserialize: parseAnswers,
+    serialize: (saved) => serializeAnswers(saved, buildId),
+    deserialize: (text) => parseAnswers(text, buildId),
   });
   const options = { queryClient, persister, buster: `${CACHE_FORMAT}/${userId}` };
   // A cache that can't be read has been discarded by the time this fails.

@@ -18,6 +18,8 @@ import { useRequiredContext } from "./required-context";
 /** Everything outside the app, handed in by its entry. */
 export type Adapters = {
   platform: Device["platform"];
+  /** Differs from one build of the app to the next. */
+  buildId: string;
   backend: Backend;
   liveFeed: LiveFeed;
   connectivity: Connectivity;

@@ -26,7 +26,8 @@ const SessionContext = createContext<SessionControl | null>(null);
 export const useSession = () => useRequiredContext(SessionContext);
 
 export function SessionProvider({ children }: { children: ReactNode }) {
-  const { secrets, backend, cache, connectivity, shareSheet, clearNotifications } = useAdapters();
+  const { secrets, backend, cache, buildId, connectivity, shareSheet, clearNotifications } =
+    useAdapters();
   const signIns = useMemo(() => createSignInStore(secrets, backend), [secrets, backend]);
   const [account, setAccount] = useState<Account | null>();
   const [wasRevoked, setWasRevoked] = useState(false);
@@ -39,11 +40,11 @@ export function SessionProvider({ children }: { children: ReactNode }) {
           signIn && {
             ...signIn,
             restored: true,
-            cache: await openAccountCache(cache, signIn.userId),
+            cache: await openAccountCache(cache, buildId, signIn.userId),
           },
       )
       .then(setAccount, () => setAccount(null));
-  }, [signIns, cache]);
+  }, [signIns, cache, buildId]);
 
   useEffect(() => {
     const report = () => void signIns.reportEnded();
@@ -64,7 +65,7 @@ export function SessionProvider({ children }: { children: ReactNode }) {
       async begin({ token, user }) {
         const signIn = { token, userId: user.id };
         await signIns.keep(signIn);
-        const opened = await openAccountCache(cache, user.id);
+        const opened = await openAccountCache(cache, buildId, user.id);
         // So that the first screen already shows the account's miles and °F.
         opened.queryClient.setQueryData(KEYS.profile, user);
         setAccount({ ...signIn, restored: false, cache: opened });
@@ -85,7 +86,7 @@ export function SessionProvider({ children }: { children: ReactNode }) {
         void signIns.reportEnded();
       },
     }),
-    [account, wasRevoked, signIns, cache, shareSheet, clearNotifications],
+    [account, wasRevoked, signIns, cache, buildId, shareSheet, clearNotifications],
   );
 
   return <SessionContext value={control}>{children}</SessionContext>;

@@ -4,11 +4,12 @@ import released from "../../../test/release/formats/phone-1.json";
 import { withMissingFields } from "../missing-fields";
 import { parseAnswers, serializeAnswers } from "../saved-answers";
 
+const BUILD = "2";
 const keysOf = ({ clientState }) => clientState.queries.map(({ queryKey }) => queryKey);
 const savedByRelease = () => JSON.parse(released["server-data"]);
 
 test("every answer that 1.0.0 saved is kept", () => {
-  expect(parseAnswers(released["server-data"])).toMatchObject(savedByRelease());
+  expect(parseAnswers(released["server-data"], BUILD)).toMatchObject(savedByRelease());
 });
 
 test("an answer that no longer fits, or is of an unknown kind, is dropped without the others", () => {
@@ -16,19 +17,19 @@ test("an answer that no longer fits, or is of an unknown kind, is dropped withou
   const [fleet, profile, ...others] = saved.clientState.queries;
   Object.values(fleet.state.data.vehicles)[0].state.armMode = "valet";
   profile.queryKey = ["weather"];
-  expect(keysOf(parseAnswers(JSON.stringify(saved)))).toEqual(
+  expect(keysOf(parseAnswers(JSON.stringify(saved), BUILD))).toEqual(
     others.map(({ queryKey }) => queryKey),
   );
 });
 
 test("what this very app saved is read back without a check", () => {
-  const saved = parseAnswers(released["server-data"]);
+  const saved = parseAnswers(released["server-data"], BUILD);
   saved.clientState.queries[1].state.data.fromANewerServer = true;
-  expect(parseAnswers(serializeAnswers(saved))).toEqual(saved);
+  expect(parseAnswers(serializeAnswers(saved, BUILD), BUILD)).toEqual(saved);
 });
 
 test("a fleet's zones are saved once, and each vehicle gets its own back", () => {
-  const saved = parseAnswers(released["server-data"]);
+  const saved = parseAnswers(released["server-data"], BUILD);
   const [{ state }] = saved.clientState.queries;
   const [van] = Object.values(state.data.vehicles);
   const zones = van.state.zones.map((zone) => ({ ...zone, state: "unknown" }));
@@ -40,9 +41,9 @@ test("a fleet's zones are saved once, and each vehicle gets its own back", () =>
   };
   state.data = { vehicles, heardAt: 1 };
 
-  const text = serializeAnswers(saved);
+  const text = serializeAnswers(saved, BUILD);
   expect(JSON.parse(text).clientState.queries[0].state.data.parts).toHaveLength(4);
-  expect(parseAnswers(text)).toEqual(saved);
+  expect(parseAnswers(text, BUILD)).toEqual(saved);
 });
 
 test("new fields read as null or empty at any depth, and no other value is made up", () => {
