@@ -129,6 +129,6 @@ test.describe("in the dark", () => {
     await app.tap(firstBox);
     await enter("apply-vehicles", words.apply.chooseVehicles, words.apply.allOthers);
     await app.tap(firstBox);
-    await enter("apply-progress", words.apply.toOne, words.apply.close);
+    await enter("apply-progress", words.apply.toOne, words.common.done);
   });
 });
