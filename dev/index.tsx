@@ -39,7 +39,8 @@ const adapters: Adapters = {
   shareSheet: browserDownloads,
   haptics: (feel) => signal("haptics", feel),
   reportCrash: (error) => signal("crash", String(error)),
-  CacheInspector,
+  // It serialises the fleet at every change, which makes a large one crawl.
+  CacheInspector: new URLSearchParams(location.search).has("inspect") ? CacheInspector : undefined,
 };
 
 registerRootComponent(() => <App adapters={adapters} />);
