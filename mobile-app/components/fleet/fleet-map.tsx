@@ -64,7 +64,7 @@ export function FleetMap({ vehicles, now, phoneIsLive, chosenFrame, onOpen, onLi
         t("map.cluster", { n: members.length }),
         marker.urgent && t("map.clusterAlarms", { n: alarms }),
       ),
-      view: <ClusterMarker count={members.length} alarm={marker.urgent} />,
+      view: <ClusterMarker count={members.length} alarms={alarms} />,
       onPress: () => spread(cluster),
     };
   }

@@ -41,14 +41,15 @@ export function VehicleMarker({ name, kind }: { name: string; kind: MarkerKind }
   );
 }
 
-export function ClusterMarker({ count, alarm }: { count: number; alarm: boolean }) {
+export function ClusterMarker({ count, alarms }: { count: number; alarms: number }) {
+  const alarm = alarms > 0;
   const styles = useThemedStyles(STYLES);
   const { fill, on } = useColors().tones[alarm ? "alarm" : "strong"];
   return (
     <View style={[styles.disc, styles.cluster, { backgroundColor: fill }]}>
       {alarm && <Icon name={MARKER_ICONS.alarm} size={ICON_SIZE.small} color={on} />}
       <AppText variant="strong" color={on} allowFontScaling={false}>
-        {count}
+        {alarm ? `${alarms}/${count}` : count}
       </AppText>
     </View>
   );
