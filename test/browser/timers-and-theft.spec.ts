@@ -4,12 +4,15 @@ import { expect, test } from "./support/fixtures";
 
 const exported = (app) => app.download("Export as CSV");
 
+/** The van lives through that time at once, with its battery kept charged. */
 async function reportAfter(world, { unit }, ms, fix = unit.fix) {
   world.clock.advance(ms);
   unit.firmware.fix = fix;
   // A later tick would count the night as heating, and two nights alone flatten the battery.
   unit.firmware.tick();
   unit.firmware.act(({ reading }) => Object.assign(reading, { batteryV: 12.7 }));
+  unit.firmware.tick();
+  unit.firmware.board.reading.batteryV = 12.7;
   unit.firmware.report(true);
   await unit.settled();
 }
