@@ -9,7 +9,7 @@ type TasksOf<Name extends ThreadName> = ReturnType<(typeof THREADS)[Name]>;
 export type Workers = ReturnType<typeof startWorkers>;
 
 // More room means fewer collections, which matters little for work on history.
-const YOUNG_HEAP_MB = { reports: 24, trips: 12 };
+const YOUNG_HEAP_MB = { reports: 48, trips: 12 };
 
 /** One more thread, which starts with its first task and is replaced if it dies. */
 function startWorker<Tasks extends Record<string, Task>>(settings: ThreadSettings, log: Logger) {
