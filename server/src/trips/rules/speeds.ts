@@ -25,22 +25,33 @@ export function newSpeedCheck(): SpeedCheck {
   return { fixes: [], next: 0 };
 }
 
+/** The index of the nearest fix at least 5 s away, or one beyond the list. It halves, since fixes can be dense. */
+function endOfStretch(fixes: Fix[], from: number, step: 1 | -1): number {
+  const timeOf = (index: number) => (fixes[index] as Fix).t;
+  let near = from;
+  let far = step > 0 ? fixes.length : -1;
+  while (Math.abs(far - near) > 1) {
+    const middle = (near + far) >> 1;
+    if (Math.abs(timeOf(middle) - timeOf(from)) < STRETCH_MS) near = middle;
+    else far = middle;
+  }
+  return far;
+}
+
 /** Up to `count` stretches of at least 5 s, leading away from `fixes[index]`. */
 function stretchesFrom(fixes: Fix[], index: number, step: 1 | -1, count: number): Stretch[] {
   const stretches: Stretch[] = [];
   const origin = fixes[index] as Fix;
-  for (
-    let at = index + step;
-    at >= 0 && at < fixes.length && stretches.length < count;
-    at += step
-  ) {
-    const [start, end] = [stretches.at(-1)?.end ?? origin, fixes[at] as Fix];
-    if (Math.abs(end.t - start.t) < STRETCH_MS) continue;
+  for (let [at, start] = [index, origin]; stretches.length < count;) {
+    at = endOfStretch(fixes, at, step);
+    const end = fixes[at];
+    if (!end) break;
     stretches.push({
       end,
       kmh: impliedKmh(start, end),
       seconds: Math.abs(end.t - origin.t) / 1000,
     });
+    start = end;
   }
   return stretches;
 }
