@@ -40,6 +40,8 @@ export class TrackerConnection implements TrackerChannel {
   /** Resolves once the link is closed and nothing is under way. */
   readonly finished: Promise<void>;
   private readonly address: string;
+  /** The one being handled, and any that came meanwhile. */
+  private readonly chunks: Buffer[] = [];
   private readonly reader = new FrameReader();
   private readonly switcher = new OutputSwitcher((text) => this.send(encodeCommand(text)));
   private readonly handshakeTimer = setTimeout(() => this.close(), HANDSHAKE_WITHIN_MS);
@@ -54,10 +56,17 @@ export class TrackerConnection implements TrackerChannel {
     private readonly onHandshake: () => void,
   ) {
     this.address = socket.remoteAddress ?? "";
-    for (const event of ["error", "timeout", "close"]) socket.on(event, () => this.close());
     // Whatever has failed, the device dials again and resends what was not acknowledged.
     const close = () => this.close();
-    this.finished = this.converse().then(close, close);
+    let reading = Promise.resolve();
+    for (const event of ["error", "timeout", "close"]) socket.on(event, close);
+    // Not the socket's async iterator, which costs a tenth of the record rate.
+    socket.on("data", (chunk) => {
+      if (this.chunks.push(chunk) > 1) socket.pause();
+      else reading = this.readChunks().catch(close);
+    });
+    socket.on("end", () => reading.then(close));
+    this.finished = new Promise((resolve) => socket.on("close", () => resolve(reading)));
   }
 
   async switchOutput(change: OutputSwitch): Promise<SwitchOutcome> {
@@ -91,9 +100,9 @@ export class TrackerConnection implements TrackerChannel {
     this.socket.destroy();
   }
 
-  private async converse() {
-    const { socket, reader, switcher } = this;
-    for await (const chunk of socket) {
+  private async readChunks() {
+    const { socket, chunks, reader, switcher } = this;
+    for (let chunk = chunks[0]; chunk; chunk = chunks[0]) {
       switcher.hold();
       for (const message of reader.read(chunk)) {
         if (this.isStopping) return;
@@ -101,9 +110,11 @@ export class TrackerConnection implements TrackerChannel {
         await this.handling;
       }
       socket.setTimeout(reader.isMidMessage ? REST_OF_FRAME_WITHIN_MS : 0);
-      if (!reader.isMidMessage && socket.readableLength === 0) switcher.release();
       if (chunk.length > FLOOD_BYTES) await setImmediate();
+      chunks.shift();
     }
+    if (!reader.isMidMessage && socket.readableLength === 0) switcher.release();
+    socket.resume();
   }
 
   private async handle(message: Message) {
