@@ -1,16 +1,16 @@
 import { timeOf } from "../watch/tracker/date-records";
 import type { TrackerRecord } from "../watch/tracker/tracker-record";
+import type { UnitRecord } from "./unit-records";
 
 // More than any model has, so that nonsense can't make a unit's row grow without end.
 const MAX_INPUTS = 500;
 
-/** A tracker's cursor: what an installer may see of it, also before it has an owner. */
-type RawInputs = { heardMs: number; newestMs: number; raw: [io: number, value: number][] };
+type TrackerCursor = { heardMs: number; newestMs: number };
 
-export function withRawInputs(cursor: unknown, records: TrackerRecord[], now: number): RawInputs {
-  const before = cursor as RawInputs | null;
-  let newestMs = Math.min(before?.newestMs ?? 0, now);
-  let raw = before?.raw ?? [];
+/** Notes what an installer may see of a tracker, also before it has an owner. */
+export function noteRawInputs(unit: UnitRecord, records: TrackerRecord[], now: number): void {
+  let newestMs = Math.min((unit.cursor as TrackerCursor | null)?.newestMs ?? 0, now);
+  let raw = unit.rawValues ?? [];
   for (const record of records.toSorted((a, b) => timeOf(a) - timeOf(b))) {
     const isOlder = timeOf(record) < newestMs;
     if (!isOlder) newestMs = timeOf(record);
@@ -19,5 +19,6 @@ export function withRawInputs(cursor: unknown, records: TrackerRecord[], now: nu
     for (const [io, value] of record.raw) if (!isOlder || !values.has(io)) values.set(io, value);
     raw = [...values];
   }
-  return { heardMs: now, newestMs, raw };
+  unit.cursor = { heardMs: now, newestMs } satisfies TrackerCursor;
+  unit.rawValues = raw;
 }

@@ -15,7 +15,7 @@ const SHORT_DIGEST = "substr(uuid_send(digest), 1, 6)";
 export function toTrackerReport(serial: string, record: TrackerRecord): TrackerReport {
   const { claimedMs, arrivedMs, fix, signals, raw } = record;
   const at = Math.round(Math.min(Math.abs(claimedMs ?? arrivedMs), Number.MAX_SAFE_INTEGER));
-  const content = JSON.stringify([serial, at, fix?.lat, fix?.lon, raw ? [...raw] : signals]);
+  const content = `${serial} ${at} ${fix?.lat} ${fix?.lon} ${JSON.stringify(raw ? [...raw] : signals)}`;
   return { serial, record, key: { at, digest: hash("sha256", content).slice(0, 32) } };
 }
 

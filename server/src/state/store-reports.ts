@@ -4,7 +4,7 @@ import type { Database } from "../platform/database/database";
 import type { Listening } from "../watch/silence";
 import type { TrackerRecord } from "../watch/tracker/tracker-record";
 import { applyInput, type Effects, noEffects } from "./effects";
-import { withRawInputs } from "./raw-inputs";
+import { noteRawInputs } from "./raw-inputs";
 import { createRecordCopies } from "./record-copies";
 import { dropResent } from "./seen-records";
 import { lockUnitRecords, type UnitRecord } from "./unit-records";
@@ -30,7 +30,7 @@ function applyReports(unit: UnitRecord, reports: UnitReport[], listening: Listen
   }
 
   if (after.tracker) {
-    after.cursor = withRawInputs(after.cursor, records, listening.now);
+    noteRawInputs(after, records, listening.now);
     // A tracker that only repeats itself could deliver no alarm, so to the watch it is silent.
     if (after.vehicleId && records.length > 0)
       applyInput(effects, { kind: "records", records }, listening, atlas);

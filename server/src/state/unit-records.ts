@@ -7,6 +7,7 @@ import type { TrackerConfig } from "../watch/tracker/tracker-step";
 import { upgradeMemory } from "../watch/upgrade-memory";
 import { newWatchState, type WatchState } from "../watch/watch-state";
 import { STATE_COLUMNS, type StoredState } from "./read-state";
+import { type RawValues, type TrackerInputs, withInputs } from "./tracker-inputs";
 
 /** A unit's row with its vehicle, which is all that a step of the watch reads. */
 export type UnitRecord = {
@@ -15,6 +16,7 @@ export type UnitRecord = {
   epoch: number;
   storedCount: number;
   cursor: unknown;
+  rawValues?: RawValues;
   /** Null while the unit has no owner. */
   vehicleId: string | null;
   /** When the unit changed hands. Null for its first owner. */
@@ -26,7 +28,9 @@ export type UnitRecord = {
   watch: WatchState;
 };
 
-type Row = Omit<UnitRecord, "watch"> & Omit<WatchState, "memory"> & Pick<StoredState, "memory">;
+type Row = Omit<UnitRecord, "watch"> &
+  Omit<WatchState, "memory"> &
+  Pick<StoredState, "memory"> & { inputs: TrackerInputs | null };
 
 const LOCK_UNITS = "SELECT FROM units WHERE serial = ANY($1) ORDER BY serial FOR NO KEY UPDATE";
 
@@ -47,7 +51,7 @@ export async function lockUnitRecords(tx: Queryable, serials: string[]): Promise
   await tx.execute(LOCK_UNITS, [serials]);
   const rows = await tx.query<Row>(
     `SELECT u.serial, u.epoch, u.stored_count AS "storedCount", u.cursor, u.due_ms AS "dueMs",
-       u.check_ms AS "checkMs", v.limits, v.erased_spans AS erased,
+       u.check_ms AS "checkMs", u.inputs, v.limits, v.erased_spans AS erased,
        CASE WHEN v.second_hand THEN (extract(epoch FROM v.created_at) * 1000)::bigint
        END AS "handoverMs", ${STATE_COLUMNS},
        CASE WHEN u.equipment IS NOT NULL THEN u.equipment::jsonb || jsonb_build_object(
@@ -59,10 +63,17 @@ export async function lockUnitRecords(tx: Queryable, serials: string[]): Promise
      WHERE u.serial = ANY($1)`,
     [serials],
   );
-  return rows.map(({ reading, reportedMs, dueMs, checkMs, memory, ...unit }) => ({
+  return rows.map(({ reading, reportedMs, dueMs, checkMs, memory, inputs, ...unit }) => ({
     ...unit,
+    rawValues: inputs?.raw,
     watch: memory
-      ? { reading, reportedMs, dueMs, checkMs, memory: upgradeMemory(memory, reportedMs) }
+      ? {
+          reading,
+          reportedMs,
+          dueMs,
+          checkMs,
+          memory: withInputs(upgradeMemory(memory, reportedMs), inputs),
+        }
       : newWatchState(),
   }));
 }

@@ -1,26 +1,36 @@
 import type { Queryable } from "../platform/database/database";
 import { givenRows } from "../platform/database/given-rows";
 import type { Effects } from "./effects";
+import { type TrackerInputs, withoutInputs } from "./tracker-inputs";
 import type { UnitRecord } from "./unit-records";
 
 const toJson = (value: unknown) => (value === null ? null : JSON.stringify(value));
 
-const UNITS = givenRows<UnitRecord>({
-  serial: ["text", ({ serial }) => serial],
-  revision: ["bigint", ({ revision }) => revision],
-  epoch: ["bigint", ({ epoch }) => epoch],
-  count: ["bigint", ({ storedCount }) => storedCount],
-  cursor: ["json", ({ cursor }) => toJson(cursor)],
-  at: ["bigint", ({ watch }) => watch.reportedMs],
-  due: ["bigint", ({ watch }) => watch.dueMs],
-  checks: ["bigint", ({ watch }) => watch.checkMs],
-  memory: ["json", ({ vehicleId, watch }) => toJson(vehicleId && watch.memory)],
+function changedInputs({ before, after }: Effects): TrackerInputs | null {
+  const [was, is] = [before.watch.memory.tracker, after.watch.memory.tracker];
+  const isSame =
+    before.rawValues === after.rawValues && was?.spans === is?.spans && was?.readMs === is?.readMs;
+  return isSame ? null : { raw: after.rawValues, spans: is?.spans, readMs: is?.readMs };
+}
+
+const UNITS = givenRows<Effects>({
+  serial: ["text", ({ after }) => after.serial],
+  revision: ["bigint", ({ after }) => after.revision],
+  epoch: ["bigint", ({ after }) => after.epoch],
+  count: ["bigint", ({ after }) => after.storedCount],
+  cursor: ["json", ({ after }) => toJson(after.cursor)],
+  at: ["bigint", ({ after }) => after.watch.reportedMs],
+  due: ["bigint", ({ after }) => after.watch.dueMs],
+  checks: ["bigint", ({ after }) => after.watch.checkMs],
+  memory: ["json", ({ after }) => toJson(after.vehicleId && withoutInputs(after.watch.memory))],
+  inputs: ["json", (effects) => toJson(changedInputs(effects))],
 });
 
 // `due_from_ms` stays while live reports come and half of the time is left, so the row is updated in place.
 const WRITE_UNITS = `WITH given AS (SELECT * FROM ${UNITS.table}), saved AS (
     UPDATE units u SET revision = given.revision, epoch = given.epoch, stored_count = count,
       cursor = given.cursor, reported_ms = at, due_ms = due, check_ms = checks, watch = memory,
+      inputs = coalesce(given.inputs, u.inputs),
       due_from_ms = CASE WHEN at > reported_ms AND due_from_ms BETWEEN (at + due) / 2 AND due
         THEN due_from_ms ELSE due END,
       connected = u.connected OR u.epoch < given.epoch
@@ -44,7 +54,7 @@ const WRITE_READINGS = `UPDATE readings SET reading = given.reading
 export async function writeState(tx: Queryable, effects: Effects[]): Promise<Effects[]> {
   if (effects.length === 0) return [];
   for (const { before, after } of effects) after.revision = before.revision + 1;
-  const rows = UNITS.parameters(effects.map(({ after }) => after));
+  const rows = UNITS.parameters(effects);
   const outdated = await tx.query<{ serial: string }>(WRITE_UNITS, rows);
 
   const skipped = new Set(outdated.map(({ serial }) => serial));

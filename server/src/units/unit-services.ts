@@ -16,9 +16,11 @@ export type UnitServices = ReturnType<typeof createUnitServices>;
 function mayBeAlarm(report: UnitReport): boolean {
   if ("observation" in report)
     return !report.observation.isBacklog && Boolean(report.observation.events?.length);
+  const { signals } = report.record;
+  const values = Object.values(signals).concat(Object.values(signals.zonesOpen ?? {}));
   // Not the ignition, which is on in every record of a drive.
-  const { ignition, zonesOpen, ...others } = report.record.signals;
-  return !isLate(report.record) && Object.values({ ...others, ...zonesOpen }).includes(true);
+  const contactsOn = values.filter((value) => value === true).length - (signals.ignition ? 1 : 0);
+  return contactsOn > 0 && !isLate(report.record);
 }
 
 /** What connections ask of the database. It is batched, because after a restart thousands ask at once. */

@@ -12,12 +12,11 @@ const STANDS_FOR_MS = 90 * MINUTE_MS;
 /** Each value keeps its own time, since a late record may still hold the latest word on one. */
 export function followLevels(step: TrackerStep, { measurement, signals }: DatedRecord): void {
   const { watch, reading, tracker } = step;
-  const readMs = { ...tracker.readMs };
 
   function take(name: (typeof MEASURED)[number], value: number | null | undefined) {
-    if (value === undefined || measurement.atMs < (readMs[name] ?? 0)) return;
+    if (value === undefined || measurement.atMs < (tracker.readMs[name] ?? 0)) return;
     reading[name] = value;
-    readMs[name] = measurement.atMs;
+    tracker.readMs = { ...tracker.readMs, [name]: measurement.atMs };
   }
 
   take("batteryV", measurement.state?.batteryV);
@@ -26,12 +25,11 @@ export function followLevels(step: TrackerStep, { measurement, signals }: DatedR
   // A doubted value leaves the last one standing, while a probe's error takes it away.
   for (const name of probes)
     take(name, signals[name] === null ? null : (measurement.state?.[name] ?? undefined));
-  tracker.readMs = readMs;
   if (measurement.atMs < (watch.reportedMs ?? 0)) return;
 
   reading.gsmLevel = Math.min(signals.gsmLevel ?? reading.gsmLevel, BEST_GSM_LEVEL);
   reading.gpsSats = signals.gpsSats ?? reading.gpsSats;
   // A lost wireless probe is just left out, and its last value must not pass for live.
   for (const name of MEASURED)
-    if (measurement.atMs - Number(readMs[name]) > STANDS_FOR_MS) reading[name] = null;
+    if (measurement.atMs - Number(tracker.readMs[name]) > STANDS_FOR_MS) reading[name] = null;
 }
