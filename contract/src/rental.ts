@@ -35,6 +35,10 @@ const statementSchema = z.object({
   gaps: z
     .array(z.object({ from: instantSchema, to: instantSchema }))
     .describe("Times without reports or positions, in which it may have driven further."),
+  shorterGaps: z
+    .object({ times: z.int(), minutes: z.number() })
+    .optional()
+    .describe("Those that `gaps` leaves out, when there are many."),
 });
 export type Statement = z.infer<typeof statementSchema>;
 

@@ -78,13 +78,15 @@ function progressNotice({ t, formats }: Copy, rental: Rental): NoticeProps | nul
       };
 }
 
-function gapsNotice({ t, formats }: Copy, { gaps }: Statement): NoticeProps | null {
+function gapsNotice({ t, formats }: Copy, { gaps, shorterGaps }: Statement): NoticeProps | null {
   if (gaps.length === 0) return null;
   const lines = gaps
     .slice(0, GAPS_LISTED)
     .map(({ from, to }) => `${formats.dayAndTime(from)} – ${formats.dayAndTime(to)}`);
   if (gaps.length > GAPS_LISTED)
-    lines.push(t("statement.moreGaps", { n: gaps.length - GAPS_LISTED }));
+    lines.push(
+      t("statement.moreGaps", { n: gaps.length + (shorterGaps?.times ?? 0) - GAPS_LISTED }),
+    );
   const detail = [t("statement.gapsDetail"), ...lines].join("\n");
   return { tone: "caution", icon: "signal-off", title: t("statement.gaps"), detail };
 }

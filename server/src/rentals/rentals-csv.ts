@@ -40,7 +40,8 @@ async function* pagesOf({ db, clock }: Pick<Context, "db" | "clock">, vehicles: 
 
 const countAlarms = ({ alarms }: Row) => alarms.reduce((sum, { times }) => sum + times, 0);
 
-const minutesOfGaps = ({ gaps }: Row) =>
+const minutesOfGaps = ({ gaps, shorterGaps }: Row) =>
+  (shorterGaps?.minutes ?? 0) +
   gaps.reduce((sum, { from, to }) => sum + Date.parse(to) - Date.parse(from), 0) / MINUTE_MS;
 
 export function rentalsCsv(

@@ -12,11 +12,30 @@ export type Figures = {
   speeding: Speeding;
   countries: string[];
   gaps: TimeSpan[];
+  shorterGaps?: Statement["shorterGaps"];
   /** Null is the default. */
   limitKmh: number | null;
   reportedMs: number | null;
   isEstimate: boolean;
 };
+
+const GAPS_LISTED = 10;
+
+/** Poor coverage can leave hundreds, which every page of rentals would carry. One that may still grow stays. */
+function longestGaps(
+  gaps: TimeSpan[],
+  reportedMs: number | null,
+): Pick<Figures, "gaps" | "shorterGaps"> {
+  const minutesOf = ({ fromMs, toMs }: TimeSpan) => (toMs - fromMs) / MINUTE_MS;
+  const ended = gaps.filter(({ toMs }) => toMs <= (reportedMs ?? 0));
+  const shorter = new Set(ended.sort((a, b) => minutesOf(b) - minutesOf(a)).slice(GAPS_LISTED));
+  if (shorter.size === 0) return { gaps };
+  const minutes = [...shorter].reduce((sum, gap) => sum + minutesOf(gap), 0);
+  return {
+    gaps: gaps.filter((gap) => !shorter.has(gap)),
+    shorterGaps: { times: shorter.size, minutes },
+  };
+}
 
 type Circumstances = Pick<Figures, "limitKmh" | "reportedMs" | "gaps"> & {
   /** For a vehicle whose trips name none. */
@@ -37,7 +56,7 @@ export function addUp(legs: Leg[], { gaps, parkedIn, ...rest }: Circumstances): 
       ms: sum(driven.map(({ speeding }) => speeding.ms)),
     },
     countries: countries.length > 0 ? countries : parkedIn,
-    gaps: merge([...gaps, ...legs.flatMap((leg) => leg.gaps)]),
+    ...longestGaps(merge([...gaps, ...legs.flatMap((leg) => leg.gaps)]), rest.reportedMs),
     isEstimate: legs.some(({ isEstimate }) => isEstimate),
     ...rest,
   };
