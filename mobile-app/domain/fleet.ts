@@ -32,7 +32,8 @@ export type FleetChange = (vehicles: VehiclesById) => void;
 function newerState(known: VehicleState | null | undefined, received: VehicleState | null) {
   if (!known || !received) return known ?? received;
   // Revisions start lower again when the server is restored from a backup.
-  return received.revision > known.revision || received.reportedAt > known.reportedAt
+  // A change of access shows more or less of the same revision.
+  return received.revision >= known.revision || received.reportedAt > known.reportedAt
     ? received
     : known;
 }
@@ -57,11 +58,13 @@ function merge(
   known: KnownVehicle | undefined,
   { openCommand, ...received }: Vehicle,
 ): KnownVehicle {
+  const isSameHistory =
+    known?.erasedAt === received.erasedAt && known?.historyFrom === received.historyFrom;
   return {
     ...received,
     state: newerState(known?.state, received.state),
     command: newerCommand(known?.command, openCommand),
-    lookedUp: known?.erasedAt === received.erasedAt ? known?.lookedUp : undefined,
+    lookedUp: isSameHistory ? known?.lookedUp : undefined,
   };
 }
 

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { createFixtures } from "../../../test/fake-server/fixtures";
-import { commandReceived, mergeListing, stateReceived } from "../fleet";
+import { commandReceived, mergeListing, placeReceived, stateReceived } from "../fleet";
 
 const { addVehicle: vehicle, readState: state, sendCommand: command } = createFixtures();
 
@@ -21,6 +21,16 @@ test("a slow answer never undoes a newer state from the socket", () => {
 test("a later report counts even when a restored server gives it a lower revision", () => {
   const restored = { ...state, revision: 0, reportedAt: new Date(Date.now() + 1000).toISOString() };
   expect(after(stateReceived(restored))[vehicle.id].state).toBe(restored);
+});
+
+test("a position goes and comes with the access to it, although the revision stays", () => {
+  const lookedUp = { lat: state.lat, lon: state.lon, place: null };
+  const hidden = { ...vehicle.state, lat: null, lon: null };
+  const asGuest = mergeListing(after(placeReceived(vehicle.id, lookedUp)), [
+    { ...vehicle, role: "guest", historyFrom: state.reportedAt, state: hidden },
+  ]);
+  expect(asGuest[vehicle.id]).toMatchObject({ state: hidden, lookedUp: undefined });
+  expect(mergeListing(asGuest, [vehicle])[vehicle.id].state).toEqual(vehicle.state);
 });
 
 test("a command that has ended is not reopened by the answer to sending it, nor by an older listing", () => {
