@@ -53,5 +53,8 @@ export function upgradeAnswers(saved: PersistedClient): PersistedClient {
     const data = schema?.safeParse(withMissingFields(schema, query.state.data)).data;
     return data ? { ...query, state: { ...query.state, data } } : [];
   });
-  return { ...saved, clientState: { queries, mutations: [] } };
+  // Lost access and erased positions are noticed only by comparing a new list with the saved one.
+  const hasFleet = queries.some(({ queryKey }) => queryKey[0] === KEYS.fleet[0]);
+  const kept = queries.filter(({ queryKey }) => hasFleet || queryKey[0] !== KEYS.vehicles[0]);
+  return { ...saved, clientState: { queries: kept, mutations: [] } };
 }

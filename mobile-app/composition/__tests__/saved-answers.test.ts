@@ -14,12 +14,18 @@ test("every answer that 1.0.0 saved is kept", () => {
 
 test("an answer that no longer fits, or is of an unknown kind, is dropped without the others", () => {
   const saved = savedByRelease();
-  const [fleet, profile, ...others] = saved.clientState.queries;
-  Object.values(fleet.state.data.vehicles)[0].state.armMode = "valet";
+  const [fleet, profile, unfit, ...others] = saved.clientState.queries;
+  unfit.state.data = "valet";
   profile.queryKey = ["weather"];
   expect(keysOf(parseAnswers(JSON.stringify(saved), BUILD))).toEqual(
-    others.map(({ queryKey }) => queryKey),
+    [fleet, ...others].map(({ queryKey }) => queryKey),
   );
+});
+
+test("a list that no longer fits takes the vehicles' histories along, as access may have ended", () => {
+  const saved = savedByRelease();
+  Object.values(saved.clientState.queries[0].state.data.vehicles)[0].state.armMode = "valet";
+  expect(keysOf(parseAnswers(JSON.stringify(saved), BUILD))).toEqual([["profile"]]);
 });
 
 test("what this very app saved is read back without a check", () => {
