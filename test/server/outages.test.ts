@@ -1,16 +1,32 @@
 import { HOUR_MS, MINUTE_MS, toInstant } from "@vanwarden/contract";
-import { expect, test } from "vitest";
+import { afterAll, expect, test, vi } from "vitest";
 import { newVehicle } from "../support/accounts";
 import { fixAt, range, reading } from "../support/reports";
 import { setUpWorld } from "../support/world";
 
-const world = setUpWorld();
+const SLOW_START_MS = 6000;
+const world = setUpWorld({
+  // The server's first thread seems to take this long to load.
+  beforeStart() {
+    const { now } = Date;
+    process.once("worker", () =>
+      vi.spyOn(Date, "now").mockImplementation(() => now() + SLOW_START_MS),
+    );
+  },
+});
+afterAll(() => vi.restoreAllMocks());
 
 async function connect(van) {
   van.link = await world.link(van.card);
   await van.link.report({ state: reading({ armMode: van.armMode }), fix: fixAt(van.lat) });
   return van;
 }
+
+test("a slow start of the server is no outage", async () => {
+  await world.jobsDone();
+  expect(vi.isMockFunction(Date.now)).toBe(true);
+  expect(await world.db.query("SELECT outage FROM service_pulse")).toEqual([{ outage: null }]);
+});
 
 test("when the proxy is down, only vans that may be jammed lose contact", async () => {
   const account = await world.account();
