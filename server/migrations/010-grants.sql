@@ -28,3 +28,4 @@ CREATE INDEX ON grants (owner_id, vehicle_id);
 CREATE INDEX ON grants (user_id);
 CREATE INDEX ON grants (invited_by);
 CREATE INDEX ON grants (due_at);
+CREATE INDEX ON grants (applied_at);

@@ -227,6 +227,20 @@ test("a guest's phone gains the vehicle at the start, and loses it at the end", 
   expect(await guest.call("listGrants")).toEqual([]);
 });
 
+test("a clock that ran past a guest's end leaves them their commands, and their end", async () => {
+  const vehicle = await world.unheardVehicle();
+  const guest = await world.person(vehicle, "guest", { until: inAnHour() });
+  const phone = await world.phone(guest);
+  await world.after(2 * HOUR_MS);
+  await expect.poll(() => phone.all("vehicle:removed")).toHaveLength(1);
+
+  clock.advance(-2 * HOUR_MS);
+  await expect.poll(() => phone.heard.at(-1).name).toBe("vehicle:update");
+  const command = await guest.call("sendCommand", { id: vehicle.id, body: { type: "arm" } });
+  clock.advance(HOUR_MS);
+  await expect.poll(() => vehicle.statusOf(command)).toBe("failed");
+});
+
 test("a grant for all vehicles follows them as they come, go and are sold", async () => {
   const first = await world.unheardVehicle();
   const partner = await world.person(first, "manager", { allVehicles: true });

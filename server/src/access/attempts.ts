@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, toInstant } from "@vanwarden/contract";
-import type { Context } from "../platform/context";
+import { CLOCKS_DIFFER_MS, type Context } from "../platform/context";
 import { fingerprint } from "../platform/crypto";
 import type { Queryable } from "../platform/database/database";
 import { Refusal } from "../platform/http/refusal";
@@ -14,9 +14,6 @@ export type Attempt = Record<Party, string> & {
   /** Otherwise only a failure counts. */
   countsSuccess?: true;
 };
-
-// Attempts dated further ahead were counted while a clock was wrong.
-const CLOCKS_DIFFER_MS = MINUTE_MS;
 
 const OWN_PASSWORD_LIMIT: Limit = {
   per: ["subject", "source"],

@@ -3,7 +3,7 @@ import { repeatPushes } from "../alerts/queue-pushes";
 import type { VehicleAlarm } from "../events/store-alarms";
 import type { Context } from "../platform/context";
 import { openCauses, rankCauses } from "../watch/alarm-record";
-import { planReminders, type Reminders } from "./reminder-plan";
+import { FURTHEST_REMINDER_MS, planReminders, type Reminders } from "./reminder-plan";
 
 // Few, because an event that joins one of these alarms waits for the step to end.
 const ALARMS_PER_STEP = 25;
@@ -18,12 +18,12 @@ export function sendReminders({ db, clock }: Context, { deliversPushes, sendsMai
     const now = clock.now();
     const due = await tx.query<DueAlarm>(
       `UPDATE alarms SET due_ms = NULL WHERE id = ANY(ARRAY(
-         SELECT id FROM alarms WHERE due_ms <= $1
+         SELECT id FROM alarms WHERE due_ms <= $1 OR due_ms > $2
          ORDER BY due_ms LIMIT ${ALARMS_PER_STEP} FOR NO KEY UPDATE SKIP LOCKED
        ))
        RETURNING id, vehicle_id AS "vehicleId", causes, raised_ms AS "raisedMs", reminders,
          taken_by IS NOT NULL AS "isTaken"`,
-      [now],
+      [now, now + FURTHEST_REMINDER_MS],
     );
     if (due.length === 0) return false;
 

@@ -1,4 +1,5 @@
 import { DAY_MS, toInstant } from "@vanwarden/contract";
+import { CLOCKS_DIFFER_MS } from "../platform/context";
 import { only, type Queryable } from "../platform/database/database";
 import type { StepContext } from "../state/step-unit";
 import { announceGrants, type GrantScope } from "./announce-grants";
@@ -82,20 +83,30 @@ export async function endAllInvitations(tx: Queryable): Promise<number> {
 }
 
 /**
- * Applies the next grant whose start or end has come. Access itself goes by the clock, and never
- * waits for this. True while there may be more.
+ * Applies the next grant whose start or end has come, or that a clock which ran ahead has applied.
+ * Access itself goes by the clock, and never waits for this. True while there may be more.
  */
 export async function applyDueGrant(context: StepContext): Promise<boolean> {
   const findNext = (db: Queryable) =>
-    db.query<{ id: string }>(
-      "SELECT id FROM grants WHERE due_at <= $1 ORDER BY due_at LIMIT 1 FOR NO KEY UPDATE SKIP LOCKED",
-      [toInstant(context.clock.now())],
+    db.query<{ id: string; hasBegun: boolean }>(
+      `WITH due AS (
+         SELECT * FROM grants WHERE due_at <= $1 ORDER BY due_at LIMIT 1 FOR NO KEY UPDATE SKIP LOCKED
+       ), early AS (
+         SELECT * FROM grants WHERE applied_at > $2 ORDER BY applied_at LIMIT 1 FOR NO KEY UPDATE SKIP LOCKED
+       ) SELECT id, starts_at <= $1 AS "hasBegun" FROM (TABLE due UNION ALL TABLE early) AS next LIMIT 1`,
+      [0, CLOCKS_DIFFER_MS].map((ms) => toInstant(context.clock.now() + ms)),
     );
   if ((await findNext(context.db)).length === 0) return false;
 
   await context.db.transaction(async (tx) => {
     const [due] = await findNext(tx);
-    if (due) await updateGrants(tx, context, [due.id]);
+    if (!due) return;
+    if (due.hasBegun) return updateGrants(tx, context, [due.id]);
+    // It may be this clock that is behind, so nothing that the person has under way is ended.
+    await tx.query("UPDATE grants SET applied_at = $2 WHERE id = $1", [
+      due.id,
+      toInstant(context.clock.now()),
+    ]);
   });
   return true;
 }

@@ -1,22 +1,14 @@
-import {
-  isOpenCommand,
-  MINUTE_MS,
-  type SkipReason,
-  TIMER_CODES,
-  toInstant,
-} from "@vanwarden/contract";
+import { isOpenCommand, type SkipReason, TIMER_CODES, toInstant } from "@vanwarden/contract";
 import { readAccessThrough } from "../access/vehicle-access";
 import { readCommand, timeOutCommands } from "../commands/command-store";
 import { readSituation } from "../commands/situation";
+import { CLOCKS_DIFFER_MS } from "../platform/context";
 import type { Queryable } from "../platform/database/database";
 import { recordEvent, type StepContext } from "../state/step-unit";
 import { lockUnits } from "../state/unit-records";
 import { readOtherCommands, sendStart } from "./start-command";
 import { judgeOutcome, judgeStart, LATEST_START_MS } from "./start-rules";
 import { deleteTimers, readTimers, type StoredTimer, saveTimer } from "./timer-store";
-
-/** Servers' clocks may differ by this much. */
-const CLOCK_SLACK_MS = MINUTE_MS;
 
 type Waiting = { id: string; vehicleId: string; serial: string };
 type Run = { tx: Queryable; context: StepContext; timer: StoredTimer; serial: string; now: number };
@@ -75,7 +67,7 @@ function runTimer(context: StepContext, { id, vehicleId, serial }: Waiting, star
     const now = context.clock.now();
     const run = { tx, context, timer, serial, now };
     if (nextAt && Date.parse(nextAt) <= now) await startOrSkip(run, nextAt, startedMs);
-    else if (Date.parse(plannedAt) > now + CLOCK_SLACK_MS) await saveTimer(tx, timer, now);
+    else if (Date.parse(plannedAt) > now + CLOCKS_DIFFER_MS) await saveTimer(tx, timer, now);
     else if (commandId) await followCommand(run, commandId);
   });
 }
@@ -93,7 +85,7 @@ export function createTimerJob(context: StepContext) {
          UNION SELECT id, vehicle_id FROM heater_timers WHERE planned_at > $2
          UNION SELECT id, vehicle_id FROM heater_timers WHERE command_id IS NOT NULL
        ) t JOIN vehicles v ON v.id = t.vehicle_id AND NOT v.removed ORDER BY random() LIMIT 200`,
-      [toInstant(now), toInstant(now + CLOCK_SLACK_MS)],
+      [toInstant(now), toInstant(now + CLOCKS_DIFFER_MS)],
     );
     for (const timer of waiting) await runTimer(context, timer, startedMs);
   };

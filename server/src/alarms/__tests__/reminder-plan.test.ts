@@ -23,3 +23,9 @@ test("a cause after the last repeat starts them again", () => {
   const spent = { fromMs: 0, repeats: 3, mailedTo: [] };
   expect(repeatsOf(alarmKnownAt(0, HOUR_MS), spent, HOUR_MS)).toEqual([62, 65, 75]);
 });
+
+test("an alarm from a clock that ran ahead repeats from now on", () => {
+  const alarm = { ...alarmKnownAt(2 * HOUR_MS), raisedMs: 2 * HOUR_MS };
+  const { reminders } = planReminders(alarm, null, 2 * HOUR_MS);
+  expect(repeatsOf(alarm, reminders, 0)).toEqual([2, 5, 15]);
+});
