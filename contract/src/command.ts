@@ -102,7 +102,9 @@ export const commandSchema = z.object({
     ),
   queued: z.boolean().describe("It was sent while the vehicle was offline."),
   sentAt: instantSchema,
-  sentBy: personSchema.nullable().describe("Null once their account is deleted."),
+  sentBy: personSchema
+    .nullable()
+    .describe("Null once their account is deleted, and for a guest whose time began later."),
   fromTimer: z.boolean().default(false).describe("A heater timer sent it, which `sentBy` had set."),
   dispatchedAt: instantSchema
     .nullable()

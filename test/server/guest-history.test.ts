@@ -1,6 +1,7 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS, toInstant } from "@vanwarden/contract";
 import { beforeAll, describe, expect, test } from "vitest";
 import { registerPhone } from "../support/accounts";
+import { itinerary } from "../support/itinerary";
 import { doorAlarm, driveAt, fixAt, reading, withCodes } from "../support/reports";
 import { setUpWorld } from "../support/world";
 
@@ -63,6 +64,24 @@ describe("a guest whose time begins during a trip", () => {
     expect(await at(sinceMs - 1)).toMatchObject({ status: "unknown", lat: null, tripId: null });
     expect(await at(sinceMs)).toMatchObject({ status: "driving", kmh: 60, tripId: shared.id });
   });
+});
+
+test("a trip that bridges a gap shows a guest no place from before their time", async () => {
+  const vehicle = await world.vehicle();
+  const plan = itinerary({ startMs: world.clock.now() - 9 * HOUR_MS, ignition: false });
+  plan.park(10).park(300, { silent: true }).drive(20, 60, { silent: true }).drive(10, 60).park(20);
+  await vehicle.link.backlog(plan.reports());
+  await world.tripsSettled();
+  const [whole] = await vehicle.trips();
+  const guest = await world.person(vehicle, "guest", { from: plan.at(120) });
+
+  const { items, totals } = await guest.call("listTrips", vehicle);
+  const { points, ...summary } = await guest.call("readTrip", whole);
+  expect([items, totals.distanceKm]).toEqual([[summary], whole.distanceKm]);
+  expect(summary.startAddress).not.toBe(whole.startAddress);
+  expect(points[0].t).toBe(toInstant(plan.at(330)));
+  const query = { at: whole.startAt };
+  expect((await guest.call("readPastPosition", { id: vehicle.id, query })).lat).toBeNull();
 });
 
 test("a guest gets no trend hour that began before their time", async () => {
@@ -132,17 +151,21 @@ test("a guest sees where the vehicle stands as their time begins, but no older p
   expect((await guest.call("readState", vehicle)).lat).toBe(47.654);
 });
 
-test("a guest sees an earlier command only while it is open, and can't fetch it by its key", async () => {
+test("a guest sees an earlier command only while it is open, and gets neither its sender nor its key", async () => {
   const { id, account, link, statusOf } = await world.vehicle();
   const request = { id, body: { type: "disarm" }, idempotencyKey: "1" };
   const command = await account.call("sendCommand", request);
   await link.next("command");
   world.clock.advance(SECOND_MS);
   const guest = await world.person({ id, account }, "guest");
-  expect((await guest.attempt("readCommand", command)).status).toBe(200);
+  const phone = await world.phone(guest);
+  const unnamed = { id: command.id, sentBy: null };
+  expect(await guest.call("readCommand", command)).toMatchObject(unnamed);
+  expect(await guest.call("listVehicles")).toMatchObject([{ openCommand: unnamed }]);
 
   link.send({ type: "result", id: command.id, ok: true });
   await expect.poll(() => statusOf(command)).toBe("done");
+  await expect.poll(() => phone.all("command:update")).toMatchObject([unnamed]);
   expect((await guest.attempt("readCommand", command)).status).toBe(404);
   expect((await guest.call("sendCommand", request)).id).not.toBe(command.id);
 });

@@ -1,4 +1,5 @@
 import {
+  type Command,
   mayKnowOf,
   OFFLINE_AFTER_MS,
   type OpenAlarm,
@@ -55,6 +56,11 @@ export function eventSeenBy(event: VehicleEvent, viewer: Viewer): VehicleEvent[]
   return [isEarlierPosition(event.snapshot, viewer) ? { ...seen, ...NO_PLACE } : seen];
 }
 
+/** An earlier command shows while it can still act on the vehicle, but not who sent it. */
+export function commandSeenBy(command: Command, { since }: Viewer): Command {
+  return command.sentAt < (since ?? "") ? { ...command, sentBy: null } : command;
+}
+
 export function asSeenBy(vehicle: StoredVehicle, viewer: Viewer): Vehicle {
   const stolen = permits(viewer.role, "report_stolen") ? vehicle.stolen : undefined;
   return {
@@ -67,6 +73,7 @@ export function asSeenBy(vehicle: StoredVehicle, viewer: Viewer): Vehicle {
     pinUnconfirmed: permits(viewer.role, "renew_pin") ? vehicle.pinUnconfirmed : undefined,
     state: vehicle.state && stateSeenBy(vehicle.state, viewer),
     openAlarm: alarmSeenBy(vehicle, viewer),
+    openCommand: vehicle.openCommand && commandSeenBy(vehicle.openCommand, viewer),
     rental: rentalSeenBy(vehicle, viewer),
   };
 }

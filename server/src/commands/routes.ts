@@ -1,3 +1,4 @@
+import { commandSeenBy } from "../access/as-seen-by";
 import type { Handlers } from "../access/handlers";
 import type { StepContext } from "../state/step-unit";
 import { cancelCommand } from "./cancel-command";
@@ -16,8 +17,9 @@ export function commandRoutes(
       return createCommand(context, { ...call, idempotencyKey });
     },
 
-    readCommand: ({ id }) => db.transaction((tx) => readCommand(tx, id, clock.now())),
+    readCommand: async ({ id, vehicle }) =>
+      commandSeenBy(await db.transaction((tx) => readCommand(tx, id, clock.now())), vehicle),
 
-    cancelCommand: (call) => cancelCommand(context, call),
+    cancelCommand: async (call) => commandSeenBy(await cancelCommand(context, call), call.vehicle),
   };
 }

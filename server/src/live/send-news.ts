@@ -1,5 +1,5 @@
 import type { VehicleState } from "@vanwarden/contract";
-import { asSeenBy, eventSeenBy, stateSeenBy } from "../access/as-seen-by";
+import { asSeenBy, commandSeenBy, eventSeenBy, stateSeenBy } from "../access/as-seen-by";
 import type { VehicleMessage } from "../access/topics";
 import type { Viewer } from "../access/vehicle-access";
 import type { PhoneSockets } from "./phone-sockets";
@@ -25,7 +25,7 @@ function sendMessage(phones: PhoneSockets, news: News, message: VehicleMessage, 
   const [kind, vehicleId, subject] = message;
   const { userId } = viewer;
   const to = phones.of([userId]);
-  if (kind === "command") to.emit("command:update", subject);
+  if (kind === "command") to.emit("command:update", commandSeenBy(subject, viewer));
   if (kind === "settings" && news.choicesOf)
     to.emit("settings:update", { ...subject, ...news.choicesOf({ vehicleId, userId }) });
 

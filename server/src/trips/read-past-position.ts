@@ -1,5 +1,6 @@
 import type { Queryable } from "../platform/database/database";
 import { isErasedAt } from "../watch/erased-positions";
+import { readTrackFromMs } from "./cut-trips";
 import { readErasedSpans } from "./erased-spans";
 import { readTrack } from "./read-track";
 import { readTrips } from "./read-trips";
@@ -38,6 +39,9 @@ export async function estimatePosition(
 
   const { ordered } = await readErasedSpans(tx, vehicleId);
   if (isErasedAt(ordered, at)) return { trip, where: null, minuteKmh: null, erased: true as const };
+
+  if (trip && at < (await readTrackFromMs(tx, vehicleId, sinceMs)))
+    return { trip, where: null, minuteKmh: null };
 
   const track = trip ? await readTrack(tx, trip) : [];
   const onTrack = whereOnTrack(track, at);

@@ -28,14 +28,14 @@ export type TripRow = {
   endPlace: Place | null;
 };
 
-/** Where a guest's history begins, with their part of the trip that was under way then. */
+/** Where a guest's history begins, with their part of the trip that was under way by their first fix. */
 export type Cut = { sinceMs: number; underWay?: TripRow };
 
 type Selection = TripFilter & { cut?: Cut };
 
 const CUT_TRIPS = `(
-  SELECT * FROM trips WHERE start_ms >= $6 UNION ALL
-  SELECT part.* FROM trips, jsonb_populate_record(trips, $8) part WHERE trips.id = $7 AND trips.start_ms < $6
+  SELECT * FROM trips WHERE start_ms >= $6 AND id IS DISTINCT FROM $7 UNION ALL
+  SELECT part.* FROM trips, jsonb_populate_record(trips, $8) part WHERE trips.id = $7
 ) AS trips`;
 
 const TRIP_COLUMNS = `id, vehicle_id AS "vehicleId", start_ms AS "startMs", end_ms AS "endMs",
