@@ -15,7 +15,7 @@ const statementSchema = z.object({
   status: z
     .enum(["updating", "running", "awaiting_unit", "estimated", "final"])
     .describe(
-      "`updating` while new reports are being worked in, `awaiting_unit` until the unit has reported up to the return, and `estimated` if its times were set after the positions had been erased. Backlog that fills a gap changes even a `final` one.",
+      "`updating` while new reports are being worked in, `awaiting_unit` until the unit has reported up to the return and has had time for its backlog, and `estimated` if its times were set after the positions had been erased. Backlog that fills a gap changes even a `final` one.",
     ),
   drivenKm: z.number(),
   carriedKm: z.number().describe("On a ferry, a train or a tow truck. It is never excess."),
@@ -31,7 +31,9 @@ const statementSchema = z.object({
     .describe("Spells of at least 30 s above the limit."),
   countries: z.array(z.string()).describe("ISO alpha-2, in the order of the first visit."),
   alarms: z.array(z.object({ code: z.int(), times: z.int() })).describe("By event code."),
-  reportedUntil: instantSchema.nullable().describe("The unit's latest report, at most the return."),
+  reportedUntil: instantSchema
+    .nullable()
+    .describe("Up to when the unit has reported, at most the return."),
   gaps: z
     .array(z.object({ from: instantSchema, to: instantSchema }))
     .describe("Times without reports or positions, in which it may have driven further."),

@@ -45,3 +45,6 @@ CREATE INDEX ON grants (rental_id) WHERE rental_id IS NOT NULL;
 
 -- For each vehicle that has backlog in this row, the time at which that begins.
 ALTER TABLE fix_inbox ADD backlog_from jsonb;
+
+-- The unit's last live report before the backlog that its latest connection brings.
+ALTER TABLE units ADD backlog_from_ms bigint;

@@ -188,6 +188,31 @@ describe("the statement", () => {
     expect(finals[0].statement).toMatchObject({ drivenKm: about(110), gaps: [] });
   });
 
+  test("it is not final while a unit that has come back may still owe a short backlog", async () => {
+    const desk = await newDesk();
+    const rental = await desk.handOver();
+    const plan = itinerary({ startMs: world.clock.now() + 1000 });
+    const drive = plan.drive(10, 60).drive(10, -60).reports();
+    const parked = { state: reading(), fix: drive.at(-1).fix };
+    world.clock.advance(22 * MINUTE_MS);
+    await desk.takeBack(rental);
+    const statement = () =>
+      world.tripsSettled().then(async () => (await desk.read(rental)).statement);
+
+    // The first connection breaks right after the present state.
+    await (await world.link(desk.card)).report(parked);
+    world.clock.advance(5 * MINUTE_MS);
+    const link = await world.link(desk.card);
+    await link.report(parked);
+    expect(await statement()).toMatchObject({ status: "awaiting_unit", drivenKm: 0 });
+
+    await link.backlog(drive);
+    world.clock.advance(2 * MINUTE_MS);
+    await link.report(parked);
+    await world.link(desk.card);
+    expect(await statement()).toMatchObject({ status: "final", drivenKm: about(20) });
+  });
+
   test("a round trip with the antenna covered is a gap, and a night in a garage is none", async () => {
     const desk = await newDesk();
     const blind = { fixes: false };

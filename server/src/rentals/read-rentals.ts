@@ -13,6 +13,7 @@ import { found } from "../platform/http/refusal";
 import { isErasedBetween } from "../trips/erased-spans";
 import { UNSETTLED } from "../trips/rules/trip-finder";
 import { workedInUntil } from "../trips/worked-in-until";
+import { backlogOwedFrom } from "../units/owed-backlog";
 import { AWAITS_TRIP_WORK } from "./outdated-statements";
 import { type StatementFacts, toStatement } from "./rules/figures";
 
@@ -50,6 +51,7 @@ const SELECT_ROWS = `SELECT ${RECORD_COLUMNS}, r.arrival,
     ${isErasedBetween("r.vehicle_id", "r.start_ms", "r.returned_ms")} AS "positionsErased",
     s.figures, ${ALARMS} AS alarms,
     ${workedInUntil("r.vehicle_id")} AS "reportedMs",
+    ${backlogOwedFrom("r.vehicle_id")} AS "owedFromMs",
     s.outdated_ms IS NOT NULL OR ${AWAITS_TRIP_WORK} OR EXISTS (
       SELECT FROM fix_inbox WHERE backlog_from IS NOT NULL
         AND (backlog_from ->> r.vehicle_id::text)::bigint <= coalesce(r.returned_ms, ${UNSETTLED})

@@ -3,6 +3,7 @@ import { toPhones, toUnit } from "../access/topics";
 import { publish } from "../platform/bus/publish";
 import type { Context } from "../platform/context";
 import { beginConnections } from "../state/connections";
+import { NOTE_OWED_BACKLOG } from "./owed-backlog";
 
 /** A tracker names no fittings, which follow from its wiring. */
 type Hello = { serial: string; fittings?: Fittings };
@@ -12,10 +13,10 @@ export function handshake({ db, clock }: Context, hellos: Hello[]) {
   const newest = new Map(hellos.map((hello) => [hello.serial, hello]));
   return db.transaction(async (tx) => {
     const units = await beginConnections(tx, [...newest.keys()]);
-    await tx.execute("UPDATE units SET reconnected_ms = $2 WHERE serial = ANY($1) AND epoch > 1", [
-      [...newest.keys()],
-      clock.now(),
-    ]);
+    await tx.execute(
+      `UPDATE units SET reconnected_ms = $2, ${NOTE_OWED_BACKLOG} WHERE serial = ANY($1) AND epoch > 1`,
+      [[...newest.keys()], clock.now()],
+    );
     const refitted = await tx.query<{ id: string }>(
       `WITH refitted AS (
          UPDATE units u SET fittings = said.fittings

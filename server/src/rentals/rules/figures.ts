@@ -71,6 +71,8 @@ export type StatementFacts = Pick<Statement, "alarms"> & {
   returnedMs: number | null;
   /** The latest report that has been worked in since. */
   reportedMs: number | null;
+  /** The unit has just come back, and its backlog from this time on may be under way. */
+  owedFromMs: number | null;
 };
 
 function statusOf({ isOutdated, returnedMs, figures }: StatementFacts, reportedMs: number) {
@@ -83,7 +85,8 @@ function statusOf({ isOutdated, returnedMs, figures }: StatementFacts, reportedM
 export function toStatement(facts: StatementFacts): Statement {
   const { speeding, limitKmh, gaps, reportedMs, isEstimate, ...figures } =
     facts.figures ?? NO_FIGURES;
-  const latestMs = Math.max(reportedMs ?? 0, facts.reportedMs ?? 0);
+  const workedInMs = Math.max(reportedMs ?? 0, facts.reportedMs ?? 0);
+  const latestMs = Math.min(workedInMs, facts.owedFromMs ?? Infinity);
   return {
     status: statusOf(facts, latestMs),
     ...figures,
