@@ -37,5 +37,7 @@ Still to do:
 - Positions erased and PINs replaced since the dump are back. Tell owners to repeat both in the app.
 - Passwords changed and accounts deleted since the dump are back too. Run reset-password for each.
 - People whose access was revoked since the dump have it back. Tell owners to check People.
+- Trackers are guarded in the arm mode that they had at the dump, and Ferry, Workshop, limits and
+  rentals are as they were then. Tell owners to check each vehicle.
 - Tell every user to sign in again. A signed-out phone gets no alarms. They must also switch their heater timers on, and report a stolen vehicle anew.`;
 }
