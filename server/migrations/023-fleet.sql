@@ -1,3 +1,5 @@
+-- Up Migration
+
 -- The contract's `isSerious`. A test keeps the two alike.
 CREATE FUNCTION is_serious(code integer) RETURNS boolean LANGUAGE sql IMMUTABLE AS $$
   SELECT CASE WHEN code / 100 IN (1, 6, 7)
