@@ -34,7 +34,7 @@ const adapters: Adapters = {
   push: channel,
   onPushTokenChange: onChange,
   clearNotifications: clearSystemBanners,
-  MapView: DrawnMap,
+  MapView: (scene) => <DrawnMap {...scene} />,
   systemLinks: { ...browserLinks, openSettings },
   shareSheet: browserDownloads,
   haptics: (feel) => signal("haptics", feel),

@@ -51,8 +51,9 @@ const adapters: Adapters = {
   push: createPushChannel(DICTIONARIES[languageOfTag(getLocales()[0].languageTag)].alerts.channels),
   onPushTokenChange,
   clearNotifications,
-  // Android crashes on a map without a key.
-  MapView: platform === "ios" || build.hasAndroidMapKey ? NativeMap : null,
+  // Android crashes on a map without a key. Wrapped, its library loads only when a map is shown.
+  MapView:
+    platform === "ios" || build.hasAndroidMapKey ? (scene) => <NativeMap {...scene} /> : null,
   systemLinks,
   shareSheet,
   haptics,
