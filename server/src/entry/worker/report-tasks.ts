@@ -8,7 +8,8 @@ import { REPORT_LANES } from "../../state/unit-report";
 
 /** The alarm's path. The pulse shares its connections, and so stops whenever they fail. */
 export function createReportTasks(databaseUrl: string, findPlace: FindPlace) {
-  const db = openDatabase(databaseUrl, REPORT_LANES + 1, PLANNED_ONCE);
+  // One more for urgent reports, and one for the deadlines.
+  const db = openDatabase(databaseUrl, REPORT_LANES + 2, PLANNED_ONCE);
   return {
     connect: () => db.query("SELECT"),
     storeReports: createReportStore(db, findPlace),

@@ -8,7 +8,7 @@ type BatcherOptions<Item, Result> = {
   /** The result for an item that fails even alone. Without one, its group fails. */
   resultOfFailure?(error: unknown): Result | undefined;
   weigh?(item: Item): number;
-  /** A group with such an item goes ahead of those without. */
+  /** A group with such an item goes ahead of those without, and has a further lane to itself. */
   isUrgent?(item: Item): boolean;
   maxWeight: number;
   /** How many batches may be on their way at once. */
@@ -36,12 +36,13 @@ export function createBatcher<Item, Result>({
 }: BatcherOptions<Item, Result>): Batcher<Item, Result> {
   const waiting: Group<Item, Result>[] = [];
   let busyLanes = 0;
+  let isUrgentLaneBusy = false;
 
-  function takeBatch() {
+  function takeBatch(urgentOnly: boolean) {
     let weight = 0;
     const overflow = waiting.findIndex((group, index) => {
       weight += group.weight;
-      return index > 0 && weight > maxWeight;
+      return (urgentOnly && !group.urgent) || (index > 0 && weight > maxWeight);
     });
     return waiting.splice(0, overflow < 0 ? waiting.length : overflow);
   }
@@ -60,9 +61,8 @@ export function createBatcher<Item, Result>({
     return results;
   }
 
-  async function runLane() {
-    while (waiting.length > 0) {
-      const batch = takeBatch();
+  async function runLane(urgentOnly: boolean) {
+    for (let batch = takeBatch(urgentOnly); batch.length > 0; batch = takeBatch(urgentOnly)) {
       try {
         const results = await commit(batch.flatMap((group) => group.items));
         for (const group of batch) group.resolve(results.splice(0, group.items.length));
@@ -73,7 +73,19 @@ export function createBatcher<Item, Result>({
         }
       }
     }
-    busyLanes -= 1;
+    if (urgentOnly) isUrgentLaneBusy = false;
+    else busyLanes -= 1;
+  }
+
+  function openLane(urgent: boolean) {
+    if (urgent && !isUrgentLaneBusy) {
+      isUrgentLaneBusy = true;
+      return void runLane(true);
+    }
+    // A second lane gets past a slow batch. Further ones pay only when there is a queue.
+    if (busyLanes >= Math.min(lanes, 2 + Math.floor(waiting.length / QUEUE_PER_LANE))) return;
+    busyLanes += 1;
+    setImmediate(runLane, false);
   }
 
   return (items) =>
@@ -83,10 +95,7 @@ export function createBatcher<Item, Result>({
       const place = group.urgent ? waiting.findIndex(({ urgent }) => !urgent) : -1;
       if (place < 0) waiting.push(group);
       else waiting.splice(place, 0, group);
-      // A second lane gets past a slow batch. Further ones pay only when there is a queue.
-      if (busyLanes >= Math.min(lanes, 2 + Math.floor(waiting.length / QUEUE_PER_LANE))) return;
-      busyLanes += 1;
-      setImmediate(runLane);
+      openLane(group.urgent);
     });
 }
 
