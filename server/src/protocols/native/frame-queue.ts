@@ -74,7 +74,7 @@ export class FrameQueue {
     return this.blocks[0]?.isBacklog ?? false;
   }
 
-  /** 2 while a live event or an answer waits, 1 for an alarm in the backlog, and otherwise 0. */
+  /** 2 while a live event or an answer waits behind backlog, 1 for an alarm in the backlog, and otherwise 0. */
   get priority(): number {
     return Math.max(0, ...this.blocks.map(({ priority }) => priority));
   }
@@ -87,7 +87,8 @@ export class FrameQueue {
     block.frames.push(frame);
     block.count += 1;
     block.bytes += text.length;
-    if ((isBacklog ? ALARM : EVENT_OR_ANSWER).test(text)) block.priority = isBacklog ? 1 : 2;
+    if (isBacklog && ALARM.test(text)) block.priority = 1;
+    if (!isBacklog && this.blocks.length > 1 && EVENT_OR_ANSWER.test(text)) block.priority = 2;
     if (!isBacklog || (block.count < BLOCK.frames && block.bytes < BLOCK.bytes)) return false;
     pack(block);
     return true;

@@ -7,6 +7,7 @@ import { batchEach } from "../../platform/database/batcher";
 import { checkLogins, type Login } from "../../units/registry";
 import type { UnitPort } from "../../units/unit-port";
 import { createBacklogTurns } from "./backlog-turns";
+import { createPositionTurns } from "./position-turns";
 import { type Gateway, UnitConnection } from "./unit-connection";
 
 const PING_EVERY_MS = 60_000;
@@ -33,6 +34,7 @@ export function openNativeGateway(context: Context, port: UnitPort) {
     port,
     clock: context.clock,
     turns: createBacklogTurns(),
+    positionTurns: createPositionTurns(),
     suspectSharedKey(serial, sign) {
       if (suspected.has(serial + sign)) return;
       suspected.add(serial + sign);

@@ -5,6 +5,7 @@ import type { WebSocket } from "ws";
 import type { Clock } from "../../platform/context";
 import type { UnitChannel, UnitPort, UnitSession } from "../../units/unit-port";
 import type { BacklogTurns } from "./backlog-turns";
+import { canWait, type PositionTurns } from "./position-turns";
 import { type InboundFrame, readFrame } from "./read-frame";
 import { type ArrivedReport, ReportIntake } from "./report-intake";
 import { type Cursor, FIRST_CURSOR } from "./report-numbers";
@@ -18,6 +19,7 @@ export type Gateway = {
   port: UnitPort;
   clock: Clock;
   turns: BacklogTurns;
+  positionTurns: PositionTurns;
   /** Logs a sign that two units use this serial's key. */
   suspectSharedKey(serial: string, sign: string): void;
 };
@@ -33,6 +35,7 @@ export class UnitConnection implements UnitChannel {
   private turn: { id: string; priority: number } | null = null;
   private endWelcomeTurn: (() => void) | undefined;
   private working: Promise<void> | null = null;
+  private lastFrameAt = 0;
   private stopping = false;
 
   constructor(
@@ -40,7 +43,9 @@ export class UnitConnection implements UnitChannel {
     private readonly serial: string,
     socket: WebSocket,
   ) {
-    this.socket = new UnitSocket(socket, gateway.turns, gateway.clock, () => this.wake());
+    this.socket = new UnitSocket(socket, gateway.turns, gateway.clock, (text) =>
+      this.onFrame(text),
+    );
     this.session = gateway.port.connect(serial, this);
     this.helloTimer = setTimeout(() => this.close("noHello"), HELLO_WITHIN_MS).unref();
     socket.on("close", (code) => {
@@ -81,10 +86,18 @@ export class UnitConnection implements UnitChannel {
     this.socket.close(why);
   }
 
-  private wake() {
-    const { turn, socket } = this;
+  /** A position that waits holds nothing up, because the next frame takes it along. */
+  private onFrame(text: string) {
     this.endWelcomeTurn?.();
     this.endWelcomeTurn = undefined;
+    const now = performance.now();
+    if (canWait(text, now - this.lastFrameAt)) this.gateway.positionTurns(() => this.wake());
+    else this.wake();
+    this.lastFrameAt = now;
+  }
+
+  private wake() {
+    const { turn, socket } = this;
     if (turn && socket.waiting.priority > turn.priority) {
       turn.priority = socket.waiting.priority;
       this.gateway.turns.storing.setPriority(turn.id, turn.priority);

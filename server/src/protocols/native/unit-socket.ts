@@ -24,7 +24,7 @@ export class UnitSocket {
     private readonly socket: WebSocket,
     private readonly turns: BacklogTurns,
     clock: Clock,
-    onFrame: () => void,
+    onFrame: (text: string) => void,
   ) {
     // ws closes the link itself after a broken or oversized frame.
     socket.on("error", () => {});
@@ -39,7 +39,7 @@ export class UnitSocket {
       if (this.waiting.add(frame)) void this.letOthersRead();
       if (this.waiting.startsWithBacklog || this.awaitsTurn) this.packWhenQuiet();
       this.throttle();
-      onFrame();
+      onFrame(frame.text);
     });
   }
 
