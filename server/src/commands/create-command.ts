@@ -96,14 +96,15 @@ export function createCommand(
     await holdAccess(tx, vehicle);
     await lockVehicle(tx, vehicle);
     const now = clock.now();
-    await timeOutCommands(tx, now, vehicleId);
-
-    const [earlier] = await tx.query<Command & { repeated: boolean }>(
-      `SELECT ${COMMAND_COLUMNS}, (idempotency_key = $2) IS TRUE AS repeated FROM commands c
-       WHERE vehicle_id = $1 AND (open OR idempotency_key = $2) ORDER BY repeated DESC`,
-      [vehicleId, idempotencyKey],
-    );
-    const situation = await readSituation(tx, vehicleId);
+    const [, [earlier], situation] = await Promise.all([
+      timeOutCommands(tx, now, vehicleId),
+      tx.query<Command & { repeated: boolean }>(
+        `SELECT ${COMMAND_COLUMNS}, (idempotency_key = $2) IS TRUE AS repeated FROM commands c
+         WHERE vehicle_id = $1 AND (open OR idempotency_key = $2) ORDER BY repeated DESC`,
+        [vehicleId, idempotencyKey],
+      ),
+      readSituation(tx, vehicleId),
+    ]);
     const isTracker = situation.fittings.capabilities?.guardedBy === "server";
     // Nothing holds up a Disarm that needs no unit.
     const goesFirst = isTracker && request.type === "disarm";

@@ -41,7 +41,7 @@ export async function lockUnits(tx: Queryable, serials: string[]): Promise<void>
 
 /** Locks a vehicle's unit, and refuses if the vehicle was removed since the access check. */
 export async function lockVehicle(tx: Queryable, { id, unitSerial }: VisibleVehicle) {
-  await lockUnits(tx, [unitSerial]);
+  await tx.execute(LOCK_UNITS, [[unitSerial]]);
   found(await tx.query("SELECT FROM vehicles WHERE id = $1 AND NOT removed", [id]));
 }
 
