@@ -6,6 +6,7 @@ import type { ChosenLimits } from "../watch/limits/limit-check";
 import type { TrackerConfig } from "../watch/tracker/tracker-step";
 import { upgradeMemory } from "../watch/upgrade-memory";
 import { newWatchState, type WatchState } from "../watch/watch-state";
+import { withLevels } from "./levels";
 import { STATE_COLUMNS, type StoredState } from "./read-state";
 import { type RawValues, type TrackerInputs, withInputs } from "./tracker-inputs";
 
@@ -30,7 +31,7 @@ export type UnitRecord = {
 
 type Row = Omit<UnitRecord, "watch"> &
   Omit<WatchState, "memory"> &
-  Pick<StoredState, "memory"> & { inputs: TrackerInputs | null };
+  Pick<StoredState, "levels" | "memory"> & { inputs: TrackerInputs | null };
 
 const LOCK_UNITS = "SELECT FROM units WHERE serial = ANY($1) ORDER BY serial FOR NO KEY UPDATE";
 
@@ -63,12 +64,12 @@ export async function lockUnitRecords(tx: Queryable, serials: string[]): Promise
      WHERE u.serial = ANY($1)`,
     [serials],
   );
-  return rows.map(({ reading, reportedMs, dueMs, checkMs, memory, inputs, ...unit }) => ({
+  return rows.map(({ reading, levels, reportedMs, dueMs, checkMs, memory, inputs, ...unit }) => ({
     ...unit,
     rawValues: inputs?.raw,
     watch: memory
       ? {
-          reading,
+          reading: withLevels(reading, levels),
           reportedMs,
           dueMs,
           checkMs,

@@ -1,6 +1,7 @@
 import type { Queryable } from "../platform/database/database";
 import { givenRows } from "../platform/database/given-rows";
 import type { Effects } from "./effects";
+import { differsBeyondLevels, type Levels, levelsOf } from "./levels";
 import { type TrackerInputs, withoutInputs } from "./tracker-inputs";
 import type { UnitRecord } from "./unit-records";
 
@@ -11,6 +12,10 @@ function changedInputs({ before, after }: Effects): TrackerInputs | null {
   const isSame =
     before.rawValues === after.rawValues && was?.spans === is?.spans && was?.readMs === is?.readMs;
   return isSame ? null : { raw: after.rawValues, spans: is?.spans, readMs: is?.readMs };
+}
+
+function changedLevels({ before, after: { watch } }: Effects): Levels | null {
+  return watch.reading && watch.reading !== before.watch.reading ? levelsOf(watch.reading) : null;
 }
 
 const UNITS = givenRows<Effects>({
@@ -24,13 +29,14 @@ const UNITS = givenRows<Effects>({
   checks: ["bigint", ({ after }) => after.watch.checkMs],
   memory: ["json", ({ after }) => toJson(after.vehicleId && withoutInputs(after.watch.memory))],
   inputs: ["json", (effects) => toJson(changedInputs(effects))],
+  levels: ["json", (effects) => toJson(changedLevels(effects))],
 });
 
 // `due_from_ms` stays while live reports come and half of the time is left, so the row is updated in place.
 const WRITE_UNITS = `WITH given AS (SELECT * FROM ${UNITS.table}), saved AS (
     UPDATE units u SET revision = given.revision, epoch = given.epoch, stored_count = count,
       cursor = given.cursor, reported_ms = at, due_ms = due, check_ms = checks, watch = memory,
-      inputs = coalesce(given.inputs, u.inputs),
+      inputs = coalesce(given.inputs, u.inputs), levels = coalesce(given.levels, u.levels),
       due_from_ms = CASE WHEN at > reported_ms AND due_from_ms BETWEEN (at + due) / 2 AND due
         THEN due_from_ms ELSE due END,
       connected = u.connected OR u.epoch < given.epoch
@@ -63,10 +69,9 @@ export async function writeState(tx: Queryable, effects: Effects[]): Promise<Eff
   return written;
 }
 
-/** Readings are large and change seldom, so they have a table of their own. */
 async function writeReadings(tx: Queryable, effects: Effects[]) {
   const changed = effects
-    .filter(({ before, after }) => after.watch.reading !== before.watch.reading)
+    .filter(({ before, after }) => differsBeyondLevels(before.watch.reading, after.watch.reading))
     .map(({ after }) => after);
   if (changed.length > 0) await tx.execute(WRITE_READINGS, READINGS.parameters(changed));
 }

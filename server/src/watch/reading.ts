@@ -1,4 +1,4 @@
-import { MINUTE_MS, type Reading, type ReportedState } from "@vanwarden/contract";
+import { MINUTE_MS, type Reading, type ReportedState, type Zone } from "@vanwarden/contract";
 import type { WatchMemory } from "./watch-state";
 
 const VOLTAGE_STANDS_FOR_MS = 5 * MINUTE_MS;
@@ -23,6 +23,24 @@ export const UNKNOWN_READING: Reading = {
   zones: [],
 };
 
+function isSameZone(a: Zone, b: Zone | undefined): boolean {
+  return (
+    a.id === b?.id &&
+    a.kind === b.kind &&
+    a.label === b.label &&
+    a.state === b.state &&
+    a.guarded === b.guarded
+  );
+}
+
+/** Zones that are the same object need no further look, and keep no new copy alive. */
+function currentZones(reported: Zone[] | undefined, before: Zone[]): Zone[] {
+  const zones = reported ?? before.map((zone): Zone => ({ ...zone, state: "unknown" }));
+  const isSame =
+    zones.length === before.length && zones.every((zone, n) => isSameZone(zone, before[n]));
+  return isSame ? before : zones;
+}
+
 export function toReading(state: ReportedState, previous: Reading | null): Reading {
   const before = previous ?? UNKNOWN_READING;
   return {
@@ -35,7 +53,7 @@ export function toReading(state: ReportedState, previous: Reading | null): Readi
     heaterOn: state.heaterOn ?? before.heaterOn,
     gasAlarm: state.gasAlarm ?? before.gasAlarm,
     gasValveOpen: state.gasValveOpen === undefined ? before.gasValveOpen : state.gasValveOpen,
-    zones: state.zones ?? before.zones.map((zone) => ({ ...zone, state: "unknown" })),
+    zones: currentZones(state.zones, before.zones),
   };
 }
 
