@@ -10,6 +10,8 @@ export type Workers = ReturnType<typeof startWorkers>;
 
 // More room means fewer collections, which matters little for work on history.
 const YOUNG_HEAP_MB = { reports: 48, trips: 12 };
+// Work on history gives way when cores are short. Only on Linux does a thread have its own niceness.
+const NICENESS = { reports: 0, trips: process.platform === "linux" ? 5 : 0 };
 
 /** One more thread, which starts with its first task and is replaced if it dies. */
 function startWorker<Tasks extends Record<string, Task>>(settings: ThreadSettings, log: Logger) {
@@ -27,6 +29,7 @@ function startWorker<Tasks extends Record<string, Task>>(settings: ThreadSetting
       maxOldGenerationSizeMb: 512,
       maxYoungGenerationSizeMb: YOUNG_HEAP_MB[settings.thread],
     },
+    niceIncrement: NICENESS[settings.thread],
     recordTiming: false,
   }).on("error", (err) => log.error({ err }, "A worker thread failed."));
 
