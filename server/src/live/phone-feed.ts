@@ -8,8 +8,8 @@ import { type ReadVehicles, readNews } from "./read-news";
 import { sendNews, sendToViewers } from "./send-news";
 
 const PER_ROUND = 500;
-// So few take the thread a millisecond or two.
-const FEW = 40;
+// So few take the thread for under a millisecond.
+const FEW = 16;
 const MAX_WAITING = 50_000;
 
 /**
