@@ -23,7 +23,7 @@ function Heater({ vehicle }: { vehicle: KnownVehicle }) {
   const events = useEvents(vehicle.id, { category: "heater" }).data?.pages[0]?.items ?? [];
   const status = useVehicleStatus(vehicle, SECOND_MS);
   const sender = useCommandSender(vehicle, settings?.heaterCutoffV);
-  const { data: timers, isError } = useHeaterTimers(vehicle.id, useIsFocused());
+  const { data: timers, error } = useHeaterTimers(vehicle.id, useIsFocused());
   const { now } = status;
   const openSettings = () =>
     navigation.navigate(
@@ -42,7 +42,7 @@ function Heater({ vehicle }: { vehicle: KnownVehicle }) {
         awaitsSettings={!isFetched}
         sender={sender}
         nextStart={describeNextStart(copy, timers ?? [], now)}
-        timers={<HeaterTimers vehicle={vehicle} timers={timers} hasFailed={isError} now={now} />}
+        timers={<HeaterTimers vehicle={vehicle} timers={timers} error={error} now={now} />}
         onSettings={permits(vehicle.role, "configure") ? openSettings : undefined}
       />
       <LatestCommand vehicle={vehicle} refusal={sender.refusal} />

@@ -16,9 +16,10 @@ import {
   useSnackbar,
 } from "@/design-system";
 import type { KnownVehicle } from "@/domain/fleet";
-import { describeFailure, joinParts } from "@/i18n/phrases";
+import { joinParts } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
 import { useAction } from "./hooks/use-action";
+import { PartNotLoaded } from "./parts/not-loaded";
 import { VehicleScreen } from "./parts/vehicle-screen";
 import type { OfVehicle, RouteProps } from "./routes";
 
@@ -38,8 +39,7 @@ function NewLink({ vehicleId }: OfVehicle) {
 }
 
 function ActiveLink({ vehicle, reportedAt }: { vehicle: KnownVehicle; reportedAt: string }) {
-  const copy = useCopy();
-  const { t, formats } = copy;
+  const { t, formats } = useCopy();
   const { shareSheet } = useAdapters();
   const { data: link, error } = useTheftLink(vehicle.id, reportedAt);
   const sharing = useAction(() =>
@@ -49,10 +49,16 @@ function ActiveLink({ vehicle, reportedAt }: { vehicle: KnownVehicle; reportedAt
   );
   return (
     <TitledPanel title={t("theft.link")}>
-      <AppText variant="mono" selectable>
-        {link?.url ?? (error ? describeFailure(copy, error) : t("common.loading"))}
-      </AppText>
-      <ActionButton icon="share-variant" label={t("theft.share")} disabled={!link} {...sharing} />
+      {link ? (
+        <>
+          <AppText variant="mono" selectable>
+            {link.url}
+          </AppText>
+          <ActionButton icon="share-variant" label={t("theft.share")} {...sharing} />
+        </>
+      ) : (
+        <PartNotLoaded error={error} />
+      )}
       <AppText variant="small" muted>
         {t("theft.shows")}
       </AppText>

@@ -8,16 +8,16 @@ import { describeTaker } from "@/components/status/headlines";
 import { MODE_LOOKS } from "@/components/status/vehicle-view";
 import { useConnection } from "@/composition/connection";
 import { useAlarm, useAlarmChanges } from "@/composition/use-alarm";
-import { ActionButton, GroupHeading, Notice, Row } from "@/design-system";
+import { ActionButton, GroupHeading, Notice, Row, TitledPanel } from "@/design-system";
 import type { KnownVehicle } from "@/domain/fleet";
 import { failureCodeOf } from "@/domain/request-error";
 import { positionOf } from "@/domain/vehicle-status";
-import { describeFailure } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
 import { useAction } from "../hooks/use-action";
 import { useDirections } from "../hooks/use-directions";
 import { useVehicleStatus } from "../hooks/use-vehicle-status";
 import { CallButton } from "./call-button";
+import { PartNotLoaded } from "./not-loaded";
 
 type Props = { alarmId: string; vehicle: KnownVehicle };
 
@@ -93,8 +93,7 @@ export function AlarmActions({ alarmId, vehicle, sender }: Props & { sender: Com
 }
 
 export function AlarmCourse({ alarmId, vehicle, event }: Props & { event: VehicleEvent }) {
-  const copy = useCopy();
-  const { t } = copy;
+  const { t } = useCopy();
   const navigation = useNavigation();
   const status = useVehicleStatus(vehicle);
   const openDirections = useDirections();
@@ -117,12 +116,9 @@ export function AlarmCourse({ alarmId, vehicle, event }: Props & { event: Vehicl
       {alarm ? (
         <AlarmTimeline alarm={alarm} now={status.now} onEvents={openEvents} />
       ) : (
-        <Notice
-          tone="quiet"
-          icon={error ? "cloud-off-outline" : "busy"}
-          title={t("alarms.timeline")}
-          detail={error ? describeFailure(copy, error) : t("common.loading")}
-        />
+        <TitledPanel title={t("alarms.timeline")}>
+          <PartNotLoaded error={error} />
+        </TitledPanel>
       )}
       <GroupHeading title={t("alarms.whereThen")} />
     </>

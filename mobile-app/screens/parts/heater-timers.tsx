@@ -8,6 +8,7 @@ import { AppText, LinkRow, TitledPanel } from "@/design-system";
 import type { KnownVehicle } from "@/domain/fleet";
 import { useCopy } from "@/i18n/use-copy";
 import { useAction } from "../hooks/use-action";
+import { PartNotLoaded } from "./not-loaded";
 
 type Props = { vehicle: KnownVehicle; now: number };
 
@@ -34,27 +35,23 @@ function Timer({ vehicle, timer, now }: Props & { timer: HeaterTimer }) {
   );
 }
 
-export function HeaterTimers(props: Props & { timers?: HeaterTimer[]; hasFailed: boolean }) {
-  const { vehicle, now, timers, hasFailed } = props;
+export function HeaterTimers(props: Props & { timers?: HeaterTimer[]; error: unknown }) {
+  const { vehicle, now, timers, error } = props;
   const { t } = useCopy();
   const navigation = useNavigation();
   const lasting = timers?.filter(({ until }) => Date.parse(until) >= now) ?? [];
   const isFull = lasting.length >= TIMER_LIMITS.perVehicle;
-
-  function hint() {
-    if (!timers) return t(hasFailed ? "common.notLoaded" : "common.loading");
-    if (isFull) return t("timers.full");
-    return timers.length === 0 && t("timers.intro");
-  }
+  const hint = isFull ? t("timers.full") : timers?.length === 0 && t("timers.intro");
 
   return (
     <TitledPanel title={t("timers.title")}>
+      {!timers && <PartNotLoaded error={error} />}
       {timers?.map((timer) => (
         <Timer key={timer.id} vehicle={vehicle} timer={timer} now={now} />
       ))}
-      {hint() && (
+      {hint && (
         <AppText variant="small" muted>
-          {hint()}
+          {hint}
         </AppText>
       )}
       {timers && !isFull && (
