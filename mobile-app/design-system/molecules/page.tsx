@@ -58,6 +58,7 @@ export function PageScroll({ children, pull, ref }: PageScrollProps) {
       ref={ref}
       tabIndex={0}
       contentContainerStyle={CONTENT}
+      keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
       refreshControl={pull && <RefreshControl tintColor={muted} {...pull} />}
     >

@@ -3,6 +3,7 @@ import { type ReactElement, useEffect, useMemo, useState } from "react";
 import { DayList, type DayListProps } from "@/components/common/day-list";
 import { useToday } from "@/composition/use-clock";
 import { useRefresh } from "@/composition/use-refresh";
+import { PageScroll } from "@/design-system";
 import { useCopy } from "@/i18n/use-copy";
 import { NotLoaded } from "./not-loaded";
 
@@ -31,8 +32,9 @@ export function HistoryList<Item extends { id: string }>({
     if (hasNextPage) void fetchNextPage();
   }, [wantsMore, isFetching, hasNextPage, fetchNextPage]);
 
-  if (!items) return <NotLoaded error={error} />;
-  if (items.length === 0) return whenEmpty;
+  // Below a screen's filters and notices, a small phone has no room for all of it.
+  if (!items?.length)
+    return <PageScroll pull={pull}>{items ? whenEmpty : <NotLoaded error={error} />}</PageScroll>;
   return (
     <DayList
       // In another time zone, the days start elsewhere.
