@@ -3,11 +3,10 @@ import { alarmClosingSchema } from "@vanwarden/contract";
 import { LOST_ANSWER_ADVICE } from "@/components/forms/advice";
 import type { FieldSpec } from "@/components/forms/fields";
 import { useAlarmChanges } from "@/composition/use-alarm";
-import { useVehicle } from "@/composition/use-fleet";
-import { Notice } from "@/design-system";
+import { AppText, FormScroll, Notice } from "@/design-system";
 import { useCopy } from "@/i18n/use-copy";
-import { FormScreen } from "./parts/form-screen";
 import { TextForm } from "./parts/text-form";
+import { VehicleScreen } from "./parts/vehicle-screen";
 import type { RouteProps } from "./routes";
 
 const NOTE: FieldSpec = {
@@ -22,25 +21,29 @@ export function CloseAlarmScreen({ route }: RouteProps<"CloseAlarm">) {
   const navigation = useNavigation();
   const { vehicleId, alarmId } = route.params;
   const { close } = useAlarmChanges(alarmId);
-  const state = useVehicle(vehicleId)?.state;
   return (
-    <FormScreen title={t("alarms.close")} intro={t("alarms.closeIntro")}>
-      {state?.alarm && (
-        <Notice
-          tone="alarm"
-          icon="alarm-light"
-          title={t(state.gasAlarm ? "alarms.stillGas" : "alarms.stillOn")}
-          detail={t("alarms.stillOnDetail")}
-        />
+    <VehicleScreen vehicleId={vehicleId} title={t("alarms.close")}>
+      {({ state }) => (
+        <FormScroll>
+          <AppText muted>{t("alarms.closeIntro")}</AppText>
+          {state?.alarm && (
+            <Notice
+              tone="alarm"
+              icon="alarm-light"
+              title={t(state.gasAlarm ? "alarms.stillGas" : "alarms.stillOn")}
+              detail={t("alarms.stillOnDetail")}
+            />
+          )}
+          <TextForm
+            schema={alarmClosingSchema}
+            fields={{ note: NOTE }}
+            submit={{ label: t("alarms.close") }}
+            advice={LOST_ANSWER_ADVICE}
+            onSubmit={close}
+            onDone={() => navigation.goBack()}
+          />
+        </FormScroll>
       )}
-      <TextForm
-        schema={alarmClosingSchema}
-        fields={{ note: NOTE }}
-        submit={{ label: t("alarms.close") }}
-        advice={LOST_ANSWER_ADVICE}
-        onSubmit={close}
-        onDone={() => navigation.goBack()}
-      />
-    </FormScreen>
+    </VehicleScreen>
   );
 }
