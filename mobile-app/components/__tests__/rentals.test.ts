@@ -70,5 +70,7 @@ test("a shared statement carries its reservations", () => {
   expect(text).toMatch(/not yet reported up to the return.*\n\nThe record has gaps/);
 
   const estimated = { ...rental, statement: { ...statement, status: "estimated" } };
-  expect(statementText(copy, estimated, { name: "Adria 3" })).toMatch(/\n\nEstimated\. .*erased/);
+  expect(statementText(copy, estimated, { name: "Adria 3" })).toMatch(
+    /\(default\): Not known\n.*\n\nEstimated\. .*erased/s,
+  );
 });

@@ -36,6 +36,8 @@ export function conductLines({ t, formats, language }: Copy, statement: Statemen
   const { limitKmh, isDefaultLimit, times, minutes } = statement.speeding;
   const limit = withUnit(formats.kmh(limitKmh));
   const duration = withUnit(formats.duration(minutes * MINUTE_MS));
+  // Speeding is measured on the track, which an estimate lacks.
+  const noSpeeding = statement.status === "estimated" ? "statement.unknown" : "statement.never";
   const countries = statement.countries.map((code) => countryName(code, language));
   const alarms = statement.alarms.map((alarm) =>
     t("statement.times", { n: alarm.times, what: eventTitle(alarm.code, language) }),
@@ -45,7 +47,7 @@ export function conductLines({ t, formats, language }: Copy, statement: Statemen
     [t("statement.top"), withUnit(formats.kmh(statement.maxKmh))],
     [
       t(isDefaultLimit ? "statement.speedingByDefault" : "statement.speeding", { limit }),
-      times > 0 ? t("statement.spells", { n: times, duration }) : t("statement.never"),
+      times > 0 ? t("statement.spells", { n: times, duration }) : t(noSpeeding),
     ],
     [t("statement.countries"), countries.join(", ") || t("statement.unknown")],
     [t("statement.alarms"), alarms.join(", ") || t("statement.none")],
