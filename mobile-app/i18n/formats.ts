@@ -84,7 +84,8 @@ export function createFormats(
     let format: Intl.DateTimeFormat | undefined;
     return (at: Moment) => {
       format ??= new Intl.DateTimeFormat(locale, options);
-      return format.format(new Date(at));
+      // A line that ends in a German "17." would read as the end of a sentence.
+      return format.format(new Date(at)).replace(/(\d\.) /, "$1\u00a0");
     };
   }
 

@@ -50,7 +50,7 @@ export const dashboard: typeof english = {
     zoneOpen: "{{zone}} offen",
     zoneUnknown: "{{zone}} unbekannt",
     zonesOpen: "{{n}} Zonen nicht zu",
-    seen: "gemeldet {{age}}",
+    seen: "{{age}} gemeldet",
     signal: "Mobilfunk {{gsm}} von 5, {{sats}} GPS-Satelliten",
   },
   sensors: {

@@ -15,7 +15,7 @@ export const pin: typeof english = {
     written: "Ich habe sie notiert",
     lost: "Die Antwort kam nicht an",
     lostDetail: "Die PIN hat sich vielleicht trotzdem geändert. Erzeuge zur Sicherheit noch eine.",
-    unconfirmed: "Die neue PIN fehlt vielleicht auf der Karte",
+    unconfirmed: "Die neue PIN fehlt vielleicht auf der Gerätekarte",
     unconfirmedDetail: "Die alte gilt nicht mehr. Erzeuge eine weitere und notiere diese.",
   },
   removal: {
