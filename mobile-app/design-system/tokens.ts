@@ -3,7 +3,7 @@ import type { TextStyle } from "react-native";
 /** Red is for alarm alone; what is open, low or failed is amber. */
 export type Tone = "plain" | "quiet" | "strong" | "safe" | "caution" | "alarm";
 
-/** `on` is for text on `fill`; `ink` is for text and lines on the page or a panel. */
+/** `on` is for text on `fill`; `accent` is for text and lines on the page or a panel. */
 type ToneColors = { fill: string; on: string; accent: string };
 
 const light = {

@@ -5,7 +5,6 @@ export const theft: typeof english = {
     title: "Diebstahl melden",
     reported: "Als gestohlen gemeldet",
     activeUntil: "Der Link für die Polizei gilt bis {{time}}.",
-    show: "Link zeigen",
     callPolice: "Ruf zuerst die Polizei",
     callPoliceDetail: "Vanwarden verständigt sie nicht. Verfolge das Fahrzeug nicht selbst.",
     link: "Link für die Polizei",

@@ -3,7 +3,6 @@ export const theft = {
     title: "Report stolen",
     reported: "Reported stolen",
     activeUntil: "The link for the police works until {{time}}.",
-    show: "Show link",
     callPolice: "Call the police first",
     callPoliceDetail: "Vanwarden does not tell them. Don't follow the vehicle yourself.",
     link: "Link for the police",
