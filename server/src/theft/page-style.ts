@@ -1,10 +1,10 @@
 /** The app's colours, with the reader's own fonts. */
 export const PAGE_STYLE = `
 :root { color-scheme: light dark; --page: #F2F1EC; --panel: #FFF; --text: #14171A; --muted: #565D66;
-  --caution: #F9D9A0; --alarm: #C2231A }
+  --divider: #DAD8D0; --caution: #F9D9A0; --alarm: #C2231A }
 @media (prefers-color-scheme: dark) {
   :root { --page: #101315; --panel: #1B2024; --text: #FFF; --muted: #A6AEB7; --caution: #62400D;
-    --alarm: #FF5C4D }
+    --divider: #30373D; --alarm: #FF5C4D }
 }
 * { box-sizing: border-box; margin: 0 }
 body { background: var(--page); color: var(--text); font: 16px/1.35 system-ui, sans-serif;
@@ -23,6 +23,10 @@ dl div { display: flex; justify-content: space-between; gap: 16px }
 dt { flex: none }
 dd { font-weight: 700; text-align: right }
 code { font: inherit; user-select: all }
+#drawing { font-size: 14px }
+#drawing ~ p { display: flex; flex-wrap: wrap; justify-content: space-between; align-items: baseline;
+  column-gap: 16px; padding-top: 10px; border-top: 1px solid var(--divider) }
+#drawing ~ p code { font-weight: 700 }
 svg { background: var(--page); border-radius: 14px; fill: none; stroke-linejoin: round }
 polyline { stroke: var(--alarm); stroke-width: 2.5 }
 .start { fill: var(--panel); stroke: var(--text); stroke-width: 2 }
