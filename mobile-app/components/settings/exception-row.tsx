@@ -55,7 +55,7 @@ export function ExceptionRow({ code, level, isOpen, onToggle, onChange }: Props)
         </Row>
       </Tappable>
       {isOpen && (
-        <Column gap="sm" style={{ paddingBottom: SPACING.sm }}>
+        <Column gap="sm" style={{ paddingVertical: SPACING.sm }}>
           <SegmentedButtons<NotifyLevel | "usual">
             onPanel
             wraps

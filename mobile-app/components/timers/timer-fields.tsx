@@ -65,9 +65,9 @@ export function TimerFields({ draft, problems, savedZone, now, onChange }: Props
         problem={problems.lastDay}
       />
       <AppText variant="small" muted>
-        {t("timers.onlyHere", { distance: withUnit(formats.metres(TIMER_LIMITS.movedM)) })}{" "}
-        {t("heater.garage")}
+        {t("timers.onlyHere", { distance: withUnit(formats.metres(TIMER_LIMITS.movedM)) })}
       </AppText>
+      <AppText variant="control">{t("heater.garage")}</AppText>
     </>
   );
 }

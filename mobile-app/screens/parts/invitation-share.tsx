@@ -3,7 +3,6 @@ import { describeCodeEnd, describeGrant, invitationMessage } from "@/components/
 import { useAdapters } from "@/composition/adapters";
 import { useNow } from "@/composition/use-clock";
 import { ActionButton, AppText, Panel } from "@/design-system";
-import { joinParts } from "@/i18n/phrases";
 import { useCopy } from "@/i18n/use-copy";
 import { useAction } from "../hooks/use-action";
 
@@ -22,7 +21,7 @@ export function InvitationShare({ invitation }: { invitation: Invitation }) {
       <AppText variant="figure" centered selectable>
         {invitation.code}
       </AppText>
-      <AppText centered>{joinParts(...describeGrant(copy, invitation, now))}</AppText>
+      <AppText centered>{describeGrant(copy, invitation, now).join("\n")}</AppText>
       <AppText variant="small" muted centered>
         {t("invite.shownOnce", { time: describeCodeEnd(copy, invitation) })}
       </AppText>
