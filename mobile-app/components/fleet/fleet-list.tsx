@@ -90,6 +90,8 @@ export function FleetList({ ids, columns, header, isDetailed, pull, Card, onOpen
     >
       <TouchContext value={frozen?.touch ?? 0}>
         <FlashList
+          // Otherwise a card keeps the height of the row that it has left.
+          key={columns}
           data={frozen?.ids ?? ids}
           numColumns={columns}
           ListHeaderComponent={header ? <View style={CELL}>{header}</View> : null}

@@ -126,7 +126,7 @@ const STYLES = createThemedStyles((colors) => ({
     borderWidth: SPACING.xs,
     borderColor: colors.panel,
   },
-  alarmed: { borderColor: colors.tones.alarm.accent },
+  alarmed: { borderColor: colors.tones.alarm.accent, outlineWidth: 0 },
   top: { justifyContent: "space-between", rowGap: SPACING.sm },
   pills: { flexShrink: 1 },
   plateAndPlace: { alignItems: "baseline", rowGap: SPACING.xs },
