@@ -9,9 +9,10 @@ import {
   ActionButton,
   AppText,
   CheckRow,
+  Field,
   PageScroll,
+  Panel,
   SegmentedButtons,
-  TitledPanel,
   useSnackbar,
 } from "@/design-system";
 import { type KnownVehicle, vehicleReceived } from "@/domain/fleet";
@@ -65,9 +66,11 @@ function RetentionEditor({ vehicle }: { vehicle: KnownVehicle }) {
   return (
     <PageScroll>
       <AppText muted>{t("retention.intro")}</AppText>
-      <TitledPanel title={t("retention.keep")}>
+      <Field
+        label={t("retention.keep")}
+        hint={t(days === FOR_EVER ? "retention.alwaysDetail" : "retention.limitedDetail")}
+      >
         <SegmentedButtons
-          onPanel
           wraps
           label={t("retention.keep")}
           options={[...new Set([...OFFERED_DAYS, daysOf(vehicle)])].map((n) => {
@@ -76,17 +79,16 @@ function RetentionEditor({ vehicle }: { vehicle: KnownVehicle }) {
           value={String(days)}
           onChange={(value) => choose(Number(value))}
         />
-        <AppText variant="small" muted>
-          {t(days === FOR_EVER ? "retention.alwaysDetail" : "retention.limitedDetail")}
-        </AppText>
-        {owned.length > 1 && (
+      </Field>
+      {owned.length > 1 && (
+        <Panel rows>
           <CheckRow
             label={t("retention.allVehicles", { n: owned.length })}
             checked={isForAll}
             onPress={() => setForAll(!isForAll)}
           />
-        )}
-      </TitledPanel>
+        </Panel>
+      )}
       <ActionButton
         label={t("common.save")}
         disabled={!isLive || vehicleIds.length === 0}

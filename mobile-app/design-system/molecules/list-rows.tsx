@@ -32,9 +32,9 @@ export function LinkRow({ icon, label, busy, onPress }: LinkProps) {
 
 export function DetailRow({ label, value }: { label: string; value: string }) {
   return (
-    <Row accessible wrap style={{ justifyContent: "space-between", rowGap: 0 }}>
+    <Row accessible wrap style={{ rowGap: 0 }}>
       <AppText muted>{label}</AppText>
-      <AppText variant="strong" selectable>
+      <AppText variant="strong" selectable style={{ marginLeft: "auto", textAlign: "right" }}>
         {value}
       </AppText>
     </Row>

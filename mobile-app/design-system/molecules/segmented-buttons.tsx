@@ -63,7 +63,7 @@ const STYLES = createThemedStyles((colors) => ({
   },
   onPanel: { backgroundColor: colors.page },
   wrapped: { flexWrap: "wrap" },
-  fourInARow: { minWidth: "24%", paddingHorizontal: SPACING.sm },
+  fourInARow: { minWidth: "22%", paddingHorizontal: SPACING.sm },
   choice: {
     flexGrow: 1,
     justifyContent: "center",
