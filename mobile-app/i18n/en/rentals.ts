@@ -72,7 +72,7 @@ export const rentals = {
     awaitingDetail: "The figures follow when it does.",
     estimated: "Estimated",
     estimatedDetail:
-      "Its times were set after the positions had been erased. A trip that they cut is shared by time, and speeding and countries may be missing.",
+      "Its times were set after the positions had been erased. A trip across its start or end is split by time, and speeding and countries may be missing.",
     neverReported: "It has not reported yet.",
     gapsMark: "Gaps",
     gaps: "The record has gaps",
