@@ -24,8 +24,7 @@ function toRequestError({ status, data }: AxiosResponse): RequestError {
 }
 
 export function createHttpBackend(serverUrl: string): Backend {
-  // No instance, which would load axios before the first frame.
-  const settings = { baseURL: serverUrl, validateStatus: null };
+  const http = axios.create({ baseURL: serverUrl, validateStatus: null });
   let serverAheadMs = 0;
 
   /** The header only says that the server was within that second at some time during the call. */
@@ -40,15 +39,14 @@ export function createHttpBackend(serverUrl: string): Backend {
 
   return {
     now: () => Date.now() + serverAheadMs,
-    urlOf: (url) => axios.getUri({ ...settings, url }),
+    urlOf: (url) => http.getUri({ url }),
 
     async call<Name extends RouteName>(name: Name, input: unknown, token?: string) {
       const spec: RouteSpec = ROUTES[name];
       const { id, body, query, idempotencyKey } = input as AnyRouteInput;
       const askedAt = Date.now();
-      const response = await axios
+      const response = await http
         .request({
-          ...settings,
           method: spec.method,
           url: routePath(spec, id),
           params: query,
