@@ -27,7 +27,7 @@ test("with a pet inside, a cabin at 46 °C pushes and turns amber, and later so 
   readTwice(vehicle, 46);
   await expect(app.text("Too warm inside")).toBeVisible();
   await expect(app.button(/^Interior.*46/)).toHaveCSS("background-color", "rgb(249, 217, 160)");
-  await app.tap(/Very hot inside · 46 °C, limit 28 °C/);
+  await app.tap(/Too warm inside · 46 °C, limit 28 °C/);
   await expect(app.text("46 °C, limit 28 °C")).toBeVisible();
   await app.tap("Go to the Dashboard");
 
@@ -35,7 +35,7 @@ test("with a pet inside, a cabin at 46 °C pushes and turns amber, and later so 
   await expect(app.text("Too warm inside")).toBeHidden();
   readTwice(vehicle, -2);
   await expect(app.text("Too cold inside")).toBeVisible();
-  await expect(app.button(/Risk of frost inside · -2 °C, limit 4 °C/)).toBeVisible();
+  await expect(app.button(/Too cold inside · -2 °C, limit 4 °C/)).toBeVisible();
 });
 
 test("a ferry is crossed in Stay Home with the gas closed, and no alarm", async ({

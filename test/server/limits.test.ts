@@ -60,7 +60,7 @@ test("a limit that was set sounds in the person's units, and the default sent ba
     }),
   );
   expect(await vehicle.pushes()).toMatchObject([
-    { message: expect.stringMatching(/^Very hot inside · 115 °F, limit 85 °F/), silent: false },
+    { message: expect.stringMatching(/^Too warm inside · 115 °F, limit 85 °F/), silent: false },
     { message: "Battery low · 11.5 V, limit 11.9 V", silent: true },
   ]);
   expect((await vehicle.state()).exceeded).toEqual(["interiorAboveC", "batteryBelowV"]);

@@ -36,8 +36,8 @@ export const SERVICE_EVENTS = {
   350: { icon: "restart", en: "Unit restarted", de: "Gerät neu gestartet" },
   351: { icon: "update", en: "Firmware updated", de: "Firmware aktualisiert" },
   352: { icon: "alert-circle", en: "Firmware update failed", de: "Firmware-Update fehlgeschlagen" },
-  360: { icon: "snowflake-alert", en: "Risk of frost inside", de: "Frostgefahr im Innenraum" },
-  361: { icon: "thermometer-high", en: "Very hot inside", de: "Große Hitze im Innenraum" },
+  360: { icon: "snowflake-alert", en: "Too cold inside", de: "Innen zu kalt" },
+  361: { icon: "thermometer-high", en: "Too warm inside", de: "Innen zu warm" },
   362: {
     icon: "thermometer-alert",
     en: "Temperature sensor fault",
