@@ -5,7 +5,19 @@ export const platform = process.env.EXPO_OS;
 const PATIENCE_MS = 10_000;
 
 let running;
+let timers = [];
 
+function clearTimers() {
+  for (const { value } of timers.flatMap((spy) => spy.mock.results)) clearTimeout(value);
+}
+
+/** An answer that reaches a killed app can still set a timer, which would keep Jest's worker alive. */
+function releaseTimers() {
+  clearTimers();
+  for (const spy of timers.splice(0)) spy.mockRestore();
+}
+
+afterAll(releaseTimers);
 beforeEach(() => void jest.spyOn(console, "error").mockClear());
 afterEach(async () => {
   await running?.kill();
@@ -34,11 +46,12 @@ const isDisabled = (node) => node && (node.props.disabled || isDisabled(node.par
 /** Starts the real entry on that phone, as a new process. */
 export async function launch(device, changes = {}) {
   await running?.kill();
+  releaseTimers();
   globalThis.device = Object.assign(device, changes);
   jest.resetModules();
   const { act, fireEvent, render } = require("@testing-library/react-native/pure");
   // After that import, which would take these spies for fake timers.
-  const timers = ["setTimeout", "setInterval"].map((name) => jest.spyOn(globalThis, name));
+  timers = ["setTimeout", "setInterval"].map((name) => jest.spyOn(globalThis, name));
 
   const { File, Paths } = require("expo-file-system");
   for (const { uri, text } of device.cacheFiles) new File(uri).write(text);
@@ -101,10 +114,7 @@ export async function launch(device, changes = {}) {
         .filter((entry) => entry instanceof File)
         .map((file) => ({ uri: file.uri, text: file.textSync() }));
       screen.unmount();
-      for (const spy of timers) {
-        for (const { value } of spy.mock.results) clearTimeout(value);
-        spy.mockRestore();
-      }
+      clearTimers();
       expect(require("@sentry/react-native").captureException).not.toHaveBeenCalled();
     },
   };
