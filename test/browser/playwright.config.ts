@@ -5,11 +5,18 @@ import { findChromium } from "../../dev/tools/chromium";
 const OPTIMISE_LATE =
   "--js-flags=--invocation-count-for-maglev=10000 --invocation-count-for-turbofan=50000";
 
+const FINISH = "finish*.spec.ts";
+
 export default defineConfig({
   globalSetup: "./support/build-once.ts",
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
+  // A test waits for about a fifth of its time, so it takes three to fill two cores.
+  workers: 3,
+  projects: [
+    { name: "stories", testIgnore: FINISH },
+    { name: "finish", testMatch: FINISH },
+  ],
   reporter: "list",
   timeout: 120_000,
   expect: { timeout: 20_000 },
