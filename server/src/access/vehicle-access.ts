@@ -9,16 +9,17 @@ import { IS_SINCE, type Resource, VEHICLE_ID_OF } from "./resources";
  */
 export function accessAt(now: string): string {
   const granted = (onVehicle: string) => `
-    SELECT v.id, g.user_id, g.role, CASE WHEN g.role = 'guest' THEN g.starts_at END, g.ends_at, g.id
+    SELECT v.id, g.user_id, g.role, CASE WHEN g.role = 'guest' THEN g.starts_at END, g.ends_at, g.id,
+      v.created_at
     FROM grants g JOIN vehicles v ON v.owner_id = g.owner_id AND ${onVehicle}
     WHERE g.user_id IS NOT NULL AND g.starts_at <= ${now} AND (g.ends_at > ${now}) IS NOT FALSE`;
   return `(
     SELECT DISTINCT ON (vehicle_id, user_id) * FROM (
-      SELECT id, owner_id, 'owner', NULL::timestamptz, NULL::timestamptz, NULL::uuid
+      SELECT id, owner_id, 'owner', NULL::timestamptz, NULL::timestamptz, NULL::uuid, created_at
       FROM vehicles WHERE NOT removed
       UNION ALL ${granted("g.vehicle_id = v.id")}
       UNION ALL ${granted("g.vehicle_id IS NULL")}
-    ) AS held(vehicle_id, user_id, role, since, until, grant_id)
+    ) AS held(vehicle_id, user_id, role, since, until, grant_id, vehicle_added_at)
     ORDER BY vehicle_id, user_id, role = 'owner' DESC, since NULLS FIRST, until DESC
   )`;
 }
@@ -51,7 +52,7 @@ const ACCESS_COLUMNS = `a.vehicle_id AS id, a.user_id AS "userId", a.role, a.sin
 export function readAccessOfUser(db: Queryable, userId: string, now: number): Promise<Access[]> {
   return db.query(
     `SELECT ${ACCESS_COLUMNS} FROM ${accessAt("$2")} a WHERE user_id = $1
-     ORDER BY (SELECT created_at FROM vehicles WHERE id = a.vehicle_id), a.vehicle_id`,
+     ORDER BY a.vehicle_added_at, a.vehicle_id`,
     [userId, toInstant(now)],
   );
 }

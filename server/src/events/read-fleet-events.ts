@@ -43,11 +43,12 @@ export async function readFleetEventPage(
       `WITH leading_vehicles AS (
          SELECT vehicle, hidden,
            -- Nothing older than the last of those newest events can be on the page.
-           greatest(since, nth_value(occurred_at, ${PAGE_LIMIT}) OVER whole_fleet) AS since
-         FROM unnest($1::uuid[], $2::timestamptz[], $6::text[]) AS seen(vehicle, since, hidden),
-           ${newestOfVehicle(1)}
-         WINDOW whole_fleet AS (${NEWEST_FIRST} ROWS BETWEEN UNBOUNDED PRECEDING AND UNBOUNDED FOLLOWING)
-         ${NEWEST_FIRST} LIMIT ${PAGE_LIMIT}
+           greatest(since, CASE count(*) OVER () WHEN ${PAGE_LIMIT} THEN min(occurred_at) OVER () END) AS since
+         FROM (
+           SELECT * FROM unnest($1::uuid[], $2::timestamptz[], $6::text[]) AS seen(vehicle, since, hidden),
+             ${newestOfVehicle(1)}
+           ${NEWEST_FIRST} LIMIT ${PAGE_LIMIT}
+         ) AS first
        ), page AS (
          SELECT vehicle AS vehicle_id, occurred_at, arrival
          FROM leading_vehicles, ${newestOfVehicle(PAGE_LIMIT)}
