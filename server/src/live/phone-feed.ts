@@ -2,7 +2,7 @@ import type { VehicleMessage } from "../access/topics";
 import { readAudiences } from "../access/vehicle-access";
 import type { Context } from "../platform/context";
 import { slicesOf } from "../platform/slices";
-import { createGatherer } from "./gatherer";
+import { createStateGatherer } from "./gatherer";
 import type { PhoneSockets } from "./phone-sockets";
 import { type ReadVehicles, readNews } from "./read-news";
 import { sendNews, sendToViewers } from "./send-news";
@@ -88,7 +88,7 @@ export function createPhoneFeed(
 
   const wakeUrgent = createLane(() => waiting.length > 0, sendWaiting);
   const wakeGathered = createLane(() => due.size > 0, sendDue);
-  const gatherer = createGatherer(clock, (id) => {
+  const gatherer = createStateGatherer(clock, (id) => {
     if (!phones.hasAny()) return;
     due.add(id);
     wakeGathered();

@@ -1,3 +1,5 @@
+import { createGatherer } from "../../platform/gatherer";
+
 const GATHER_FOR_MS = 20;
 // A unit that sends this quickly may be waiting for each acknowledgement.
 const IN_A_ROW_MS = 200;
@@ -12,21 +14,8 @@ export function canWait(text: string, sinceLastFrameMs: number): boolean {
 
 /**
  * On a busy server, mere positions are stored together. A commit for each would keep the threads and
- * the database busy just when an alarm comes. The first after a quiet moment goes at once.
+ * the database busy just when an alarm comes.
  */
 export function createPositionTurns() {
-  const gathered: (() => void)[] = [];
-  let timer: NodeJS.Timeout | null = null;
-
-  function release() {
-    if (gathered.length > 0) timer?.refresh();
-    else timer = null;
-    for (const store of gathered.splice(0)) store();
-  }
-
-  return (store: () => void): void => {
-    if (timer) gathered.push(store);
-    else store();
-    timer ??= setTimeout(release, GATHER_FOR_MS).unref();
-  };
+  return createGatherer<() => void>(GATHER_FOR_MS, (store) => store()).add;
 }
